@@ -1,0 +1,57 @@
+import { achievementsApi } from './subjects/achievements';
+import { analysisApi } from './subjects/analysis';
+import { authApi } from './subjects/auth';
+import { billingApi } from './subjects/billing';
+import { compassApi } from './subjects/compass';
+import { exportsApi } from './subjects/exports';
+import { friendsApi } from './subjects/friends';
+import { gamesApi } from './subjects/games';
+import { goalsApi } from './subjects/goals';
+import { habitsApi } from './subjects/habits';
+import { insightsApi } from './subjects/insights';
+import { linksApi } from './subjects/links';
+import { memberApi } from './subjects/member';
+import { noticesApi } from './subjects/notices';
+import { scenariosApi } from './subjects/scenarios';
+import { scoreApi } from './subjects/score';
+import { seriesApi } from './subjects/series';
+import { transactionsApi } from './subjects/transactions';
+
+type Everything<Union> = (
+  Union extends unknown ? (part: Union) => void : never
+) extends (part: infer All) => void
+  ? All
+  : never;
+
+const SUBJECTS = [
+  achievementsApi,
+  analysisApi,
+  authApi,
+  billingApi,
+  compassApi,
+  exportsApi,
+  friendsApi,
+  gamesApi,
+  goalsApi,
+  habitsApi,
+  insightsApi,
+  linksApi,
+  memberApi,
+  noticesApi,
+  scenariosApi,
+  scoreApi,
+  seriesApi,
+  transactionsApi,
+];
+
+type AnySubject = (typeof SUBJECTS)[number];
+
+function gather<Part extends keyof AnySubject>(
+  part: Part,
+): Everything<AnySubject[Part]> {
+  return Object.assign({}, ...SUBJECTS.map((subject) => subject[part]));
+}
+
+export const subjectRoutes = gather('routes');
+export const syncedLists = gather('lists');
+export const syncedViews = gather('views');

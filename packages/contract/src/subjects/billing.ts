@@ -1,0 +1,7 @@
+import type { Subject } from '../subject';
+
+export const billingApi = {
+  routes: {},
+  lists: {},
+  views: {},
+} satisfies Subject;

@@ -1,0 +1,7 @@
+import type { Subject } from '../subject';
+
+export const exportsApi = {
+  routes: {},
+  lists: {},
+  views: {},
+} satisfies Subject;

@@ -1,0 +1,3 @@
+import type { Subject } from '../subject';
+
+export const gamesApi = { routes: {}, lists: {}, views: {} } satisfies Subject;

@@ -1,0 +1,65 @@
+import { z } from 'zod';
+import { amount, category, currency, day, id } from '../fields';
+import type { Subject } from '../subject';
+
+const transaction = z.object({
+  id,
+  accountId: id,
+  date: day,
+  /** Positive is money out. */
+  amount,
+  currency,
+  description: z.string(),
+  merchantName: z.string().nullable(),
+  merchantKey: z.string(),
+  category,
+  userCategory: category.nullable(),
+  pending: z.boolean(),
+  excluded: z.boolean(),
+  isTransfer: z.boolean(),
+  transferPairId: id.nullable(),
+  refundOfId: id.nullable(),
+  /** Why the spec's rule finds this outflow unusual, when it does. */
+  unusual: z.enum(['large', 'newMerchant']).optional(),
+});
+
+const transactionEdit = z
+  .object({
+    /** Null goes back to the category that was found for it. */
+    userCategory: category.nullable(),
+    /** With `userCategory`: use it for this merchant's other and future rows too. */
+    alwaysForMerchant: z.boolean(),
+    excluded: z.boolean(),
+    isTransfer: z.boolean(),
+  })
+  .partial();
+
+export type TransactionRecord = z.infer<typeof transaction>;
+export type TransactionEditBody = z.infer<typeof transactionEdit>;
+
+export const transactionsApi = {
+  routes: {
+    'GET /transactions': {
+      summary: 'List transactions, newest first',
+      access: 'member',
+      query: z.object({
+        from: day.optional(),
+        to: day.optional(),
+        search: z.string().max(100).optional(),
+        limit: z.coerce.number().int().min(1).optional(),
+      }),
+      output: z.object({
+        count: z.number(),
+        transactions: z.array(transaction),
+      }),
+    },
+    'PATCH /transactions/:id': {
+      summary: 'Recategorise a transaction, exclude it or mark it a transfer',
+      access: 'member',
+      body: transactionEdit,
+      output: transaction,
+    },
+  },
+  lists: { transactions: transaction },
+  views: {},
+} satisfies Subject;

@@ -1,0 +1,74 @@
+import {
+  addDays,
+  addMonths,
+  covers,
+  daysBetween,
+  joinRanges,
+  laterDay,
+  monthOf,
+  monthRange,
+  overlapOf,
+  type Day,
+  type DayRange,
+  type Month,
+} from '../calendar';
+import type { Account } from './account';
+
+export const FRESH_DAYS = 10;
+
+export function isFresh(asOf: Day | null, today: Day): boolean {
+  return asOf !== null && daysBetween(asOf, today) <= FRESH_DAYS;
+}
+
+export function coveredFrom(account: Account): Day | null {
+  return account.coverage[0]?.from ?? null;
+}
+
+export function coveredThrough(account: Account): Day | null {
+  return account.coverage[account.coverage.length - 1]?.to ?? null;
+}
+
+/** The days covered by every account. A closed or newly opened one is known to be empty outside its own. */
+export function sharedCoverage(accounts: readonly Account[]): DayRange[] {
+  const all = joinRanges(accounts.flatMap((account) => account.coverage));
+  const first = all[0]?.from;
+  if (!first) return [];
+  const last = all.reduce((day, range) => laterDay(day, range.to), first);
+  return accounts.reduce((shared, account) => {
+    const known = [...account.coverage];
+    if (account.newlyOpened) {
+      known.push({ from: first, to: coveredFrom(account) ?? first });
+    }
+    if (account.closed) {
+      known.push({ from: coveredThrough(account) ?? last, to: last });
+    }
+    return overlapOf(shared, joinRanges(known));
+  }, all);
+}
+
+/** The latest `limit` months, oldest first, that end before `day`'s month and are covered first day to last. */
+export function fullMonthsBefore(
+  covered: readonly DayRange[],
+  day: Day,
+  limit: number = Infinity,
+): Month[] {
+  const months: Month[] = [];
+  const first = monthOf(covered[0]?.from ?? day);
+  for (
+    let month = addMonths(monthOf(day), -1);
+    month >= first && months.length < limit;
+    month = addMonths(month, -1)
+  ) {
+    if (covers(covered, monthRange(month))) months.unshift(month);
+  }
+  return months;
+}
+
+/** As `fullMonthsBefore`, but a month whose last day is `day` counts too. */
+export function fullMonthsThrough(
+  covered: readonly DayRange[],
+  day: Day,
+  limit: number = Infinity,
+): Month[] {
+  return fullMonthsBefore(covered, addDays(day, 1), limit);
+}

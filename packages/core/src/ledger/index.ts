@@ -1,0 +1,7 @@
+export * from './account';
+export * from './category';
+export * from './coverage';
+export * from './history';
+export * from './rows';
+export * from './runningTotal';
+export * from './transaction';

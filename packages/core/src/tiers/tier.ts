@@ -1,0 +1,19 @@
+export const TIERS = ['free', 'trial', 'premium'] as const;
+
+export type Tier = (typeof TIERS)[number];
+
+export interface Subscription {
+  tier: Tier;
+  /** An ISO instant. It stays after the trial ends, because each account gets one trial. */
+  trialEndsAt: string | null;
+}
+
+/** The tier in force at `now`, in milliseconds since 1970. */
+export function tierAt({ tier, trialEndsAt }: Subscription, now: number): Tier {
+  if (tier !== 'trial') return tier;
+  return trialEndsAt && now < Date.parse(trialEndsAt) ? 'trial' : 'free';
+}
+
+export function hasPremium(subscription: Subscription, now: number): boolean {
+  return tierAt(subscription, now) !== 'free';
+}
