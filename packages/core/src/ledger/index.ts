@@ -1,4 +1,5 @@
 export * from './account';
+export * from './balances';
 export * from './category';
 export * from './coverage';
 export * from './history';
