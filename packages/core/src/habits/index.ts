@@ -1,0 +1,4 @@
+export * from './draft';
+export * from './habit';
+export * from './qualifying';
+export * from './replay';
