@@ -1,0 +1,62 @@
+import { daysBetween, type Day } from '../calendar';
+import type { Category } from '../ledger';
+import type { Money } from '../money';
+
+export const GOAL_TYPES = ['save', 'reduce'] as const;
+
+export type GoalType = (typeof GOAL_TYPES)[number];
+
+/** How a save goal is measured: by what reaches linked savings accounts, or by income less spending. */
+export const SAVE_METHODS = ['savings', 'leftOver'] as const;
+
+export type SaveMethod = (typeof SAVE_METHODS)[number];
+
+export interface Goal {
+  id: string;
+  name: string;
+  type: GoalType;
+  /** Set on reduce goals only. */
+  category: Category | null;
+  /** Save: the amount to reach. Reduce: the monthly level to get down to. */
+  targetAmount: Money;
+  targetDate: Day;
+  /** A goal rests while this is not the member's main currency. */
+  currency: string;
+  createdAt: string;
+  /** The member's own day of `createdAt`. */
+  startDate: Day;
+  /** The largest `targetAmount` it has ever had. */
+  highestTarget: Money;
+  /** Reduce goals: the category's usual month, frozen at creation. */
+  baseline: Money | null;
+  /** Save goals: fixed once, as soon as there is an account to measure. */
+  method: SaveMethod | null;
+  /** Counts changes to the target, the latest of which was on `revisedOn`. */
+  revision: number;
+  revisedOn: Day;
+  closedOn: Day | null;
+}
+
+/** One goal at the end of one day, from what was known that day. */
+export interface GoalDay {
+  date: Day;
+  /** Save: progress so far, which may be negative. Reduce: the last 30 days' spending. */
+  amount: Money;
+  /** What `amount` is held against: the least for a save goal, the most for a reduce goal. */
+  needed: Money;
+  /** Null when it cannot be judged: too early, uncovered or past the deadline. */
+  onPace: boolean | null;
+}
+
+export function durationOf(goal: Goal): number {
+  return Math.max(1, daysBetween(goal.startDate, goal.targetDate));
+}
+
+export function daysLeft(goal: Goal, day: Day): number {
+  return Math.max(1, daysBetween(day, goal.targetDate));
+}
+
+export function isRunning(goal: Goal, day: Day): boolean {
+  const isClosed = goal.closedOn !== null && goal.closedOn < day;
+  return goal.startDate <= day && day <= goal.targetDate && !isClosed;
+}

@@ -1,0 +1,4 @@
+export * from './books';
+export * from './goal';
+export * from './pay';
+export * from './timeline';

@@ -1,0 +1,104 @@
+import {
+  addDays,
+  addMonths,
+  daysBetween,
+  eachMonth,
+  monthOf,
+  trailingDays,
+  type Day,
+  type DayRange,
+} from '../calendar';
+import { groupBy, isIncome, within, type Transaction } from '../ledger';
+import { median, roundMoney, total, type Money } from '../money';
+
+const PAY_WINDOW_DAYS = 110;
+const SHORTEST_CYCLE_DAYS = 6;
+export const LONGEST_CYCLE_DAYS = 38;
+// Wide enough for December's pay arriving before the holidays.
+const CYCLE_SPREAD = 0.45;
+const SMALLEST_PAY_SHARE = 0.4;
+
+export interface Payday {
+  date: Day;
+  deposit: Transaction;
+  /** The two deposits before it, oldest first. */
+  earlier: Transaction[];
+  /** The median of the three. */
+  usualPay: Money;
+  cycleDays: number;
+}
+
+/**
+ * The days on which the member's largest payer paid for at least the third time running at a steady
+ * interval. Each is judged on earlier rows only, so later data never moves one.
+ */
+export function findPaydays(rows: readonly Transaction[]): Payday[] {
+  const income = rows.filter(isIncome);
+  const days = new Set(income.map((row) => row.date));
+  return [...days].flatMap(
+    (day) =>
+      paydayOn(day, within(income, trailingDays(day, PAY_WINDOW_DAYS))) ?? [],
+  );
+}
+
+function paydayOn(day: Day, income: readonly Transaction[]): Payday | null {
+  const payer = [...groupBy(income, (row) => row.merchantKey).values()].reduce(
+    (largest, rows) => (total(rows) < total(largest) ? rows : largest),
+  );
+  if (payer[payer.length - 1]?.date !== day) return null;
+  const [first, second, deposit] = wages(payer).slice(-3);
+  if (!first || !second || deposit?.date !== day) return null;
+  const gaps = [
+    daysBetween(first.date, second.date),
+    daysBetween(second.date, day),
+  ];
+  const [shorter, longer] = [Math.min(...gaps), Math.max(...gaps)];
+  const cycleDays = Math.round((shorter + longer) / 2);
+  const isSteady =
+    cycleDays <= LONGEST_CYCLE_DAYS &&
+    longer - shorter <= longer * CYCLE_SPREAD;
+  if (!isSteady) return null;
+  const pays = [first, second, deposit].map((row) => -row.amount);
+  const usualPay = roundMoney(median(pays));
+  return { date: day, deposit, earlier: [first, second], usualPay, cycleDays };
+}
+
+/** Leaves out an employer's small repayments of expenses, and second deposits within one cycle. */
+function wages(deposits: readonly Transaction[]): Transaction[] {
+  const largestThree = deposits
+    .map((row) => -row.amount)
+    .sort((a, b) => b - a)
+    .slice(0, 3);
+  const floor = median(largestThree) * SMALLEST_PAY_SHARE;
+  const kept: Transaction[] = [];
+  for (const row of deposits) {
+    const last = kept[kept.length - 1];
+    const isApart =
+      !last || daysBetween(last.date, row.date) >= SHORTEST_CYCLE_DAYS;
+    if (-row.amount >= floor && isApart) kept.push(row);
+  }
+  return kept;
+}
+
+/** The completed pay cycles within `known`: payday to payday, or calendar months while pay is irregular. */
+export function payCycles(
+  paydays: readonly Payday[],
+  known: DayRange,
+): DayRange[] {
+  const monthStarts = eachMonth(
+    addMonths(monthOf(addDays(known.from, -1)), 1),
+    monthOf(known.to),
+  )
+    .map((month) => `${month}-01`)
+    .filter(
+      (day) => !within(paydays, trailingDays(day, LONGEST_CYCLE_DAYS)).length,
+    );
+  const starts = [
+    ...within(paydays, known).map(({ date }) => date),
+    ...monthStarts,
+  ].sort();
+  return starts.slice(1).map((next, index) => ({
+    from: starts[index] as Day,
+    to: addDays(next, -1),
+  }));
+}
