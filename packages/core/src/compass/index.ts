@@ -1,2 +1,3 @@
 export * from './pace';
 export * from './usualMonth';
+export * from './snapshot';

@@ -1,0 +1,4 @@
+export * from './bills';
+export * from './cadence';
+export * from './replacement';
+export * from './series';

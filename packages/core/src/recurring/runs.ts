@@ -1,0 +1,85 @@
+import { daysBetween } from '../calendar';
+import type { Transaction } from '../ledger';
+import { median } from '../money';
+import { SLACK_DAYS, snapCadence, type Cadence } from './cadence';
+import { haveOnePrice, latestOf, priceBands, samePrices } from './charges';
+
+export const MIN_CHARGES = 3;
+const MIN_CADENCE_DAYS = 6;
+/** A larger jump is more likely another purchase than a new price. */
+const MAX_PRICE_CHANGE = 0.5;
+
+/** Charges that came at a steady rhythm, oldest first. */
+export interface Run {
+  charges: Transaction[];
+  cadence: Cadence;
+}
+
+/** The runs among one merchant's charges: all of them, or else those at each price. */
+export function runsOf(charges: readonly Transaction[]): Run[] {
+  if (charges.length < MIN_CHARGES) return [];
+  const whole = latestRun(charges);
+  if (whole) return [whole];
+  const clusters = priceBands(charges).flatMap((band) =>
+    clusterRun(band) ? [band] : samePrices(band),
+  );
+  const claimed = new Set<readonly Transaction[]>();
+  return clusters.flatMap((cluster) => {
+    let run = claimed.has(cluster) ? null : clusterRun(cluster);
+    if (!run) return [];
+    for (const next of clusters) {
+      const longer: Run | null = claimed.has(next) ? null : repriced(run, next);
+      if (longer) claimed.add(next);
+      run = longer ?? run;
+    }
+    return [run];
+  });
+}
+
+// Among a busy merchant's many amounts, three evenly spaced by an odd interval are chance.
+function clusterRun(cluster: readonly Transaction[]): Run | null {
+  const run = latestRun(cluster);
+  return run?.cadence.name === 'other' ? null : run;
+}
+
+/** The run carried on at the price of `next`, when that price took over on schedule. */
+function repriced(run: Run, next: readonly Transaction[]): Run | null {
+  const last = latestOf(run.charges);
+  const first = next[0] as Transaction;
+  if (first.date <= last.date) return null;
+  if (Math.abs(first.amount / last.amount - 1) > MAX_PRICE_CHANGE) return null;
+  const longer = latestRun([...run.charges, ...next]);
+  return longer?.charges.includes(last) ? longer : null;
+}
+
+function latestRun(charges: readonly Transaction[]): Run | null {
+  const count = charges.length;
+  if (count < MIN_CHARGES) return null;
+  const gapBefore = (index: number): number =>
+    daysBetween(
+      (charges[index - 1] as Transaction).date,
+      (charges[index] as Transaction).date,
+    );
+  const latestGap = (gapBefore(count - 1) + gapBefore(count - 2)) / 2;
+  if (latestGap < MIN_CADENCE_DAYS) return null;
+  const gaps: number[] = [];
+  for (let index = count - 1; index > 0; index--) {
+    if (Math.abs(gapBefore(index) - latestGap) > SLACK_DAYS) break;
+    gaps.push(gapBefore(index));
+  }
+  const run = charges.slice(count - gaps.length - 1);
+  if (!holdsItsPrice(run)) return null;
+  return { charges: run, cadence: snapCadence(median(gaps)) };
+}
+
+// Either the latest three agree, or three did until the last one or two moved to a new price.
+function holdsItsPrice(run: readonly Transaction[]): boolean {
+  return [0, 1, 2].some((sinceChange) => {
+    const end = run.length - sinceChange;
+    return (
+      end >= MIN_CHARGES &&
+      haveOnePrice(run.slice(end - MIN_CHARGES, end)) &&
+      haveOnePrice(run.slice(end))
+    );
+  });
+}

@@ -1,0 +1,106 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { addDays, addMonths, dayInMonth } from '../calendar';
+import { aHistory, anAccount, aRow, dollars, SEEDED } from '../testing';
+import { dueDates, findSeries, wasReplaced } from '.';
+
+const charge = (date, amount = 9.99, more = {}) =>
+  aRow(date, amount, 'Mothlight TV', { category: 'subscriptions', ...more });
+const monthly = (amounts, day = 8) =>
+  amounts.map((amount, index) =>
+    charge(dayInMonth(addMonths('2026-01', index), day), amount),
+  );
+const until = (day, rows) => aHistory(rows, [anAccount('2020-01-01', day)]);
+
+test('three monthly charges give the next date and the amount', () => {
+  const history = until('2026-03-15', monthly([9.99, 9.99, 9.99]));
+  expect(findSeries(history)).toMatchObject([
+    {
+      amount: dollars(9.99),
+      cadence: { name: 'monthly' },
+      nextDates: ['2026-04-08', '2026-05-08', '2026-06-08'],
+    },
+  ]);
+});
+
+test('a bill late in the month keeps its day across short months', () => {
+  const days = fc.integer({ min: 1, max: 31 });
+  const starts = fc.integer({ min: 0, max: 30 });
+  fc.assert(
+    fc.property(days, starts, (day, start) => {
+      const dates = [0, 1, 2, 3, 4, 5].map((index) =>
+        dayInMonth(addMonths('2026-01', start + index), day),
+      );
+      const rows = dates.slice(0, 3).map((date) => charge(date));
+      const [series] = findSeries(until(dates[2], rows));
+      expect(series.nextDates).toEqual(dates.slice(3));
+    }),
+    { ...SEEDED, numRuns: 500 },
+  );
+});
+
+test('a charge pushed into the next month does not move the day', () => {
+  const rows = ['2026-03-31', '2026-04-30', '2026-06-01'].map((d) => charge(d));
+  const [series] = findSeries(until('2026-06-02', rows));
+  expect(series.nextDates[0]).toBe('2026-06-30');
+});
+
+test.each([
+  ['two charges', monthly([9.99, 9.99])],
+  ['amounts over 10% apart', monthly([10, 11.01, 10])],
+  ['uneven gaps', ['01-08', '02-04', '03-10'].map((d) => charge(`2026-${d}`))],
+  ['daily visits', ['03-08', '03-09', '03-10'].map((d) => charge(`2026-${d}`))],
+  [
+    'a pending third charge',
+    [...monthly([9.99, 9.99]), charge('2026-03-08', 9.99, { pending: true })],
+  ],
+])('%s make no series', (_, rows) => {
+  expect(findSeries(until('2026-03-15', rows))).toEqual([]);
+});
+
+test('a weekly series lists every occurrence', () => {
+  const rows = [0, 7, 14].map((days) => charge(addDays('2026-03-02', days)));
+  const [series] = findSeries(until('2026-03-17', rows));
+  expect(dueDates(series, { from: '2026-03-17', to: '2026-04-06' })).toEqual([
+    '2026-03-23',
+    '2026-03-30',
+    '2026-04-06',
+  ]);
+});
+
+test.each([1, 2, 3])('a series survives %i charges at a new price', (count) => {
+  const rows = monthly([10, 10, 10, ...Array(count).fill(13)]);
+  const last = rows[rows.length - 1].date;
+  const kept = { id: rows[0].id, amount: dollars(13), charges: rows };
+  expect(findSeries(until(last, rows))).toMatchObject([kept]);
+
+  const beside = monthly(Array(3 + count).fill(2.99), 3);
+  expect(findSeries(until(last, [...rows, ...beside]))).toMatchObject([
+    { amount: dollars(2.99) },
+    kept,
+  ]);
+});
+
+test('a series lapses after two covered misses, and not over a gap', () => {
+  const rows = monthly([9.99, 9.99, 9.99]);
+  expect(findSeries(until('2026-05-10', rows))).toMatchObject([
+    { missed: ['2026-04-08'], lapsedOn: null },
+  ]);
+  expect(findSeries(until('2026-05-11', rows))).toMatchObject([
+    { lapsedOn: '2026-05-11', nextDates: [] },
+  ]);
+  const coverage = [
+    { from: '2026-01-01', to: '2026-03-31' },
+    { from: '2026-06-01', to: '2026-06-02' },
+  ];
+  const gapped = aHistory(rows, [anAccount('', '', { coverage })]);
+  expect(findSeries(gapped)).toMatchObject([{ missed: [], lapsedOn: null }]);
+});
+
+test('a new subscription in its place replaces a lapsed one', () => {
+  const rows = monthly([9.99, 9.99, 9.99]);
+  const rival = aRow('2026-04-02', 8, 'Reel', { category: 'subscriptions' });
+  const replaced = (history) => wasReplaced(findSeries(history)[0], history);
+  expect(replaced(until('2026-06-01', rows))).toBe(false);
+  expect(replaced(until('2026-06-01', [...rows, rival]))).toBe(true);
+});
