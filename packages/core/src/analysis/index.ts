@@ -1,0 +1,3 @@
+export * from './drift';
+export * from './historicalAverage';
+export * from './unusual';
