@@ -1,0 +1,113 @@
+import {
+  addDays,
+  coversDay,
+  overlapOf,
+  type Day,
+  type DayRange,
+} from '../calendar';
+import { wordsOf } from '../merchants';
+import { bankDate, type LedgerRow } from './ledger';
+import { Matching, nearestOffset } from './matching';
+
+const MAX_POSTING_DELAY_DAYS = 4;
+const SHORTEST_TELLING_NAME = 4;
+/** This many rows that agree show that two files are layouts of one account. */
+const CONVINCING_ROWS = 3;
+const CONVINCING_SHARE = 0.8;
+
+/** The days on which each side lists its rows in full. */
+export interface Listed {
+  known: readonly DayRange[];
+  arriving: DayRange;
+}
+
+const posted = (row: LedgerRow): boolean => !row.pending;
+const dayAndAmount = (day: Day, row: LedgerRow): string =>
+  `${day} ${row.amount}`;
+const bankKey = (row: LedgerRow): string => dayAndAmount(bankDate(row), row);
+
+/** The same day, amount and text. Each occurrence pairs once, so two identical coffees stay two. */
+export function matchIdentical(matching: Matching): void {
+  matching.apply({
+    keyOf: (row) => `${bankKey(row)} ${row.pending} ${row.description}`,
+  });
+  matching.apply({
+    known: (row) => row.hold !== undefined,
+    arriving: (row) => row.pending,
+    keyOf: ({ date, amount, description, hold }) =>
+      `${date} ${hold?.amount ?? amount} ${hold?.description ?? description}`,
+  });
+}
+
+/** The same transactions in another layout: CSV after OFX, a cut-off name, or our own export. */
+export function matchReworded(matching: Matching, listed: Listed): void {
+  const accepts = (known: LedgerRow, arriving: LedgerRow): boolean =>
+    known.pending === arriving.pending && readAlike(known, arriving);
+  const inBoth = overlapOf(listed.known, [listed.arriving]);
+  matching.apply({ keyOf: bankKey, accepts });
+  // Our export gives the purchase date, where the bank gave the posting date.
+  matching.apply({
+    known: (row) => row.postedOn !== undefined,
+    keyOf: (row) => dayAndAmount(row.date, row),
+    accepts,
+  });
+  const missing = (row: LedgerRow): boolean =>
+    posted(row) && coversDay(inBoth, bankDate(row));
+  // Once the layouts are seen to date rows differently, rows at the files' edges may have moved too.
+  if (matchRedated(matching, missing) >= CONVINCING_ROWS) {
+    matchRedated(matching, posted);
+  }
+  matchRenamed(matching, missing);
+}
+
+// One layout gives the purchase date and the other the posting date.
+function matchRedated(
+  matching: Matching,
+  eligible: (row: LedgerRow) => boolean,
+): number {
+  return matching.apply({
+    known: eligible,
+    arriving: eligible,
+    keyOf: bankKey,
+    attempts: 2 * MAX_POSTING_DELAY_DAYS,
+    lookUp: (row, attempt) =>
+      dayAndAmount(addDays(row.date, nearestOffset(attempt + 1)), row),
+    accepts: (known, arriving) =>
+      readAlike(known, arriving) &&
+      (known.bankId && arriving.bankId
+        ? known.bankId === arriving.bankId
+        : known.bankId !== arriving.bankId ||
+          known.description !== arriving.description),
+  });
+}
+
+// Unrelated texts are one transaction only when nearly all that the files disagree on lines up by day and amount.
+function matchRenamed(
+  matching: Matching,
+  missing: (row: LedgerRow) => boolean,
+): void {
+  const rule = { known: missing, arriving: missing, keyOf: bankKey };
+  const agreeing = new Matching(matching.known, matching.arriving).apply(rule);
+  const disputed = matching.known.filter(missing).length;
+  const convincing =
+    agreeing + matching.pairs.size >= CONVINCING_ROWS &&
+    agreeing >= disputed * CONVINCING_SHARE;
+  if (convincing) matching.apply(rule);
+}
+
+/** True when both rows name one merchant, or one's text holds the other's name. */
+export function readAlike(a: LedgerRow, b: LedgerRow): boolean {
+  if (a.merchantKey === b.merchantKey) {
+    return a.merchantKey !== '' || letters(a) === letters(b);
+  }
+  return mentions(a, b) || mentions(b, a);
+}
+
+function letters(row: LedgerRow): string {
+  return wordsOf(row.description).join('');
+}
+
+function mentions(row: LedgerRow, other: LedgerRow): boolean {
+  const name = other.merchantKey.replaceAll(' ', '');
+  return name.length >= SHORTEST_TELLING_NAME && letters(row).includes(name);
+}

@@ -1,0 +1,114 @@
+import {
+  addDays,
+  covers,
+  coversDay,
+  laterDay,
+  type Day,
+  type DayRange,
+} from '../calendar';
+import { readAlike } from './duplicates';
+import type { LedgerRow } from './ledger';
+import type { Matching } from './matching';
+
+const POSTS_WITHIN_DAYS = 7;
+const MAX_TIP_PERCENT = 30;
+
+const isPending = (row: LedgerRow): boolean => row.pending;
+const neverHeld = (row: LedgerRow): boolean => !row.pending && !row.hold;
+
+/** Pairs pending rows with their posted versions, whichever of the two arrived first. */
+export function matchHolds(
+  matching: Matching,
+  settledIds: ReadonlyMap<LedgerRow, string>,
+): void {
+  const settling = { known: isPending, arriving: neverHeld };
+  matching.apply({
+    known: (row) => row.pending && row.bankId !== undefined,
+    arriving: (row) => settledIds.has(row),
+    keyOf: (row) => row.bankId ?? '',
+    lookUp: (row) => settledIds.get(row) ?? '',
+  });
+  matching.apply({
+    ...settling,
+    keyOf: (row) => row.bankId ?? '',
+    accepts: (hold, row) =>
+      hold.bankId !== undefined &&
+      readAlike(hold, row) &&
+      row.date >= hold.date &&
+      row.date <= addDays(hold.date, POSTS_WITHIN_DAYS),
+  });
+  // Equal amounts go first, so that a tip never claims another visit's charge.
+  for (const tipPercent of [0, MAX_TIP_PERCENT]) {
+    const byDay = {
+      keyOf: (row: LedgerRow) => row.date,
+      attempts: POSTS_WITHIN_DAYS + 1,
+    };
+    matching.apply({
+      ...byDay,
+      known: isPending,
+      arriving: (row) => !row.pending && !settledIds.has(row),
+      lookUp: (row, days) => addDays(row.date, -days),
+      accepts: (hold, row) => settles(row, hold, tipPercent),
+    });
+    matching.apply({
+      ...byDay,
+      known: neverHeld,
+      arriving: isPending,
+      lookUp: (hold, days) => addDays(hold.date, days),
+      accepts: (row, hold) => settles(row, hold, tipPercent),
+    });
+  }
+}
+
+function settles(row: LedgerRow, hold: LedgerRow, tipPercent: number): boolean {
+  const charged = row.amount * Math.sign(hold.amount);
+  const held = Math.abs(hold.amount);
+  return (
+    charged >= held &&
+    charged * 100 <= held * (100 + tipPercent) &&
+    readAlike(row, hold)
+  );
+}
+
+/** One row for both: the bank's facts from `posted`, the purchase date from `hold`, the id and edits from `kept`. */
+export function settleHold(
+  hold: LedgerRow,
+  posted: LedgerRow,
+  kept: LedgerRow,
+): LedgerRow {
+  const { amount, description, uploads } = hold;
+  return {
+    ...posted,
+    id: kept.id,
+    userCategory: kept.userCategory,
+    userTransfer: kept.userTransfer,
+    excluded: kept.excluded,
+    date: hold.date,
+    ...(posted.date !== hold.date && { postedOn: posted.date }),
+    hold: { amount, description, uploads },
+  };
+}
+
+/** True when a source that covers the hold's day and has newer rows no longer lists it. */
+export function isWithdrawn(
+  hold: LedgerRow,
+  covered: readonly DayRange[],
+  lastRow: Day,
+): boolean {
+  return coversDay(covered, hold.date) && lastRow > listedThrough(hold);
+}
+
+/** True when the account is known past the last day on which the hold could have posted. */
+export function hasLapsed(
+  hold: LedgerRow,
+  coverage: readonly DayRange[],
+  lastRow: Day,
+): boolean {
+  const lastChance = addDays(hold.date, POSTS_WITHIN_DAYS);
+  const to = addDays(laterDay(lastChance, listedThrough(hold)), 1);
+  return lastRow >= to && covers(coverage, { from: hold.date, to });
+}
+
+function listedThrough(hold: LedgerRow): Day {
+  return hold.listedThrough ?? hold.date;
+}

@@ -1,0 +1,99 @@
+import {
+  coversDay,
+  laterDay,
+  overlapOf,
+  type Day,
+  type DayRange,
+} from '../calendar';
+import type { Account } from '../ledger';
+import { matchIdentical, matchReworded } from './duplicates';
+import { hasLapsed, isWithdrawn, matchHolds, settleHold } from './holds';
+import { bankDate, type LedgerRow } from './ledger';
+import { Matching } from './matching';
+import { coverageOf, spanOf } from './period';
+
+export interface Arrival {
+  uploadId: string;
+  period: DayRange;
+  rows: readonly LedgerRow[];
+  /** For each posted row that says so, the bank's id of the hold that it settles. */
+  settledIds: ReadonlyMap<LedgerRow, string>;
+}
+
+export interface Merged {
+  kept: LedgerRow[];
+  added: LedgerRow[];
+  /** Pending rows that have now posted. */
+  posted: number;
+}
+
+/** Joins one delivery to the rows that its account already holds. */
+export function mergeRows(
+  account: Account,
+  known: readonly LedgerRow[],
+  { uploadId, period, rows, settledIds }: Arrival,
+): Merged {
+  const span = spanOf(rows.map((row) => row.date)) ?? period;
+  const lastKnown = known.map(bankDate).reduce(laterDay, '');
+  for (const row of rows) if (row.pending) row.listedThrough = span.to;
+
+  const matching = new Matching(known, rows);
+  matchIdentical(matching);
+  matchReworded(matching, {
+    known: overlapOf(account.coverage, [{ from: '', to: lastKnown }]),
+    arriving: span,
+  });
+  matchHolds(matching, settledIds);
+
+  const coverage = coverageOf([...account.coverage, period]);
+  const lastRow = laterDay(lastKnown, span.to);
+  const isGone = (hold: LedgerRow): boolean =>
+    isWithdrawn(hold, [period], span.to) ||
+    hasLapsed(hold, coverage, lastRow) ||
+    // A feed's newest answer is the truth, even when it has no newer rows.
+    (hold.uploads.includes(uploadId) && coversDay([period], hold.date));
+  const isStale = (hold: LedgerRow): boolean =>
+    isWithdrawn(hold, account.coverage, lastKnown) ||
+    hasLapsed(hold, coverage, lastRow);
+
+  const kept: LedgerRow[] = [];
+  let posted = 0;
+  for (const row of known) {
+    const twin = matching.pairs.get(row);
+    if (twin) kept.push(seenAgain(row, twin, uploadId, span.to));
+    else if (!row.pending || !isGone(row)) kept.push(row);
+    if (twin && row.pending && !twin.pending) posted++;
+  }
+  const added = matching.arriving.filter(
+    (row) => !row.pending || !isStale(row),
+  );
+  return { kept, added, posted };
+}
+
+function seenAgain(
+  row: LedgerRow,
+  twin: LedgerRow,
+  uploadId: string,
+  lastRow: Day,
+): LedgerRow {
+  if (row.pending && !twin.pending) return settleHold(row, twin, row);
+  if (twin.pending && !row.pending) {
+    if (!row.hold) return settleHold(twin, row, row);
+    const hold = withUpload(row.hold, uploadId);
+    return hold === row.hold ? row : { ...row, hold };
+  }
+  const listed = row.listedThrough !== undefined && row.listedThrough < lastRow;
+  return withUpload(
+    listed ? { ...row, listedThrough: lastRow } : row,
+    uploadId,
+  );
+}
+
+function withUpload<Item extends { uploads: readonly string[] }>(
+  item: Item,
+  uploadId: string,
+): Item {
+  return item.uploads.includes(uploadId)
+    ? item
+    : { ...item, uploads: [...item.uploads, uploadId] };
+}

@@ -1,0 +1,62 @@
+import { daysBetween } from '../calendar';
+import type { Category } from '../ledger';
+import type { LedgerRow } from './ledger';
+
+const RETURN_WITHIN_DAYS = 180;
+const PURCHASES_CONSIDERED = 60;
+const NOT_PURCHASES: readonly Category[] = ['people', 'cash', 'transfer'];
+
+/** From each inflow that gives money back to the purchase that it returns in full, or to null. */
+export function findRefunds(
+  rows: readonly LedgerRow[],
+): Map<LedgerRow, LedgerRow | null> {
+  const purchases = new Map<string, LedgerRow[]>();
+  for (const row of rows) {
+    if (mayBeRefund(row)) purchases.set(row.merchantKey, []);
+  }
+  const refunds = new Map<LedgerRow, LedgerRow | null>();
+  // A file may list a day's refund before its purchase, so a day's inflows wait for the day's end.
+  let waiting: LedgerRow[] = [];
+  const closeDay = (): void => {
+    for (const inflow of waiting) {
+      const bought = purchases.get(inflow.merchantKey) ?? [];
+      const recent = bought
+        .slice(-PURCHASES_CONSIDERED)
+        .filter((row) => isReturnable(row, inflow))
+        .reverse();
+      const returned = recent.find((row) => row.amount + inflow.amount === 0);
+      if (returned) bought.splice(bought.lastIndexOf(returned), 1);
+      // More than was spent there is no refund: the shop may be the employer.
+      const spent = recent.reduce((sum, row) => sum + row.amount, 0);
+      if (spent + inflow.amount >= 0) refunds.set(inflow, returned ?? null);
+    }
+    waiting = [];
+  };
+  for (const row of rows) {
+    if (waiting[0] && waiting[0].date !== row.date) closeDay();
+    if (mayBeRefund(row)) waiting.push(row);
+    else if (isPurchase(row)) purchases.get(row.merchantKey)?.push(row);
+  }
+  closeDay();
+  return refunds;
+}
+
+function mayBeRefund(row: LedgerRow): boolean {
+  if (row.amount >= 0 || row.merchantKey === '') return false;
+  return row.found === 'refund' || (row.found === 'other' && !row.trait);
+}
+
+function isPurchase(row: LedgerRow): boolean {
+  return (
+    row.amount > 0 &&
+    row.trait !== 'transferWording' &&
+    !NOT_PURCHASES.includes(row.found)
+  );
+}
+
+function isReturnable(purchase: LedgerRow, inflow: LedgerRow): boolean {
+  return (
+    purchase.currency === inflow.currency &&
+    daysBetween(purchase.date, inflow.date) <= RETURN_WITHIN_DAYS
+  );
+}
