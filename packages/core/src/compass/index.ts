@@ -1,3 +1,4 @@
 export * from './pace';
-export * from './usualMonth';
+export * from './reading';
 export * from './snapshot';
+export * from './usualMonth';

@@ -1,5 +1,5 @@
 import { dayOfMonth, daysInMonth, monthOf, type Day } from '../calendar';
-import { roundMoney, type Money } from '../money';
+import { money, roundMoney, type Money } from '../money';
 import type { UsualMonth } from './usualMonth';
 
 export const COMPASS_STATES = ['on_track', 'drifting', 'off_course'] as const;
@@ -30,4 +30,19 @@ export function paceOf(spent: Money, usual: UsualMonth, day: Day): Pace | null {
     ratio: Number(actual) / Number(expected),
     expected: roundMoney(Number(expected) / (usual.over * days)),
   };
+}
+
+/** True when a whole month's `total` is at most `percent` of the usual month. */
+export function isWithinPercent(
+  total: number,
+  usual: UsualMonth,
+  percent: number,
+): boolean {
+  return total <= limitOf(usual, percent);
+}
+
+/** The most that a month may cost and still be within `percent` of the usual one. */
+export function limitOf(usual: UsualMonth, percent: number): Money {
+  const scaled = BigInt(usual.spent) * BigInt(usual.times * percent);
+  return money(Number(scaled / BigInt(usual.over * 100)));
 }

@@ -1,6 +1,9 @@
-import type { Day } from '../calendar';
+import { eachDay, type Day, type DayRange } from '../calendar';
+import type { History } from '../ledger';
 import type { Money } from '../money';
-import type { CompassState } from './pace';
+import type { SeriesDecision } from '../recurring';
+import { isWithinPercent, ON_TRACK_PERCENT, type CompassState } from './pace';
+import { compassReader, isRated, type Reading } from './reading';
 
 /** The compass at the end of one covered day, from only what was known that day. */
 export interface Snapshot {
@@ -16,4 +19,41 @@ export interface Snapshot {
   high: Money | null;
   /** The dial warns, but the month is heading for its usual total. */
   calm: boolean;
+}
+
+export function isCalm(reading: Reading): boolean {
+  return (
+    isRated(reading) &&
+    reading.pace.state !== 'on_track' &&
+    isWithinPercent(reading.outlook.forecast, reading.usual, ON_TRACK_PERCENT)
+  );
+}
+
+export function snapshotOf(reading: Reading): Snapshot {
+  const { day, spent, usual, pace, outlook } = reading;
+  return {
+    date: day,
+    state: pace?.state ?? null,
+    ratio: pace?.ratio ?? null,
+    spent,
+    average: usual?.average ?? null,
+    forecast: outlook?.forecast ?? null,
+    low: outlook?.low ?? null,
+    high: outlook?.high ?? null,
+    calm: isCalm(reading),
+  };
+}
+
+/** One for each covered day of `range`. */
+export function snapshotsOver(
+  history: History,
+  range: DayRange,
+  decisions: readonly SeriesDecision[] = [],
+): Snapshot[] {
+  if (range.from > range.to) return [];
+  const read = compassReader(history, range, decisions);
+  return eachDay(range).flatMap((day) => {
+    const reading = read(day);
+    return reading ? snapshotOf(reading) : [];
+  });
 }

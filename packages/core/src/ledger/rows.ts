@@ -40,10 +40,11 @@ export function through<Row extends Dated>(
   rows: readonly Row[],
   last: Day,
 ): Row[] {
-  return rows.slice(
-    0,
-    countWhile(rows, (date) => date <= last),
-  );
+  return rows.slice(0, countThrough(rows, last));
+}
+
+export function countThrough(rows: readonly Dated[], last: Day): number {
+  return countWhile(rows, (date) => date <= last);
 }
 
 export function byDate(a: Dated, b: Dated): number {

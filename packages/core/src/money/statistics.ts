@@ -4,13 +4,22 @@ export function mean(values: readonly number[]): number {
   return values.reduce((sum, value) => sum + value, 0) / values.length;
 }
 
-/** `share` runs from 0 to 1. Interpolates between neighbours. */
+/** Each share runs from 0 to 1. Interpolates between neighbours. */
+export function percentiles(
+  values: readonly number[],
+  shares: readonly number[],
+): number[] {
+  const sorted = new Float64Array(values).sort();
+  return shares.map((share) => {
+    const position = (sorted.length - 1) * share;
+    const below = sorted[Math.floor(position)] ?? 0;
+    const above = sorted[Math.ceil(position)] ?? 0;
+    return below + (above - below) * (position - Math.floor(position));
+  });
+}
+
 export function percentile(values: readonly number[], share: number): number {
-  const sorted = Float64Array.from(values).sort();
-  const position = (sorted.length - 1) * share;
-  const below = sorted[Math.floor(position)] ?? 0;
-  const above = sorted[Math.ceil(position)] ?? 0;
-  return below + (above - below) * (position - Math.floor(position));
+  return percentiles(values, [share])[0] as number;
 }
 
 export function median(values: readonly number[]): number {

@@ -1,64 +1,136 @@
-import { addDays, daysBetween, trailingDays, type Day } from '../calendar';
+import { addDays, laterDay, type Day, type DayRange } from '../calendar';
 import {
   categoryOf,
+  groupBy,
+  countThrough,
+  byDate,
   within,
   type Category,
-  type History,
   type Transaction,
 } from '../ledger';
 import { roundMoney, type Money } from '../money';
-import { MONTHLY, scheduleOf } from './cadence';
-import {
-  chargesByMerchant,
-  haveOnePrice,
-  latestOf,
-  medianAmount,
-} from './charges';
+import { billCadence, RHYTHM_CHARGES } from './billRhythm';
+import { scheduleOf } from './cadence';
+import { isNearAmount, latestOf, medianAmount, samePrices } from './charges';
+import { decisionFor, type SeriesDecision } from './decision';
+import { MIN_CHARGES } from './runs';
 
-const MIN_GAP_DAYS = 24;
-const MAX_GAP_DAYS = 38;
-export const BILL_GRACE_DAYS = 7;
-const LOOK_BACK_DAYS = 200;
+const GRACE_DAYS = 7;
 
-/** A monthly charge of any amount: looser than a series, since a forecast must expect the power bill too. */
+/** A bill as one month sees it. `charges` and `paidOn` may run past the day being judged. */
 export interface Bill {
   merchantKey: string;
   merchantName: string;
   category: Category;
-  /** The latest two or three, oldest first. */
-  charges: readonly Transaction[];
   amount: Money;
-  /** May be up to seven days past. */
-  nextDate: Day;
+  /** The month's first day, or the day of the charge that showed it to be a bill. */
+  knownFrom: Day;
+  /** Empty for a bill that has ended, whose old charges still say nothing about habits. */
+  dueOn: Day[];
+  paidOn: Day[];
+  charges: readonly Transaction[];
 }
 
-/** The bills that are alive at the end of `day`. */
-export function findBills(history: History, day: Day): Bill[] {
-  const recent = within(history.spending, trailingDays(day, LOOK_BACK_DAYS));
-  return chargesByMerchant(recent)
-    .map((charges) => charges.slice(-3))
-    .filter(isMonthly)
-    .map(billOf)
-    .filter((bill) => addDays(bill.nextDate, BILL_GRACE_DAYS) >= day);
+export interface DueBill {
+  bill: Bill;
+  /** Up to seven days past, for a late one. */
+  date: Day;
 }
 
-function isMonthly(charges: readonly Transaction[]): boolean {
-  const isSpaced = charges.slice(1).every((charge, index) => {
-    const gap = daysBetween((charges[index] as Transaction).date, charge.date);
-    return gap >= MIN_GAP_DAYS && gap <= MAX_GAP_DAYS;
-  });
-  if (!isSpaced || charges.length < 2) return false;
-  return charges.length > 2 || haveOnePrice(charges);
+/** What is still to be paid after `day`, soonest first. */
+export function stillDue(bills: readonly Bill[], day: Day): DueBill[] {
+  const lapsedBefore = addDays(day, -GRACE_DAYS);
+  const due: DueBill[] = [];
+  for (const bill of bills) {
+    bill.dueOn.forEach((date, index) => {
+      const paid = bill.paidOn[index];
+      if (date >= lapsedBefore && !(paid && paid <= day)) {
+        due.push({ bill, date });
+      }
+    });
+  }
+  return due.sort(byDate);
 }
 
-function billOf(charges: readonly Transaction[]): Bill {
-  const last = latestOf(charges);
-  return {
-    merchantKey: last.merchantKey,
-    merchantName: last.merchantName ?? last.description,
-    category: categoryOf(last),
-    charges,
-    amount: roundMoney(medianAmount(charges)),
-    nextDate: scheduleOf(charges, MONTHLY)(1),
+/** Indexes `spending` once, to give the bills of any month from the charges that came before. */
+export function billFinder(
+  spending: readonly Transaction[],
+  start: Day,
+  decisions: readonly SeriesDecision[],
+): (month: DayRange) => Bill[] {
+  const merchants = [...groupBy(spending, (row) => row.merchantKey)]
+    .filter(([key]) => key !== '')
+    .map(([, all]) => ({
+      all,
+      prices:
+        all.length > MIN_CHARGES
+          ? samePrices(all).filter(({ length }) => length >= MIN_CHARGES)
+          : [],
+    }));
+
+  function billOf(
+    charges: readonly Transaction[],
+    all: readonly Transaction[],
+    month: DayRange,
+    judgedOn: Day,
+  ): Bill | null {
+    const latest = latestPosted(charges, judgedOn);
+    if (latest.length < (charges === all ? 1 : MIN_CHARGES)) return null;
+    const status = decisionFor(decisions, charges)?.status;
+    const isConfirmed = status === 'confirmed';
+    const cadence = billCadence(latest, { start, isConfirmed });
+    if (!cadence || status === 'ignored') return null;
+
+    const last = latestOf(latest);
+    const amount = roundMoney(medianAmount(latest.slice(-MIN_CHARGES)));
+    const lapsedBefore = addDays(month.from, -GRACE_DAYS);
+    const schedule = scheduleOf(latest, cadence);
+    const isAlive = schedule(1) >= lapsedBefore;
+    if (!isAlive && (charges !== all || latest.length < MIN_CHARGES)) {
+      return null;
+    }
+    const dueOn: Day[] = [];
+    for (let nth = 1; isAlive && schedule(nth) <= month.to; nth++) {
+      dueOn.push(schedule(nth));
+    }
+    return {
+      merchantKey: last.merchantKey,
+      merchantName: last.merchantName ?? last.description,
+      category: categoryOf(last),
+      amount,
+      knownFrom: laterDay(judgedOn, month.from),
+      dueOn,
+      paidOn: within(all, { from: addDays(judgedOn, 1), to: month.to })
+        .filter((row) => charges === all || isNearAmount(row.amount, amount))
+        .map((row) => row.date),
+      charges,
+    };
+  }
+
+  return (month) => {
+    const eve = addDays(month.from, -1);
+    return merchants.flatMap(({ all, prices }) => {
+      const whole = billOf(all, all, month, eve);
+      if (whole) return whole;
+      const priced = prices.flatMap(
+        (charges) => billOf(charges, all, month, eve) ?? [],
+      );
+      if (priced.length > 0) return priced;
+      const [first] = within(all, month);
+      return (first && billOf(all, all, month, first.date)) ?? [];
+    });
   };
+}
+
+function latestPosted(
+  charges: readonly Transaction[],
+  day: Day,
+): Transaction[] {
+  const latest: Transaction[] = [];
+  let index = countThrough(charges, day);
+  while (index > 0 && latest.length < RHYTHM_CHARGES) {
+    const charge = charges[--index] as Transaction;
+    if (!charge.pending) latest.unshift(charge);
+  }
+  return latest;
 }

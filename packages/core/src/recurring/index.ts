@@ -2,3 +2,4 @@ export * from './bills';
 export * from './cadence';
 export * from './replacement';
 export * from './series';
+export * from './decision';

@@ -1,0 +1,99 @@
+import {
+  covers,
+  coversDay,
+  monthOf,
+  monthToDate,
+  type Day,
+  type DayRange,
+} from '../calendar';
+import { isSpending, type Account, type History } from '../ledger';
+import type { Money } from '../money';
+import type { SeriesDecision } from '../recurring';
+import { groundworkOver, type Groundwork, type Prepare } from './groundwork';
+import { outlookOn, type Outlook } from './outlook';
+import { paceOf, type Pace } from './pace';
+import { usualMonth, type UsualMonth } from './usualMonth';
+
+/** Everything the compass knows at the end of one day. */
+export interface Reading {
+  day: Day;
+  /** The history as it was known on `day`. */
+  known: History;
+  spent: Money;
+  /** Null while learning. */
+  usual: UsualMonth | null;
+  /** Also null when days of this month are missing, since `spent` is then too low. */
+  outlook: Outlook | null;
+  /** Also null when nothing is usually spent. */
+  pace: Pace | null;
+}
+
+export interface RatedReading extends Reading {
+  usual: UsualMonth;
+  outlook: Outlook;
+  pace: Pace;
+}
+
+export function isRated(reading: Reading): reading is RatedReading {
+  return reading.pace !== null;
+}
+
+/** Null for a day that is not covered. */
+export type CompassReader = (day: Day) => Reading | null;
+
+/** Reads days of `range`, each from only what was known on it. Days of one month share their preparation. */
+export function compassReader(
+  history: History,
+  range: DayRange,
+  decisions: readonly SeriesDecision[] = [],
+): CompassReader {
+  const preparers = new Map<string, Prepare>();
+  const months = new Map<string, { usual: UsualMonth; work: Groundwork }>();
+
+  function prepare(known: History, day: Day): Groundwork {
+    const key = idsOf(known.omittedAccounts);
+    let preparer = preparers.get(key);
+    if (!preparer) {
+      const omitted = new Set(known.omittedAccounts.map(({ id }) => id));
+      const spending =
+        key === idsOf(history.omittedAccounts)
+          ? history.spending
+          : history.transactions.filter(
+              (row) => isSpending(row) && !omitted.has(row.accountId),
+            );
+      preparer = groundworkOver(spending, decisions, range);
+      preparers.set(key, preparer);
+    }
+    return preparer(known.covered, day);
+  }
+
+  return (day) => {
+    const known = history.on(day);
+    if (!coversDay(known.covered, day)) return null;
+    const soFar = monthToDate(day);
+    const spent = known.spentIn(soFar);
+    const key = `${monthOf(day)} ${idsOf(known.activeAccounts)}/${idsOf(known.omittedAccounts)}`;
+    const shared = months.get(key);
+    // With three full months behind it, the usual month holds until the next one starts.
+    const usual =
+      shared?.usual.early === false ? shared.usual : usualMonth(known, day);
+    if (!usual || !covers(known.covered, soFar)) {
+      return { day, known, spent, usual, outlook: null, pace: null };
+    }
+    const work = shared?.work ?? prepare(known, day);
+    if (!shared) months.set(key, { usual, work });
+    const outlook = outlookOn(work, usual, spent, day);
+    return {
+      day,
+      known,
+      spent,
+      usual,
+      outlook,
+      pace: paceOf(spent, usual, day),
+    };
+  };
+}
+
+function idsOf(accounts: readonly Account[]): string {
+  return accounts.map(({ id }) => id).join();
+}
