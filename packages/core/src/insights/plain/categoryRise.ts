@@ -1,0 +1,69 @@
+import { historicalAverage } from '../../analysis';
+import { dayOfMonth, monthToDate, type Day } from '../../calendar';
+import {
+  categoryOf,
+  FLEXIBLE_CATEGORIES,
+  within,
+  type Category,
+  type History,
+} from '../../ledger';
+import { sumMoney, type Money } from '../../money';
+import type { Finding } from './finding';
+
+/** Bills are left out: a few days' difference in when they leave is no change. */
+const EVERYDAY_CATEGORIES: readonly Category[] = [
+  ...FLEXIBLE_CATEGORIES,
+  'transport',
+  'cash',
+];
+const FIRST_DAY = 7;
+const RISE = 1.3;
+const LEAST_SHARE_OF_MONTH = 0.03;
+const MIN_PURCHASES = 3;
+
+export interface CategoryRiseFacts {
+  rule: 'categoryRise';
+  category: Category;
+  through: Day;
+  spent: Money;
+  usual: Money;
+  purchases: number;
+}
+
+/** Categories well above their historical average for the same days, even without their largest purchase. */
+export function categoryRise(
+  history: History,
+  day: Day,
+): Finding<CategoryRiseFacts>[] {
+  if (dayOfMonth(day) < FIRST_DAY) return [];
+  const { months, categories } = historicalAverage(history, day);
+  if (months.length === 0) return [];
+  const leastRise =
+    sumMoney(categories.map(({ average }) => average)) * LEAST_SHARE_OF_MONTH;
+  const thisMonth = within(history.spending, monthToDate(day));
+  return categories
+    .filter(
+      ({ category, spent, averageToDate }) =>
+        EVERYDAY_CATEGORIES.includes(category) &&
+        spent >= averageToDate * RISE &&
+        spent - averageToDate >= leastRise,
+    )
+    .sort((a, b) => b.spent - b.averageToDate - (a.spent - a.averageToDate))
+    .flatMap(({ category, spent, averageToDate: usual }) => {
+      const rows = thisMonth.filter((row) => categoryOf(row) === category);
+      const largest = rows.reduce((most, row) => Math.max(most, row.amount), 0);
+      if (rows.length < MIN_PURCHASES || spent - largest <= usual) return [];
+      return {
+        subject: category,
+        facts: {
+          rule: 'categoryRise',
+          category,
+          through: day,
+          spent,
+          usual,
+          purchases: rows.length,
+        },
+        rows,
+      };
+    });
+}

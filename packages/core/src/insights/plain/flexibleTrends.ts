@@ -1,0 +1,45 @@
+import { historicalAverage } from '../../analysis';
+import { covers, trailingDays, type Day } from '../../calendar';
+import {
+  categoryOf,
+  FLEXIBLE_CATEGORIES,
+  groupBy,
+  within,
+  type Category,
+  type History,
+  type Transaction,
+} from '../../ledger';
+import { sumMoney, total, type Money } from '../../money';
+
+const TREND_DAYS = 30;
+const MATERIAL_SHARE = 0.01;
+
+export interface FlexibleTrend {
+  category: Category;
+  /** The last 30 days, as are `rows`. */
+  recent: Money;
+  average: Money;
+  /** The smallest monthly amount worth mentioning to this member. */
+  material: number;
+  rows: readonly Transaction[];
+}
+
+/** The flexible categories that the member spends in every month: the only ones that Win and Move judge. */
+export function flexibleTrends(history: History, day: Day): FlexibleTrend[] {
+  const days = trailingDays(day, TREND_DAYS);
+  if (!covers(history.covered, days)) return [];
+  const { months, categories } = historicalAverage(history, day);
+  const material =
+    sumMoney(categories.map(({ average }) => average)) * MATERIAL_SHARE;
+  const recentRows = groupBy(within(history.spending, days), categoryOf);
+  return categories
+    .filter(
+      ({ category, monthsWithSpending }) =>
+        FLEXIBLE_CATEGORIES.includes(category) &&
+        monthsWithSpending >= Math.max(1, months.length),
+    )
+    .map(({ category, average }) => {
+      const rows = recentRows.get(category) ?? [];
+      return { category, recent: total(rows), average, material, rows };
+    });
+}

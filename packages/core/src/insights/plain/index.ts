@@ -1,0 +1,3 @@
+export { WEEKLY_HOUR } from './candidates';
+export type { PlainCard, PlainFacts } from './rules';
+export * from './update';

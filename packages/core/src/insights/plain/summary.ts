@@ -1,0 +1,39 @@
+import { trailingDays, type Day } from '../../calendar';
+import {
+  categoryOf,
+  groupBy,
+  within,
+  type Category,
+  type History,
+} from '../../ledger';
+import { total, type Money } from '../../money';
+import type { Finding } from './finding';
+
+const SUMMARY_DAYS = 30;
+
+export interface SummaryFacts {
+  rule: 'summary';
+  count: number;
+  from: Day;
+  to: Day;
+  /** In the 30 days to `to`, as is `largest`. */
+  spent: Money;
+  largest: { category: Category; spent: Money } | null;
+}
+
+/** Stands in for the backlog of cards that a linked history would otherwise raise. */
+export function summary(history: History): Finding<SummaryFacts>[] {
+  const { transactions, spending } = history;
+  const from = transactions[0]?.date;
+  const to = transactions[transactions.length - 1]?.date;
+  if (!from || !to) return [];
+  const rows = within(spending, trailingDays(to, SUMMARY_DAYS));
+  const [largest = null] = [...groupBy(rows, categoryOf)]
+    .filter(([category]) => category !== 'other')
+    .map(([category, own]) => ({ category, spent: total(own) }))
+    .sort((a, b) => b.spent - a.spent);
+  const count = transactions.length;
+  const spent = total(rows);
+  const facts = { rule: 'summary', count, from, to, spent, largest } as const;
+  return [{ subject: '', facts, rows }];
+}
