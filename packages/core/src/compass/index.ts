@@ -1,4 +1,12 @@
+export { CONTRIBUTION_KINDS } from './breakdown';
+export type { Cause } from './cause';
+export { ACCOUNT_PARTS, GROUP_KINDS } from './counted';
+export * from './current';
 export * from './pace';
+export * from './ratioDecimals';
 export * from './reading';
+export type { Reason } from './reason';
+export * from './report';
 export * from './snapshot';
 export * from './usualMonth';
+export { WAY_BACK_TARGETS } from './wayBack';

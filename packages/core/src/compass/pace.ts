@@ -28,7 +28,7 @@ export function paceOf(spent: Money, usual: UsualMonth, day: Day): Pace | null {
   return {
     state: isWithin(ON_TRACK_PERCENT) ? 'on_track' : warning,
     ratio: Number(actual) / Number(expected),
-    expected: roundMoney(Number(expected) / (usual.over * days)),
+    expected: expectedBy(day, usual),
   };
 }
 
@@ -45,4 +45,17 @@ export function isWithinPercent(
 export function limitOf(usual: UsualMonth, percent: number): Money {
   const scaled = BigInt(usual.spent) * BigInt(usual.times * percent);
   return money(Number(scaled / BigInt(usual.over * 100)));
+}
+
+/** How much of its month has passed by the end of `day`. */
+export function monthShare(day: Day): number {
+  return dayOfMonth(day) / daysInMonth(monthOf(day));
+}
+
+/** The spec's straight line, rounded for display. */
+export function expectedBy(day: Day, usual: UsualMonth): Money {
+  return roundMoney(
+    (usual.spent * usual.times * dayOfMonth(day)) /
+      (usual.over * daysInMonth(monthOf(day))),
+  );
 }

@@ -3,3 +3,4 @@ export * from './cadence';
 export * from './replacement';
 export * from './series';
 export * from './decision';
+export { latestOf } from './charges';

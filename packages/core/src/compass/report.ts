@@ -1,0 +1,107 @@
+import { monthRange, type Day, type Month } from '../calendar';
+import { fullMonthsThrough, type History, type Transaction } from '../ledger';
+import { money, type Money } from '../money';
+import type { SeriesDecision } from '../recurring';
+import { breakdownOf, shorten, type Contribution } from './breakdown';
+import {
+  countedAccounts,
+  rowGroups,
+  type CountedAccount,
+  type RowGroup,
+} from './counted';
+import { currentCompass, type CurrentCompass } from './current';
+import {
+  billMarksOf,
+  chartDaysOf,
+  type BillMark,
+  type ChartDay,
+} from './monthChart';
+import {
+  accuracyOf,
+  MONTH_ENDS,
+  monthEndOf,
+  type Accuracy,
+  type MonthEnd,
+} from './monthEnds';
+import { backOnTrackOn } from './projection';
+import { compassReader, isRated, type RatedReading } from './reading';
+import { isCalm } from './snapshot';
+import { usualParts, type OneOff } from './usualParts';
+import { wayBackOf, type WayBack } from './wayBack';
+
+/** Why the dial reads as it does, and what would change it. */
+export interface Explanation {
+  /** Empty when the covered daily mean stands in. */
+  averagedMonths: { month: Month; spent: Money }[];
+  oneOffs: OneOff[];
+  /** Spent less expected, which `breakdown` adds up to. */
+  gap: Money;
+  breakdown: Contribution[];
+  billsDue: Money;
+  everydayLeft: Money;
+  bills: BillMark[];
+  wayBack: WayBack | null;
+  /** When a calm warning should clear by itself. */
+  clearsOn: Day | null;
+}
+
+export interface CompassReport {
+  compass: CurrentCompass;
+  chart: ChartDay[];
+  /** Null without a state. */
+  explanation: Explanation | null;
+  /** Newest first. */
+  monthEnds: MonthEnd[];
+  accuracy: Accuracy | null;
+  accounts: CountedAccount[];
+  groups: RowGroup[];
+}
+
+export interface ReportRequest {
+  history: History;
+  /** In every currency. */
+  ledgerRows: readonly Transaction[];
+  decisions: readonly SeriesDecision[];
+  day: Day;
+  today: Day;
+}
+
+/** Null when `day` is not covered. */
+export function compassReport(request: ReportRequest): CompassReport | null {
+  const { history, ledgerRows, decisions, day, today } = request;
+  const months = fullMonthsThrough(history.on(day).covered, day, MONTH_ENDS);
+  const from = months[0] ? monthRange(months[0]).from : day;
+  const read = compassReader(history, { from, to: day }, decisions);
+  const reading = read(day);
+  if (!reading) return null;
+  const monthEnds = months.flatMap((month) => monthEndOf(read, month) ?? []);
+  return {
+    compass: currentCompass(reading, today),
+    chart: chartDaysOf(reading),
+    explanation: isRated(reading) ? explain(reading) : null,
+    monthEnds: monthEnds.reverse(),
+    accuracy: accuracyOf(monthEnds),
+    accounts: countedAccounts(history),
+    groups: rowGroups(reading.known, ledgerRows, day),
+  };
+}
+
+function explain(reading: RatedReading): Explanation {
+  const { known, spent, usual, pace, outlook } = reading;
+  const parts = usualParts(reading);
+  const breakdown = breakdownOf(reading, parts);
+  return {
+    averagedMonths: usual.months.map((month) => ({
+      month,
+      spent: known.spentIn(monthRange(month)),
+    })),
+    oneOffs: parts.oneOffs,
+    gap: money(spent - pace.expected),
+    breakdown: shorten(breakdown),
+    billsDue: outlook.billsDue,
+    everydayLeft: outlook.everydayLeft,
+    bills: billMarksOf(reading, parts),
+    wayBack: wayBackOf(reading, parts, breakdown),
+    clearsOn: isCalm(reading) ? backOnTrackOn(reading) : null,
+  };
+}
