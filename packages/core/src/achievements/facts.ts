@@ -1,0 +1,123 @@
+import {
+  addDays,
+  covers,
+  earlierDay,
+  joinRanges,
+  lengthOf,
+  monthOf,
+  overlapOf,
+  type Day,
+  type DayRange,
+} from '../calendar';
+import type { Snapshot } from '../compass';
+import type { Goal } from '../goals';
+import type { Habit } from '../habits';
+import type { Ledger } from '../intake';
+import {
+  buildHistory,
+  within,
+  type History,
+  type Transaction,
+} from '../ledger';
+import type { Hold } from './badge';
+import { spanOf } from './outcome';
+import { asBanked } from './banked';
+import { dailyBalances, type DailyBalances } from './dailyBalances';
+import {
+  SETTLING_DAYS,
+  summariseMonths,
+  yardstickFor,
+  type MonthSources,
+  type MonthSummary,
+} from './months';
+import { daysHiddenBy, type SeenAccount } from './removals';
+
+/** Advice that the member acted on, with how it went: one follow-up for each 28 days, oldest first. */
+export interface FollowedAdvice {
+  acceptedOn: Day;
+  followUps: readonly { date: Day; isClearChange: boolean }[];
+  /** Whether a row is the kind of spending that the advice was about. */
+  concerns: (row: Transaction) => boolean;
+}
+
+export interface BadgeInputs {
+  history: History;
+  /** The ledger that `history` was built from. */
+  ledger: Ledger;
+  today: Day;
+  goals: readonly Goal[];
+  habits: readonly Habit[];
+  advice: readonly FollowedAdvice[];
+  snapshotsIn: (range: DayRange) => readonly Snapshot[];
+  seenAccounts: readonly SeenAccount[];
+}
+
+/** What every family reads. */
+export interface Facts extends BadgeInputs, MonthSources {
+  /** The decided months, oldest first, with none skipped. */
+  months: readonly MonthSummary[];
+  /** The month that is decided next. */
+  open: MonthSummary;
+  monthHolding: (day: Day) => MonthSummary | undefined;
+  /** The latest day whose late rows have had time to arrive. */
+  settledThrough: Day;
+  /** Why `range` and its settling days can certify nothing. */
+  flawIn: (range: DayRange, settlingDays?: number) => Hold | null;
+  bankedHistory: (range: DayRange) => History;
+  balances: DailyBalances;
+  /** The usual month on each day from `balances.start`. Zero while there is none. */
+  usualByDay: Float64Array;
+}
+
+export function factsOf(inputs: BadgeInputs): Facts {
+  const { history, today } = inputs;
+  const sources: MonthSources = {
+    history,
+    banked: asBanked(history.transactions, inputs.ledger),
+    savingsIds: new Set(
+      history.accounts
+        .filter((account) => account.type === 'savings')
+        .map((account) => account.id),
+    ),
+    hidden: daysHiddenBy(inputs.seenAccounts),
+    asOf: earlierDay(history.asOf ?? today, today),
+  };
+  const all = summariseMonths(sources);
+  const months = all.filter((summary) => summary.isDecided);
+  const byMonth = new Map(all.map((summary) => [summary.month, summary]));
+  const covered = joinRanges(all.flatMap((summary) => summary.covered));
+  return {
+    ...inputs,
+    ...sources,
+    months,
+    open: all[months.length] as MonthSummary,
+    monthHolding: (day) => byMonth.get(monthOf(day)),
+    settledThrough: addDays(sources.asOf, -SETTLING_DAYS),
+    flawIn: (range, settlingDays = SETTLING_DAYS) => {
+      if (overlapOf(sources.hidden, [range]).length > 0)
+        return 'accountRemoved';
+      const to = addDays(range.to, settlingDays);
+      return covers(covered, { from: range.from, to }) ? null : 'uncovered';
+    },
+    balances: dailyBalances(history, {
+      from: (all[0] as MonthSummary).range.from,
+      to: sources.asOf,
+    }),
+    usualByDay: usualByDay(all),
+    bankedHistory: (range) =>
+      buildHistory(
+        history.accounts,
+        within(sources.banked.rows, range),
+        history.currency,
+      ),
+  };
+}
+
+function usualByDay(months: readonly MonthSummary[]): Float64Array {
+  const usual = new Float64Array(lengthOf(spanOf(months)));
+  let day = 0;
+  for (const month of months) {
+    usual.fill(yardstickFor(month), day, (day += lengthOf(month.range)));
+  }
+  return usual;
+}

@@ -1,0 +1,78 @@
+import { addDays, daysBetween, trailingDays } from '../../calendar';
+import { within } from '../../ledger';
+import { money, roundMoney } from '../../money';
+import type { Judge } from '../badge';
+import { lowestOver } from '../dailySeries';
+import type { Facts } from '../facts';
+import { SETTLING_DAYS } from '../months';
+import { holdOf } from '../outcome';
+
+const HELD_DAYS = 30;
+/** Borrowed money is no cushion for this long. */
+const LOAN_DAYS = 365;
+
+export function cushion(facts: Facts): Judge {
+  const { start, cash, cardDebt, borrowed } = facts.balances;
+  const own = cash.map((held, day) => {
+    const loans = (borrowed[day] as number) - (borrowed[day - LOAN_DAYS] ?? 0);
+    return held - (cardDebt[day] as number) - loans;
+  });
+  const lowest = lowestOver(own, HELD_DAYS);
+  const usual = facts.usualByDay;
+
+  return {
+    earning(tier) {
+      const index = lowest.findIndex(
+        (held, day) =>
+          (usual[day] as number) > 0 &&
+          held >= tier * (usual[day] as number) &&
+          !facts.flawIn(trailingDays(addDays(start, day), HELD_DAYS)),
+      );
+      if (index < 0) return undefined;
+      const period = trailingDays(addDays(start, index), HELD_DAYS);
+      const amount = money(lowest[index] as number);
+      const day = addDays(start, own.lastIndexOf(amount, index));
+      return {
+        period,
+        figures: [
+          { label: 'lowestBalance', amount, day },
+          { label: 'usualMonth', amount: roundMoney(usual[index] as number) },
+        ],
+        rows: within(facts.history.transactions, period),
+      };
+    },
+    standing(tier) {
+      const today = daysBetween(start, facts.asOf);
+      const month = usual[today] ?? 0;
+      const now = own[today] ?? NaN;
+      if (month === 0 || Number.isNaN(now)) {
+        const hold = Number.isNaN(now) ? holdOf('noBalances') : undefined;
+        return { have: 0, next: { kind: 'holdACushion' }, hold };
+      }
+      const needed = Math.ceil(tier * month);
+      const recent = own.subarray(
+        Math.max(0, today + 1 - HELD_DAYS),
+        today + 1,
+      );
+      const low = Math.min(...recent.filter(Number.isFinite));
+      const window = trailingDays(facts.asOf, HELD_DAYS);
+      const standing = {
+        have: Math.floor((100 * Math.max(0, low)) / month) / 100,
+        hold: holdOf(facts.flawIn(window, 0) ?? undefined),
+      };
+      const amount = money(needed);
+      if (now < needed) {
+        const against = money(needed - low);
+        return { ...standing, next: { kind: 'holdMore', amount, against } };
+      }
+      let days = 0;
+      while ((own[today - days] as number) >= needed) days++;
+      const day = addDays(facts.asOf, Math.max(0, HELD_DAYS - days));
+      return {
+        ...standing,
+        next: { kind: 'stayAbove', amount, day },
+        decidedOn: addDays(day, SETTLING_DAYS),
+      };
+    },
+  };
+}

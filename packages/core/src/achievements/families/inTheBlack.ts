@@ -1,0 +1,28 @@
+import { isIncome, isSpending } from '../../ledger';
+import { money } from '../../money';
+import type { Judge } from '../badge';
+import type { Facts } from '../facts';
+import { judgeRun } from '../monthRun';
+import { outcomeOf } from '../outcome';
+
+export function inTheBlack(facts: Facts): Judge {
+  const { open } = facts;
+  const leftOver = open.edited.income - open.edited.spend;
+  return judgeRun(facts, {
+    outcome: (month) =>
+      outcomeOf([month], (view) => month[view].income > month[view].spend),
+    figures: (run) =>
+      run.map(({ month, edited }) => ({
+        label: 'monthLeftOver',
+        month,
+        amount: money(edited.income),
+        against: money(edited.spend),
+      })),
+    isEvidence: (row) => isIncome(row) || isSpending(row),
+    next: {
+      kind: leftOver > 0 ? 'ahead' : 'behind',
+      month: open.month,
+      amount: money(Math.abs(leftOver)),
+    },
+  });
+}

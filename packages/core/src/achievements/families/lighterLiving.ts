@@ -1,0 +1,89 @@
+import { isFlexible, isSpending } from '../../ledger';
+import { money } from '../../money';
+import type { Judge } from '../badge';
+import type { Facts } from '../facts';
+import {
+  areComparable,
+  sumOver,
+  type MonthSummary,
+  type View,
+} from '../months';
+import {
+  earningOver,
+  holdOf,
+  moreMonthsStanding,
+  outcomeOf,
+  windowsOf,
+  type Outcome,
+} from '../outcome';
+
+const MONTHS = 3;
+
+interface Halves {
+  before: MonthSummary[];
+  after: MonthSummary[];
+}
+
+function halve(months: readonly MonthSummary[]): Halves {
+  return { before: months.slice(0, MONTHS), after: months.slice(MONTHS) };
+}
+
+function percentCut({ before, after }: Halves, view: View): number {
+  const was = sumOver(before, view, 'flexible');
+  return was > 0 ? (100 * (was - sumOver(after, view, 'flexible'))) / was : 0;
+}
+
+function movable(months: readonly MonthSummary[]): number {
+  return (
+    sumOver(months, 'banked', 'flexible') +
+    sumOver(months, 'banked', 'untraced')
+  );
+}
+
+function cuts(halves: Halves, tier: number): Outcome {
+  const { before, after } = halves;
+  const outcome = outcomeOf(
+    [...before, ...after],
+    (view) => percentCut(halves, view) >= tier,
+  );
+  if (outcome !== 'met') return outcome;
+  if (!before.every((a) => after.every((b) => areComparable(a, b)))) {
+    return 'accountsDiffer';
+  }
+  return movable(after) < movable(before) ? 'met' : 'spendingMoved';
+}
+
+export function lighterLiving(facts: Facts): Judge {
+  const windows = windowsOf(facts.months, 2 * MONTHS).map(halve);
+  return {
+    earning(tier) {
+      const halves = windows.find((window) => cuts(window, tier) === 'met');
+      if (!halves) return undefined;
+      const was = money(sumOver(halves.before, 'edited', 'flexible'));
+      const now = money(sumOver(halves.after, 'edited', 'flexible'));
+      const count = Math.floor(percentCut(halves, 'edited'));
+      return earningOver(
+        [...halves.before, ...halves.after],
+        [
+          { label: 'flexibleBefore', amount: was },
+          { label: 'flexibleAfter', amount: now, count },
+        ],
+        (row) => isSpending(row) && isFlexible(row),
+      );
+    },
+    standing(tier) {
+      const tooFew = moreMonthsStanding(facts, 2 * MONTHS);
+      if (tooFew) return tooFew;
+      const latest = halve(facts.months.slice(-2 * MONTHS));
+      const was = sumOver(latest.before, 'banked', 'flexible');
+      const now = sumOver(latest.after, 'banked', 'flexible');
+      const over = Math.ceil(now - (was * (100 - tier)) / 100);
+      return {
+        have: Math.floor(percentCut(latest, 'banked')),
+        next: { kind: 'spendLess', amount: money(Math.max(0, over)) },
+        hold: holdOf(cuts(latest, tier)),
+        decidedOn: facts.open.decidedOn,
+      };
+    },
+  };
+}

@@ -1,0 +1,141 @@
+import {
+  addDays,
+  covers,
+  eachMonth,
+  earlierDay,
+  monthOf,
+  monthRange,
+  overlapOf,
+  type Day,
+  type DayRange,
+  type Month,
+} from '../calendar';
+import { AVERAGED_MONTHS } from '../compass';
+import { coveredFrom, within, type History, type Transaction } from '../ledger';
+import { mean } from '../money';
+import type { Hold } from './badge';
+import type { Banked } from './banked';
+import { figuresOf, type Figures } from './figures';
+
+/** Late rows arrive for this long, so a period is judged only once these days are covered too. */
+export const SETTLING_DAYS = 3;
+const MIN_TRANSACTIONS = 5;
+const MIN_SHARE_OF_USUAL = 0.25;
+
+/** The member's own figures, or the bank's: see `asBanked`. */
+export type View = 'edited' | 'banked';
+
+/** One calendar month, from what was known on the day it was decided. */
+export interface MonthSummary extends Record<View, Figures> {
+  month: Month;
+  range: DayRange;
+  decidedOn: Day;
+  /** False until the data reaches `decidedOn`. The figures then cover the month so far. */
+  isDecided: boolean;
+  /** Why it can earn nothing. */
+  flaw: Hold | null;
+  /** Why its two views differ, when they do. */
+  difference: Hold | null;
+  rows: readonly Transaction[];
+  /** Its days that every spending account covers. */
+  covered: DayRange[];
+  spendingIds: string[];
+  /** The accounts whose rows we hold for all of it. */
+  wholeIds: string[];
+  /** Those of the last three covered months that it can be compared with. */
+  baseline: MonthSummary[];
+}
+
+export interface MonthSources {
+  history: History;
+  banked: Banked;
+  savingsIds: ReadonlySet<string>;
+  hidden: readonly DayRange[];
+  asOf: Day;
+}
+
+/** Every month from the first covered day to `asOf`, oldest first. */
+export function summariseMonths(sources: MonthSources): MonthSummary[] {
+  const { history, asOf } = sources;
+  const first = history.accounts
+    .map((account) => coveredFrom(account) ?? asOf)
+    .reduce(earlierDay, asOf);
+  const whole: MonthSummary[] = [];
+  return eachMonth(monthOf(first), monthOf(asOf)).map((month) => {
+    const summary = summarise(month, sources);
+    summary.baseline = whole
+      .slice(-AVERAGED_MONTHS)
+      .filter((earlier) => areComparable(earlier, summary));
+    if (summary.flaw === null && summary.isDecided) {
+      if (summary.banked.activity >= MIN_TRANSACTIONS) whole.push(summary);
+      if (isQuiet(summary)) summary.flaw = 'quiet';
+    }
+    return summary;
+  });
+}
+
+function summarise(month: Month, sources: MonthSources): MonthSummary {
+  const { history, savingsIds, hidden, asOf } = sources;
+  const range = monthRange(month);
+  const decidedOn = addDays(range.to, SETTLING_DAYS);
+  const judged = { from: range.from, to: earlierDay(decidedOn, asOf) };
+  const soFar = { from: range.from, to: earlierDay(range.to, asOf) };
+  const known = history.on(judged.to);
+  const rows = within(history.transactions, soFar);
+  const banked = within(sources.banked.rows, soFar);
+  const edited = figuresOf(rows, savingsIds);
+  const isUntouched = rows.every((row, index) => row === banked[index]);
+  const gap = covers(known.covered, judged) ? null : 'uncovered';
+  return {
+    month,
+    range,
+    decidedOn,
+    isDecided: decidedOn <= asOf,
+    flaw: overlapOf(hidden, [range]).length > 0 ? 'accountRemoved' : gap,
+    difference: isUntouched ? null : sources.banked.differenceIn(rows),
+    rows,
+    covered: overlapOf(known.covered, [range]),
+    spendingIds: known.activeAccounts
+      .filter(({ coverage }) => overlapOf(coverage, [range]).length > 0)
+      .map(({ id }) => id),
+    wholeIds: known.accounts
+      .filter(({ coverage }) => covers(coverage, soFar))
+      .map(({ id }) => id),
+    baseline: [],
+    edited,
+    banked: isUntouched ? edited : figuresOf(banked, savingsIds),
+  };
+}
+
+/** True when each month holds, in full, every account that the other was spent from. */
+export function areComparable(a: MonthSummary, b: MonthSummary): boolean {
+  return (
+    a.spendingIds.every((id) => b.wholeIds.includes(id)) &&
+    b.spendingIds.every((id) => a.wholeIds.includes(id))
+  );
+}
+
+// A month this empty more likely means missing data than thrift.
+function isQuiet(summary: MonthSummary): boolean {
+  const { activity, spend } = summary.banked;
+  const least = MIN_SHARE_OF_USUAL * usualFor(summary, 'banked');
+  return activity < MIN_TRANSACTIONS || spend === 0 || spend < least;
+}
+
+/** The average month that `summary` is held against. Zero without one. */
+export function usualFor({ baseline }: MonthSummary, view: View): number {
+  return mean(baseline.map((month) => month[view].spend));
+}
+
+/** The usual month as a yardstick for balances and targets, which no edit can shrink. */
+export function yardstickFor(summary: MonthSummary): number {
+  return Math.max(usualFor(summary, 'edited'), usualFor(summary, 'banked'));
+}
+
+export function sumOver(
+  months: readonly MonthSummary[],
+  view: View,
+  key: Exclude<keyof Figures, 'byCategory'>,
+): number {
+  return months.reduce((sum, month) => sum + month[view][key], 0);
+}

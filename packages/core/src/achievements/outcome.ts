@@ -1,0 +1,110 @@
+import {
+  addDays,
+  addMonths,
+  dayOfMonth,
+  lengthOf,
+  monthRange,
+  type Day,
+  type DayRange,
+} from '../calendar';
+import type { Transaction } from '../ledger';
+import type { Earning, Figure, Hold, Note, Standing, Step } from './badge';
+import type { Facts } from './facts';
+import { SETTLING_DAYS, type MonthSummary, type View } from './months';
+
+export type Outcome = 'met' | 'missed' | Hold;
+
+/** `months` meet a rule only when it holds on the member's figures and on the bank's alike. */
+export function outcomeOf(
+  months: readonly MonthSummary[],
+  meets: (view: View) => boolean,
+): Outcome {
+  const flaw = months.find((month) => month.flaw !== null)?.flaw;
+  if (flaw) return flaw;
+  if (!meets('edited')) return 'missed';
+  if (meets('banked')) return 'met';
+  const read = months.flatMap((month) => [month, ...month.baseline]);
+  const differences = read.flatMap((month) => month.difference ?? []);
+  return differences.includes('edits') ? 'edits' : (differences[0] ?? 'edits');
+}
+
+export function holdOf(
+  outcome: Outcome | undefined,
+  summary?: MonthSummary,
+): Note<Hold> | undefined {
+  if (!outcome || outcome === 'met' || outcome === 'missed') return undefined;
+  return { kind: outcome, month: summary?.month };
+}
+
+export function rowsOf(months: readonly MonthSummary[]): Transaction[] {
+  return months.flatMap((month) => month.rows);
+}
+
+/** `months` must not be empty. */
+export function spanOf(months: readonly MonthSummary[]): DayRange {
+  const first = months[0] as MonthSummary;
+  const last = months[months.length - 1] as MonthSummary;
+  return { from: first.range.from, to: last.range.to };
+}
+
+export function earningOver(
+  months: readonly MonthSummary[],
+  figures: Figure[],
+  isEvidence: (row: Transaction) => boolean,
+): Earning {
+  const rows = rowsOf(months).filter(isEvidence);
+  return { period: spanOf(months), figures, rows };
+}
+
+/** Each stretch of `length` neighbours, oldest first. */
+export function windowsOf<Item>(
+  items: readonly Item[],
+  length: number,
+): Item[][] {
+  return items
+    .slice(length - 1)
+    .map((_, index) => items.slice(index, index + length));
+}
+
+/** The soonest day on which `missing` more whole months can have been decided. */
+export function decisionAfter({ open }: Facts, missing: number): Day {
+  const month = addMonths(open.month, missing - (open.flaw ? 0 : 1));
+  return addDays(monthRange(month).to, SETTLING_DAYS);
+}
+
+/** The standing of a badge that counts months. The open month adds its elapsed part while it is going well. */
+export function monthsStanding(
+  facts: Facts,
+  tier: number,
+  have: number,
+  next: Note<Step>,
+  isGoingWell: boolean,
+): Standing {
+  const { open, asOf } = facts;
+  const elapsed =
+    asOf > open.range.to ? 1 : dayOfMonth(asOf) / lengthOf(open.range);
+  return {
+    have,
+    share: (have + (isGoingWell && !open.flaw ? elapsed : 0)) / tier,
+    next: open.flaw ? { kind: 'moreMonths', count: tier - have } : next,
+    hold: holdOf(open.flaw ?? undefined, open),
+    decidedOn: decisionAfter(facts, tier - have),
+  };
+}
+
+/** The standing of a badge that reads the last `needed` months, until that many in a row can be judged. */
+export function moreMonthsStanding(
+  facts: Facts,
+  needed: number,
+): Standing | undefined {
+  const latest = facts.months.slice(-needed).reverse();
+  const flawed = latest.find((month) => month.flaw !== null);
+  const count = needed - (flawed ? latest.indexOf(flawed) : latest.length);
+  if (count === 0) return undefined;
+  return {
+    have: 0,
+    next: { kind: 'moreMonths', count },
+    hold: holdOf(flawed?.flaw ?? undefined, flawed),
+    decidedOn: decisionAfter(facts, count),
+  };
+}
