@@ -1,7 +1,98 @@
+import { BADGES, FAMILIES } from '@finance-habit/core/achievements';
+import { z } from 'zod';
+import {
+  amount,
+  category,
+  currency,
+  day,
+  dayRange,
+  done,
+  id,
+  instant,
+} from '../fields';
 import type { Subject } from '../subject';
 
+const badge = z.object({
+  code: z.string(),
+  family: z.enum(FAMILIES),
+  /** Its place in the family, from 1 to `levels`. */
+  level: z.number(),
+  levels: z.number(),
+  title: z.string(),
+  /** Such as "3 months". Null in a family of one. */
+  tierName: z.string().nullable(),
+  rule: z.string(),
+});
+
+const proof = z.object({
+  ruleVersion: z.number(),
+  period: dayRange,
+  figures: z.array(
+    z.object({
+      label: z.string(),
+      value: z.string(),
+      note: z.string().optional(),
+    }),
+  ),
+  accounts: z.array(z.object({ id, name: z.string() })),
+  /** The largest of the `rowCount` transactions behind it, as they were then. */
+  rows: z.array(
+    z.object({ id, date: day, amount, name: z.string(), category }),
+  ),
+  rowCount: z.number(),
+});
+
+const achievement = badge.extend({
+  /** Equal to `code`. */
+  id,
+  /** What it certifies, without amounts or names, so that it is safe to share. */
+  claim: z.string(),
+  /** The member's own day on which it was earned. `unlockedAt` starts with it. */
+  earnedOn: day,
+  unlockedAt: instant,
+  discoveredAt: instant,
+  /** Found in history that arrived later. */
+  backfilled: z.boolean(),
+  celebrated: z.boolean(),
+  currency,
+  proof,
+});
+
+const lockedBadge = badge.extend({
+  /** From 0 to below 1. */
+  share: z.number(),
+  /** Such as "2 of 3 months". Null when there is nothing to count. */
+  status: z.string().nullable(),
+  missing: z.string(),
+  /** Why it is held back, when it is. */
+  waiting: z.string().nullable(),
+  /** The soonest day on which it can be decided. */
+  decidedOn: day.nullable(),
+  /** False when the history offers no way to earn it. It then stays out of the total. */
+  applies: z.boolean(),
+  /** What the member can do about it. */
+  action: z.enum(['link', 'goal', 'habit', 'insights']).nullable(),
+});
+
+const badgeProgress = z.object({
+  nearest: z.array(z.string()),
+  locked: z.array(lockedBadge),
+});
+
+export type BadgeRecord = z.infer<typeof badge>;
+export type AchievementRecord = z.infer<typeof achievement>;
+export type LockedBadgeRecord = z.infer<typeof lockedBadge>;
+export type BadgeProgressRecord = z.infer<typeof badgeProgress>;
+
 export const achievementsApi = {
-  routes: {},
-  lists: {},
-  views: {},
+  routes: {
+    'POST /achievements/celebrated': {
+      summary: 'Note that the member has seen these badges unlock',
+      access: 'member',
+      body: z.object({ codes: z.array(id).max(BADGES.length) }),
+      output: done,
+    },
+  },
+  lists: { achievements: achievement },
+  views: { badgeProgress },
 } satisfies Subject;

@@ -1,5 +1,6 @@
 import { daysBetween } from '../calendar';
-import { settle, type Ledger, type LedgerRow } from '../intake';
+import type { Ledger, LedgerRow } from '../intake';
+import { settle } from '../intake/settle';
 import { isIncome, type Transaction } from '../ledger';
 import type { Hold } from './badge';
 
