@@ -1,3 +1,42 @@
+import { CADENCE_NAMES, SERIES_STATUSES } from '@finance-habit/core/recurring';
+import { z } from 'zod';
+import { amount, category, day, id } from '../fields';
 import type { Subject } from '../subject';
 
-export const seriesApi = { routes: {}, lists: {}, views: {} } satisfies Subject;
+const series = z.object({
+  id,
+  merchantName: z.string(),
+  category,
+  avgAmount: amount,
+  monthlyAmount: amount,
+  cadence: z.enum(CADENCE_NAMES),
+  cadenceDays: z.number(),
+  /** May be up to three days overdue. */
+  nextDate: day,
+  /** Every due date in the next 30 days. Empty for a series that is due later. */
+  upcoming: z.array(day),
+  status: z.enum(SERIES_STATUSES),
+  /** The latest charges, oldest first. */
+  transactionIds: z.array(id),
+  premium: z.literal(true),
+});
+
+export type SeriesRecord = z.infer<typeof series>;
+
+export const seriesApi = {
+  routes: {
+    'GET /series': {
+      summary: 'List recurring charges, soonest first',
+      access: 'premium',
+      output: z.object({ series: z.array(series) }),
+    },
+    'PATCH /series/:id': {
+      summary: 'Confirm or ignore a recurring charge, or take that back',
+      access: 'premium',
+      body: z.object({ status: z.enum(SERIES_STATUSES) }),
+      output: series,
+    },
+  },
+  lists: { series },
+  views: {},
+} satisfies Subject;

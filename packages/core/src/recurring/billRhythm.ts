@@ -2,6 +2,7 @@ import { daysBetween, type Day } from '../calendar';
 import { categoryOf, type Category, type Transaction } from '../ledger';
 import { MONTHLY, SLACK_DAYS, snapCadence, type Cadence } from './cadence';
 import { haveOnePrice } from './charges';
+import { MIN_CADENCE_DAYS } from './runs';
 
 const MIN_GAP_DAYS = 24;
 const MAX_GAP_DAYS = 38;
@@ -49,7 +50,8 @@ export function billCadence(
   }
   if (Math.abs(last - before) > 2 * SLACK_DAYS) return null;
   const cadence = snapCadence((last + before) / 2);
-  const counts = cadence.months > 0 || (isConfirmed && cadence.days > 0);
+  const counts =
+    cadence.months > 0 || (isConfirmed && cadence.days >= MIN_CADENCE_DAYS);
   return counts && haveOnePrice(latest.slice(-2)) ? cadence : null;
 }
 

@@ -13,8 +13,17 @@ export const SLACK_DAYS = 3;
 
 const ANCHOR_CHARGES = 6;
 
+export const CADENCE_NAMES = [
+  'weekly',
+  'fortnightly',
+  'monthly',
+  'quarterly',
+  'yearly',
+  'other',
+] as const;
+
 export interface Cadence {
-  name: 'weekly' | 'fortnightly' | 'monthly' | 'quarterly' | 'yearly' | 'other';
+  name: (typeof CADENCE_NAMES)[number];
   days: number;
   /** Zero for a cadence that counts days and ignores the calendar. */
   months: number;

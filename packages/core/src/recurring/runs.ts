@@ -5,7 +5,7 @@ import { SLACK_DAYS, snapCadence, type Cadence } from './cadence';
 import { haveOnePrice, latestOf, priceBands, samePrices } from './charges';
 
 export const MIN_CHARGES = 3;
-const MIN_CADENCE_DAYS = 6;
+export const MIN_CADENCE_DAYS = 6;
 /** A larger jump is more likely another purchase than a new price. */
 const MAX_PRICE_CHANGE = 0.5;
 

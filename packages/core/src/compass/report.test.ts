@@ -1,0 +1,196 @@
+import { expect, test } from 'vitest';
+import { dayOfMonth, eachDay } from '../calendar';
+import { buildHistory, byDate } from '../ledger';
+import { anAccount, aRow, dollars } from '../testing';
+import { compassReport, ratioDecimals } from '.';
+
+/** Rent of 1,200, and 40 of groceries and 20 of dining on each of a month's first 28 days: 2,880. */
+const routine = (from, to, rentDay = 1) =>
+  eachDay({ from, to })
+    .filter((day) => dayOfMonth(day) <= 28)
+    .flatMap((day) => [
+      aRow(day, 40),
+      aRow(day, 20, 'Copper Kettle', { category: 'dining' }),
+      ...(dayOfMonth(day) === rentDay
+        ? [aRow(day, 1200, 'Maple Court', { category: 'housing' })]
+        : []),
+    ]);
+
+function report(day, rows, more = {}) {
+  const { accounts = [anAccount('2026-01-01', day)], today = day } = more;
+  const ledgerRows = [...rows].sort(byDate);
+  const history = buildHistory(accounts, ledgerRows, 'USD');
+  const decisions = more.decisions ?? [];
+  return compassReport({ history, ledgerRows, decisions, day, today });
+}
+
+const usual = (day, extra = [], more = {}) =>
+  report(day, [...routine('2026-01-01', day, more.rentDay), ...extra], more);
+const dinners = (amount) =>
+  eachDay({ from: '2026-06-01', to: '2026-06-10' }).map((day) =>
+    aRow(day, amount, 'Saffron Room', { category: 'dining' }),
+  );
+
+test('rent on the 1st is off course by the formula, but calm and named', () => {
+  const { compass, explanation } = usual('2026-06-05');
+  expect(compass).toMatchObject({
+    state: 'off_course',
+    calm: true,
+    noticeDue: false,
+    reason: { kind: 'billEarly', name: 'Maple Court', isUsual: true },
+  });
+  expect(compass.forecast / dollars(2880)).toBeCloseTo(1, 1);
+  expect(explanation.breakdown[0]).toMatchObject({
+    kind: 'timing',
+    amount: dollars(1000),
+  });
+  expect(explanation.wayBack).toBeNull();
+  expect(explanation.clearsOn).toMatch(/^2026-06-2/);
+});
+
+test('usual months of 28 to 31 days never warn in full colour, from the first rated day', () => {
+  const alarms = eachDay({ from: '2026-02-01', to: '2026-05-31' })
+    .map((day) => usual(day).compass)
+    .filter(({ state, calm }) => state !== 'on_track' && !calm);
+  expect(alarms).toEqual([]);
+});
+
+test('a first month is learning, and then an early estimate', () => {
+  expect(usual('2026-01-20').compass).toMatchObject({
+    state: null,
+    forecast: null,
+    reason: { kind: 'learning', daysLeft: 10 },
+  });
+  expect(usual('2026-02-10').compass.early).toBe(true);
+  expect(usual('2026-04-10').compass.early).toBe(false);
+});
+
+test('with no usual spending there is no state', () => {
+  const { compass } = report('2026-03-10', [aRow('2026-03-02', 50)]);
+  expect(compass).toMatchObject({ ratio: null, reason: { kind: 'noUsual' } });
+});
+
+test('days missing from this month are not read as thrift', () => {
+  const coverage = [
+    { from: '2026-01-01', to: '2026-04-30' },
+    { from: '2026-06-12', to: '2026-06-20' },
+  ];
+  const accounts = [anAccount('', '', { coverage })];
+  expect(usual('2026-06-20', [], { accounts }).compass).toMatchObject({
+    state: null,
+    reason: { kind: 'missingDays' },
+  });
+});
+
+test('extra dining is named, with a way back through dining', () => {
+  const { compass, explanation } = usual('2026-06-10', dinners(30));
+  expect(compass).toMatchObject({
+    calm: false,
+    noticeDue: false,
+    reason: { kind: 'above', cause: { kind: 'category', category: 'dining' } },
+  });
+  expect(explanation.wayBack).toMatchObject({
+    target: 'on_track',
+    room: dollars(1.05 * 2880 - 2100),
+    perDay: dollars(46.2),
+    cuts: [{ category: 'dining' }, { category: 'groceries' }],
+  });
+  expect(explanation.wayBack.backOn).not.toBeNull();
+});
+
+test('a notice needs a forecast over 1.20, fresh data and time to act', () => {
+  const isDue = (day, today) =>
+    usual(day, dinners(80), { today }).compass.noticeDue;
+  expect(isDue('2026-06-10', '2026-06-10')).toBe(true);
+  expect(isDue('2026-06-10', '2026-06-21')).toBe(false);
+  expect(isDue('2026-06-26', '2026-06-26')).toBe(false);
+});
+
+test('on track, it still warns of the rent to come', () => {
+  const { compass } = usual('2026-06-20', dinners(30), { rentDay: 27 });
+  expect(compass).toMatchObject({
+    state: 'on_track',
+    reason: { kind: 'billDue', name: 'Maple Court', amount: dollars(1200) },
+  });
+});
+
+test('a huge purchase is named, not projected, and flagged in the three averages it lifts', () => {
+  const roof = [aRow('2026-04-06', 6000, 'Roofers', { category: 'other' })];
+  const { compass, explanation } = usual('2026-04-10', roof);
+  expect(compass.reason.cause).toMatchObject({ name: 'Roofers' });
+  expect(compass.forecast / dollars(8880)).toBeCloseTo(1, 1);
+  expect(explanation.wayBack.target).toBe('next_month');
+
+  const flagged = ['05', '06', '07', '08'].map(
+    (month) => usual(`2026-${month}-20`, roof).explanation.oneOffs.length,
+  );
+  expect(flagged).toEqual([1, 1, 1, 0]);
+  expect(usual('2026-06-20', [...roof, ...dinners(30)]).compass).toMatchObject({
+    state: 'on_track',
+    reason: { kind: 'inflatedAverage', oneOff: { name: 'Roofers' } },
+  });
+});
+
+test('a card linked this month is left out of both sides, and says so', () => {
+  const accounts = [
+    anAccount('2026-01-01', '2026-06-20'),
+    anAccount('2026-06-08', '2026-06-20', { id: 'card' }),
+  ];
+  const onCard = [aRow('2026-06-10', 900, 'Outfitter', { accountId: 'card' })];
+  const both = usual('2026-06-20', onCard, { accounts });
+  expect(both.compass).toEqual(usual('2026-06-20').compass);
+  expect(both.accounts[1]).toMatchObject({ id: 'card', part: 'omitted' });
+});
+
+test('other currencies are listed and never added', () => {
+  const abroad = [aRow('2026-06-03', 500, 'Pousada', { currency: 'EUR' })];
+  const { compass, groups } = usual('2026-06-20', abroad);
+  expect(compass).toEqual(usual('2026-06-20').compass);
+  expect(groups).toMatchObject([{ currency: 'EUR', amount: dollars(500) }]);
+});
+
+test('the outlook expects a quarterly bill, unless it is ignored', () => {
+  const water = ['2026-01-20', '2026-04-20', '2026-07-20'].map((day) =>
+    aRow(day, 150, 'Water'),
+  );
+  const due = (decisions) =>
+    usual('2026-10-10', water, { decisions }).explanation.billsDue;
+  const decision = { merchantKey: 'water', amount: dollars(150) };
+  expect(due([])).toBe(dollars(150));
+  expect(due([{ ...decision, status: 'ignored' }])).toBe(0);
+});
+
+test('a weekly charge is a bill once it is confirmed', () => {
+  const cleaner = ['05-11', '05-18', '05-25', '06-01', '06-08'].map((day) =>
+    aRow(`2026-${day}`, 50, 'Cleaner'),
+  );
+  const due = (decisions) =>
+    usual('2026-06-10', cleaner, { decisions }).explanation.billsDue;
+  const decision = { merchantKey: 'cleaner', amount: dollars(50) };
+  expect(due([])).toBe(0);
+  expect(due([{ ...decision, status: 'confirmed' }])).toBe(dollars(150));
+});
+
+test('a bill is expected until it is seven days late', () => {
+  const gym = ['03', '04', '05'].map((m) => aRow(`2026-${m}-05`, 45, 'Gym'));
+  expect(usual('2026-06-12', gym).explanation.billsDue).toBe(dollars(45));
+  expect(usual('2026-06-13', gym).explanation.billsDue).toBe(0);
+});
+
+test('month ends carry their cause and the forecast of the 15th', () => {
+  const { monthEnds, accuracy } = usual('2026-07-03', dinners(30));
+  expect(monthEnds).toHaveLength(6);
+  expect(monthEnds[0]).toMatchObject({
+    month: '2026-06',
+    state: 'drifting',
+    cause: { category: 'dining', amount: dollars(300) },
+  });
+  expect(accuracy.months).toBe(5);
+  expect(accuracy.withinPercent).toBeLessThanOrEqual(3);
+});
+
+test('a ratio is never rounded into another state', () => {
+  expect(ratioDecimals(1.1333, 'drifting')).toBe(2);
+  expect(ratioDecimals(1.052, 'drifting')).toBe(3);
+  expect(ratioDecimals(1.20004, 'off_course')).toBe(5);
+});
