@@ -15,6 +15,7 @@ import { nameOf, type UsualParts } from './usualParts';
 /** A single purchase above this share of the usual month gets a row of its own. */
 const OWN_ROW_SHARE = 0.1;
 const SHOWN_ROWS = 7;
+const FLOAT_NOISE = 1e-3;
 
 export const CONTRIBUTION_KINDS = [
   'timing',
@@ -109,7 +110,7 @@ function billCauses(
   return (['timing', 'billChanges'] as const).map((kind) => {
     const amount = bills.reduce((sum, bill) => sum + bill[kind], 0);
     const moved = bills
-      .filter((bill) => Math.abs(bill[kind]) >= 1)
+      .filter((bill) => Math.abs(bill[kind]) > FLOAT_NOISE)
       .sort(
         (a, b) =>
           Math.sign(amount) * (b[kind] - a[kind]) || (a.name < b.name ? -1 : 1),
