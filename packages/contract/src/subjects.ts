@@ -42,7 +42,7 @@ const SUBJECTS = [
   scoreApi,
   seriesApi,
   transactionsApi,
-];
+] as const;
 
 type AnySubject = (typeof SUBJECTS)[number];
 

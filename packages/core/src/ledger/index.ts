@@ -5,4 +5,5 @@ export * from './coverage';
 export * from './history';
 export * from './rows';
 export * from './runningTotal';
+export * from './search';
 export * from './transaction';

@@ -1,0 +1,5 @@
+import type { Inspected } from './section';
+
+export function inspectAchievements(_inspected: Inspected): object[] {
+  return [];
+}

@@ -1,0 +1,109 @@
+import {
+  earlierDay,
+  laterDay,
+  type Day,
+  type DayRange,
+} from '@finance-habit/core/calendar';
+import {
+  statementPeriod,
+  type SourceAccount,
+} from '@finance-habit/core/intake';
+import { through, within } from '@finance-habit/core/ledger';
+import { money, total } from '@finance-habit/core/money';
+import { links } from '../../db/collections/links';
+import type { Draft } from '../../db/draft';
+import { ingest, openAccount } from '../../pipeline/ingest';
+import type { ReadFile } from './files';
+
+/** The inspected files, ready to be delivered whole or a day at a time. */
+export interface Feed {
+  /** From the first covered day to the day that is taken as today. */
+  span: DayRange;
+  deliver: (draft: Draft, days: DayRange) => void;
+}
+
+const LINK_ID = 'inspect';
+
+/** Null when no file covers any day up to `today`. */
+export function feedOf(files: ReadFile[], today?: Day): Feed | null {
+  const uploads = files.flatMap((file) => {
+    const period = periodOf(file.sources, today);
+    return period ? [{ ...file, period }] : [];
+  });
+  if (uploads.length === 0) return null;
+  const accountIds = new Map<string, string>();
+
+  function accountFor(
+    draft: Draft,
+    source: SourceAccount,
+    file: ReadFile,
+  ): string {
+    const type = source.type ?? file.type ?? 'checking';
+    const key = [source.key ?? type, source.currency].join(' ');
+    const id =
+      accountIds.get(key) ??
+      openAccount(draft, source, {
+        itemId: LINK_ID,
+        name: source.name ?? type,
+        type: file.sources.length === 1 ? (file.type ?? type) : type,
+      }).id;
+    accountIds.set(key, id);
+    return id;
+  }
+
+  return {
+    span: {
+      from: uploads.map(({ period }) => period.from).reduce(earlierDay),
+      to: uploads.map(({ period }) => period.to).reduce(laterDay),
+    },
+    deliver: (draft, days) => {
+      draft.put(links, {
+        id: LINK_ID,
+        institutionName: 'Statements',
+        source: 'statement',
+        status: 'connected',
+        lastSyncAt: null,
+      });
+      for (const [index, file] of uploads.entries()) {
+        const from = laterDay(days.from, file.period.from);
+        const to = earlierDay(days.to, file.period.to);
+        if (from > to) continue;
+        ingest(draft, {
+          uploadId: String(index),
+          period: { from, to },
+          deliveries: file.sources.map((source) => ({
+            accountId: accountFor(draft, source, file),
+            source: partOf(source, { from, to }),
+          })),
+        });
+      }
+    },
+  };
+}
+
+function periodOf(sources: SourceAccount[], today?: Day): DayRange | null {
+  const known = today
+    ? sources.map((source) => ({
+        ...source,
+        rows: through(source.rows, today),
+      }))
+    : sources;
+  const lastDay = sources
+    .flatMap(({ rows, period }) => [rows.at(-1)?.date, period?.to])
+    .reduce<Day>((last, day) => laterDay(last, day ?? ''), '');
+  const period = statementPeriod(known, today ?? lastDay);
+  if (!period || !today) return period;
+  return period.from <= today ? { from: period.from, to: today } : null;
+}
+
+/** The rows of those days, with the balance as it stood when they ended. */
+function partOf(source: SourceAccount, days: DayRange): SourceAccount {
+  const part = { ...source, rows: within(source.rows, days) };
+  const { balance } = source;
+  if (!balance || balance.date <= days.to) return part;
+  const later = within(source.rows, { from: days.to, to: balance.date }).filter(
+    (row) => row.date > days.to && !row.pending,
+  );
+  const amount = money(balance.amount + total(later));
+  return { ...part, balance: { amount, date: days.to } };
+}

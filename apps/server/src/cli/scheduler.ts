@@ -1,0 +1,22 @@
+import { setTimeout as pause } from 'node:timers/promises';
+import { forgetExpired, runDueMembers } from '../pipeline/dayClose';
+import type { Services } from '../pipeline/services';
+
+const TICK_MS = 15_000;
+
+/** Closes members' days until `signal` aborts, then resolves once the work in hand is done. */
+export async function runScheduler(
+  services: Services,
+  onError: (error: unknown) => void,
+  signal: AbortSignal,
+): Promise<void> {
+  while (!signal.aborted) {
+    try {
+      await runDueMembers(services, onError, signal);
+      await forgetExpired(services.vault.db, services.clock().getTime());
+    } catch (error) {
+      onError(error);
+    }
+    await pause(TICK_MS, undefined, { signal }).catch(() => undefined);
+  }
+}

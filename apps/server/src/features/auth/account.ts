@@ -1,0 +1,91 @@
+import type { RouteKey } from '@finance-habit/contract';
+import type { Handler, MemberCall } from '../../http/feature';
+import { invalidFields, refusal } from '../../http/refusal';
+import { startSession } from '../../http/sessions';
+import { limitFailures } from '../../http/throttle';
+import {
+  emailKey,
+  FAILURES_PER_ACCOUNT,
+  FAILURES_PER_ADDRESS,
+  findUser,
+  hashNewPassword,
+  isPasswordOf,
+  newRecoveryCode,
+  RECOVERIES_PER_ACCOUNT,
+  recoveryHash,
+} from './credentials';
+
+export const recover: Handler<'POST /auth/recover'> = async (call) => {
+  const { services, body, ip } = call;
+  const { vault } = services;
+  const key = emailKey(vault, body.email);
+  const recoveryCode = newRecoveryCode();
+  // Outside the limit, so that a weak password does not use up an attempt.
+  const passwordHash = await hashNewPassword(body.password, body.email);
+  const replaceCredentials = (): Promise<string> =>
+    vault.db.transaction().execute(async (db) => {
+      const user = await db
+        .updateTable('users')
+        .set({
+          password_hash: passwordHash,
+          recovery_hash: recoveryHash(vault, recoveryCode),
+        })
+        .where('email_key', '=', key)
+        .where('recovery_hash', '=', recoveryHash(vault, body.recoveryCode))
+        .returning('id')
+        .executeTakeFirst();
+      if (!user) {
+        throw refusal(401, 'recovery_failed', (t) => t.auth.recoveryFailed);
+      }
+      await db.deleteFrom('sessions').where('user_id', '=', user.id).execute();
+      return user.id;
+    });
+  const memberId = await limitFailures(
+    services,
+    [
+      [FAILURES_PER_ADDRESS, ip],
+      [RECOVERIES_PER_ACCOUNT, key],
+    ],
+    replaceCredentials,
+  );
+  return { ...(await startSession(services, memberId)), recoveryCode };
+};
+
+export const changePassword: Handler<'PUT /me/password'> = async (call) => {
+  const { services, body, member, sessionId } = call;
+  await confirmPassword(call, body.currentPassword, 'currentPassword');
+  const hash = await hashNewPassword(body.password, member.profile.email);
+  await services.vault.db.transaction().execute(async (db) => {
+    await db
+      .updateTable('users')
+      .set({ password_hash: hash })
+      .where('id', '=', member.id)
+      .execute();
+    await db
+      .deleteFrom('sessions')
+      .where('user_id', '=', member.id)
+      .where('id', '!=', sessionId)
+      .execute();
+  });
+  return {};
+};
+
+export const deleteAccount: Handler<'DELETE /me'> = async (call) => {
+  await confirmPassword(call, call.body.password, 'password');
+  await call.services.members.store.delete(call.member.id);
+  return {};
+};
+
+function confirmPassword(
+  { services, member }: Pick<MemberCall<RouteKey>, 'services' | 'member'>,
+  password: string,
+  field: string,
+): Promise<void> {
+  const key = emailKey(services.vault, member.profile.email);
+  return limitFailures(services, [[FAILURES_PER_ACCOUNT, key]], async () => {
+    const user = await findUser(services.vault, key);
+    if (await isPasswordOf(user, password)) return;
+    // Not a 401, which would make the app refresh its token and sign out.
+    throw invalidFields(({ auth }) => ({ [field]: auth.wrongPassword }));
+  });
+}

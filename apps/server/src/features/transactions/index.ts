@@ -1,0 +1,25 @@
+import type { transactionsApi } from '@finance-habit/contract';
+import { editRow } from '@finance-habit/core/intake';
+import { searchFor, within } from '@finance-habit/core/ledger';
+import type { Feature } from '../../http/feature';
+import { found } from '../../http/refusal';
+
+export const transactionsFeature: Feature<typeof transactionsApi> = {
+  handlers: {
+    'GET /transactions': ({ member, query }) => {
+      const { from = '', to = '9999-12-31', search, limit } = query;
+      const dated = within(member.ledger.rows, { from, to });
+      const rows = search ? dated.filter(searchFor(search)) : dated;
+      const newest = limit ? rows.slice(-limit) : rows;
+      return { count: rows.length, transactions: newest.reverse() };
+    },
+    'PATCH /transactions/:id': async ({ params, body, write }) => {
+      const saved = await write((draft) =>
+        draft.setLedger(found(editRow(draft.ledger, params.id, body))),
+      );
+      return found(saved.ledger.rows.findLast(({ id }) => id === params.id));
+    },
+  },
+  lists: {},
+  views: {},
+};

@@ -1,0 +1,46 @@
+import type { Category } from '@finance-habit/core/ledger';
+
+export const categories: Record<Category, string> = {
+  groceries: 'Groceries',
+  dining: 'Dining',
+  coffee: 'Coffee',
+  shopping: 'Shopping',
+  transport: 'Transport',
+  travel: 'Travel',
+  entertainment: 'Entertainment',
+  subscriptions: 'Subscriptions',
+  health: 'Health',
+  personal_care: 'Personal care',
+  housing: 'Housing',
+  utilities: 'Utilities',
+  insurance: 'Insurance',
+  education: 'Education',
+  childcare: 'Childcare',
+  debt: 'Debt',
+  taxes: 'Taxes',
+  fees: 'Fees',
+  cash: 'Cash',
+  people: 'People',
+  giving: 'Giving',
+  income: 'Income',
+  refund: 'Refund',
+  transfer: 'Transfer',
+  other: 'Other',
+};
+
+export const refusals = {
+  invalid: (cause: string): string => `That request is not valid. ${cause}`,
+  notFound: 'That no longer exists.',
+  signedOut: 'Sign in again to continue.',
+  premiumRequired: 'This is part of Premium.',
+  tooLarge: 'That request is too large.',
+  throttled: (minutes: number): string =>
+    `Too many attempts. Try again in ${minutes} min.`,
+  busy: 'Your account is busy with another change. Try again in a moment.',
+  storageFull: 'The server has run out of storage. Nothing was saved.',
+  storageUnreachable:
+    'The server cannot reach its database. Try again in a moment.',
+  unexpected: 'Something went wrong on our side. Try again in a moment.',
+  unknownTimeZone: 'Choose a time zone such as Europe/London.',
+  unknownCurrency: 'None of your accounts uses that currency.',
+};

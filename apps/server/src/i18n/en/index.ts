@@ -1,0 +1,32 @@
+import { achievements } from './achievements';
+import { auth } from './auth';
+import { billing } from './billing';
+import { compass } from './compass';
+import { friends } from './friends';
+import { goals } from './goals';
+import { habits } from './habits';
+import { insights } from './insights';
+import { links } from './links';
+import { notices } from './notices';
+import { scenarios } from './scenarios';
+import { signals } from './signals';
+import { categories, refusals } from './common';
+
+export const en = {
+  achievements,
+  auth,
+  billing,
+  categories,
+  compass,
+  friends,
+  goals,
+  habits,
+  insights,
+  links,
+  notices,
+  refusals,
+  scenarios,
+  signals,
+};
+
+export type Texts = typeof en;

@@ -1,0 +1,3 @@
+import type * as en from '../en/achievements';
+
+export const achievements: typeof en.achievements = {};

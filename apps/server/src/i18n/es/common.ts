@@ -1,0 +1,47 @@
+import type * as en from '../en/common';
+
+export const categories: typeof en.categories = {
+  groceries: 'Supermercado',
+  dining: 'Restaurantes',
+  coffee: 'Café',
+  shopping: 'Compras',
+  transport: 'Transporte',
+  travel: 'Viajes',
+  entertainment: 'Ocio',
+  subscriptions: 'Suscripciones',
+  health: 'Salud',
+  personal_care: 'Cuidado personal',
+  housing: 'Vivienda',
+  utilities: 'Suministros',
+  insurance: 'Seguros',
+  education: 'Educación',
+  childcare: 'Cuidado infantil',
+  debt: 'Deudas',
+  taxes: 'Impuestos',
+  fees: 'Comisiones',
+  cash: 'Efectivo',
+  people: 'Personas',
+  giving: 'Donaciones',
+  income: 'Ingresos',
+  refund: 'Reembolso',
+  transfer: 'Traspaso',
+  other: 'Otros',
+};
+
+export const refusals: typeof en.refusals = {
+  invalid: (cause) => `La solicitud no es válida. ${cause}`,
+  notFound: 'Eso ya no existe.',
+  signedOut: 'Inicia sesión de nuevo para continuar.',
+  premiumRequired: 'Esto forma parte de Premium.',
+  tooLarge: 'La solicitud es demasiado grande.',
+  throttled: (minutes) =>
+    `Demasiados intentos. Vuelve a probar en ${minutes} min.`,
+  busy: 'Tu cuenta está ocupada con otro cambio. Vuelve a probar en un momento.',
+  storageFull: 'El servidor se ha quedado sin espacio. No se guardó nada.',
+  storageUnreachable:
+    'El servidor no llega a su base de datos. Vuelve a probar en un momento.',
+  unexpected:
+    'Algo ha fallado por nuestra parte. Vuelve a probar en un momento.',
+  unknownTimeZone: 'Elige una zona horaria como Europe/Madrid.',
+  unknownCurrency: 'Ninguna de tus cuentas usa esa moneda.',
+};

@@ -1,0 +1,3 @@
+import type * as en from '../en/compass';
+
+export const compass: typeof en.compass = {};

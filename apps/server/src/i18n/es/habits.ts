@@ -1,0 +1,3 @@
+import type * as en from '../en/habits';
+
+export const habits: typeof en.habits = {};

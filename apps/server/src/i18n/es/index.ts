@@ -1,0 +1,31 @@
+import { achievements } from './achievements';
+import { auth } from './auth';
+import { billing } from './billing';
+import { compass } from './compass';
+import { friends } from './friends';
+import { goals } from './goals';
+import { habits } from './habits';
+import { insights } from './insights';
+import { links } from './links';
+import { notices } from './notices';
+import { scenarios } from './scenarios';
+import { signals } from './signals';
+import { categories, refusals } from './common';
+import type { Texts } from '../en';
+
+export const es: Texts = {
+  achievements,
+  auth,
+  billing,
+  categories,
+  compass,
+  friends,
+  goals,
+  habits,
+  insights,
+  links,
+  notices,
+  refusals,
+  scenarios,
+  signals,
+};

@@ -1,0 +1,3 @@
+import type * as en from '../en/links';
+
+export const links: typeof en.links = {};

@@ -1,0 +1,2 @@
+export type { Texts } from './en';
+export * from './wording';

@@ -1,0 +1,54 @@
+import { laterDay } from '@finance-habit/core/calendar';
+import { commonestCurrency } from '@finance-habit/core/ledger';
+import type { Draft } from '../db/draft';
+import { firstChangedDay, firstDayOf } from './changedFrom';
+import { derive } from './derive';
+import { localTime, nextDueAt } from './localTime';
+import { refreshFeeds } from './refreshFeeds';
+
+/** Changes facts. It runs again when another process wrote first, so it must touch only the draft. */
+export type Edit = (draft: Draft) => void | Promise<void>;
+
+/** The one road for an import, a member's edit and the close of a day: change the facts, then derive the rest. */
+export async function applyEdit(
+  draft: Draft,
+  now: Date,
+  edit: Edit,
+): Promise<void> {
+  const { ledger, profile } = draft;
+  keepTime(draft, now);
+  if (draft.profile.today > profile.today) refreshFeeds(draft, now);
+  await edit(draft);
+  // Again, because the edit may have changed the time zone.
+  const hour = keepTime(draft, now);
+  if (draft.ledger.rows.length !== ledger.rows.length) followCurrency(draft);
+  await derive({
+    draft,
+    history: draft.history,
+    today: draft.profile.today,
+    now,
+    hour,
+    changedFrom:
+      draft.currency === profile.currency
+        ? firstChangedDay(ledger, draft.ledger)
+        : firstDayOf(draft.ledger),
+  });
+}
+
+/** Returns the hour. After travelling west a closed day stays closed, and today waits at its first hour. */
+function keepTime(draft: Draft, now: Date): number {
+  const { timezone } = draft.profile;
+  const local = localTime(now, timezone);
+  const today = laterDay(draft.profile.today, local.day);
+  draft.updateProfile({ today, dueAt: nextDueAt(today, timezone, now) });
+  return local.day === today ? local.hour : 0;
+}
+
+/** A chosen currency holds for as long as an account uses it. */
+function followCurrency(draft: Draft): void {
+  const { accounts, rows } = draft.ledger;
+  const isHeld = accounts.some(({ currency }) => currency === draft.currency);
+  if (draft.profile.hasChosenCurrency && isHeld) return;
+  const currency = commonestCurrency(rows);
+  if (currency) draft.updateProfile({ currency, hasChosenCurrency: false });
+}

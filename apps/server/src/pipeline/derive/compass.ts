@@ -1,0 +1,3 @@
+import type { Derivation } from '../derivation';
+
+export function deriveCompass(_derivation: Derivation): void {}

@@ -1,0 +1,3 @@
+import type { Derivation } from '../derivation';
+
+export function deriveScore(_derivation: Derivation): void {}

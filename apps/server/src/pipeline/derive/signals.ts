@@ -1,0 +1,3 @@
+import type { Derivation } from '../derivation';
+
+export function deriveSignals(_derivation: Derivation): void {}

@@ -1,0 +1,39 @@
+import {
+  takeIn,
+  type Intake,
+  type SourceAccount,
+  type Upload,
+} from '@finance-habit/core/intake';
+import type { Account } from '@finance-habit/core/ledger';
+import type { Draft } from '../db/draft';
+import { idSequence, newId } from '../db/ids';
+
+const MASK_LENGTH = 4;
+
+/** Adds an account without rows or coverage, for a source to be delivered into. */
+export function openAccount(
+  draft: Draft,
+  source: SourceAccount,
+  details: Pick<Account, 'itemId' | 'name' | 'type'>,
+): Account {
+  const account: Account = {
+    ...details,
+    id: newId(),
+    mask: (source.key ?? '').replace(/\D/g, '').slice(-MASK_LENGTH),
+    currency: source.currency,
+    currentBalance: null,
+    balanceDate: null,
+    coverage: [],
+    closed: false,
+    newlyOpened: false,
+  };
+  const { ledger } = draft;
+  draft.setLedger({ ...ledger, accounts: [...ledger.accounts, account] });
+  return account;
+}
+
+export function ingest(draft: Draft, upload: Omit<Upload, 'newId'>): Intake {
+  const intake = takeIn(draft.ledger, { ...upload, newId: idSequence() });
+  draft.setLedger(intake.ledger);
+  return intake;
+}

@@ -1,0 +1,5 @@
+export * from './client';
+export * from './databases';
+export * from './faults';
+export * from './linking';
+export * from './standIn';

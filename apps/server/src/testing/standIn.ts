@@ -1,0 +1,106 @@
+import type { FastifyInstance } from 'fastify';
+import type { AddressInfo } from 'node:net';
+import { setTimeout as pause } from 'node:timers/promises';
+import { newKey } from '../db/sealing';
+import { openVault } from '../db/vault';
+import { features } from '../features';
+import { buildServer } from '../http/server';
+import {
+  createServices,
+  type Services,
+  type Settings,
+} from '../pipeline/services';
+import { TestMember, type SignUpDetails } from './client';
+import { scratchDatabase } from './databases';
+import { Faults, type Fault } from './faults';
+
+export interface StandInOptions extends Partial<Settings> {
+  /** An ISO instant at which the clock stands still. Without one it is the real clock. */
+  now?: string;
+  /** Also serves the web build in dist/web. */
+  web?: boolean;
+  /** Uses a file, so that `restart` reopens the database too. */
+  onDisk?: boolean;
+}
+
+export interface StandIn {
+  url: string;
+  readonly services: Services;
+  /** The route key of every request received, in order. */
+  requests: string[];
+  /** Days that this closes are caught up on each member's next request. */
+  setNow: (instant: string) => void;
+  inject: (fault: Fault) => void;
+  clearFaults: () => void;
+  signUp: (details?: SignUpDetails) => Promise<TestMember>;
+  /** Stops and starts on the same port, keeping nothing but the database. */
+  restart: () => Promise<void>;
+  close: () => Promise<void>;
+}
+
+/** The real server on a scratch database, with a settable clock and injected faults. */
+export async function startStandIn(
+  options: StandInOptions = {},
+): Promise<StandIn> {
+  const { location, drop } = await scratchDatabase(options.onDisk ?? false);
+  const isInMemory = 'file' in location && location.file === ':memory:';
+  const keySource = { base64: newKey().toString('base64') };
+  const faults = new Faults();
+  const settings: Settings = {
+    localBilling: true,
+    webRoot: options.web ? `${process.cwd()}/dist/web` : undefined,
+    log: process.stderr,
+    ...options,
+  };
+  let now = options.now;
+  const clock = (): Date => (now ? new Date(now) : new Date());
+  let services = createServices(
+    await openVault(location, keySource),
+    clock,
+    settings,
+  );
+
+  async function listen(port: number): Promise<FastifyInstance> {
+    const started = await buildServer(services, features, (server) => {
+      faults.wrap(server);
+      server.addHook('preClose', async () =>
+        server.server.closeAllConnections(),
+      );
+    });
+    await started.listen({ host: '127.0.0.1', port });
+    return started;
+  }
+  let app = await listen(0);
+  const { port } = app.server.address() as AddressInfo;
+  const url = `http://127.0.0.1:${port}`;
+
+  return {
+    url,
+    get services() {
+      return services;
+    },
+    requests: faults.requests,
+    setNow: (instant) => {
+      now = instant;
+    },
+    inject: (fault) => faults.inject(fault),
+    clearFaults: () => faults.clear(),
+    signUp: (details) => TestMember.signUp(url, details),
+    restart: async () => {
+      await app.close();
+      if (!isInMemory) await services.vault.db.destroy();
+      const vault = isInMemory
+        ? services.vault
+        : await openVault(location, keySource);
+      services = createServices(vault, clock, settings);
+      app = await listen(port);
+      // Lets clients in this process notice that their kept-alive connections closed.
+      await pause(50);
+    },
+    close: async () => {
+      await app.close();
+      await services.vault.db.destroy();
+      await drop();
+    },
+  };
+}

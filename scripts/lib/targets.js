@@ -1,0 +1,85 @@
+import fs from 'node:fs';
+import { join } from 'node:path';
+import { gzipSync } from 'node:zlib';
+import { MOBILE, ROOT, runQuietly } from './run.js';
+import { setUp } from './setUp.js';
+import { stateOf, unlessFresh } from './staleness.js';
+
+const SHARED_SOURCES = ['package.json', 'package-lock.json', 'packages'];
+const SERVER_SOURCES = [...SHARED_SOURCES, 'apps/server'];
+
+const rawImports = {
+  name: 'raw',
+  setup(build) {
+    build.onResolve({ filter: /\?raw$/ }, ({ resolveDir, path }) => ({
+      path: join(resolveDir, path.slice(0, -'?raw'.length)),
+      suffix: '?raw',
+    }));
+    build.onLoad({ filter: /\.(css|js|svg)$/ }, ({ path, suffix }) =>
+      suffix ? { contents: fs.readFileSync(path), loader: 'text' } : null,
+    );
+  },
+};
+
+async function bundle(entryPoints, outdir, options = {}) {
+  const esbuild = await import('esbuild');
+  await esbuild.build({
+    absWorkingDir: ROOT,
+    entryPoints,
+    outdir,
+    bundle: true,
+    platform: 'node',
+    format: 'esm',
+    target: 'node20',
+    external: ['better-sqlite3', '@node-rs/argon2', 'pg-native'],
+    plugins: [rawImports],
+    logLevel: 'warning',
+    banner: {
+      js: `#!/usr/bin/env node\nimport { createRequire as makeRequire } from 'node:module'; const require = makeRequire(import.meta.url);`,
+    },
+    ...options,
+  });
+}
+
+async function bundleServer() {
+  fs.rmSync(join(ROOT, 'dist/chunks'), { recursive: true, force: true });
+  await bundle({ cli: 'apps/server/src/cli/main.ts' }, 'dist', {
+    splitting: true,
+    chunkNames: 'chunks/[name]-[hash]',
+  });
+}
+
+function exportWeb() {
+  const folder = join(ROOT, 'dist/web');
+  fs.rmSync(folder, { recursive: true, force: true });
+  runQuietly('expo', ['export', '--platform', 'web', '--output-dir', 'dist'], {
+    cwd: MOBILE,
+    env: { NODE_ENV: 'production' },
+  });
+  fs.mkdirSync(join(ROOT, 'dist'), { recursive: true });
+  fs.renameSync(join(MOBILE, 'dist'), folder);
+  for (const name of fs.readdirSync(folder, { recursive: true })) {
+    if (!/\.(js|css|ttf)$/.test(name)) continue;
+    const file = join(folder, name);
+    fs.writeFileSync(`${file}.gz`, gzipSync(fs.readFileSync(file)));
+  }
+}
+
+const TARGETS = {
+  server: [SERVER_SOURCES, bundleServer],
+  'stand-in': [
+    SERVER_SOURCES,
+    () =>
+      bundle({ standIn: 'apps/server/src/testing/index.ts' }, 'dist/testing'),
+  ],
+  web: [[...SHARED_SOURCES, 'apps/mobile'], exportWeb],
+};
+
+/** Sets up, then builds each named target whose sources have changed. */
+export async function build(...names) {
+  await setUp();
+  for (const name of names) {
+    const [sources, make] = TARGETS[name];
+    await unlessFresh(`dist/.built-${name}`, stateOf(sources), make);
+  }
+}
