@@ -94,6 +94,14 @@ export default defineConfig([
     },
   },
   {
+    // Only Metro inlines environment variables.
+    ignores: ['apps/mobile/**'],
+    rules: {
+      'expo/no-env-var-destructuring': 'off',
+      'expo/no-dynamic-env-var': 'off',
+    },
+  },
+  {
     // The linking page is plain HTML rendered by Preact, which takes HTML's own attribute names.
     files: ['apps/server/**/*.tsx'],
     rules: { 'react/no-unknown-property': 'off' },
