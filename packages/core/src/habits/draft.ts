@@ -3,21 +3,24 @@ import { NAME_MAX_LENGTH } from '../member';
 import { money, parseDecimal, parseTypedAmount, toDecimal } from '../money';
 import type { HabitRule } from './habit';
 
+export const MAX_HABITS = 30;
 export const MAX_HABIT_COUNT = 99;
 
-/** A habit as it is typed or sent: `limit` is still text. */
-export interface HabitDraft extends Omit<HabitRule, 'limit'> {
-  name: string;
+/** A rule as it is typed or sent: `limit` is still text. */
+export interface RuleDraft extends Omit<HabitRule, 'limit'> {
   limit: string;
 }
 
-export type HabitProblem =
-  | 'nameMissing'
-  | 'nameTooLong'
-  | 'categoryMissing'
-  | 'merchantMissing'
-  | 'countInvalid'
-  | 'amountInvalid';
+export interface HabitDraft extends RuleDraft {
+  name: string;
+}
+
+export type RuleProblem =
+  'categoryMissing' | 'merchantMissing' | 'countInvalid' | 'amountInvalid';
+
+export type HabitProblem = RuleProblem | 'nameMissing' | 'nameTooLong';
+
+type RuleProblems = Partial<Record<keyof RuleDraft, RuleProblem>>;
 
 export type HabitProblems = Partial<Record<keyof HabitDraft, HabitProblem>>;
 
@@ -57,14 +60,8 @@ export function tidyHabitDraft(
   return { ...typed, name: typed.name.trim(), limit };
 }
 
-/** Empty when the draft can be saved. */
-export function habitProblems(
-  draft: HabitDraft,
-  currency: string,
-): HabitProblems {
-  const problems: HabitProblems = {};
-  if (draft.name === '') problems.name = 'nameMissing';
-  if (draft.name.length > NAME_MAX_LENGTH) problems.name = 'nameTooLong';
+export function ruleProblems(draft: RuleDraft, currency: string): RuleProblems {
+  const problems: RuleProblems = {};
   if (draft.scope === 'merchant') {
     if (draft.scopeValue === '') problems.scopeValue = 'merchantMissing';
   } else if (!SPENDING_CATEGORIES.some((one) => one === draft.scopeValue)) {
@@ -74,5 +71,16 @@ export function habitProblems(
     problems.limit =
       draft.limitType === 'count' ? 'countInvalid' : 'amountInvalid';
   }
+  return problems;
+}
+
+/** Empty when the draft can be saved. */
+export function habitProblems(
+  draft: HabitDraft,
+  currency: string,
+): HabitProblems {
+  const problems: HabitProblems = ruleProblems(draft, currency);
+  if (draft.name === '') problems.name = 'nameMissing';
+  if (draft.name.length > NAME_MAX_LENGTH) problems.name = 'nameTooLong';
   return problems;
 }
