@@ -1,8 +1,9 @@
 import type { scoreApi } from '@finance-habit/contract';
-import type { Feature } from '../../http/feature';
+import { score } from '../../db/collections/score';
+import { synced, type Feature } from '../../http/feature';
 
 export const scoreFeature: Feature<typeof scoreApi> = {
   handlers: {},
   lists: {},
-  views: {},
+  views: { score: synced(score) },
 };

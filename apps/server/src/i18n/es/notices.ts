@@ -1,3 +1,54 @@
+import type { ReminderPurpose } from '@finance-habit/core/insights';
 import type * as en from '../en/notices';
 
-export const notices: typeof en.notices = {};
+const REMINDERS: Record<ReminderPurpose, string> = {
+  transfer: 'Hoy es el día que elegiste para pasar dinero a tus ahorros.',
+  payday: 'Llegó el día de cobro. Pediste una pausa antes de gastar.',
+  review: 'Pediste revisar un recibo que ha subido.',
+};
+
+export const notices: typeof en.notices = {
+  notice(facts, say) {
+    switch (facts.about) {
+      case 'unusual':
+        return {
+          title: 'Un cargo inusual',
+          body: facts.isNewMerchant
+            ? `Hay un primer pago a ${facts.merchantName}.`
+            : `Un cargo en ${facts.merchantName} es mayor de lo habitual.`,
+        };
+      case 'relogin':
+        return {
+          title: `Vuelve a iniciar sesión en ${facts.institutionName}`,
+          body: 'Tus movimientos no se actualizarán hasta entonces.',
+        };
+      case 'bill':
+        return {
+          title: 'Se acerca un recibo',
+          body: `${facts.merchantName} vence el ${say.day(facts.due)}.`,
+        };
+      case 'compass':
+        return {
+          title: 'Este mes viene alto',
+          body: 'Vas bastante por encima de lo habitual. Mira cómo recuperar el rumbo.',
+        };
+      case 'advice':
+        return {
+          title: facts.goalName ?? 'Una idea para una meta',
+          body: 'Hay un consejo nuevo basado en tus gastos.',
+        };
+      case 'reminder':
+        return { title: facts.goalName, body: REMINDERS[facts.purpose] };
+      case 'weekly':
+        return {
+          title: 'El resumen de tu semana',
+          body: 'Mira qué funciona y qué puedes ajustar.',
+        };
+      case 'badge':
+        return {
+          title: 'Ganaste una insignia',
+          body: 'Mira las cifras que la respaldan.',
+        };
+    }
+  },
+};

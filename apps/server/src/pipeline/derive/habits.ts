@@ -1,3 +1,23 @@
+import { habitStanding, type Habit } from '@finance-habit/core/habits';
+import type { History } from '@finance-habit/core/ledger';
+import { habits, habitStandings } from '../../db/collections/habits';
 import type { Derivation } from '../derivation';
 
-export function deriveHabits(_derivation: Derivation): void {}
+export function deriveHabits({ draft, history, today }: Derivation): void {
+  const standings = draft.all(habits).map((habit) => {
+    const previous = draft.get(habitStandings, habit.id);
+    return {
+      ...habitStanding(habit, history, today, previous),
+      merchantName: merchantNameOf(habit, history),
+    };
+  });
+  draft.replaceAll(habitStandings, standings);
+}
+
+function merchantNameOf(habit: Habit, history: History): string | null {
+  if (habit.scope !== 'merchant') return null;
+  const latest = history.transactions.findLast(
+    (row) => row.merchantKey === habit.scopeValue,
+  );
+  return latest?.merchantName ?? habit.scopeValue;
+}

@@ -1,0 +1,53 @@
+import type { NoticeRecord } from '@finance-habit/contract';
+import type { Day } from '@finance-habit/core/calendar';
+import type { ReminderPurpose } from '@finance-habit/core/insights';
+import {
+  DEFAULT_NOTICE_PREFS,
+  type NoticePrefs,
+} from '@finance-habit/core/notices';
+import { collection, single } from '../collection';
+import type { Member } from '../member';
+
+/** No fact is an amount, because notices show on a lock screen. */
+export type NoticeFacts =
+  | { about: 'unusual'; merchantName: string; isNewMerchant: boolean }
+  | { about: 'relogin'; institutionName: string }
+  | { about: 'bill'; merchantName: string; due: Day }
+  | { about: 'compass' }
+  | { about: 'advice'; goalName: string | null }
+  | { about: 'reminder'; goalName: string; purpose: ReminderPurpose }
+  | { about: 'weekly' }
+  | { about: 'badge' };
+
+export interface StoredNotice extends Omit<NoticeRecord, 'title' | 'body'> {
+  facts: NoticeFacts;
+  /** The member's day at `deliverAt`. */
+  day: Day;
+}
+
+/** A notice whose moment has passed. It is remembered so that it counts towards its day and never repeats. */
+export interface SettledNotice {
+  id: string;
+  day: Day;
+  /** False when it was left to the feed. */
+  delivered: boolean;
+}
+
+export interface StoredDevice {
+  id: string;
+  token: string;
+  platform: string;
+  updatedAt: string;
+}
+
+export const notices = collection<StoredNotice>('notices', { earned: true });
+export const noticeLog = single<{
+  hasData: boolean;
+  settled: SettledNotice[];
+}>('noticeLog', { earned: true });
+export const noticePrefs = single<NoticePrefs>('noticePrefs');
+export const devices = collection<StoredDevice>('devices');
+
+export function noticePrefsOf(member: Member): NoticePrefs {
+  return member.view(noticePrefs) ?? DEFAULT_NOTICE_PREFS;
+}
