@@ -1,0 +1,70 @@
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet, useColorScheme, View } from 'react-native';
+import { PaperProvider } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useLanguage, useText } from '@/i18n';
+import { CrashBoundary } from '@/navigation/CrashBoundary';
+import { Navigation } from '@/navigation/Navigation';
+import { addressProblem, API_ADDRESS, setApiLanguage } from '@/services/api';
+import { EmptyState, ToastHost } from '@/shared/components';
+import { startStore, useStore } from '@/store';
+import { FONT_FILES, PAPER_DARK, PAPER_LIGHT } from '@/theme';
+
+void SplashScreen.preventAutoHideAsync();
+
+const ADDRESS_PROBLEM = addressProblem(API_ADDRESS, !__DEV__);
+
+function useIsDark(): boolean {
+  const system = useColorScheme();
+  const appearance = useStore((state) => state.preferences.appearance);
+  return (appearance === 'system' ? system : appearance) === 'dark';
+}
+
+export function App(): ReactNode {
+  const { address } = useText().common;
+  const language = useLanguage();
+  const theme = useIsDark() ? PAPER_DARK : PAPER_LIGHT;
+  const page = theme.colors.background;
+  const [hasFonts, fontError] = useFonts(FONT_FILES);
+  const isStarted = useStore((state) => state.isStarted);
+  const isReady =
+    (hasFonts || !!fontError) && (isStarted || ADDRESS_PROBLEM !== null);
+
+  useEffect(() => setApiLanguage(language), [language]);
+  useEffect(() => (ADDRESS_PROBLEM ? undefined : startStore()), []);
+  useEffect(() => void setBackgroundColorAsync(page), [page]);
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  return (
+    <SafeAreaProvider>
+      <PaperProvider theme={theme}>
+        <StatusBar style={theme.dark ? 'light' : 'dark'} />
+        <View style={[styles.app, { backgroundColor: page }]}>
+          {ADDRESS_PROBLEM ? (
+            <EmptyState
+              icon="lock-open-outline"
+              title={address.title}
+              body={address[ADDRESS_PROBLEM]}
+            />
+          ) : (
+            <CrashBoundary>
+              <Navigation />
+            </CrashBoundary>
+          )}
+          <ToastHost />
+        </View>
+      </PaperProvider>
+    </SafeAreaProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  app: { flex: 1, justifyContent: 'center' },
+});

@@ -1,0 +1,7 @@
+import type { ScreenTable } from '@/shared/routes';
+
+export const accountScreens: ScreenTable = {};
+
+export function AccountSettings(): null {
+  return null;
+}

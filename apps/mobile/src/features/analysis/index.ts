@@ -1,0 +1,3 @@
+import type { ScreenTable } from '@/shared/routes';
+
+export const analysisScreens: ScreenTable = {};

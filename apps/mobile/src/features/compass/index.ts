@@ -1,0 +1,7 @@
+import type { ScreenTable } from '@/shared/routes';
+
+export const compassScreens: ScreenTable = {};
+
+export function CompassCard(): null {
+  return null;
+}

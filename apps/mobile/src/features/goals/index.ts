@@ -1,0 +1,7 @@
+import type { ScreenTable } from '@/shared/routes';
+
+export const goalsScreens: ScreenTable = {};
+
+export function AttentionGoalCard(): null {
+  return null;
+}

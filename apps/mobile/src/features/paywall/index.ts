@@ -1,0 +1,7 @@
+import type { ScreenTable } from '@/shared/routes';
+
+export const paywallScreens: ScreenTable = {};
+
+export function PremiumOffer(): null {
+  return null;
+}

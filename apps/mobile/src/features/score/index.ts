@@ -1,0 +1,7 @@
+import type { ScreenTable } from '@/shared/routes';
+
+export const scoreScreens: ScreenTable = {};
+
+export function HabitScoreTile(): null {
+  return null;
+}

@@ -1,0 +1,7 @@
+export function WelcomeScreen(): null {
+  return null;
+}
+
+export function RecoveryCodeScreen(): null {
+  return null;
+}

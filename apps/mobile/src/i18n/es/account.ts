@@ -1,0 +1,3 @@
+import type { account as source } from '../en/account';
+
+export const account: typeof source = {};

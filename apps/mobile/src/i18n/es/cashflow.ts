@@ -1,0 +1,3 @@
+import type { cashflow as source } from '../en/cashflow';
+
+export const cashflow: typeof source = {};

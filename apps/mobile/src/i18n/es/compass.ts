@@ -1,0 +1,3 @@
+import type { compass as source } from '../en/compass';
+
+export const compass: typeof source = {};

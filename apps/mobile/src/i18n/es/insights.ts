@@ -1,0 +1,3 @@
+import type { insights as source } from '../en/insights';
+
+export const insights: typeof source = {};

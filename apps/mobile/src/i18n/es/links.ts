@@ -1,0 +1,3 @@
+import type { links as source } from '../en/links';
+
+export const links: typeof source = {};

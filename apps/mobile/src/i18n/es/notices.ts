@@ -1,0 +1,3 @@
+import type { notices as source } from '../en/notices';
+
+export const notices: typeof source = {};

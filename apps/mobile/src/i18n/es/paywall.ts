@@ -1,0 +1,3 @@
+import type { paywall as source } from '../en/paywall';
+
+export const paywall: typeof source = {};

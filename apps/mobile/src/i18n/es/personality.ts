@@ -1,0 +1,3 @@
+import type { personality as source } from '../en/personality';
+
+export const personality: typeof source = {};

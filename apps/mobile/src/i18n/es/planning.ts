@@ -1,0 +1,3 @@
+import type { planning as source } from '../en/planning';
+
+export const planning: typeof source = {};

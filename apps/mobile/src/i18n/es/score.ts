@@ -1,0 +1,3 @@
+import type { score as source } from '../en/score';
+
+export const score: typeof source = {};

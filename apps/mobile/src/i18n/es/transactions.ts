@@ -1,0 +1,3 @@
+import type { transactions as source } from '../en/transactions';
+
+export const transactions: typeof source = {};

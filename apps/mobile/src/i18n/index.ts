@@ -1,0 +1,69 @@
+import type { Language } from '@finance-habit/core/member';
+import { ApiError } from '@/services/api';
+import { DEVICE_LANGUAGE, localeOf } from '@/services/device';
+import {
+  currencyOf,
+  getState,
+  todayOf,
+  useStore,
+  viewOf,
+  type State,
+} from '@/store';
+import { en } from './en';
+import { es } from './es';
+import { formatFor, type Format } from './format';
+
+export type { Format, MoneyOptions } from './format';
+export type Catalogue = typeof en;
+
+const CATALOGUES: Record<Language, Catalogue> = { en, es };
+
+function languageOf(state: State): Language {
+  return (
+    viewOf(state, 'user')?.language ??
+    state.preferences.language ??
+    DEVICE_LANGUAGE
+  );
+}
+
+let latest: { key: string; format: Format } | undefined;
+
+function formatOf(state: State): Format {
+  const language = languageOf(state);
+  const currency = currencyOf(state);
+  const today = todayOf(state);
+  const key = language + currency + today;
+  if (latest?.key !== key) {
+    latest = { key, format: formatFor(localeOf(language), currency, today) };
+  }
+  return latest.format;
+}
+
+export function useLanguage(): Language {
+  return useStore(languageOf);
+}
+
+export function useText(): Catalogue {
+  return CATALOGUES[useLanguage()];
+}
+
+export function useFormat(): Format {
+  return useStore(formatOf);
+}
+
+/** For code outside React. */
+export function currentText(): Catalogue {
+  return CATALOGUES[languageOf(getState())];
+}
+
+export function currentFormat(): Format {
+  return formatOf(getState());
+}
+
+/** What to tell the member about a failed call. */
+export function errorText(error: unknown): string {
+  const { common } = currentText();
+  if (!(error instanceof ApiError)) return common.unexpected;
+  if (error.status === null) return common.unreachable;
+  return error.problem?.message ?? common.unexpected;
+}

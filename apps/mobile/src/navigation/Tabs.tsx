@@ -1,0 +1,63 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ComponentType, ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { HomeScreen } from '@/features/home';
+import { InsightsScreen } from '@/features/insights';
+import { SettingsScreen } from '@/features/settings';
+import { TransactionsScreen } from '@/features/transactions';
+import { useText } from '@/i18n';
+import { Icon } from '@/shared/components';
+import type { TabName } from '@/shared/routes';
+import { TYPE, usePalette, type IconName } from '@/theme';
+import { Header } from './Header';
+
+const Tab = createBottomTabNavigator<Record<TabName, undefined>>();
+const BAR_HEIGHT = 58;
+
+export const TABS: { name: TabName; icon: IconName; screen: ComponentType }[] =
+  [
+    { name: 'Home', icon: 'home', screen: HomeScreen },
+    { name: 'Transactions', icon: 'list', screen: TransactionsScreen },
+    { name: 'Insights', icon: 'bulb', screen: InsightsScreen },
+    { name: 'Settings', icon: 'settings', screen: SettingsScreen },
+  ];
+
+export function Tabs(): ReactNode {
+  const { tabs } = useText().common;
+  const { tones, hint } = usePalette();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      backBehavior="history"
+      screenOptions={{
+        header: ({ options, route }) => (
+          <Header
+            title={options.title}
+            isWide={route.name === 'Home'}
+            right={options.headerRight?.({ canGoBack: false })}
+          />
+        ),
+        tabBarActiveTintColor: tones.green.ink,
+        tabBarInactiveTintColor: hint,
+        tabBarLabelStyle: TYPE.tag,
+        tabBarStyle: { height: BAR_HEIGHT + bottom, elevation: 0 },
+      }}
+    >
+      {TABS.map(({ name, icon, screen }) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={screen}
+          options={{
+            title: tabs[name],
+            tabBarAccessibilityLabel: tabs[name],
+            tabBarButtonTestID: `tab-${name}`,
+            tabBarIcon: ({ color }) => (
+              <Icon name={icon} size={22} color={color} />
+            ),
+          }}
+        />
+      ))}
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,23 @@
+export interface Signal<Value> {
+  /** Returns a function that stops listening. */
+  listen: (listener: (value: Value) => void) => () => void;
+  emit: (value: Value) => void;
+}
+
+function signal<Value = void>(): Signal<Value> {
+  const listeners = new Set<(value: Value) => void>();
+  return {
+    listen(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    emit: (value) => listeners.forEach((listener) => listener(value)),
+  };
+}
+
+export const apiEvents = {
+  /** After every call: whether the server answered. */
+  reached: signal<boolean>(),
+  refreshRefused: signal(),
+  premiumRequired: signal(),
+};

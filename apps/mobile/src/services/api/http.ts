@@ -1,0 +1,42 @@
+import {
+  create,
+  isAxiosError,
+  type AxiosInstance,
+  type AxiosResponse,
+} from 'axios';
+import { API_ADDRESS } from './address';
+import { ApiError } from './apiError';
+import { apiEvents } from './events';
+
+const TIMEOUT_MS = 30_000;
+const GATEWAY_STATUSES = [502, 503, 504];
+
+/** Calls without a token. Every failure is an `ApiError`. */
+export const http: AxiosInstance = create({
+  baseURL: API_ADDRESS,
+  timeout: TIMEOUT_MS,
+});
+
+/** The language of refusals that come before the server knows the member. */
+export function setApiLanguage(language: string): void {
+  http.defaults.headers.common['Accept-Language'] = language;
+}
+
+http.interceptors.response.use(
+  (response: AxiosResponse) => {
+    apiEvents.reached.emit(true);
+    return response;
+  },
+  (error: unknown) => {
+    if (!isAxiosError(error)) throw error;
+    const status = error.response?.status ?? null;
+    const failure = new ApiError(status, error.response?.data);
+    apiEvents.reached.emit(
+      status !== null && !GATEWAY_STATUSES.includes(status),
+    );
+    if (failure.problem?.code === 'premium_required') {
+      apiEvents.premiumRequired.emit();
+    }
+    throw failure;
+  },
+);

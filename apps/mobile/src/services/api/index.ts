@@ -1,0 +1,6 @@
+export * from './address';
+export * from './apiError';
+export * from './call';
+export { apiEvents } from './events';
+export { setApiLanguage } from './http';
+export { eraseTokens, keepTokens, releaseTokens, savedSignIn } from './tokens';

@@ -1,0 +1,83 @@
+import type { Tokens } from '@finance-habit/contract';
+import { jwtDecode } from 'jwt-decode';
+import { vault } from '../vault';
+import { ApiError } from './apiError';
+import { apiEvents } from './events';
+import { http } from './http';
+
+const VAULT_KEY = 'signIn';
+const EXPIRY_MARGIN_MS = 20_000;
+
+export interface SavedSignIn {
+  memberId: string;
+  refreshToken: string;
+}
+
+interface Held {
+  access?: { token: string; usableUntil: number };
+  refreshing?: Promise<string>;
+}
+
+// Replaced when the sign-in ends, so that a late refresh cannot bring it back.
+let held: Held = {};
+
+export async function savedSignIn(): Promise<SavedSignIn | null> {
+  const saved = await vault.read(VAULT_KEY);
+  return saved ? JSON.parse(saved) : null;
+}
+
+/** Returns the member's id. */
+export async function keepTokens(tokens: Tokens): Promise<string> {
+  const { sub, iat, exp } = jwtDecode<{
+    sub: string;
+    iat: number;
+    exp: number;
+  }>(tokens.accessToken);
+  // Counted from arrival, because the phone's clock may be wrong.
+  const usableUntil = Date.now() + (exp - iat) * 1000 - EXPIRY_MARGIN_MS;
+  held.access = { token: tokens.accessToken, usableUntil };
+  const saved: SavedSignIn = {
+    memberId: sub,
+    refreshToken: tokens.refreshToken,
+  };
+  await vault.write(VAULT_KEY, JSON.stringify(saved));
+  return sub;
+}
+
+export function releaseTokens(): void {
+  held = {};
+}
+
+export async function eraseTokens(): Promise<void> {
+  releaseTokens();
+  await vault.erase(VAULT_KEY);
+}
+
+/** A token other than `refused`. Calls in flight share one refresh, since each refresh token works once. */
+export async function accessToken(refused?: string): Promise<string> {
+  const mine = held;
+  const { access } = mine;
+  if (access && access.token !== refused && Date.now() < access.usableUntil) {
+    return mine.refreshing ?? access.token;
+  }
+  mine.refreshing ??= refresh(mine).finally(() => delete mine.refreshing);
+  return mine.refreshing;
+}
+
+async function refresh(mine: Held): Promise<string> {
+  try {
+    const saved = await savedSignIn();
+    if (!saved) throw new ApiError(401);
+    const { data } = await http.post<Tokens>('/auth/refresh', {
+      refreshToken: saved.refreshToken,
+    });
+    if (held !== mine) throw new ApiError(401);
+    await keepTokens(data);
+    return data.accessToken;
+  } catch (error) {
+    if (!(error instanceof ApiError)) throw error;
+    if (error.status === 401 && held === mine) apiEvents.refreshRefused.emit();
+    // Whatever else stopped the refresh says nothing about the call that waited for it.
+    throw error.isPassing ? error : new ApiError(401);
+  }
+}

@@ -1,0 +1,16 @@
+import NetInfo from '@react-native-community/netinfo';
+import { API_ADDRESS } from '../api';
+
+// Left alone, NetInfo probes a third party's address. Our own calls tell whether the server can be reached.
+NetInfo.configure({
+  reachabilityUrl: API_ADDRESS,
+  reachabilityShouldRun: () => false,
+});
+
+export function watchConnection(
+  listener: (isConnected: boolean) => void,
+): () => void {
+  return NetInfo.addEventListener(({ isConnected }) =>
+    listener(isConnected !== false),
+  );
+}

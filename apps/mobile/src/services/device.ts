@@ -1,0 +1,25 @@
+import { LANGUAGES, type Language } from '@finance-habit/core/member';
+import { randomUUID } from 'expo-crypto';
+import { getCalendars, getLocales } from 'expo-localization';
+
+const locales = getLocales();
+
+export const DEVICE_LANGUAGE: Language =
+  locales
+    .map(({ languageCode }) => LANGUAGES.find((code) => code === languageCode))
+    .find(Boolean) ?? 'en';
+
+/** The device's own variety of `language`, such as en-GB, when it has one. */
+export function localeOf(language: Language): string {
+  const own = locales.find(({ languageCode }) => languageCode === language);
+  return own?.regionCode ? `${language}-${own.regionCode}` : language;
+}
+
+export function deviceTimezone(): string {
+  return getCalendars()[0]?.timeZone ?? 'UTC';
+}
+
+/** An id for a record made on this device, so that it can be edited before the server has it. */
+export function newId(): string {
+  return randomUUID();
+}

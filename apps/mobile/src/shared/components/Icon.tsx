@@ -1,0 +1,68 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  tinted,
+  usePalette,
+  type ControlIcon,
+  type IconName,
+  type SubjectIcon,
+  type Tone,
+} from '@/theme';
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  tone?: Tone;
+  /** A colour from the palette, in place of `tone`. */
+  color?: string;
+}
+
+/** Decorative: whatever holds it carries the spoken label. */
+export function Icon({
+  name,
+  size = 20,
+  tone = 'neutral',
+  color,
+}: IconProps): ReactNode {
+  const { tones } = usePalette();
+  const look = { size, color: color ?? tones[tone].mark, 'aria-hidden': true };
+  return name.startsWith('mc:') ? (
+    <MaterialCommunityIcons name={name.slice(3) as SubjectIcon} {...look} />
+  ) : (
+    <Ionicons name={name as ControlIcon} {...look} />
+  );
+}
+
+interface IconTileProps {
+  icon: IconName;
+  tone?: Tone;
+  size?: number;
+  round?: boolean;
+}
+
+export function IconTile({
+  icon,
+  tone = 'green',
+  size = 40,
+  round,
+}: IconTileProps): ReactNode {
+  const { tones } = usePalette();
+  const borderRadius = round ? size / 2 : Math.round(size * 0.3);
+  return (
+    <View
+      style={[
+        styles.tile,
+        tinted(tones[tone].mark),
+        { width: size, height: size, borderRadius },
+      ]}
+    >
+      <Icon name={icon} tone={tone} size={Math.max(16, size / 2)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { alignItems: 'center', justifyContent: 'center', borderWidth: 1 },
+});

@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { SPACE, usePalette } from '@/theme';
+
+interface StackProps extends ViewProps {
+  gap?: number;
+  /** Takes the spare room of the row that holds it, and lets its text wrap. */
+  grow?: boolean;
+  align?: ViewStyle['alignItems'];
+}
+
+const GROW = { flex: 1, minWidth: 0 };
+
+/** Children one under another. */
+export function Stack({
+  gap = SPACE.sm,
+  grow,
+  align,
+  style,
+  ...rest
+}: StackProps): ReactNode {
+  return (
+    <View style={[{ gap, alignItems: align }, grow && GROW, style]} {...rest} />
+  );
+}
+
+interface RowProps extends StackProps {
+  /** Pushes the first and last child to the edges. */
+  spread?: boolean;
+  wrap?: boolean;
+}
+
+/** Children side by side. */
+export function Row({
+  spread,
+  wrap,
+  align = 'center',
+  style,
+  ...rest
+}: RowProps): ReactNode {
+  return (
+    <Stack
+      align={align}
+      style={[
+        { flexDirection: 'row' },
+        spread && { justifyContent: 'space-between' },
+        wrap && { flexWrap: 'wrap' },
+        style,
+      ]}
+      {...rest}
+    />
+  );
+}
+
+export function Divider({ inset = 0 }: { inset?: number }): ReactNode {
+  const { border } = usePalette();
+  return (
+    <View
+      style={{
+        height: 1,
+        marginLeft: inset,
+        backgroundColor: border,
+        opacity: 0.6,
+      }}
+    />
+  );
+}

@@ -1,0 +1,162 @@
+import { Children, Fragment, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { RADIUS, SPACE, usePalette, type IconName, type Tone } from '@/theme';
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { Icon, IconTile } from './Icon';
+import { Divider, Stack } from './Layout';
+import { Tappable } from './Tappable';
+
+interface RowContent {
+  title: string;
+  description?: string;
+  icon?: IconName;
+  tone?: Tone;
+  /** Without side padding, inside a card that has its own. */
+  bare?: boolean;
+  disabled?: boolean;
+}
+
+function Content({ title, description, icon, tone }: RowContent): ReactNode {
+  return (
+    <>
+      {icon && <IconTile icon={icon} tone={tone} />}
+      <Stack grow gap={2}>
+        <AppText variant="subheading">{title}</AppText>
+        {!!description && <AppText variant="small">{description}</AppText>}
+      </Stack>
+    </>
+  );
+}
+
+interface ListRowProps extends RowContent {
+  /** A setting's current value, or a figure. */
+  value?: string;
+  /** Anything else for the right side. */
+  trailing?: ReactNode;
+  /** Adds a chevron. */
+  onPress?: () => void;
+}
+
+export function ListRow({
+  value,
+  trailing,
+  onPress,
+  ...row
+}: ListRowProps): ReactNode {
+  const style = [styles.row, !row.bare && styles.padded];
+  const content = (
+    <>
+      <Content {...row} />
+      {!!value && (
+        <AppText variant="label" color="secondary" style={styles.value}>
+          {value}
+        </AppText>
+      )}
+      {trailing}
+    </>
+  );
+  if (!onPress) return <View style={style}>{content}</View>;
+  return (
+    <Tappable onPress={() => onPress()} disabled={row.disabled} style={style}>
+      {content}
+      <Icon name="chevron-forward" size={16} />
+    </Tappable>
+  );
+}
+
+interface SwitchRowProps extends RowContent {
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+/** The whole row is the switch, so that its target is large and it is spoken once. */
+export function SwitchRow({
+  value,
+  onChange,
+  ...row
+}: SwitchRowProps): ReactNode {
+  const { brand, onBrand, muted, inputBorder } = usePalette();
+  return (
+    <Tappable
+      role="switch"
+      label={row.title}
+      accessibilityHint={row.description}
+      aria-checked={value}
+      disabled={row.disabled}
+      onPress={() => onChange(!value)}
+      style={[styles.row, !row.bare && styles.padded]}
+    >
+      <Content {...row} />
+      <View
+        style={[
+          styles.track,
+          value
+            ? { backgroundColor: brand, borderColor: brand }
+            : { backgroundColor: muted, borderColor: inputBorder },
+          { alignItems: value ? 'flex-end' : 'flex-start' },
+        ]}
+      >
+        <View
+          style={[
+            styles.thumb,
+            { backgroundColor: value ? onBrand : inputBorder },
+          ]}
+        />
+      </View>
+    </Tappable>
+  );
+}
+
+interface RowGroupProps {
+  caption?: string;
+  /** A note under the group. */
+  footer?: string;
+  children: ReactNode;
+}
+
+/** A captioned, bordered group of divided rows. */
+export function RowGroup({
+  caption,
+  footer,
+  children,
+}: RowGroupProps): ReactNode {
+  return (
+    <Stack>
+      {!!caption && (
+        <AppText variant="caption" role="heading" style={styles.aside}>
+          {caption}
+        </AppText>
+      )}
+      <Card flush style={styles.group}>
+        {Children.toArray(children).map((child, index) => (
+          <Fragment key={(child as { key?: string }).key ?? index}>
+            {index > 0 && <Divider inset={SPACE.md} />}
+            {child}
+          </Fragment>
+        ))}
+      </Card>
+      {!!footer && (
+        <AppText variant="small" style={styles.aside}>
+          {footer}
+        </AppText>
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: 52,
+    paddingVertical: 10,
+  },
+  padded: { paddingHorizontal: SPACE.md },
+  value: { maxWidth: '55%', textAlign: 'right', fontVariant: ['tabular-nums'] },
+  track: { width: 48, padding: 3, borderWidth: 1, borderRadius: RADIUS.pill },
+  thumb: { width: 20, height: 20, borderRadius: RADIUS.pill },
+  group: { borderRadius: RADIUS.button },
+  aside: { marginHorizontal: SPACE.xs },
+});

@@ -1,0 +1,116 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import Modal from 'react-native-modal';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useText } from '@/i18n';
+import { FADE_MS, RADIUS, SPACE, usePalette, WIDTH } from '@/theme';
+import { AppText } from './AppText';
+import { IconButton } from './Button';
+import { Divider, Row, Stack } from './Layout';
+
+export interface SheetProps {
+  visible: boolean;
+  title: string;
+  onClose: () => void;
+  /** After it has slid away. iOS can show another sheet only then. */
+  onClosed?: () => void;
+}
+
+interface SheetParts {
+  children?: ReactNode;
+  /** Stays above the scrolling body. */
+  header?: ReactNode;
+  /** Stays below it. */
+  footer?: ReactNode;
+}
+
+/** Toasts sit under an open sheet, so show its errors inside it. */
+export function Sheet({
+  visible,
+  title,
+  onClose,
+  onClosed,
+  children,
+  header,
+  footer,
+}: SheetProps & SheetParts): ReactNode {
+  const { card, border, backdrop, isDark } = usePalette();
+  const { common } = useText();
+  const { bottom } = useSafeAreaInsets();
+  const timing = useReducedMotion() ? 1 : FADE_MS;
+  return (
+    <Modal
+      isVisible={visible}
+      onBackdropPress={onClose}
+      onBackButtonPress={onClose}
+      onModalHide={onClosed}
+      backdropColor={backdrop}
+      backdropOpacity={isDark ? 0.7 : 0.4}
+      animationInTiming={timing}
+      animationOutTiming={timing}
+      // Any longer, and the backdrop flickers as the sheet leaves.
+      backdropTransitionOutTiming={1}
+      avoidKeyboard
+      statusBarTranslucent
+      aria-label={title}
+      style={styles.modal}
+    >
+      <View
+        onAccessibilityEscape={onClose}
+        style={[
+          styles.sheet,
+          { backgroundColor: card, borderColor: border, paddingBottom: bottom },
+        ]}
+      >
+        <View style={[styles.handle, { backgroundColor: border }]} />
+        <Row style={styles.heading}>
+          <AppText variant="title" role="heading" style={styles.title}>
+            {title}
+          </AppText>
+          <IconButton icon="close" label={common.close} onPress={onClose} />
+        </Row>
+        {header && <View style={styles.header}>{header}</View>}
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.body}
+        >
+          {children}
+        </ScrollView>
+        {footer && (
+          <>
+            <Divider />
+            <Stack style={styles.footer}>{footer}</Stack>
+          </>
+        )}
+      </View>
+    </Modal>
+  );
+}
+
+const PADDING = 20;
+
+const styles = StyleSheet.create({
+  modal: { margin: 0, justifyContent: 'flex-end', alignItems: 'center' },
+  sheet: {
+    width: '100%',
+    maxWidth: WIDTH.narrow,
+    maxHeight: '85%',
+    borderTopLeftRadius: RADIUS.card,
+    borderTopRightRadius: RADIUS.card,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    borderRadius: 2,
+    marginTop: SPACE.sm,
+  },
+  heading: { paddingLeft: PADDING, paddingRight: SPACE.sm },
+  title: { flex: 1, paddingVertical: SPACE.sm },
+  header: { paddingHorizontal: PADDING, paddingVertical: SPACE.xs },
+  body: { padding: PADDING, paddingTop: SPACE.sm, gap: 10 },
+  footer: { paddingHorizontal: PADDING, paddingVertical: SPACE.md },
+});

@@ -1,0 +1,81 @@
+import type { TransactionRecord } from '@finance-habit/contract';
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useFormat, useText } from '@/i18n';
+import { CATEGORY_LOOK, SPACE } from '@/theme';
+import { useNavigator } from '../routes';
+import { isInflow, rowAmount, rowName, shownCategory } from '../transactions';
+import { AppText } from './AppText';
+import { IconTile } from './Icon';
+import { Stack } from './Layout';
+import { Pill } from './Pill';
+import { Tappable } from './Tappable';
+
+interface TransactionRowProps {
+  row: TransactionRecord;
+  /** For lists that aren't grouped by day. */
+  showDate?: boolean;
+}
+
+/** Opens the transaction's detail. It has no side padding of its own. */
+export function TransactionRow({
+  row,
+  showDate,
+}: TransactionRowProps): ReactNode {
+  const { categories, common } = useText();
+  const format = useFormat();
+  const navigator = useNavigator();
+  const category = shownCategory(row);
+  const amount = rowAmount(row, format);
+  const isCounted = !row.excluded && !row.isTransfer;
+  const ink = isInflow(row) ? 'green' : 'text';
+  const details = clsx(
+    categories[category],
+    showDate && `· ${format.day(row.date)}`,
+    row.pending && `· ${common.row.pending}`,
+    row.excluded && `· ${common.row.excluded}`,
+  );
+  const isUnusual = !!row.unusual && isCounted;
+  return (
+    <Tappable
+      label={clsx(
+        `${rowName(row)}, ${amount}, ${details}`,
+        isUnusual && `· ${common.row.unusual}`,
+      )}
+      onPress={() => navigator.push('Transaction', { id: row.id })}
+      style={styles.row}
+    >
+      <IconTile {...CATEGORY_LOOK[category]} />
+      <Stack grow gap={2}>
+        <AppText variant="subheading" numberOfLines={1}>
+          {rowName(row)}
+        </AppText>
+        <AppText variant="small" numberOfLines={2}>
+          {details}
+        </AppText>
+      </Stack>
+      <Stack align="flex-end" gap={2}>
+        <AppText
+          variant="amount"
+          color={isCounted ? ink : 'hint'}
+          style={row.excluded && styles.struck}
+        >
+          {amount}
+        </AppText>
+        {isUnusual && <Pill tone="amber" label={common.row.unusual} />}
+      </Stack>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: 64,
+    paddingVertical: SPACE.sm,
+  },
+  struck: { textDecorationLine: 'line-through' },
+});

@@ -1,0 +1,81 @@
+import type { Day, DayRange } from '@finance-habit/core/calendar';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+import type { ReactNode } from 'react';
+import {
+  DatePickerModal,
+  en,
+  es,
+  registerTranslation,
+} from 'react-native-paper-dates';
+import { useLanguage } from '@/i18n';
+
+registerTranslation('en', en);
+registerTranslation('es', es);
+
+// The picker speaks in local instants, which become days at once.
+const dateOf = (day?: Day | null): Date | undefined =>
+  day ? parseISO(day) : undefined;
+const dayOf = (date: Date): Day => lightFormat(date, 'yyyy-MM-dd');
+
+interface PickerProps<Value> {
+  visible: boolean;
+  title: string;
+  value: Value | null | undefined;
+  earliest?: Day;
+  latest?: Day;
+  onSelect: (value: Value) => void;
+  onClose: () => void;
+}
+
+function useModalProps<Value>(props: PickerProps<Value>): {
+  locale: string;
+  visible: boolean;
+  label: string;
+  onDismiss: () => void;
+  validRange: { startDate?: Date; endDate?: Date };
+  startWeekOnMonday: boolean;
+} {
+  return {
+    locale: useLanguage(),
+    visible: props.visible,
+    label: props.title,
+    onDismiss: props.onClose,
+    validRange: {
+      startDate: dateOf(props.earliest),
+      endDate: dateOf(props.latest),
+    },
+    startWeekOnMonday: true,
+  };
+}
+
+export function DayPicker(props: PickerProps<Day>): ReactNode {
+  return (
+    <DatePickerModal
+      {...useModalProps(props)}
+      mode="single"
+      date={dateOf(props.value)}
+      onConfirm={({ date }) => {
+        if (date) props.onSelect(dayOf(date));
+        props.onClose();
+      }}
+    />
+  );
+}
+
+export function DayRangePicker(props: PickerProps<DayRange>): ReactNode {
+  return (
+    <DatePickerModal
+      {...useModalProps(props)}
+      mode="range"
+      startDate={dateOf(props.value?.from)}
+      endDate={dateOf(props.value?.to)}
+      onConfirm={({ startDate, endDate = startDate }) => {
+        if (startDate && endDate) {
+          props.onSelect({ from: dayOf(startDate), to: dayOf(endDate) });
+        }
+        props.onClose();
+      }}
+    />
+  );
+}

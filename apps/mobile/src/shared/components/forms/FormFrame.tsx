@@ -1,0 +1,133 @@
+import {
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
+import {
+  FormikProvider,
+  type FormikContextType,
+  type FormikHelpers,
+} from 'formik';
+import { useState, type ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { currentText, errorText, useText } from '@/i18n';
+import { ApiError } from '@/services/api';
+import type { EditOutcome } from '@/store';
+import { useNavigator } from '../../routes';
+import { Banner } from '../Banner';
+import { Button } from '../Button';
+import { ConfirmSheet } from '../ConfirmSheet';
+import { Screen } from '../Screen';
+import { showToast } from '../Toast';
+
+interface FormFrameProps<Values> {
+  /** From `useFormik`. Its `status`, when it is text, shows as an error above the button. */
+  form: FormikContextType<Values>;
+  children: ReactNode;
+  saveLabel?: string;
+  destructive?: boolean;
+  disabled?: boolean;
+  /** Under the save button. */
+  footer?: ReactNode;
+  /** Asks before leaving with changes. Leaving from inside `onSubmit` never asks. */
+  guarded?: boolean;
+}
+
+/** A whole screen: fields that scroll, and a save button pinned above the keyboard. */
+export function FormFrame<Values>({
+  form,
+  children,
+  saveLabel,
+  destructive,
+  disabled,
+  footer,
+  guarded = true,
+}: FormFrameProps<Values>): ReactNode {
+  const { common } = useText();
+  const navigator = useNavigator();
+  const window = useWindowDimensions();
+  const [height, setHeight] = useState(window.height);
+  const [leaving, setLeaving] = useState<NavigationAction | null>(null);
+  usePreventRemove(guarded && form.dirty && !form.isSubmitting, ({ data }) =>
+    setLeaving(data.action),
+  );
+  const actions = (
+    <>
+      {typeof form.status === 'string' && (
+        <Banner tone="red" title={form.status} />
+      )}
+      <Button
+        kind={destructive ? 'danger' : 'primary'}
+        label={saveLabel ?? common.save}
+        loading={form.isSubmitting}
+        disabled={disabled}
+        onPress={() => {
+          form.setStatus(undefined);
+          void form.submitForm();
+        }}
+      />
+      {footer}
+    </>
+  );
+  return (
+    <FormikProvider value={form}>
+      <View
+        style={styles.fill}
+        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      >
+        <KeyboardAvoidingView
+          behavior="padding"
+          // Whatever sits above the form, which reaches the bottom of the window.
+          keyboardVerticalOffset={window.height - height}
+          style={styles.fill}
+        >
+          <Screen refreshable={false} gap={20} footer={actions}>
+            {children}
+          </Screen>
+        </KeyboardAvoidingView>
+      </View>
+      <ConfirmSheet
+        visible={leaving !== null}
+        title={common.discard.title}
+        body={common.discard.body}
+        confirmLabel={common.discard.confirm}
+        cancelLabel={common.discard.cancel}
+        destructive
+        onConfirm={() => {
+          setLeaving(null);
+          if (leaving) navigator.dispatch(leaving);
+        }}
+        onClose={() => setLeaving(null)}
+      />
+    </FormikProvider>
+  );
+}
+
+/** Puts a failed call's messages beside their fields, and any other above the button. */
+export function showFormError<Values extends object>(
+  form: FormikHelpers<Values>,
+  values: Values,
+  error: unknown,
+): void {
+  const fields = (error instanceof ApiError && error.problem?.fields) || {};
+  const known = Object.entries(fields).filter(([name]) => name in values);
+  for (const [name, message] of known) form.setFieldError(name, message);
+  if (known.length === 0) form.setStatus(errorText(error));
+}
+
+/** True when the form may close: its edit was saved or queued. A refusal is shown inline. */
+export function settleForm<Values extends object>(
+  form: FormikHelpers<Values>,
+  values: Values,
+  outcome: EditOutcome<unknown>,
+): boolean {
+  if (outcome.status === 'refused') showFormError(form, values, outcome.error);
+  if (outcome.status === 'queued') showToast(currentText().common.queued);
+  return outcome.status !== 'refused';
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,22 @@
+import type { TransactionRecord } from '@finance-habit/contract';
+import type { Category } from '@finance-habit/core/ledger';
+import type { Format } from '@/i18n';
+
+/** The category that a row shows and is filtered by. */
+export function shownCategory(row: TransactionRecord): Category {
+  return row.isTransfer ? 'transfer' : (row.userCategory ?? row.category);
+}
+
+export function rowName(row: TransactionRecord): string {
+  return row.merchantName ?? row.description;
+}
+
+export function isInflow(row: TransactionRecord): boolean {
+  return row.amount.startsWith('-');
+}
+
+/** As a statement shows it: the ledger's sign is the other way round. */
+export function rowAmount(row: TransactionRecord, format: Format): string {
+  const flipped = isInflow(row) ? row.amount.slice(1) : `-${row.amount}`;
+  return format.money(flipped, { currency: row.currency, signed: true });
+}

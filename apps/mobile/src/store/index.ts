@@ -1,0 +1,17 @@
+export type { Effect } from './effects';
+export * from './hooks';
+export * from './slices/editsSlice';
+export { dismissRefusals, type EditOutcome } from './slices/outboxSlice';
+export { changePreferences } from './slices/preferencesSlice';
+export {
+  beginSession,
+  dismissRecoveryCode,
+  forgetMember,
+  onSignOut,
+  restoreSession,
+  signOut,
+} from './slices/sessionSlice';
+export { sync, syncAfresh } from './slices/syncSlice';
+export { startStore } from './startStore';
+export { getState, useStore, type Preferences, type State } from './state';
+export * from './useReport';

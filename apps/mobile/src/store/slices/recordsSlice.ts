@@ -1,0 +1,88 @@
+import { hasPremium } from '@finance-habit/core/tiers';
+import { readCachedRows, readCacheHead, saveCache } from '@/services/cache';
+import { applyEffects } from '../effects';
+import { withoutPremium, withTransactions } from '../records';
+import {
+  getState,
+  isCurrent,
+  setState,
+  type MemberState,
+  type Session,
+} from '../state';
+import { purgePremiumReports } from './reportsSlice';
+
+type Cached = Pick<
+  MemberState,
+  'confirmed' | 'cursor' | 'updatedAt' | 'clockOffset'
+>;
+
+/** The one way to change `confirmed` or `outbox`: it works out again what screens show. */
+export function publish(changes: Partial<MemberState>): void {
+  const next = { ...getState(), ...changes };
+  const { user } = next.confirmed.views;
+  const isPremium = !!user && hasPremium(user, Date.now() + next.clockOffset);
+  const confirmed = isPremium ? next.confirmed : withoutPremium(next.confirmed);
+  const effects = next.outbox.flatMap((edit) => edit.effects);
+  setState({
+    ...changes,
+    isPremium,
+    confirmed,
+    records: applyEffects(confirmed, effects),
+    // The server may not agree that the trial is over, and wouldn't send these again unasked.
+    cursor: confirmed === next.confirmed ? next.cursor : null,
+  });
+  if (user && !isPremium) purgePremiumReports();
+}
+
+/** Ends a trial that has run out, with or without a connection. */
+export function enforceTier(): void {
+  const { confirmed, isPremium } = getState();
+  if (!isPremium) return;
+  publish({});
+  if (getState().confirmed !== confirmed) void rowsRead.then(saveRecords);
+}
+
+let rowsRead: Promise<void> = Promise.resolve();
+
+export function cachedRowsRead(): Promise<void> {
+  return rowsRead;
+}
+
+/** Resolves once Home can show. The transactions follow: see `cachedRowsRead`. */
+export async function restoreRecords(session: Session): Promise<void> {
+  const head = await readCacheHead<Cached>(session.memberId);
+  if (!head?.rest?.confirmed?.views?.user || !isCurrent(session)) return;
+  publish({
+    ...head.rest,
+    confirmed: withTransactions(head.rest.confirmed, head.recent),
+    isLoadingRows: true,
+  });
+  // A new task, so that Home draws first.
+  rowsRead = new Promise((resolve) => setTimeout(resolve))
+    .then(() => readCachedRows(head))
+    .then(({ transactions, missingThrough }) => {
+      if (!isCurrent(session)) return;
+      publish({
+        confirmed: withTransactions(getState().confirmed, transactions),
+        missingThrough,
+        isLoadingRows: false,
+      });
+      if (getState().cursor === null) void saveRecords();
+    });
+}
+
+export async function saveRecords(): Promise<void> {
+  const { session, confirmed, cursor, updatedAt, clockOffset, missingThrough } =
+    getState();
+  if (!session) return;
+  await saveCache<Cached>(
+    session.memberId,
+    {
+      confirmed: withTransactions(confirmed, []),
+      cursor,
+      updatedAt,
+      clockOffset,
+    },
+    { transactions: confirmed.lists.transactions ?? [], missingThrough },
+  );
+}

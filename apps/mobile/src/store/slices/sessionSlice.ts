@@ -1,0 +1,82 @@
+import type { Tokens } from '@finance-habit/contract';
+import { call, eraseTokens, keepTokens, savedSignIn } from '@/services/api';
+import { eraseMemberStorage } from '@/services/cache';
+import { getState, NO_MEMBER, setState, type Session } from '../state';
+import { restoreOutbox, savedOutbox } from './outboxSlice';
+import { changePreferences, restorePreferences } from './preferencesSlice';
+import { restoreRecords } from './recordsSlice';
+import { restoreReports } from './reportsSlice';
+import { sync } from './syncSlice';
+
+const signOutTasks = new Set<() => unknown>();
+
+/** Registers something to clear whenever a sign-in ends. Returns a function that takes it back. */
+export function onSignOut(task: () => unknown): () => void {
+  signOutTasks.add(task);
+  return () => void signOutTasks.delete(task);
+}
+
+async function open(session: Session): Promise<void> {
+  setState({ ...NO_MEMBER, session, hasExpired: false });
+  await restoreReports(session);
+  await restoreOutbox(session);
+  await restoreRecords(session);
+}
+
+/** Brings back the last sign-in and its cache, with no network. Does nothing once the app has started. */
+export async function restoreSession(): Promise<void> {
+  if (getState().isStarted) return;
+  const [saved] = await Promise.all([
+    savedSignIn().catch(() => null),
+    restorePreferences(),
+  ]);
+  if (saved) await open({ memberId: saved.memberId, isNew: false });
+  setState({ isStarted: true });
+}
+
+/** Takes the answer of a sign-in or a recovery. A recovery code in it is shown first. */
+export async function beginSession(
+  answer: Tokens & { recoveryCode?: string },
+  { isNew = false }: { isNew?: boolean } = {},
+): Promise<void> {
+  const memberId = await keepTokens(answer);
+  const opening = open({ memberId, isNew });
+  setState({ recoveryCode: answer.recoveryCode ?? null });
+  await opening;
+  changePreferences({ hasSignedIn: true });
+  void sync();
+}
+
+export function dismissRecoveryCode(): void {
+  setState({ recoveryCode: null });
+}
+
+/** Erases everything that the device holds about the member, without telling the server. */
+export async function forgetMember(): Promise<void> {
+  await endSession(false);
+}
+
+/** Unsent edits are kept, and go out if the same member signs in again. */
+export async function expireSession(): Promise<void> {
+  if (getState().session) await endSession(true);
+}
+
+export async function signOut(): Promise<void> {
+  const saved = await savedSignIn();
+  await forgetMember();
+  if (!saved) return;
+  const body = { refreshToken: saved.refreshToken };
+  // Offline, the erased token simply runs out.
+  await call('POST /auth/signout', { body }).catch(() => undefined);
+}
+
+async function endSession(hasExpired: boolean): Promise<void> {
+  const language = getState().records.views.user?.language;
+  if (language) changePreferences({ language });
+  setState({ ...NO_MEMBER, hasExpired });
+  await Promise.allSettled([
+    eraseTokens(),
+    eraseMemberStorage(hasExpired ? savedOutbox.key : undefined),
+    ...[...signOutTasks].map(async (task) => task()),
+  ]);
+}
