@@ -24,7 +24,7 @@ export type InMinorUnits<Wire> = Wire extends string
 export const amount = z
   .string()
   .regex(/^-?\d{1,13}(\.\d{1,3})?$/, 'Write an amount such as "12.50"')
-  .meta({ id: 'Amount' }) as z.ZodType<Amount, string>;
+  .describe('A decimal amount of money') as z.ZodType<Amount, string>;
 
 export const day = z.string().refine(isDay, 'Write a day as YYYY-MM-DD');
 export const dayRange = z.object({ from: day, to: day });

@@ -7,6 +7,12 @@ import type { ServeOptions } from './serve';
 
 const DEFAULT_PORT = 4310;
 const ASKS_A_QUESTION = 2;
+const STORAGE_HELP = `
+Environment:
+  DATA_DIR      folder for the database and key (default: your user's data folder)
+  DATABASE_URL  use this PostgreSQL database in place of the SQLite file
+  KEY_FILE      the server key's file (default: server.key in DATA_DIR)
+  SERVER_KEY    the server key itself, in base64`;
 
 function checked(
   isValid: (text: string) => boolean,
@@ -25,7 +31,8 @@ const isCurrency = (text: string): boolean => /^[A-Z]{3}$/.test(text);
 // Each command is imported when it runs, so that `inspect` does not pay for loading the server.
 const program = new Command('finance-habit')
   .description('A spending compass and habit coach.')
-  .version(version);
+  .version(version)
+  .addHelpText('after', STORAGE_HELP);
 
 program
   .command('serve')
@@ -92,9 +99,34 @@ program
     }
   });
 
+const maintenance = (): Promise<typeof import('./maintenance')> =>
+  import('./maintenance');
+
+program
+  .command('backup')
+  .description('write all data to a file, even while serving')
+  .argument('<file>')
+  .action(async (file: string) => (await maintenance()).backUpTo(file));
+
+program
+  .command('restore')
+  .description('fill an empty database, SQLite or PostgreSQL, from a backup')
+  .argument('<file>')
+  .action(async (file: string) => (await maintenance()).restoreFrom(file));
+
+program
+  .command('rotate-key')
+  .description('move to a new server key, with every server stopped')
+  .argument('<file>', 'the new key, which is made when the file is missing')
+  .action(async (file: string) => (await maintenance()).rotateKeyTo(file));
+
 try {
   await program.parseAsync();
 } catch (error) {
-  console.error(error instanceof OperatorError ? error.message : error);
+  // A missing file or a database that is down has a code, and needs no stack.
+  const hasKnownCause =
+    error instanceof OperatorError ||
+    (error instanceof Error && 'code' in error);
+  console.error(hasKnownCause ? error.message || String(error) : error);
   process.exit(1);
 }

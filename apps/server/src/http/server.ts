@@ -6,6 +6,7 @@ import type { Services } from '../pipeline/services';
 import { sendRefusal } from './errors';
 import type { AnyFeature } from './feature';
 import { mountRoutes } from './mountRoutes';
+import { openApiDocument } from './openApi';
 import { refusal } from './refusal';
 import { serveWebApp } from './webApp';
 
@@ -63,6 +64,8 @@ export async function buildServer(
     await vault.db.selectFrom('site').select('id').execute();
     return { status: 'ready' };
   });
+  let openApi: object | undefined;
+  app.get('/openapi.json', () => (openApi ??= openApiDocument()));
   mountRoutes(app, services, features);
   for (const { pages } of features) {
     if (pages) await app.register(async (scope) => pages(scope, services));

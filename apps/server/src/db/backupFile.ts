@@ -1,0 +1,42 @@
+/**
+ * A backup is gzipped JSON lines: a header, every row table by table, and an end mark.
+ * Rows stay sealed, and the server key is not in it.
+ */
+export type BackupLine =
+  | { backupOf: typeof PRODUCT; migrations: string[] }
+  | { table: BackedUpTable; row: Record<string, unknown> }
+  | { end: true };
+
+export const PRODUCT = 'finance-habit';
+
+/** With their keys, parents before children. Throttles are left out: they last minutes. */
+export const BACKED_UP_TABLES = {
+  site: ['id'],
+  users: ['id'],
+  sessions: ['id'],
+  friendships: ['id'],
+  records: ['user_id', 'slot'],
+} as const;
+
+export type BackedUpTable = keyof typeof BACKED_UP_TABLES;
+
+export function writeLine(line: BackupLine): string {
+  // The holder is consulted, because a Buffer has already turned itself into JSON by then.
+  function bytesAsText(
+    this: Record<string, unknown>,
+    key: string,
+    value: unknown,
+  ): unknown {
+    const original = this[key];
+    return Buffer.isBuffer(original)
+      ? { base64: original.toString('base64') }
+      : value;
+  }
+  return `${JSON.stringify(line, bytesAsText)}\n`;
+}
+
+export function readLine(text: string): BackupLine {
+  return JSON.parse(text, (_key, value: { base64?: string } | null) =>
+    value?.base64 === undefined ? value : Buffer.from(value.base64, 'base64'),
+  ) as BackupLine;
+}
