@@ -3,7 +3,6 @@ import type { FastifyInstance } from 'fastify';
 
 const HASHED_NAME = /[.-][0-9a-f]{32}(@\dx)?\.\w+(\.gz)?$/;
 
-/** Screens live under /app/, because the API has the root. */
 export async function serveWebApp(
   app: FastifyInstance,
   root: string,
@@ -18,7 +17,4 @@ export async function serveWebApp(
         HASHED_NAME.test(path) ? 'max-age=31536000, immutable' : 'no-cache',
       ),
   });
-  for (const url of ['/app', '/app/*']) {
-    app.get(url, (_request, reply) => reply.sendFile('index.html'));
-  }
 }
