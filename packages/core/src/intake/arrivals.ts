@@ -14,7 +14,6 @@ export function arrivingRow(
   const { name, key, category, trait } = recognise({
     description,
     inflow: source.amount < 0,
-    onCard: account.type === 'credit',
     bankCategory: source.bankCategory,
     bankType: source.bankType,
   });
@@ -28,22 +27,18 @@ export function arrivingRow(
     merchantName: name,
     merchantKey: key,
     category,
-    userCategory: null,
+    userCategory: source.userCategory ?? null,
     trait,
     pending: source.pending ?? false,
     excluded: source.excluded ?? false,
     isTransfer: false,
-    userTransfer: null,
+    userTransfer: source.isTransfer ?? null,
     transferPairId: null,
     refundOfId: null,
     found: category,
     uploads,
   };
   if (source.bankId) row.bankId = source.bankId;
-  // Our own export's mark is an edit only where it contradicts the text.
-  if (source.isTransfer === (category !== 'transfer')) {
-    row.userTransfer = source.isTransfer;
-  }
   return row;
 }
 

@@ -83,6 +83,7 @@ export function settleHold(
     userCategory: kept.userCategory,
     userTransfer: kept.userTransfer,
     excluded: kept.excluded,
+    ...(kept.unusual && { unusual: kept.unusual }),
     date: hold.date,
     ...(posted.date !== hold.date && { postedOn: posted.date }),
     hold: { amount, description, uploads },

@@ -1,3 +1,4 @@
+export * from './editAccount';
 export * from './editRow';
 export * from './ledger';
 export * from './period';

@@ -21,6 +21,8 @@ export interface LedgerRow extends Transaction {
   hold?: Hold;
   /** On a pending row, the last row's date in the newest delivery that listed it. */
   listedThrough?: Day;
+  /** Set by the insights step. Intake only carries it along. */
+  unusual?: 'large' | 'newMerchant';
 }
 
 /** The categories that a member chose for whole merchants, by `merchantKey`. */

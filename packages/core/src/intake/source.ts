@@ -1,5 +1,5 @@
 import type { Day, DayRange } from '../calendar';
-import type { AccountType } from '../ledger';
+import type { AccountType, Category } from '../ledger';
 import type { Money } from '../money';
 
 /** One row as a bank reports it. */
@@ -20,6 +20,7 @@ export interface SourceRow {
   /** The bank's word or code for the kind of row, such as "ATM" or "Direct debit". */
   bankType?: string;
   /** The member's own edits, when the file is one that we exported. */
+  userCategory?: Category;
   excluded?: boolean;
   isTransfer?: boolean;
 }
@@ -29,6 +30,8 @@ export interface SourceAccount {
   /** The bank's number or name for it, or null when the source names none. */
   key: string | null;
   name: string | null;
+  /** The last four characters of its number, when `key` does not end with them. */
+  mask?: string;
   type: AccountType | null;
   currency: string;
   /** Oldest first. */

@@ -36,7 +36,6 @@ export function takeIn(
   ledger: Ledger,
   { uploadId, period, deliveries, newId }: Upload,
 ): Intake {
-  const recognise = recogniser();
   const uploads = [uploadId];
   const counts = { added: 0, alreadyThere: 0, posted: 0 };
   let { accounts, rows } = ledger;
@@ -44,6 +43,7 @@ export function takeIn(
   for (const { accountId, source } of deliveries) {
     const account = accounts.find(({ id }) => id === accountId);
     if (!account) throw new RangeError(`No account has the id ${accountId}`);
+    const recognise = recogniser(account);
     const settledIds = new Map<LedgerRow, string>();
     const arriving = source.rows.map((from) => {
       const row = arrivingRow(from, account, uploads, recognise);

@@ -1,1 +1,4 @@
+export { cardNamedIn } from './cards';
+export { MEMO_MARK } from './payee';
 export * from './recognise';
+export { wordsOf } from './words';

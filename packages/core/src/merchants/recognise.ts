@@ -1,53 +1,76 @@
-import { CATEGORIES, type Category, type Trait } from '../ledger';
+import type { Account } from '../ledger';
+import { classifyInflow, classifyOutflow, type Verdict } from './classify';
+import { cueBook, readHints, type FileHints } from './fileHints';
+import { identify } from './identify';
+import { writtenName, type Merchant } from './naming';
+import { findPayee } from './payee';
+import { tokensOf } from './words';
 
-/** Stands between a row's main text and its memo. */
-export const MEMO_MARK = ' · ';
+/** No bank's name for a payee runs longer, and a huge cell must not cost more. */
+const MAX_TEXT_LENGTH = 300;
+const CASH_MACHINE: Merchant = { name: 'ATM', key: 'atm' };
 
+/** All that recognition may look at. Other rows are not among it, so a replay has no hindsight. */
 export interface Clues {
   description: string;
   inflow: boolean;
-  onCard: boolean;
   bankCategory?: string;
   bankType?: string;
 }
 
-export interface Recognition {
-  name: string | null;
-  key: string;
-  category: Category;
-  trait: Trait | null;
-}
-
+export type Recognition = Merchant & Verdict;
 export type Recogniser = (clues: Clues) => Recognition;
 
-export function wordsOf(text: string): string[] {
-  return text.toLowerCase().match(/[\p{L}\d]+/gu) ?? [];
-}
-
-export function cardNamedIn(text: string): {
-  ending: string | null;
-  issuer: string[];
-} {
-  return { ending: /\b\d{4}\b/.exec(text)?.[0] ?? null, issuer: [] };
-}
-
-export function recogniser(): Recogniser {
-  return ({ description, inflow, onCard, bankCategory }) => {
-    const words = wordsOf(description).filter(
-      (word) => !/\d|^refund$/.test(word),
-    );
-    const key = words.slice(0, 3).join(' ');
-    const name = key.replace(/(^| )./g, (first) => first.toUpperCase()) || null;
-    const as = (
-      category: Category,
-      trait: Trait | null = null,
-    ): Recognition => ({ name, key, category, trait });
-    if (inflow && /refund/i.test(description)) return as('refund');
-    if (/payment/i.test(description) && (onCard || /card/i.test(description))) {
-      return as(inflow ? 'transfer' : 'debt', 'cardPayment');
+/** Names and categorises one account's rows, remembering the texts that it has seen. */
+export function recogniser(
+  account: Pick<Account, 'type' | 'currency'>,
+): Recogniser {
+  const groups = new Map<string, [FileHints, Map<string, Recognition>]>();
+  return ({ description, inflow, bankCategory = '', bankType = '' }) => {
+    const groupKey = `${inflow}\n${bankCategory}\n${bankType}`;
+    let group = groups.get(groupKey);
+    if (!group) {
+      group = [readHints(bankCategory, bankType), new Map()];
+      groups.set(groupKey, group);
     }
-    if (/savings/i.test(description)) return as('transfer', 'savings');
-    if (/transfer/i.test(description)) return as('other', 'transferWording');
-    return as(CATEGORIES.find((one) => one === bankCategory) ?? 'other');
+    const [hints, seen] = group;
+    let recognition = seen.get(description);
+    if (!recognition) {
+      const text = description.slice(0, MAX_TEXT_LENGTH);
+      recognition = recognise(text, inflow, hints, account);
+      seen.set(description, recognition);
+    }
+    return recognition;
   };
+}
+
+function recognise(
+  text: string,
+  inflow: boolean,
+  hints: FileHints,
+  { type, currency }: Pick<Account, 'type' | 'currency'>,
+): Recognition {
+  const tokens = tokensOf(text);
+  const payee = findPayee(tokens);
+  const cues = cueBook.meaningsIn(tokens).concat(hints.cues);
+  const isTransfer = cues.includes('transfer');
+  const { brand, kind } = identify(payee, currency, isTransfer);
+  const classify = inflow ? classifyInflow : classifyOutflow;
+  const { category, trait } = classify({
+    brand,
+    kind,
+    payee,
+    cues,
+    filed: hints.kind,
+    accountType: type,
+  });
+  // A fee's text often quotes the purchase that caused it.
+  const isBrand = brand && category !== 'fees';
+  const { name, key } =
+    category === 'cash'
+      ? CASH_MACHINE
+      : isBrand
+        ? brand
+        : writtenName(text, payee, isTransfer);
+  return { name, key, category, trait };
 }

@@ -1,0 +1,54 @@
+import { CATEGORIES } from '../ledger';
+import type { Kind } from './kind';
+import { CUES } from './lists/bankWords';
+import { FILE_CATEGORIES, MERCHANT_CODES, ROW_TYPES } from './lists/fileWords';
+import { PhraseBook } from './phrases';
+import { statedTrade, suggestedTrade } from './trades';
+import { tokensOf } from './words';
+
+export type Cue = keyof typeof CUES;
+
+export const cueBook = new PhraseBook<Cue>(CUES);
+const rowTypes = new PhraseBook<Cue>(ROW_TYPES);
+const fileCategories = new PhraseBook<Kind>(FILE_CATEGORIES);
+
+/** What a file's own columns say about a row. */
+export interface FileHints {
+  kind: Kind | undefined;
+  cues: readonly Cue[];
+}
+
+export function readHints(category: string, type: string): FileHints {
+  const tokens = tokensOf(type);
+  const coded = rowTypes.whole(tokens);
+  const cues = coded ? [coded] : cueBook.meaningsIn(tokens);
+  // Many banks file payments to other people under "Transfers" too.
+  if (/^\W*transfer/i.test(category)) cues.push('transfer');
+  return { kind: kindOfCode(category) ?? kindOfLabel(category), cues };
+}
+
+function kindOfCode(text: string): Kind | undefined {
+  if (!/^\d{4}$/.test(text)) return undefined;
+  const found = Object.entries(MERCHANT_CODES).find(([, ranges]) =>
+    ranges
+      .split(' ')
+      .some((range) => range.slice(0, 4) <= text && text <= range.slice(-4)),
+  );
+  return found?.[0] as Kind | undefined;
+}
+
+// In "Auto:Fuel" or "Merchandise & Supplies-Groceries", the last part says most.
+function kindOfLabel(label: string): Kind | undefined {
+  for (const part of label.split(/[:>|-]/).reverse()) {
+    const tokens = tokensOf(part);
+    const id = tokens.map(({ word }) => word).join('_');
+    if (id === 'other' || id === 'transfer') continue;
+    const kind =
+      CATEGORIES.find((category) => category === id) ??
+      fileCategories.whole(tokens) ??
+      statedTrade(tokens) ??
+      suggestedTrade(tokens);
+    if (kind) return kind;
+  }
+  return undefined;
+}

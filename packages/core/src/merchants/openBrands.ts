@@ -1,0 +1,95 @@
+import type { Category } from '../ledger';
+import extract from './brands.generated.json';
+import { endsAt, type Brand } from './ownBrands';
+import type { Payee } from './payee';
+import { wordsOf } from './words';
+
+/** Shorter names are too often everyday words to be trusted beside other words, or far from home. */
+const DISTINCTIVE_LETTERS = 8;
+const SHORTEST_WHOLE_NAME = 4;
+const SHORTEST_CUT_NAME = 12;
+
+interface Chain {
+  letters: string;
+  category: Category;
+  /** The currencies of the countries that it trades in, or ANY. */
+  homes: string;
+  common: boolean;
+  name: string;
+}
+
+const { lines } = extract;
+
+/** The offset of the first line that is not before `letters`. */
+function seek(letters: string): number {
+  let low = 0;
+  let high = lines.length;
+  while (low < high) {
+    const start = lines.lastIndexOf('\n', ((low + high) >>> 1) - 1) + 1;
+    if (lines.slice(start, lines.indexOf('\t', start)) < letters) {
+      low = lines.indexOf('\n', start) + 1;
+    } else {
+      high = start;
+    }
+  }
+  return low;
+}
+
+function chainsStarting(start: string, offset: number): Chain[] {
+  const chains: Chain[] = [];
+  for (let at = offset; lines.startsWith(start, at);) {
+    const end = lines.indexOf('\n', at);
+    const [letters = '', category, homes = '', common, name = ''] = lines
+      .slice(at, end)
+      .split('\t');
+    chains.push({
+      letters,
+      category: category as Category,
+      homes,
+      common: common !== '',
+      name,
+    });
+    at = end + 1;
+  }
+  return chains;
+}
+
+/** The chain from open brand data that the payee names, when that is beyond reasonable doubt. */
+export function openBrand(payee: Payee, currency: string): Brand | undefined {
+  const { tokens, from, to } = payee;
+  const isHome = ({ homes }: Chain): boolean =>
+    homes.includes(currency) || homes.includes('ANY');
+  let found: Chain | undefined;
+  let letters = '';
+  let offset = 0;
+  for (let at = from; at < to; at++) {
+    const word = tokens[at]?.word ?? '';
+    if (at === from && word === 'the') continue;
+    offset = seek((letters += word));
+    if (!lines.startsWith(letters, offset)) break;
+    const chains = chainsStarting(`${letters}\t`, offset);
+    const chain = chains.find(isHome) ?? chains[0];
+    if (chain && isSure(chain, isHome(chain), endsAt(payee, at + 1))) {
+      found = chain;
+    }
+  }
+  if (!found && payee.mayBeCut && letters.length >= SHORTEST_CUT_NAME) {
+    found = chainsStarting(letters, offset).find(isHome);
+  }
+  return (
+    found && {
+      name: found.name,
+      key: wordsOf(found.name).join(' '),
+      meaning: found.category,
+    }
+  );
+}
+
+function isSure(chain: Chain, atHome: boolean, isWhole: boolean): boolean {
+  const size = chain.letters.length;
+  const distinctive = size >= DISTINCTIVE_LETTERS && !chain.common;
+  if (!isWhole) return atHome && distinctive;
+  return (
+    distinctive || (atHome && !chain.common && size >= SHORTEST_WHOLE_NAME)
+  );
+}

@@ -1,0 +1,75 @@
+import type { Kind } from './kind';
+import { STREETS } from './lists/places';
+import { JOINED_TRADES, LOOSE_TRADES, TRADES } from './lists/trades';
+import { PhraseBook } from './phrases';
+import { wordSet, type Token } from './words';
+
+const SHORTEST_CUT_WORD = 4;
+const CUT_WORD_SHARE = 0.55;
+const SHORTEST_COMPOUND = 8;
+
+const trades = new PhraseBook<Kind>(TRADES);
+const looseTrades = new PhraseBook<Kind>(LOOSE_TRADES);
+const streets = wordSet(STREETS);
+const compound = new RegExp(`(${[...wordSet(JOINED_TRADES)].join('|')})$`);
+const kindOfWord = new Map(trades.singleWords());
+
+// Null where two trades start alike.
+const kindOfCutWord = new Map<string, Kind | null>();
+for (const [word, kind] of kindOfWord) {
+  const shortest = Math.max(SHORTEST_CUT_WORD, word.length * CUT_WORD_SHARE);
+  for (let size = Math.ceil(shortest); size < word.length; size++) {
+    const cut = word.slice(0, size);
+    const clashes = kindOfCutWord.has(cut) && kindOfCutWord.get(cut) !== kind;
+    kindOfCutWord.set(cut, clashes ? null : kind);
+  }
+}
+
+function firstIn(
+  book: PhraseBook<Kind>,
+  tokens: readonly Token[],
+  from: number,
+  to: number,
+): Kind | undefined {
+  for (let at = from; at < to; at++) {
+    const phrase = book.at(tokens, at);
+    if (phrase && !streets.has(tokens[at + phrase.words.length]?.word ?? '')) {
+      return phrase.meaning;
+    }
+  }
+  return undefined;
+}
+
+/** The trade that these words state outright: "Tidepool Sushi". */
+export function statedTrade(
+  tokens: readonly Token[],
+  from: number = 0,
+  to: number = tokens.length,
+): Kind | undefined {
+  const kind = firstIn(trades, tokens, from, to);
+  if (kind) return kind;
+  for (let at = from; at < to; at++) {
+    const word = tokens[at]?.word ?? '';
+    const ending = word.length >= SHORTEST_COMPOUND && compound.exec(word);
+    if (ending) return kindOfWord.get(ending[0]);
+  }
+  return undefined;
+}
+
+/** The trade that these words suggest: "Corner Market". */
+export function suggestedTrade(
+  tokens: readonly Token[],
+  from: number = 0,
+  to: number = tokens.length,
+): Kind | undefined {
+  return firstIn(looseTrades, tokens, from, to);
+}
+
+/** The trade whose word the bank has cut short: "Lantern Thai Restau". */
+export function cutTrade(word: string): Kind | undefined {
+  return kindOfCutWord.get(word) ?? undefined;
+}
+
+export function isTradeWord(token: Token): boolean {
+  return (statedTrade([token]) ?? suggestedTrade([token])) !== undefined;
+}
