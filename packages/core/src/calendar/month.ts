@@ -14,8 +14,16 @@ export function addMonths(month: Month, months: number): Month {
   return `${Math.floor(index / 12)}-${number}`;
 }
 
+// A replay asks about the same few dozen months for every day.
+const lengths = new Map<Month, number>();
+
 export function daysInMonth(month: Month): number {
-  return daysBetween(`${month}-01`, `${addMonths(month, 1)}-01`);
+  let length = lengths.get(month);
+  if (length === undefined) {
+    length = daysBetween(`${month}-01`, `${addMonths(month, 1)}-01`);
+    lengths.set(month, length);
+  }
+  return length;
 }
 
 /** The given day of `month`, or its last day when the month is shorter. */

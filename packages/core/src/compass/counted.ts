@@ -40,9 +40,9 @@ export function countedAccounts(history: History): CountedAccount[] {
   const isAhead = (account: Account): boolean =>
     asOf !== null && (coveredThrough(account) ?? asOf) > asOf;
   const partOf = (account: Account): CountedAccount['part'] => {
-    if (omittedAccounts.includes(account)) return 'omitted';
+    if (isAmong(omittedAccounts, account)) return 'omitted';
     const holdsBack =
-      activeAccounts.includes(account) &&
+      isAmong(activeAccounts, account) &&
       !account.closed &&
       !isAhead(account) &&
       activeAccounts.some(isAhead);
@@ -54,6 +54,10 @@ export function countedAccounts(history: History): CountedAccount[] {
     part: partOf(account),
     coveredThrough: coveredThrough(account),
   }));
+}
+
+function isAmong(accounts: readonly Account[], { id }: Account): boolean {
+  return accounts.some((account) => account.id === id);
 }
 
 /** `ledgerRows` are in every currency, sorted by date. */

@@ -10,3 +10,4 @@ export * from './report';
 export * from './snapshot';
 export * from './usualMonth';
 export { WAY_BACK_TARGETS } from './wayBack';
+export * from './relabelled';

@@ -28,9 +28,8 @@ export interface Accuracy {
   months: number;
 }
 
-export function monthEndOf(read: CompassReader, month: Month): MonthEnd | null {
+export function monthEndOf(read: CompassReader, month: Month): MonthEnd {
   const reading = read(monthRange(month).to);
-  if (!reading) return null;
   const rated = isRated(reading) ? reading : null;
   const midMonth = read(dayInMonth(month, JUDGED_DAY));
   return {
@@ -45,7 +44,7 @@ export function monthEndOf(read: CompassReader, month: Month): MonthEnd | null {
         breakdownOf(rated, usualParts(rated)),
         rated.pace.ratio > 1 ? 1 : -1,
       ),
-    midMonthForecast: midMonth?.outlook?.forecast ?? null,
+    midMonthForecast: midMonth.outlook?.forecast ?? null,
   };
 }
 

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { addDays, addMonths, dayInMonth } from '../calendar';
 import { total } from '../money';
 import { aHistory, anAccount, aRow, SEEDED } from '../testing';
-import { compassReport, snapshotsOver } from '.';
+import { compassReader, compassReport, snapshotsOver } from '.';
 
 const FIRST = '2027-11-01';
 const DAYS = 200;
@@ -60,8 +60,10 @@ const reportOn = (day, rows, accounts) => {
   const ledgerRows = history.transactions;
   return compassReport({ history, ledgerRows, decisions: [], day, today: day });
 };
+const snapshots = (history, range) =>
+  snapshotsOver(compassReader(history, range), range);
 const replay = (rows, accounts, from = FIRST, to = LAST) =>
-  snapshotsOver(aHistory(rows, accounts), { from, to });
+  snapshots(aHistory(rows, accounts), { from, to });
 const holds = (...parts) => fc.assert(fc.property(...parts), SEEDED);
 
 test('the breakdown always sums to spent less expected', () => {
@@ -116,7 +118,7 @@ test('recomputing from a changed day equals recomputing everything', () => {
 test('a backfilled day is what that day would have shown', () => {
   holds(ledger, aDay(), ({ rows, accounts }, day) => {
     const live = aHistory(rows, accounts).on(day);
-    expect(snapshotsOver(live, { from: day, to: day })).toEqual(
+    expect(snapshots(live, { from: day, to: day })).toEqual(
       replay(rows, accounts).filter(({ date }) => date === day),
     );
   });

@@ -1,6 +1,5 @@
 import {
   covers,
-  coversDay,
   monthOf,
   monthToDate,
   type Day,
@@ -38,8 +37,7 @@ export function isRated(reading: Reading): reading is RatedReading {
   return reading.pace !== null;
 }
 
-/** Null for a day that is not covered. */
-export type CompassReader = (day: Day) => Reading | null;
+export type CompassReader = (day: Day) => Reading;
 
 /** Reads days of `range`, each from only what was known on it. Days of one month share their preparation. */
 export function compassReader(
@@ -69,7 +67,6 @@ export function compassReader(
 
   return (day) => {
     const known = history.on(day);
-    if (!coversDay(known.covered, day)) return null;
     const soFar = monthToDate(day);
     const spent = known.spentIn(soFar);
     const key = `${monthOf(day)} ${idsOf(known.activeAccounts)}/${idsOf(known.omittedAccounts)}`;

@@ -66,15 +66,13 @@ export interface ReportRequest {
   today: Day;
 }
 
-/** Null when `day` is not covered. */
-export function compassReport(request: ReportRequest): CompassReport | null {
+export function compassReport(request: ReportRequest): CompassReport {
   const { history, ledgerRows, decisions, day, today } = request;
   const months = fullMonthsThrough(history.on(day).covered, day, MONTH_ENDS);
   const from = months[0] ? monthRange(months[0]).from : day;
   const read = compassReader(history, { from, to: day }, decisions);
   const reading = read(day);
-  if (!reading) return null;
-  const monthEnds = months.flatMap((month) => monthEndOf(read, month) ?? []);
+  const monthEnds = months.map((month) => monthEndOf(read, month));
   return {
     compass: currentCompass(reading, today),
     chart: chartDaysOf(reading),

@@ -1,9 +1,7 @@
-import { eachDay, type Day, type DayRange } from '../calendar';
-import type { History } from '../ledger';
+import { coversDay, eachDay, type Day, type DayRange } from '../calendar';
 import type { Money } from '../money';
-import type { SeriesDecision } from '../recurring';
 import { isWithinPercent, ON_TRACK_PERCENT, type CompassState } from './pace';
-import { compassReader, isRated, type Reading } from './reading';
+import { isRated, type CompassReader, type Reading } from './reading';
 
 /** The compass at the end of one covered day, from only what was known that day. */
 export interface Snapshot {
@@ -46,14 +44,11 @@ export function snapshotOf(reading: Reading): Snapshot {
 
 /** One for each covered day of `range`. */
 export function snapshotsOver(
-  history: History,
+  read: CompassReader,
   range: DayRange,
-  decisions: readonly SeriesDecision[] = [],
 ): Snapshot[] {
-  if (range.from > range.to) return [];
-  const read = compassReader(history, range, decisions);
   return eachDay(range).flatMap((day) => {
     const reading = read(day);
-    return reading ? snapshotOf(reading) : [];
+    return coversDay(reading.known.covered, day) ? snapshotOf(reading) : [];
   });
 }

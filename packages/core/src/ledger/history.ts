@@ -1,6 +1,7 @@
 import { earlierDay, overlapOf, type Day, type DayRange } from '../calendar';
 import { money, ZERO } from '../money';
 import type { Account } from './account';
+import { balancesFrom, withBalanceOn, type BalanceOn } from './balances';
 import { sharedCoverage } from './coverage';
 import { groupBy, through } from './rows';
 import { runningTotal, type RangeTotal } from './runningTotal';
@@ -10,6 +11,7 @@ import { isSpending, type Transaction } from './transaction';
 /** A member's ledger in their main currency: what every rule reads. */
 export interface History {
   currency: string;
+  /** With the balances they had on the history's last day. */
   accounts: readonly Account[];
   /** Oldest first. May run past `asOf`. */
   transactions: readonly Transaction[];
@@ -17,6 +19,7 @@ export interface History {
   spending: readonly Transaction[];
   /** The sum of `spending` over a range, in constant time. */
   spentIn: RangeTotal;
+  balanceOn: BalanceOn;
   activeAccounts: readonly Account[];
   omittedAccounts: readonly Account[];
   /** The days that every active account covers. Anything else is unknown, not zero. */
@@ -43,10 +46,11 @@ export function buildHistory(
   }
   const spentFrom = (account: Account): RangeTotal =>
     totals.get(account.id) ?? (() => ZERO);
+  const balances = once(() => balancesFrom(transactions));
+  const ownAccounts = allAccounts.filter((one) => one.currency === currency);
 
   function knownOn(day: Day): History {
-    const accounts = allAccounts
-      .filter((account) => account.currency === currency)
+    const accounts = ownAccounts
       .map((account) => accountOn(account, day))
       .filter((account) => account.coverage.length > 0);
     const { active, omitted } = accountRoles(accounts, spentFrom);
@@ -59,9 +63,22 @@ export function buildHistory(
         ? known
         : known.filter((row) => !omittedIds.has(row.accountId));
     });
+    const withBalances = once(() =>
+      accounts.map((account) => {
+        const whole = ownAccounts.find(
+          ({ id }) => id === account.id,
+        ) as Account;
+        if ((whole.balanceDate ?? day) <= day) return account;
+        const { coverage } = account;
+        return { ...withBalanceOn(balances(), whole, day), coverage };
+      }),
+    );
     return {
       currency,
-      accounts,
+      get accounts() {
+        return withBalances();
+      },
+      balanceOn: (account, at) => (at > day ? null : balances()(account, at)),
       get transactions() {
         return knownRows();
       },

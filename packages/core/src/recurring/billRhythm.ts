@@ -55,6 +55,10 @@ export function billCadence(
   return counts && haveOnePrice(latest.slice(-2)) ? cadence : null;
 }
 
+export function hasBillCategory(row: Transaction): boolean {
+  return BILL_CATEGORIES.includes(categoryOf(row));
+}
+
 function isMonth(gap: number): boolean {
   return gap >= MIN_GAP_DAYS && gap <= MAX_GAP_DAYS;
 }
@@ -64,6 +68,6 @@ function isFirstBill(charge: Transaction | undefined, start: Day): boolean {
   return (
     charge !== undefined &&
     daysBetween(start, charge.date) <= MAX_GAP_DAYS &&
-    BILL_CATEGORIES.includes(categoryOf(charge))
+    hasBillCategory(charge)
   );
 }

@@ -4,3 +4,4 @@ export * from './replacement';
 export * from './series';
 export * from './decision';
 export { latestOf } from './charges';
+export { hasBillCategory } from './billRhythm';

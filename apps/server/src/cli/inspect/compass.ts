@@ -1,10 +1,39 @@
+import type { Decimal, Money } from '@finance-habit/core/money';
+import { findSeries } from '@finance-habit/core/recurring';
+import { compass } from '../../db/collections/compass';
+import { compassReason } from '../../features/compass';
 import type { Inspected } from './section';
 
 /** The `compass` key. With `--days` it is also called at the end of each day, for `days`. */
-export function inspectCompass(_inspected: Inspected): object | null {
-  return null;
+export function inspectCompass({
+  member,
+  wording,
+  decimal,
+}: Inspected): object | null {
+  const current = member.view(compass);
+  if (!current) return null;
+  const known = (amount: Money | null): Decimal | null =>
+    amount === null ? null : decimal(amount);
+  return {
+    date: current.date,
+    state: current.state,
+    ratio: current.ratio,
+    spent: decimal(current.spent),
+    average: known(current.average),
+    forecast: known(current.forecast),
+    low: known(current.low),
+    high: known(current.high),
+    calm: current.calm,
+    reason: compassReason(current, wording),
+  };
 }
 
-export function inspectRecurring(_inspected: Inspected): object[] {
-  return [];
+export function inspectRecurring({ member, decimal }: Inspected): object[] {
+  return findSeries(member.history)
+    .filter(({ lapsedOn }) => lapsedOn === null)
+    .map(({ merchantName, amount, nextDates }) => ({
+      merchant: merchantName,
+      amount: decimal(amount),
+      nextDates,
+    }));
 }

@@ -1,0 +1,45 @@
+import type { Cause, CurrentCompass } from '@finance-habit/core/compass';
+import type { Wording } from '../../i18n';
+
+/** The one line under the dial. */
+export function compassReason(
+  { reason }: CurrentCompass,
+  wording: Wording,
+): string {
+  const { roundedMoney: money, month } = wording;
+  const texts = wording.texts.compass;
+  switch (reason.kind) {
+    case 'learning':
+      return texts.learning(reason.daysLeft);
+    case 'belowPace':
+      return texts.belowPace(money(reason.amount));
+    case 'inflatedAverage': {
+      const { name, amount, month: when } = reason.oneOff;
+      return texts.inflatedAverage(money(amount), name, month(when));
+    }
+    case 'billDue':
+      return texts.billDue(money(reason.amount), reason.name);
+    case 'spendsMoreLater':
+      return texts.spendsMoreLater(money(reason.forecast));
+    case 'billEarly': {
+      const finish = reason.isUsual ? texts.nearUsual : texts.belowUsual;
+      return `${texts.billEarly(reason.name)} ${finish(money(reason.finish))}`;
+    }
+    case 'above':
+      return `${causeText(reason.cause, wording)} ${texts.headingFor(money(reason.forecast))}`;
+    default:
+      return texts[reason.kind];
+  }
+}
+
+function causeText(cause: Cause | null, wording: Wording): string {
+  const texts = wording.texts.compass;
+  if (!cause) return texts.aboveOverall;
+  const amount = wording.roundedMoney(cause.amount);
+  if (cause.category === null)
+    return texts.billsAbove(amount, cause.name ?? '');
+  if (cause.name !== null) return texts.purchase(amount, cause.name);
+  return cause.category === 'other'
+    ? texts.uncategorisedAbove(amount)
+    : texts.categoryAbove(wording.category(cause.category), amount);
+}
