@@ -1,0 +1,70 @@
+import { earlierDay, laterDay } from '@finance-habit/core/calendar';
+import type { SourceAccount, SourceRow } from '@finance-habit/core/intake';
+
+/** Keeps the order within a day, turning round a list that runs newest first. */
+export function oldestFirst<Row extends { date: string }>(
+  rows: readonly Row[],
+): Row[] {
+  const isNewestFirst = (rows[0]?.date ?? '') > (rows.at(-1)?.date ?? '');
+  return (isNewestFirst ? rows.toReversed() : [...rows]).sort((a, b) =>
+    a.date === b.date ? 0 : a.date < b.date ? -1 : 1,
+  );
+}
+
+function identityOf({ bankId, date, amount, description }: SourceRow): string {
+  return `${bankId} ${date} ${amount} ${description}`;
+}
+
+/** Statements that overlap repeat a row with its id. Rows that merely look alike all stay. */
+function rowsOf(blocks: readonly SourceAccount[]): SourceRow[] {
+  const seen = new Set<string>();
+  return blocks.flatMap(({ rows }, index) => {
+    const fresh =
+      index === 0
+        ? rows
+        : rows.filter((row) => !row.bankId || !seen.has(identityOf(row)));
+    if (index < blocks.length - 1)
+      rows.forEach((row) => seen.add(identityOf(row)));
+    return oldestFirst(fresh);
+  });
+}
+
+function joined(
+  first: SourceAccount,
+  blocks: readonly SourceAccount[],
+): SourceAccount {
+  const account = { ...first, rows: oldestFirst(rowsOf(blocks)) };
+  for (const { period, balance } of blocks) {
+    if (period) {
+      account.period = {
+        from: earlierDay(period.from, account.period?.from ?? period.from),
+        to: laterDay(period.to, account.period?.to ?? period.to),
+      };
+    }
+    if (balance && balance.date >= (account.balance?.date ?? ''))
+      account.balance = balance;
+  }
+  return account;
+}
+
+export function groupBy<Item>(
+  items: readonly Item[],
+  keyOf: (item: Item) => string,
+): [Item, ...Item[]][] {
+  const groups = new Map<string, [Item, ...Item[]]>();
+  for (const item of items) {
+    const key = keyOf(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return [...groups.values()];
+}
+
+/** A file may hold several statements for one account, such as one for each month. */
+export function joinBlocks(blocks: readonly SourceAccount[]): SourceAccount[] {
+  return groupBy(
+    blocks,
+    ({ key, type, currency }) => `${key} ${type} ${currency}`,
+  ).map((group) => joined(group[0], group));
+}

@@ -1,0 +1,174 @@
+import { decimalsOf, money, type Money } from '@finance-habit/core/money';
+import type { DecimalMark, ReadOptions } from '../reading';
+import { eachInSlices } from '../slices';
+import { ask } from '../stop';
+import {
+  decimalMarkOf,
+  isAmbiguous,
+  requireMoney,
+  takeAmountApart,
+  toMoney,
+  type WrittenAmount,
+} from '../values/amount';
+import { currencyIn, currencyOf } from '../values/currency';
+import { commonest, countOf, spreadOf } from '../values/tally';
+import { remembering, tidy } from '../values/text';
+import type { Direction } from '../words/directions';
+import type { Plan } from './columns';
+import { cellOf, firstFilled, shownRow, type Entry } from './entries';
+import { columnsOf } from './moneyColumns';
+import { isBlank, isNonZero, type Column } from './profile';
+
+export interface Valued {
+  entry: Entry;
+  /** With the file's own sign. Of two columns, the one for money out is negative. */
+  value: Money;
+  /** From letters beside the amount. */
+  mark: Direction | null;
+  hasPlus: boolean;
+  fee: Money | null;
+  balance: Money | null;
+  currency: string;
+  description: string;
+  bankType: string | undefined;
+}
+
+export interface NumberStyle {
+  /** The currency of rows that name none, and whether the file named it. */
+  currency: string;
+  isNamed: boolean;
+  decimalMark: DecimalMark | null;
+}
+
+const ROWS_TO_SAMPLE = 500;
+const ROWS_TO_SHOW = 3;
+
+function writtenIn(
+  entries: readonly Entry[],
+  columns: readonly (Column | null)[],
+): WrittenAmount[] {
+  return entries.flatMap((entry) =>
+    columns.flatMap((column) => takeAmountApart(cellOf(entry, column)) ?? []),
+  );
+}
+
+export function numberStyleOf(
+  entries: readonly Entry[],
+  plan: Plan,
+  titled: string | null,
+  options: ReadOptions,
+): NumberStyle {
+  const columns = columnsOf(plan.amounts);
+  const written = writtenIn(spreadOf(entries, ROWS_TO_SAMPLE), [
+    ...columns,
+    plan.balance,
+  ]);
+  const named =
+    columns.map(({ heading }) => currencyIn(heading)).find(Boolean) ??
+    commonest(
+      plan.currency?.cells.flatMap((cell) => currencyOf(cell) ?? []) ?? [],
+    ) ??
+    commonest(written.flatMap(({ currency }) => currency ?? [])) ??
+    currencyIn(plan.balance?.heading ?? '') ??
+    titled;
+  const currency = named ?? options.currency;
+  const decimalMark =
+    decimalMarkOf(written, currency) ?? options.decimalMark ?? null;
+  // Nothing but "12.500" and "4.350": thousands of rupiah, or dollars padded with a zero.
+  const isUnclear =
+    !decimalMark &&
+    decimalsOf(currency) === 2 &&
+    written.length > 0 &&
+    written.every(
+      ({ figures }) => isAmbiguous(figures) && figures.includes('.'),
+    );
+  if (isUnclear)
+    ask({
+      about: 'decimalMark',
+      rows: entries
+        .slice(0, ROWS_TO_SHOW)
+        .map((entry) => shownRow(entry, plan)),
+    });
+  return { currency, isNamed: named !== null, decimalMark };
+}
+
+/** In a column for one side, the usual sign is the plain one and the other marks a reversal. */
+function usualSign(entries: readonly Entry[], column: Column | null): number {
+  const filled = entries.filter((entry) => isNonZero(cellOf(entry, column)));
+  const written = writtenIn(spreadOf(filled, ROWS_TO_SAMPLE), [column]);
+  return 2 * countOf(written, ({ negative }) => negative) > written.length
+    ? -1
+    : 1;
+}
+
+export function readBalance(
+  cell: string,
+  currency: string,
+  decimalMark: DecimalMark | null,
+): Money | null {
+  const written = cell ? takeAmountApart(cell) : null;
+  return (
+    written &&
+    toMoney(
+      { ...written, negative: written.negative || written.direction === 'out' },
+      currency,
+      decimalMark,
+    )
+  );
+}
+
+export async function readAmounts(
+  entries: readonly Entry[],
+  plan: Plan,
+  style: NumberStyle,
+): Promise<Valued[]> {
+  const { amounts } = plan;
+  const parts = columnsOf(amounts).map((column) => ({
+    column,
+    currency: currencyIn(column.heading),
+    sign:
+      amounts.kind === 'signed'
+        ? 1
+        : usualSign(entries, column) * (column === amounts.out ? -1 : 1),
+  }));
+  const currencyInCell = remembering(currencyOf);
+  const valued: Valued[] = [];
+  await eachInSlices(entries, (entry) => {
+    let currency =
+      currencyInCell(cellOf(entry, plan.currency)) ?? style.currency;
+    let value = 0;
+    let mark: Direction | null = null;
+    let hasPlus = false;
+    for (const part of parts) {
+      const cell = cellOf(entry, part.column);
+      if (isBlank(cell)) continue;
+      const written = takeAmountApart(cell);
+      if (value === 0)
+        currency = part.currency ?? written?.currency ?? currency;
+      value +=
+        part.sign *
+        requireMoney(written, currency, style.decimalMark, {
+          row: entry.row,
+          cell,
+        });
+      mark = written?.direction ?? null;
+      hasPlus = cell.includes('+');
+    }
+    valued.push({
+      entry,
+      value: money(value),
+      mark,
+      hasPlus,
+      fee: readBalance(cellOf(entry, plan.fee), currency, style.decimalMark),
+      balance: readBalance(
+        cellOf(entry, plan.balance),
+        currency,
+        style.decimalMark,
+      ),
+      currency,
+      description: tidy(firstFilled(entry, plan.texts)),
+      bankType: tidy(cellOf(entry, plan.type)) || undefined,
+    });
+  });
+  return valued;
+}

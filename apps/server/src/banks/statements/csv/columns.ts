@@ -1,0 +1,313 @@
+import type { ColumnChoice, Layout, ReadOptions } from '../reading';
+import { ask, refuse, refuseValue } from '../stop';
+import { currencyOf } from '../values/currency';
+import { readDate } from '../values/date';
+import { bestOf, shareOf } from '../values/tally';
+import { fold, hasWords, tidy } from '../values/text';
+import { directionOfFlag } from '../words/directions';
+import {
+  FOREIGN,
+  PURCHASE_DATE,
+  VALUE_DATE,
+  type Role,
+} from '../words/headings';
+import { statusOf } from '../words/rows';
+import { columnsOf, planMoney, type MoneyPlan } from './moneyColumns';
+import { profileColumns, type Column } from './profile';
+import type { Table } from './table';
+
+/** What each column is for. In a list, a row takes the first that it fills. */
+export interface Plan extends MoneyPlan {
+  all: Column[];
+  dates: Column[];
+  texts: Column[];
+  /** Stands in for a payee on money in. */
+  payer: Column | null;
+  flag: Column | null;
+  currency: Column | null;
+  account: Column | null;
+  status: Column | null;
+  category: Column | null;
+  type: Column | null;
+  id: Column | null;
+}
+
+const SAMPLE_ROWS = 5;
+const MOST_ACCOUNTS = 30;
+const TEXT_RANKS: Partial<Record<Role | 'none', number>> = {
+  payee: 40,
+  description: 30,
+  none: 20,
+  memo: 20,
+  type: 10,
+  payer: 5,
+  category: 1,
+};
+
+function ranked(
+  columns: readonly Column[],
+  rankOf: (column: Column) => number,
+): Column[] {
+  return columns.toSorted((a, b) => rankOf(b) - rankOf(a));
+}
+
+function isConstant({ values, cells, filledShare }: Column): boolean {
+  return values.length === 1 && cells.length * filledShare >= 4;
+}
+
+function dateRank(column: Column): number {
+  const { role, name, filledShare } = column;
+  return (
+    (filledShare >= 0.5 ? 16 : 0) +
+    (role === 'date' ? 8 : role ? 0 : 4) +
+    (PURCHASE_DATE.test(name) ? 2 : 0) -
+    (VALUE_DATE.test(name) ? 3 : 0) -
+    (isConstant(column) ? 3 : 0)
+  );
+}
+
+/** Headings outrank content, so that two exports from one bank describe a row alike. */
+function textRank(column: Column): number {
+  const { role, values, cells, filledShare } = column;
+  const rank = TEXT_RANKS[role ?? 'none'];
+  if (
+    !rank ||
+    column.holdsDates ||
+    column.holdsAmounts ||
+    !values.some(hasWords)
+  )
+    return 0;
+  const variety = values.length / cells.length;
+  const spaced = shareOf(
+    values,
+    (cell) => /\p{L}{3}/u.test(cell) && !/^\S*\d\S*$/.test(cell),
+  );
+  const isTelling = role === 'payee' || role === 'description';
+  // A constant "Name" is the member's own.
+  if (column.name === 'name' && isConstant(column)) return 1;
+  return (
+    rank +
+    (isTelling
+      ? variety < 0.1
+        ? -1
+        : 0
+      : 4 * spaced + 3 * variety + 2 * filledShare - column.index / 4)
+  );
+}
+
+function isFlag({ role, values, cells }: Column): boolean {
+  if (role === 'flag') return true;
+  if (
+    role === 'status' ||
+    role === 'reference' ||
+    role === 'account' ||
+    role === 'payee'
+  )
+    return false;
+  const filled = cells.filter(Boolean);
+  if (new Set(filled).size > 12) return false;
+  const directions = new Set(filled.map(directionOfFlag));
+  if (directions.has('in') && directions.has('out'))
+    return shareOf(filled, directionOfFlag) >= (role === 'category' ? 1 : 0.5);
+  // A lone "C" may mean cleared, and a lone "Deposit" may be all that a description says.
+  return (
+    (role === null || role === 'type') &&
+    values.length > 0 &&
+    !directions.has(null) &&
+    values.every(({ length }) => length > 1 || role === 'type')
+  );
+}
+
+/** A number such as "IBAN" is as often the other party's, which shows in how it varies. */
+function isOwnAccount({
+  role,
+  name,
+  values,
+  cells,
+  filledShare,
+}: Column): boolean {
+  if (
+    role !== 'account' ||
+    filledShare < 1 ||
+    /holder|owner|inhaber|titular/.test(name)
+  )
+    return false;
+  if (/^account( name)?$/.test(name)) return values.length <= MOST_ACCOUNTS;
+  if (/^(iban|kontonummer|konto)$/.test(name))
+    return values.length === 1 && cells.length > 2;
+  return (
+    values.length === 1 ||
+    (values.length <= MOST_ACCOUNTS && 4 * values.length <= cells.length)
+  );
+}
+
+function currencyColumn(
+  columns: readonly Column[],
+  money: MoneyPlan,
+): Column | null {
+  const amountAt = columnsOf(money.amounts)[0]?.index ?? 0;
+  const isForeign = ({ name }: Column): boolean => FOREIGN.test(name);
+  const holdsCodes = ({ role, values, filledShare }: Column): boolean =>
+    (role === null ||
+      role === 'currency' ||
+      role === 'date' ||
+      role === 'amount') &&
+    filledShare >= 0.75 &&
+    values.every(currencyOf);
+  // A currency follows its amount, so one that follows another number is that number's.
+  const followsOther = ({ index }: Column): boolean => {
+    const before = columns[index - 1];
+    return before?.role === 'amount' && before.index !== amountAt;
+  };
+  const candidates = columns.filter(
+    (column) =>
+      holdsCodes(column) &&
+      isForeign(column) === columnsOf(money.amounts).some(isForeign),
+  );
+  return (
+    bestOf(
+      candidates,
+      (column) =>
+        -Math.abs(column.index - amountAt - 0.5) -
+        (followsOther(column) ? 100 : 0) -
+        10 * column.values.length,
+    ) ?? null
+  );
+}
+
+function askAmountColumn(candidates: readonly Column[]): never {
+  if (candidates.length === 0) refuse({ cause: 'notStatement' });
+  ask({
+    about: 'amountColumn',
+    candidates: candidates.map(({ index, heading, values }) => ({
+      index,
+      header: tidy(heading),
+      example: tidy(values[0] ?? ''),
+    })),
+  });
+}
+
+function dateColumns(
+  all: readonly Column[],
+  table: Table,
+  chosen: Column | undefined,
+): Column[] {
+  const dates = ranked(
+    all.filter(({ holdsDates }) => holdsDates),
+    dateRank,
+  );
+  if (chosen) return [chosen, ...dates.filter((column) => column !== chosen)];
+  if (dates.length > 0) return dates;
+  if (table.lines.length === 0 && table.header.length > 0)
+    refuse({ cause: 'noTransactions' });
+  const named = all.find(
+    ({ role, values }) => role === 'date' && values.length > 0,
+  );
+  const [value] = named?.values ?? [];
+  if (!named || !value) refuse({ cause: 'notStatement' });
+  const row =
+    table.lines.find(({ cells }) => cells[named.index] === value)?.row ?? 1;
+  refuseValue(readDate(`${value} 2000`) ? 'noYear' : 'badDate', row, value);
+}
+
+function choiceOf({ dates, texts, amounts }: Plan): ColumnChoice {
+  const isSigned = amounts.kind === 'signed';
+  return {
+    date: dates[0]?.index ?? null,
+    description: texts[0]?.index ?? null,
+    amount: isSigned ? (amounts.columns[0]?.index ?? null) : null,
+    moneyOut: isSigned ? null : (amounts.out?.index ?? null),
+    moneyIn: isSigned ? null : (amounts.in?.index ?? null),
+  };
+}
+
+function describe(all: readonly Column[], table: Table, layout: Layout): void {
+  layout.headers = all.map(({ heading }) => tidy(heading));
+  layout.sampleRows = (all[0]?.cells ?? [])
+    .slice(0, SAMPLE_ROWS)
+    .map((_, at) => all.map(({ cells }) => tidy(cells[at] ?? '')));
+  layout.signature = all
+    .map(({ heading, holdsDates }) =>
+      table.header.length > 0 ? fold(heading) : holdsDates,
+    )
+    .join('|');
+  layout.columns = {
+    date: null,
+    description: null,
+    amount: null,
+    moneyOut: null,
+    moneyIn: null,
+  };
+}
+
+export function planColumns(
+  table: Table,
+  options: ReadOptions,
+  layout: Layout,
+): Plan {
+  const choice = options.columns ?? {};
+  const all = profileColumns(table);
+  describe(all, table, layout);
+  const dates = dateColumns(all, table, all[choice.date ?? -1]);
+  const money =
+    planMoney(all, choice) ??
+    askAmountColumn(all.filter(({ holdsAmounts }) => holdsAmounts));
+  const rest = all.filter(
+    (column) =>
+      !dates.includes(column) &&
+      !columnsOf(money.amounts).includes(column) &&
+      column.values.length + Number(column.cells.includes('-')) > 0,
+  );
+  const withRole = (wanted: Role): Column[] =>
+    rest.filter(({ role }) => role === wanted);
+  const flag =
+    bestOf(
+      rest.filter((column) => !column.holdsAmounts && isFlag(column)),
+      ({ role }) => Number(role === 'flag'),
+    ) ?? null;
+  const currency = currencyColumn(rest, money);
+  const texts = ranked(
+    rest.filter((column) => column !== currency && textRank(column) > 0),
+    (column) => (column === flag ? 0 : textRank(column)),
+  );
+  const description = all[choice.description ?? -1];
+  const statuses = rest.filter(
+    ({ role, values }) =>
+      role === 'status' ||
+      (role === null &&
+        values.length <= 3 &&
+        values.some((cell) => /^(pending|posted)$/i.test(cell))),
+  );
+  const plan: Plan = {
+    ...money,
+    all,
+    dates,
+    texts: description
+      ? [description, ...texts.filter((column) => column !== description)]
+      : texts,
+    payer:
+      description && description !== texts[0]
+        ? null
+        : (withRole('payer')[0] ?? null),
+    flag,
+    currency,
+    account: rest.find(isOwnAccount) ?? null,
+    status:
+      statuses.find(({ values }) =>
+        values.some((cell) => statusOf(cell) !== 'posted'),
+      ) ??
+      statuses[0] ??
+      null,
+    category:
+      withRole('category').findLast(({ filledShare }) => filledShare > 0.9) ??
+      withRole('category')[0] ??
+      null,
+    type:
+      withRole('type').find(
+        ({ holdsAmounts, name }) => !holdsAmounts && !name.includes('account'),
+      ) ?? flag,
+    id: withRole('id')[0] ?? null,
+  };
+  layout.columns = choiceOf(plan);
+  return plan;
+}

@@ -1,0 +1,141 @@
+import Papa from 'papaparse';
+import { checkOccurrences, MAX_LINES } from '../limits';
+import { pause } from '../slices';
+import { takeAmountApart } from '../values/amount';
+import { isRealDate, readDate } from '../values/date';
+import { bestOf, commonest, countOf } from '../values/tally';
+
+/** A row of the file, numbered as a spreadsheet would. */
+export interface Line {
+  row: number;
+  cells: string[];
+}
+
+const SEPARATORS = ['\t', ';', ',', '|', '~', '^', ':'];
+const SAMPLE_CHARACTERS = 16_384;
+const SAMPLE_ROWS = 80;
+const CHARACTERS_PER_SLICE = 1024 * 1024;
+const MAX_COLUMNS = 200;
+
+function parse(text: string, delimiter: string): Papa.ParseResult<string[]> {
+  return Papa.parse<string[]>(text, { delimiter, newline: '\n' });
+}
+
+/** A stray quote would swallow the rows after it, so such a file is read one line at a time. */
+function parseLine(line: string, delimiter: string): string[] {
+  if (!line.includes('"')) return line.split(delimiter);
+  const { data, errors } = parse(line, delimiter);
+  if (errors.length === 0) return data[0] ?? [];
+  return line.split(delimiter).map((cell) => cell.replace(/^"|"$/g, ''));
+}
+
+function rowsIn(text: string, delimiter: string): string[][] {
+  // Some banks pad before an opening quote, or write ="0012" to keep a spreadsheet from dropping zeros.
+  const padded = new RegExp(
+    `(^|[\\${delimiter}])(?: {1,40}|=)"(?!["\\${delimiter}\\n])`,
+    'gm',
+  );
+  const unpadded = text.includes('"') ? text.replace(padded, '$1"') : text;
+  const { data, errors } = parse(unpadded, delimiter);
+  if (errors.length === 0) return data;
+  return unpadded.split('\n').map((line) => parseLine(line, delimiter));
+}
+
+function clean(cell: string): string {
+  const trimmed = cell.trim();
+  const isQuoted =
+    trimmed[0] === "'" && trimmed.length > 1 && trimmed.endsWith("'");
+  return isQuoted && !trimmed.slice(1, -1).includes("'")
+    ? trimmed.slice(1, -1)
+    : trimmed;
+}
+
+/** True for cells that hold both a date and an amount. */
+export function looksLikeTransaction(cells: readonly string[]): boolean {
+  const at = cells.findIndex((cell) => isRealDate(readDate(cell)));
+  return (
+    at >= 0 &&
+    cells.some((cell, index) => index !== at && takeAmountApart(cell))
+  );
+}
+
+/** The right separator is the one that lays bare dates and amounts, in rows of even width. */
+function fitOf(sample: string, delimiter: string): number {
+  if (!sample.includes(delimiter)) return 0;
+  const rows = rowsIn(sample, delimiter)
+    .slice(0, SAMPLE_ROWS)
+    .filter((cells) => cells.length > 1)
+    .map((cells) => cells.slice(0, MAX_COLUMNS).map(clean));
+  const width = commonest(rows.map(({ length }) => length));
+  const even = countOf(rows, ({ length }) => length === width);
+  return countOf(rows, looksLikeTransaction) + even / (SAMPLE_ROWS + 1);
+}
+
+function bestSeparator(text: string): { delimiter: string; fit: number } {
+  const sample = text.slice(0, SAMPLE_CHARACTERS);
+  const fits = SEPARATORS.map((delimiter) => ({
+    delimiter,
+    fit: fitOf(sample, delimiter),
+  }));
+  return bestOf(fits, ({ fit }) => fit) ?? { delimiter: ',', fit: 0 };
+}
+
+/** Other shapes that a table comes in, tried only when no separator shows a transaction. */
+const RESHAPINGS: ((text: string) => string)[] = [
+  // A spreadsheet that opened the file as one column saves each row as one quoted cell.
+  (text) =>
+    text.replace(/^"(.*)"[,;]*$/gm, (_, row: string) =>
+      row.replaceAll('""', '"'),
+    ),
+  // Columns lined up with spaces.
+  (text) => text.replace(/ {2,}/g, '\t'),
+];
+
+function tableText(raw: string): { text: string; delimiter: string } {
+  const text = raw.includes('\r') ? raw.replace(/\r{0,2}\n|\r/g, '\n') : raw;
+  checkOccurrences(text, '\n', MAX_LINES);
+  const { delimiter, fit } = bestSeparator(text);
+  for (const reshape of fit < 1 ? RESHAPINGS : []) {
+    const other = bestSeparator(reshape(text.slice(0, SAMPLE_CHARACTERS)));
+    if (other.fit >= 1)
+      return { text: reshape(text), delimiter: other.delimiter };
+  }
+  return { text, delimiter };
+}
+
+/** The end of a line at or after `from` that is outside quotes, counting from `start`. */
+function sliceEnd(text: string, start: number, from: number): number {
+  let isQuoted = false;
+  for (let at = start; at < text.length; at++) {
+    const character = text[at];
+    if (character === '"') isQuoted = !isQuoted;
+    else if (
+      character === '\n' &&
+      at >= from &&
+      (!isQuoted || at >= from + SAMPLE_CHARACTERS)
+    )
+      return at;
+  }
+  return text.length;
+}
+
+/** The file's rows that hold anything, with their cells trimmed. */
+export async function splitLines(
+  raw: string,
+): Promise<{ lines: Line[]; delimiter: string }> {
+  const { text, delimiter } = tableText(raw);
+  const lines: Line[] = [];
+  let row = 0;
+  for (let start = 0; start < text.length;) {
+    const from = start + CHARACTERS_PER_SLICE;
+    const end = from < text.length ? sliceEnd(text, start, from) : text.length;
+    for (const rawCells of rowsIn(text.slice(start, end), delimiter)) {
+      row++;
+      const cells = rawCells.slice(0, MAX_COLUMNS).map(clean);
+      if (cells.some(Boolean)) lines.push({ row, cells });
+    }
+    start = end + 1;
+    if (start < text.length) await pause();
+  }
+  return { lines, delimiter };
+}

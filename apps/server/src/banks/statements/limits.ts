@@ -1,0 +1,24 @@
+import { refuse } from './stop';
+
+export const MAX_MEGABYTES = 50;
+export const MAX_BYTES = MAX_MEGABYTES * 1024 * 1024;
+export const MAX_ROWS = 200_000;
+
+/** Room for titles, empty rows and descriptions that run over several lines. */
+export const MAX_LINES = 5 * MAX_ROWS;
+
+export function checkRowCount(count: number): void {
+  if (count > MAX_ROWS) refuse({ cause: 'tooManyRows' });
+}
+
+/** Counts without splitting, so that a file far past the limit is refused at once. */
+export function checkOccurrences(
+  text: string,
+  mark: string,
+  most: number,
+): void {
+  let count = 0;
+  for (let at = text.indexOf(mark); at >= 0; at = text.indexOf(mark, at + 1)) {
+    if (++count > most) refuse({ cause: 'tooManyRows' });
+  }
+}

@@ -1,0 +1,57 @@
+import { Parser } from 'htmlparser2';
+import { pause } from './slices';
+import { refuse } from './stop';
+
+export interface MarkupHandler {
+  open: (name: string, attributes: Record<string, string>) => void;
+  /** The text between a tag and the next tag of any kind, since OFX 1 closes no field. */
+  field: (name: string, text: string) => void;
+  close: (name: string) => void;
+}
+
+const CHARACTERS_PER_SLICE = 512 * 1024;
+/** The parser's cost for a tag grows with the depth, which in a statement is a few dozen. */
+const MAX_DEPTH = 1000;
+const STRAY_BRACKET = /<(?![!?]|[^<>]*>)/g;
+
+/** Walks XML or OFX's SGML. Names come in upper case, without a namespace. */
+export async function walkMarkup(
+  markup: string,
+  handler: MarkupHandler,
+): Promise<void> {
+  let depth = 0;
+  let field = '';
+  let text = '';
+  const nameOf = (tag: string): string =>
+    tag.slice(tag.indexOf(':') + 1).toUpperCase();
+  const endField = (): void => {
+    const trimmed = field && text.trim();
+    if (trimmed) handler.field(field, trimmed);
+    field = text = '';
+  };
+  const parser = new Parser(
+    {
+      onopentag(tag, attributes) {
+        if (++depth > MAX_DEPTH) refuse({ cause: 'notStatement' });
+        endField();
+        field = nameOf(tag);
+        handler.open(field, attributes);
+      },
+      ontext(piece) {
+        text += piece;
+      },
+      onclosetag(tag) {
+        depth--;
+        endField();
+        handler.close(nameOf(tag));
+      },
+    },
+    { xmlMode: true, lowerCaseTags: true },
+  );
+  const escaped = markup.replace(STRAY_BRACKET, '&lt;');
+  for (let at = 0; at < escaped.length; at += CHARACTERS_PER_SLICE) {
+    if (at > 0) await pause();
+    parser.write(escaped.slice(at, at + CHARACTERS_PER_SLICE));
+  }
+  parser.end();
+}

@@ -1,0 +1,179 @@
+import type { Day } from '@finance-habit/core/calendar';
+import type { SourceAccount, SourceRow } from '@finance-habit/core/intake';
+import { money } from '@finance-habit/core/money';
+import { joinBlocks } from './blocks';
+import { checkOccurrences, checkRowCount, MAX_ROWS } from './limits';
+import { walkMarkup } from './markup';
+import type { ReadOptions, Statement } from './reading';
+import { refuse, refuseValue } from './stop';
+import { readFormatAmount, requireFormatAmount } from './values/amount';
+import { currencyOf } from './values/currency';
+import { leadingDay, readDate } from './values/date';
+import { hasWords, tidy } from './values/text';
+import { accountTypeOf, balanceRowKind } from './words/rows';
+
+type Fields = Map<string, string>;
+
+interface Block {
+  isCard: boolean;
+  fields: Fields;
+  ledger: Fields;
+  rows: SourceRow[];
+}
+
+const STATEMENTS = new Set(['STMTRS', 'CCSTMTRS', 'INVSTMTRS', 'LOANSTMTRS']);
+const TRANSACTIONS = new Set(['STMTTRN', 'STMTTRNP', 'LOANSTMTTRN']);
+const OUT_TYPES = new Set(
+  'DEBIT FEE SRVCHG ATM POS CHECK CASH DIRECTDEBIT REPEATPMT'.split(' '),
+);
+
+/** Some banks write 05/01/2026 against the standard. It is taken only where it can mean one day. */
+function dayIn(text: string | undefined): Day | null {
+  const readings = text && !leadingDay(text) ? readDate(text) : null;
+  if (!readings) return leadingDay(text);
+  const { dmy, mdy } = readings;
+  return dmy && mdy && dmy !== mdy ? null : (dmy ?? mdy);
+}
+
+function currencyOfBlock({ fields }: Block): string | null {
+  return currencyOf(fields.get('CURDEF') ?? '');
+}
+
+function rowOf(
+  fields: Fields,
+  currency: string,
+  row: number,
+): SourceRow | null {
+  const [name, memo] = [
+    tidy(fields.get('NAME') ?? ''),
+    tidy(fields.get('MEMO') ?? ''),
+  ];
+  const bankType = fields.get('TRNTYPE');
+  const isMemoBetter = memo && (!hasWords(name) || memo.startsWith(name));
+  const description = (isMemoBetter ? memo : name) || tidy(bankType ?? '');
+  if (balanceRowKind(description)) return null;
+  const written = ['DTPOSTED', 'DTTRAN', 'DTUSER', 'DTAVAIL'].map((key) =>
+    fields.get(key),
+  );
+  const date =
+    dayIn(written[0]) ??
+    dayIn(written[1]) ??
+    dayIn(written[2]) ??
+    dayIn(written[3]);
+  return {
+    date: date ?? refuseValue('badDate', row, written[0] ?? ''),
+    amount: money(
+      -requireFormatAmount(fields.get('TRNAMT') ?? '', currency, row),
+    ),
+    description,
+    memo: memo && memo !== description ? memo : undefined,
+    pending: fields.has('pending') || bankType === 'HOLD' || undefined,
+    bankId: fields.get('FITID'),
+    bankType,
+  };
+}
+
+/** A few banks write no sign, or the opposite one, which shows when nothing typed as a debit is money out. */
+function signedByType(rows: SourceRow[]): SourceRow[] {
+  const isDebit = (row: SourceRow): boolean =>
+    OUT_TYPES.has(row.bankType?.toUpperCase() ?? '');
+  const debits = rows.filter(isDebit);
+  const isWrong =
+    debits.some(
+      (row) => row.bankType?.toUpperCase() === 'DEBIT' && row.amount < 0,
+    ) && debits.every(({ amount }) => amount <= 0);
+  if (!isWrong) return rows;
+  const isUnsigned = rows.every(({ amount }) => amount <= 0);
+  if (
+    !isUnsigned &&
+    !rows.some(
+      (row) => row.bankType?.toUpperCase() === 'CREDIT' && row.amount > 0,
+    )
+  )
+    return rows;
+  return rows.map((row) =>
+    isUnsigned && !isDebit(row) ? row : { ...row, amount: money(-row.amount) },
+  );
+}
+
+function accountOf(block: Block, fallbackCurrency: string): SourceAccount {
+  const { fields, ledger } = block;
+  const currency = currencyOfBlock(block) ?? fallbackCurrency;
+  const [from, to] = [dayIn(fields.get('DTSTART')), dayIn(fields.get('DTEND'))];
+  const amount = readFormatAmount(ledger.get('BALAMT') ?? '', currency);
+  const date = dayIn(ledger.get('DTASOF')) ?? to;
+  return {
+    key: tidy(fields.get('ACCTID') ?? '') || null,
+    name: null,
+    type: block.isCard ? 'credit' : accountTypeOf(fields.get('ACCTTYPE') ?? ''),
+    currency,
+    rows: signedByType(block.rows),
+    period: from && to && from <= to ? { from, to } : null,
+    balance: amount !== null && date ? { amount, date } : null,
+  };
+}
+
+export async function readOfx(
+  text: string,
+  options: ReadOptions,
+): Promise<Statement> {
+  checkOccurrences(text, '<STMTTRN>', MAX_ROWS);
+  const blocks: Block[] = [];
+  let transaction: Fields | null = null;
+  let isInLedger = false;
+  let count = 0;
+  const startBlock = (isCard: boolean): Block => {
+    const block: Block = {
+      isCard,
+      fields: new Map(),
+      ledger: new Map(),
+      rows: [],
+    };
+    checkRowCount(blocks.push(block));
+    return block;
+  };
+  const endTransaction = (): void => {
+    if (!transaction?.size) return;
+    const block = blocks.at(-1) ?? startBlock(false);
+    checkRowCount(++count);
+    const row = rowOf(
+      transaction,
+      currencyOfBlock(block) ?? options.currency,
+      count,
+    );
+    if (row) block.rows.push(row);
+  };
+  const isWhole = /<\/(OFX|\w*STMTRS|BANKTRANLIST)>/i.test(
+    text.slice(Math.max(0, text.lastIndexOf('<STMTTRN>'))),
+  );
+  if (!isWhole && /<STMTTRN>/i.test(text)) refuse({ cause: 'cutShort' });
+
+  await walkMarkup(text, {
+    open(name) {
+      if (STATEMENTS.has(name)) startBlock(name === 'CCSTMTRS');
+      if (name === 'LEDGERBAL') isInLedger = true;
+      if (!TRANSACTIONS.has(name)) return;
+      endTransaction();
+      transaction = new Map(name === 'STMTTRNP' ? [['pending', '']] : []);
+    },
+    field(name, value) {
+      const block = blocks.at(-1);
+      const fields =
+        transaction ?? (isInLedger ? block?.ledger : block?.fields);
+      if (!fields?.has(name)) fields?.set(name, value);
+    },
+    close(name) {
+      if (name === 'LEDGERBAL') isInLedger = false;
+      if (!TRANSACTIONS.has(name)) return;
+      endTransaction();
+      transaction = null;
+    },
+  });
+  return {
+    accounts: joinBlocks(
+      blocks.map((block) => accountOf(block, options.currency)),
+    ),
+    namesCurrency: blocks.every(currencyOfBlock),
+    cautions: [],
+  };
+}

@@ -1,0 +1,64 @@
+const CODES = new Set(Intl.supportedValuesOf('currency'));
+
+// "$", "kr" and "¥" each stand for several currencies, so they name none.
+const BY_SYMBOL = new Map(
+  Object.entries({
+    '€': 'EUR',
+    EURO: 'EUR',
+    EUROS: 'EUR',
+    '£': 'GBP',
+    US$: 'USD',
+    R$: 'BRL',
+    C$: 'CAD',
+    CA$: 'CAD',
+    A$: 'AUD',
+    AU$: 'AUD',
+    NZ$: 'NZD',
+    S$: 'SGD',
+    HK$: 'HKD',
+    MX$: 'MXN',
+    NT$: 'TWD',
+    '₹': 'INR',
+    '₩': 'KRW',
+    원: 'KRW',
+    円: 'JPY',
+    RMB: 'CNY',
+    '₪': 'ILS',
+    '₺': 'TRY',
+    TL: 'TRY',
+    '₽': 'RUB',
+    РУБ: 'RUB',
+    RUR: 'RUB',
+    '₴': 'UAH',
+    ГРН: 'UAH',
+    '₫': 'VND',
+    '₱': 'PHP',
+    '₦': 'NGN',
+    '฿': 'THB',
+    ZŁ: 'PLN',
+    KČ: 'CZK',
+    FT: 'HUF',
+    LEI: 'RON',
+    RM: 'MYR',
+    RP: 'IDR',
+  }),
+);
+
+const SHARED_SYMBOL =
+  /^(\p{L}{0,3}\p{Sc}|KR|RS|FR|SFR|R|S\/|元|ЛВ|KSH|DH|\?|\uFFFD)$/u;
+
+/** The ISO code for a code or symbol in any letter case. */
+export function currencyOf(word: string): string | null {
+  const upper = word.toUpperCase();
+  return BY_SYMBOL.get(upper) ?? (CODES.has(upper) ? upper : null);
+}
+
+export function isCurrencyMark(word: string): boolean {
+  return currencyOf(word) !== null || SHARED_SYMBOL.test(word.toUpperCase());
+}
+
+/** The currency in a heading such as "Amount (EUR)". */
+export function currencyIn(heading: string): string | null {
+  const words = heading.match(/\p{L}+|\p{Sc}/gu) ?? [];
+  return words.map(currencyOf).findLast((code) => code !== null) ?? null;
+}

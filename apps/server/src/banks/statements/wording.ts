@@ -1,0 +1,102 @@
+import type { Day } from '@finance-habit/core/calendar';
+import type { Language } from '@finance-habit/core/member';
+import { statements as en } from '../../i18n/en/statements';
+import { statements as es } from '../../i18n/es/statements';
+import { MAX_MEGABYTES, MAX_ROWS } from './limits';
+import type { Answers, Caution, Question, Refusal } from './reading';
+
+export interface WordedQuestion {
+  text: string;
+  /** The member's own rows, cell by cell. */
+  rows: string[][];
+  /** Reading again with a choice's `answers` settles the question. */
+  choices: { label: string; answers: Answers }[];
+}
+
+const CATALOGUES: Record<Language, typeof en> = { en, es };
+
+function longDay(day: Day, language: Language): string {
+  const locale = language === 'en' ? 'en-GB' : language;
+  return new Date(day).toLocaleDateString(locale, {
+    dateStyle: 'long',
+    timeZone: 'UTC',
+  });
+}
+
+export function wordQuestion(
+  question: Question,
+  language: Language,
+): WordedQuestion {
+  const words = CATALOGUES[language].questions;
+  if (question.about === 'amountColumn') {
+    const choices = question.candidates.map(({ index, header, example }) => ({
+      label: words.column(header, index + 1, example),
+      answers: { columns: { amount: index } },
+    }));
+    return {
+      text: words.amountColumn(choices.map(({ label }) => label)),
+      rows: [],
+      choices,
+    };
+  }
+  const rows = question.rows.map(({ date, description, amount }) => [
+    date,
+    description,
+    amount,
+  ]);
+  const [date = '', description = '', amount = ''] = rows[0] ?? [];
+  switch (question.about) {
+    case 'dateOrder': {
+      const [dmy, mdy] = [
+        longDay(question.dmy, language),
+        longDay(question.mdy, language),
+      ];
+      return {
+        text: words.dateOrder(date, dmy, mdy),
+        rows,
+        choices: [
+          { label: words.dayFirst(dmy), answers: { dateOrder: 'dmy' } },
+          { label: words.monthFirst(mdy), answers: { dateOrder: 'mdy' } },
+        ],
+      };
+    }
+    case 'outflow': {
+      const ifReceived =
+        question.ifSpent === 'negative' ? 'positive' : 'negative';
+      return {
+        text: words.outflow(amount, description || date),
+        rows,
+        choices: [
+          { label: words.spent, answers: { outflow: question.ifSpent } },
+          { label: words.received, answers: { outflow: ifReceived } },
+        ],
+      };
+    }
+    case 'decimalMark':
+      return {
+        text: words.decimalMark(amount),
+        rows,
+        choices: [
+          { label: words.thousands, answers: { decimalMark: ',' } },
+          { label: words.decimals, answers: { decimalMark: '.' } },
+        ],
+      };
+  }
+}
+
+/** One line that names the cause and what to do. */
+export function wordRefusal(refusal: Refusal, language: Language): string {
+  const words = CATALOGUES[language].refusals;
+  if ('row' in refusal) return words[refusal.cause](refusal.row, refusal.value);
+  if (refusal.cause === 'tooLarge') return words.tooLarge(MAX_MEGABYTES);
+  if (refusal.cause === 'tooManyRows')
+    return words.tooManyRows(MAX_ROWS.toLocaleString(language));
+  return words[refusal.cause];
+}
+
+export function wordCaution(
+  { about, row, count }: Caution,
+  language: Language,
+): string {
+  return CATALOGUES[language].cautions[about](count, row);
+}

@@ -1,0 +1,75 @@
+import { fold } from '../values/text';
+import { exactly, holding } from './list';
+
+export type Direction = 'out' | 'in';
+
+const OUT_MARK = exactly('dr, db, d, s, dbit, debit, od, af');
+const IN_MARK = exactly('cr, c, h, crdt, credit, bij');
+
+/** For the letters beside an amount, as in "12.50 CR". */
+export function directionOfMark(word: string): Direction | null {
+  const mark = word.toLowerCase();
+  if (OUT_MARK.test(mark)) return 'out';
+  return IN_MARK.test(mark) ? 'in' : null;
+}
+
+/** Names for the two sides of an account, as column headings or as a flag on each row. */
+export const OUT_SIDE = `debit, debits, debited, dr, out, outflow*, outgoing*, withdraw*, expense*, spent, spend, spending, charge, charges,
+  debet*, debito*, debe, cargo*, retiro*, egreso*, gasto*, salida*, saida*, despesa*, addebit*, uscit*, dare, depense*, sortie*, retrait*,
+  soll, belastung*, lastschrift*, ausgang, ausgaben?, auszahlung*, af, uit, uttag, ut, ud, haevet, utgift*, otto, menot,
+  obciazeni*, wydat*, wyplat*, vydaj*, odchozi, terheles, kiadas, borc, cikan, keluar, ghi no,
+  расход*, списани*, дебет, витрат*, χρεωση, חובה, مدين, 出金, 支出, 引出, 引き出, 払戻, 支払, 借, 출금, 찾으신, ถอน`;
+
+export const IN_SIDE = `credit, credits, credited, cr, in, inflow*, incoming*, deposit*, income, received, receipts, lodgements?,
+  credito*, haber, abono*, ingreso*, entrada*, receita*, accredit*, entrat*, avere, recette*, entree*, depots?,
+  haben, gutschrift*, eingang, einnahmen?, einzahlung*, bij, kredit, insattning*, inn, ind, innskudd, indsat, inntekt*, pano, tulot,
+  uznani*, wplyw*, wplat*, prijem, prijmy, prichozi, jovairas, bevetel, alacak, giren, masuk, ghi co,
+  приход*, поступлени*, зачислени*, пополнени*, кредит, доход*, πιστωση, זכות, دائن, 入金, 收入, 存入, 預入, 預け入, 預り, 預かり, 贷, 입금, 맡기신, ฝาก`;
+
+const OUT_FLAG = exactly(
+  `${OUT_SIDE}, d, s, db, dbit, money out, paid out, sent, д`,
+);
+const IN_FLAG = exactly(`${IN_SIDE}, c, h, k, crdt, money in, paid in, к`);
+
+/** For a cell that says nothing but the direction. */
+export function directionOfFlag(cell: string): Direction | null {
+  if (cell === '-' || cell === '+') return cell === '-' ? 'out' : 'in';
+  const flag = fold(cell);
+  if (OUT_FLAG.test(flag)) return 'out';
+  return IN_FLAG.test(flag) ? 'in' : null;
+}
+
+const CARD_PAID =
+  holding(`payment (received|thank)*, thank ?you, (autopay|automatic|online|mobile|internet|ach) (payment|pymt|pmt) (received|thank)*,
+  pagamento recebido, su pago, pago recibido, paiement (recu|merci), zahlung erhalten`);
+
+const COMES_IN =
+  holding(`payroll, salary, wages?, paycheck, direct dep*, dir dep, deposit, interest (paid|earned|payment|credit), dividends?, refund*, reversal,
+  returns?, cashback, reimburs*, transfer (from|in), received, incoming, (bank|direct|ach|giro) credit,
+  nomina, salario, sueldo, abono, ingreso, deposito, devolucion, reembolso, estorno, recebid[oa], proventos, salaire, remboursement, recu, stipendio, accredito, rimborso,
+  gehalt, lohn, *gutschrift, *erstattung, salaris, lon, lonn, palkka, wynagrodzenie, mzda, зарплата, 給与, 工资, 급여`);
+
+const GOES_OUT =
+  holding(`purchases?, sale, pos, atm, withdraw*, debit, fees?, charge, bill pay*, card payment, standing order, transfer (to|out), payment to, sent, outgoing,
+  subscription, grocer*, supermar*, restaurant*, cafe, coffee, pharmacy, fuel, parking,
+  compra, retiro, saque, tarifa, comision, recibo, achat, prelevement, prlv, retrait, carte, prelievo, addebito,
+  *lastschrift*, kartenzahlung, abbuchung, incasso, betaalautomaat, kortkop, varekjop`);
+
+export function isCardRepayment(folded: string): boolean {
+  return CARD_PAID.test(folded);
+}
+
+/** What a row's wording suggests. One row can mislead, so callers count many or have no better sign. */
+export function directionOfWording(
+  text: string,
+  isCard: boolean,
+): Direction | null {
+  const folded = fold(text);
+  if (isCardRepayment(folded) || COMES_IN.test(folded)) return 'in';
+  if (
+    isCard &&
+    /^(\w+ )?(payment|pymt|autopay|pago|pagamento)( |$)/.test(folded)
+  )
+    return 'in';
+  return GOES_OUT.test(folded) ? 'out' : null;
+}
