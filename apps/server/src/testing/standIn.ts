@@ -1,6 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import type { AddressInfo } from 'node:net';
 import { setTimeout as pause } from 'node:timers/promises';
+import type { Storage } from '../cli/environment';
 import { newKey } from '../db/sealing';
 import { openVault } from '../db/vault';
 import { features } from '../features';
@@ -11,7 +12,7 @@ import {
   type Settings,
 } from '../pipeline/services';
 import { TestMember, type SignUpDetails } from './client';
-import { scratchDatabase } from './databases';
+import { scratchDatabase, type ScratchDatabase } from './databases';
 import { Faults, type Fault } from './faults';
 
 export interface StandInOptions extends Partial<Settings> {
@@ -21,11 +22,14 @@ export interface StandInOptions extends Partial<Settings> {
   web?: boolean;
   /** Uses a file, so that `restart` reopens the database too. */
   onDisk?: boolean;
+  /** Opens a database that the test made, in place of a scratch one. */
+  storage?: Storage;
 }
 
 export interface StandIn {
   url: string;
   readonly services: Services;
+  storage: Storage;
   /** The route key of every request received, in order. */
   requests: string[];
   /** Days that this closes are caught up on each member's next request. */
@@ -42,9 +46,15 @@ export interface StandIn {
 export async function startStandIn(
   options: StandInOptions = {},
 ): Promise<StandIn> {
-  const { location, drop } = await scratchDatabase(options.onDisk ?? false);
+  const scratch = options.storage
+    ? undefined
+    : await scratchDatabase(options.onDisk ?? false);
+  const storage = options.storage ?? {
+    location: (scratch as ScratchDatabase).location,
+    keySource: { base64: newKey().toString('base64') },
+  };
+  const { location, keySource } = storage;
   const isInMemory = 'file' in location && location.file === ':memory:';
-  const keySource = { base64: newKey().toString('base64') };
   const faults = new Faults();
   const settings: Settings = {
     localBilling: true,
@@ -79,6 +89,7 @@ export async function startStandIn(
     get services() {
       return services;
     },
+    storage,
     requests: faults.requests,
     setNow: (instant) => {
       now = instant;
@@ -100,7 +111,7 @@ export async function startStandIn(
     close: async () => {
       await app.close();
       await services.vault.db.destroy();
-      await drop();
+      await scratch?.drop();
     },
   };
 }
