@@ -1,4 +1,5 @@
 export { amount, type Amount, type InMinorUnits } from './fields';
+export * as fields from './fields';
 export * from './problem';
 export * from './routes';
 export type * from './subject';

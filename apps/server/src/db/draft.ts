@@ -12,6 +12,8 @@ import { changedMonths, LEDGER_MONTHS } from './ledgerMonths';
 import { Member } from './member';
 import type { Entry } from './snapshot';
 
+export type EarnedRecords = Omit<Entry, 'version'>[];
+
 /** A member with unsaved writes laid over. Nothing reaches the database until it is committed whole. */
 export class Draft extends Member {
   private readonly writes = new Map<string, Map<string, unknown>>();
@@ -76,9 +78,21 @@ export class Draft extends Member {
     this.hasNewLedger = true;
   }
 
-  /** Erases every collection declared `earned`, when sample data is cleared. */
-  eraseEarned(): void {
+  /** The records of every collection declared `earned`, to set aside while sample data is linked. */
+  earnedRecords(): EarnedRecords {
+    return [...EARNED_NAMES].flatMap((collection) =>
+      this.idsIn(collection)
+        .map((id) => ({ collection, id, value: this.valueAt(collection, id) }))
+        .filter(({ value }) => value !== null),
+    );
+  }
+
+  /** Clearing sample data erases what was earned on it, and puts back what was earned before. */
+  eraseEarned(earlier: EarnedRecords = []): void {
     for (const name of EARNED_NAMES) this.erase(name);
+    for (const { collection, id, value } of earlier) {
+      this.write(collection, id, value);
+    }
   }
 
   /** What really differs from the snapshot, as the entries of the next version. */

@@ -101,6 +101,18 @@ export async function authenticate(
   return { memberId: session.user_id, sessionId: sid };
 }
 
+export async function isSignedIn(
+  { vault }: Services,
+  sessionId: string,
+): Promise<boolean> {
+  const session = await vault.db
+    .selectFrom('sessions')
+    .select('id')
+    .where('id', '=', sessionId)
+    .executeTakeFirst();
+  return session !== undefined;
+}
+
 function accessKey({ vault }: Services): Buffer {
   return Buffer.from(fingerprint(vault.secret, 'access'), 'base64url');
 }
