@@ -48,6 +48,14 @@ export const BADGES: readonly Badge[] = FAMILIES.flatMap((family) =>
   })),
 );
 
+const BY_CODE = new Map(BADGES.map((badge) => [badge.code, badge]));
+
+export function badgeOf(code: string): Badge {
+  const badge = BY_CODE.get(code);
+  if (!badge) throw new RangeError(`No badge has the code ${code}`);
+  return badge;
+}
+
 export type FigureLabel =
   | 'transactions'
   | 'monthSpent'
@@ -130,8 +138,10 @@ export type Step =
   | 'noDebt'
   | 'payDown'
   | 'stayBelow'
+  | 'noFees'
   | 'noFeesYet'
   | 'feesCharged'
+  | 'noSubscriptions'
   | 'cancelOne'
   | 'oneMoreMiss'
   | 'takeAdvice';

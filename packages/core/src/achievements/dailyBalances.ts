@@ -5,7 +5,7 @@ import {
   type Day,
   type DayRange,
 } from '../calendar';
-import { balancesFrom, type Account, type History } from '../ledger';
+import type { Account, History } from '../ledger';
 import { isUnmatchedTransfer } from './banked';
 
 /** One value for each day from `start`, in minor units. NaN where a balance is unknown. */
@@ -21,8 +21,10 @@ export interface DailyBalances {
   paidFromElsewhere: Float64Array;
 }
 
+/** `accounts` are the current accounts, savings and cards. */
 export function dailyBalances(
   history: History,
+  accounts: readonly Account[],
   range: DayRange,
 ): DailyBalances {
   const first = dayNumber(range.from);
@@ -34,7 +36,6 @@ export function dailyBalances(
     borrowed: series(),
     paidFromElsewhere: series(),
   };
-  const accounts = history.accounts.filter(({ type }) => type !== 'other');
   const outflows = new Map(accounts.map(({ id }) => [id, series()]));
   for (const row of history.transactions) {
     const own = outflows.get(row.accountId);
@@ -50,7 +51,6 @@ export function dailyBalances(
   accumulate(sums.borrowed);
   accumulate(sums.paidFromElsewhere);
 
-  const balanceOn = balancesFrom(history.transactions);
   for (const account of accounts) {
     const flows = outflows.get(account.id) as Float64Array;
     const balances = series();
@@ -60,7 +60,7 @@ export function dailyBalances(
       const start = dayNumber(covered.from) - first;
       if (index > 0) balances.fill(NaN, end + 1, start);
       end = dayNumber(to) - first;
-      let balance: number = balanceOn(account, to) ?? NaN;
+      let balance: number = history.balanceOn(account, to) ?? NaN;
       for (let day = end; day >= start; day--) {
         balances[day] = balance;
         balance += flows[day] as number;

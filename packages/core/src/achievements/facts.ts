@@ -16,6 +16,7 @@ import type { Ledger } from '../intake';
 import {
   buildHistory,
   within,
+  type Account,
   type History,
   type Transaction,
 } from '../ledger';
@@ -99,7 +100,7 @@ export function factsOf(inputs: BadgeInputs): Facts {
       const to = addDays(range.to, settlingDays);
       return covers(covered, { from: range.from, to }) ? null : 'uncovered';
     },
-    balances: dailyBalances(history, {
+    balances: dailyBalances(history, cashAndCards(inputs), {
       from: (all[0] as MonthSummary).range.from,
       to: sources.asOf,
     }),
@@ -120,4 +121,13 @@ function usualByDay(months: readonly MonthSummary[]): Float64Array {
     usual.fill(yardstickFor(month), day, (day += lengthOf(month.range)));
   }
   return usual;
+}
+
+// Calling a card "other" does not hide what is owed on it.
+function cashAndCards({ history, seenAccounts }: BadgeInputs): Account[] {
+  return history.accounts.flatMap((account) => {
+    if (account.type !== 'other') return account;
+    const seen = seenAccounts.find(({ id }) => id === account.id);
+    return seen?.wasCard ? { ...account, type: 'credit' as const } : [];
+  });
 }

@@ -35,3 +35,11 @@ export function bestOf(judges: readonly Judge[], without: Judge): Judge {
         )[0] as Standing,
   };
 }
+
+/** A family that nothing in the member's history could earn. */
+export function inapplicable(step: Step): Judge {
+  return {
+    earning: () => undefined,
+    standing: () => ({ have: 0, next: { kind: step }, inapplicable: true }),
+  };
+}

@@ -1,4 +1,4 @@
-import { BADGES } from './badge';
+import { badgeOf } from './badge';
 import type { BadgeProgress } from './review';
 
 export const NEAREST_COUNT = 3;
@@ -8,15 +8,17 @@ const UNDECIDED = '9999';
 
 /** The codes of the badges most within reach: each family's lowest locked tier, furthest along first. */
 export function nearestBadges(progress: readonly BadgeProgress[]): string[] {
-  const familyOf = new Map(BADGES.map(({ code, family }) => [code, family]));
+  const familyAt = (index: number): string | undefined => {
+    const code = progress[index]?.code;
+    return code && badgeOf(code).family;
+  };
   // A badge that is held back is further off than its figures suggest.
   const reach = ({ share, hold }: BadgeProgress): number =>
     hold && hold.kind !== 'stale' ? share / 2 : share;
   return progress
     .filter(
-      ({ code, applies }, index) =>
-        applies &&
-        familyOf.get(code) !== familyOf.get(progress[index - 1]?.code ?? ''),
+      ({ applies }, index) =>
+        applies && familyAt(index) !== familyAt(index - 1),
     )
     .sort(
       (a, b) =>

@@ -7,6 +7,7 @@ export interface SeenAccount {
   /** Equal when the same account is linked again. */
   likeness: string;
   coverage: DayRange[];
+  wasCard: boolean;
   removedOn: Day | null;
 }
 
@@ -21,8 +22,10 @@ export function watchAccounts(
     const { id, type, coverage } = account;
     const first = rows.find((row) => row.accountId === id);
     if (!first || !coveredFrom(account)) return [];
-    const mark = account.mask || `${first.date} ${first.amount}`;
-    return [{ id, likeness: `${type} ${mark}`, coverage, removedOn: null }];
+    const wasCard =
+      type === 'credit' || seen.some((one) => one.id === id && one.wasCard);
+    const likeness = account.mask || `${first.date} ${first.amount}`;
+    return [{ id, likeness, wasCard, coverage, removedOn: null }];
   });
   const isBack = (gone: SeenAccount): boolean =>
     linked.some(

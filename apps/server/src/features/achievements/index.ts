@@ -1,8 +1,20 @@
 import type { achievementsApi } from '@finance-habit/contract';
-import type { Feature } from '../../http/feature';
+import { achievements, badgeProgress } from '../../db/collections/achievements';
+import { synced, type Feature } from '../../http/feature';
+import { presentAchievement, presentProgress } from './present';
 
 export const achievementsFeature: Feature<typeof achievementsApi> = {
-  handlers: {},
-  lists: {},
-  views: {},
+  handlers: {
+    'POST /achievements/celebrated': async ({ body, write }) => {
+      await write((draft) => {
+        for (const code of body.codes) {
+          const badge = draft.get(achievements, code);
+          if (badge) draft.put(achievements, { ...badge, celebrated: true });
+        }
+      });
+      return {};
+    },
+  },
+  lists: { achievements: synced(achievements, presentAchievement) },
+  views: { badgeProgress: synced(badgeProgress, presentProgress) },
 };

@@ -1,1 +1,187 @@
-export const achievements = {};
+import type { FigureLabel, Hold, Step } from '@finance-habit/core/achievements';
+import { badgeFamilies } from './badgeFamilies';
+
+/** A figure's or a note's values, already in the member's language and currency. Empty where it has none. */
+export interface Worded {
+  amount: string;
+  against: string;
+  month: string;
+  day: string;
+  name: string;
+  count: number;
+}
+
+type Sentence = (values: Worded) => string;
+type Line = (values: Worded) => { label: string; value: string; note?: string };
+
+const steps: Record<Step, Sentence> = {
+  linkAccount: () => 'Link an account to get started.',
+  moreMonths: ({ count }) =>
+    count === 1
+      ? 'Needs one more full month.'
+      : `Needs ${count} more full months.`,
+  roomLeft: ({ month, amount }) =>
+    `${month} counts if it ends with no more than another ${amount} spent.`,
+  overBy: ({ month, amount }) =>
+    `${month} is ${amount} over. Next month is a fresh start.`,
+  afterHardMonth: () => 'This one opens after a month that ends off course.',
+  afterWarning: () =>
+    'This one opens when a month is heading well over your usual.',
+  ahead: ({ month, amount }) => `${month} is ${amount} ahead so far.`,
+  behind: ({ month, amount }) => `${month} is ${amount} behind so far.`,
+  keepMore: ({ amount }) =>
+    `Keep ${amount} more over three months than in the last three.`,
+  holdACushion: () => 'Needs account balances and one full month of spending.',
+  holdMore: ({ amount, against }) =>
+    `Stay above ${amount}. Your lowest day was ${against} short.`,
+  stayAbove: ({ amount, day }) => `Stay above ${amount} through ${day}.`,
+  holdLonger: ({ day }) => `Keep it up through ${day}.`,
+  savedEnough: ({ month, amount }) =>
+    `${amount} saved in ${month} so far, which is enough.`,
+  saveMore: ({ month, amount }) =>
+    `Move ${amount} more into savings in ${month}.`,
+  setSaveGoal: () => 'Set a saving goal to begin.',
+  goalMore: ({ name, amount }) => `${amount} more towards ${name}.`,
+  setReduceGoal: () => 'Set a goal to spend less in one category.',
+  startHabit: () => 'Start a habit to begin.',
+  moreDays: ({ name, count }) =>
+    `Keep “${name}” for ${count === 1 ? 'one more day' : `${count} more days`}.`,
+  spendLess: ({ amount }) =>
+    `The last three months were ${amount} short of it.`,
+  noDebt: () => 'No card debt has been carried in your linked accounts.',
+  payDown: ({ amount }) =>
+    `Bring card debt down to ${amount} and keep it there.`,
+  stayBelow: ({ amount, day }) =>
+    `Keep card debt at or below ${amount} through ${day}.`,
+  noFees: () => 'Your linked accounts show no run of fees to get rid of.',
+  noFeesYet: ({ month }) => `No fees in ${month} so far.`,
+  feesCharged: ({ month, amount }) =>
+    `${amount} of fees in ${month}. The count starts again next month.`,
+  noSubscriptions: () => 'Your linked accounts show no running subscription.',
+  cancelOne: () => 'Cancel a subscription that you no longer use.',
+  oneMoreMiss: ({ name, day }) =>
+    `${name} has stopped. It counts if there is no charge around ${day}.`,
+  takeAdvice: () => 'Act on a goal insight that suggests spending less.',
+};
+
+const holds: Record<Hold, Sentence> = {
+  uncovered: ({ month }) =>
+    `Some days ${month ? `of ${month} ` : ''}are missing from your accounts. Add them and we will look again.`,
+  stale: ({ day }) =>
+    `Your data ends on ${day}. Update it and anything you earned since will be dated correctly.`,
+  quiet: ({ month }) =>
+    `There is too little activity ${month ? `in ${month} ` : ''}to tell thrift from missing data, so it is left out.`,
+  edits: () =>
+    'This depends on transactions that were excluded, recategorised or marked as transfers by hand. Your edits stay; badges go by what the bank reported. Linking the other account lets a transfer count.',
+  pending: () =>
+    'This depends on purchases that are still pending. We will decide once they post.',
+  circle: () =>
+    'Some money came back soon after being transferred out, so it is not counted as income.',
+  accountRemoved: () =>
+    'An account was removed, so counting starts again from the next full month. Linking it again restores the earlier ones.',
+  accountsDiffer: () =>
+    'These months were spent from different accounts, so they cannot be compared yet.',
+  cashNotUp: () =>
+    'Money has moved, but what you hold less card debt has not grown by as much yet. It counts when it does.',
+  spendingMoved: () =>
+    'Spending went down here and up elsewhere. It counts once the total is down too.',
+  noBalances: () =>
+    'We need a balance for each current account and card. Add a statement that shows one.',
+  otherDebt: () =>
+    'Card debt is down, but other borrowing went up. It counts once the total is down.',
+  smallGoal: () =>
+    'Your goal still counts for your score. Badges ask for more: saving a quarter of a usual month, or a cut of 10%.',
+  easyHabit: () =>
+    'Your habit still counts for your score. This badge needs one that you would have broken in four of the eight weeks before starting it.',
+};
+
+const figures: Record<FigureLabel, Line> = {
+  transactions: ({ count }) => ({
+    label: 'Transactions brought in',
+    value: `${count}`,
+  }),
+  monthSpent: ({ month, amount, against }) => ({
+    label: month,
+    value: `${amount} spent`,
+    note: `Usual month ${against}`,
+  }),
+  monthLeftOver: ({ month, amount, against }) => ({
+    label: month,
+    value: `${amount} in`,
+    note: `${against} spent`,
+  }),
+  monthSaved: ({ month, amount, against }) => ({
+    label: month,
+    value: `${amount} saved`,
+    note: `Income ${against}`,
+  }),
+  monthInCategory: ({ month, amount, against }) => ({
+    label: month,
+    value: `${amount} spent`,
+    note: `Used to be ${against}`,
+  }),
+  monthFees: ({ month, amount }) => ({
+    label: month,
+    value: `${amount} in fees`,
+  }),
+  income: ({ amount }) => ({ label: 'Income', value: amount }),
+  spending: ({ amount }) => ({ label: 'Spending', value: amount }),
+  kept: ({ amount, count }) => ({
+    label: 'Kept',
+    value: amount,
+    note: `${count}% of income`,
+  }),
+  forecast: ({ amount, day }) => ({
+    label: 'Was heading for',
+    value: amount,
+    note: day,
+  }),
+  usualMonth: ({ amount }) => ({ label: 'Usual month', value: amount }),
+  lowestBalance: ({ amount, day }) => ({
+    label: 'Lowest cash less card debt',
+    value: amount,
+    note: day,
+  }),
+  goalTarget: ({ name, amount }) => ({
+    label: name,
+    value: amount,
+    note: 'Target',
+  }),
+  goalHeld: ({ amount, day }) => ({
+    label: 'Held for 7 days',
+    value: amount,
+    note: `From ${day}`,
+  }),
+  habitDays: ({ name, count }) => ({
+    label: name,
+    value: `${count} days in a row`,
+  }),
+  flexibleBefore: ({ amount }) => ({
+    label: 'First three months',
+    value: amount,
+    note: 'Flexible spending',
+  }),
+  flexibleAfter: ({ amount, count }) => ({
+    label: 'Next three months',
+    value: amount,
+    note: `${count}% less`,
+  }),
+  debtBefore: ({ amount, day }) => ({
+    label: 'Card debt carried',
+    value: amount,
+    note: `30 days to ${day}`,
+  }),
+  debtAfter: ({ amount, day }) => ({
+    label: 'Highest since',
+    value: amount,
+    note: `30 days from ${day}`,
+  }),
+  monthlyPrice: ({ amount }) => ({ label: 'Freed each month', value: amount }),
+  missedCharge: ({ day }) => ({ label: day, value: 'Not charged' }),
+  clearChange: ({ day }) => ({
+    label: `28 days to ${day}`,
+    value: 'Clear change',
+  }),
+};
+
+export const achievements = { families: badgeFamilies, steps, holds, figures };

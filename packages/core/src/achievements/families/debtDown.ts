@@ -4,23 +4,19 @@ import { money } from '../../money';
 import type { Judge } from '../badge';
 import { highestOver, lowestOver } from '../dailySeries';
 import type { Facts } from '../facts';
+import { inapplicable } from '../judges';
 import { SETTLING_DAYS } from '../months';
 import { holdOf, type Outcome } from '../outcome';
 
 const HELD_DAYS = 30;
 const MIN_SHARE_OF_USUAL = 0.25;
 
-const NOTHING_OWED: Judge = {
-  earning: () => undefined,
-  standing: () => ({ have: 0, next: { kind: 'noDebt' }, inapplicable: true }),
-};
-
 export function debtDown(facts: Facts): Judge {
   const { history, balances, usualByDay } = facts;
   const cardIds = history.accounts
     .filter((account) => account.type === 'credit')
     .map((account) => account.id);
-  if (cardIds.length === 0) return NOTHING_OWED;
+  if (cardIds.length === 0) return inapplicable('noDebt');
   const { start, cardDebt, overdrafts, borrowed, paidFromElsewhere } = balances;
   // The start is debt carried for 30 days, so that paying off one large purchase is not paying down debt.
   const carried = lowestOver(cardDebt, HELD_DAYS);
@@ -34,7 +30,7 @@ export function debtDown(facts: Facts): Judge {
     if (isLarge && (peak < 0 || debt > at(carried, peak))) peak = day;
     return peak;
   });
-  if (peak < 0) return NOTHING_OWED;
+  if (peak < 0) return inapplicable('noDebt');
 
   const limitFor = (tier: number, day: number): number =>
     Math.floor((at(carried, at(peaks, day)) * (100 - tier)) / 100);

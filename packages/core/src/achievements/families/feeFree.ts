@@ -3,6 +3,7 @@ import { categoryOf, isSpending } from '../../ledger';
 import { money } from '../../money';
 import type { Figure, Judge } from '../badge';
 import type { Facts } from '../facts';
+import { inapplicable } from '../judges';
 import { judgeRun } from '../monthRun';
 import { areComparable, type MonthSummary, type View } from '../months';
 import { outcomeOf, rowsOf } from '../outcome';
@@ -65,9 +66,6 @@ export function feeFree(facts: Facts): Judge {
       );
       return { ...earning, rows };
     },
-    standing: (tier) => ({
-      ...run.standing(tier),
-      inapplicable: !hasFeesToLose(open),
-    }),
+    standing: (hasFeesToLose(open) ? run : inapplicable('noFees')).standing,
   };
 }

@@ -15,6 +15,7 @@ import {
 } from '../../recurring';
 import type { Judge } from '../badge';
 import type { Facts } from '../facts';
+import { inapplicable } from '../judges';
 import { SETTLING_DAYS } from '../months';
 import { holdOf, type Outcome } from '../outcome';
 
@@ -101,7 +102,7 @@ export function trimmed(facts: Facts): Judge {
         rows: series.charges,
       };
     },
-    standing() {
+    standing(tier) {
       const ending = subscriptions.find(
         ({ missed, lapsedOn }) =>
           missed.length > 0 && (!lapsedOn || lapsedOn > facts.settledThrough),
@@ -116,12 +117,14 @@ export function trimmed(facts: Facts): Judge {
           decidedOn: addDays(day, SLACK_DAYS + SETTLING_DAYS),
         };
       }
+      if (subscriptions.every(({ lapsedOn }) => lapsedOn !== null)) {
+        return inapplicable('noSubscriptions').standing(tier);
+      }
       const latest = lapses[lapses.length - 1];
       return {
         have: 0,
         next: { kind: 'cancelOne' },
         hold: latest && holdOf(outcomeOf(facts, latest)),
-        inapplicable: subscriptions.every(({ lapsedOn }) => lapsedOn !== null),
       };
     },
   };

@@ -1,0 +1,30 @@
+import type {
+  BadgeProgress,
+  SeenAccount,
+  Unlock,
+} from '@finance-habit/core/achievements';
+import { collection, single } from '../collection';
+
+export interface StoredAchievement extends Unlock {
+  /** Equal to `code`, so that a badge is held at most once. */
+  id: string;
+  unlockedAt: string;
+  discoveredAt: string;
+  /** Found in history that arrived later, so it is celebrated with the others and sends no notice. */
+  backfilled: boolean;
+  celebrated: boolean;
+  /** Earned on sample data, and erased with it. */
+  isSample: boolean;
+  currency: string;
+}
+
+// Not declared `earned`: badges from real accounts outlive a try of the sample bank.
+export const achievements = collection<StoredAchievement>('achievements');
+
+export const badgeProgress = single<BadgeProgress[]>('badgeProgress');
+
+export const seenAccounts = single<SeenAccount[]>('seenAccounts');
+
+export const seenSampleAccounts = single<SeenAccount[]>('seenSampleAccounts', {
+  earned: true,
+});

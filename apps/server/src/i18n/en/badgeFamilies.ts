@@ -1,0 +1,151 @@
+import type { Family } from '@finance-habit/core/achievements';
+
+interface FamilyTexts {
+  title: string;
+  /** Left out, like `status`, in a family of one. */
+  tierName?: (tier: number) => string;
+  status?: (have: number, tier: number) => string;
+  rule: (tier: number) => string;
+  /** Shared with others, so it holds no amounts and no names. */
+  claim: (tier: number) => string;
+}
+
+const months = (count: number): string =>
+  count === 1 ? '1 month' : `${count} months`;
+const fullMonths = (count: number): string =>
+  count === 1 ? 'a full month' : `${count} full months in a row`;
+const usualMonths = (count: number): string =>
+  count < 1
+    ? 'a quarter of a usual month'
+    : count === 1
+      ? 'one usual month'
+      : `${count} usual months`;
+
+const inMonths = {
+  tierName: months,
+  status: (have: number, tier: number) => `${have} of ${months(tier)}`,
+};
+const inPercent = {
+  tierName: (tier: number) => `${tier}%`,
+  status: (have: number, tier: number) => `${have}% of the ${tier}% needed`,
+};
+
+export const badgeFamilies: Record<Family, FamilyTexts> = {
+  first_link: {
+    title: 'First link',
+    rule: () => 'Link an account that has transactions.',
+    claim: () => 'Took the first look at where the money goes.',
+  },
+  on_course: {
+    ...inMonths,
+    title: 'On course',
+    rule: (tier) =>
+      tier === 1
+        ? 'End a full month on track: at most 5% above your usual month.'
+        : `End ${tier} full months on track, each at most 5% above your usual month. They need not be in a row.`,
+    claim: (tier) =>
+      `Finished ${tier === 1 ? 'a month' : months(tier)} on track.`,
+  },
+  comeback: {
+    title: 'Comeback',
+    rule: () =>
+      'After a month more than 20% above your usual, end the next at most 5% above what was usual before it.',
+    claim: () => 'Came straight back after an expensive month.',
+  },
+  course_corrected: {
+    title: 'Course corrected',
+    rule: () =>
+      'End a month on track after its outlook was more than 20% above your usual for three days running, from the 10th on.',
+    claim: () => 'Turned a month around before it ended.',
+  },
+  in_the_black: {
+    ...inMonths,
+    title: 'In the black',
+    rule: (tier) => `Spend less than your income for ${fullMonths(tier)}.`,
+    claim: (tier) => `Spent less than came in for ${fullMonths(tier)}.`,
+  },
+  keeper: {
+    ...inPercent,
+    title: 'Keeper',
+    rule: (tier) =>
+      `Keep at least ${tier}% of your income over three full months in a row.`,
+    claim: (tier) => `Kept ${tier}% of income over three months.`,
+  },
+  cushion: {
+    title: 'Cushion',
+    tierName: (tier) => (tier < 1 ? '¼ month' : months(tier)),
+    status: (have, tier) => `${have} of ${months(tier)}`,
+    rule: (tier) =>
+      `Keep cash, less card debt, at or above ${usualMonths(tier)} of spending for 30 days.`,
+    claim: (tier) => `Held ${usualMonths(tier)} of spending in reserve.`,
+  },
+  steady_saver: {
+    ...inMonths,
+    title: 'Steady saver',
+    rule: (tier) =>
+      `Add at least 2% of your income to savings, after withdrawals, for ${fullMonths(tier)}.`,
+    claim: (tier) => `Saved something for ${fullMonths(tier)}.`,
+  },
+  goal_getter: {
+    ...inPercent,
+    title: 'Goal getter',
+    rule: (tier) =>
+      `Reach ${tier}% of a saving goal and hold it for 7 days. The goal must be 28 days old and at least a quarter of a usual month.`,
+    claim: (tier) =>
+      tier === 100 ? 'Reached a saving goal.' : `Saved ${tier}% of a goal.`,
+  },
+  new_normal: {
+    ...inMonths,
+    title: 'New normal',
+    rule: (tier) =>
+      `Stay within a goal that cuts a category by at least 10% for ${fullMonths(tier)}, without flexible spending rising overall.`,
+    claim: (tier) =>
+      `Held spending at a new, lower level for ${fullMonths(tier)}.`,
+  },
+  streak: {
+    title: 'Streak',
+    tierName: (tier) => `${tier} days`,
+    status: (have, tier) => `${have} of ${tier} days`,
+    rule: (tier) =>
+      tier === 7
+        ? 'Keep any habit for 7 days in a row.'
+        : `Keep a habit for ${tier} days in a row. It must be one that you would have broken in four of the eight weeks before starting it.`,
+    claim: (tier) => `Kept a money habit for ${tier} days in a row.`,
+  },
+  lighter_living: {
+    ...inPercent,
+    title: 'Lighter living',
+    rule: (tier) =>
+      `Spend at least ${tier}% less on flexible things, such as dining, shopping and groceries, over three full months than over the three before.`,
+    claim: (tier) => `Cut everyday spending by ${tier}% for three months.`,
+  },
+  debt_down: {
+    ...inPercent,
+    title: 'Debt down',
+    rule: (tier) =>
+      `${tier === 100 ? 'Owe nothing on your cards' : `Keep card debt at least ${tier}% below the most you carried`} for 30 days, without borrowing elsewhere. You must have carried at least a quarter of a usual month for 30 days.`,
+    claim: (tier) =>
+      tier === 100
+        ? 'Cleared all card debt.'
+        : `Paid card debt down by ${tier}%.`,
+  },
+  fee_free: {
+    ...inMonths,
+    title: 'Fee free',
+    rule: (tier) =>
+      `Pay no bank fees or interest for ${fullMonths(tier)}, after paying them in two months out of six.`,
+    claim: (tier) => `Paid no bank fees for ${months(tier)}.`,
+  },
+  trimmed: {
+    title: 'Trimmed',
+    rule: () =>
+      'End a subscription that charged at least three times: two due dates pass, and nothing replaces it.',
+    claim: () => 'Let go of a subscription.',
+  },
+  made_it_stick: {
+    title: 'Made it stick',
+    rule: () =>
+      'Act on a goal insight and show a clear change at two 28-day follow-ups in a row.',
+    claim: () => 'Made a spending change and kept it for eight weeks.',
+  },
+};
