@@ -1,4 +1,11 @@
-import { daysBetween, type Day } from '../calendar';
+import {
+  addDays,
+  addMonths,
+  daysBetween,
+  monthOf,
+  type Day,
+  type Month,
+} from '../calendar';
 import type { Category } from '../ledger';
 import type { Money } from '../money';
 
@@ -46,6 +53,13 @@ export interface GoalDay {
   needed: Money;
   /** Null when it cannot be judged: too early, uncovered or past the deadline. */
   onPace: boolean | null;
+}
+
+export const DAYS_PER_MONTH = 365 / 12;
+
+/** A reduce goal is decided by the last month that ends by its deadline. */
+export function decidingMonth(targetDate: Day): Month {
+  return addMonths(monthOf(addDays(targetDate, 1)), -1);
 }
 
 export function durationOf(goal: Goal): number {

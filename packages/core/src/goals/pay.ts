@@ -11,7 +11,9 @@ import {
 import { groupBy, isIncome, within, type Transaction } from '../ledger';
 import { median, roundMoney, total, type Money } from '../money';
 
-const PAY_WINDOW_DAYS = 110;
+export const PAY_WINDOW_DAYS = 110;
+const PAYS_IN_A_ROW = 3;
+const MAIN_PAYER_SHARE = 0.3;
 const SHORTEST_CYCLE_DAYS = 6;
 export const LONGEST_CYCLE_DAYS = 38;
 // Wide enough for December's pay arriving before the holidays.
@@ -42,11 +44,9 @@ export function findPaydays(rows: readonly Transaction[]): Payday[] {
 }
 
 function paydayOn(day: Day, income: readonly Transaction[]): Payday | null {
-  const payer = [...groupBy(income, (row) => row.merchantKey).values()].reduce(
-    (largest, rows) => (total(rows) < total(largest) ? rows : largest),
-  );
+  const payer = mainPayer(income);
   if (payer[payer.length - 1]?.date !== day) return null;
-  const [first, second, deposit] = wages(payer).slice(-3);
+  const [first, second, deposit] = wages(payer).slice(-PAYS_IN_A_ROW);
   if (!first || !second || deposit?.date !== day) return null;
   const gaps = [
     daysBetween(first.date, second.date),
@@ -63,12 +63,24 @@ function paydayOn(day: Day, income: readonly Transaction[]): Payday | null {
   return { date: day, deposit, earlier: [first, second], usualPay, cycleDays };
 }
 
+/** The largest repeat payer's deposits, unless it is a trickle such as interest. One windfall does not unseat it. */
+function mainPayer(income: readonly Transaction[]): Transaction[] {
+  const payer = [...groupBy(income, (row) => row.merchantKey).values()]
+    .filter((rows) => rows.length >= PAYS_IN_A_ROW)
+    .reduce((most, rows) => (total(rows) < total(most) ? rows : most), []);
+  const largestOther = income
+    .filter((row) => row.merchantKey !== payer[0]?.merchantKey)
+    .reduce((most, row) => Math.max(most, -row.amount), 0);
+  const received = -total(income) - largestOther;
+  return -total(payer) >= received * MAIN_PAYER_SHARE ? payer : [];
+}
+
 /** Leaves out an employer's small repayments of expenses, and second deposits within one cycle. */
 function wages(deposits: readonly Transaction[]): Transaction[] {
   const largestThree = deposits
     .map((row) => -row.amount)
     .sort((a, b) => b - a)
-    .slice(0, 3);
+    .slice(0, PAYS_IN_A_ROW);
   const floor = median(largestThree) * SMALLEST_PAY_SHARE;
   const kept: Transaction[] = [];
   for (const row of deposits) {

@@ -7,15 +7,22 @@ import {
   eachDay,
   earlierDay,
   lengthOf,
+  monthRange,
   overlapOf,
   trailingDays,
   type Day,
   type DayRange,
 } from '../calendar';
 import { runningTotal, type History } from '../ledger';
-import { clamp, roundMoney, ZERO, type Money } from '../money';
+import { clamp, roundMoney, total, type Money } from '../money';
 import { booksOf, savedIn, type Books } from './books';
-import { durationOf, isRunning, type Goal, type GoalDay } from './goal';
+import {
+  decidingMonth,
+  durationOf,
+  isRunning,
+  type Goal,
+  type GoalDay,
+} from './goal';
 import { createPot } from './pot';
 
 export const MIN_COVERED_DAYS = 7;
@@ -64,7 +71,8 @@ export function countOnPace(timelines: GoalTimelines, day: Day): number {
 /** The straight line from the start (nothing saved, or the baseline) to the target. */
 export function neededOn(goal: Goal, day: Day): Money {
   const elapsed = daysBetween(goal.startDate, day) / durationOf(goal);
-  const start = goal.baseline ?? ZERO;
+  const start =
+    goal.type === 'save' ? 0 : Math.max(goal.baseline ?? 0, goal.targetAmount);
   return roundMoney(start + (goal.targetAmount - start) * clamp(elapsed, 0, 1));
 }
 
@@ -78,6 +86,14 @@ function lifeOf(goal: Goal, asOf: Day): DayRange {
   return { from: goal.startDate, to: earlierDay(end, asOf) };
 }
 
+/** The day on which a reduce goal was won: the end of its deciding month. Null otherwise. */
+export function reducedOn(goal: Goal, books: Books): Day | null {
+  const month = monthRange(decidingMonth(goal.targetDate));
+  if (!goal.category || !covers(books.history.covered, month)) return null;
+  const spent = total(books.spendingOn(goal.category, month));
+  return spent <= goal.targetAmount ? month.to : null;
+}
+
 function reduceDays(goal: Goal, books: Books, asOf: Day): GoalDay[] {
   if (!goal.category) return [];
   const life = lifeOf(goal, asOf);
@@ -85,6 +101,7 @@ function reduceDays(goal: Goal, books: Books, asOf: Day): GoalDay[] {
   const spentIn = runningTotal(
     books.spendingOn(goal.category, { from, to: life.to }),
   );
+  const wonOn = reducedOn(goal, books);
   return eachDay(life).map((date) => {
     const window = trailingDays(date, REDUCE_WINDOW_DAYS);
     const amount = spentIn(window);
@@ -92,7 +109,8 @@ function reduceDays(goal: Goal, books: Books, asOf: Day): GoalDay[] {
     const isKnown =
       canJudge(goal, books.history, date) &&
       covers(books.history.covered, window);
-    return { date, amount, needed, onPace: isKnown ? amount <= needed : null };
+    const isOnPace = amount <= needed || (wonOn !== null && wonOn <= date);
+    return { date, amount, needed, onPace: isKnown ? isOnPace : null };
   });
 }
 

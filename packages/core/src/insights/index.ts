@@ -1,2 +1,14 @@
+export * from './action';
 export * from './card';
+export * from './coach';
+export * from './commitment';
+export * from './facts';
+export * from './goalCard';
+export * from './learning';
+export * from './leverCard';
+export * from './levers';
 export * from './reminder';
+export * from './scene';
+export * from './subject';
+export { BLOCK_DAYS } from './blocks';
+export { COSTLY_DAY_WINDOW_WEEKS } from './rules';

@@ -1,0 +1,122 @@
+import { addMonths, monthOf, monthRange, type Day } from '../calendar';
+import {
+  FLEXIBLE_CATEGORIES,
+  SPENDING_CATEGORIES,
+  type Category,
+  type History,
+} from '../ledger';
+import {
+  clamp,
+  median,
+  money,
+  percentile,
+  sumMoney,
+  wholeUnits,
+  type Money,
+} from '../money';
+import {
+  baselineOf,
+  monthsLeftOver,
+  monthsSpentOn,
+  saveMethodOf,
+} from './basis';
+import type { SaveMethod } from './goal';
+import { isOpen, type Standing } from './standing';
+
+const SAVE_MONTHS = 6;
+const REDUCE_MONTHS = 3;
+/** Of a usual month's leftover, so that one dear month does not sink the plan. */
+const SUGGESTED_SHARE = 0.8;
+const GOOD_MONTH_PERCENTILE = 0.2;
+const SMALLEST_CUT = 0.1;
+const LARGEST_CUT = 0.3;
+
+export interface CategoryOutlook {
+  category: Category;
+  baseline: Money;
+  /** Recent full months, oldest first. */
+  months: Money[];
+  suggestedTarget: Money;
+}
+
+/** What the goal form prefills from and judges a target by. */
+export interface GoalOutlook {
+  method: SaveMethod | null;
+  leftOver: Money[];
+  /** What the open save goals already need each month. */
+  committed: Money;
+  suggestedSaving: Money | null;
+  saveDate: Day;
+  reduceDate: Day;
+  /** Those with recent spending: flexible ones first, then by size. */
+  categories: CategoryOutlook[];
+}
+
+export function goalOutlook(
+  history: History,
+  standings: readonly Standing[],
+  today: Day,
+): GoalOutlook {
+  const leftOver = monthsLeftOver(history, today).map(({ amount }) => amount);
+  const committed = committedBy(standings);
+  const free = (median(leftOver) - committed) * SUGGESTED_SHARE * SAVE_MONTHS;
+  const suggested = roundFigure(free, history.currency);
+  const isFlexible = ({ category }: CategoryOutlook): number =>
+    Number(FLEXIBLE_CATEGORIES.includes(category));
+  return {
+    method: saveMethodOf(history),
+    leftOver,
+    committed,
+    suggestedSaving: free > 0 && suggested > 0 ? suggested : null,
+    saveDate: monthEndAfter(today, SAVE_MONTHS),
+    reduceDate: suggestedReduceDate(today),
+    categories: SPENDING_CATEGORIES.flatMap(
+      (category) => categoryOutlook(history, category, today) ?? [],
+    ).sort((a, b) => isFlexible(b) - isFlexible(a) || b.baseline - a.baseline),
+  };
+}
+
+export function committedBy(standings: readonly Standing[]): Money {
+  return sumMoney(
+    standings
+      .filter((one) => one.goal.type === 'save' && isOpen(one))
+      .map((one) => one.monthlyNeed),
+  );
+}
+
+function categoryOutlook(
+  history: History,
+  category: Category,
+  today: Day,
+): CategoryOutlook | null {
+  const baseline = baselineOf(history, category, today);
+  if (!baseline) return null;
+  const months = monthsSpentOn(history, category, today).map(
+    ({ amount }) => amount,
+  );
+  const target = clamp(
+    percentile(months, GOOD_MONTH_PERCENTILE),
+    baseline * (1 - LARGEST_CUT),
+    baseline * (1 - SMALLEST_CUT),
+  );
+  const suggestedTarget = roundFigure(target, history.currency);
+  return { category, baseline, months, suggestedTarget };
+}
+
+export function suggestedReduceDate(today: Day): Day {
+  return monthEndAfter(today, REDUCE_MONTHS);
+}
+
+function monthEndAfter(day: Day, months: number): Day {
+  return monthRange(addMonths(monthOf(day), months)).to;
+}
+
+/** Down to two significant digits and whole units: 1,284 becomes 1,200. */
+export function roundFigure(amount: number, currency: string): Money {
+  if (amount <= 0) return money(0);
+  const step = Math.max(
+    wholeUnits(1, currency),
+    10 ** (Math.floor(Math.log10(amount)) - 1),
+  );
+  return money(Math.floor(amount / step) * step);
+}

@@ -1,0 +1,71 @@
+import { daysBetween, type Day } from '../calendar';
+import { median, money, roundMoney, type Money } from '../money';
+import { DAYS_PER_MONTH } from './goal';
+import { arrivalAt } from './rate';
+
+const MIN_MONTHS = 2;
+
+/** Within a usual month, within the best recent month, or beyond both. */
+export type Verdict = 'realistic' | 'stretch' | 'beyond';
+
+export interface SavingRealism {
+  verdict: Verdict;
+  /** All a month. */
+  needed: Money;
+  usual: Money;
+  best: Money;
+  /** When usual months would get there, or months half as good as the best if usual ones leave nothing. */
+  feasibleDate: Day | null;
+}
+
+/** `leftOver` is each recent month's income less spending. `committed` is what other goals need of it. */
+export function savingRealism(
+  plan: { remaining: Money; targetDate: Day; committed: Money },
+  leftOver: readonly Money[],
+  today: Day,
+): SavingRealism | null {
+  if (leftOver.length < MIN_MONTHS) return null;
+  const days = daysBetween(today, plan.targetDate);
+  const needed = roundMoney(
+    plan.remaining / Math.max(1, days / DAYS_PER_MONTH),
+  );
+  const usual = roundMoney(median(leftOver) - plan.committed);
+  const best = money(Math.max(...leftOver) - plan.committed);
+  const monthly = usual > 0 ? usual : best / 2;
+  const stretch = needed <= best ? 'stretch' : 'beyond';
+  return {
+    verdict: needed <= usual ? 'realistic' : stretch,
+    needed,
+    usual,
+    best,
+    feasibleDate: arrivalAt(monthly / DAYS_PER_MONTH, plan.remaining, today),
+  };
+}
+
+export interface ReducingRealism {
+  verdict: Verdict;
+  /** The lowest recent month. */
+  best: Money;
+  /** Recent months at or under the target, out of `months`. */
+  monthsMet: number;
+  months: number;
+}
+
+/** A cut this small needs no precedent. */
+export const GENTLE_CUT = 0.1;
+
+export function reducingRealism(
+  plan: { target: Money; baseline: Money },
+  spent: readonly Money[],
+): ReducingRealism | null {
+  if (spent.length < MIN_MONTHS) return null;
+  const monthsMet = spent.filter((amount) => amount <= plan.target).length;
+  const isGentle = plan.target >= plan.baseline * (1 - GENTLE_CUT);
+  const stretch = monthsMet > 0 || isGentle ? 'stretch' : 'beyond';
+  return {
+    verdict: monthsMet > 1 ? 'realistic' : stretch,
+    best: money(Math.min(...spent)),
+    monthsMet,
+    months: spent.length,
+  };
+}

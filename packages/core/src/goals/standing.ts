@@ -1,0 +1,173 @@
+import { addDays, laterDay, type Day } from '../calendar';
+import { isFresh, type History } from '../ledger';
+import { clamp, money, roundMoney, ZERO, type Money } from '../money';
+import { booksOf, cyclesBefore, type Books } from './books';
+import {
+  DAYS_PER_MONTH,
+  daysLeft,
+  isRunning,
+  type Goal,
+  type GoalDay,
+} from './goal';
+import { arrivalAt, savingRate } from './rate';
+import { goalTimelines, reducedOn } from './timeline';
+
+export const GOAL_STATUSES = [
+  'measuring',
+  'onPace',
+  'behind',
+  'achieved',
+  'overdue',
+  'closed',
+  'stale',
+  'resting',
+] as const;
+
+export type GoalStatus = (typeof GOAL_STATUSES)[number];
+
+/** Where a goal stands now. */
+export interface Standing {
+  goal: Goal;
+  status: GoalStatus;
+  timeline: readonly GoalDay[];
+  /** As in `GoalDay`. */
+  amount: Money;
+  needed: Money;
+  /** From 0 to 1. */
+  progress: number;
+  /** Save: still to be saved. Reduce: the whole monthly cut. */
+  remaining: Money;
+  /** What each month must give from here. */
+  monthlyNeed: Money;
+  /** The day that `amount` is true for: what is left over is only known at a payday. */
+  measuredOn: Day;
+  /** This goal's part of whatever is saved next, from 0 to 1. */
+  share: number;
+  /** That part of the recent saving rate, in minor units a day. */
+  dailyRate: number;
+  arrival: Day | null;
+}
+
+export function isOpen({ status }: Standing): boolean {
+  return ['measuring', 'onPace', 'behind'].includes(status);
+}
+
+export function standingsOf(
+  goals: readonly Goal[],
+  history: History,
+  today: Day,
+): Standing[] {
+  const books = booksOf(history);
+  const timelines = goalTimelines(goals, history);
+  const standings = goals.map((goal) =>
+    standingOf(goal, timelines.get(goal.id) ?? [], books, today),
+  );
+  const isSaving = (one: Standing): boolean =>
+    one.goal.type === 'save' && (isOpen(one) || one.status === 'stale');
+  const allNeed = standings
+    .filter(isSaving)
+    .reduce((sum, one) => sum + one.monthlyNeed, 0);
+  return standings.map((one) => {
+    const { method } = one.goal;
+    if (!isSaving(one) || !method || !history.asOf) return one;
+    const share = one.monthlyNeed / allNeed;
+    const dailyRate = share * savingRate(books, method, history.asOf);
+    const arrival = arrivalAt(dailyRate, one.remaining, one.measuredOn);
+    const soonest = addDays(today, 1);
+    return {
+      ...one,
+      share,
+      dailyRate,
+      arrival: arrival && laterDay(arrival, soonest),
+    };
+  });
+}
+
+/** The day through which a save goal's progress is known on `day`. */
+export function measuredThrough(goal: Goal, books: Books, day: Day): Day {
+  const [cycle] = cyclesBefore(books, day, 1);
+  const known = goal.method === 'leftOver' && cycle ? cycle.to : day;
+  return laterDay(known, goal.startDate);
+}
+
+function standingOf(
+  goal: Goal,
+  timeline: readonly GoalDay[],
+  books: Books,
+  today: Day,
+): Standing {
+  const latest = timeline[timeline.length - 1];
+  const { targetAmount: target, baseline } = goal;
+  const start = baseline ?? ZERO;
+  const amount = latest?.amount ?? start;
+  const isSave = goal.type === 'save';
+  const remaining = money(
+    Math.max(0, isSave ? target - amount : start - target),
+  );
+  const measuredOn = measuredThrough(goal, books, books.history.asOf ?? today);
+  const monthsLeft = Math.max(1, daysLeft(goal, measuredOn) / DAYS_PER_MONTH);
+  const isAchieved = isSave ? remaining === 0 : reducedOn(goal, books) !== null;
+  const done = isSave ? amount / target : (start - amount) / (remaining || 1);
+  return {
+    goal,
+    status: statusOf(goal, latest, isAchieved, books.history, today),
+    timeline,
+    amount,
+    needed: latest?.needed ?? start,
+    progress: isAchieved ? 1 : clamp(done, 0, 1),
+    remaining,
+    monthlyNeed: roundMoney(
+      Math.max(1, isSave ? remaining / monthsLeft : remaining),
+    ),
+    measuredOn,
+    share: 0,
+    dailyRate: 0,
+    arrival: null,
+  };
+}
+
+function statusOf(
+  goal: Goal,
+  latest: GoalDay | undefined,
+  isAchieved: boolean,
+  history: History,
+  today: Day,
+): GoalStatus {
+  if (goal.currency !== history.currency) return 'resting';
+  if (goal.closedOn !== null) return 'closed';
+  if (isAchieved) return 'achieved';
+  if (!isRunning(goal, laterDay(today, goal.startDate))) return 'overdue';
+  if (history.asOf && !isFresh(history.asOf, today)) return 'stale';
+  if (!latest || latest.onPace === null) return 'measuring';
+  return latest.onPace ? 'onPace' : 'behind';
+}
+
+const ATTENTION_ORDER: readonly GoalStatus[] = [
+  'overdue',
+  'behind',
+  'measuring',
+  'onPace',
+  'stale',
+  'achieved',
+];
+
+/** The goal for Home: overdue first, then the one furthest behind, then the one due soonest. */
+export function mostInNeed(standings: readonly Standing[]): Standing | null {
+  const order = (one: Standing): number => ATTENTION_ORDER.indexOf(one.status);
+  const monthsBehind = (one: Standing): number =>
+    one.status === 'behind' ? gapOf(one) / one.monthlyNeed : 0;
+  const [first] = standings
+    .filter((one) => order(one) >= 0)
+    .sort(
+      (a, b) =>
+        order(a) - order(b) ||
+        monthsBehind(b) - monthsBehind(a) ||
+        a.goal.targetDate.localeCompare(b.goal.targetDate),
+    );
+  return first ?? null;
+}
+
+/** How far the goal is on the wrong side of its line. Negative when it is ahead. */
+export function gapOf({ goal, amount, needed }: Standing): Money {
+  return money(goal.type === 'save' ? needed - amount : amount - needed);
+}

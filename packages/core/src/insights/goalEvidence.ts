@@ -1,0 +1,39 @@
+import { laterDay, trailingDays, type DayRange } from '../calendar';
+import { rateWindow, REDUCE_WINDOW_DAYS, savingRows } from '../goals';
+import { isIncome, within, type Category, type Transaction } from '../ledger';
+import { isEssential, type Scene } from './scene';
+import { categorySubject } from './subject';
+
+/** Whatever a goal says, no card urges cutting these. An uncategorised payment may be a mortgage. */
+const NEVER_CUT: readonly Category[] = [
+  'housing',
+  'debt',
+  'taxes',
+  'health',
+  'insurance',
+  'childcare',
+  'education',
+  'other',
+];
+
+/** A reduce goal's category, when cards may speak about spending less on it. */
+export function coachedCategory(scene: Scene): Category | null {
+  const { category } = scene.standing.goal;
+  if (!category || NEVER_CUT.includes(category)) return null;
+  return isEssential(scene, categorySubject(category)) ? null : category;
+}
+
+/** The rows behind a goal's recent progress. When nothing was saved, the pay that it could have come from. */
+export function progressRows(scene: Scene): Transaction[] {
+  const { books, day, history } = scene;
+  const { category, method, startDate } = scene.standing.goal;
+  const lastMonth = trailingDays(day, REDUCE_WINDOW_DAYS);
+  if (category) return books.spendingOn(category, lastMonth);
+  if (!method) return [];
+  const { from, to } = rateWindow(books, method, day) ?? lastMonth;
+  const range: DayRange = { from: laterDay(from, startDate), to };
+  const rows = savingRows(books, method, range);
+  return rows.length > 0
+    ? rows
+    : within(history.transactions, { from, to }).filter(isIncome);
+}

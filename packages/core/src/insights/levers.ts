@@ -1,0 +1,131 @@
+import { monthOf, monthRange, trailingDays, type Month } from '../calendar';
+import { COMPARED_MONTHS, type MonthTotal } from '../goals';
+import {
+  categoryOf,
+  fullMonthsBefore,
+  within,
+  type Transaction,
+} from '../ledger';
+import { roundMoney, total } from '../money';
+import { amountCap, type HabitAction } from './action';
+import { largestOf, perWeek, weeksWith } from './blocks';
+import { monthlyEffect } from './effect';
+import type { Lever } from './facts';
+import {
+  cuttableRows,
+  hasHabitOn,
+  isOwnCategory,
+  type Scene,
+  type Setting,
+} from './scene';
+import { byCategory, byMerchant, type SubjectRows } from './subject';
+
+const RECENT_MONTHS = 3;
+const REGULAR_WINDOW_WEEKS = 8;
+const REGULAR_WEEKS = 4;
+/** A month far below today's level was a month away, not a way of living. */
+const DEEPEST_CUT = 0.5;
+const DEEPEST_GROCERY_CUT = 0.3;
+const SMALLEST_SHARE_OF_MATERIAL = 0.25;
+
+export interface FoundLever extends Lever {
+  /** The purchases of both months. */
+  evidence: Transaction[];
+  action: HabitAction;
+}
+
+/**
+ * The best monthly savings for the scene's goal, largest first: categories for a save goal, and
+ * for a reduce goal its category or the merchants in it. Those with a habit already are left out.
+ */
+export function leversOf(scene: Scene): FoundLever[] {
+  const { standing } = scene;
+  const levers = findLevers(scene, (rows) => {
+    const own = rows.filter((row) => isOwnCategory(scene, categoryOf(row)));
+    const taxis = own.filter((row) => categoryOf(row) === 'transport');
+    const isSave = standing.goal.type === 'save';
+    return [...byCategory(own), ...byMerchant(isSave ? taxis : own)];
+  });
+  return levers.map((lever) => ({
+    ...lever,
+    effect: monthlyEffect(standing, lever.effect.amount),
+  }));
+}
+
+export function findLevers(
+  setting: Setting,
+  subjectsOf: (rows: readonly Transaction[]) => SubjectRows[],
+): FoundLever[] {
+  const { history, day } = setting;
+  const months = fullMonthsBefore(history.covered, day, COMPARED_MONTHS);
+  if (months.length < 2) return [];
+  const rows = cuttableRows(setting, { from: `${months[0]}-01`, to: day });
+  return subjectsOf(rows)
+    .filter(({ subject }) => !hasHabitOn(setting, subject))
+    .filter((one) => isRegular(setting, one.rows))
+    .flatMap((one) => leverIn(one, months, setting) ?? [])
+    .sort((a, b) => b.effect.amount - a.effect.amount);
+}
+
+/** A weekly cap means nothing for two holidays a year. */
+export function isRegular(
+  { day }: Setting,
+  rows: readonly Transaction[],
+): boolean {
+  const recent = within(rows, trailingDays(day, REGULAR_WINDOW_WEEKS * 7));
+  return weeksWith(recent, day) >= REGULAR_WEEKS;
+}
+
+function leverIn(
+  { subject, rows }: SubjectRows,
+  months: readonly Month[],
+  setting: Setting,
+): FoundLever | null {
+  const totals = months.map((month) => ({
+    month,
+    amount: total(within(rows, monthRange(month))),
+  }));
+  const now = typicalMonth(totals);
+  const deepest =
+    subject.category === 'groceries' ? DEEPEST_GROCERY_CUT : DEEPEST_CUT;
+  // The very lowest month is usually a fluke, when there are enough to tell.
+  const managed = ascending(totals)
+    .slice(totals.length > RECENT_MONTHS ? 1 : 0)
+    .find(({ amount }) => amount >= now.amount * (1 - deepest));
+  if (!managed) return null;
+  const saving = now.amount - managed.amount;
+  if (saving < setting.material * SMALLEST_SHARE_OF_MATERIAL) return null;
+  const isOnePurchase =
+    now.amount - largestOf(within(rows, monthRange(now.month))) <
+    managed.amount / 2;
+  if (isOnePurchase) return null;
+  return {
+    subject,
+    now,
+    managed,
+    effect: { amount: roundMoney(saving), days: null },
+    evidence: rows.filter((row) =>
+      [now.month, managed.month].includes(monthOf(row.date)),
+    ),
+    action: amountCap(
+      subject,
+      perWeek(managed.amount),
+      setting.history.currency,
+    ),
+  };
+}
+
+/** The latest month, or the middle one of the last three when the latest was a spike. */
+function typicalMonth(totals: readonly MonthTotal[]): MonthTotal {
+  const latest = totals[totals.length - 1] as MonthTotal;
+  const middle = ascending(totals.slice(-RECENT_MONTHS))[1] as MonthTotal;
+  return middle.amount < latest.amount ? middle : latest;
+}
+
+function ascending(totals: readonly MonthTotal[]): MonthTotal[] {
+  return [...totals].sort((a, b) => a.amount - b.amount);
+}
+
+export function leverFacts({ subject, now, managed, effect }: Lever): Lever {
+  return { subject, now, managed, effect };
+}

@@ -1,0 +1,79 @@
+import { daysBetween, weekOf, type Day } from '../calendar';
+import { BLOCK_DAYS } from './blocks';
+import { savingArea, type Candidate, type GoalCard } from './goalCard';
+import { isRefused, LATER_DAYS, mutedUntil } from './learning';
+
+const CARDS_A_WEEK = 3;
+/** How long a card can be acted on, and holds its category against other cards. */
+export const CARD_LIFE_DAYS = 14;
+/** Long enough for a one-off to leave every four-week window. */
+const ONE_OFF_DAYS = 2 * BLOCK_DAYS;
+const FATIGUE_WINDOW_DAYS = 365;
+const MAX_FATIGUE = 4;
+
+/** One card a day and three a week, whatever the goal. */
+export function hasRoom(cards: readonly GoalCard[], today: Day): boolean {
+  const monday = weekOf(today).from;
+  const thisWeek = cards.filter((card) => card.date >= monday);
+  return (
+    thisWeek.length < CARDS_A_WEEK &&
+    thisWeek.every((card) => card.date < today)
+  );
+}
+
+/** True when nothing shown before stands in this candidate's way. `cards` are oldest first. */
+export function isDue(
+  candidate: Candidate,
+  cooldownDays: number,
+  cards: readonly GoalCard[],
+  today: Day,
+): boolean {
+  const earlier = cards.filter((card) => card.topic === candidate.topic);
+  return (
+    hasCooled(candidate, cooldownDays, earlier, today) &&
+    !mutedUntil(cards, candidate.finding.facts.rule, today) &&
+    !cards.some((card) => crowdsOut(card, candidate, today))
+  );
+}
+
+function hasCooled(
+  { finding }: Candidate,
+  cooldownDays: number,
+  earlier: readonly GoalCard[],
+  today: Day,
+): boolean {
+  const last = earlier[earlier.length - 1];
+  if (!last) return true;
+  if (last.dismissal?.reason === 'later') {
+    return daysBetween(last.dismissal.on, today) >= LATER_DAYS;
+  }
+  if (earlier.some((card) => card.occasion === finding.occasion)) return false;
+  // Advice that keeps going unanswered comes back ever more slowly.
+  const unanswered = earlier.filter(
+    (card) =>
+      !card.acceptance &&
+      !card.dismissal &&
+      daysBetween(card.date, today) < FATIGUE_WINDOW_DAYS,
+  ).length;
+  const fatigue = Math.min(MAX_FATIGUE, Math.max(1, unanswered));
+  const wait = cooldownDays * fatigue * 2 ** earlier.filter(isRefused).length;
+  return daysBetween(last.date, today) >= wait;
+}
+
+/** One subject gets one card at a time, so that no saving is counted twice. */
+function crowdsOut(
+  card: GoalCard,
+  { finding, goal }: Candidate,
+  today: Day,
+): boolean {
+  if (finding.facts.rule === 'reached') return false;
+  const age = daysBetween(card.date, today);
+  const area = savingArea(finding);
+  if (area === null) {
+    const isSameGoal = card.goal?.id === goal?.id && savingArea(card) === null;
+    return isSameGoal && age < 7 && finding.facts.rule !== 'realityCheck';
+  }
+  if (area !== savingArea(card)) return false;
+  const isOneOff = card.teaches && card.dismissal?.reason === 'oneOff';
+  return age < (isOneOff ? ONE_OFF_DAYS : CARD_LIFE_DAYS);
+}

@@ -1,0 +1,73 @@
+import { addDays, covers, lengthOf, type DayRange } from '../../calendar';
+import { through, within } from '../../ledger';
+import { roundMoney, total } from '../../money';
+import { remind } from '../action';
+import { largestOf, perMonth } from '../blocks';
+import { monthlyEffect } from '../effect';
+import type { GoalRule } from '../rule';
+import { isRecent, ownRows } from '../scene';
+import { categorySubject } from '../subject';
+
+const SURGE_DAYS = 3;
+const TIMES_USUAL = 1.5;
+/** With weekly pay, the days after payday are simply the weekend. */
+const MIN_CYCLE_DAYS = 13;
+
+/** Flexible spending jumps in the three days after each of the last three paydays. */
+export const paydaySurge: GoalRule<'paydaySurge'> = {
+  name: 'paydaySurge',
+  goalTypes: ['save', 'reduce'],
+  cooldownDays: 56,
+  about: 'money',
+  find(scene) {
+    const { books, day, standing } = scene;
+    const payday = through(books.paydays(), addDays(day, -SURGE_DAYS)).pop();
+    if (!payday || payday.cycleDays < MIN_CYCLE_DAYS) return [];
+    if (!isRecent(scene, payday.date, payday.cycleDays)) return [];
+    const surges = [...payday.earlier, payday.deposit].map(({ date }) => ({
+      from: addDays(date, 1),
+      to: addDays(date, SURGE_DAYS),
+    }));
+    const span = {
+      from: (surges[0] as DayRange).from,
+      to: addDays(payday.date, SURGE_DAYS),
+    };
+    if (!covers(scene.history.covered, span)) return [];
+    const rows = ownRows(scene, span);
+    const bursts = surges.map((surge) => within(rows, surge));
+    const evidence = bursts.flat();
+    const surgeDays = SURGE_DAYS * surges.length;
+    const spent = total(evidence);
+    const usualDaily = (total(rows) - spent) / (lengthOf(span) - surgeDays);
+    const isSurge = bursts.every(
+      (burst) =>
+        burst.length > 0 &&
+        total(burst) >= usualDaily * SURGE_DAYS * TIMES_USUAL,
+    );
+    if (!isSurge || largestOf(evidence) > spent / 2) return [];
+    const excess = (spent - usualDaily * surgeDays) / surges.length;
+    const effect = monthlyEffect(standing, perMonth(excess, payday.cycleDays));
+    if (effect.amount < scene.material) return [];
+    const { category } = standing.goal;
+    return [
+      {
+        facts: {
+          rule: 'paydaySurge',
+          category,
+          daily: roundMoney(spent / surgeDays),
+          usualDaily: roundMoney(usualDaily),
+          effect,
+        },
+        subject: category && categorySubject(category),
+        weight: effect.amount,
+        observations: evidence.length,
+        evidence,
+        action: remind(
+          'payday',
+          addDays(payday.date, payday.cycleDays),
+          roundMoney(excess),
+        ),
+      },
+    ];
+  },
+};

@@ -1,0 +1,82 @@
+import { daysBetween } from '../../calendar';
+import { DAYS_PER_MONTH } from '../../goals';
+import { byDate, within } from '../../ledger';
+import { roundMoney, total } from '../../money';
+import { amountCap } from '../action';
+import {
+  BLOCK_DAYS,
+  BLOCK_WEEKS,
+  blocksOn,
+  largestOf,
+  perMonth,
+  usualSpend,
+} from '../blocks';
+import { coachedCategory } from '../goalEvidence';
+import { isRegular } from '../levers';
+import type { GoalRule } from '../rule';
+import { cuttableRows, hasHabitOn } from '../scene';
+import { byCategory } from '../subject';
+
+const SHARE_OF_DROP = 0.5;
+
+/** The goal's category is down, but another flexible one took up much of the saving. */
+export const substitution: GoalRule<'substitution'> = {
+  name: 'substitution',
+  goalTypes: ['reduce'],
+  cooldownDays: 28,
+  about: 'goal',
+  find(scene) {
+    const { books, day, history, material } = scene;
+    const { startDate, baseline } = scene.standing.goal;
+    const category = coachedCategory(scene);
+    const blocks = blocksOn(history, day);
+    if (!category || !blocks || daysBetween(startDate, day) < BLOCK_DAYS)
+      return [];
+    const own = books.spendingOn(category, blocks.whole);
+    const ownRecent = within(own, blocks.recent);
+    // Falling back from a spike is no saving, so the goal's own baseline caps "usual".
+    const usual = Math.min(
+      usualSpend(own, blocks),
+      ((baseline ?? 0) * BLOCK_DAYS) / DAYS_PER_MONTH,
+    );
+    const drop = roundMoney(usual - total(ownRecent));
+    if (perMonth(drop, BLOCK_DAYS) < material) return [];
+    return byCategory(cuttableRows(scene, blocks.whole))
+      .filter(
+        ({ subject, rows }) =>
+          subject.category !== category &&
+          !hasHabitOn(scene, subject) &&
+          isRegular(scene, rows),
+      )
+      .flatMap(({ subject, rows }) => {
+        const recent = within(rows, blocks.recent);
+        const spent = total(recent);
+        const otherUsual = usualSpend(rows, blocks);
+        const rise = roundMoney(spent - otherUsual);
+        const weight = perMonth(Math.min(rise, drop), BLOCK_DAYS);
+        const isNewHigh = blocks.baseline.every(
+          (block) => spent > total(within(rows, block)),
+        );
+        const isTakenUp = rise >= drop * SHARE_OF_DROP && weight >= material;
+        if (
+          !isTakenUp ||
+          !isNewHigh ||
+          largestOf(recent) >= rise ||
+          otherUsual === 0
+        )
+          return [];
+        return {
+          facts: { rule: 'substitution', category, drop, subject, rise },
+          subject,
+          weight,
+          observations: recent.length,
+          evidence: [...ownRecent, ...recent].sort(byDate),
+          action: amountCap(
+            subject,
+            otherUsual / BLOCK_WEEKS,
+            history.currency,
+          ),
+        };
+      });
+  },
+};
