@@ -1,6 +1,7 @@
-import { addDays, type Day } from '../calendar';
-import type { GoalTarget, GoalTerms } from '../goals';
+import { addDays, laterDay, type Day } from '../calendar';
+import type { GoalTerms } from '../goals';
 import type { HabitLimitType, HabitRule } from '../habits';
+import type { Category } from '../ledger';
 import { money, wholeUnits, ZERO, type Money } from '../money';
 import type { ReminderPurpose } from './reminder';
 import type { Subject } from './subject';
@@ -16,7 +17,6 @@ export interface HabitAction {
 export interface ReminderAction {
   type: 'reminder';
   purpose: ReminderPurpose;
-  /** A reminder accepted on or after this day falls due the day after. */
   due: Day;
   amount: Money;
   merchantName: string | null;
@@ -26,9 +26,13 @@ export interface ReminderAction {
 export type AdviceAction =
   | HabitAction
   | ReminderAction
-  | ({ type: 'retarget' } & Partial<GoalTarget>)
+  | { type: 'retarget'; targetDate: Day; targetAmount?: undefined }
+  | { type: 'retarget'; targetAmount: Money; targetDate?: undefined }
   | { type: 'closeGoal' }
-  | { type: 'createGoal'; terms: Omit<GoalTerms, 'name'> };
+  | {
+      type: 'createGoal';
+      terms: Omit<GoalTerms, 'name'> & { category: Category };
+    };
 
 export function countCap(subject: Subject, weekly: number): HabitAction {
   return { type: 'habit', subject, limitType: 'count', limit: weekly };
@@ -68,4 +72,9 @@ export function habitRuleOf(action: HabitAction): HabitRule {
 /** For a card that has nothing better to offer, such as when its habit exists already. */
 export function checkIn(today: Day): ReminderAction {
   return remind('review', addDays(today, 7), ZERO);
+}
+
+/** A reminder accepted late falls due the next day. */
+export function dueDay({ due }: ReminderAction, acceptedOn: Day): Day {
+  return laterDay(due, addDays(acceptedOn, 1));
 }

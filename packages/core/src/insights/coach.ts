@@ -3,6 +3,7 @@ import type { Standing } from '../goals';
 import type { HabitRule } from '../habits';
 import { byDate, isFresh, type History } from '../ledger';
 import { findCandidates, type RuleCandidate } from './candidates';
+import type { InsightPeriod } from './card';
 import { followUpsOf, type Commitment } from './commitment';
 import { followUpCandidate } from './followUpCard';
 import {
@@ -13,12 +14,12 @@ import {
 } from './goalCard';
 import { essentialsOf, preferenceOf } from './learning';
 import { CARD_LIFE_DAYS, hasRoom, isDue } from './pacing';
+import { DAILY_CARDS } from './plain';
 import { MIN_RANK, rankOf } from './ranking';
 import { GOAL_RULES } from './rules';
 import { settingOf, type Setting } from './scene';
 import { goalSuggestion, SUGGESTION_COOLDOWN_DAYS } from './suggestion';
 
-const CARDS_A_DAY_OF_ALL_KINDS = 3;
 /** After this, a correction no longer reopens a follow-up. */
 const SETTLED_DAYS = 60;
 
@@ -36,7 +37,7 @@ export interface CoachInput extends Coaching {
   /** The earliest day whose transactions have just changed. */
   changedFrom: Day | null;
   /** Cards of other kinds that the member was given today. */
-  otherCardsToday: number;
+  otherCardsToday: readonly { period: InsightPeriod }[];
 }
 
 /** One turn of the coach: follows up accepted advice, expires or corrects live cards, and adds at most one. */
@@ -54,7 +55,9 @@ export function coach(input: CoachInput): Coaching {
     };
   }
   const canAdd =
-    hasRoom(earlier, today) && otherCardsToday < CARDS_A_DAY_OF_ALL_KINDS;
+    hasRoom(earlier, today) &&
+    otherCardsToday.filter(({ period }) => period === 'daily').length <
+      DAILY_CARDS;
   const live = earlier.filter((card) => isLive(card, today));
   const rules = GOAL_RULES.filter(
     ({ name }) => canAdd || live.some((card) => card.facts.rule === name),
@@ -68,7 +71,7 @@ export function coach(input: CoachInput): Coaching {
   if (!canAdd) return { cards, commitments };
   const isSuggestionDue =
     suggestion &&
-    otherCardsToday === 0 &&
+    otherCardsToday.length === 0 &&
     isDue(suggestion, SUGGESTION_COOLDOWN_DAYS, cards, today);
   const next =
     reports.find((report) => !cards.some((card) => isCardOf(card, report))) ??

@@ -193,3 +193,14 @@ function transferReport(
     evidence: moves.map(({ id }) => id),
   };
 }
+
+/** What a clear change saved, before and after the rise in other flexible spending. */
+export function savingOf({ amount, expected, elsewhere }: FollowUp): {
+  gross: Money;
+  net: Money;
+} {
+  return {
+    gross: money(expected - amount),
+    net: money(expected - amount - elsewhere),
+  };
+}

@@ -1,8 +1,8 @@
 import { addDays, daysBetween, type Day } from '../calendar';
 import { groupBy } from '../ledger';
-import { insightId } from './card';
+import { insightId, type InsightState } from './card';
 import type { GoalRuleName } from './facts';
-import type { GoalCard } from './goalCard';
+import { DISMISS_REASONS, type DismissReason, type GoalCard } from './goalCard';
 import type { Subject } from './subject';
 
 const DISMISSED_FACTOR = 0.5;
@@ -126,4 +126,26 @@ export function lessonsOf(cards: readonly GoalCard[], today: Day): Lesson[] {
     },
   );
   return [...muted, ...topics];
+}
+
+/** "Essential" needs something that the card would cut, and a report cannot be put off. */
+export function reasonsFor(card: GoalCard): DismissReason[] {
+  if (card.acceptance || ['followUp', 'reached'].includes(card.facts.rule))
+    return [];
+  return cutSubject(card) ? [...DISMISS_REASONS] : ['wrong', 'later'];
+}
+
+/** The card as the member marked it. Putting away advice that was taken, or a report, teaches nothing. */
+export function answer(
+  card: GoalCard,
+  state: InsightState,
+  reason: DismissReason | null,
+  today: Day,
+): GoalCard {
+  const reasons = reasonsFor(card);
+  if (state !== 'dismissed' || reasons.length === 0)
+    return { ...card, state, dismissal: null };
+  const on = card.dismissal?.on ?? today;
+  const given = reasons.find((one) => one === reason) ?? null;
+  return { ...card, state, dismissal: { on, reason: given }, teaches: true };
 }

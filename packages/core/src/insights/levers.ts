@@ -18,7 +18,12 @@ import {
   type Scene,
   type Setting,
 } from './scene';
-import { byCategory, byMerchant, type SubjectRows } from './subject';
+import {
+  byCategory,
+  byMerchant,
+  holdsSubject,
+  type SubjectRows,
+} from './subject';
 
 const RECENT_MONTHS = 3;
 const REGULAR_WINDOW_WEEKS = 8;
@@ -128,4 +133,27 @@ function ascending(totals: readonly MonthTotal[]): MonthTotal[] {
 
 export function leverFacts({ subject, now, managed, effect }: Lever): Lever {
   return { subject, now, managed, effect };
+}
+
+const LEVERS_SHOWN = 3;
+
+/** For a goal's own screen. A category and its merchants would count one saving twice, so the merchants stand for it. */
+export function topLevers(scene: Scene): FoundLever[] {
+  const levers = leversOf(scene);
+  const isSplit = ({ subject }: Lever): boolean =>
+    !subject.merchant &&
+    levers.filter(
+      (one) =>
+        one.subject.merchant && one.subject.category === subject.category,
+    ).length > 1;
+  const kept = levers.filter((lever) => !isSplit(lever));
+  return kept
+    .filter(
+      (lever) =>
+        !kept.some(
+          (other) =>
+            other !== lever && holdsSubject(other.subject, lever.subject),
+        ),
+    )
+    .slice(0, LEVERS_SHOWN);
 }

@@ -1,0 +1,101 @@
+import type { GoalTermsBody } from '@finance-habit/contract';
+import type { Day } from '@finance-habit/core/calendar';
+import {
+  baselineOf,
+  goalProblems,
+  revise,
+  startGoal,
+  type GoalDraft,
+  type GoalProblems,
+  type GoalTerms,
+} from '@finance-habit/core/goals';
+import { parseDecimal } from '@finance-habit/core/money';
+import { goals, type StoredGoal } from '../../db/collections/goals';
+import type { Draft } from '../../db/draft';
+import type { Member } from '../../db/member';
+import { invalidFields, refusal } from '../../http/refusal';
+
+const MAX_GOALS = 50;
+
+/** The terms of a new goal, or a refusal that names each wrong field. */
+export function checkedTerms(
+  body: GoalTermsBody,
+  member: Member,
+  today: Day,
+): GoalTerms {
+  const category = body.category ?? null;
+  const typed = {
+    ...body,
+    category,
+    targetAmount: parseDecimal(body.targetAmount, member.currency),
+  };
+  const baseline = category
+    ? baselineOf(member.history, category, today)
+    : undefined;
+  return unlessWrong(typed, goalProblems(typed, baseline, today));
+}
+
+export function addGoal(
+  draft: Draft,
+  id: string,
+  terms: GoalTerms,
+  today: Day,
+  now: Date,
+): void {
+  if (draft.all(goals).length >= MAX_GOALS) {
+    throw refusal(400, 'too_many', (texts) => texts.goals.tooMany(MAX_GOALS));
+  }
+  const { history } = draft;
+  draft.put(goals, {
+    ...startGoal({ id, createdAt: now.toISOString() }, terms, history, today),
+    basisAccountIds: history.accounts.map((account) => account.id),
+  });
+}
+
+/** Only what the edit changes is checked, so an overdue goal can still be renamed or closed. */
+export function editedGoal(
+  goal: StoredGoal,
+  { closed, ...edit }: Partial<GoalTermsBody> & { closed?: boolean },
+  today: Day,
+): StoredGoal {
+  const isRecast =
+    (edit.type ?? goal.type) !== goal.type ||
+    (goal.type === 'reduce' &&
+      (edit.category ?? goal.category) !== goal.category);
+  if (isRecast)
+    throw invalidFields((texts) => ({ type: texts.goals.fixedType }));
+  const typed: GoalDraft = {
+    ...goal,
+    name: edit.name ?? goal.name,
+    targetDate: edit.targetDate ?? goal.targetDate,
+    targetAmount:
+      edit.targetAmount === undefined
+        ? goal.targetAmount
+        : parseDecimal(edit.targetAmount, goal.currency),
+  };
+  const problems = Object.entries(
+    goalProblems(typed, goal.baseline, today),
+  ).filter(
+    ([field]) =>
+      typed[field as keyof GoalDraft] !== goal[field as keyof GoalDraft],
+  );
+  const terms = unlessWrong(typed, Object.fromEntries(problems));
+  const isClosed = closed ?? goal.closedOn !== null;
+  return {
+    ...revise(goal, terms, today),
+    name: terms.name.trim(),
+    closedOn: isClosed ? (goal.closedOn ?? today) : null,
+  };
+}
+
+function unlessWrong(typed: GoalDraft, problems: GoalProblems): GoalTerms {
+  const { targetAmount } = typed;
+  const wrong = Object.entries(problems);
+  if (wrong.length === 0 && targetAmount !== null)
+    return { ...typed, targetAmount };
+  throw invalidFields((texts) =>
+    Object.fromEntries(
+      wrong.map(([field, problem]) => [field, texts.goals.problems[problem]]),
+    ),
+  );
+}
