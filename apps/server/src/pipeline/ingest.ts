@@ -14,12 +14,13 @@ const MASK_LENGTH = 4;
 export function openAccount(
   draft: Draft,
   source: SourceAccount,
-  details: Pick<Account, 'itemId' | 'name' | 'type'>,
+  details: Pick<Account, 'itemId' | 'name' | 'type'> & { id?: string },
 ): Account {
   const account: Account = {
     ...details,
-    id: newId(),
-    mask: (source.key ?? '').replace(/\D/g, '').slice(-MASK_LENGTH),
+    id: details.id ?? newId(),
+    mask:
+      source.mask ?? (source.key ?? '').replace(/\D/g, '').slice(-MASK_LENGTH),
     currency: source.currency,
     currentBalance: null,
     balanceDate: null,

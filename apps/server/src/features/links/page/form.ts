@@ -1,0 +1,64 @@
+import type { FastifyRequest } from 'fastify';
+import { MAX_BYTES, wordRefusal } from '../../../banks/statements';
+import { languageOf } from '../../../http/errors';
+import { refusal, type Refusal } from '../../../http/refusal';
+import type { UploadedFile } from '../upload/choices';
+
+export const MAX_FILES = 36;
+
+const CHOICES_MAX_BYTES = 64 * 1024;
+const FILE_NAME_MAX_LENGTH = 120;
+
+// One past each limit, so that this module sees the excess and can name it.
+export const MULTIPART_LIMITS = {
+  fileSize: MAX_BYTES + 1,
+  files: MAX_FILES + 1,
+  fields: 1,
+  fieldSize: CHOICES_MAX_BYTES,
+};
+
+export interface Form {
+  choices: unknown;
+  files: UploadedFile[];
+}
+
+/** What the page's script sends: a `choices` field of JSON, and the files. */
+export async function readForm(request: FastifyRequest): Promise<Form> {
+  const form: Form = { choices: {}, files: [] };
+  let size = 0;
+  for await (const part of request.parts()) {
+    if (part.type === 'field') {
+      form.choices = parseChoices(String(part.value));
+      continue;
+    }
+    if (form.files.length === MAX_FILES) {
+      throw refusal(413, 'too_many_files', ({ links }) =>
+        links.preview.tooManyFiles(MAX_FILES),
+      );
+    }
+    const chunks: Buffer[] = [];
+    for await (const chunk of part.file as AsyncIterable<Buffer>) {
+      size += chunk.length;
+      if (size > MAX_BYTES) throw tooLarge(request);
+      chunks.push(chunk);
+    }
+    const name = (part.filename ?? '').slice(-FILE_NAME_MAX_LENGTH);
+    form.files.push({ name, bytes: Buffer.concat(chunks) });
+  }
+  return form;
+}
+
+function parseChoices(json: string): unknown {
+  try {
+    return JSON.parse(json);
+  } catch {
+    throw refusal(400, 'invalid', ({ refusals }) =>
+      refusals.invalid('choices: JSON'),
+    );
+  }
+}
+
+function tooLarge(request: FastifyRequest): Refusal {
+  const message = wordRefusal({ cause: 'tooLarge' }, languageOf(request));
+  return refusal(413, 'too_large', () => message);
+}

@@ -1,0 +1,120 @@
+import type { SourceAccount } from '@finance-habit/core/intake';
+import { ACCOUNT_TYPES, type Account } from '@finance-habit/core/ledger';
+import { money, total } from '@finance-habit/core/money';
+import type { VNode } from 'preact';
+import { NEW_ACCOUNT } from '../../upload/choices';
+import type { Placement } from '../../upload/placement';
+import { typeFor } from '../../upload/storeFile';
+import type { FileReport } from '../../upload/takeFiles';
+import { Checkbox, Select } from './controls';
+import { Note, useWording } from './parts';
+
+const SHOWN_ROWS = 5;
+
+interface Props {
+  file: FileReport;
+  placement: Placement;
+  index: number;
+  isAlone: boolean;
+}
+
+export function AccountPreview(props: Props): VNode {
+  const { file, index, isAlone } = props;
+  const { source, account, doubt } = props.placement;
+  const texts = useWording().texts.links;
+  const path = `files.${file.index}.accounts.${index}`;
+  const targets = file.accounts
+    .filter(({ currency }) => currency === source.currency)
+    .map((one) => [one.id, labelOf(one)] as const);
+  return (
+    <div class={isAlone ? 'stack' : 'stack ruled'}>
+      {!isAlone && <h3>{source.name ?? source.key ?? source.currency}</h3>}
+      {targets.length > 0 && (
+        <Select
+          label={texts.preview.account}
+          path={`${path}.target`}
+          value={account?.id ?? NEW_ACCOUNT}
+          options={[...targets, [NEW_ACCOUNT, texts.preview.newAccount]]}
+        />
+      )}
+      {account && doubt && (
+        <Note hue="amber">
+          <p>{texts.doubt(labelOf(account), texts.doubts[doubt])}</p>
+          <Checkbox
+            label={texts.preview.insist}
+            path={`${path}.confirmed`}
+            checked={file.choices.accounts?.[index]?.confirmed === account.id}
+            on={account.id}
+            off={NEW_ACCOUNT}
+          />
+        </Note>
+      )}
+      {!account && (
+        <Select
+          label={texts.preview.type}
+          path={`${path}.type`}
+          value={typeFor(source, file.choices, index)}
+          options={ACCOUNT_TYPES.map((one) => [one, texts.accountTypes[one]])}
+        />
+      )}
+      <Rows source={source} />
+    </div>
+  );
+}
+
+function labelOf({ name, mask }: Account): string {
+  return mask ? `${name} ••${mask}` : name;
+}
+
+function Rows({ source }: { source: SourceAccount }): VNode {
+  const wording = useWording();
+  const { preview } = wording.texts.links;
+  const { rows, currency } = source;
+  const plain = (units: number): string =>
+    wording.money(money(Math.abs(units)), currency);
+  return (
+    <>
+      <div class="pair">
+        <p class="grow">
+          <span class="caption">{preview.moneyOut}</span>
+          <span class="figure">
+            {plain(total(rows.filter(({ amount }) => amount > 0)))}
+          </span>
+        </p>
+        <p class="grow">
+          <span class="caption">{preview.moneyIn}</span>
+          <span class="figure inflow">
+            {plain(total(rows.filter(({ amount }) => amount < 0)))}
+          </span>
+        </p>
+      </div>
+      <div class="tight">
+        <p class="caption">
+          {rows.length > SHOWN_ROWS
+            ? preview.latest(rows.length)
+            : preview.allRows(rows.length)}
+        </p>
+        <ul class="rows">
+          {rows
+            .slice(-SHOWN_ROWS)
+            .reverse()
+            .map(({ date, description, amount, pending }, index) => (
+              <li key={index} class="row">
+                <span class="grow">
+                  <span class="clipped">{description}</span>
+                  <span class="hint">
+                    {wording.dayAndYear(date)}
+                    {pending && ` · ${preview.pending}`}
+                  </span>
+                </span>
+                <strong class={amount < 0 ? 'amount inflow' : 'amount'}>
+                  {amount < 0 ? '+' : '−'}
+                  {plain(amount)}
+                </strong>
+              </li>
+            ))}
+        </ul>
+      </div>
+    </>
+  );
+}

@@ -1,0 +1,108 @@
+import { dayNumber } from '@finance-habit/core/calendar';
+import {
+  bankDate,
+  type LedgerRow,
+  type SourceAccount,
+  type SourceRow,
+} from '@finance-habit/core/intake';
+import type { Account } from '@finance-habit/core/ledger';
+import { recogniser } from '@finance-habit/core/merchants';
+import type { AccountOrigin } from '../../../db/collections/links';
+
+/** The reasons to doubt that a file belongs to an account. */
+export type Doubt = 'otherNumber' | 'otherRows' | 'otherType' | 'otherShops';
+
+export type Likeness = 'same' | 'similar' | 'unknown' | Doubt;
+
+export interface KnownAccount {
+  account: Account;
+  origin: AccountOrigin | undefined;
+  /** Oldest first. */
+  rows: readonly LedgerRow[];
+}
+
+const SAMPLED_ROWS = 300;
+const POSTING_OFFSETS = [0, 1, -1, 2, -2, 3, -3, 4, -4];
+const TELLING_ROWS = 3;
+const ROWS_TO_OVERRULE_A_NUMBER = 10;
+const SAME_ROWS_SHARE = 0.7;
+const OTHER_ROWS_SHARE = 0.3;
+const TELLING_SHOP_ROWS = 10;
+const SIMILAR_SHOPS_SHARE = 0.4;
+const OTHER_SHOPS_SHARE = 0.1;
+
+export function isDoubt(likeness: Likeness): likeness is Doubt {
+  return !['same', 'similar', 'unknown'].includes(likeness);
+}
+
+/** How much a file's account resembles one that the member has, strongest evidence first. */
+export function likenessOf(
+  source: SourceAccount,
+  layout: string,
+  known: KnownAccount,
+): Likeness {
+  const keys = known.origin?.keys ?? [];
+  if (source.key && keys.includes(source.key)) return 'same';
+  const isOtherNumber = source.key !== null && keys.length > 0;
+
+  const { shared, agreeing } = compareRows(source.rows, known.rows);
+  const needed = Math.min(
+    isOtherNumber ? ROWS_TO_OVERRULE_A_NUMBER : TELLING_ROWS,
+    isOtherNumber ? Infinity : Math.min(source.rows.length, known.rows.length),
+  );
+  if (agreeing >= Math.max(1, needed, shared * SAME_ROWS_SHARE)) return 'same';
+  if (isOtherNumber) return 'otherNumber';
+  if (shared >= TELLING_ROWS && agreeing < shared * OTHER_ROWS_SHARE) {
+    return 'otherRows';
+  }
+  if (source.type && source.type !== known.account.type) return 'otherType';
+
+  const share = familiarShare(source, known);
+  if (share >= SIMILAR_SHOPS_SHARE && known.origin?.readings[layout]) {
+    return 'similar';
+  }
+  const isTelling =
+    Math.min(source.rows.length, known.rows.length) >= TELLING_SHOP_ROWS;
+  return isTelling && share < OTHER_SHOPS_SHARE ? 'otherShops' : 'unknown';
+}
+
+/** Of the file's rows on days that the account has too: how many, and how many it already holds. */
+function compareRows(
+  rows: readonly SourceRow[],
+  known: readonly LedgerRow[],
+): { shared: number; agreeing: number } {
+  const first = known[0]?.date ?? '';
+  const last = known.at(-1)?.date ?? '';
+  const shared = sampleOf(
+    rows.filter(({ date }) => date >= first && date <= last),
+  );
+  if (shared.length === 0) return { shared: 0, agreeing: 0 };
+  // Without the sign, so that a file read the wrong way round still finds its account.
+  const mark = (day: number, amount: number): string =>
+    `${day} ${Math.abs(amount)}`;
+  const held = new Set(
+    known.map((row) => mark(dayNumber(bankDate(row)), row.amount)),
+  );
+  const agreeing = shared.filter(({ date, amount }) =>
+    POSTING_OFFSETS.some((days) =>
+      held.has(mark(dayNumber(date) + days, amount)),
+    ),
+  );
+  return { shared: shared.length, agreeing: agreeing.length };
+}
+
+function familiarShare(source: SourceAccount, known: KnownAccount): number {
+  const merchants = new Set(known.rows.map((row) => row.merchantKey));
+  const recognise = recogniser(known.account);
+  const rows = sampleOf(source.rows);
+  const familiar = rows.filter(({ description, amount }) => {
+    const { key } = recognise({ description, inflow: amount < 0 });
+    return key !== '' && merchants.has(key);
+  });
+  return familiar.length / Math.max(1, rows.length);
+}
+
+function sampleOf(rows: readonly SourceRow[]): SourceRow[] {
+  const step = Math.ceil(rows.length / SAMPLED_ROWS);
+  return rows.filter((_, index) => index % step === 0);
+}

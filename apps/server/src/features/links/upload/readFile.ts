@@ -1,0 +1,82 @@
+import {
+  readStatement,
+  type Answers,
+  type ReadOptions,
+  type Reading,
+} from '../../../banks/statements';
+import {
+  accountOrigins,
+  type RememberedReading,
+} from '../../../db/collections/links';
+import type { Member } from '../../../db/member';
+import type { FileChoices, UploadedFile } from './choices';
+import { placeAccounts, type Placement } from './placement';
+
+export interface ReadFile {
+  reading: Reading;
+  /** The member's answers, laid over the remembered ones. */
+  answers: Answers;
+  placements: Placement[];
+}
+
+/** Reads a file as its account's earlier files were read, when it proves to be that account's. */
+export async function readFile(
+  member: Member,
+  file: UploadedFile,
+  choices: FileChoices,
+  linkId: string | undefined,
+): Promise<ReadFile> {
+  const { accounts } = member.ledger;
+  const firstChoice = choices.accounts?.[0];
+  const expected =
+    accounts.find(({ id }) => id === firstChoice?.target) ??
+    accounts.find(({ itemId }) => itemId === linkId);
+  const attempts = new Map<string, ReadFile>();
+
+  async function read(
+    currency: string,
+    remembered?: RememberedReading,
+  ): Promise<ReadFile> {
+    const answers = mergeAnswers(remembered?.answers, choices.answers);
+    const options: ReadOptions = {
+      ...answers,
+      currency: choices.currency ?? currency,
+      accountType: firstChoice?.type ?? remembered?.accountType,
+      today: member.profile.today,
+    };
+    const key = JSON.stringify(options);
+    const known = attempts.get(key);
+    if (known) return known;
+    const reading = await readStatement(file.bytes, options);
+    const placements =
+      reading.outcome === 'read'
+        ? placeAccounts(member, reading.accounts, {
+            layout: reading.layout.signature,
+            linkId,
+            choices,
+          })
+        : [];
+    attempts.set(key, { reading, answers, placements });
+    return { reading, answers, placements };
+  }
+
+  const plain = await read(expected?.currency ?? member.currency);
+  const layout = plain.reading.layout?.signature ?? '';
+  for (const account of new Set([expected, ...accounts])) {
+    const origin = account && member.get(accountOrigins, account.id);
+    const remembered = origin?.readings[layout];
+    if (!account || !remembered) continue;
+    const again = await read(account.currency, remembered);
+    const belongs = again.placements.some(
+      (placed) => placed.account === account && !placed.doubt,
+    );
+    if (belongs) return again;
+  }
+  return plain;
+}
+
+export function mergeAnswers(earlier?: Answers, later?: Answers): Answers {
+  const columns = { ...earlier?.columns, ...later?.columns };
+  const hasColumns = Object.keys(columns).length > 0;
+  return { ...earlier, ...later, ...(hasColumns && { columns }) };
+}

@@ -1,0 +1,106 @@
+import type { DayRange } from '@finance-habit/core/calendar';
+import { statementPeriod } from '@finance-habit/core/intake';
+import type { Account } from '@finance-habit/core/ledger';
+import { links } from '../../../db/collections/links';
+import type { Draft } from '../../../db/draft';
+import { removeLink } from '../removal';
+import type { LinkSession } from '../session';
+import type { FileChoices, UploadChoices, UploadedFile } from './choices';
+import { readFile, type ReadFile } from './readFile';
+import { storeFile, suggestedName, type Stored } from './storeFile';
+
+export interface FileReport {
+  /** Its place in the upload. */
+  index: number;
+  fileName: string;
+  choices: FileChoices;
+  /** Null when the member has left the file out. */
+  read: ReadFile | null;
+  /** The accounts that it could join, those of this upload's earlier files included. */
+  accounts: readonly Account[];
+  name: string;
+  period: DayRange | null;
+  /** Null when the file could not be read, or its period is impossible. */
+  stored: Stored | null;
+}
+
+export interface UploadReport {
+  files: FileReport[];
+  clearsSample: boolean;
+  /** Every file is read, and every warning answered. */
+  isReady: boolean;
+}
+
+/** Takes the files into `draft`. A preview does the same on a draft that is thrown away, so the two always agree. */
+export async function takeFiles(
+  draft: Draft,
+  session: LinkSession,
+  uploaded: readonly UploadedFile[],
+  choices: UploadChoices,
+  now: Date,
+): Promise<UploadReport> {
+  const sample = draft.all(links).find(({ source }) => source === 'sandbox');
+  if (sample) removeLink(draft, sample);
+  const files: FileReport[] = [];
+  for (const [index, file] of uploaded.entries()) {
+    const own = choices.files[index] ?? {};
+    const read = own.skipped
+      ? null
+      : await readFile(draft, file, own, session.linkId);
+    const report: FileReport = {
+      index,
+      fileName: file.name,
+      choices: own,
+      read,
+      accounts: draft.ledger.accounts,
+      name: own.name ?? suggestedName(file.name, read),
+      period: read && periodOf(read, own, draft.profile.today),
+      stored: null,
+    };
+    const { period } = report;
+    const isPossible =
+      period && period.from <= period.to && period.to <= draft.profile.today;
+    if (read && isPossible) {
+      const details = { ...report, read, period };
+      report.stored = storeFile(draft, session, details, now);
+    }
+    files.push(report);
+  }
+  const included = files.filter(({ read }) => read);
+  return {
+    files,
+    clearsSample: sample !== undefined,
+    isReady: included.length > 0 && included.every(isSettled),
+  };
+}
+
+export function sumOf(
+  { files }: UploadReport,
+  count: 'added' | 'alreadyThere',
+): number {
+  return files.reduce((sum, { stored }) => sum + (stored?.[count] ?? 0), 0);
+}
+
+export function changesAnything({ files }: UploadReport): boolean {
+  return files.some(({ stored }) => stored?.isNews);
+}
+
+function periodOf(
+  { reading }: ReadFile,
+  { from, to }: FileChoices,
+  today: string,
+): DayRange | null {
+  const found =
+    reading.outcome === 'read' && statementPeriod(reading.accounts, today);
+  return found ? { from: from ?? found.from, to: to ?? found.to } : null;
+}
+
+function isSettled({ read, stored, choices }: FileReport): boolean {
+  return (
+    stored !== null &&
+    (read?.placements ?? []).every(
+      ({ account, doubt }, index) =>
+        !doubt || choices.accounts?.[index]?.confirmed === account?.id,
+    )
+  );
+}
