@@ -1,7 +1,30 @@
 import type { ScreenTable } from '@/shared/routes';
+import { LinkAccountsScreen } from './screens/LinkAccountsScreen';
+import { LinkedAccountScreen } from './screens/LinkedAccountScreen';
+import { UploadsScreen } from './screens/UploadsScreen';
 
-export const linksScreens: ScreenTable = {};
+export { LinkBanners } from './components/LinkBanners';
 
-export function LinkBanners(): null {
-  return null;
+declare module '@/shared/routes' {
+  interface RouteParams {
+    LinkedAccount: { id: string };
+    Uploads: { linkId: string };
+  }
 }
+
+export const linksScreens: ScreenTable = {
+  LinkAccounts: {
+    component: LinkAccountsScreen,
+    title: ({ links }, params) =>
+      params?.onboarding ? links.onboardingTitle : links.title,
+  },
+  LinkedAccount: {
+    component: LinkedAccountScreen,
+    title: ({ links }) => links.account.title,
+    modal: true,
+  },
+  Uploads: {
+    component: UploadsScreen,
+    title: ({ links }) => links.uploads.title,
+  },
+};

@@ -1,1 +1,75 @@
-export const links = {};
+export const links = {
+  title: 'Linked accounts',
+  onboardingTitle: 'Link accounts',
+  empty: {
+    title: 'Start with your spending',
+    body: 'Upload a statement from your bank, or look around with sample data. There is nothing else to set up.',
+  },
+  promises: {
+    noLogin: 'No bank password',
+    noLoginBody: 'You choose the files. Nothing here can move your money.',
+    encrypted: 'Encrypted, and never sold',
+    encryptedBody: 'Remove a link and its transactions go with it.',
+  },
+  linkAnother: 'Link another account',
+  skip: 'Not now',
+  offline: 'Linking needs a connection.',
+  syncing: 'Syncing your transactions',
+  statuses: {
+    connected: 'Connected',
+    reauth_required: 'Needs re-login',
+    error: 'Error',
+    removed: 'Removed',
+  },
+  sources: { sandbox: 'Sample data', statement: 'From statements' },
+  synced: (when: string) => `Synced ${when}`,
+  addStatement: 'Add statement',
+  signInAgain: 'Sign in again',
+  reconnect: 'Reconnect',
+  through: (day: string) => `Through ${day}`,
+  gaps: (count: number) => (count === 1 ? '1 gap' : `${count} gaps`),
+  closed: 'Closed',
+  remove: {
+    label: 'Remove',
+    title: (name: string) => `Remove ${name}?`,
+    statement:
+      'Its accounts, transactions and your edits to them are deleted. Your badges stay.',
+    sandbox:
+      'The sample accounts and transactions are deleted, along with what was earned on them.',
+    confirm: 'Remove link',
+    done: 'Link removed',
+  },
+  account: {
+    title: 'Account',
+    name: 'Name',
+    nameMissing: 'Give the account a name.',
+    type: 'Type',
+    closed: 'Closed',
+    closedHint: 'Your compass stops waiting for newer statements from it.',
+    newlyOpened: 'Newly opened',
+    newlyOpenedHint:
+      'The time before its first statement counts as no spending.',
+    coverage: 'Days covered',
+    coverageHint: 'Other days count as unknown, never as no spending.',
+    balance: (day: string) => `Balance on ${day}`,
+    gone: 'This account is no longer linked',
+  },
+  uploads: {
+    title: 'Uploads',
+    added: (rows: string) => `${rows} added`,
+    none: 'No uploads left',
+    undoTitle: (name: string) => `Undo ${name}?`,
+    undoBody:
+      'The transactions that only this file brought are deleted, with your edits to them. An account left with no statement is removed.',
+    undoConfirm: 'Undo upload',
+    undone: 'Upload undone',
+  },
+  banners: {
+    reauth_required: (name: string) => `${name} needs you to sign in again`,
+    error: (name: string) => `${name} couldn't be updated`,
+    paused: 'New transactions wait until then.',
+    failed: 'What you already have is safe.',
+    stale: (name: string, day: string) => `${name} ends on ${day}`,
+    staleBody: 'Add a newer statement to bring your compass up to date.',
+  },
+};

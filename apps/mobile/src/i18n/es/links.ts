@@ -1,3 +1,76 @@
 import type { links as source } from '../en/links';
 
-export const links: typeof source = {};
+export const links: typeof source = {
+  title: 'Cuentas vinculadas',
+  onboardingTitle: 'Vincular cuentas',
+  empty: {
+    title: 'Empieza por tus gastos',
+    body: 'Sube un extracto de tu banco o echa un vistazo con datos de ejemplo. No hay nada más que configurar.',
+  },
+  promises: {
+    noLogin: 'Sin la clave de tu banco',
+    noLoginBody: 'Tú eliges los archivos. Nada de aquí puede mover tu dinero.',
+    encrypted: 'Cifrado, y nunca a la venta',
+    encryptedBody: 'Si quitas un vínculo, sus movimientos se van con él.',
+  },
+  linkAnother: 'Vincular otra cuenta',
+  skip: 'Ahora no',
+  offline: 'Para vincular hace falta conexión.',
+  syncing: 'Sincronizando tus movimientos',
+  statuses: {
+    connected: 'Conectado',
+    reauth_required: 'Inicia sesión',
+    error: 'Error',
+    removed: 'Eliminado',
+  },
+  sources: { sandbox: 'Datos de ejemplo', statement: 'Desde extractos' },
+  synced: (when) => `Sincronizado el ${when}`,
+  addStatement: 'Añadir extracto',
+  signInAgain: 'Volver a iniciar sesión',
+  reconnect: 'Conectar de nuevo',
+  through: (day) => `Hasta el ${day}`,
+  gaps: (count) => (count === 1 ? '1 hueco' : `${count} huecos`),
+  closed: 'Cerrada',
+  remove: {
+    label: 'Quitar',
+    title: (name) => `¿Quitar ${name}?`,
+    statement:
+      'Se eliminan sus cuentas, sus movimientos y los cambios que les hiciste. Tus insignias se conservan.',
+    sandbox:
+      'Se eliminan las cuentas y los movimientos de ejemplo, y lo que se ganó con ellos.',
+    confirm: 'Quitar vínculo',
+    done: 'Vínculo eliminado',
+  },
+  account: {
+    title: 'Cuenta',
+    name: 'Nombre',
+    nameMissing: 'Ponle un nombre a la cuenta.',
+    type: 'Tipo',
+    closed: 'Cerrada',
+    closedHint: 'Tu brújula deja de esperar extractos nuevos de ella.',
+    newlyOpened: 'Recién abierta',
+    newlyOpenedHint: 'Antes de su primer extracto cuenta como sin gastos.',
+    coverage: 'Días cubiertos',
+    coverageHint: 'Los demás días son desconocidos, nunca días sin gastos.',
+    balance: (day) => `Saldo del ${day}`,
+    gone: 'Esta cuenta ya no está vinculada',
+  },
+  uploads: {
+    title: 'Archivos',
+    added: (rows) => `Añadidos: ${rows}`,
+    none: 'No quedan archivos',
+    undoTitle: (name) => `¿Deshacer ${name}?`,
+    undoBody:
+      'Se eliminan los movimientos que solo trajo este archivo y los cambios que les hiciste. Una cuenta que se quede sin extractos se quita.',
+    undoConfirm: 'Deshacer subida',
+    undone: 'Subida deshecha',
+  },
+  banners: {
+    reauth_required: (name) => `${name} necesita que vuelvas a iniciar sesión`,
+    error: (name) => `No se pudo actualizar ${name}`,
+    paused: 'Los movimientos nuevos esperan hasta entonces.',
+    failed: 'Lo que ya tienes está a salvo.',
+    stale: (name, day) => `${name} termina el ${day}`,
+    staleBody: 'Añade un extracto más reciente para poner al día tu brújula.',
+  },
+};

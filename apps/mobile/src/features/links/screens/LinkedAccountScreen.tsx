@@ -1,0 +1,96 @@
+import type { AccountRecord } from '@finance-habit/contract';
+import { ACCOUNT_TYPES } from '@finance-habit/core/ledger';
+import { NAME_MAX_LENGTH } from '@finance-habit/core/member';
+import { useFormik } from 'formik';
+import type { ReactNode } from 'react';
+import { useFormat, useText } from '@/i18n';
+import {
+  EmptyState,
+  FormFrame,
+  ListRow,
+  OptionField,
+  RowGroup,
+  Screen,
+  settleForm,
+  SwitchRow,
+  TextField,
+} from '@/shared/components';
+import { useNavigator, type ScreenProps } from '@/shared/routes';
+import { sendEdit, useRecord } from '@/store';
+import { ACCOUNT_LOOK } from '@/theme';
+
+export function LinkedAccountScreen({
+  navigation,
+  route,
+}: ScreenProps<'LinkedAccount'>): ReactNode {
+  const { links, common } = useText();
+  const account = useRecord('accounts', route.params.id);
+  if (account) return <AccountForm account={account} />;
+  return (
+    <Screen>
+      <EmptyState
+        icon="mc:bank-off-outline"
+        title={links.account.gone}
+        action={{ label: common.back, onPress: navigation.goBack }}
+      />
+    </Screen>
+  );
+}
+
+function AccountForm({ account }: { account: AccountRecord }): ReactNode {
+  const { links, common } = useText();
+  const text = links.account;
+  const format = useFormat();
+  const navigator = useNavigator();
+  const { id, name, type, closed, newlyOpened } = account;
+  const { currency, currentBalance, balanceDate } = account;
+  const form = useFormik({
+    initialValues: { name, type, closed, newlyOpened },
+    validate: (values) =>
+      values.name.trim() ? {} : { name: text.nameMissing },
+    async onSubmit(values, helpers) {
+      const outcome = await sendEdit(
+        'PATCH /accounts/:id',
+        { params: { id }, body: values },
+        [{ patch: 'accounts', where: { id }, set: values }],
+      );
+      if (settleForm(helpers, values, outcome)) navigator.goBack();
+    },
+  });
+  return (
+    <FormFrame form={form}>
+      <TextField name="name" label={text.name} maxLength={NAME_MAX_LENGTH} />
+      <OptionField
+        name="type"
+        label={text.type}
+        options={ACCOUNT_TYPES.map((value) => ({
+          ...ACCOUNT_LOOK[value],
+          value,
+          label: common.accountTypes[value],
+        }))}
+      />
+      <RowGroup>
+        {(['closed', 'newlyOpened'] as const).map((flag) => (
+          <SwitchRow
+            key={flag}
+            title={text[flag]}
+            description={text[`${flag}Hint`]}
+            value={form.values[flag]}
+            onChange={(value) => void form.setFieldValue(flag, value)}
+          />
+        ))}
+      </RowGroup>
+      <RowGroup caption={text.coverage} footer={text.coverageHint}>
+        {account.coverage.map((range) => (
+          <ListRow key={range.from} title={format.range(range)} />
+        ))}
+        {currentBalance !== null && balanceDate !== null && (
+          <ListRow
+            title={text.balance(format.day(balanceDate))}
+            value={format.money(currentBalance, { currency })}
+          />
+        )}
+      </RowGroup>
+    </FormFrame>
+  );
+}

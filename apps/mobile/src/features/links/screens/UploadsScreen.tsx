@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { useFormat, useText } from '@/i18n';
+import { call } from '@/services/api';
+import { EmptyState, ListRow, RowGroup, Screen } from '@/shared/components';
+import type { ScreenProps } from '@/shared/routes';
+import { useList } from '@/store';
+import { ConfirmedAction } from '../components/ConfirmedAction';
+
+export function UploadsScreen({
+  navigation,
+  route,
+}: ScreenProps<'Uploads'>): ReactNode {
+  const { links, common } = useText();
+  const text = links.uploads;
+  const format = useFormat();
+  const ownIds = useList('accounts')
+    .filter(({ itemId }) => itemId === route.params.linkId)
+    .map(({ id }) => id);
+  const uploads = useList('uploads')
+    .filter(({ accountIds }) => accountIds.some((id) => ownIds.includes(id)))
+    .sort((a, b) => b.uploadedAt.localeCompare(a.uploadedAt));
+  return (
+    <Screen>
+      {uploads.length === 0 ? (
+        <EmptyState
+          icon="document-text-outline"
+          title={text.none}
+          action={{ label: common.back, onPress: navigation.goBack }}
+        />
+      ) : (
+        <RowGroup>
+          {uploads.map(({ id, fileName, period, added, uploadedAt }) => (
+            <ListRow
+              key={id}
+              icon="document-text-outline"
+              tone="blue"
+              title={fileName}
+              description={`${format.range(period)}\n${text.added(format.number(added))} · ${format.moment(uploadedAt)}`}
+              trailing={
+                <ConfirmedAction
+                  label={common.undo}
+                  title={text.undoTitle(fileName)}
+                  body={text.undoBody}
+                  confirmLabel={text.undoConfirm}
+                  doneText={text.undone}
+                  perform={() =>
+                    call('DELETE /uploads/:id', { params: { id } })
+                  }
+                />
+              }
+            />
+          ))}
+        </RowGroup>
+      )}
+    </Screen>
+  );
+}
