@@ -1,5 +1,7 @@
 const { version } = require('../../package.json');
 
+const BRAND = '#22C55E';
+
 const VARIANTS = {
   development: { name: 'Finance Habit (Dev)', id: 'app.financehabit.dev' },
   preview: { name: 'Finance Habit (Preview)', id: 'app.financehabit.preview' },
@@ -19,19 +21,34 @@ module.exports = {
   version,
   scheme: 'financehabit',
   userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
   ios: { bundleIdentifier: variant.id, supportsTablet: true },
   android: {
     package: variant.id,
+    adaptiveIcon: {
+      backgroundColor: BRAND,
+      foregroundImage: './assets/foreground.png',
+      monochromeImage: './assets/foreground.png',
+    },
     // The cache holds transactions, which must stay out of cloud backups.
     allowBackup: false,
   },
-  web: { output: 'single' },
+  web: { output: 'single', favicon: './assets/favicon.png', themeColor: BRAND },
   plugins: [
     'expo-background-task',
     'expo-font',
     'expo-localization',
-    'expo-notifications',
+    ['expo-notifications', { icon: './assets/notification.png', color: BRAND }],
     'expo-secure-store',
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 120,
+        backgroundColor: '#F8FAFC',
+        dark: { backgroundColor: '#040908' },
+      },
+    ],
     'expo-web-browser',
   ],
   experiments: { reactCompiler: true },

@@ -13,6 +13,7 @@ import { paywallScreens } from '@/features/paywall';
 import { personalityScreens } from '@/features/personality';
 import { planningScreens } from '@/features/planning';
 import { scoreScreens } from '@/features/score';
+import { settingsScreens } from '@/features/settings';
 import { transactionsScreens } from '@/features/transactions';
 import { whatifScreens } from '@/features/whatif';
 import type { ScreenTable } from '@/shared/routes';
@@ -33,6 +34,7 @@ export const SCREENS: ScreenTable = {
   ...personalityScreens,
   ...planningScreens,
   ...scoreScreens,
+  ...settingsScreens,
   ...transactionsScreens,
   ...whatifScreens,
 };

@@ -1,4 +1,4 @@
-import type { TransactionRecord } from '@finance-habit/contract';
+import type { AccountRecord, TransactionRecord } from '@finance-habit/contract';
 import type { Category } from '@finance-habit/core/ledger';
 import type { Format } from '@/i18n';
 
@@ -19,4 +19,8 @@ export function isInflow(row: TransactionRecord): boolean {
 export function rowAmount(row: TransactionRecord, format: Format): string {
   const flipped = isInflow(row) ? row.amount.slice(1) : `-${row.amount}`;
   return format.money(flipped, { currency: row.currency, signed: true });
+}
+
+export function accountName({ name, mask }: AccountRecord): string {
+  return mask && !name.includes(mask) ? `${name} •• ${mask}` : name;
 }

@@ -1,3 +1,18 @@
-export function SettingsScreen(): null {
-  return null;
+import type { ScreenTable } from '@/shared/routes';
+import { DisplayNameScreen } from './screens/DisplayNameScreen';
+
+export { SettingsScreen } from './screens/SettingsScreen';
+
+declare module '@/shared/routes' {
+  interface RouteParams {
+    DisplayName: undefined;
+  }
 }
+
+export const settingsScreens: ScreenTable = {
+  DisplayName: {
+    component: DisplayNameScreen,
+    title: (text) => text.settings.name.title,
+    modal: true,
+  },
+};

@@ -1,7 +1,2 @@
-export function WelcomeScreen(): null {
-  return null;
-}
-
-export function RecoveryCodeScreen(): null {
-  return null;
-}
+export { RecoveryCodeScreen } from './screens/RecoveryCodeScreen';
+export { WelcomeScreen } from './screens/WelcomeScreen';

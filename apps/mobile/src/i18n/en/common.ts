@@ -23,6 +23,15 @@ export const common = {
   showPassword: 'Show password',
   hidePassword: 'Hide password',
   linkFirstAccount: 'Link your first account',
+  noLinks: {
+    title: 'See where you stand',
+    body: 'Link an account or upload a statement. Your income, spending and compass appear at once, with nothing to set up.',
+  },
+  noRows: {
+    title: 'No transactions yet',
+    body: 'Your linked accounts have not sent any so far.',
+    action: 'Check linked accounts',
+  },
   queued: 'Saved on this device. It will be sent when you are back online.',
   unreachable:
     "We can't reach the server. Check your connection and try again.",

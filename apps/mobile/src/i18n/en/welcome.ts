@@ -1,1 +1,44 @@
-export const welcome = {};
+import {
+  PASSWORD_MAX_LENGTH,
+  PASSWORD_MIN_LENGTH,
+} from '@finance-habit/core/member';
+
+export const welcome = {
+  tagline: 'Stay on track, with no budget to keep.',
+  promises: {
+    compass: 'See at a glance how this month is going',
+    goals: 'Reach goals with advice from your own habits',
+    privacy: 'Your data is encrypted and never sold',
+  },
+  newHere: "I'm new here",
+  returning: 'I have an account',
+  name: 'Your name',
+  email: 'Email',
+  password: 'Password',
+  passwordHint: (length: number) =>
+    `At least ${length} characters. A few words work well.`,
+  create: 'Create account',
+  signIn: 'Sign in',
+  forgot: 'Forgot your password?',
+  unknownPair: "That email and password don't match an account.",
+  createInstead: 'Create an account with this email',
+  expired: 'Your sign-in has ended. Sign in again to carry on.',
+  problems: {
+    name: 'Tell us what to call you.',
+    email: 'Enter an address such as name@example.com.',
+    taken: 'This email already has an account. Sign in instead.',
+    password: 'Enter a password.',
+    tooShort: `Use at least ${PASSWORD_MIN_LENGTH} characters.`,
+    tooLong: `Use at most ${PASSWORD_MAX_LENGTH} characters.`,
+    guessable: 'That is easy to guess. Try a few unrelated words.',
+  },
+  recovery: {
+    title: 'Save your recovery code',
+    body: 'It is the only way back in if you forget your password, and it is shown only once.',
+    caption: 'Recovery code',
+    copy: 'Copy code',
+    copied: 'Copied',
+    advice: 'Keep it in a password manager, or on paper somewhere safe.',
+    saved: "I've saved it",
+  },
+};

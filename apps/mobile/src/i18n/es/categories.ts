@@ -12,7 +12,7 @@ export const categories: Record<Category, string> = {
   health: 'Salud',
   personal_care: 'Cuidado personal',
   housing: 'Vivienda',
-  utilities: 'Servicios',
+  utilities: 'Suministros',
   insurance: 'Seguros',
   education: 'Educación',
   childcare: 'Cuidado infantil',
@@ -24,6 +24,6 @@ export const categories: Record<Category, string> = {
   giving: 'Donaciones',
   income: 'Ingresos',
   refund: 'Reembolso',
-  transfer: 'Transferencia',
+  transfer: 'Traspaso',
   other: 'Otros',
 };

@@ -25,6 +25,15 @@ export const common: typeof source = {
   showPassword: 'Mostrar la contraseña',
   hidePassword: 'Ocultar la contraseña',
   linkFirstAccount: 'Vincula tu primera cuenta',
+  noLinks: {
+    title: 'Mira cómo vas',
+    body: 'Vincula una cuenta o sube un extracto. Tus ingresos, tus gastos y tu brújula aparecen al instante, sin configurar nada.',
+  },
+  noRows: {
+    title: 'Aún no hay movimientos',
+    body: 'Tus cuentas vinculadas todavía no han enviado ninguno.',
+    action: 'Revisar las cuentas vinculadas',
+  },
   queued: 'Guardado en este dispositivo. Se enviará cuando tengas conexión.',
   unreachable:
     'No podemos conectar con el servidor. Revisa tu conexión e inténtalo de nuevo.',

@@ -6,6 +6,7 @@ export * from './CategoryPicker';
 export * from './Chip';
 export * from './ConfirmSheet';
 export * from './EmptyState';
+export * from './FirstSteps';
 export * from './forms/ChoiceFields';
 export * from './forms/DayPicker';
 export * from './forms/FieldFrame';

@@ -1,0 +1,98 @@
+import type { TransactionRecord } from '@finance-habit/contract';
+import { addDays, type Day } from '@finance-habit/core/calendar';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useFormat, useText } from '@/i18n';
+import { AppText, TransactionRow, usePullToSync } from '@/shared/components';
+import { useToday } from '@/store';
+import { SPACE, usePalette } from '@/theme';
+
+type Item = Day | TransactionRecord;
+
+function byDay(rows: readonly TransactionRecord[]): {
+  items: Item[];
+  headings: number[];
+} {
+  const items: Item[] = [];
+  const headings: number[] = [];
+  let day = '';
+  for (const row of rows) {
+    if (row.date !== day) {
+      day = row.date;
+      headings.push(items.length);
+      items.push(day);
+    }
+    items.push(row);
+  }
+  return { items, headings };
+}
+
+function DayHeading({ day }: { day: Day }): ReactNode {
+  const { common } = useText();
+  const format = useFormat();
+  const today = useToday();
+  const { page } = usePalette();
+  const near = {
+    [today]: common.today,
+    [addDays(today, -1)]: common.yesterday,
+  };
+  return (
+    <AppText
+      variant="caption"
+      role="heading"
+      style={[styles.heading, { backgroundColor: page }]}
+    >
+      {near[day] ?? format.day(day, 'weekday')}
+    </AppText>
+  );
+}
+
+const kindOf = (item: Item): string => typeof item;
+const keyOf = (item: Item): string =>
+  typeof item === 'string' ? item : item.id;
+const renderItem = ({ item }: { item: Item }): ReactElement =>
+  typeof item === 'string' ? (
+    <DayHeading day={item} />
+  ) : (
+    <TransactionRow row={item} />
+  );
+
+interface DayListProps {
+  /** Newest first. */
+  rows: readonly TransactionRecord[];
+  header?: ReactElement;
+  /** When it changes, the list returns to its top. */
+  topKey?: string;
+}
+
+export function DayList({ rows, header, topKey }: DayListProps): ReactNode {
+  const { items, headings } = byDay(rows);
+  const list = useRef<FlashListRef<Item>>(null);
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [topKey]);
+  return (
+    <FlashList
+      {...usePullToSync()}
+      ref={list}
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={keyOf}
+      getItemType={kindOf}
+      stickyHeaderIndices={headings}
+      ListHeaderComponent={header}
+      // Rows that arrive at the top should be seen, not scrolled past.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      showsVerticalScrollIndicator={false}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingTop: 12, paddingBottom: 6 },
+  content: { paddingBottom: SPACE.lg },
+});

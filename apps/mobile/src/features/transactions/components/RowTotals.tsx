@@ -1,0 +1,57 @@
+import type { TransactionRecord } from '@finance-habit/contract';
+import type { ReactNode } from 'react';
+import { useFormat, useText } from '@/i18n';
+import { AppText, Card, Row, Stack } from '@/shared/components';
+import { useStore } from '@/store';
+import { totalsOf } from '../ledgerRows';
+
+const FLOWS = ['spend', 'income', 'refunds'] as const;
+
+interface RowsProps {
+  rows: readonly TransactionRecord[];
+}
+
+export function RowCount({ rows }: RowsProps): ReactNode {
+  const { transactions } = useText();
+  const format = useFormat();
+  const isLoading = useStore((state) => state.isLoadingRows);
+  const missingThrough = useStore((state) => state.missingThrough);
+  const facts = [
+    transactions.count(rows.length, format.number(rows.length)),
+    isLoading && transactions.loadingOlder,
+    missingThrough && transactions.missing(format.month(missingThrough)),
+  ];
+  return (
+    <AppText variant="small" aria-live="polite">
+      {facts.filter(Boolean).join(' · ')}
+    </AppText>
+  );
+}
+
+/** What the listed rows add up to, counted as everywhere else. */
+export function RowTotals({ rows }: RowsProps): ReactNode {
+  const { totals } = useText().transactions;
+  const format = useFormat();
+  const figures = totalsOf(rows).flatMap(({ currency, ...flows }) =>
+    FLOWS.filter((flow) => flows[flow] !== 0).map((flow) => ({
+      key: flow + currency,
+      label: totals[flow],
+      amount: format.money(flows[flow], { currency }),
+    })),
+  );
+  return (
+    <Card>
+      {figures.length > 0 && (
+        <Row wrap gap={0} style={{ columnGap: 28, rowGap: 12 }}>
+          {figures.map(({ key, label, amount }) => (
+            <Stack key={key} gap={2} accessible>
+              <AppText variant="caption">{label}</AppText>
+              <AppText variant="figure">{amount}</AppText>
+            </Stack>
+          ))}
+        </Row>
+      )}
+      <RowCount rows={rows} />
+    </Card>
+  );
+}

@@ -1,0 +1,114 @@
+import type { TransactionRecord } from '@finance-habit/contract';
+import {
+  addMonths,
+  monthOf,
+  monthRange,
+  trailingDays,
+  type Day,
+  type DayRange,
+} from '@finance-habit/core/calendar';
+import {
+  CATEGORIES,
+  isIncome,
+  isRefund,
+  isSpending,
+  searchFor,
+  type Category,
+  type Transaction,
+} from '@finance-habit/core/ledger';
+import type { EvidenceFilter, EvidenceParams } from '@/shared/routes';
+import { shownCategory } from '@/shared/transactions';
+import { ledgerRow } from './ledgerRows';
+
+type RowTest = (row: TransactionRecord) => boolean;
+
+export const PERIODS = ['all', 'thisMonth', 'lastMonth', 'last90'] as const;
+
+export interface ListFilters {
+  period: (typeof PERIODS)[number] | DayRange;
+  accountIds: readonly string[];
+  categories: readonly Category[];
+}
+
+export const NO_FILTERS: ListFilters = {
+  period: 'all',
+  accountIds: [],
+  categories: [],
+};
+
+export function isFiltered(filters: ListFilters): boolean {
+  const { period, accountIds, categories } = filters;
+  return period !== 'all' || accountIds.length + categories.length > 0;
+}
+
+function daysOf(period: ListFilters['period'], today: Day): Partial<DayRange> {
+  if (typeof period !== 'string') return period;
+  return {
+    all: {},
+    thisMonth: monthRange(monthOf(today)),
+    lastMonth: monthRange(addMonths(monthOf(today), -1)),
+    last90: trailingDays(today, 90),
+  }[period];
+}
+
+export function listTest(filters: ListFilters, today: Day): RowTest {
+  const { period, accountIds, categories } = filters;
+  const matches = filterTest({
+    ...daysOf(period, today),
+    ...(categories.length > 0 && { categories }),
+  });
+  return (row) =>
+    matches(row) &&
+    (accountIds.length === 0 || accountIds.includes(row.accountId));
+}
+
+/** Finds a merchant, the bank's text, a category's name or the start of an amount. */
+export function searchTest(
+  search: string,
+  categoryNames: Record<Category, string>,
+): RowTest {
+  const wanted = search.trim();
+  if (wanted === '') return () => true;
+  const holdsWords = searchFor(wanted);
+  const named = CATEGORIES.filter((category) =>
+    holdsWords({ description: categoryNames[category], merchantName: null }),
+  );
+  const digits = /^\d[\d.,]*$/.test(wanted)
+    ? wanted.replace(/[.,](?=\d{3})/g, '').replace(',', '.')
+    : null;
+  return (row) =>
+    holdsWords(row) ||
+    named.includes(shownCategory(row)) ||
+    (digits !== null && row.amount.replace('-', '').startsWith(digits));
+}
+
+const FLOW_TESTS: Record<
+  NonNullable<EvidenceFilter['flow']>,
+  (row: Transaction) => boolean
+> = {
+  spending: isSpending,
+  income: isIncome,
+  refunds: isRefund,
+  counted: (row) => isSpending(row) || isIncome(row) || isRefund(row),
+};
+
+function filterTest(filter: EvidenceFilter): RowTest {
+  const { from, to, categories, merchantKey, accountId, currency, flow } =
+    filter;
+  const leftOut = new Set(filter.withoutIds);
+  return (row) =>
+    (!from || row.date >= from) &&
+    (!to || row.date <= to) &&
+    (!categories || categories.includes(shownCategory(row))) &&
+    (merchantKey === undefined || row.merchantKey === merchantKey) &&
+    (!accountId || row.accountId === accountId) &&
+    (!currency || row.currency === currency) &&
+    (!flow || FLOW_TESTS[flow](ledgerRow(row))) &&
+    !leftOut.has(row.id);
+}
+
+export function evidenceTest(params: EvidenceParams): RowTest {
+  if ('filter' in params) return filterTest(params.filter);
+  const ids = new Set(params.ids);
+  return (row) => ids.has(row.id);
+}

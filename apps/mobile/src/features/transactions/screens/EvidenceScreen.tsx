@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { useFormat, useText } from '@/i18n';
+import {
+  AppText,
+  EmptyState,
+  Screen,
+  Skeleton,
+  Stack,
+} from '@/shared/components';
+import type { ScreenProps } from '@/shared/routes';
+import { useList, useStore } from '@/store';
+import { DayList } from '../components/DayList';
+import { RowTotals } from '../components/RowTotals';
+import { evidenceTest } from '../filters';
+
+/** The transactions behind a figure. */
+export function EvidenceScreen({
+  route: { params },
+  navigation,
+}: ScreenProps<'Evidence'>): ReactNode {
+  const { transactions, common } = useText();
+  const format = useFormat();
+  const rows = useList('transactions').filter(evidenceTest(params));
+  const isLoading = useStore((state) => state.isLoadingRows);
+  const isPartial = useStore((state) => state.missingThrough !== null);
+  const { from, to } = 'filter' in params ? params.filter : {};
+
+  if (rows.length === 0) {
+    const { title, gone, offline } = transactions.noEvidence;
+    return (
+      <Screen>
+        {isLoading ? (
+          <Skeleton />
+        ) : (
+          <EmptyState
+            icon="receipt-outline"
+            title={title}
+            body={isPartial ? offline : (params.note ?? gone)}
+            action={{ label: common.back, onPress: navigation.goBack }}
+          />
+        )}
+      </Screen>
+    );
+  }
+  return (
+    <Screen scroll={false}>
+      <DayList
+        rows={rows}
+        header={
+          <Stack gap={12}>
+            {!!params.note && (
+              <AppText color="secondary">{params.note}</AppText>
+            )}
+            {!!from && !!to && (
+              <AppText variant="caption">{format.range({ from, to })}</AppText>
+            )}
+            <RowTotals rows={rows} />
+          </Stack>
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,113 @@
+import type { Category } from '@finance-habit/core/ledger';
+import { useState, type ReactNode } from 'react';
+import { useFormat, useText } from '@/i18n';
+import {
+  AppText,
+  Card,
+  CategoryPicker,
+  Chip,
+  ChipRow,
+  EmptyState,
+  ListRow,
+  Screen,
+  showToast,
+} from '@/shared/components';
+import type { ScreenProps } from '@/shared/routes';
+import { useList } from '@/store';
+import { CATEGORY_LOOK } from '@/theme';
+import { FOR_OUTFLOWS } from '../components/CategoryChooser';
+import { recategorise, undoMerchantCategory } from '../edits';
+import { unsortedMerchants, type UnsortedMerchant } from '../ledgerRows';
+
+/** The next ones move up as these are sorted. */
+const MERCHANTS_SHOWN = 8;
+const LIKELY: readonly Category[] = [
+  'shopping',
+  'dining',
+  'groceries',
+  'housing',
+  'utilities',
+  'transport',
+  'people',
+];
+
+export function ReviewScreen({
+  navigation,
+}: ScreenProps<'ReviewMerchants'>): ReactNode {
+  const { transactions, categories, common } = useText();
+  const { review } = transactions;
+  const format = useFormat();
+  const merchants = unsortedMerchants(useList('transactions'));
+  const [picking, setPicking] = useState<UnsortedMerchant | null>(null);
+  const [isOpen, setIsOpen] = useState(false);
+
+  function sort({ name, latest }: UnsortedMerchant, category: Category): void {
+    recategorise(latest, category, true);
+    showToast(review.sorted(name, categories[category]), {
+      label: common.undo,
+      onPress: () => undoMerchantCategory(latest, category),
+    });
+  }
+
+  return (
+    <Screen>
+      {merchants.length === 0 ? (
+        <EmptyState
+          icon="checkmark-done"
+          tone="green"
+          {...review.finished}
+          action={{ label: common.done, onPress: navigation.goBack }}
+        />
+      ) : (
+        <AppText color="secondary">{review.intro(merchants.length)}</AppText>
+      )}
+      {merchants.slice(0, MERCHANTS_SHOWN).map((merchant) => {
+        const { name, count, spent } = merchant;
+        const { merchantKey, currency } = merchant.latest;
+        return (
+          <Card key={merchantKey} style={{ gap: 0, paddingVertical: 8 }}>
+            <ListRow
+              bare
+              title={name}
+              description={transactions.count(count, format.number(count))}
+              value={format.money(spent, { currency })}
+              onPress={() =>
+                navigation.push('Evidence', {
+                  title: name,
+                  filter: { merchantKey },
+                })
+              }
+            />
+            <ChipRow>
+              <Chip
+                dropdown
+                tone="green"
+                label={review.all}
+                onPress={() => {
+                  setPicking(merchant);
+                  setIsOpen(true);
+                }}
+              />
+              {LIKELY.map((category) => (
+                <Chip
+                  key={category}
+                  icon={CATEGORY_LOOK[category].icon}
+                  label={categories[category]}
+                  onPress={() => sort(merchant, category)}
+                />
+              ))}
+            </ChipRow>
+          </Card>
+        );
+      })}
+      <CategoryPicker
+        visible={isOpen}
+        title={picking?.name}
+        categories={FOR_OUTFLOWS.filter((category) => category !== 'other')}
+        selected={null}
+        onSelect={(category) => picking && sort(picking, category)}
+        onClose={() => setIsOpen(false)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,96 @@
+import type { ReactNode } from 'react';
+import { useText } from '@/i18n';
+import {
+  Banner,
+  EmptyState,
+  ListRow,
+  RowGroup,
+  Screen,
+  Skeleton,
+  SwitchRow,
+} from '@/shared/components';
+import type { ScreenProps } from '@/shared/routes';
+import { accountName, rowName } from '@/shared/transactions';
+import { useRecord, useStore } from '@/store';
+import { CategoryChooser } from '../components/CategoryChooser';
+import { OtherLeg, RefundPair } from '../components/RelatedRows';
+import { RowSummary } from '../components/RowSummary';
+import { markRow } from '../edits';
+
+export function TransactionScreen({
+  route,
+  navigation,
+}: ScreenProps<'Transaction'>): ReactNode {
+  const { transactions, common } = useText();
+  const { detail } = transactions;
+  const row = useRecord('transactions', route.params.id);
+  const account = useRecord('accounts', row?.accountId);
+  const isLoading = useStore((state) => state.isLoadingRows);
+
+  if (!row) {
+    return (
+      <Screen>
+        {isLoading ? (
+          <Skeleton />
+        ) : (
+          <EmptyState
+            icon="receipt-outline"
+            {...detail.gone}
+            action={{ label: common.back, onPress: navigation.goBack }}
+          />
+        )}
+      </Screen>
+    );
+  }
+  const { id, merchantKey } = row;
+  return (
+    <Screen>
+      <RowSummary row={row} />
+      {row.unusual && (
+        <Banner
+          tone="amber"
+          title={common.row.unusual}
+          body={detail.unusual[row.unusual]}
+        />
+      )}
+      <RowGroup>
+        <CategoryChooser row={row} />
+        <SwitchRow
+          icon="swap-horizontal"
+          tone="blue"
+          title={detail.transfer}
+          description={detail.transferHint}
+          value={row.isTransfer}
+          onChange={(isTransfer) => markRow(id, { isTransfer })}
+        />
+        <SwitchRow
+          icon="eye-off-outline"
+          tone="neutral"
+          title={detail.exclude}
+          description={detail.excludeHint}
+          value={row.excluded}
+          onChange={(excluded) => markRow(id, { excluded })}
+        />
+      </RowGroup>
+      <RefundPair row={row} />
+      <OtherLeg row={row} />
+      <RowGroup>
+        {account && (
+          <ListRow title={detail.account} description={accountName(account)} />
+        )}
+        <ListRow title={detail.bankText} description={row.description} />
+        {merchantKey !== '' && (
+          <ListRow
+            title={detail.allAt(rowName(row))}
+            onPress={() =>
+              navigation.push('Evidence', {
+                title: rowName(row),
+                filter: { merchantKey },
+              })
+            }
+          />
+        )}
+      </RowGroup>
+    </Screen>
+  );
+}

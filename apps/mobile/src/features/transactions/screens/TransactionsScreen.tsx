@@ -1,0 +1,106 @@
+import type { TransactionRecord } from '@finance-habit/contract';
+import { useDeferredValue, useState, type ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { useText } from '@/i18n';
+import {
+  EmptyState,
+  FirstSync,
+  LinkPrompt,
+  Row,
+  Screen,
+  SearchField,
+  Stack,
+} from '@/shared/components';
+import { useIsLoaded, useList, useToday } from '@/store';
+import { SPACE } from '@/theme';
+import { DayList } from '../components/DayList';
+import { Filters } from '../components/Filters';
+import { ReviewPrompt } from '../components/ReviewPrompt';
+import { RowCount, RowTotals } from '../components/RowTotals';
+import {
+  isFiltered,
+  listTest,
+  NO_FILTERS,
+  searchTest,
+  type ListFilters,
+} from '../filters';
+
+export function TransactionsScreen(): ReactNode {
+  const { transactions } = useText();
+  const rows = useList('transactions');
+  const isLoaded = useIsLoaded();
+  const [search, setSearch] = useState('');
+  const [filters, setFilters] = useState(NO_FILTERS);
+  // Typing stays instant while the list catches up.
+  const settledSearch = useDeferredValue(search);
+
+  if (rows.length === 0) {
+    return <Screen>{isLoaded ? <LinkPrompt /> : <FirstSync />}</Screen>;
+  }
+  return (
+    <Screen scroll={false} gap={SPACE.xs}>
+      <SearchField
+        label={transactions.search}
+        value={search}
+        onChange={setSearch}
+      />
+      <Stack gap={0}>
+        <Filters filters={filters} onChange={setFilters} />
+      </Stack>
+      <Results
+        rows={rows}
+        search={settledSearch}
+        filters={filters}
+        onClear={() => {
+          setSearch('');
+          setFilters(NO_FILTERS);
+        }}
+      />
+    </Screen>
+  );
+}
+
+interface ResultsProps {
+  rows: readonly TransactionRecord[];
+  search: string;
+  filters: ListFilters;
+  onClear: () => void;
+}
+
+function Results({ rows, search, filters, onClear }: ResultsProps): ReactNode {
+  const { transactions, categories } = useText();
+  const today = useToday();
+  const found = rows
+    .filter(listTest(filters, today))
+    .filter(searchTest(search, categories));
+
+  if (found.length === 0) {
+    const { title, body, clear } = transactions.noResults;
+    return (
+      <ScrollView keyboardShouldPersistTaps="handled">
+        <EmptyState
+          icon="search-outline"
+          title={title}
+          body={body}
+          action={{ label: clear, onPress: onClear }}
+        />
+      </ScrollView>
+    );
+  }
+  const header =
+    search.trim() || isFiltered(filters) ? (
+      <RowTotals rows={found} />
+    ) : (
+      <Row spread wrap>
+        <RowCount rows={rows} />
+        <ReviewPrompt rows={rows} />
+      </Row>
+    );
+  return (
+    <DayList
+      topKey={JSON.stringify([search, filters])}
+      rows={found}
+      header={header}
+    />
+  );
+}
