@@ -1,0 +1,43 @@
+/** One value for each position of a chart. Null leaves a gap. */
+export type Values = readonly (number | null)[];
+
+/** Turns positions and values into points on the screen. */
+export interface Plot {
+  x: (index: number) => number;
+  y: (value: number) => number;
+  /** The distance between two positions. */
+  step: number;
+  /** The `y` that bars and areas grow from. */
+  base: number;
+}
+
+const ROUND_STEPS = [1, 2, 2.5, 5, 10];
+const MOST_INTERVALS = 4;
+
+/** Round values, evenly spaced, that enclose `lowest` and `highest`. */
+export function ticksAround(lowest: number, highest: number): number[] {
+  const least = Math.max(1, (highest - lowest) / MOST_INTERVALS);
+  const magnitude = 10 ** Math.floor(Math.log10(least));
+  const step = ROUND_STEPS.map((round) => round * magnitude).find(
+    (round) => round >= least && Number.isInteger(round),
+  ) as number;
+  const first = Math.floor(lowest / step);
+  const last = Math.max(first + 1, Math.ceil(highest / step));
+  return Array.from({ length: last - first + 1 }, (_, n) => (first + n) * step);
+}
+
+/** At most `most` positions out of `count`, evenly spaced from the first. */
+export function labelledIndexes(count: number, most: number): number[] {
+  const every = Math.ceil(count / Math.max(1, most));
+  return Array.from({ length: Math.ceil(count / every) }, (_, n) => n * every);
+}
+
+/** Each unbroken run of `values`, as "x,y" points. */
+export function runsOf(values: Values, { x, y }: Plot): string[][] {
+  const runs: string[][] = [[]];
+  values.forEach((value, index) => {
+    if (value === null) runs.push([]);
+    else runs[runs.length - 1]?.push(`${x(index)},${y(value)}`);
+  });
+  return runs.filter((run) => run.length > 0);
+}
