@@ -83,4 +83,5 @@ export const compassDetail = z.object({
   groups: z.array(
     z.object({ kind: z.enum(GROUP_KINDS), currency, amount, transactionIds }),
   ),
+  omittedIds: transactionIds,
 });

@@ -40,9 +40,9 @@ export function countedAccounts(history: History): CountedAccount[] {
   const isAhead = (account: Account): boolean =>
     asOf !== null && (coveredThrough(account) ?? asOf) > asOf;
   const partOf = (account: Account): CountedAccount['part'] => {
-    if (isAmong(omittedAccounts, account)) return 'omitted';
+    if (isAmong(omittedAccounts, account.id)) return 'omitted';
     const holdsBack =
-      isAmong(activeAccounts, account) &&
+      isAmong(activeAccounts, account.id) &&
       !account.closed &&
       !isAhead(account) &&
       activeAccounts.some(isAhead);
@@ -56,7 +56,14 @@ export function countedAccounts(history: History): CountedAccount[] {
   }));
 }
 
-function isAmong(accounts: readonly Account[], { id }: Account): boolean {
+export function omittedRows(known: History): Transaction[] {
+  if (known.omittedAccounts.length === 0) return [];
+  return known.transactions.filter(
+    (row) => isSpending(row) && isAmong(known.omittedAccounts, row.accountId),
+  );
+}
+
+function isAmong(accounts: readonly Account[], id: string): boolean {
   return accounts.some((account) => account.id === id);
 }
 

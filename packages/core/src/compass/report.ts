@@ -5,6 +5,7 @@ import type { SeriesDecision } from '../recurring';
 import { breakdownOf, shorten, type Contribution } from './breakdown';
 import {
   countedAccounts,
+  omittedRows,
   rowGroups,
   type CountedAccount,
   type RowGroup,
@@ -55,6 +56,8 @@ export interface CompassReport {
   accuracy: Accuracy | null;
   accounts: CountedAccount[];
   groups: RowGroup[];
+  /** Spending on omitted accounts, which a list of the compass's rows must leave out. */
+  omittedIds: string[];
 }
 
 export interface ReportRequest {
@@ -81,6 +84,7 @@ export function compassReport(request: ReportRequest): CompassReport {
     accuracy: accuracyOf(monthEnds),
     accounts: countedAccounts(history),
     groups: rowGroups(reading.known, ledgerRows, day),
+    omittedIds: omittedRows(reading.known).map(({ id }) => id),
   };
 }
 

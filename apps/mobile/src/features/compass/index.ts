@@ -1,7 +1,20 @@
+import type { Day } from '@finance-habit/core/calendar';
+import { currentFormat } from '@/i18n';
 import type { ScreenTable } from '@/shared/routes';
+import { CompassDayScreen, CompassScreen } from './screens/CompassScreen';
 
-export const compassScreens: ScreenTable = {};
+export { CompassCard } from './components/CompassCard';
 
-export function CompassCard(): null {
-  return null;
+declare module '@/shared/routes' {
+  interface RouteParams {
+    CompassDay: { day: Day };
+  }
 }
+
+export const compassScreens: ScreenTable = {
+  Compass: { component: CompassScreen, title: (text) => text.compass.title },
+  CompassDay: {
+    component: CompassDayScreen,
+    title: (_, { day }) => currentFormat().day(day, 'long'),
+  },
+};

@@ -1,0 +1,154 @@
+import { dayOfMonth } from '@finance-habit/core/calendar';
+import type { ReactNode } from 'react';
+import { useFormat, useText } from '@/i18n';
+import {
+  Chart,
+  ChartBand,
+  ChartDot,
+  ChartLegend,
+  ChartLine,
+  type LegendItem,
+  type Values,
+} from '@/shared/charts';
+import { AppText, Card, SectionTitle, Stack } from '@/shared/components';
+import type { ReportProps } from '../evidence';
+import { lookOf } from '../look';
+import { Figures, type Figure } from './Figures';
+
+type Line = 'spent' | 'expected' | 'usual' | 'likely' | 'low' | 'high';
+
+export function MonthChart({ report }: ReportProps): ReactNode {
+  const { compass: words } = useText();
+  const text = words.chart;
+  const format = useFormat();
+  const { compass, chart, explanation } = report;
+  const bills = explanation?.bills ?? [];
+  const now = dayOfMonth(compass.date) - 1;
+  const { tone: dialTone } = lookOf(compass);
+  const tone = dialTone === 'neutral' ? 'blue' : dialTone;
+  const money = (amount: string): string =>
+    format.money(amount, { rounded: true });
+
+  const valuesOf = (line: Line): Values =>
+    chart.map((day) => (day[line] === null ? null : Number(day[line])));
+  // The outlook's lines start from today's total, so that they join it.
+  const ahead = (line: Line): Values =>
+    valuesOf(line).map((value, index) =>
+      index === now && chart[now + 1]?.[line] ? Number(compass.spent) : value,
+    );
+  const [spent, expected, usual] = [
+    valuesOf('spent'),
+    valuesOf('expected'),
+    valuesOf('usual'),
+  ];
+  const [likely, low, high] = [ahead('likely'), ahead('low'), ahead('high')];
+
+  const figuresOn = (index: number): Figure[] =>
+    (
+      [
+        [words.spent, 'spent'],
+        [text.likely, 'likely'],
+        [words.expected, 'expected'],
+        [text.usual, 'usual'],
+      ] as const
+    ).flatMap(([label, line]) => {
+      const amount = chart[index]?.[line];
+      return amount ? { label, value: money(amount) } : [];
+    });
+  const notesOn = (index: number): string[] => {
+    const day = chart[index];
+    return [
+      ...bills
+        .filter(({ date }) => date === day?.date)
+        .map(
+          ({ name, amount, paid }) =>
+            `${paid ? text.billPaid : text.billDue}: ${name}, ${money(amount)}`,
+        ),
+      ...(day?.low && day.high
+        ? [`${text.range}: ${text.between(money(day.low), money(day.high))}`]
+        : []),
+    ];
+  };
+  const dateOf = (index: number): string =>
+    format.day(chart[index]?.date ?? compass.date, 'weekday');
+
+  const isDrawn = (values: Values): boolean => values.some((v) => v !== null);
+  const legend: (LegendItem & { shown: boolean })[] = [
+    { label: words.spent, tone, mark: 'solid', shown: true },
+    { label: text.likely, tone, mark: 'dashed', shown: isDrawn(likely) },
+    { label: text.range, tone, mark: 'band', shown: isDrawn(high) },
+    {
+      label: words.expected,
+      tone: 'neutral',
+      mark: 'thin',
+      shown: isDrawn(expected),
+    },
+    {
+      label: text.usual,
+      tone: 'neutral',
+      mark: 'dotted',
+      shown: isDrawn(usual),
+    },
+    {
+      label: text.billPaid,
+      tone: 'indigo',
+      mark: 'dot',
+      shown: bills.some((b) => b.paid),
+    },
+    {
+      label: text.billDue,
+      tone: 'indigo',
+      mark: 'ring',
+      shown: bills.some((b) => !b.paid),
+    },
+  ];
+
+  return (
+    <Card>
+      <SectionTitle title={text.title} />
+      <Chart
+        label={text.title}
+        xLabels={chart.map((_, index) => format.number(index + 1))}
+        yLabel={(value) => money(String(value))}
+        series={[spent, expected, usual, high]}
+        initial={now}
+        height={220}
+        describe={(index) =>
+          [
+            dateOf(index),
+            ...figuresOn(index).map(({ label, value }) => `${label}: ${value}`),
+            ...notesOn(index),
+          ].join('. ')
+        }
+        readout={(index) => (
+          <Stack aria-hidden gap={4} style={{ minHeight: 86 }}>
+            <AppText variant="label">{dateOf(index)}</AppText>
+            <Figures figures={figuresOn(index)} />
+            <AppText variant="small" numberOfLines={1}>
+              {notesOn(index).join(' · ') || text.hint}
+            </AppText>
+          </Stack>
+        )}
+      >
+        <ChartBand low={low} high={high} tone={tone} />
+        <ChartLine values={expected} tone="neutral" stroke="thin" />
+        <ChartLine values={usual} tone="neutral" stroke="dotted" />
+        <ChartLine values={likely} tone={tone} stroke="dashed" tracked />
+        <ChartLine values={spent} tone={tone} tracked />
+        {bills.map(({ date, paid }, key) => {
+          const index = dayOfMonth(date) - 1;
+          const value = spent[index] ?? likely[index] ?? 0;
+          return (
+            <ChartDot
+              key={key}
+              {...{ index, value }}
+              tone="indigo"
+              hollow={!paid}
+            />
+          );
+        })}
+      </Chart>
+      <ChartLegend items={legend.filter(({ shown }) => shown)} />
+    </Card>
+  );
+}

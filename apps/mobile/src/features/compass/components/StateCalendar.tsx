@@ -1,0 +1,158 @@
+import type { SnapshotRecord } from '@finance-habit/contract';
+import {
+  dayOfMonth,
+  eachDay,
+  monthRange,
+  weekdayOf,
+  type Day,
+  type Month,
+} from '@finance-habit/core/calendar';
+import { COMPASS_STATES } from '@finance-habit/core/compass';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useFormat, useText } from '@/i18n';
+import {
+  AppText,
+  Card,
+  Icon,
+  IconButton,
+  Pill,
+  Row,
+  SectionTitle,
+  Tappable,
+} from '@/shared/components';
+import { useNavigator } from '@/shared/routes';
+import { useList } from '@/store';
+import { RADIUS, SPACE, usePalette } from '@/theme';
+import { CALM_LOOK, lookOf, spokenRating, STATE_LOOK } from '../look';
+
+const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
+
+export function StateCalendar({ opening }: { opening: Month }): ReactNode {
+  const { compass: words } = useText();
+  const format = useFormat();
+  const months = useList('compassMonths');
+  const [month, setMonth] = useState(opening);
+  if (!months.some(({ snapshots }) => snapshots.some((day) => day.state))) {
+    return null;
+  }
+  const ids = months.map(({ id }) => id).sort();
+  const earlier = ids.filter((id) => id < month).pop();
+  const later = ids.find((id) => id > month);
+  const snapshots = months.find(({ id }) => id === month)?.snapshots ?? [];
+  const range = monthRange(month);
+
+  return (
+    <Card>
+      <SectionTitle title={words.calendar.title} />
+      <Row spread style={styles.pager}>
+        <IconButton
+          icon="chevron-back"
+          label={words.calendar.earlier}
+          disabled={!earlier}
+          onPress={() => setMonth(earlier ?? month)}
+        />
+        <AppText variant="label" aria-live="polite">
+          {format.month(month, 'full')}
+        </AppText>
+        <IconButton
+          icon="chevron-forward"
+          label={words.calendar.later}
+          disabled={!later}
+          onPress={() => setMonth(later ?? month)}
+        />
+      </Row>
+      <View style={styles.grid}>
+        {WEEKDAYS.map((index) => (
+          <AppText
+            key={index}
+            variant="tag"
+            color="hint"
+            centered
+            aria-hidden
+            style={styles.cell}
+          >
+            {format.weekday(index, 'narrow')}
+          </AppText>
+        ))}
+        {WEEKDAYS.slice(0, weekdayOf(range.from)).map((index) => (
+          <View key={index} style={styles.cell} />
+        ))}
+        {eachDay(range).map((day) => (
+          <DayCell
+            key={day}
+            day={day}
+            snapshot={snapshots.find(({ date }) => date === day)}
+          />
+        ))}
+      </View>
+      <Row wrap gap={6} aria-hidden>
+        {COMPASS_STATES.map((state) => (
+          <Pill
+            key={state}
+            label={words.states[state]}
+            {...STATE_LOOK[state]}
+          />
+        ))}
+        <Pill label={words.calm} {...CALM_LOOK} />
+      </Row>
+    </Card>
+  );
+}
+
+interface DayCellProps {
+  day: Day;
+  snapshot: SnapshotRecord | undefined;
+}
+
+function DayCell({ day, snapshot }: DayCellProps): ReactNode {
+  const text = useText();
+  const format = useFormat();
+  const navigator = useNavigator();
+  const { tones } = usePalette();
+  const look = snapshot?.state ? lookOf(snapshot) : null;
+  const number = (
+    <AppText
+      variant="tag"
+      color={look?.tone ?? 'hint'}
+      maxFontSizeMultiplier={1.4}
+    >
+      {dayOfMonth(day)}
+    </AppText>
+  );
+  if (!snapshot || !look) {
+    return (
+      <View aria-hidden style={styles.cell}>
+        <View style={styles.day}>{number}</View>
+      </View>
+    );
+  }
+  const { wash, ink } = tones[look.tone];
+  return (
+    <Tappable
+      label={[
+        format.day(day, 'long'),
+        ...spokenRating(snapshot, text, format),
+      ].join('. ')}
+      onPress={() => navigator.push('CompassDay', { day })}
+      style={styles.cell}
+    >
+      <View style={[styles.day, { backgroundColor: wash }]}>
+        {number}
+        <Icon name={look.icon} size={13} color={ink} />
+      </View>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  pager: { marginVertical: -SPACE.sm, marginHorizontal: -12 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -SPACE.sm },
+  cell: { width: '14.28%', minWidth: 0, padding: 2 },
+  day: {
+    minHeight: 42,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.field,
+  },
+});
