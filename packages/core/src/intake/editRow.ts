@@ -1,7 +1,7 @@
 import type { Category } from '../ledger';
 import { chosenAsTransfer } from './choices';
 import type { Ledger, LedgerRow } from './ledger';
-import { settle } from './settle';
+import { settleAround } from './settle';
 
 export interface RowEdit {
   /** Null goes back to the category that was found. */
@@ -28,12 +28,15 @@ export function editRow(
 
   const { userCategory, alwaysForMerchant } = edit;
   if (alwaysForMerchant && userCategory !== undefined && row.merchantKey) {
-    return settle(withRule(next, row, userCategory));
+    const merchant = rows.filter((one) => one.merchantKey === row.merchantKey);
+    return settleAround(withRule(next, row, userCategory), merchant);
   }
   // Most edits leave every transfer as it was, and need not look at another row.
   const was = chosenAsTransfer(before, ledger.merchantRules);
   const is = chosenAsTransfer(row, ledger.merchantRules);
-  return was === is || (is === false && !row.isTransfer) ? next : settle(next);
+  return was === is || (is === false && !row.isTransfer)
+    ? next
+    : settleAround(next, [row]);
 }
 
 // Members mostly edit recent rows.

@@ -10,7 +10,7 @@ import { readAlike } from './duplicates';
 import type { LedgerRow } from './ledger';
 import type { Matching } from './matching';
 
-const POSTS_WITHIN_DAYS = 7;
+export const POSTS_WITHIN_DAYS = 7;
 const MAX_TIP_PERCENT = 30;
 
 const isPending = (row: LedgerRow): boolean => row.pending;

@@ -1,4 +1,5 @@
 import {
+  addDays,
   coversDay,
   laterDay,
   overlapOf,
@@ -7,7 +8,13 @@ import {
 } from '../calendar';
 import type { Account } from '../ledger';
 import { matchIdentical, matchReworded } from './duplicates';
-import { hasLapsed, isWithdrawn, matchHolds, settleHold } from './holds';
+import {
+  hasLapsed,
+  isWithdrawn,
+  matchHolds,
+  POSTS_WITHIN_DAYS,
+  settleHold,
+} from './holds';
 import { bankDate, type LedgerRow } from './ledger';
 import { Matching } from './matching';
 import { coverageOf, spanOf } from './period';
@@ -37,7 +44,7 @@ export function mergeRows(
   const lastKnown = known.map(bankDate).reduce(laterDay, '');
   for (const row of rows) if (row.pending) row.listedThrough = span.to;
 
-  const matching = new Matching(known, rows);
+  const matching = new Matching(withinReach(known, span), rows);
   matchIdentical(matching);
   matchReworded(matching, {
     known: overlapOf(account.coverage, [{ from: '', to: lastKnown }]),
@@ -68,6 +75,15 @@ export function mergeRows(
     (row) => !row.pending || !isStale(row),
   );
   return { kept, added, posted };
+}
+
+// A day's feed must not cost a search of every year before it.
+function withinReach(known: readonly LedgerRow[], span: DayRange): LedgerRow[] {
+  const from = addDays(span.from, -POSTS_WITHIN_DAYS);
+  const to = addDays(span.to, POSTS_WITHIN_DAYS);
+  return known.filter(
+    (row) => row.pending || (bankDate(row) >= from && row.date <= to),
+  );
 }
 
 function seenAgain(

@@ -47,6 +47,38 @@ export function settle(ledger: Ledger): Ledger {
   return { ...ledger, rows };
 }
 
+/** As `settle`, after a change to `touched` alone. Legs have equal amounts, so few other rows can change. */
+export function settleAround(
+  ledger: Ledger,
+  touched: readonly LedgerRow[],
+): Ledger {
+  const amounts = new Set(touched.map((row) => Math.abs(row.amount)));
+  const affected = ledger.rows.filter((row) =>
+    amounts.has(Math.abs(row.amount)),
+  );
+  // One card payment's pair decides about later payments of any amount.
+  if (affected.some((row) => row.trait === 'cardPayment'))
+    return settle(ledger);
+
+  // An inflow is told from a refund by its merchant's purchases.
+  const payers = new Set(
+    affected.filter((row) => row.amount < 0).map((row) => row.merchantKey),
+  );
+  const places: number[] = [];
+  const scope = ledger.rows.filter((row, place) => {
+    const matters =
+      amounts.has(Math.abs(row.amount)) ||
+      (payers.size > 0 && payers.has(row.merchantKey));
+    if (matters) places.push(place);
+    return matters;
+  });
+  const rows = ledger.rows.slice();
+  for (const [at, row] of settle({ ...ledger, rows: scope }).rows.entries()) {
+    if (amounts.has(Math.abs(row.amount))) rows[places[at] as number] = row;
+  }
+  return { ...ledger, rows };
+}
+
 function ownCategory(row: LedgerRow, givesBack: boolean): Category {
   if (row.found !== 'transfer' && row.found !== 'other') return row.found;
   if (row.amount >= 0) return 'other';

@@ -27,14 +27,15 @@ const CARD_PAID: Verdict = { category: 'transfer', trait: 'cardPayment' };
 const PAYS_CARD: Verdict = { category: 'debt', trait: 'cardPayment' };
 
 export function classifyOutflow(evidence: Evidence): Verdict {
-  const { cues, filed, kind, brand, accountType } = evidence;
+  const { cues, filed, kind, brand, payee, accountType } = evidence;
   if (cues.includes('fee') && (!filed || filed === 'fees')) {
     // A landlord's "service charge" and a gym's "monthly fee" are not the bank's.
     const isOwnFee =
       kind && /^(housing|health|education|childcare)$/.test(kind);
     if (!isOwnFee) return plain('fees');
   }
-  if (cues.includes('interest') && !filed && (!kind || kind === 'card')) {
+  const isCharge = cues.includes('interest') || /^fees?$/.test(lastWord(payee));
+  if (isCharge && !filed && (!kind || kind === 'card')) {
     return plain('fees');
   }
   if (accountType !== 'credit' && paysCard(evidence)) return PAYS_CARD;
@@ -55,21 +56,26 @@ export function classifyInflow(evidence: Evidence): Verdict {
   const has = (cue: Cue): boolean => cues.includes(cue);
   if (filed === 'income' || filed === 'refund') return plain(filed);
   if (has('pay') && accountType !== 'credit') return plain('income');
-  if (has('refund') || has('fee')) return plain('refund');
+  if (has('refund')) return plain('refund');
   if (has('interest')) return plain('income');
-  const isPayment = has('payment') || has('transfer') || has('ownAccount');
+  const isPayment =
+    has('payment') ||
+    has('transfer') ||
+    has('ownAccount') ||
+    has('fromOwnAccount');
   if (
     has('thanks') ||
     filed === 'card' ||
     (accountType === 'credit' &&
       (isPayment || has('creditCard')) &&
-      !brand &&
+      (!brand || kind === 'card') &&
       !has('purchase'))
   ) {
     return CARD_PAID;
   }
   const move = ownMove(evidence);
   if (move) return move;
+  if (has('fromOwnAccount')) return plain('transfer');
   if (has('loan')) return { category: 'debt', trait: 'loan' };
   const isPerson = (filed ?? kind) === 'people';
   if (!isPerson && !has('cash') && (filed || has('purchase'))) {
@@ -95,13 +101,16 @@ function paysCard({ cues, filed, kind, payee }: Evidence): boolean {
   if (kind === 'card') return true;
   if (cues.includes('purchase')) return false;
   if (cues.includes('creditCard')) return !kind || cues.includes('payment');
-  const last = payee.tokens[payee.to - 1]?.word ?? '';
-  const isNamedCard = payee.to > payee.from && CARD_WORDS.has(last);
+  const isNamedCard = CARD_WORDS.has(lastWord(payee));
   return (
     !kind &&
     isNamedCard &&
     (cues.includes('payment') || cues.includes('transfer'))
   );
+}
+
+function lastWord({ tokens, from, to }: Payee): string {
+  return to > from ? (tokens[to - 1]?.word ?? '') : '';
 }
 
 function ownMove(evidence: Evidence): Verdict | null {

@@ -21,7 +21,15 @@ export interface FileHints {
 export function readHints(category: string, type: string): FileHints {
   const tokens = tokensOf(type);
   const coded = rowTypes.whole(tokens);
-  const cues = coded ? [coded] : cueBook.meaningsIn(tokens);
+  // A "Type" column that says "Savings" or "Credit card" describes the account, not the row.
+  const isAccountType = /^(saving|creditCard)$/.test(
+    cueBook.whole(tokens) ?? '',
+  );
+  const cues = coded
+    ? [coded]
+    : isAccountType
+      ? []
+      : cueBook.meaningsIn(tokens);
   // Many banks file payments to other people under "Transfers" too.
   if (/^\W*transfer/i.test(category)) cues.push('transfer');
   return { kind: kindOfCode(category) ?? kindOfLabel(category), cues };
@@ -39,6 +47,7 @@ function kindOfCode(text: string): Kind | undefined {
 
 // In "Auto:Fuel" or "Merchandise & Supplies-Groceries", the last part says most.
 function kindOfLabel(label: string): Kind | undefined {
+  if (/\bincome\b(?! tax)/i.test(label)) return 'income';
   for (const part of label.split(/[:>|-]/).reverse()) {
     const tokens = tokensOf(part);
     const id = tokens.map(({ word }) => word).join('_');

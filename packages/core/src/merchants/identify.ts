@@ -3,7 +3,7 @@ import { openBrand } from './openBrands';
 import { hiddenBrand, leadingBrand, type Brand } from './ownBrands';
 import type { Payee } from './payee';
 import { readsAsPerson } from './people';
-import { cutTrade, statedTrade, suggestedTrade } from './trades';
+import { cutTrade, joinedTrade, statedTrade, suggestedTrade } from './trades';
 
 export interface Identity {
   brand?: Brand;
@@ -33,6 +33,7 @@ export function identify(
   if (hidden) return as(hidden);
   return {
     kind:
+      joinedTrade(tokens.slice(from, to)) ??
       statedTrade(tokens, to) ??
       suggestedTrade(tokens, from, to) ??
       (mayBeCut ? cutTrade(tokens[to - 1]?.word ?? '') : undefined) ??

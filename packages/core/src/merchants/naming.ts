@@ -81,7 +81,8 @@ function readable(written: string): string {
   return lower.replace(/[^\s./&-]+/g, (word, at: number) => {
     if (at > 0 && SMALL_WORDS.has(word)) return word;
     const isInitials =
-      /^[b-df-hj-np-tv-xz]{2,4}$/.test(word) && !/^(st|mrs?|dr)$/.test(word);
+      /^([b-df-hj-np-tv-xz]{2,4}|atm|uk|usa)$/.test(word) &&
+      !/^(st|mrs?|dr)$/.test(word);
     return isInitials ? word.toUpperCase() : capitalised(word);
   });
 }

@@ -4,9 +4,11 @@ import { endsAt, type Brand } from './ownBrands';
 import type { Payee } from './payee';
 import { wordsOf } from './words';
 
-/** Shorter names are too often everyday words to be trusted beside other words, or far from home. */
-const DISTINCTIVE_LETTERS = 8;
-const SHORTEST_WHOLE_NAME = 4;
+/** The letters that a name needs: short ones are too often everyday words or another country's shop. */
+const SHORTEST_NAME = {
+  atHome: { alone: 4, amongWords: 7 },
+  abroad: { alone: 6, amongWords: 9 },
+};
 const SHORTEST_CUT_NAME = 12;
 
 interface Chain {
@@ -85,11 +87,9 @@ export function openBrand(payee: Payee, currency: string): Brand | undefined {
   );
 }
 
-function isSure(chain: Chain, atHome: boolean, isWhole: boolean): boolean {
-  const size = chain.letters.length;
-  const distinctive = size >= DISTINCTIVE_LETTERS && !chain.common;
-  if (!isWhole) return atHome && distinctive;
+function isSure(chain: Chain, atHome: boolean, isAlone: boolean): boolean {
+  const { alone, amongWords } = SHORTEST_NAME[atHome ? 'atHome' : 'abroad'];
   return (
-    distinctive || (atHome && !chain.common && size >= SHORTEST_WHOLE_NAME)
+    !chain.common && chain.letters.length >= (isAlone ? alone : amongWords)
   );
 }

@@ -5,6 +5,7 @@ import { SIDELINES } from './lists/trades';
 import { NameBook, type Known } from './nameBook';
 import { PhraseBook } from './phrases';
 import type { Payee } from './payee';
+import { statedTrade } from './trades';
 import { wordSet, type Token } from './words';
 
 /** A name this long is no accident in the middle of a text. */
@@ -24,26 +25,28 @@ export function endsAt({ tokens, to }: Payee, next: number): boolean {
   return tokens.slice(next, to).every(({ word }) => BRANCH_WORDS.has(word));
 }
 
-/** The listed name that the payee starts with. */
+/** The listed name that the payee starts with, or was cut from. */
 export function leadingBrand(payee: Payee): Brand | undefined {
   const { tokens, from } = payee;
   const start = tokens[from]?.word === 'the' ? [from, from + 1] : [from];
   for (const at of start) {
     const brand = OWN_BRANDS.at(tokens, at);
     if (brand && (!brand.ambiguous || endsAt(payee, brand.next))) {
-      return withSideline(brand, tokens, brand.next);
+      // A transfer leaves spending, so "Vanguard Plumbing" must not pass for one.
+      const isNamesake =
+        brand.meaning === 'savings' &&
+        statedTrade(tokens, brand.next, payee.to);
+      return isNamesake ? undefined : withSideline(brand, tokens, brand.next);
     }
   }
-  return undefined;
+  return payee.mayBeCut ? OWN_BRANDS.cutTo(payee.letters) : undefined;
 }
 
-/** A listed name that is glued to another word, cut off, or behind words that we don't know. */
+/** A listed name that is glued to another word, or stands behind words that we don't know. */
 export function hiddenBrand(payee: Payee): Brand | undefined {
-  const { tokens, from, letters, mayBeCut } = payee;
-  const brand =
-    OWN_BRANDS.gluedInto(tokens[from]?.word ?? '') ??
-    (mayBeCut ? OWN_BRANDS.cutTo(letters) : undefined);
-  if (brand) return brand;
+  const { tokens, from } = payee;
+  const glued = OWN_BRANDS.gluedInto(tokens[from]?.word ?? '');
+  if (glued) return glued;
   for (let at = from + 1; at < tokens.length; at++) {
     const inner = OWN_BRANDS.at(tokens, at);
     if (!inner || inner.ambiguous || inner.meaning === 'card') continue;

@@ -10,7 +10,7 @@ import { NameBook, type Named } from './nameBook';
 import { OWN_BRANDS } from './ownBrands';
 import { PhraseBook } from './phrases';
 import { endBeforePlace, months } from './places';
-import type { Token } from './words';
+import { wordSet, type Token } from './words';
 
 /** Stands between a row's main text and its memo. */
 export const MEMO_MARK = ' · ';
@@ -22,6 +22,9 @@ const MAX_NAME_WORDS = 8;
 const SHORTEST_CUT_TEXT = 13;
 const FIELD_BREAK = /[*,#|\\:;·(]|\s\s|\s[-/]|\/\/|\t/;
 const GLUED_DATE = /^\d\d?[a-z]{3}\d*$|^[a-z]{3}\d\d$/;
+
+/** Endings of web addresses, whole or cut off. */
+const DOMAINS = wordSet('co or io de es fr it nl eu ca uk tv app');
 
 /** Where the other party's name lies in a bank's text. */
 export interface Payee {
@@ -123,6 +126,7 @@ function endOfName(tokens: readonly Token[], from: number): number {
     if (
       startsDate ||
       isCode(token) ||
+      (token.gap === '.' && DOMAINS.has(token.word)) ||
       (token.gap !== ' ' && FIELD_BREAK.test(token.gap)) ||
       nameEnds.at(tokens, at)
     ) {

@@ -17,7 +17,8 @@ export function readsAsPerson({ tokens, from, to }: Payee): boolean {
     return false;
   }
   const first = tokens[from]?.word ?? '';
-  const isInitial = first.length === 1;
+  const isInitial =
+    first.length === 1 && /^[. ]+$/.test(tokens[from + 1]?.gap ?? '');
   return (
     givenNames.has(first) || (size > 1 && (isInitial || titles.has(first)))
   );

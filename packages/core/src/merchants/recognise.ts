@@ -8,6 +8,8 @@ import { tokensOf } from './words';
 
 /** No bank's name for a payee runs longer, and a huge cell must not cost more. */
 const MAX_TEXT_LENGTH = 300;
+const LONG_NUMBER = /\d{5,}/g;
+const DAY_AND_MONTH = /\b\d\d[/.-]\d\d\b/g;
 const CASH_MACHINE: Merchant = { name: 'ATM', key: 'atm' };
 
 /** All that recognition may look at. Other rows are not among it, so a replay has no hindsight. */
@@ -34,13 +36,18 @@ export function recogniser(
       groups.set(groupKey, group);
     }
     const [hints, seen] = group;
-    let recognition = seen.get(description);
-    if (!recognition) {
-      const text = description.slice(0, MAX_TEXT_LENGTH);
-      recognition = recognise(text, inflow, hints, account);
-      seen.set(description, recognition);
-    }
-    return recognition;
+    const text = description.slice(0, MAX_TEXT_LENGTH);
+    const recall = (one: string): Recognition => {
+      const recognition =
+        seen.get(one) ?? recognise(one, inflow, hints, account);
+      seen.set(one, recognition);
+      return recognition;
+    };
+    // Texts that differ only in a reference or a date are read once, unless the number is part of the name.
+    const general = recall(
+      text.replace(LONG_NUMBER, '00000').replace(DAY_AND_MONTH, '00/00'),
+    );
+    return general.key.includes('00') ? recall(text) : general;
   };
 }
 

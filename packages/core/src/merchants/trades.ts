@@ -5,13 +5,13 @@ import { PhraseBook } from './phrases';
 import { wordSet, type Token } from './words';
 
 const SHORTEST_CUT_WORD = 4;
-const CUT_WORD_SHARE = 0.55;
+const CUT_WORD_SHARE = 0.5;
 const SHORTEST_COMPOUND = 8;
 
 const trades = new PhraseBook<Kind>(TRADES);
 const looseTrades = new PhraseBook<Kind>(LOOSE_TRADES);
 const streets = wordSet(STREETS);
-const compound = new RegExp(`(${[...wordSet(JOINED_TRADES)].join('|')})$`);
+const compound = new RegExp(`(${[...wordSet(JOINED_TRADES)].join('|')})`);
 const kindOfWord = new Map(trades.singleWords());
 
 // Null where two trades start alike.
@@ -46,12 +46,14 @@ export function statedTrade(
   from: number = 0,
   to: number = tokens.length,
 ): Kind | undefined {
-  const kind = firstIn(trades, tokens, from, to);
-  if (kind) return kind;
-  for (let at = from; at < to; at++) {
-    const word = tokens[at]?.word ?? '';
-    const ending = word.length >= SHORTEST_COMPOUND && compound.exec(word);
-    if (ending) return kindOfWord.get(ending[0]);
+  return firstIn(trades, tokens, from, to);
+}
+
+/** The trade inside a longer word. */
+export function joinedTrade(tokens: readonly Token[]): Kind | undefined {
+  for (const { word } of tokens) {
+    const inner = word.length >= SHORTEST_COMPOUND && compound.exec(word);
+    if (inner) return kindOfWord.get(inner[0]);
   }
   return undefined;
 }

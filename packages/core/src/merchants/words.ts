@@ -12,7 +12,7 @@ export interface Token {
 // Letters of every script, by range: Unicode property classes are several times slower.
 // The first branch parts a name from a store number that is glued to it.
 const WORD =
-  /[A-Za-z]{4,}(?=\d{3})|[\dA-Za-z\u00c0-\u1fff\u3040-\ud7ff\uff10-\uff9f][\dA-Za-z'’`\u00c0-\u1fff\u3040-\ud7ff\uff10-\uff9f]*/g;
+  /[A-Za-z]{3,}(?=\d{3})|[\dA-Za-z\u00c0-\u1fff\u3040-\ud7ff\uff10-\uff9f][\dA-Za-z'’`\u00c0-\u1fff\u3040-\ud7ff\uff10-\uff9f]*/g;
 const NEEDS_FOLDING = /[^\x20-\x26\x28-\x5f\x61-\x7e]/;
 
 function fold(text: string): string {

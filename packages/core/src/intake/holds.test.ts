@@ -1,0 +1,124 @@
+import { expect, test } from 'vitest';
+import { editRow, undoUpload } from '.';
+import { dollars } from '../testing';
+import {
+  aLedger,
+  linesOf,
+  upload,
+  uploadAll,
+  type Line,
+} from './testing/statements';
+
+const grocer: Line = ['2026-08-08', 'FERNLEAF GROCER', 12.6];
+const hold: Line = ['2026-08-09', 'SALTMARSH GRILL', 45, { pending: true }];
+const before = [grocer, hold];
+const after = (amount, date = '2026-08-12'): Line[] => [
+  grocer,
+  [date, 'TST* SALTMARSH GRILL 0042', amount],
+];
+
+test('a posted row takes over its hold with the id, edits and purchase date', () => {
+  const held = uploadAll(before);
+  const { id } = held.rows[1];
+  const result = upload(
+    editRow(held, id, { userCategory: 'travel' }),
+    after(53.1),
+  );
+  expect(result).toMatchObject({ added: 0, alreadyThere: 1, posted: 1 });
+  expect(result.ledger.rows[1]).toMatchObject({
+    id,
+    date: '2026-08-09',
+    amount: dollars(53.1),
+    pending: false,
+    userCategory: 'travel',
+  });
+});
+
+test('either file, or our export, can come again and in any order', () => {
+  const exported = after(53.1, '2026-08-09');
+  for (const files of [
+    [before, after(53.1), before, after(53.1), exported],
+    [after(53.1), before, after(53.1), before, exported],
+  ]) {
+    expect(linesOf(uploadAll(...files))).toEqual([
+      '2026-08-08 1260',
+      '2026-08-09 5310',
+    ]);
+  }
+});
+
+test.each([
+  [58.5, '2026-08-16', 1],
+  [58.51, '2026-08-12', 0],
+  [45, '2026-08-17', 0],
+])('a charge of %d on %s settles %d holds', (amount, date, posted) => {
+  expect(upload(uploadAll(before), after(amount, date)).posted).toBe(posted);
+});
+
+test('a dropped hold goes, and the older file does not bring it back', () => {
+  const later: Line[] = [grocer, ['2026-08-11', 'RIDGEWAY FUEL', 31]];
+  const expected = ['2026-08-08 1260', '2026-08-11 3100'];
+  expect(linesOf(uploadAll(before, later, before))).toEqual(expected);
+  expect(linesOf(uploadAll(later, before))).toEqual(expected);
+});
+
+test('a hold outlives an older file and a short next one, but not a week of statements', () => {
+  const next = (date): Line[] => [
+    ['2026-08-11', 'RIDGEWAY FUEL', 31],
+    [date, 'BRAMBLE', 5],
+  ];
+  const isHeld = (...files) =>
+    uploadAll(...files).rows.some((row) => row.pending);
+  expect(isHeld(before, [grocer])).toBe(true);
+  expect(isHeld(before, next('2026-08-12'))).toBe(true);
+  expect(isHeld(before, next('2026-08-20'))).toBe(false);
+});
+
+test("yesterday's posted visit does not swallow a hold in the same file", () => {
+  const file: Line[] = [['2026-08-09', 'SALTMARSH GRILL', 45], hold];
+  expect(uploadAll(file, file).rows).toHaveLength(2);
+});
+
+test('a feed settles by id at any amount, and withdraws a hold at once', () => {
+  const feed = {
+    uploadId: 'feed',
+    period: { from: '2026-08-01', to: '2026-08-10' },
+  };
+  const held = upload(
+    aLedger(),
+    [
+      ['2026-08-09', 'PUMP 4', 100, { pending: true, bankId: 'a' }],
+      ['2026-08-09', 'DEPOSIT HOLD', 50, { pending: true, bankId: 'b' }],
+    ],
+    feed,
+  ).ledger;
+  const { ledger } = upload(
+    held,
+    [['2026-08-09', 'RIDGEWAY FUEL', 38, { settlesBankId: 'a' }]],
+    feed,
+  );
+  expect(ledger.rows).toMatchObject([
+    { id: held.rows[0].id, amount: dollars(38) },
+  ]);
+});
+
+test('undoing the newer file brings back the hold, the coverage and the balance', () => {
+  const held = upload(aLedger(), before).ledger;
+  const balance = { amount: dollars(100), date: '2026-08-12' };
+  const settled = upload(held, after(53.1), {
+    uploadId: 'newer',
+    balance,
+  }).ledger;
+  const { coverage } = held.accounts[0];
+  const undone = undoUpload(
+    settled,
+    'newer',
+    new Map([['checking', coverage]]),
+  );
+  expect(linesOf(undone)).toEqual(linesOf(held));
+  expect(undone.accounts[0]).toMatchObject({
+    coverage,
+    currentBalance: dollars(153.1),
+    balanceDate: '2026-08-09',
+  });
+});
