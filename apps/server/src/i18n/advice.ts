@@ -21,8 +21,6 @@ export type CardWriters = {
 };
 
 const NO_GOAL: NamedGoal = { id: '', name: '', type: 'reduce' };
-/** Below this many whole units, rounding would hide too much. */
-const EXACT_BELOW = 10;
 
 export function wordCard<Name extends GoalRuleName>(
   writers: CardWriters,
@@ -33,11 +31,10 @@ export function wordCard<Name extends GoalRuleName>(
   return writers[facts.rule](facts as never, goal ?? NO_GOAL, say);
 }
 
-/** A card keeps the currency that it was made in, and shows the cents of small amounts. */
+/** A card keeps the currency that it was made in, and never rounds an amount to nothing. */
 export function inCurrency(wording: Wording, currency: string): Wording {
   const isSmall = (amount: Money): boolean =>
-    Math.abs(amount) < wholeUnits(EXACT_BELOW, currency) &&
-    amount % wholeUnits(1, currency) !== 0;
+    amount !== 0 && Math.abs(amount) < wholeUnits(1, currency);
   return {
     ...wording,
     money: (amount) => wording.money(amount, currency),

@@ -84,7 +84,7 @@ export function committedBy(standings: readonly Standing[]): Money {
   );
 }
 
-function categoryOutlook(
+export function categoryOutlook(
   history: History,
   category: Category,
   today: Day,

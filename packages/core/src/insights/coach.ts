@@ -18,6 +18,7 @@ import { DAILY_CARDS } from './plain';
 import { MIN_RANK, rankOf } from './ranking';
 import { GOAL_RULES } from './rules';
 import { settingOf, type Setting } from './scene';
+import { subjectKey } from './subject';
 import { goalSuggestion, SUGGESTION_COOLDOWN_DAYS } from './suggestion';
 
 /** After this, a correction no longer reopens a follow-up. */
@@ -146,6 +147,7 @@ function isCardOf(
   return (
     card.topic === topic &&
     card.goal?.id === goal?.id &&
+    subjectKey(card.subject) === subjectKey(finding.subject) &&
     card.occasion === (finding.occasion ?? null)
   );
 }

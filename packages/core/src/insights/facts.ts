@@ -38,8 +38,16 @@ export interface FactsByRule {
         best: Money;
         months: number;
       };
-  slipping: { gap: Money; amount: Money; lever: Lever | null } & (
-    | { type: 'save'; weeklyNeed: Money; plannedWeekly: Money }
+  slipping: { gap: Money; amount: Money } & (
+    | {
+        type: 'save';
+        /** Null when catching up by the deadline is out of reach. */
+        weeklyNeed: Money | null;
+        plannedWeekly: Money;
+        /** One payment that explains most of the latest setback. */
+        cause: { name: string; amount: Money } | null;
+        lever: Lever | null;
+      }
     | { type: 'reduce'; category: Category; weeklyCut: Money }
   );
   ahead: { amount: Money; monthlyRate: Money; arrival: Day; daysEarly: number };
@@ -48,6 +56,7 @@ export interface FactsByRule {
     subject: Subject;
     visits: number;
     usualVisits: number;
+    backTo: number;
     effect: Effect;
   };
   biggerTickets: {

@@ -1,5 +1,5 @@
-import { monthOf, monthRange, trailingDays, type Month } from '../calendar';
-import { COMPARED_MONTHS, type MonthTotal } from '../goals';
+import { monthOf, monthRange, type Month } from '../calendar';
+import { COMPARED_MONTHS, monthsSpentOn, type MonthTotal } from '../goals';
 import {
   categoryOf,
   fullMonthsBefore,
@@ -8,13 +8,14 @@ import {
 } from '../ledger';
 import { roundMoney, total } from '../money';
 import { amountCap, type HabitAction } from './action';
-import { largestOf, perWeek, weeksWith } from './blocks';
+import { largestOf, perWeek } from './blocks';
 import { monthlyEffect } from './effect';
 import type { Lever } from './facts';
 import {
   cuttableRows,
   hasHabitOn,
   isOwnCategory,
+  isRegular,
   type Scene,
   type Setting,
 } from './scene';
@@ -26,8 +27,6 @@ import {
 } from './subject';
 
 const RECENT_MONTHS = 3;
-const REGULAR_WINDOW_WEEKS = 8;
-const REGULAR_WEEKS = 4;
 /** A month far below today's level was a month away, not a way of living. */
 const DEEPEST_CUT = 0.5;
 const DEEPEST_GROCERY_CUT = 0.3;
@@ -45,6 +44,7 @@ export interface FoundLever extends Lever {
  */
 export function leversOf(scene: Scene): FoundLever[] {
   const { standing } = scene;
+  if (isAtTarget(scene)) return [];
   const levers = findLevers(scene, (rows) => {
     const own = rows.filter((row) => isOwnCategory(scene, categoryOf(row)));
     const taxis = own.filter((row) => categoryOf(row) === 'transport');
@@ -55,6 +55,14 @@ export function leversOf(scene: Scene): FoundLever[] {
     ...lever,
     effect: monthlyEffect(standing, lever.effect.amount),
   }));
+}
+
+/** A reduce goal whose typical month is within its target needs no further cut. */
+function isAtTarget({ standing: { goal }, history, day }: Scene): boolean {
+  const months = goal.category
+    ? monthsSpentOn(history, goal.category, day)
+    : [];
+  return months.length > 1 && typicalMonth(months).amount <= goal.targetAmount;
 }
 
 export function findLevers(
@@ -70,15 +78,6 @@ export function findLevers(
     .filter((one) => isRegular(setting, one.rows))
     .flatMap((one) => leverIn(one, months, setting) ?? [])
     .sort((a, b) => b.effect.amount - a.effect.amount);
-}
-
-/** A weekly cap means nothing for two holidays a year. */
-export function isRegular(
-  { day }: Setting,
-  rows: readonly Transaction[],
-): boolean {
-  const recent = within(rows, trailingDays(day, REGULAR_WINDOW_WEEKS * 7));
-  return weeksWith(recent, day) >= REGULAR_WEEKS;
 }
 
 function leverIn(

@@ -9,7 +9,7 @@ export const CARD_LIFE_DAYS = 14;
 /** Long enough for a one-off to leave every four-week window. */
 const ONE_OFF_DAYS = 2 * BLOCK_DAYS;
 const FATIGUE_WINDOW_DAYS = 365;
-const MAX_FATIGUE = 4;
+const LONGEST_FATIGUE_DAYS = 84;
 
 /** One card a day and three a week, whatever the goal. */
 export function hasRoom(cards: readonly GoalCard[], today: Day): boolean {
@@ -32,7 +32,7 @@ export function isDue(
   return (
     hasCooled(candidate, cooldownDays, earlier, today) &&
     !mutedUntil(cards, candidate.finding.facts.rule, today) &&
-    !cards.some((card) => crowdsOut(card, candidate, today))
+    !cards.some((card) => crowdsOut(card, candidate, cooldownDays, today))
   );
 }
 
@@ -55,15 +55,17 @@ function hasCooled(
       !card.dismissal &&
       daysBetween(card.date, today) < FATIGUE_WINDOW_DAYS,
   ).length;
-  const fatigue = Math.min(MAX_FATIGUE, Math.max(1, unanswered));
-  const wait = cooldownDays * fatigue * 2 ** earlier.filter(isRefused).length;
+  const tired = Math.min(LONGEST_FATIGUE_DAYS, cooldownDays * unanswered);
+  const wait =
+    Math.max(cooldownDays, tired) * 2 ** earlier.filter(isRefused).length;
   return daysBetween(last.date, today) >= wait;
 }
 
 /** One subject gets one card at a time, so that no saving is counted twice. */
 function crowdsOut(
   card: GoalCard,
-  { finding, goal }: Candidate,
+  { finding, goal, topic }: Candidate,
+  cooldownDays: number,
   today: Day,
 ): boolean {
   if (finding.facts.rule === 'reached') return false;
@@ -75,5 +77,11 @@ function crowdsOut(
   }
   if (area !== savingArea(card)) return false;
   const isOneOff = card.teaches && card.dismissal?.reason === 'oneOff';
-  return age < (isOneOff ? ONE_OFF_DAYS : CARD_LIFE_DAYS);
+  if (isOneOff) return age < ONE_OFF_DAYS;
+  // It claims no saving, and it is of no use once the month's money has gone.
+  if (finding.facts.rule === 'reduceRunway') return age < 7;
+  // One rule must not tell the same story about a merchant and then about its category.
+  const isRetold =
+    card.facts.rule === finding.facts.rule && card.topic !== topic;
+  return age < Math.max(CARD_LIFE_DAYS, isRetold ? cooldownDays : 0);
 }

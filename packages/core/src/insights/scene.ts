@@ -1,4 +1,9 @@
-import { daysBetween, type Day, type DayRange } from '../calendar';
+import {
+  daysBetween,
+  trailingDays,
+  type Day,
+  type DayRange,
+} from '../calendar';
 import { usualMonth } from '../compass';
 import { booksOf, isOpen, type Books, type Standing } from '../goals';
 import type { HabitRule } from '../habits';
@@ -9,6 +14,7 @@ import {
   type History,
   type Transaction,
 } from '../ledger';
+import { weeksWith } from './blocks';
 import {
   holdsSubject,
   isEveryday,
@@ -37,6 +43,8 @@ export interface Scene extends Setting {
 }
 
 const MATERIAL_SHARE = 0.01;
+const REGULAR_WINDOW_WEEKS = 16;
+const REGULAR_WEEKS = 7;
 
 /** Null until there is a usual month to compare with. */
 export function settingOf(
@@ -94,4 +102,13 @@ export function hasHabitOn({ habits }: Setting, subject: Subject): boolean {
 /** True when `day` is one of the last `days` days with data. */
 export function isRecent(setting: Setting, day: Day, days: number): boolean {
   return day <= setting.day && daysBetween(day, setting.day) < days;
+}
+
+/** A weekly cap means nothing for two holidays a year. */
+export function isRegular(
+  { day }: Setting,
+  rows: readonly Transaction[],
+): boolean {
+  const recent = within(rows, trailingDays(day, REGULAR_WINDOW_WEEKS * 7));
+  return weeksWith(recent, day) >= REGULAR_WEEKS;
 }

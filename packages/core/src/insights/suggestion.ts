@@ -1,6 +1,6 @@
-import { baselineOf, roundFigure, suggestedReduceDate } from '../goals';
+import { categoryOutlook, suggestedReduceDate } from '../goals';
 import type { Candidate } from './goalCard';
-import { findLevers, leverFacts } from './levers';
+import { findLevers, leverFacts, type FoundLever } from './levers';
 import type { Setting } from './scene';
 import { byCategory } from './subject';
 
@@ -8,14 +8,22 @@ export const SUGGESTION_COOLDOWN_DAYS = 56;
 
 /** For a member without goals: a reduce goal, prefilled from their best lever. */
 export function goalSuggestion(setting: Setting): Candidate | null {
-  const { history, today, material } = setting;
-  const [lever] = findLevers(setting, byCategory);
-  if (!lever || lever.effect.amount < material) return null;
+  const [best] = findLevers(setting, byCategory).flatMap(
+    (lever) => suggestionFrom(lever, setting) ?? [],
+  );
+  return best ?? null;
+}
+
+function suggestionFrom(
+  lever: FoundLever,
+  { history, today, material }: Setting,
+): Candidate | null {
   const { subject, evidence } = lever;
   const { category } = subject;
-  const baseline = baselineOf(history, category, today);
-  const target = roundFigure(lever.managed.amount, history.currency);
-  if (!baseline || target <= 0 || baseline - target < material) return null;
+  const outlook = categoryOutlook(history, category, today);
+  if (!outlook) return null;
+  const { baseline, suggestedTarget: target } = outlook;
+  if (target <= 0 || baseline - target < material) return null;
   const targetDate = suggestedReduceDate(today);
   return {
     goal: null,

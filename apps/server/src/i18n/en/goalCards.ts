@@ -107,16 +107,36 @@ export const cards: CardWriters = {
         body: `You spent ${about(facts.amount)} on ${noun(facts.category, say)} in the last 30 days, where the plan allows ${about(money(facts.amount - facts.gap))} by now. About ${about(facts.weeklyCut)} less a week closes the gap.`,
       };
     }
+    const {
+      amount,
+      gap,
+      cause,
+      lever: best,
+      weeklyNeed,
+      plannedWeekly,
+    } = facts;
     const stands =
-      facts.amount < 0
-        ? `Since you set it, ${about(money(-facts.amount))} more has gone out than come in.`
-        : `You have ${about(facts.amount)} of the ${about(money(facts.amount + facts.gap))} planned by now.`;
-    const step = facts.lever
-      ? `Bringing ${subjectName(facts.lever.subject, say)} back to ${say.month(facts.lever.managed.month)}’s ${about(facts.lever.managed.amount)} frees about ${about(facts.lever.effect.amount)} a month.`
-      : 'A later date keeps the pace you first chose.';
+      amount < 0
+        ? `Since you set it, ${about(money(-amount))} more has gone out than come in.`
+        : `You have ${about(amount)} of the ${about(money(amount + gap))} planned by now.`;
+    const why = cause
+      ? ` A payment of ${about(cause.amount)} to ${cause.name} set it back.`
+      : '';
+    if (weeklyNeed === null) {
+      return {
+        title: `${goal.name} needs more time`,
+        body: `${stands}${why} A later date puts it within reach at the ${about(plannedWeekly)} a week you first chose.`,
+      };
+    }
+    const step = best
+      ? ` Bringing ${subjectName(best.subject, say)} back to ${say.month(best.managed.month)}’s ${about(best.managed.amount)} frees about ${about(best.effect.amount)} a month.`
+      : '';
     return {
-      title: `${goal.name} is ${about(facts.gap)} behind`,
-      body: `${stands} It now needs ${about(facts.weeklyNeed)} a week, up from ${about(facts.plannedWeekly)}. ${step}`,
+      title:
+        amount < 0
+          ? `${goal.name} has lost ground`
+          : `${goal.name} is ${about(gap)} behind`,
+      body: `${stands}${why} It now needs ${about(weeklyNeed)} a week, up from ${about(plannedWeekly)}.${step}`,
     };
   },
 
@@ -130,9 +150,13 @@ export const cards: CardWriters = {
     body: `${subjectName(facts.subject, say)} came to ${lever(facts, say)} Going back to that ${frees(facts.effect, goal, say)}.`,
   }),
 
-  moreVisits: ({ subject, visits, usualVisits, effect }, goal, say) => ({
+  moreVisits: (
+    { subject, visits, usualVisits, backTo, effect },
+    goal,
+    say,
+  ) => ({
     title: `More ${purchases(subject, say)}`,
-    body: `${visits} in four weeks, up from your usual ${usualVisits}. Going back to ${usualVisits} ${frees(effect, goal, say)}.`,
+    body: `${visits} in four weeks, up from your usual ${usualVisits}. ${backTo === usualVisits ? 'Going back' : 'Keeping'} to ${backTo} ${frees(effect, goal, say)}.`,
   }),
 
   biggerTickets: ({ subject, before, after, visits, effect }, goal, say) => ({
@@ -165,7 +189,7 @@ export const cards: CardWriters = {
 
   priceRise: ({ subject, before, after, costByDeadline }, goal, say) => ({
     title: `${subjectName(subject, say)} went up`,
-    body: `It charged ${say.money(after)}, up from a steady ${say.money(before)}. That is ${say.roundedMoney(costByDeadline)} more by the date you set for ${goal.name}. Another plan may cost less.`,
+    body: `It charged ${say.money(after)}, up from a steady ${say.money(before)}. That is ${say.roundedMoney(costByDeadline)} more by the date you set for ${goal.name}. It may be worth asking why.`,
   }),
 
   freedMoney: ({ subject, lastCharged, effect }, goal, say) => ({

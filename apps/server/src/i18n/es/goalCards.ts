@@ -105,16 +105,36 @@ export const cards: CardWriters = {
         body: `Gastaste ${about(facts.amount)} en ${noun(facts.category, say)} en los últimos 30 días, y el plan permite ${about(money(facts.amount - facts.gap))} a estas alturas. Unos ${about(facts.weeklyCut)} menos a la semana cierran la diferencia.`,
       };
     }
+    const {
+      amount,
+      gap,
+      cause,
+      lever: best,
+      weeklyNeed,
+      plannedWeekly,
+    } = facts;
     const stands =
-      facts.amount < 0
-        ? `Desde que la creaste han salido ${about(money(-facts.amount))} más de los que entraron.`
-        : `Llevas ${about(facts.amount)} de los ${about(money(facts.amount + facts.gap))} previstos hasta hoy.`;
-    const step = facts.lever
-      ? `Volver ${where(facts.lever.subject, say)} a los ${about(facts.lever.managed.amount)} de ${say.month(facts.lever.managed.month)} libera unos ${about(facts.lever.effect.amount)} al mes.`
-      : 'Una fecha posterior mantiene el ritmo que elegiste.';
+      amount < 0
+        ? `Desde que la creaste han salido ${about(money(-amount))} más de los que entraron.`
+        : `Llevas ${about(amount)} de los ${about(money(amount + gap))} previstos hasta hoy.`;
+    const why = cause
+      ? ` Un pago de ${about(cause.amount)} a ${cause.name} la hizo retroceder.`
+      : '';
+    if (weeklyNeed === null) {
+      return {
+        title: `${goal.name} necesita más tiempo`,
+        body: `${stands}${why} Con una fecha posterior bastan los ${about(plannedWeekly)} a la semana que elegiste.`,
+      };
+    }
+    const step = best
+      ? ` Volver ${where(best.subject, say)} a los ${about(best.managed.amount)} de ${say.month(best.managed.month)} libera unos ${about(best.effect.amount)} al mes.`
+      : '';
     return {
-      title: `${goal.name} lleva ${about(facts.gap)} de retraso`,
-      body: `${stands} Ahora necesita ${about(facts.weeklyNeed)} a la semana, en vez de ${about(facts.plannedWeekly)}. ${step}`,
+      title:
+        amount < 0
+          ? `${goal.name} ha retrocedido`
+          : `${goal.name} lleva ${about(gap)} de retraso`,
+      body: `${stands}${why} Ahora necesita ${about(weeklyNeed)} a la semana, en vez de ${about(plannedWeekly)}.${step}`,
     };
   },
 
@@ -128,11 +148,15 @@ export const cards: CardWriters = {
     body: `Gastaste ${lever(facts, say)} Volver a ese nivel ${frees(facts.effect, goal, say)}.`,
   }),
 
-  moreVisits: ({ subject, visits, usualVisits, effect }, goal, say) => ({
+  moreVisits: (
+    { subject, visits, usualVisits, backTo, effect },
+    goal,
+    say,
+  ) => ({
     title: isVisited(subject)
       ? `Más visitas a ${subjectName(subject, say)}`
       : `Más compras ${where(subject, say)}`,
-    body: `${visits} en cuatro semanas, cuando lo habitual es ${usualVisits}. Volver a ${usualVisits} ${frees(effect, goal, say)}.`,
+    body: `${visits} en cuatro semanas, cuando lo habitual es ${usualVisits}. ${backTo === usualVisits ? 'Volver a' : 'Quedarte en'} ${backTo} ${frees(effect, goal, say)}.`,
   }),
 
   biggerTickets: ({ subject, before, after, visits, effect }, goal, say) => ({
@@ -165,7 +189,7 @@ export const cards: CardWriters = {
 
   priceRise: ({ subject, before, after, costByDeadline }, goal, say) => ({
     title: `${subjectName(subject, say)} ha subido`,
-    body: `Cobró ${say.money(after)}, cuando venía cobrando ${say.money(before)}. Son ${say.roundedMoney(costByDeadline)} más hasta la fecha de ${goal.name}. Quizá haya un plan más barato.`,
+    body: `Cobró ${say.money(after)}, cuando venía cobrando ${say.money(before)}. Son ${say.roundedMoney(costByDeadline)} más hasta la fecha de ${goal.name}. Quizá convenga preguntar por qué.`,
   }),
 
   freedMoney: ({ subject, lastCharged, effect }, goal, say) => ({

@@ -13,6 +13,8 @@ import type { Scene } from '../scene';
 
 const DAYS_EARLY = 14;
 const DAYS_HELD = 14;
+/** Before this, the rate is mostly that of the months before the goal. */
+const MIN_AGE_DAYS = 56;
 
 /** The arrival has been two weeks early for two weeks. */
 export const ahead: GoalRule<'ahead'> = {
@@ -26,8 +28,18 @@ export const ahead: GoalRule<'ahead'> = {
       scene.standing;
     const lastEarly = addDays(goal.targetDate, -DAYS_EARLY);
     const held = timeline.slice(-DAYS_HELD);
-    if (!arrival || arrival > lastEarly || held.length < DAYS_HELD) return [];
-    const arrivals = held.map((day) => arrivalSeenOn(scene, day));
+    if (!arrival || arrival > lastEarly || timeline.length < MIN_AGE_DAYS)
+      return [];
+    const { remaining, measuredOn } = scene.standing;
+    const atOwnPace = arrivalAt(
+      amount / timeline.length,
+      remaining,
+      measuredOn,
+    );
+    const arrivals = [
+      ...held.map((day) => arrivalSeenOn(scene, day)),
+      atOwnPace,
+    ];
     if (arrivals.some((day) => day === null || day > lastEarly)) return [];
     const evidence = progressRows(scene);
     return [
@@ -43,7 +55,7 @@ export const ahead: GoalRule<'ahead'> = {
         weight: dailyRate * DAYS_PER_MONTH - monthlyNeed,
         observations: evidence.length,
         evidence,
-        // The most cautious of the fortnight's arrivals, so that the new date is not missed at once.
+        // The most cautious of those arrivals, so that the new date is not missed at once.
         action: {
           type: 'retarget',
           targetDate: (arrivals as Day[]).reduce(laterDay, arrival),

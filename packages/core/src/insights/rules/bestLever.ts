@@ -12,11 +12,15 @@ export const bestLever: GoalRule<'bestLever'> = {
   about: 'money',
   find: (scene) =>
     leversOf(scene)
+      // One restaurant's months swing by chance. Taxis have no category of their own.
+      .filter(
+        ({ subject }) => !subject.merchant || subject.category === 'transport',
+      )
       .filter((lever) => isStrong(lever, scene.material))
       .map(leverFinding),
 };
 
-export function isStrong(
+function isStrong(
   { now, managed, effect }: FoundLever,
   material: number,
 ): boolean {

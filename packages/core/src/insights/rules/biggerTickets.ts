@@ -14,6 +14,8 @@ import type { GoalRule } from '../rule';
 import { findShifts } from '../shifts';
 
 const TIMES_USUAL = 1.2;
+/** Beyond this they are other purchases, not dearer ones. */
+const MOST_TIMES_USUAL = 2;
 const MIN_VISITS = 4;
 const COUNT_SLACK = 0.2;
 
@@ -32,7 +34,8 @@ export const biggerTickets: GoalRule<'biggerTickets'> = {
       if (Math.abs(visits - usual) > usual * COUNT_SLACK) return null;
       const before = roundMoney(medianAmount(within(rows, blocks.before)));
       const after = roundMoney(medianAmount(recent));
-      if (after < before * TIMES_USUAL) return null;
+      if (after < before * TIMES_USUAL || after > before * MOST_TIMES_USUAL)
+        return null;
       const spent = total(recent);
       const extra = Math.min(
         (after - before) * visits,

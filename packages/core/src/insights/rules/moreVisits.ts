@@ -31,22 +31,31 @@ export const moreVisits: GoalRule<'moreVisits'> = {
       const usual = usualCount(rows, blocks);
       const usualVisits = Math.round(usual);
       const cap = Math.max(1, Math.round(usual / BLOCK_WEEKS));
+      // The habit allows at least one a week, so no saving is claimed below that.
+      const backTo = Math.max(usualVisits, BLOCK_WEEKS);
       const isMore =
         usualVisits > 0 &&
         visits >= usual * TIMES_USUAL &&
         visits >= usual + EXTRA_VISITS &&
-        visits > cap * BLOCK_WEEKS &&
+        visits > Math.max(backTo, cap * BLOCK_WEEKS) &&
         weeksWith(recent, scene.day) >= MIN_WEEKS;
       if (!isMore) return null;
       const ticket = median(recent.map((row) => row.amount));
       // More trips with smaller baskets cost nothing extra.
       const extra = Math.min(
-        (visits - usualVisits) * ticket,
+        (visits - backTo) * ticket,
         total(recent) - usualSpend(rows, blocks),
       );
       const effect = monthlyEffect(scene.standing, perMonth(extra, BLOCK_DAYS));
       return {
-        facts: { rule: 'moreVisits', subject, visits, usualVisits, effect },
+        facts: {
+          rule: 'moreVisits',
+          subject,
+          visits,
+          usualVisits,
+          backTo,
+          effect,
+        },
         subject,
         weight: effect.amount,
         observations: visits,

@@ -6,18 +6,21 @@ import {
   REDUCE_WINDOW_DAYS,
 } from '../../goals';
 import { roundMoney } from '../../money';
-import { checkIn } from '../action';
+import { checkIn, type AdviceAction } from '../action';
 import { largestOf, perWeek } from '../blocks';
 import { coachedCategory, progressRows } from '../goalEvidence';
 import { leverFacts, leversOf } from '../levers';
 import type { Finding, GoalRule } from '../rule';
 import type { Scene } from '../scene';
+import { causeOf, latestSetback } from '../setback';
 import { categorySubject } from '../subject';
 import { weeklyCap } from '../weeklyCap';
 
 const DAYS_BEHIND = 7;
+const FIRST_MONTH_DAYS = 31;
 /** A lever is offered only when it would supply this much of what is missing. Otherwise a later date is. */
 const LEVER_SHARE = 0.25;
+const REACHABLE_TIMES_PACE = 2;
 
 /** Behind its line for a week, by a material amount. */
 export const slipping: GoalRule<'slipping'> = {
@@ -38,19 +41,29 @@ export const slipping: GoalRule<'slipping'> = {
 function savingSlips(scene: Scene): Finding<'slipping'>[] {
   const { standing, today } = scene;
   const { goal, amount, needed, remaining, monthlyNeed, measuredOn } = standing;
+  // Until then, being behind may only mean that the monthly transfer is still to come.
+  if (standing.timeline.length <= FIRST_MONTH_DAYS) return [];
   const plannedDaily = goal.targetAmount / durationOf(goal);
+  const plannedWeekly = roundMoney(7 * plannedDaily);
   const weeklyNeed = roundMoney(
     (7 * remaining) / Math.max(7, daysLeft(goal, measuredOn)),
   );
-  const plannedWeekly = roundMoney(7 * plannedDaily);
-  if (weeklyNeed <= plannedWeekly) return [];
-  const missing = weeklyNeed - Math.max(plannedWeekly, 7 * standing.dailyRate);
+  const pace = Math.max(plannedWeekly, 7 * standing.dailyRate);
   // The recent rate catches up by itself.
-  if (missing <= 0) return [];
-  const lever = leversOf(scene).find(
-    ({ effect }) => perWeek(effect.amount) >= missing * LEVER_SHARE,
-  );
+  if (weeklyNeed <= pace) return [];
+  const isOutOfReach = weeklyNeed > pace * REACHABLE_TIMES_PACE;
+  const setback = latestSetback(standing);
+  if (setback <= 0 && !isOutOfReach) return [];
+  const lever = isOutOfReach
+    ? undefined
+    : leversOf(scene).find(
+        ({ effect }) =>
+          perWeek(effect.amount) >= (weeklyNeed - pace) * LEVER_SHARE,
+      );
   const targetDate = arrivalAt(plannedDaily, remaining, today);
+  const laterDate: AdviceAction = targetDate
+    ? { type: 'retarget', targetDate }
+    : checkIn(today);
   const gap = gapOf(standing);
   const evidence = progressRows(scene);
   return [
@@ -60,19 +73,18 @@ function savingSlips(scene: Scene): Finding<'slipping'>[] {
         type: 'save',
         gap,
         amount,
-        weeklyNeed,
+        weeklyNeed: isOutOfReach ? null : weeklyNeed,
         plannedWeekly,
+        cause: causeOf(scene, setback, evidence),
         lever: lever ? leverFacts(lever) : null,
       },
       subject: null,
-      // The line moves only on paydays, and there is nothing new to say until it does.
-      occasion: String(needed),
+      // The line moves only on paydays, and a date that is out of reach is said to be so once.
+      occasion: isOutOfReach ? goal.targetDate : String(needed),
       weight: Math.min(gap, monthlyNeed),
       observations: evidence.length,
       evidence,
-      action:
-        lever?.action ??
-        (targetDate ? { type: 'retarget', targetDate } : checkIn(today)),
+      action: lever?.action ?? laterDate,
     },
   ];
 }
@@ -85,7 +97,7 @@ function cutSlips(scene: Scene): Finding<'slipping'>[] {
   const evidence = progressRows(scene);
   const weeklyCut = roundMoney((7 * gap) / REDUCE_WINDOW_DAYS);
   // One purchase will leave the window by itself, and no weekly cap would have stopped it.
-  const isOnePurchase = largestOf(evidence) >= Math.max(gap, amount / 2);
+  const isOnePurchase = largestOf(evidence) >= amount / 2;
   if (isOnePurchase) return [];
   return [
     {
@@ -96,7 +108,6 @@ function cutSlips(scene: Scene): Finding<'slipping'>[] {
         gap,
         amount,
         weeklyCut,
-        lever: null,
       },
       subject: categorySubject(category),
       weight: gap,

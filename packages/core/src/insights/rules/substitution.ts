@@ -12,9 +12,8 @@ import {
   usualSpend,
 } from '../blocks';
 import { coachedCategory } from '../goalEvidence';
-import { isRegular } from '../levers';
 import type { GoalRule } from '../rule';
-import { cuttableRows, hasHabitOn } from '../scene';
+import { cuttableRows, hasHabitOn, isRegular } from '../scene';
 import { byCategory } from '../subject';
 
 const SHARE_OF_DROP = 0.5;
@@ -46,7 +45,7 @@ export const substitution: GoalRule<'substitution'> = {
         ({ subject, rows }) =>
           subject.category !== category &&
           !hasHabitOn(scene, subject) &&
-          isRegular(scene, rows),
+          isRegular(scene, within(rows, blocks.before)),
       )
       .flatMap(({ subject, rows }) => {
         const recent = within(rows, blocks.recent);
