@@ -35,7 +35,12 @@ function currencyOfBlock({ fields }: Block): string | null {
 }
 
 /** One row for each entry, as on the bank's own statement, even when it books a batch. */
-function rowOf(entry: Fields, currency: string, row: number): SourceRow | null {
+function rowOf(
+  entry: Fields,
+  statement: Fields,
+  currency: string,
+  row: number,
+): SourceRow | null {
   const status = firstOf(entry, 'STS', 'STS/CD');
   if (status === 'INFO' || status === 'FUTR') return null;
   // A reversal's indicator already gives the direction of the reversing entry.
@@ -60,14 +65,9 @@ function rowOf(entry: Fields, currency: string, row: number): SourceRow | null {
     'BKTXCD/DOMN/FMLY/SUBFMLYCD',
     'BKTXCD/PRTRY/CD',
   );
-  const date = firstOf(
-    entry,
-    'BOOKGDT/DT',
-    'BOOKGDT/DTTM',
-    'VALDT/DT',
-    'VALDT/DTTM',
-  );
-  if (!date && status === 'PDNG') return null;
+  const date =
+    firstOf(entry, 'BOOKGDT/DT', 'BOOKGDT/DTTM', 'VALDT/DT', 'VALDT/DTTM') ??
+    firstOf(statement, 'FRTODT/TODTTM', 'CREDTTM');
   return {
     date: leadingDay(date) ?? refuseValue('badDate', row, date ?? ''),
     amount: money(isOut ? size : -size),
@@ -162,6 +162,7 @@ export async function readCamt(
         block.fields.set('currency', fields.get('currency') ?? '');
       const row = rowOf(
         fields,
+        block.fields,
         currencyOfBlock(block) ?? options.currency,
         count,
       );

@@ -25,7 +25,8 @@ export function otherKindOf(bytes: Buffer): OtherKind | undefined {
 
 /** Goes by content, since banks name their files freely. */
 export function formatOf(text: string): Format {
-  const head = text.slice(0, HEAD_LENGTH).trimStart();
+  // A signed CAMT file starts with a long envelope.
+  const head = text.trimStart().slice(0, 8 * HEAD_LENGTH);
   if (/^(OFXHEADER|<)/im.test(head) && /<OFX[\s>]/i.test(head)) return 'ofx';
   if (/^<.*[<:]BkToCstmr(Stmt|AcctRpt|DbtCdtNtfctn)\b/s.test(head)) {
     return 'camt';

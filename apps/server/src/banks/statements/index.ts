@@ -2,3 +2,4 @@ export { MAX_BYTES, MAX_MEGABYTES, MAX_ROWS } from './limits';
 export type * from './reading';
 export { readStatement } from './readStatement';
 export * from './wording';
+export { writeOwnFile } from './ownFile';

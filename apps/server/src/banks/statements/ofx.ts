@@ -1,10 +1,11 @@
 import type { Day } from '@finance-habit/core/calendar';
 import type { SourceAccount, SourceRow } from '@finance-habit/core/intake';
-import { money } from '@finance-habit/core/money';
+import { money, toDecimal } from '@finance-habit/core/money';
 import { joinBlocks } from './blocks';
 import { checkOccurrences, checkRowCount, MAX_ROWS } from './limits';
 import { walkMarkup } from './markup';
-import type { ReadOptions, Statement } from './reading';
+import { askOutflow } from './outflow';
+import type { Layout, ReadOptions, Statement } from './reading';
 import { refuse, refuseValue } from './stop';
 import { readFormatAmount, requireFormatAmount } from './values/amount';
 import { currencyOf } from './values/currency';
@@ -24,7 +25,9 @@ interface Block {
 const STATEMENTS = new Set(['STMTRS', 'CCSTMTRS', 'INVSTMTRS', 'LOANSTMTRS']);
 const TRANSACTIONS = new Set(['STMTTRN', 'STMTTRNP', 'LOANSTMTTRN']);
 const OUT_TYPES = new Set(
-  'DEBIT FEE SRVCHG ATM POS CHECK CASH DIRECTDEBIT REPEATPMT'.split(' '),
+  'DEBIT FEE SRVCHG ATM POS CHECK PAYMENT CASH DIRECTDEBIT REPEATPMT'.split(
+    ' ',
+  ),
 );
 
 /** Some banks write 05/01/2026 against the standard. It is taken only where it can mean one day. */
@@ -73,27 +76,42 @@ function rowOf(
   };
 }
 
-/** A few banks write no sign, or the opposite one, which shows when nothing typed as a debit is money out. */
-function signedByType(rows: SourceRow[]): SourceRow[] {
-  const isDebit = (row: SourceRow): boolean =>
-    OUT_TYPES.has(row.bankType?.toUpperCase() ?? '');
-  const debits = rows.filter(isDebit);
-  const isWrong =
-    debits.some(
-      (row) => row.bankType?.toUpperCase() === 'DEBIT' && row.amount < 0,
-    ) && debits.every(({ amount }) => amount <= 0);
-  if (!isWrong) return rows;
+function isDebit({ bankType = '' }: SourceRow): boolean {
+  return OUT_TYPES.has(bankType.toUpperCase());
+}
+
+/** The sign decides, by the standard. Where no row typed as a debit has one, the bank may not follow it. */
+function withCheckedSigns(
+  account: SourceAccount,
+  options: ReadOptions,
+  layout: Layout,
+): SourceAccount {
+  const { rows, currency } = account;
+  const debits = rows.filter((row) => isDebit(row) && row.amount !== 0);
+  const isDoubtful =
+    debits.every(({ amount }) => amount < 0) &&
+    debits.some(({ bankType }) => bankType?.toUpperCase() === 'DEBIT');
+  if (!isDoubtful) return account;
+  layout.outflow =
+    options.outflow ??
+    askOutflow(
+      debits.map((row) => ({ ...row, value: -row.amount })),
+      ({ date, description, value }) => ({
+        date,
+        description,
+        amount: toDecimal(money(value), currency),
+      }),
+    );
+  if (layout.outflow === 'negative') return account;
   const isUnsigned = rows.every(({ amount }) => amount <= 0);
-  if (
-    !isUnsigned &&
-    !rows.some(
-      (row) => row.bankType?.toUpperCase() === 'CREDIT' && row.amount > 0,
-    )
-  )
-    return rows;
-  return rows.map((row) =>
-    isUnsigned && !isDebit(row) ? row : { ...row, amount: money(-row.amount) },
-  );
+  return {
+    ...account,
+    rows: rows.map((row) =>
+      isUnsigned && !isDebit(row)
+        ? row
+        : { ...row, amount: money(-row.amount) },
+    ),
+  };
 }
 
 function accountOf(block: Block, fallbackCurrency: string): SourceAccount {
@@ -107,7 +125,7 @@ function accountOf(block: Block, fallbackCurrency: string): SourceAccount {
     name: null,
     type: block.isCard ? 'credit' : accountTypeOf(fields.get('ACCTTYPE') ?? ''),
     currency,
-    rows: signedByType(block.rows),
+    rows: block.rows,
     period: from && to && from <= to ? { from, to } : null,
     balance: amount !== null && date ? { amount, date } : null,
   };
@@ -116,8 +134,11 @@ function accountOf(block: Block, fallbackCurrency: string): SourceAccount {
 export async function readOfx(
   text: string,
   options: ReadOptions,
+  layout: Layout,
 ): Promise<Statement> {
   checkOccurrences(text, '<STMTTRN>', MAX_ROWS);
+  layout.signature =
+    /<(?:BANKID|ORG)>([^<]{0,40})/.exec(text)?.[1]?.trim() ?? '';
   const blocks: Block[] = [];
   let transaction: Fields | null = null;
   let isInLedger = false;
@@ -172,7 +193,7 @@ export async function readOfx(
   return {
     accounts: joinBlocks(
       blocks.map((block) => accountOf(block, options.currency)),
-    ),
+    ).map((account) => withCheckedSigns(account, options, layout)),
     namesCurrency: blocks.every(currencyOfBlock),
     cautions: [],
   };

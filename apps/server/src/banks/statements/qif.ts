@@ -31,9 +31,14 @@ async function recordsIn(text: string): Promise<QifRecord[]> {
   let account: QifRecord['account'] = { name: null, type: null };
   let fields: QifRecord['fields'] = {};
   const endRecord = (): void => {
-    if (section === 'account' && fields.N)
+    const isDated = /^\d/.test(fields.D ?? '') && /\d/.test(fields.T ?? '');
+    if (section === 'account' && !isDated && fields.N)
       account = { name: tidy(fields.N), type: null };
-    if (section === 'transactions' && (fields.T ?? fields.U)) {
+    if (
+      section === 'transactions'
+        ? (fields.T ?? fields.U)
+        : section === 'account' && isDated
+    ) {
       checkRowCount(records.push({ row: records.length + 1, account, fields }));
     }
     fields = {};
@@ -41,8 +46,14 @@ async function recordsIn(text: string): Promise<QifRecord[]> {
   await eachInSlices(text.split(/[\r\n]+/), (untrimmed) => {
     const line = untrimmed.trim();
     const letter = line.charAt(0);
-    if (letter === '^' || letter === '!') endRecord();
-    else if (letter) fields[letter] ??= line.slice(1).trim();
+    if (
+      letter === '^' ||
+      letter === '!' ||
+      (/^D ?\d/.test(line) && fields.D && fields.T)
+    )
+      endRecord();
+    if (letter >= 'A' && letter <= 'Z') fields[letter] ??= line.slice(1).trim();
+    if (letter !== '!') return;
     if (/^!account/i.test(line)) section = 'account';
     if (!/^!type/i.test(line)) return;
     section = NOT_TRANSACTIONS.test(line) ? 'other' : 'transactions';

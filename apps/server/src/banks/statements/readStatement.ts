@@ -48,6 +48,7 @@ function blankLayout(format: Format): Layout {
     sampleRows: [],
     columns: null,
     dateOrder: null,
+    provenOrder: null,
     outflow: null,
   };
 }

@@ -53,6 +53,8 @@ export interface Layout {
   columns: ColumnChoice | null;
   /** Null when the dates can be read in only one way. */
   dateOrder: DateOrder | null;
+  /** The order that the dates prove, by holding a day past the 12th. */
+  provenOrder: DateOrder | null;
   /** Null when the file marks every row as money in or out. */
   outflow: Outflow | null;
 }

@@ -1,9 +1,9 @@
-import { setImmediate } from 'node:timers/promises';
+import { breather } from '../../db/breathe';
 
-const ITEMS_PER_SLICE = 10_000;
+const ITEMS_PER_SLICE = 2000;
 
-/** Lets other members' requests run. */
-export const pause: () => Promise<void> = setImmediate;
+/** Lets other members' requests run, if reading has held the process for a while. */
+export const pause: () => Promise<void> = breather();
 
 /** `forEach`, with pauses in a long list. */
 export async function eachInSlices<Item>(
@@ -11,7 +11,7 @@ export async function eachInSlices<Item>(
   visit: (item: Item, index: number) => void,
 ): Promise<void> {
   for (let index = 0; index < items.length; index++) {
-    if (index > 0 && index % ITEMS_PER_SLICE === 0) await pause();
+    if (index % ITEMS_PER_SLICE === 0) await pause();
     visit(items[index] as Item, index);
   }
 }

@@ -1,8 +1,11 @@
 import type { exportsApi } from '@finance-habit/contract';
+import { writeOwnFile } from '../../banks/statements';
 import type { Feature } from '../../http/feature';
 
 export const exportsFeature: Feature<typeof exportsApi> = {
-  handlers: {},
+  handlers: {
+    'GET /export.csv': ({ member }) => writeOwnFile(member.ledger),
+  },
   lists: {},
   views: {},
 };

@@ -14,6 +14,7 @@ import { currencyIn, currencyOf } from '../values/currency';
 import { commonest, countOf, spreadOf } from '../values/tally';
 import { remembering, tidy } from '../values/text';
 import type { Direction } from '../words/directions';
+import { isTotalLabel } from '../words/rows';
 import type { Plan } from './columns';
 import { cellOf, firstFilled, shownRow, type Entry } from './entries';
 import { columnsOf } from './moneyColumns';
@@ -170,5 +171,15 @@ export async function readAmounts(
       bankType: tidy(cellOf(entry, plan.type)) || undefined,
     });
   });
-  return valued;
+  return withoutTotal(valued);
+}
+
+/** "Total" is also a petrol station, so a dated last row is a total only when it adds up the others. */
+function withoutTotal(rows: Valued[]): Valued[] {
+  const last = rows.at(-1);
+  if (!last || rows.length < 3 || !isTotalLabel(last.description)) return rows;
+  const others = rows.slice(0, -1);
+  return others.reduce((sum, { value }) => sum + value, 0) === last.value
+    ? others
+    : rows;
 }

@@ -4,9 +4,15 @@ import { currencyOf } from '../values/currency';
 import { isRealDate, readDate, type DateReadings } from '../values/date';
 import type { PartOrder } from '../values/dateOrder';
 import { tidy } from '../values/text';
+import { directionOfMark } from '../words/directions';
 import { roleOf } from '../words/headings';
 import { balanceRowKind } from '../words/rows';
 import type { Line } from './split';
+
+export interface StatedBalance {
+  cell: string;
+  date: DateReadings | undefined;
+}
 
 /** What the titles and footers around a table say. */
 export interface Asides {
@@ -14,7 +20,8 @@ export interface Asides {
   accountKey: string | null;
   /** The dates on each line that has any. */
   dates: DateReadings[][];
-  closing: { cell: string; date: DateReadings | undefined } | null;
+  opening: StatedBalance | null;
+  closing: StatedBalance | null;
 }
 
 const LINES_AT_EACH_END = 40;
@@ -56,14 +63,21 @@ function accountKeyOn(text: string): string | null {
   );
 }
 
-function closingOn(line: Line): Asides['closing'] {
-  const isClosing = line.cells.some(
-    (cell) => balanceRowKind(cell) === 'closing' && !/avail|dispon/i.test(cell),
+function balanceOn(
+  line: Line,
+  kind: 'opening' | 'closing',
+): StatedBalance | null {
+  const isLabelled = line.cells.some(
+    (cell) => balanceRowKind(cell) === kind && !/avail|dispon/i.test(cell),
   );
-  const cell = isClosing
+  const cell = isLabelled
     ? line.cells.findLast((one) => takeAmountApart(one) && !readDate(one))
     : undefined;
-  return cell ? { cell, date: datesIn(textOf(line))[0] } : null;
+  if (!cell) return null;
+  // The table's flag for the side of an amount applies to a balance too.
+  const flag =
+    line.cells.find((one) => one.length <= 2 && directionOfMark(one)) ?? '';
+  return { cell: `${cell} ${flag}`, date: datesIn(textOf(line))[0] };
 }
 
 export function readAsides(all: readonly Line[]): Asides {
@@ -72,12 +86,15 @@ export function readAsides(all: readonly Line[]): Asides {
       ? [...all.slice(0, LINES_AT_EACH_END), ...all.slice(-LINES_AT_EACH_END)]
       : all;
   const texts = lines.map(textOf);
-  const keys = new Set(texts.flatMap((text) => accountKeyOn(text) ?? []));
+
   return {
     currency: texts.map(currencyOn).find(Boolean) ?? null,
-    accountKey: [...keys][0] ?? null,
+    accountKey: texts.map(accountKeyOn).find(Boolean) ?? null,
     dates: texts.map(datesIn).filter(({ length }) => length > 0),
-    closing: lines.map(closingOn).findLast(Boolean) ?? null,
+    opening:
+      lines.map((line) => balanceOn(line, 'opening')).find(Boolean) ?? null,
+    closing:
+      lines.map((line) => balanceOn(line, 'closing')).findLast(Boolean) ?? null,
   };
 }
 

@@ -34,14 +34,19 @@ export interface Plan extends MoneyPlan {
 
 const SAMPLE_ROWS = 5;
 const MOST_ACCOUNTS = 30;
+/** Beyond these a column is free text, where "cancelled" may describe a refund. */
+const MOST_STATUSES = 8;
+const LONGEST_STATUS = 24;
 const TEXT_RANKS: Partial<Record<Role | 'none', number>> = {
   payee: 40,
   description: 30,
   none: 20,
   memo: 20,
+  note: 12,
   type: 10,
   payer: 5,
   category: 1,
+  status: 1,
 };
 
 function ranked(
@@ -132,7 +137,10 @@ function isOwnAccount({
     /holder|owner|inhaber|titular/.test(name)
   )
     return false;
-  if (/^account( name)?$/.test(name)) return values.length <= MOST_ACCOUNTS;
+  if (/^account( name)?$/.test(name))
+    return (
+      values.length <= Math.min(MOST_ACCOUNTS, Math.max(4, cells.length / 2))
+    );
   if (/^(iban|kontonummer|konto)$/.test(name))
     return values.length === 1 && cells.length > 2;
   return (
@@ -175,8 +183,27 @@ function currencyColumn(
   );
 }
 
-function askAmountColumn(candidates: readonly Column[]): never {
-  if (candidates.length === 0) refuse({ cause: 'notStatement' });
+function firstValue(
+  all: readonly Column[],
+  table: Table,
+  role: Role,
+): { row: number; value: string } | null {
+  const column = all.find((one) => one.role === role && one.values.length > 0);
+  const line =
+    column &&
+    table.lines.find(({ cells }) => cells[column.index] === column.values[0]);
+  return line ? { row: line.row, value: column.values[0] ?? '' } : null;
+}
+
+function askAmountColumn(all: readonly Column[], table: Table): never {
+  const candidates = all.filter(
+    ({ holdsAmounts, role }) => holdsAmounts && role !== 'balance',
+  );
+  if (candidates.length === 0) {
+    const { row, value } =
+      firstValue(all, table, 'amount') ?? refuse({ cause: 'notStatement' });
+    refuseValue('badAmount', row, value);
+  }
   ask({
     about: 'amountColumn',
     candidates: candidates.map(({ index, heading, values }) => ({
@@ -192,21 +219,17 @@ function dateColumns(
   table: Table,
   chosen: Column | undefined,
 ): Column[] {
+  // A sort code looks like a date too.
   const dates = ranked(
     all.filter(({ holdsDates }) => holdsDates),
     dateRank,
-  );
+  ).filter(({ role }, at) => at === 0 || role === 'date' || role === null);
   if (chosen) return [chosen, ...dates.filter((column) => column !== chosen)];
   if (dates.length > 0) return dates;
   if (table.lines.length === 0 && table.header.length > 0)
     refuse({ cause: 'noTransactions' });
-  const named = all.find(
-    ({ role, values }) => role === 'date' && values.length > 0,
-  );
-  const [value] = named?.values ?? [];
-  if (!named || !value) refuse({ cause: 'notStatement' });
-  const row =
-    table.lines.find(({ cells }) => cells[named.index] === value)?.row ?? 1;
+  const { row, value } =
+    firstValue(all, table, 'date') ?? refuse({ cause: 'notStatement' });
   refuseValue(readDate(`${value} 2000`) ? 'noYear' : 'badDate', row, value);
 }
 
@@ -249,9 +272,7 @@ export function planColumns(
   const all = profileColumns(table);
   describe(all, table, layout);
   const dates = dateColumns(all, table, all[choice.date ?? -1]);
-  const money =
-    planMoney(all, choice) ??
-    askAmountColumn(all.filter(({ holdsAmounts }) => holdsAmounts));
+  const money = planMoney(all, choice) ?? askAmountColumn(all, table);
   const rest = all.filter(
     (column) =>
       !dates.includes(column) &&
@@ -273,7 +294,9 @@ export function planColumns(
   const description = all[choice.description ?? -1];
   const statuses = rest.filter(
     ({ role, values }) =>
-      role === 'status' ||
+      (role === 'status' &&
+        values.length <= MOST_STATUSES &&
+        values.every(({ length }) => length <= LONGEST_STATUS)) ||
       (role === null &&
         values.length <= 3 &&
         values.some((cell) => /^(pending|posted)$/i.test(cell))),
@@ -291,7 +314,10 @@ export function planColumns(
         : (withRole('payer')[0] ?? null),
     flag,
     currency,
-    account: rest.find(isOwnAccount) ?? null,
+    // The cards of one family have a number each, and one bill.
+    account: all.some(({ name }) => /card ?member/.test(name))
+      ? null
+      : (rest.find(isOwnAccount) ?? null),
     status:
       statuses.find(({ values }) =>
         values.some((cell) => statusOf(cell) !== 'posted'),
@@ -299,7 +325,10 @@ export function planColumns(
       statuses[0] ??
       null,
     category:
-      withRole('category').findLast(({ filledShare }) => filledShare > 0.9) ??
+      withRole('category').find(
+        ({ name, filledShare }) =>
+          /^(sub|unter|sous)/.test(name) && filledShare > 0.9,
+      ) ??
       withRole('category')[0] ??
       null,
     type:

@@ -1,5 +1,5 @@
 import type { Day } from '@finance-habit/core/calendar';
-import { money } from '@finance-habit/core/money';
+import { money, type Money } from '@finance-habit/core/money';
 import { askOutflow, decideOutflow } from '../outflow';
 import type { Layout, Outflow, ReadOptions, ShownRow } from '../reading';
 import { commonest, countOf } from '../values/tally';
@@ -21,6 +21,8 @@ export interface Dated extends Valued {
 interface Context {
   plan: Plan;
   isCard: boolean;
+  /** The balance before the first row. */
+  opening: Money | null;
   options: ReadOptions;
   layout: Layout;
 }
@@ -55,9 +57,12 @@ function marksOf(
 }
 
 /** Which way the balance moved on each row, where it moved by the row's amount. */
-function movesOf(rows: readonly Dated[]): (Direction | null)[] {
+function movesOf(
+  rows: readonly Dated[],
+  opening: Money | null,
+): (Direction | null)[] {
   return rows.map(({ value, balance }, at) => {
-    const before = rows[at - 1]?.balance ?? null;
+    const before = at === 0 ? opening : (rows[at - 1]?.balance ?? null);
     if (
       balance === null ||
       before === null ||
@@ -78,7 +83,7 @@ function directionsOf(
   const typeIn = remembering((type) => directionOfWording(type, isCard));
   const marked = new Set(marks.filter((mark) => mark !== null));
   const [onlyMark] = marked.size === 1 ? marked : [];
-  const moves = movesOf(rows);
+  const moves = movesOf(rows, context.opening);
   // A card's balance may be what is owed, which rises with the purchases that most rows are.
   const isOwed = isCard && commonest(moves.filter(Boolean)) === 'in';
   const hasMoves =
@@ -166,10 +171,8 @@ export function outflowsOf(rows: readonly Dated[], context: Context): number[] {
     !isMostlyNegative(ins);
   if (hasNegatives && hasPositives && !areMarksPositive) {
     // The sign wins on each row, since a refund often keeps its purchase's flag. The flags say which sign is which.
-    if (outs.length + ins.length === 0) return decide(rows, false);
-    const isNegative =
-      outs.length > 0 ? isMostlyNegative(outs) : !isMostlyNegative(ins);
-    return bySign(rows, isNegative ? 'negative' : 'positive');
+    if (outs.length === 0 || ins.length === 0) return decide(rows, false);
+    return bySign(rows, isMostlyNegative(outs) ? 'negative' : 'positive');
   }
   const directions =
     hasPositives || marks.some(Boolean)

@@ -83,7 +83,19 @@ export async function sortLines(table: Table, plan: Plan): Promise<Sorted> {
       ? 'pending'
       : statusOf(cell),
   );
-  const isBalanceLabel = remembering(balanceRowKind);
+  const statesBalance = (line: Line): boolean => {
+    const text = cellOf(line, plan.texts[0]);
+    return text
+      ? balanceRowKind(text) !== null
+      : line.cells.some(balanceRowKind);
+  };
+  const skipWithoutAmount = (line: Line): void => {
+    const word = moneyColumns
+      .map((column) => cellOf(line, column))
+      .find((cell) => /\p{L}/u.test(cell));
+    if (word) refuseValue('badAmount', line.row, word);
+    caution(cautions, 'noAmount', line.row);
+  };
   const dateCellOf = (line: Line): string | undefined => {
     for (const column of plan.dates)
       if (dateIn(cellOf(line, column))) return cellOf(line, column);
@@ -160,8 +172,8 @@ export async function sortLines(table: Table, plan: Plan): Promise<Sorted> {
       section === 'posted' ? statusIn(cellOf(line, plan.status)) : section;
     if (status === 'otherTable') caution(cautions, 'otherTable', line.row);
     else if (status === 'void') caution(cautions, 'notCompleted', line.row);
-    else if (isBalanceLabel(firstFilled(line, plan.texts))) asides.push(line);
-    else if (!hasAmount) caution(cautions, 'noAmount', line.row);
+    else if (statesBalance(line)) asides.push(line);
+    else if (!hasAmount) skipWithoutAmount(line);
     else
       checkRowCount(
         entries.push({

@@ -52,13 +52,14 @@ function hasNegatives({ values }: Column): boolean {
   return values.some((cell) => takeAmountApart(cell)?.negative);
 }
 
-/** Account, cheque and reference numbers. */
-function isNumbering(column: Column, all: readonly Column[]): boolean {
-  if (hasFractions(column) || hasNegatives(column)) return false;
-  return (
-    all.some(hasFractions) ||
-    column.values.some((cell) => /^0\d|\d{9}/.test(cell))
-  );
+/** Account and reference numbers. */
+function isNumbering({ values }: Column): boolean {
+  return values.some((cell) => /^0\d+$|\d{10}/.test(cell));
+}
+
+/** Unsigned whole numbers are more often a cheque number or a count, though a spreadsheet saves 100.00 so too. */
+function isPlainCount(column: Column): boolean {
+  return !isNamed(column) && !hasFractions(column) && !hasNegatives(column);
 }
 
 function pairOf(first: Column, second: Column): MoneyColumns | null {
@@ -126,12 +127,13 @@ function fitOf(
         0,
       ) - Math.abs((fee && numbers.get(fee)?.[at]) ?? 0),
     );
-  const steps = [...balances.keys()].filter(
-    (at) => at > 0 && balances[at] !== null && balances[at - 1] !== null,
-  );
-  return shareOf(steps, (at) => {
-    const step = Math.abs((balances[at] ?? 0) - (balances[at - 1] ?? 0));
-    return step > 0 && (step === sizeAt(at) || step === sizeAt(at - 1));
+  const stated = [...balances.keys()].filter((at) => balances[at] !== null);
+  const steps = stated
+    .slice(1)
+    .map((at, index) => [stated[index] ?? 0, at] as const);
+  return shareOf(steps, ([above, at]) => {
+    const step = Math.abs((balances[at] ?? 0) - (balances[above] ?? 0));
+    return step > 0 && (step === sizeAt(at) || step === sizeAt(above));
   });
 }
 
@@ -152,14 +154,12 @@ function rankOf(amounts: MoneyColumns): number {
     2 * count(({ role }) => role === 'amount') * (2 - columns.length) +
     3 * count(({ name }) => BILLED.test(name)) +
     count(({ heading }) => currencyIn(heading)) -
-    20 * count(({ name }) => FOREIGN.test(name))
+    20 * count(({ name }) => FOREIGN.test(name)) -
+    3 * countOf(columns, isPlainCount)
   );
 }
 
-function candidatesIn(
-  columns: readonly Column[],
-  numeric: readonly Column[],
-): MoneyColumns[] {
+function candidatesIn(columns: readonly Column[]): MoneyColumns[] {
   const usable = columns
     .filter((column) =>
       isNamed(column)
@@ -168,7 +168,7 @@ function candidatesIn(
         : column.role === null &&
           column.holdsAmounts &&
           column.values.some(isNonZero) &&
-          !isNumbering(column, numeric),
+          (hasFractions(column) || !isNumbering(column)),
     )
     .slice(0, MOST_CANDIDATES);
   const all = [
@@ -207,11 +207,16 @@ function standsOut([first, ...others]: readonly MoneyColumns[]): boolean {
   if (!first) return false;
   const columns = columnsOf(first);
   if (columns.some(isNamed)) return true;
+  const counts = countOf(columns, isPlainCount);
   const rivals = others.filter(
-    (other) => !columnsOf(other).every((column) => columns.includes(column)),
+    (other) =>
+      countOf(columnsOf(other), isPlainCount) <= counts &&
+      !columnsOf(other).every((column) => columns.includes(column)),
   );
   if (columns.length === 2)
-    return rivals.every((other) => columnsOf(other).length === 1);
+    return counts < 2
+      ? rivals.every((other) => columnsOf(other).length === 1)
+      : rivals.length === 0;
   return (
     rivals.length === 0 ||
     (columns.some(hasNegatives) &&
@@ -230,7 +235,7 @@ export function planMoney(
   const chosen = chosenIn(columns, choice);
   const candidates = chosen
     ? [chosen]
-    : candidatesIn(columns, numeric).slice(0, MOST_CANDIDATES);
+    : candidatesIn(columns).slice(0, MOST_CANDIDATES);
   const namedBalances = numeric.filter(({ role }) => role === 'balance');
   // Of a balance before and a balance after each row, the later column is the one after.
   const balances = (

@@ -1,5 +1,5 @@
 import { takeAmountApart } from '../values/amount';
-import { readDate, readDateOrNumber } from '../values/date';
+import { isRealDate, readDate, readDateOrNumber } from '../values/date';
 import { shareOf, spreadOf } from '../values/tally';
 import { fold } from '../values/text';
 import { roleOf, type Role } from '../words/headings';
@@ -80,7 +80,12 @@ export function profileColumns(table: Table): Column[] {
     // A heading earns the benefit of the doubt, so that one bad cell is reported and not worked around.
     const enough = role ? 0.5 : 0.75;
     const holdsDates =
-      shareOf(tested, role === 'date' ? readDateOrNumber : readDate) >= enough;
+      shareOf(
+        tested,
+        role === 'date'
+          ? readDateOrNumber
+          : (cell) => isRealDate(readDate(cell)),
+      ) >= enough;
     return {
       index,
       heading,

@@ -1,14 +1,8 @@
 import type { SourceAccount, SourceRow } from '@finance-habit/core/intake';
-import { money } from '@finance-habit/core/money';
 import { groupBy, oldestFirst } from '../blocks';
-import type {
-  Caution,
-  DateOrder,
-  Layout,
-  ReadOptions,
-  Statement,
-} from '../reading';
-import { pause } from '../slices';
+import { isOwnHeader } from '../ownFile';
+import type { DateOrder, Layout, ReadOptions, Statement } from '../reading';
+import { eachInSlices, pause } from '../slices';
 import { refuseValue } from '../stop';
 import { readDate } from '../values/date';
 import {
@@ -16,21 +10,18 @@ import {
   decideDateOrder,
   type DateEvidence,
 } from '../values/dateOrder';
-import { tidy } from '../values/text';
 import { ENGLISH } from '../words/headings';
-import { accountTypeOf } from '../words/rows';
+import { accountOf, rowOf, type Findings } from './accounts';
 import {
   numberStyleOf,
   readAmounts,
   readBalance,
   type NumberStyle,
 } from './amounts';
-import { periodIn, readAsides, type Asides } from './asides';
-import { balanceSign, followBalance } from './balances';
+import { readAsides, type Asides } from './asides';
 import { planColumns, type Plan } from './columns';
-import { outflowsOf, type Dated } from './direction';
-import { caution, cellOf, shownRow, sortLines, type Entry } from './entries';
-import { isBlank } from './profile';
+import { outflowsOf } from './direction';
+import { cellOf, shownRow, sortLines, type Entry } from './entries';
 import { splitLines } from './split';
 import { findTable } from './table';
 
@@ -74,63 +65,7 @@ function dateEvidence(
   };
 }
 
-function rowOf(
-  { entry, date, fee, bankType, description: first }: Dated,
-  outflow: number,
-  plan: Plan,
-): SourceRow {
-  const payer = outflow < 0 ? cellOf(entry, plan.payer) : '';
-  const description = isBlank(payer) ? first : tidy(payer);
-  let memo: string | undefined;
-  for (const column of plan.texts) {
-    const cell = cellOf(entry, column);
-    const isNote =
-      column.role === 'description' ||
-      column.role === 'memo' ||
-      (!column.heading && column !== plan.flag && cell.includes(' '));
-    if (!memo && isNote && !isBlank(cell) && tidy(cell) !== description)
-      memo = tidy(cell);
-  }
-  return {
-    date,
-    amount: money(outflow + Math.abs(fee ?? 0)),
-    description: entry.more
-      ? tidy(`${description} ${entry.more}`)
-      : description,
-    memo,
-    pending: entry.pending || undefined,
-    bankId: tidy(cellOf(entry, plan.id)) || undefined,
-    bankCategory: tidy(cellOf(entry, plan.category)) || undefined,
-    bankType,
-  };
-}
-
-/** The running balance's last word, and a caution for each place where rows seem to be missing. */
-function closingBalance(
-  dated: readonly Dated[],
-  rows: readonly SourceRow[],
-  isCard: boolean,
-  cautions: Caution[],
-): SourceAccount['balance'] {
-  const posted = dated.flatMap(({ entry, balance, date }, at) =>
-    entry.pending
-      ? []
-      : { row: entry.row, change: -(rows[at]?.amount ?? 0), balance, date },
-  );
-  // A card's balance may be money held or money owed, and only its movement tells which.
-  const sign =
-    isCard || posted.length > 2
-      ? (balanceSign(posted) ?? (isCard ? null : 1))
-      : 1;
-  if (!sign) return null;
-  const { gaps, closing } = followBalance(posted, sign);
-  for (const row of gaps) caution(cautions, 'balanceGap', row);
-  const date = posted.at(-1)?.date;
-  return closing !== null && date
-    ? { amount: money(sign * closing), date }
-    : null;
-}
-
+/** Finds the table, then settles columns, numbers, dates and signs, each once for the whole file. */
 export async function readCsv(
   text: string,
   options: ReadOptions,
@@ -138,7 +73,10 @@ export async function readCsv(
 ): Promise<Statement> {
   const { lines, delimiter } = await splitLines(text);
   const table = findTable(lines, delimiter);
+  const isOwn = isOwnHeader(table.header);
   const plan = planColumns(table, options, layout);
+  if (isOwn)
+    plan.account = plan.all.find(({ name }) => name === 'account') ?? null;
   const {
     entries,
     asides: asideLines,
@@ -147,53 +85,55 @@ export async function readCsv(
   const asides = readAsides(asideLines);
   const style = numberStyleOf(entries, plan, asides.currency, options);
   const valued = await readAmounts(entries, plan, style);
+  await pause();
+
   const order = decideDateOrder(
     dateEvidence(entries, plan, asides, style),
     options,
     layout,
   );
-  await pause();
-
-  const dated = valued.map((row) =>
-    Object.assign(row, {
-      date:
-        row.entry.readings[order] ??
-        refuseValue('badDate', row.entry.row, row.entry.writtenDate),
-    }),
-  );
+  const dated = valued.map((row) => {
+    const { readings, row: number, writtenDate } = row.entry;
+    return Object.assign(row, {
+      date: readings[order] ?? refuseValue('badDate', number, writtenDate),
+    });
+  });
   const groups = groupBy(
     dated,
-    ({ entry, currency }) => `${currency} ${cellOf(entry, plan.account)}`,
+    ({ entry, currency }) => currency + cellOf(entry, plan.account),
   ).map(oldestFirst);
-  const isCard = options.accountType === 'credit';
-  const outflows = outflowsOf(groups.flat(), { plan, isCard, options, layout });
   await pause();
 
-  let at = 0;
-  const accounts = groups.map((group): SourceAccount => {
-    const rows = group.map((row) => rowOf(row, outflows[at++] ?? 0, plan));
-    const [first, last] = [group[0], group.at(-1)] as [Dated, Dated];
-    const named = tidy(cellOf(first.entry, plan.account)).replace(/^'/, '');
-    const name = /\p{L}{3}/u.test(named) && !/\d{6}/.test(named) ? named : null;
-    const type = name ? accountTypeOf(name) : null;
-    const stated = groups.length === 1 && !isCard ? asides.closing : null;
-    const amount =
-      stated && readBalance(stated.cell, first.currency, style.decimalMark);
-    const date = stated?.date?.[order];
-    return {
-      key: named || asides.accountKey,
-      name,
-      type,
-      currency: first.currency,
-      rows,
-      period: periodIn(asides, order, first.date, last.date),
-      balance:
-        (plan.balance &&
-          closingBalance(group, rows, isCard || type === 'credit', cautions)) ??
-        (amount !== null && date && date >= last.date
-          ? { amount, date }
-          : null),
-    };
+  const isCard = options.accountType === 'credit';
+  const opening = readBalance(
+    asides.opening?.cell ?? '',
+    style.currency,
+    style.decimalMark,
+  );
+  const outflows = outflowsOf(groups.flat(), {
+    plan,
+    isCard,
+    opening,
+    options,
+    layout,
   });
+  const findings: Findings = {
+    plan,
+    asides,
+    style,
+    order,
+    isCard,
+    isOwn,
+    cautions,
+  };
+  const accounts: SourceAccount[] = [];
+  let at = 0;
+  for (const group of groups) {
+    const rows: SourceRow[] = [];
+    await eachInSlices(group, (row) =>
+      rows.push(rowOf(row, outflows[at++] ?? 0, findings)),
+    );
+    accounts.push(accountOf(group, rows, groups.length === 1, findings));
+  }
   return { accounts, namesCurrency: style.isNamed, cautions };
 }

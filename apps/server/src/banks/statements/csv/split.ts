@@ -41,13 +41,10 @@ function rowsIn(text: string, delimiter: string): string[][] {
   return unpadded.split('\n').map((line) => parseLine(line, delimiter));
 }
 
-function clean(cell: string): string {
-  const trimmed = cell.trim();
-  const isQuoted =
-    trimmed[0] === "'" && trimmed.length > 1 && trimmed.endsWith("'");
-  return isQuoted && !trimmed.slice(1, -1).includes("'")
-    ? trimmed.slice(1, -1)
-    : trimmed;
+function trimmed(cells: readonly string[]): string[] {
+  return (cells.length > MAX_COLUMNS ? cells.slice(0, MAX_COLUMNS) : cells).map(
+    (cell) => cell.trim(),
+  );
 }
 
 /** True for cells that hold both a date and an amount. */
@@ -65,7 +62,7 @@ function fitOf(sample: string, delimiter: string): number {
   const rows = rowsIn(sample, delimiter)
     .slice(0, SAMPLE_ROWS)
     .filter((cells) => cells.length > 1)
-    .map((cells) => cells.slice(0, MAX_COLUMNS).map(clean));
+    .map(trimmed);
   const width = commonest(rows.map(({ length }) => length));
   const even = countOf(rows, ({ length }) => length === width);
   return countOf(rows, looksLikeTransaction) + even / (SAMPLE_ROWS + 1);
@@ -87,6 +84,9 @@ const RESHAPINGS: ((text: string) => string)[] = [
     text.replace(/^"(.*)"[,;]*$/gm, (_, row: string) =>
       row.replaceAll('""', '"'),
     ),
+  // Cells in single quotes.
+  (text) =>
+    text.replaceAll('"', '""').replace(/(?<=^|[,;\t])'|'(?=[,;\t]|$)/gm, '"'),
   // Columns lined up with spaces.
   (text) => text.replace(/ {2,}/g, '\t'),
 ];
@@ -131,7 +131,7 @@ export async function splitLines(
     const end = from < text.length ? sliceEnd(text, start, from) : text.length;
     for (const rawCells of rowsIn(text.slice(start, end), delimiter)) {
       row++;
-      const cells = rawCells.slice(0, MAX_COLUMNS).map(clean);
+      const cells = trimmed(rawCells);
       if (cells.some(Boolean)) lines.push({ row, cells });
     }
     start = end + 1;

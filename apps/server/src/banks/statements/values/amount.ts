@@ -21,6 +21,8 @@ export interface WrittenAmount {
 
 const MAX_LENGTH = 48;
 const PLAIN = /^-?\d+(?:[.,]\d+)?$/;
+// A larger exponent is an account number that a spreadsheet has mangled.
+const EXPONENT = /^[-+]?\d(?:[.,]\d+)?e[-+]?0?[0-8]$/i;
 const PARTS = /^(\D*?)((?:\d|(?<!\p{L})[.,]\d)(?:[\d.,'’ ]*\d)?)(\D*)$/u;
 const GROUPED = /^\d{1,3}([.,'’ ])(?:\d{2,3}\1)*\d{3}(?:(?!\1)[.,]\d+)?$/;
 const UNGROUPED = /^\d*(?:[.,]\d+)?$/;
@@ -35,6 +37,10 @@ export function takeAmountApart(cell: string): WrittenAmount | null {
     const figures = negative ? cell.slice(1) : cell;
     return { figures, negative, direction: null, currency: null };
   }
+  if (EXPONENT.test(cell))
+    return takeAmountApart(
+      Number(cell.replace(',', '.')).toFixed(4).replace(/\.0+$/, ''),
+    );
   const plain = cell.normalize('NFKC').replace(/\p{Cf}/gu, '');
   const [, before = '', figures, after = ''] = PARTS.exec(plain) ?? [];
   if (!figures || !(GROUPED.test(figures) || UNGROUPED.test(figures))) {
@@ -126,7 +132,7 @@ export function decimalMarkOf(
 /** OFX and CAMT write no grouping, so a lone point or comma is the decimal mark. */
 function formatMarkIn(text: string, currency: string): DecimalMark | null {
   if (text.includes('.')) return '.';
-  return decimalsOf(currency) === 3 ? ',' : null;
+  return decimalsOf(currency) > 0 ? ',' : null;
 }
 
 export function readFormatAmount(text: string, currency: string): Money | null {

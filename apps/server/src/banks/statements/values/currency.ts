@@ -49,7 +49,7 @@ const SHARED_SYMBOL =
 
 /** The ISO code for a code or symbol in any letter case. */
 export function currencyOf(word: string): string | null {
-  const upper = word.toUpperCase();
+  const upper = word.normalize('NFKC').toUpperCase().replace(/\.$/, '');
   return BY_SYMBOL.get(upper) ?? (CODES.has(upper) ? upper : null);
 }
 

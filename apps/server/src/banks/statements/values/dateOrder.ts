@@ -106,8 +106,8 @@ export function decideDateOrder(
 ): PartOrder {
   const { dates } = evidence;
   if (isYearFirst(dates)) return 'ymd';
-  const proven = theMoreReadable(dates);
-  if (proven) return proven;
+  layout.provenOrder = theMoreReadable(dates);
+  if (layout.provenOrder) return layout.provenOrder;
   const unclear = dates.find(({ dmy, mdy }) => dmy !== mdy);
   if (!unclear?.dmy || !unclear.mdy) return 'dmy';
   layout.dateOrder =

@@ -26,9 +26,9 @@ export function fold(text: string): string {
 }
 
 /** One line of bounded length. Runs of spaces stay, since banks set off places and references with them. */
-export function tidy(text: string): string {
+export function tidy(text: string, longest: number = MAX_TEXT_LENGTH): string {
   return text
-    .slice(0, MAX_TEXT_LENGTH)
+    .slice(0, longest)
     .replace(/[\x00-\x1f\x7f\xa0]+/g, ' ')
     .trim();
 }

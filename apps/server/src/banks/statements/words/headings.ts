@@ -99,10 +99,17 @@ const ROLES = [
       `desc*, *description*, narrat*, particulars, details?, title, text, ^transactions?$, item, *beschreibung, verwendungszweck, *text, buchungsdetails, concepto, concepte, detalle*, movimiento, glosa, hist.rico, lancamento*, libell*, intitule, label, ^operation$, nature, causale, dettagli, operazione, omschrijving*, beskrivning, beskrivelse, tekst, rubrik, forklaring, selite, selgitus, opis, tytul*, popis, leiras, aciklama, keterangan, detalii, noi dung, описание, назначение, опис, περιγραφη, ת.אור, פרטים, *بيان, *وصف, 摘要, 内容, 說明, 说明, 商品, 적요, 내용, รายการ`,
     ),
   ],
+  // What members write themselves, and may change between two exports.
+  [
+    'note',
+    holding(
+      'notes?, comments?, tags, labels, notiz, notas?, commentaire, комментарии, 備考, 备注, メモ, 메모',
+    ),
+  ],
   [
     'memo',
     holding(
-      `memo, notes?, reference, reason, remarks?, comments?, message, purpose, information, notiz, vwz*, mitteilung*, observa*, notas?, referencia, communication, commentaire, mededeling*, toelichting, meddelande, melding, viesti, zpr.va, pozn.mka, kozlemeny, reszletek, комментарии, 備考, 备注, メモ, 메모`,
+      `memo, reference, reason, remarks?, message, purpose, information, vwz*, mitteilung*, observa*, referencia, communication, mededeling*, toelichting, meddelande, melding, viesti, zpr.va, pozn.mka, kozlemeny, reszletek`,
     ),
   ],
   [

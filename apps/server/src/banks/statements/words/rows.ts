@@ -40,10 +40,14 @@ const CLOSING = exactly(
 );
 
 const LONGEST_BALANCE_LABEL = 60;
+// Every row is tested, and nearly all fail this far cheaper pattern first.
+const MAY_BE_BALANCE =
+  /bal|s ?[ao] ?l ?d|forward|stand|^[bc]\W?f|devir|egyenleg|[^ -~]|statek/i;
 
 /** For a row that states a balance and moves no money. */
 export function balanceRowKind(text: string): 'opening' | 'closing' | null {
-  if (text.length > LONGEST_BALANCE_LABEL) return null;
+  if (text.length > LONGEST_BALANCE_LABEL || !MAY_BE_BALANCE.test(text))
+    return null;
   const folded = fold(text);
   if (OPENING.test(folded)) return 'opening';
   return CLOSING.test(folded) ? 'closing' : null;
