@@ -70,6 +70,8 @@ export const linksApi = {
         linkId: id.optional(),
         /** Where the finished page leads back to, on a phone. */
         returnUrl: appUrl.optional(),
+        /** The device's currency, suggested for a first file that names none. */
+        currency: currency.optional(),
         /** The app's own look. Without it the page follows the system. */
         appearance: z.enum(['light', 'dark']).optional(),
       }),

@@ -1,4 +1,5 @@
 import { createURL } from 'expo-linking';
+import { getLocales } from 'expo-localization';
 import { dismissBrowser, openBrowserAsync } from 'expo-web-browser';
 import { Platform } from 'react-native';
 import { call } from '@/services/api';
@@ -22,7 +23,12 @@ export async function fetchSession(
   // Only Android needs a way back: the app closes the sheet on iOS, and the page closes itself on the web.
   const returnUrl = Platform.OS === 'android' ? createURL('linked') : undefined;
   const { id, url } = await call('POST /links/session', {
-    body: { linkId, returnUrl, appearance: isDark ? 'dark' : 'light' },
+    body: {
+      linkId,
+      returnUrl,
+      currency: getLocales()[0]?.currencyCode ?? undefined,
+      appearance: isDark ? 'dark' : 'light',
+    },
   });
   return { id, url, fetchedAt: Date.now() };
 }

@@ -46,7 +46,6 @@ body {
     15px/22px Inter,
     system-ui,
     sans-serif;
-  font-variant-numeric: tabular-nums;
   overflow-wrap: anywhere;
 }
 h1 {
@@ -78,6 +77,7 @@ strong {
 .pair {
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(140px, 1fr));
+  align-items: end;
   gap: 12px 8px;
 }
 .row {
@@ -112,6 +112,7 @@ strong {
   font-weight: 600;
 }
 .amount {
+  font-variant-numeric: tabular-nums;
   white-space: nowrap;
   flex: none;
 }
@@ -273,6 +274,17 @@ select {
   background: var(--card);
   /* Anything smaller makes Safari zoom in on focus. */
   font-size: 16px;
+}
+select {
+  padding-right: 36px;
+  background:
+    linear-gradient(45deg, transparent 50%, var(--hint) 50%) right 21px center /
+      6px 6px no-repeat,
+    linear-gradient(135deg, var(--hint) 50%, transparent 50%) right 15px
+      center / 6px 6px no-repeat,
+    var(--card);
+  text-overflow: ellipsis;
+  appearance: none;
 }
 [type='checkbox'] {
   flex: none;

@@ -9,6 +9,7 @@ import {
   type RememberedReading,
 } from '../../../db/collections/links';
 import type { Member } from '../../../db/member';
+import type { LinkSession } from '../session';
 import type { FileChoices, UploadedFile } from './choices';
 import { placeAccounts, type Placement } from './placement';
 
@@ -24,7 +25,7 @@ export async function readFile(
   member: Member,
   file: UploadedFile,
   choices: FileChoices,
-  linkId: string | undefined,
+  { linkId, currency: localCurrency }: LinkSession,
 ): Promise<ReadFile> {
   const { accounts } = member.ledger;
   const firstChoice = choices.accounts?.[0];
@@ -60,7 +61,13 @@ export async function readFile(
     return { reading, answers, placements };
   }
 
-  const plain = await read(expected?.currency ?? member.currency);
+  // In a first upload, the main currency has not yet followed the earlier files.
+  const usual =
+    accounts.find(({ currency }) => currency === member.currency) ??
+    accounts[0];
+  const plain = await read(
+    (expected ?? usual)?.currency ?? localCurrency ?? member.currency,
+  );
   const layout = plain.reading.layout?.signature ?? '';
   for (const account of new Set([expected, ...accounts])) {
     const origin = account && member.get(accountOrigins, account.id);

@@ -1,4 +1,4 @@
-import type { DayRange } from '@finance-habit/core/calendar';
+import type { Day, DayRange } from '@finance-habit/core/calendar';
 import { statementPeriod } from '@finance-habit/core/intake';
 import type { Account } from '@finance-habit/core/ledger';
 import { links } from '../../../db/collections/links';
@@ -44,9 +44,7 @@ export async function takeFiles(
   const files: FileReport[] = [];
   for (const [index, file] of uploaded.entries()) {
     const own = choices.files[index] ?? {};
-    const read = own.skipped
-      ? null
-      : await readFile(draft, file, own, session.linkId);
+    const read = own.skipped ? null : await readFile(draft, file, own, session);
     const report: FileReport = {
       index,
       fileName: file.name,
@@ -88,7 +86,7 @@ export function changesAnything({ files }: UploadReport): boolean {
 function periodOf(
   { reading }: ReadFile,
   { from, to }: FileChoices,
-  today: string,
+  today: Day,
 ): DayRange | null {
   const found =
     reading.outcome === 'read' && statementPeriod(reading.accounts, today);

@@ -130,17 +130,15 @@ function Columns(props: {
   return (
     <>
       <Sheet label={props.file.fileName} headers={headers} rows={sampleRows} />
-      <div class="pair">
-        {ROLES.map((role) => (
-          <Select<number | null>
-            key={role}
-            label={texts.columns[role]}
-            path={`${props.path}.${role}`}
-            value={columns[role]}
-            options={[[null, texts.preview.noColumn], ...headers.entries()]}
-          />
-        ))}
-      </div>
+      {ROLES.map((role) => (
+        <Select<number | null>
+          key={role}
+          label={texts.columns[role]}
+          path={`${props.path}.${role}`}
+          value={columns[role]}
+          options={[[null, texts.preview.noColumn], ...headers.entries()]}
+        />
+      ))}
     </>
   );
 }

@@ -27,6 +27,7 @@ export function Shell({
           content="width=device-width, initial-scale=1, viewport-fit=cover"
         />
         <title>{start.title}</title>
+        <link rel="icon" href="data:," />
         <link rel="stylesheet" href={`${ASSET_ROOT}/page.css`} />
         <link
           rel="stylesheet"
