@@ -6,7 +6,7 @@ import {
 } from '@finance-habit/core/calendar';
 import type { LedgerRow } from '@finance-habit/core/intake';
 import { within } from '@finance-habit/core/ledger';
-import { entriesOf, type Entry, type Snapshot } from './snapshot';
+import { entriesOf, type Snapshot } from './snapshot';
 
 /**
  * Transactions are stored one record a month: sealing and writing them singly
@@ -22,17 +22,18 @@ export interface LedgerMonth {
 
 export const LEDGER_MONTHS = 'ledgerMonths';
 
-/** Oldest first. */
-export function ledgerMonthsOf(snapshot: Snapshot): Entry[] {
-  return entriesOf(snapshot, LEDGER_MONTHS).sort((a, b) =>
-    a.id < b.id ? -1 : 1,
+/** Oldest first. Only those written after `since`. */
+export function ledgerMonthsOf(
+  snapshot: Snapshot,
+  since?: number,
+): LedgerMonth[] {
+  return entriesOf(snapshot, LEDGER_MONTHS, since).map(
+    ({ value }) => value as LedgerMonth,
   );
 }
 
 export function ledgerRowsOf(snapshot: Snapshot): LedgerRow[] {
-  const months = ledgerMonthsOf(snapshot).map(
-    ({ value }) => (value as LedgerMonth).rows,
-  );
+  const months = ledgerMonthsOf(snapshot).map(({ rows }) => rows);
   return ([] as LedgerRow[]).concat(...months);
 }
 

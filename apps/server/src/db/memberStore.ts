@@ -1,7 +1,7 @@
 import { LRUCache } from 'lru-cache';
 import { breather } from './breathe';
 import type { Draft } from './draft';
-import { ledgerMonthsOf, type LedgerMonth } from './ledgerMonths';
+import { ledgerMonthsOf } from './ledgerMonths';
 import { Member } from './member';
 import type { Database, Tables } from './schema';
 import { sealEntry, unsealEntry } from './sealedRecords';
@@ -33,7 +33,7 @@ export class MemberStore {
     maxSize: CACHED_ROWS,
     sizeCalculation: ({ member }) =>
       ledgerMonthsOf(member.snapshot).reduce(
-        (size, { value }) => size + (value as LedgerMonth).rows.length,
+        (size, { rows }) => size + rows.length,
         ROWS_WORTH_OF_OTHER_RECORDS,
       ),
     ttl: CACHE_IDLE_MS,

@@ -33,6 +33,13 @@ export function advance(
   return { memberId: snapshot.memberId, version, entries };
 }
 
-export function entriesOf(snapshot: Snapshot, collection: string): Entry[] {
-  return [...(snapshot.entries.get(collection)?.values() ?? [])];
+/** In order of id, so that every process sees the same order. Only those written after `since`. */
+export function entriesOf(
+  snapshot: Snapshot,
+  collection: string,
+  since: number = 0,
+): Entry[] {
+  return [...(snapshot.entries.get(collection)?.values() ?? [])]
+    .filter(({ version }) => version > since)
+    .sort((a, b) => (a.id < b.id ? -1 : 1));
 }

@@ -34,7 +34,11 @@ export async function startServerProcess(
   env: NodeJS.ProcessEnv,
   flags: string[] = [],
 ): Promise<ServerProcess> {
-  const child = spawn(process.execPath, [CLI, 'serve', '--port', '0', ...flags], { env });
+  const child = spawn(
+    process.execPath,
+    [CLI, 'serve', '--port', '0', ...flags],
+    { env },
+  );
   let output = '';
   for (const stream of [child.stdout, child.stderr]) {
     stream.on('data', (chunk: Buffer) => (output += chunk.toString()));

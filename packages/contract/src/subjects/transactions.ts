@@ -1,3 +1,4 @@
+import { TRAITS } from '@finance-habit/core/ledger';
 import { z } from 'zod';
 import { amount, category, currency, day, id } from '../fields';
 import type { Subject } from '../subject';
@@ -14,6 +15,7 @@ const transaction = z.object({
   merchantKey: z.string(),
   category,
   userCategory: category.nullable(),
+  trait: z.enum(TRAITS).nullable(),
   pending: z.boolean(),
   excluded: z.boolean(),
   isTransfer: z.boolean(),

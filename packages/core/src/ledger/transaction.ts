@@ -3,17 +3,20 @@ import type { Money } from '../money';
 import { FLEXIBLE_CATEGORIES, type Category } from './category';
 
 /** What a row's own text says about it, beyond its category. */
-export type Trait =
+export const TRAITS = [
   /** A taxi or ride: the flexible part of transport. */
-  | 'taxi'
+  'taxi',
   /** Loan money paid out to the member: an inflow, but no income. */
-  | 'loan'
+  'loan',
   /** Worded as a move to or from the member's own savings or investments. */
-  | 'savings'
+  'savings',
   /** Worded as paying off a credit card, on either side. */
-  | 'cardPayment'
+  'cardPayment',
   /** Worded as a transfer or payment, without saying to whom. */
-  | 'transferWording';
+  'transferWording',
+] as const;
+
+export type Trait = (typeof TRAITS)[number];
 
 export interface Transaction {
   id: string;

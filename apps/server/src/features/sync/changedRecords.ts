@@ -22,15 +22,13 @@ export function changedRecords(
     (!isPremium && (record as { premium?: boolean }).premium === true);
 
   function changesIn({ collection, present }: Synced<unknown>): Entry[] {
-    return entriesOf(member.snapshot, collection)
-      .filter(({ version }) => version > since)
-      .map((entry) => {
-        const shown =
-          entry.value === null
-            ? null
-            : present(entry.value as never, wording, member, now);
-        return { ...entry, value: isHidden(shown) ? null : shown };
-      });
+    return entriesOf(member.snapshot, collection, since).map((entry) => {
+      const shown =
+        entry.value === null
+          ? null
+          : present(entry.value as never, wording, member, now);
+      return { ...entry, value: isHidden(shown) ? null : shown };
+    });
   }
 
   const changed: ChangedRecords = { shown: {}, deleted: {} };

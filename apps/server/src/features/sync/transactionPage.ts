@@ -1,6 +1,6 @@
 import type { Month } from '@finance-habit/core/calendar';
 import type { LedgerRow } from '@finance-habit/core/intake';
-import { ledgerMonthsOf, type LedgerMonth } from '../../db/ledgerMonths';
+import { ledgerMonthsOf } from '../../db/ledgerMonths';
 import type { Snapshot } from '../../db/snapshot';
 
 /** A page ends with the month that passes this many changes. */
@@ -19,9 +19,9 @@ export function transactionPage(
   since: number,
   before: Month | undefined,
 ): TransactionPage {
-  const months = ledgerMonthsOf(snapshot)
-    .filter(({ id, version }) => version > since && (!before || id < before))
-    .map(({ value }) => value as LedgerMonth);
+  const months = ledgerMonthsOf(snapshot, since).filter(
+    ({ id }) => !before || id < before,
+  );
   const changed: LedgerRow[] = [];
   const removed: string[] = [];
   for (let month; (month = months.pop());) {
