@@ -133,11 +133,19 @@ function collectBrands(index) {
 
 const { nsi } = JSON.parse(readFileSync(SOURCE, 'utf8'));
 const uses = countWordUses(nsi);
+const banks = new Set(
+  nsi['brands/amenity/bank'].items.map(({ tags }) =>
+    words(tags.brand).join(''),
+  ),
+);
 const lines = [...collectBrands(nsi)]
   .sort(([a], [b]) => (a < b ? -1 : 1))
   .flatMap(([key, meanings]) =>
     [...meanings].map(([category, { name, parts, homes }]) => {
-      const common = parts.length === 1 && uses.get(key) >= COMMON_WORD_USES;
+      // A payment to an insurer that is also a bank may be a mortgage or savings.
+      const common =
+        (parts.length === 1 && uses.get(key) >= COMMON_WORD_USES) ||
+        (category === 'insurance' && banks.has(key));
       const where = [...new Set(homes)].join(' ');
       return [key, category, where, common ? 'common' : '', name].join('\t');
     }),

@@ -3,7 +3,7 @@ import { tokensOf, wordSet } from './words';
 const ENDING_DIGITS = 4;
 const ISSUERS =
   wordSet(`amex express barclaycard barclays capital discover chase citi apple applecard synchrony
-  comenity mbna vanquis newday aqua advanzia wells usaa hsbc santander natwest lloyds halifax tesco amazon target`);
+  comenity mbna vanquis newday aqua advanzia wells usaa hsbc santander natwest lloyds halifax tesco sainsburys amazon target walmart costco`);
 const ENDING_WORDS = wordSet('card crd visa mastercard ending in tarjeta');
 
 export interface NamedCard {

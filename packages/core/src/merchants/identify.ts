@@ -1,5 +1,5 @@
 import type { Kind } from './kind';
-import { openBrand } from './openBrands';
+import { localBranch, openBrand } from './openBrands';
 import { hiddenBrand, leadingBrand, type Brand } from './ownBrands';
 import type { Payee } from './payee';
 import { readsAsPerson } from './people';
@@ -31,13 +31,14 @@ export function identify(
   if (stated) return { kind: stated };
   const hidden = hiddenBrand(payee);
   if (hidden) return as(hidden);
-  return {
-    kind:
-      joinedTrade(tokens.slice(from, to)) ??
-      statedTrade(tokens, to) ??
-      suggestedTrade(tokens, from, to) ??
-      (mayBeCut ? cutTrade(tokens[to - 1]?.word ?? '') : undefined) ??
-      // Toast serves only restaurants.
-      (carrier?.key === 'toast' ? 'dining' : undefined),
-  };
+  const guess =
+    joinedTrade(tokens.slice(from, to)) ??
+    statedTrade(tokens, to) ??
+    suggestedTrade(tokens, from, to) ??
+    (mayBeCut ? cutTrade(tokens[to - 1]?.word ?? '') : undefined);
+  if (guess) return { kind: guess };
+  const branch = isTransfer ? undefined : localBranch(payee, currency);
+  if (branch) return as(branch);
+  // Toast serves only restaurants.
+  return { kind: carrier?.key === 'toast' ? 'dining' : undefined };
 }

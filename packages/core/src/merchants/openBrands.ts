@@ -1,6 +1,6 @@
 import type { Category } from '../ledger';
 import extract from './brands.generated.json';
-import { endsAt, type Brand } from './ownBrands';
+import { endsAt, OWN_BRANDS, type Brand } from './ownBrands';
 import type { Payee } from './payee';
 import { wordsOf } from './words';
 
@@ -92,4 +92,20 @@ function isSure(chain: Chain, atHome: boolean, isAlone: boolean): boolean {
   return (
     !chain.common && chain.letters.length >= (isAlone ? alone : amongWords)
   );
+}
+
+/** A local grocer or café whose short name is followed by its branch: "Costa Kettering". */
+export function localBranch(payee: Payee, currency: string): Brand | undefined {
+  const brand = OWN_BRANDS.at(payee.tokens, payee.from);
+  if (brand?.meaning !== 'groceries' && brand?.meaning !== 'coffee')
+    return undefined;
+  const letters = payee.tokens
+    .slice(payee.from, brand.next)
+    .map(({ word }) => word)
+    .join('');
+  const isLocal = chainsStarting(`${letters}\t`, seek(letters)).some(
+    (chain) =>
+      chain.category === brand.meaning && chain.homes.includes(currency),
+  );
+  return isLocal ? brand : undefined;
 }

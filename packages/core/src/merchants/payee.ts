@@ -107,7 +107,9 @@ function noiseAt(tokens: readonly Token[], at: number): number {
   const leadIn = leadIns.at(tokens, at);
   if (leadIn) return leadIn.words.length;
   const isProcessorCode =
-    token.word.length <= LONGEST_PROCESSOR_CODE && following?.gap.includes('*');
+    token.word.length <= LONGEST_PROCESSOR_CODE &&
+    following?.gap.includes('*') &&
+    !isCode(following);
   const isDate =
     months.has(token.word) && (tokens[at - 1]?.digits || following?.digits);
   const isJoiner =

@@ -67,6 +67,9 @@ test.each([
   ["FAZOLI'S 1123", 'USD', 'dining'],
   ['AEROPOSTALE #12', 'USD', 'shopping'],
   ['SCHNUCKS BALLWIN', 'USD', 'groceries'],
+  ['ICELAND KETTERING', 'GBP', 'groceries'],
+  ['ICELAND KETTERING', 'USD', 'other'],
+  ['NATIONWIDE B S', 'GBP', 'other'],
   ['CROWN HOLDINGS', 'USD', 'other'],
 ])('open brand data reads "%s" in %s as %s', (text, currency, category) => {
   expect(read(text, { currency }).category).toBe(category);

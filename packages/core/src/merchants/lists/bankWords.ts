@@ -3,8 +3,8 @@ export const LEAD_INS = `pos, pos debit, pos purchase, point of sale, debit, deb
   checkcard, check card, chkcard, check crd, card purchase, card payment, card transaction, card, credit card purchase,
   purchase, purch, pur, authorized, recurring, preauthorized, pre authorized, pre auth, pending, contactless, with pin,
   pin purchase, visa, vis, visa debit, mastercard, maestro, eftpos, interac, idp, ach, ach credit, eft, electronic,
-  external, online, internet banking, mobile banking, direct debit, dd, ddr, deb, standing order, so, sto,
-  bill payment, bill pay, billpay, bpay, faster payment, faster payments, fpi, fpo, bgc, bacs, bank giro credit,
+  external, online, online banking, internet banking, mobile banking, direct debit, dd, ddr, deb, standing order, so,
+  sto, bill payment, bill pay, billpay, bpay, faster payment, faster payments, fpi, fpo, bgc, bacs, bank giro credit,
   bank credit, direct credit, payment, payments, pmt, autopay, automatic payment, paid, sent, received, receipt,
   thank you, transfer, xfer, tfr, trf, bank transfer, internet transfer, mobile transfer, mobile payment, wire,
   outgoing, incoming, remittance, another bank, withdrawal, deposit, direct deposit, refund, return, reversal,
@@ -31,9 +31,9 @@ export const PERSON_SERVICES = `Zelle, Venmo, Cash App=sq cash=square cash, Appl
 /** Whatever follows one of these is no longer the payee's name. */
 export const NAME_ENDS = `ltd, limited, plc, llp, llc, inc, corp, pty, gmbh, ag, kg, bv, nv, sarl, srl, sl, slu, sau,
   ltda, com, net, org, co uk, www, http, https, ppd, ccd, web id, des, indn, ach, dd, sepa, direct debit,
-  standing order, payment, payments, pmt, pmts, pymt, epay, epayment, autopay, auto pay, billpay, bill pay, purchase,
-  pos, contactless, pending, recurring, payroll, salary, dir dep, direct dep, direct deposit, refund, refunded,
-  reversal, return, value date, sagt danke`;
+  standing order, payment, payments, pmt, pmts, pymt, pymts, paymt, epay, epayment, autopay, auto pay, billpay,
+  bill pay, purchase, pos, contactless, pending, recurring, payroll, salary, dir dep, direct dep, direct deposit,
+  refund, refunded, reversal, return, value date, sagt danke`;
 
 /** Announce a number that differs on every row. */
 export const REFERENCE_WORDS = `ref, reference, referencia, referenz, conf, confirmation, id, inv, invoice, order, txn,

@@ -93,7 +93,7 @@ export const TRADES = {
     power company, natural gas, gas company, gas bill, energy, water bill, water company, water dept, water district,
     water authority, waterworks, sewer, sanitation, broadband, internet service, internet bill, internet provider,
     telecom*, wireless, mobile phone, cell phone, phone bill, phone company, cable tv, electricidad, energia, aguas,
-    telefonia, electricite, energie, stadtwerke, strom, wasserwerk*, mobilfunk, telefon`,
+    telefonia, electricite, energie, stadtwerke, strom, wasserwerk*, mobilfunk, telefon, util`,
   insurance: `insur*, assurance*, ins prem, ins premium, seguro, seguros, aseguradora, mutuelle, versicherung*,
     krankenkasse, assicurazion*, verzekering*, forsakring*, forsikring*, ubezpiecz*, pojist*`,
   education: `tuition, school fee, school fees, course fee, course fees, exam fee, driving school, driving lessons,
@@ -114,13 +114,14 @@ export const TRADES = {
 /** Words that often mean a trade, but are also places and parts of names. They count only in the payee, and last. */
 export const LOOSE_TRADES = {
   groceries: `market, mart, foods, mercado, marche, markt, bodega, newsagent, newsagents, fruit, superstore, organic,
-    organics, farm, veg, wine`,
+    organics, veg, wine`,
   dining: `bar, kitchen, chicken, wings, thai, bakery, bakehouse, patisserie, pasteleria, pasticceria, konditorei,
     arms, lounge, beer, lunch, dinner, eats, snack, snacks, cocina, cucina, inn, vegan, vegetarian, italian, indian,
     chinese, mexican, japanese, turkish, lebanese, vietnamese, korean, greek, spice, tap, cakes, cookies, bakers,
-    juice, rest`,
-  shopping: `boutique, outlet, sports, bike, cycle, pet, cards, gift, mall, garden supplies`,
-  transport: `garage, motors, metro, transport, coach, train, tube, auto, oil`,
+    juice, rest, red lion, white lion, white hart, white horse, royal oak, kings head, queens head, coach horses,
+    rose crown, fox hounds`,
+  shopping: `boutique, outlet, sports, bike, cycle, pet, gift, garden supplies`,
+  transport: `garage, motors, metro, transport, train, auto`,
   travel: `travel, tours, lodge, suites, airfares, flight, cottages`,
   entertainment: `tickets, games, arena, stadium, entertainment, ticket, gallery, cinematheque, leisure`,
   personal_care: `spa, cleaners`,
@@ -129,6 +130,7 @@ export const LOOSE_TRADES = {
   utilities: `electric, power, water, internet, agua`,
   education: `university, univ, college, school, academy, universidad, colegio, escuela, universite, ecole,
     universitat, hochschule, schule, universita, scuola, escola`,
+  taxes: `city council, borough council, district council`,
   giving: `church, parish, mosque, synagogue, ministries, iglesia, parroquia`,
 };
 
@@ -146,5 +148,6 @@ export const SIDELINES = {
   dining: `restaurant, food court`,
   insurance: `insurance`,
   utilities: `mobile`,
-  card: `bank, credit card, creditcard`,
+  other: `bank, finance, financial`,
+  card: `credit card, creditcard`,
 };
