@@ -17,7 +17,7 @@ export type NoticeFacts =
   | { about: 'advice'; goalName: string | null }
   | { about: 'reminder'; goalName: string; purpose: ReminderPurpose }
   | { about: 'weekly' }
-  | { about: 'badge' };
+  | { about: 'badge'; code: string };
 
 export interface StoredNotice extends Omit<NoticeRecord, 'title' | 'body'> {
   facts: NoticeFacts;

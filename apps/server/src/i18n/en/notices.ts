@@ -1,10 +1,11 @@
+import { badgeOf } from '@finance-habit/core/achievements';
 import type { ReminderPurpose } from '@finance-habit/core/insights';
 import type { NoticeFacts } from '../../db/collections/notices';
 import type { Wording } from '../wording';
 import type { CardText } from './signals';
 
 const REMINDERS: Record<ReminderPurpose, string> = {
-  transfer: 'Today is the day you chose to move money to savings.',
+  transfer: 'You asked for a reminder to move money to savings.',
   payday: 'Payday is here. You asked for a pause before spending.',
   review: 'You asked to review a bill that went up.',
 };
@@ -45,11 +46,11 @@ function notice(facts: NoticeFacts, say: Wording): CardText {
         title: 'Your week in review',
         body: 'See what is working and what to adjust.',
       };
-    case 'badge':
-      return {
-        title: 'You earned a badge',
-        body: 'See the figures behind it.',
-      };
+    case 'badge': {
+      const { family, tier } = badgeOf(facts.code);
+      const { title, claim } = say.texts.achievements.families[family];
+      return { title: `New badge: ${title}`, body: claim(tier) };
+    }
   }
 }
 

@@ -1,8 +1,9 @@
+import { badgeOf } from '@finance-habit/core/achievements';
 import type { ReminderPurpose } from '@finance-habit/core/insights';
 import type * as en from '../en/notices';
 
 const REMINDERS: Record<ReminderPurpose, string> = {
-  transfer: 'Hoy es el día que elegiste para pasar dinero a tus ahorros.',
+  transfer: 'Pediste un recordatorio para pasar dinero a tus ahorros.',
   payday: 'Llegó el día de cobro. Pediste una pausa antes de gastar.',
   review: 'Pediste revisar un recibo que ha subido.',
 };
@@ -44,11 +45,11 @@ export const notices: typeof en.notices = {
           title: 'El resumen de tu semana',
           body: 'Mira qué funciona y qué puedes ajustar.',
         };
-      case 'badge':
-        return {
-          title: 'Ganaste una insignia',
-          body: 'Mira las cifras que la respaldan.',
-        };
+      case 'badge': {
+        const { family, tier } = badgeOf(facts.code);
+        const { title, claim } = say.texts.achievements.families[family];
+        return { title: `Nueva insignia: ${title}`, body: claim(tier) };
+      }
     }
   },
 };

@@ -65,7 +65,7 @@ function update(
     hour: 12,
     now: `${today}T12:00:00.000Z`,
     changedFrom: START,
-    reserved: 0,
+    goalCardsToday: 0,
     ...more,
   });
 }
@@ -141,10 +141,13 @@ describe('updatePlainCards', () => {
     expect(cards.map(({ facts }) => facts.rule)).toEqual(['summary']);
   });
 
-  it('adds three daily cards at most, and leaves room for goal advice', () => {
+  it('adds three daily cards at most, goal advice included', () => {
     const rows = [...rent, ...newShops(SUNDAY, 6)];
-    const added = (reserved: number) =>
-      kindsOn(update(linkedInMarch(), rows, SUNDAY, { reserved }), SUNDAY);
+    const added = (goalCardsToday: number) =>
+      kindsOn(
+        update(linkedInMarch(), rows, SUNDAY, { goalCardsToday }),
+        SUNDAY,
+      );
     expect(added(0)).toEqual(['unusual', 'unusual', 'unusual']);
     expect(added(1)).toHaveLength(2);
   });

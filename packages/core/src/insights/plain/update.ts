@@ -19,8 +19,8 @@ export interface PlainMoment {
   now: string;
   /** The earliest day whose rows changed since the cards were last updated. */
   changedFrom: Day | null;
-  /** How many of the day's cards to leave for goal advice. */
-  reserved: number;
+  /** They count towards the day's three. */
+  goalCardsToday: number;
 }
 
 /** Corrects or withdraws recent cards, then adds what there is room for. Unchanged cards keep their identity. */
@@ -53,7 +53,7 @@ export function updatePlainCards(
 
   const weekly = weeklyCandidates(cards, history, today, hour);
   add(weekly, isLinkDay ? room() : weekly.length);
-  const dailyRoom = room() - moment.reserved;
+  const dailyRoom = room() - moment.goalCardsToday;
   if (dailyRoom > 0) {
     // Charges that the first day had no room for stay flagged on their rows, and do not trickle in later.
     const daily = dailyCandidates(cards, history, today).filter(
