@@ -26,9 +26,10 @@ export function findRefunds(
         .reverse();
       const returned = recent.find((row) => row.amount + inflow.amount === 0);
       if (returned) bought.splice(bought.lastIndexOf(returned), 1);
-      // More than was spent there is no refund: the shop may be the employer.
-      const spent = recent.reduce((sum, row) => sum + row.amount, 0);
-      if (spent + inflow.amount >= 0) refunds.set(inflow, returned ?? null);
+      // More than any one purchase is no refund: the shop may be the employer.
+      if (recent.some((row) => row.amount + inflow.amount >= 0)) {
+        refunds.set(inflow, returned ?? null);
+      }
     }
     waiting = [];
   };

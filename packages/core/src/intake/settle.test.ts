@@ -89,11 +89,12 @@ test('a refund is no income, and points at a purchase returned in full', () => {
     ['2026-09-02', 'BRAMBLE OUTFITTERS', 20],
     ['2026-09-11', 'BRAMBLE OUTFITTERS REFUND', -36],
     ['2026-09-12', 'BRAMBLE OUTFITTERS', -20],
-    ['2026-09-28', 'BRAMBLE OUTFITTERS', -1800],
+    ['2026-09-20', 'BRAMBLE OUTFITTERS', 60],
+    ['2026-09-28', 'BRAMBLE OUTFITTERS', -100],
     ['2026-09-29', 'QUILLON LOAN PAYOUT', -5000],
   ]);
   expect(flowsOf(ledger.rows)).toMatchObject({
-    income: dollars(1800),
+    income: dollars(100),
     refunds: dollars(56),
   });
   expect(ledger.rows.slice(2, 4).map((row) => row.refundOfId)).toEqual([
