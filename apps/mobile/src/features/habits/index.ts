@@ -1,7 +1,21 @@
+import type { HabitTemplateName } from '@finance-habit/core/habits';
 import type { ScreenTable } from '@/shared/routes';
+import { HabitFormScreen } from './screens/HabitFormScreen';
+import { HabitsScreen } from './screens/HabitsScreen';
 
-export const habitsScreens: ScreenTable = {};
+export { StreakStrip } from './components/StreakStrip';
 
-export function StreakStrip(): null {
-  return null;
+declare module '@/shared/routes' {
+  interface RouteParams {
+    HabitForm: { id?: string; template?: HabitTemplateName } | undefined;
+  }
 }
+
+export const habitsScreens: ScreenTable = {
+  Habits: { component: HabitsScreen, title: (text) => text.habits.title },
+  HabitForm: {
+    component: HabitFormScreen,
+    title: ({ habits }, params) => (params?.id ? habits.edit : habits.create),
+    modal: true,
+  },
+};

@@ -1,7 +1,8 @@
 import type { ScreenTable } from '@/shared/routes';
+import { HabitScoreScreen } from './screens/HabitScoreScreen';
 
-export const scoreScreens: ScreenTable = {};
+export { HabitScoreTile } from './components/HabitScoreTile';
 
-export function HabitScoreTile(): null {
-  return null;
-}
+export const scoreScreens: ScreenTable = {
+  Score: { component: HabitScoreScreen, title: (text) => text.score.title },
+};
