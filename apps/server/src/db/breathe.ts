@@ -1,13 +1,24 @@
-import { setImmediate } from 'node:timers/promises';
+import { setTimeout as pause } from 'node:timers/promises';
 
-const LONGEST_STRETCH_MS = 20;
+const LONGEST_STRETCH_MS = 40;
+const TURN_MS = 1;
+const BUSY_SHARE = 0.5;
+const MOST_TURNS = 20;
 
-/** Returns a function to await between steps of long work, so that other members' requests get their turn. */
+/**
+ * Returns a function to await between steps of long work. A request needs several turns
+ * of the event loop, so the pause lasts until the loop falls quiet, within a bound.
+ */
 export function breather(): () => Promise<void> {
   let since = performance.now();
   return async () => {
     if (performance.now() - since < LONGEST_STRETCH_MS) return;
-    await setImmediate();
+    for (let turn = 0; turn < MOST_TURNS; turn++) {
+      const before = performance.eventLoopUtilization();
+      await pause(TURN_MS);
+      const { utilization } = performance.eventLoopUtilization(before);
+      if (turn > 0 && utilization < BUSY_SHARE) break;
+    }
     since = performance.now();
   };
 }

@@ -11,8 +11,8 @@ import { deriveScore } from './score';
 import { deriveSeries } from './series';
 import { deriveSignals } from './signals';
 
-/** In order: a step may read what earlier ones wrote. */
-const STEPS: readonly ((derivation: Derivation) => void)[] = [
+/** In order: a step may read what earlier ones wrote. A long one is async, so that it can pause for other requests. */
+const STEPS: readonly ((derivation: Derivation) => void | Promise<void>)[] = [
   deriveMonth,
   deriveSeries,
   deriveCompass,
@@ -28,7 +28,7 @@ const STEPS: readonly ((derivation: Derivation) => void)[] = [
 export async function derive(derivation: Derivation): Promise<void> {
   const breathe = breather();
   for (const step of STEPS) {
-    step(derivation);
+    await step(derivation);
     await breathe();
   }
 }
