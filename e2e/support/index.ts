@@ -32,6 +32,7 @@ export function launchChromium() {
 export async function startJourney(
   options: StandInOptions = {},
   device: BrowserContextOptions = {},
+  { celebrations = false } = {},
 ) {
   const server = await startStandIn({ web: true, ...options });
   const browser = await launchChromium();
@@ -49,6 +50,11 @@ export async function startJourney(
   });
   const page = await context.newPage();
   page.on('pageerror', (error) => errors.push(error));
+  if (!celebrations) {
+    await page.addLocatorHandler(page.getByTestId('celebration'), () =>
+      tap(page, /^(Not now|Ahora no)$/),
+    );
+  }
   await page.goto(server.url);
   return { server, context, page };
 }

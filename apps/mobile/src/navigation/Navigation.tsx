@@ -10,7 +10,7 @@ import { RecoveryCodeScreen } from '@/features/welcome';
 import { useText } from '@/i18n';
 import { apiEvents } from '@/services/api';
 import { navigationRef } from '@/shared/routes';
-import { useStore } from '@/store';
+import { getState, listOf, useStore } from '@/store';
 import { usePalette, type Palette } from '@/theme';
 import { browserHistory } from './browserHistory';
 import { RootStack } from './RootStack';
@@ -28,6 +28,12 @@ function navigationTheme(palette: Palette): Theme {
       notification: palette.tones.red.mark,
     },
   };
+}
+
+function startOnboarding(): void {
+  if (navigationRef.isReady() && listOf(getState(), 'links').length === 0) {
+    navigationRef.navigate('LinkAccounts', { onboarding: true });
+  }
 }
 
 /** What runs beside every screen while a member is signed in. */
@@ -61,9 +67,8 @@ export function Navigation(): ReactNode {
           options?.title ? `${options.title} · ${appName}` : appName,
       }}
       onReady={() => {
-        if (session?.isNew) {
-          navigationRef.navigate('LinkAccounts', { onboarding: true });
-        }
+        // After the browser has recorded Home, so that its back button leads there.
+        if (session?.isNew) setTimeout(startOnboarding);
       }}
     >
       <RootStack isSignedIn={session !== null} />

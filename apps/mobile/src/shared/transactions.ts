@@ -11,12 +11,15 @@ export function rowName(row: TransactionRecord): string {
   return row.merchantName ?? row.description;
 }
 
-export function isInflow(row: TransactionRecord): boolean {
+export function isInflow(row: Pick<TransactionRecord, 'amount'>): boolean {
   return row.amount.startsWith('-');
 }
 
 /** As a statement shows it: the ledger's sign is the other way round. */
-export function rowAmount(row: TransactionRecord, format: Format): string {
+export function rowAmount(
+  row: Pick<TransactionRecord, 'amount' | 'currency'>,
+  format: Format,
+): string {
   const flipped = isInflow(row) ? row.amount.slice(1) : `-${row.amount}`;
   return format.money(flipped, { currency: row.currency, signed: true });
 }

@@ -20,8 +20,8 @@ export function startStore(): () => void {
     void sync();
   };
 
-  const scheduleNext = (): void => {
-    failures = getState().syncError ? failures + 1 : 0;
+  const scheduleNext = (hasFailed: boolean): void => {
+    failures = hasFailed ? failures + 1 : 0;
     const wait = failures ? FIRST_RETRY_MS * 2 ** (failures - 1) : POLL_MS;
     clearTimeout(timer);
     timer = setTimeout(catchUp, Math.min(wait, POLL_MS));
@@ -32,14 +32,16 @@ export function startStore(): () => void {
   });
   const stops = [
     useStore.subscribe((now, before) => {
-      if (before.isSyncing && !now.isSyncing) scheduleNext();
+      if (before.isSyncing && !now.isSyncing) scheduleNext(!!now.syncError);
     }),
     apiEvents.reached.listen((isReached) => {
       const { isOffline, isSyncing } = getState();
       if (isOffline === !isReached) return;
       setState({ isOffline: !isReached });
       // Only a sync keeps retrying, so it takes over from whichever call noticed.
-      if (!isSyncing) catchUp();
+      if (isSyncing) return;
+      if (isReached) catchUp();
+      else scheduleNext(true);
     }),
     apiEvents.refreshRefused.listen(() => void expireSession()),
     // The radio is only a hint: a server on this machine answers without one.

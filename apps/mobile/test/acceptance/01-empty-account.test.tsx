@@ -27,5 +27,5 @@ test('a new member with no linked items sees the empty state and no compass stat
   expect(currentScreen()).toBe('Home');
   expect(
     screen.queryByText(/^(On track|Drifting|Off course|Learning your)/),
-  ).toBeNull();
+  ).not.toBeOnTheScreen();
 });

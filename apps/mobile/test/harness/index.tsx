@@ -109,6 +109,11 @@ export async function goTo(
   await act(async () => navigationRef.navigate(...route));
 }
 
+/** A pattern for a control whose name starts with this text. */
+export function startingWith(text: string) {
+  return new RegExp(`^${text.replace(/[^\w\s]/g, '\\$&')}`);
+}
+
 export function currentScreen() {
   return navigationRef.getCurrentRoute()?.name;
 }

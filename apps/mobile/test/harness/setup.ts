@@ -12,6 +12,12 @@ console.error = (message, ...rest) => {
   if (!String(message).includes('act(')) reportError(message, ...rest);
 };
 
+// react-native-modal still uses it, and would warn for every sheet.
+const reportWarning = console.warn;
+console.warn = (message, ...rest) => {
+  if (!/^InteractionManager/.test(message)) reportWarning(message, ...rest);
+};
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual(
     '@react-native-async-storage/async-storage/jest/async-storage-mock',

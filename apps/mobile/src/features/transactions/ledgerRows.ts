@@ -3,6 +3,7 @@ import {
   flowsOf,
   groupBy,
   isSpending,
+  type Flows,
   type Transaction,
 } from '@finance-habit/core/ledger';
 import {
@@ -27,7 +28,7 @@ export function ledgerRow(record: TransactionRecord): Transaction {
   return row;
 }
 
-export type Totals = ReturnType<typeof flowsOf> & { currency: string };
+export type Totals = Flows & { currency: string };
 
 /** One for each currency, since they are never added together. */
 export function totalsOf(records: readonly TransactionRecord[]): Totals[] {

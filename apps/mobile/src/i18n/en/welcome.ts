@@ -7,7 +7,7 @@ export const welcome = {
   tagline: 'Stay on track, with no budget to keep.',
   promises: {
     compass: 'See at a glance how this month is going',
-    goals: 'Reach goals with advice from your own habits',
+    goals: 'Reach goals with advice that fits you',
     privacy: 'Your data is encrypted and never sold',
   },
   newHere: "I'm new here",

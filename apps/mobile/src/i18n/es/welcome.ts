@@ -8,7 +8,7 @@ export const welcome: typeof source = {
   tagline: 'Mantén el rumbo, sin llevar un presupuesto.',
   promises: {
     compass: 'Mira de un vistazo cómo va este mes',
-    goals: 'Logra tus metas con consejos basados en tus hábitos',
+    goals: 'Logra tus metas con consejos a tu medida',
     privacy: 'Tus datos van cifrados y nunca se venden',
   },
   newHere: 'Es mi primera vez',

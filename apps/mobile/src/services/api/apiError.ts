@@ -14,10 +14,11 @@ export class ApiError extends Error {
     this.problem = isProblem(body) ? body : null;
   }
 
-  /** The same call may succeed later. */
+  /** The same call may succeed later. A refusal that our server didn't word came from a proxy or a captive portal. */
   get isPassing(): boolean {
     return (
       this.status === null ||
+      this.problem === null ||
       this.status >= 500 ||
       PASSING_STATUSES.includes(this.status)
     );

@@ -9,7 +9,6 @@ import { ApiError } from './apiError';
 import { apiEvents } from './events';
 
 const TIMEOUT_MS = 30_000;
-const GATEWAY_STATUSES = [502, 503, 504];
 
 /** Calls without a token. Every failure is an `ApiError`. */
 export const http: AxiosInstance = create({
@@ -31,9 +30,8 @@ http.interceptors.response.use(
     if (!isAxiosError(error)) throw error;
     const status = error.response?.status ?? null;
     const failure = new ApiError(status, error.response?.data);
-    apiEvents.reached.emit(
-      status !== null && !GATEWAY_STATUSES.includes(status),
-    );
+    // Only our own server words its refusals: anything else came from a proxy in between.
+    apiEvents.reached.emit(failure.problem !== null);
     if (failure.problem?.code === 'premium_required') {
       apiEvents.premiumRequired.emit();
     }

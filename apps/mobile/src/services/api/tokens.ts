@@ -14,6 +14,7 @@ export interface SavedSignIn {
 }
 
 interface Held {
+  memberId?: string;
   access?: { token: string; usableUntil: number };
   refreshing?: Promise<string>;
 }
@@ -35,6 +36,7 @@ export async function keepTokens(tokens: Tokens): Promise<string> {
   }>(tokens.accessToken);
   // Counted from arrival, because the phone's clock may be wrong.
   const usableUntil = Date.now() + (exp - iat) * 1000 - EXPIRY_MARGIN_MS;
+  held.memberId = sub;
   held.access = { token: tokens.accessToken, usableUntil };
   const saved: SavedSignIn = {
     memberId: sub,
@@ -67,7 +69,10 @@ export async function accessToken(refused?: string): Promise<string> {
 async function refresh(mine: Held): Promise<string> {
   try {
     const saved = await savedSignIn();
-    if (!saved) throw new ApiError(401);
+    // Another browser tab may have signed out, or signed in as someone else.
+    if (!saved || saved.memberId !== (mine.memberId ?? saved.memberId)) {
+      throw new ApiError(401);
+    }
     const { data } = await http.post<Tokens>('/auth/refresh', {
       refreshToken: saved.refreshToken,
     });

@@ -20,7 +20,9 @@ export function writeStored(key: string, json: string): Promise<boolean> {
 export async function eraseStored(
   isDoomed: (key: string) => boolean,
 ): Promise<void> {
-  const keys = (await AsyncStorage.getAllKeys()).filter(isDoomed);
+  const keys = (await AsyncStorage.getAllKeys().catch(() => [])).filter(
+    isDoomed,
+  );
   if (keys.length > 0) await AsyncStorage.multiRemove(keys);
 }
 

@@ -53,7 +53,8 @@ export async function readCachedRows(
   const transactions: TransactionRecord[] = [];
   for (const month of head.months) {
     const packed = await readStored<Packed>(monthKey(month));
-    if (!packed?.rows) return { transactions, missingThrough: month };
+    if (!Array.isArray(packed?.rows))
+      return { transactions, missingThrough: month };
     const rows = unpack<TransactionRecord>(packed);
     stored.set(month, { rows, size: JSON.stringify(packed).length });
     for (const row of rows) transactions.push(row);

@@ -1,14 +1,17 @@
 import type { ReactNode } from 'react';
 import { useText } from '@/i18n';
-import { sync, useIsOffline, useList, useStore } from '@/store';
+import { useIsOffline, useList, useStore } from '@/store';
 import { useNavigator } from '../routes';
 import { EmptyState, ErrorState } from './EmptyState';
+import { usePullToSync } from './Screen';
 import { Skeleton } from './Skeleton';
 
 /** Stands in for a screen's content until there is a cache or a first sync. */
 export function FirstSync(): ReactNode {
   const error = useStore((state) => state.syncError);
-  if (error) return <ErrorState error={error} onRetry={() => void sync()} />;
+  const { refreshing, onRefresh } = usePullToSync();
+  if (error && !refreshing)
+    return <ErrorState error={error} onRetry={onRefresh} />;
   return <Skeleton heights={[260, 120, 96, 96]} />;
 }
 

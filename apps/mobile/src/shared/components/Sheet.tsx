@@ -91,8 +91,9 @@ export function Sheet({
 const PADDING = 20;
 
 const styles = StyleSheet.create({
-  modal: { margin: 0, justifyContent: 'flex-end', alignItems: 'center' },
+  modal: { margin: 0, justifyContent: 'flex-end' },
   sheet: {
+    alignSelf: 'center',
     width: '100%',
     maxWidth: WIDTH.narrow,
     maxHeight: '85%',

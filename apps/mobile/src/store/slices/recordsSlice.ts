@@ -68,7 +68,8 @@ export async function restoreRecords(session: Session): Promise<void> {
         isLoadingRows: false,
       });
       if (getState().cursor === null) void saveRecords();
-    });
+    })
+    .catch(() => setState({ cursor: null }));
 }
 
 export async function saveRecords(): Promise<void> {

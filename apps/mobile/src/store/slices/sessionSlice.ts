@@ -1,12 +1,16 @@
 import type { Tokens } from '@finance-habit/contract';
 import { call, eraseTokens, keepTokens, savedSignIn } from '@/services/api';
 import { eraseMemberStorage } from '@/services/cache';
+import { vault } from '@/services/vault';
 import { getState, NO_MEMBER, setState, type Session } from '../state';
 import { restoreOutbox, savedOutbox } from './outboxSlice';
 import { changePreferences, restorePreferences } from './preferencesSlice';
 import { restoreRecords } from './recordsSlice';
 import { restoreReports } from './reportsSlice';
 import { sync } from './syncSlice';
+
+// Kept until the member has it, since the app may be closed while they open a password manager.
+const RECOVERY_KEY = 'recoveryCode';
 
 const signOutTasks = new Set<() => unknown>();
 
@@ -16,21 +20,27 @@ export function onSignOut(task: () => unknown): () => void {
   return () => void signOutTasks.delete(task);
 }
 
-async function open(session: Session): Promise<void> {
-  setState({ ...NO_MEMBER, session, hasExpired: false });
-  await restoreReports(session);
-  await restoreOutbox(session);
-  await restoreRecords(session);
+async function open(
+  session: Session,
+  recoveryCode: string | null,
+): Promise<void> {
+  setState({ ...NO_MEMBER, session, recoveryCode, hasExpired: false });
+  for (const restore of [restoreReports, restoreOutbox, restoreRecords]) {
+    // Whatever is damaged is left behind, and the first sync starts from nothing.
+    await restore(session).catch(() => undefined);
+  }
 }
 
 /** Brings back the last sign-in and its cache, with no network. Does nothing once the app has started. */
 export async function restoreSession(): Promise<void> {
   if (getState().isStarted) return;
-  const [saved] = await Promise.all([
+  const [saved, recoveryCode] = await Promise.all([
     savedSignIn().catch(() => null),
+    vault.read(RECOVERY_KEY).catch(() => null),
     restorePreferences(),
   ]);
-  if (saved) await open({ memberId: saved.memberId, isNew: false });
+  if (saved)
+    await open({ memberId: saved.memberId, isNew: false }, recoveryCode);
   setState({ isStarted: true });
 }
 
@@ -40,15 +50,16 @@ export async function beginSession(
   { isNew = false }: { isNew?: boolean } = {},
 ): Promise<void> {
   const memberId = await keepTokens(answer);
-  const opening = open({ memberId, isNew });
-  setState({ recoveryCode: answer.recoveryCode ?? null });
-  await opening;
+  const { recoveryCode = null } = answer;
+  if (recoveryCode) await vault.write(RECOVERY_KEY, recoveryCode);
+  await open({ memberId, isNew }, recoveryCode);
   changePreferences({ hasSignedIn: true });
   void sync();
 }
 
 export function dismissRecoveryCode(): void {
   setState({ recoveryCode: null });
+  void vault.erase(RECOVERY_KEY);
 }
 
 /** Erases everything that the device holds about the member, without telling the server. */
@@ -76,6 +87,7 @@ async function endSession(hasExpired: boolean): Promise<void> {
   setState({ ...NO_MEMBER, hasExpired });
   await Promise.allSettled([
     eraseTokens(),
+    vault.erase(RECOVERY_KEY),
     eraseMemberStorage(hasExpired ? savedOutbox.key : undefined),
     ...[...signOutTasks].map(async (task) => task()),
   ]);

@@ -1,0 +1,25 @@
+import { formatFor } from './format';
+
+const format = formatFor('en-US', 'USD', '2026-06-15');
+
+test.each([
+  ['-1234.50', {}, '−$1,234.50'],
+  [1250, { signed: true }, '+$12.50'],
+  ['0.00', { signed: true }, '$0.00'],
+  ['-0.40', { rounded: true }, '$0'],
+  ['-12.50', { absolute: true }, '$12.50'],
+  [1250, { currency: 'JPY' }, '¥1,250'],
+])('money %j with %j reads %s', (amount, options, text) => {
+  expect(format.money(amount, options)).toBe(text);
+});
+
+test('a date names its year only when it is another one', () => {
+  expect(format.day('2026-01-01')).toBe('Jan 1');
+  expect(format.day('2018-12-31')).toBe('Dec 31, 2018');
+  expect(format.month('2026-05')).toBe('May');
+  expect(format.month('2018-12')).toBe('December 2018');
+});
+
+test('weeks start on Monday, in the given language', () => {
+  expect(formatFor('es', 'EUR', '2026-06-15').weekday(0)).toBe('lunes');
+});
