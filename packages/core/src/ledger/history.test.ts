@@ -70,3 +70,10 @@ test('refunds count in net, but not as income or against spending', () => {
     net: dollars(1740),
   });
 });
+
+test('money in that the member files under groceries is a refund', () => {
+  const row = aRow('2026-09-01', -20, 'Fernleaf', {
+    userCategory: 'groceries',
+  });
+  expect(flowsOf([row])).toMatchObject({ income: 0, refunds: dollars(20) });
+});

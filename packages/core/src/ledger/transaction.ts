@@ -46,6 +46,13 @@ export interface Transaction {
   refundOfId: string | null;
 }
 
+const MAY_BE_INCOME: readonly Category[] = [
+  'income',
+  'people',
+  'cash',
+  'other',
+];
+
 export function categoryOf(row: Transaction): Category {
   return row.userCategory ?? row.category;
 }
@@ -58,8 +65,11 @@ export function isSpending(row: Transaction): boolean {
   return row.amount > 0 && isCounted(row);
 }
 
+/** Money in that the member filed under a kind of purchase is a refund of one too. */
 export function isRefund(row: Transaction): boolean {
-  return row.amount < 0 && isCounted(row) && categoryOf(row) === 'refund';
+  if (row.amount >= 0 || !isCounted(row)) return false;
+  if (row.userCategory === null) return row.category === 'refund';
+  return !MAY_BE_INCOME.includes(row.userCategory);
 }
 
 export function isIncome(row: Transaction): boolean {
