@@ -5,8 +5,8 @@ export const HABIT_MONTHS = 12;
 const HABIT_WEEKS = 52;
 /** With fewer weeks than this, stretches that start on any weekday are compared. */
 const MIN_WEEKS = 8;
-const LOW_SHARE = 0.05;
-const HIGH_SHARE = 0.95;
+const LOW_SHARE = 0.1;
+const HIGH_SHARE = 0.9;
 
 /** Day numbers, both included. */
 export interface Span {

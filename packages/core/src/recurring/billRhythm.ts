@@ -15,9 +15,6 @@ const BILL_CATEGORIES: readonly Category[] = [
   'subscriptions',
 ];
 
-/** How many of the latest charges `billCadence` reads. */
-export const RHYTHM_CHARGES = 4;
-
 export interface RhythmContext {
   /** The first day of the member's history. */
   start: Day;
@@ -25,34 +22,32 @@ export interface RhythmContext {
 }
 
 /**
- * How often `latest` come, if they are a bill. Looser than a series, since a forecast must
+ * How often up to three `latest` charges come, if they are a bill. Looser than a series, since a forecast must
  * expect the power bill too. Weekly charges are left to habit unless the member confirms them.
  */
 export function billCadence(
   latest: readonly Transaction[],
   { start, isConfirmed }: RhythmContext,
 ): Cadence | null {
-  const gapAgo = (ago: number): number | null => {
-    const from = latest[latest.length - ago - 2];
-    const to = latest[latest.length - ago - 1];
-    return from && to ? daysBetween(from.date, to.date) : null;
-  };
-  const last = gapAgo(0);
-  const before = gapAgo(1);
-  if (last === null) return isFirstBill(latest[0], start) ? MONTHLY : null;
-  if (before === null) {
-    return isMonth(last) && haveOnePrice(latest) ? MONTHLY : null;
-  }
+  const [newest, middle, oldest] = [...latest].reverse();
+  if (!newest) return null;
+  if (!middle) return isFirstBill(newest, start) ? MONTHLY : null;
+  const last = daysBetween(middle.date, newest.date);
+  if (!oldest) return isMonth(last) && haveOnePrice(latest) ? MONTHLY : null;
+  const before = daysBetween(oldest.date, middle.date);
   if (isMonth(last) && isMonth(before)) {
-    // A shop visited at will can fall a month apart twice, but not at one price.
-    const wasBusier = (gapAgo(2) ?? Infinity) < MIN_GAP_DAYS;
-    return !wasBusier || haveOnePrice(latest.slice(-2)) ? MONTHLY : null;
+    // A shop or a cash machine can fall a month apart twice, but seldom at one price.
+    const isBill =
+      hasBillCategory(newest) ||
+      haveOnePrice([newest, middle]) ||
+      haveOnePrice([middle, oldest]);
+    return isBill ? MONTHLY : null;
   }
   if (Math.abs(last - before) > 2 * SLACK_DAYS) return null;
   const cadence = snapCadence((last + before) / 2);
   const counts =
     cadence.months > 0 || (isConfirmed && cadence.days >= MIN_CADENCE_DAYS);
-  return counts && haveOnePrice(latest.slice(-2)) ? cadence : null;
+  return counts && haveOnePrice([newest, middle]) ? cadence : null;
 }
 
 export function hasBillCategory(row: Transaction): boolean {
@@ -64,10 +59,8 @@ function isMonth(gap: number): boolean {
 }
 
 // A history's first rent has had no chance to repeat, so its category has to speak for it.
-function isFirstBill(charge: Transaction | undefined, start: Day): boolean {
+function isFirstBill(charge: Transaction, start: Day): boolean {
   return (
-    charge !== undefined &&
-    daysBetween(start, charge.date) <= MAX_GAP_DAYS &&
-    hasBillCategory(charge)
+    daysBetween(start, charge.date) <= MAX_GAP_DAYS && hasBillCategory(charge)
   );
 }

@@ -9,7 +9,7 @@ import {
   type Transaction,
 } from '../ledger';
 import { roundMoney, type Money } from '../money';
-import { billCadence, RHYTHM_CHARGES } from './billRhythm';
+import { billCadence } from './billRhythm';
 import { scheduleOf } from './cadence';
 import { isNearAmount, latestOf, medianAmount, samePrices } from './charges';
 import { decisionFor, type SeriesDecision } from './decision';
@@ -82,7 +82,7 @@ export function billFinder(
     if (!cadence || status === 'ignored') return null;
 
     const last = latestOf(latest);
-    const amount = roundMoney(medianAmount(latest.slice(-MIN_CHARGES)));
+    const amount = roundMoney(medianAmount(latest));
     const lapsedBefore = addDays(month.from, -GRACE_DAYS);
     const schedule = scheduleOf(latest, cadence);
     const isAlive = schedule(1) >= lapsedBefore;
@@ -128,7 +128,7 @@ function latestPosted(
 ): Transaction[] {
   const latest: Transaction[] = [];
   let index = countThrough(charges, day);
-  while (index > 0 && latest.length < RHYTHM_CHARGES) {
+  while (index > 0 && latest.length < MIN_CHARGES) {
     const charge = charges[--index] as Transaction;
     if (!charge.pending) latest.unshift(charge);
   }

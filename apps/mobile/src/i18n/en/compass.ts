@@ -34,7 +34,7 @@ export const compass = {
     title: 'The month, day by day',
     likely: 'Likely',
     range: 'Likely range',
-    usual: 'Usual month',
+    usual: 'Past months',
     billPaid: 'Bill paid',
     billDue: 'Bill due',
     between: (low: string, high: string) => `${low} to ${high}`,
@@ -60,7 +60,6 @@ export const compass = {
     usual: (amount: string) => `Your usual month is ${amount}.`,
     spent: 'Spent so far',
     billsDue: 'Bills still due',
-    moreBills: (count: number) => `and ${count} more`,
     lastPayments: 'The latest payment of each bill that is still due.',
     everyday: 'Everyday spending to come',
     everydayNote: 'From what you usually spend on these days',
@@ -72,7 +71,7 @@ export const compass = {
   wayBack: {
     title: 'A way back',
     on_track: (perDay: string, days: number) =>
-      `Keep to ${perDay} a day ${days === 1 ? 'tomorrow' : `for the last ${days} days`}, bills aside, and the month ends on track.`,
+      `Keep to ${perDay} a day ${days === 1 ? 'tomorrow' : `for the ${days} days left`}, bills aside, and the month ends on track.`,
     drifting: (perDay: string) =>
       `On track is out of reach this month. Keep to ${perDay} a day, bills aside, and it ends drifting rather than off course.`,
     next_month: (day: string) =>
@@ -81,7 +80,7 @@ export const compass = {
     usualPerDay: 'Your usual day',
     cut: (category: string, percent: string) => `${category}: ${percent} less`,
     cutNote: (amount: string, usual: string) =>
-      `Keeps ${amount} of the ${usual} you would usually still spend`,
+      `${amount} off the ${usual} you would usually still spend`,
     landing: (amount: string) => `That would end the month near ${amount}.`,
     backOn: (amount: string, day: string) =>
       `That would end the month near ${amount}, back on track from ${day}.`,

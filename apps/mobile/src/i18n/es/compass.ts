@@ -36,7 +36,7 @@ export const compass: typeof source = {
     title: 'El mes, día a día',
     likely: 'Probable',
     range: 'Rango probable',
-    usual: 'Mes habitual',
+    usual: 'Otros meses',
     billPaid: 'Recibo pagado',
     billDue: 'Recibo previsto',
     between: (low, high) => `de ${low} a ${high}`,
@@ -62,7 +62,6 @@ export const compass: typeof source = {
     usual: (amount) => `Tu mes habitual es de ${amount}.`,
     spent: 'Gastado hasta ahora',
     billsDue: 'Recibos por pagar',
-    moreBills: (count) => `y ${count} más`,
     lastPayments: 'El último pago de cada recibo que falta por pagar.',
     everyday: 'Gasto diario por venir',
     everydayNote: 'Según lo que sueles gastar en estos días',
@@ -82,7 +81,7 @@ export const compass: typeof source = {
     usualPerDay: 'Tu día habitual',
     cut: (category, percent) => `${category}: un ${percent} menos`,
     cutNote: (amount, usual) =>
-      `Conservas ${amount} de los ${usual} que aún gastarías`,
+      `${amount} menos de los ${usual} que aún gastarías`,
     landing: (amount) => `Así el mes acabaría cerca de ${amount}.`,
     backOn: (amount, day) =>
       `Así el mes acabaría cerca de ${amount}, en rumbo desde el ${day}.`,

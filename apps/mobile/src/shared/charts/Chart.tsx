@@ -6,7 +6,7 @@ import { usePalette } from '@/theme';
 import { AppText, Stack } from '../components';
 import { Axes, widthOf } from './Axes';
 import { PlotContext, type ScrubbedPlot } from './plot';
-import { ticksAround, type Values } from './scale';
+import { extentOf, type Values } from './scale';
 import { useScrub } from './useScrub';
 
 const TOP = 10;
@@ -57,8 +57,10 @@ export function Chart({
 
   const values = series.flat().filter((value) => value !== null);
   if (fromZero || values.length === 0) values.push(0);
-  const ticks = ticksAround(Math.min(...values), Math.max(...values));
-  const [lowest, highest] = [Math.min(...ticks), Math.max(...ticks)];
+  const { lowest, highest, ticks } = extentOf(
+    Math.min(...values),
+    Math.max(...values),
+  );
   const left = widthOf(ticks.map(yLabel));
   const step = (width - left - RIGHT) / (bars ? last + 1 : Math.max(1, last));
   const start = left + (bars ? step / 2 : 0);

@@ -1,12 +1,13 @@
-import { labelledIndexes, runsOf, ticksAround } from './scale';
+import { extentOf, labelledIndexes, runsOf } from './scale';
 
 test.each([
-  [0, 3450, [0, 1000, 2000, 3000, 4000]],
-  [-120, 300, [-200, 0, 200, 400]],
-  [0, 9, [0, 5, 10]],
-  [0, 0, [0, 1]],
-])('ticks around %i and %i are round and whole', (low, high, ticks) => {
-  expect(ticksAround(low, high)).toEqual(ticks);
+  [0, 4042, [0, 1000, 2000, 3000, 4000], 4042],
+  [0, 3700, [0, 1000, 2000, 3000, 4000], 4000],
+  [-120, 300, [-200, -100, 0, 100, 200, 300], 300],
+  [0, 12, [0, 5, 10], 12],
+  [0, 0, [0, 1], 1],
+])('a scale from %i to %i has round ticks', (least, most, ticks, highest) => {
+  expect(extentOf(least, most)).toEqual({ lowest: ticks[0], highest, ticks });
 });
 
 test('labels thin out to fit', () => {

@@ -12,18 +12,32 @@ export interface Plot {
 }
 
 const ROUND_STEPS = [1, 2, 2.5, 5, 10];
-const MOST_INTERVALS = 4;
+const MOST_INTERVALS = 5;
 
-/** Round values, evenly spaced, that enclose `lowest` and `highest`. */
-export function ticksAround(lowest: number, highest: number): number[] {
-  const least = Math.max(1, (highest - lowest) / MOST_INTERVALS);
-  const magnitude = 10 ** Math.floor(Math.log10(least));
+export interface Extent {
+  lowest: number;
+  highest: number;
+  /** Whole, round and evenly spaced. */
+  ticks: number[];
+}
+
+/** A scale that holds `least` to `most`. It reaches on to the next tick only when that is near. */
+export function extentOf(least: number, most: number): Extent {
+  const rough = Math.max(1, (most - least) / MOST_INTERVALS);
+  const magnitude = 10 ** Math.floor(Math.log10(rough));
   const step = ROUND_STEPS.map((round) => round * magnitude).find(
-    (round) => round >= least && Number.isInteger(round),
+    (round) => round >= rough && Number.isInteger(round),
   ) as number;
-  const first = Math.floor(lowest / step);
-  const last = Math.max(first + 1, Math.ceil(highest / step));
-  return Array.from({ length: last - first + 1 }, (_, n) => (first + n) * step);
+  const first = Math.floor(least / step);
+  const last = Math.max(first + 1, Math.round(most / step));
+  return {
+    lowest: first * step,
+    highest: Math.max(most, last * step),
+    ticks: Array.from(
+      { length: last - first + 1 },
+      (_, n) => (first + n) * step,
+    ),
+  };
 }
 
 /** At most `most` positions out of `count`, evenly spaced from the first. */

@@ -15,7 +15,7 @@ export const compass = {
     `On track so far, but ${amount} to ${name} is still due.`,
   spendsMoreLater: (forecast: string): string =>
     `On track so far, but more usually goes out from here. Heading for about ${forecast}.`,
-  billEarly: (name: string): string => `${name} is paid early in the month.`,
+  billEarly: (name: string): string => `${name} has already gone out.`,
   nearUsual: (usual: string): string =>
     `Likely to finish near your usual ${usual}.`,
   belowUsual: (forecast: string): string =>

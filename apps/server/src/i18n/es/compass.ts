@@ -16,7 +16,7 @@ export const compass: typeof en.compass = {
     `Vas bien por ahora, pero falta el pago de ${amount} a ${name}.`,
   spendsMoreLater: (forecast) =>
     `Vas bien por ahora, pero sueles gastar más a partir de aquí. Vas camino de unos ${forecast}.`,
-  billEarly: (name) => `${name} se paga pronto en el mes.`,
+  billEarly: (name) => `El pago a ${name} ya ha salido.`,
   nearUsual: (usual) =>
     `Es probable que cierres cerca de tus ${usual} habituales.`,
   belowUsual: (forecast) =>

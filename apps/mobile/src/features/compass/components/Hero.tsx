@@ -16,6 +16,7 @@ import {
   Tappable,
 } from '@/shared/components';
 import { useNavigator } from '@/shared/routes';
+import { useToday } from '@/store';
 import { SPACE, translucent, usePalette } from '@/theme';
 import { lookOf, spokenRating } from '../look';
 import { Dial } from './Dial';
@@ -23,29 +24,28 @@ import { Figures, type Figure } from './Figures';
 
 interface HeroProps {
   compass: CompassRecord;
-  /** False when the reading is from an earlier day. */
-  isToday: boolean;
+  /** An earlier day being looked back on, which asks for no action. */
+  isPast?: boolean;
   /** Another sentence after the reason. */
   note?: string;
   onPress?: () => void;
 }
 
-export function Hero({
-  compass,
-  isToday,
-  note,
-  onPress,
-}: HeroProps): ReactNode {
+export function Hero({ compass, isPast, note, onPress }: HeroProps): ReactNode {
   const catalogue = useText();
   const { compass: text } = catalogue;
   const format = useFormat();
   const navigator = useNavigator();
   const { tone, icon } = lookOf(compass);
-  const { mark } = usePalette().tones[tone];
+  const today = useToday();
+  const { tones, isDark } = usePalette();
+  const { mark, wash } = tones[tone];
   const { state, unrated, stale, calm, early, reason } = compass;
 
   const day = format.day(compass.date, 'long');
-  const dated = stale ? text.stale(day) : !isToday && text.asOf(day);
+  const dated = stale
+    ? text.stale(day)
+    : compass.date !== today && text.asOf(day);
   const heading = state ? text.states[state] : unrated && text.unrated[unrated];
   const figures = figuresOf(compass, catalogue, format);
   const spoken = [
@@ -109,7 +109,11 @@ export function Hero({
   return (
     <Card flush style={{ borderColor: translucent(mark, 0.3) }}>
       <LinearGradient
-        colors={[translucent(mark, 0.16), translucent(mark, 0.02)]}
+        colors={
+          isDark
+            ? [translucent(mark, 0.16), translucent(mark, 0.02)]
+            : [wash, translucent(wash, 0.1)]
+        }
         style={StyleSheet.absoluteFill}
       />
       {onPress ? (
@@ -126,12 +130,14 @@ export function Hero({
           {content}
         </View>
       )}
-      {(stale || (unrated && isToday)) && (
+      {(stale || unrated) && !isPast && (
         <Button
           kind="tinted"
           compact
-          tone={stale ? 'green' : 'blue'}
-          label={stale ? text.update : text.addHistory}
+          tone="blue"
+          label={
+            stale || unrated === 'missingDays' ? text.update : text.addHistory
+          }
           onPress={() => navigator.navigate('LinkAccounts')}
           style={styles.action}
         />
@@ -163,7 +169,7 @@ function figuresOf(
 
 const styles = StyleSheet.create({
   body: { padding: SPACE.md, gap: 12 },
-  verdict: { marginTop: -SPACE.md },
+  verdict: { marginTop: -SPACE.sm },
   pills: { justifyContent: 'center' },
   shrink: { flexShrink: 1 },
   action: { marginHorizontal: SPACE.md, marginBottom: SPACE.md },

@@ -1,19 +1,18 @@
 import { monthToDate } from '@finance-habit/core/calendar';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useFormat, useText } from '@/i18n';
 import {
   AppText,
   Card,
   Divider,
   ListRow,
+  Row,
   SectionTitle,
   Stack,
 } from '@/shared/components';
 import { useNavigator } from '@/shared/routes';
 import { useOpenSpending, type ExplainedProps } from '../evidence';
-
-const NAMED_BILLS = 3;
 
 export function Outlook({ report, explanation }: ExplainedProps): ReactNode {
   const { compass: words } = useText();
@@ -29,10 +28,6 @@ export function Outlook({ report, explanation }: ExplainedProps): ReactNode {
   const money = (amount: string): string =>
     format.money(amount, { rounded: true });
   const due = explanation.bills.filter(({ paid }) => !paid);
-  const dueLines = due.map(
-    (bill) => `${format.day(bill.date)}: ${bill.name}, ${money(bill.amount)}`,
-  );
-  const unnamed = due.length - NAMED_BILLS;
 
   return (
     <Card>
@@ -55,10 +50,6 @@ export function Outlook({ report, explanation }: ExplainedProps): ReactNode {
           <ListRow
             bare
             title={text.billsDue}
-            description={[
-              ...dueLines.slice(0, NAMED_BILLS),
-              ...(unnamed > 0 ? [text.moreBills(unnamed)] : []),
-            ].join('\n')}
             value={`+${money(explanation.billsDue)}`}
             onPress={() =>
               navigator.push('Evidence', {
@@ -69,12 +60,20 @@ export function Outlook({ report, explanation }: ExplainedProps): ReactNode {
             }
           />
         )}
+        {due.map(({ date: dueOn, name, amount }, index) => (
+          <Row key={index} accessible align="flex-start" style={styles.bill}>
+            <AppText variant="small" style={styles.billName}>
+              {format.day(dueOn)} · {name}
+            </AppText>
+            <AppText variant="small">{money(amount)}</AppText>
+          </Row>
+        ))}
         <ListRow
           bare
           title={text.everyday}
           description={text.everydayNote}
           value={`+${money(explanation.everydayLeft)}`}
-          trailing={<View style={{ width: 16 }} />}
+          trailing={<View style={styles.noChevron} />}
         />
         <Divider />
       </View>
@@ -89,3 +88,9 @@ export function Outlook({ report, explanation }: ExplainedProps): ReactNode {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  bill: { marginRight: 28, marginBottom: 6 },
+  billName: { flex: 1 },
+  noChevron: { width: 16 },
+});

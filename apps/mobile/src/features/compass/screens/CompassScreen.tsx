@@ -32,7 +32,6 @@ export function CompassScreen({
   const { compass: text, common } = useText();
   const compass = useView('compass');
   const isLoaded = useIsLoaded();
-  const today = useToday();
   const isWide = useWindowDimensions().width >= TWO_COLUMNS_FROM;
   const report = useReport('GET /compass', {}, { enabled: compass !== null });
   if (!compass) {
@@ -52,9 +51,7 @@ export function CompassScreen({
   }
   return (
     <Screen wide={isWide && report.data !== undefined}>
-      {!report.data && (
-        <Hero compass={compass} isToday={compass.date === today} />
-      )}
+      {!report.data && <Hero compass={compass} />}
       <ReportView report={report}>
         {(data) => <Latest report={data} isWide={isWide} />}
       </ReportView>
@@ -72,7 +69,7 @@ export function CompassDayScreen({
       <ReportView report={report}>
         {(data) => (
           <>
-            <Hero compass={data.compass} isToday={false} />
+            <Hero compass={data.compass} isPast />
             <Reasons report={data} />
             {data.explanation && (
               <TheSum report={data} explanation={data.explanation} />
@@ -101,7 +98,6 @@ function Latest({
       <Stack gap={SPACE.md} grow={isWide}>
         <Hero
           compass={compass}
-          isToday={compass.date === today}
           note={
             clearsOn ? text.clearsOn(format.day(clearsOn, 'long')) : undefined
           }
