@@ -42,7 +42,7 @@ const TEXT_RANKS: Partial<Record<Role | 'none', number>> = {
   description: 30,
   none: 20,
   memo: 20,
-  note: 12,
+  note: 18,
   type: 10,
   payer: 5,
   category: 1,

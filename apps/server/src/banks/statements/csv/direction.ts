@@ -86,8 +86,10 @@ function directionsOf(
   const moves = movesOf(rows, context.opening);
   // A card's balance may be what is owed, which rises with the purchases that most rows are.
   const isOwed = isCard && commonest(moves.filter(Boolean)) === 'in';
+  const kindsOfMove = new Set(moves.filter(Boolean)).size;
   const hasMoves =
-    2 * countOf(moves, Boolean) >= rows.length - 1 && moves.some(Boolean);
+    2 * countOf(moves, Boolean) >= rows.length - 1 &&
+    kindsOfMove > (isCard ? 1 : 0);
   const directions = rows.map(({ entry, bankType, description }, at) => {
     const move = hasMoves ? moves[at] : null;
     const isUnflagged = onlyMark && !cellOf(entry, plan.flag);

@@ -32,6 +32,8 @@ export interface Sorted {
   cautions: Caution[];
 }
 
+const LONGEST_DATE = 60;
+
 export function cellOf(
   { cells }: Line,
   column: Column | null | undefined,
@@ -68,6 +70,15 @@ export function caution(
   else cautions.push({ about, row, count: 1 });
 }
 
+/** A word in the date's place, such as "Reserved", labels a row that the bank has yet to date. */
+function isSpoiltDate(cell: string, isAmongRows: boolean): boolean {
+  const start = tidy(cell, LONGEST_DATE);
+  if (/\p{L}{2}\W.*\d/u.test(start) && !/^\d/.test(start)) return false;
+  return (
+    /\d[-/. ]+\w+[-/. ]+\d/.test(start) || (isAmongRows && /[#\d]/.test(start))
+  );
+}
+
 /** Tells transactions from the titles, totals, balances and run-on text around them. */
 export async function sortLines(table: Table, plan: Plan): Promise<Sorted> {
   const sorted: Sorted = {
@@ -76,6 +87,7 @@ export async function sortLines(table: Table, plan: Plan): Promise<Sorted> {
     cautions: [],
   };
   const { entries, asides, cautions } = sorted;
+  for (const { row } of table.earlierRows) caution(cautions, 'otherTable', row);
   const moneyColumns = columnsOf(plan.amounts);
   const dateIn = remembering(readDateOrNumber);
   const statusIn = remembering((cell): Status =>
@@ -139,10 +151,7 @@ export async function sortLines(table: Table, plan: Plan): Promise<Sorted> {
       )
         section = statusOf(label);
       asides.push(line);
-    } else if (
-      /\d[-/. ]+\w+[-/. ]+\d/.test(dateCell) &&
-      !/\p{L}{2} .*\d/u.test(dateCell)
-    ) {
+    } else if (isSpoiltDate(dateCell, line.row < lastDated)) {
       refuseValue('badDate', line.row, dateCell);
     } else if (
       !dateCell &&

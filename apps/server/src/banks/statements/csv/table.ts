@@ -11,6 +11,8 @@ export interface Table {
   header: string[];
   /** The titles above the table. */
   preamble: Line[];
+  /** Those of the titles that are transactions of another table. */
+  earlierRows: Line[];
   lines: Line[];
 }
 
@@ -40,6 +42,12 @@ export function isHeader(cells: readonly string[]): boolean {
   );
 }
 
+function describes(header: readonly string[]): boolean {
+  return header.some((cell) =>
+    /^(description|payee)$/.test(roleOf(cell) ?? ''),
+  );
+}
+
 export function headerKey(cells: readonly string[]): string {
   return cells.map(fold).join('|').replace(/\|+$/, '');
 }
@@ -52,10 +60,7 @@ function namedHeaderAt(head: readonly Line[]): number | undefined {
     if (isHeader(cells)) {
       const key = headerKey(cells);
       // Of two tables with as many rows, the summary is the one that describes nothing.
-      const describes = cells.some((cell) =>
-        /^(description|payee)$/.test(roleOf(cell) ?? ''),
-      );
-      table = tables.get(key) ?? { at, size: describes ? 0.5 : 0 };
+      table = tables.get(key) ?? { at, size: describes(cells) ? 0.5 : 0 };
       tables.set(key, table);
     } else if (table && cells.some(readDateOrNumber)) table.size++;
   });
@@ -94,9 +99,19 @@ function headerAt(head: readonly Line[]): { at: number; isNamed: boolean } {
 export function findTable(lines: readonly Line[], delimiter: string): Table {
   const { at, isNamed } = headerAt(lines.slice(0, LINES_TO_SEARCH));
   const header = isNamed ? (lines[at]?.cells ?? []) : [];
+  const preamble = lines.slice(0, at);
+  const earlierAt = preamble.findIndex(
+    ({ cells }) => isHeader(cells) && describes(cells),
+  );
   return {
     header,
-    preamble: lines.slice(0, at),
+    preamble,
+    earlierRows:
+      earlierAt < 0
+        ? []
+        : preamble
+            .slice(earlierAt)
+            .filter(({ cells }) => looksLikeTransaction(cells)),
     lines: mendOverflow(lines.slice(isNamed ? at + 1 : at), header, delimiter),
   };
 }

@@ -62,7 +62,11 @@ function fromWords(text: string): DateReadings | null {
     month = meaning || month;
   }
   const [first = '', second = '', third] = numbers;
-  if (third) return fromNumbers(first, second, third);
+  // With three numbers the words are a weekday, as in "Mon 02/03/2026".
+  if (third)
+    return /\d[-/.] ?\d+[-/.] ?\d/.test(text)
+      ? fromNumbers(first, second, third)
+      : null;
   if (!month) return null;
   if (first.length === 4) return certain(dayOf(first, month, second));
   const day = dayOf(second, month, first);

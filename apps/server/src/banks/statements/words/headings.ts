@@ -103,7 +103,7 @@ const ROLES = [
   [
     'note',
     holding(
-      'notes?, comments?, tags, labels, notiz, notas?, commentaire, комментарии, 備考, 备注, メモ, 메모',
+      'notes?, (?<!transaction )remarks?, comments?, tags, labels, notiz, notas?, commentaire, комментарии, 備考, 备注, メモ, 메모',
     ),
   ],
   [
