@@ -17,3 +17,17 @@ export function tierAt({ tier, trialEndsAt }: Subscription, now: number): Tier {
 export function hasPremium(subscription: Subscription, now: number): boolean {
   return tierAt(subscription, now) !== 'free';
 }
+
+export const TRIAL_DAYS = 14;
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+export function canStartTrial({ tier, trialEndsAt }: Subscription): boolean {
+  return tier === 'free' && trialEndsAt === null;
+}
+
+/** Counted in hours and not in calendar days, so that no clock change or journey stretches it. */
+export function trialFrom(now: number): Subscription {
+  const trialEndsAt = new Date(now + TRIAL_DAYS * DAY_MS).toISOString();
+  return { tier: 'trial', trialEndsAt };
+}
