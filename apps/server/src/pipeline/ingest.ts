@@ -10,6 +10,10 @@ import { idSequence, newId } from '../db/ids';
 
 const MASK_LENGTH = 4;
 
+export function maskOf({ mask, key }: SourceAccount): string {
+  return mask ?? (key ?? '').replace(/\D/g, '').slice(-MASK_LENGTH);
+}
+
 /** Adds an account without rows or coverage, for a source to be delivered into. */
 export function openAccount(
   draft: Draft,
@@ -19,8 +23,7 @@ export function openAccount(
   const account: Account = {
     ...details,
     id: details.id ?? newId(),
-    mask:
-      source.mask ?? (source.key ?? '').replace(/\D/g, '').slice(-MASK_LENGTH),
+    mask: maskOf(source),
     currency: source.currency,
     currentBalance: null,
     balanceDate: null,

@@ -71,6 +71,12 @@ describe('finding the account', () => {
     expect(await sizes(member)).toEqual([1, 2, 3, 3]);
   });
 
+  test('our own export finds the account that it came from', async () => {
+    const { member } = await memberWith(ofx('11112222', '20260105'));
+    await uploadStatement(member, await member.call('GET /export.csv'));
+    expect(await sizes(member)).toEqual([1, 1, 1, 1]);
+  });
+
   test.each([
     ['other transactions for the same days', month(1, { cents: 35 })],
     ['hardly any of its merchants', month(2, { shops: ['MOSS GARAGE'] })],
@@ -104,6 +110,14 @@ describe('questions and corrections', () => {
       '2026-04-05',
       '2026-04-03',
     ]);
+  });
+
+  test('an order that one file proved settles the next', async () => {
+    const { member, linkId } = await memberWith(unclear('23'));
+    await uploadStatement(member, csv(['01/05/2026,QUAY BOOKS,-9.00']), {
+      linkId,
+    });
+    expect((await member.sync()).transactions[0].date).toBe('2026-05-01');
   });
 
   test('another account with the same layout is asked for itself', async () => {

@@ -8,6 +8,7 @@ import {
 import type { Account } from '@finance-habit/core/ledger';
 import { recogniser } from '@finance-habit/core/merchants';
 import type { AccountOrigin } from '../../../db/collections/links';
+import { maskOf } from '../../../pipeline/ingest';
 
 /** The reasons to doubt that a file belongs to an account. */
 export type Doubt = 'otherNumber' | 'otherRows' | 'otherType' | 'otherShops';
@@ -41,21 +42,26 @@ export function likenessOf(
   layout: string,
   known: KnownAccount,
 ): Likeness {
+  const { account } = known;
   const keys = known.origin?.keys ?? [];
   if (source.key && keys.includes(source.key)) return 'same';
-  const isOtherNumber = source.key !== null && keys.length > 0;
+  // One layout may spell the number out and another mask it, and our own export gives the name.
+  const mask = maskOf(source);
+  const isOtherNumber =
+    source.key !== null &&
+    keys.length > 0 &&
+    (mask ? mask !== account.mask : source.name !== account.name);
 
   const { shared, agreeing } = compareRows(source.rows, known.rows);
-  const needed = Math.min(
-    isOtherNumber ? ROWS_TO_OVERRULE_A_NUMBER : TELLING_ROWS,
-    isOtherNumber ? Infinity : Math.min(source.rows.length, known.rows.length),
-  );
+  const needed = isOtherNumber
+    ? ROWS_TO_OVERRULE_A_NUMBER
+    : Math.min(TELLING_ROWS, source.rows.length, known.rows.length);
   if (agreeing >= Math.max(1, needed, shared * SAME_ROWS_SHARE)) return 'same';
   if (isOtherNumber) return 'otherNumber';
   if (shared >= TELLING_ROWS && agreeing < shared * OTHER_ROWS_SHARE) {
     return 'otherRows';
   }
-  if (source.type && source.type !== known.account.type) return 'otherType';
+  if (source.type && source.type !== account.type) return 'otherType';
 
   const share = familiarShare(source, known);
   if (share >= SIMILAR_SHOPS_SHARE && known.origin?.readings[layout]) {

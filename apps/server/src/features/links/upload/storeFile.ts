@@ -124,7 +124,7 @@ function remember(
   const { layout } = read.reading;
   if (!layout) return;
   const { keys = [], readings = {} } = draft.get(accountOrigins, id) ?? {};
-  const dateOrder = layout.dateOrder ?? read.answers.dateOrder;
+  const dateOrder = layout.provenOrder ?? layout.dateOrder;
   const answers = { ...read.answers, ...(dateOrder && { dateOrder }) };
   const accountType =
     choices.accounts?.[0]?.type ?? readings[layout.signature]?.accountType;
