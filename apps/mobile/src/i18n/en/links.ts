@@ -9,7 +9,7 @@ export const links = {
     noLogin: 'No bank password',
     noLoginBody: 'You choose the files. Nothing here can move your money.',
     encrypted: 'Encrypted, and never sold',
-    encryptedBody: 'Remove a link and its transactions go with it.',
+    encryptedBody: 'Removing a link deletes its transactions.',
   },
   linkAnother: 'Link another account',
   skip: 'Not now',
@@ -70,6 +70,5 @@ export const links = {
     paused: 'New transactions wait until then.',
     failed: 'What you already have is safe.',
     stale: (name: string, day: string) => `${name} ends on ${day}`,
-    staleBody: 'Add a newer statement to bring your compass up to date.',
   },
 };

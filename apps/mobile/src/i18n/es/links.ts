@@ -71,6 +71,5 @@ export const links: typeof source = {
     paused: 'Los movimientos nuevos esperan hasta entonces.',
     failed: 'Lo que ya tienes está a salvo.',
     stale: (name, day) => `${name} termina el ${day}`,
-    staleBody: 'Añade un extracto más reciente para poner al día tu brújula.',
   },
 };

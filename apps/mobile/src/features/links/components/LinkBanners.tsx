@@ -12,7 +12,7 @@ interface Trouble {
   link: LinkRecord;
   tone: Tone;
   title: string;
-  body: string;
+  body?: string;
 }
 
 /** Asks for a re-login, or for the statement that the compass is waiting for. */
@@ -37,8 +37,8 @@ export function LinkBanners(): ReactNode {
     const isWaitedFor =
       link.source === 'statement' && link.id === waitedFor?.itemId;
     if (!isWaitedFor || !asOf || isFresh(asOf, today)) return [];
-    const title = banners.stale(waitedFor.name, format.day(asOf, 'long'));
-    return [{ link, tone: 'blue', title, body: banners.staleBody }];
+    const title = banners.stale(waitedFor.name, format.day(asOf));
+    return [{ link, tone: 'blue', title }];
   });
   if (troubles.length === 0) return null;
   return (
