@@ -12,13 +12,13 @@ import {
 import type { Snapshot } from '../compass';
 import type { Goal } from '../goals';
 import type { Habit } from '../habits';
+import type { Commitment } from '../insights';
 import type { Ledger } from '../intake';
 import {
   buildHistory,
   within,
   type Account,
   type History,
-  type Transaction,
 } from '../ledger';
 import type { Hold } from './badge';
 import { spanOf } from './outcome';
@@ -33,14 +33,6 @@ import {
 } from './months';
 import { daysHiddenBy, type SeenAccount } from './removals';
 
-/** Advice that the member acted on, with how it went: one follow-up for each 28 days, oldest first. */
-export interface FollowedAdvice {
-  acceptedOn: Day;
-  followUps: readonly { date: Day; isClearChange: boolean }[];
-  /** Whether a row is the kind of spending that the advice was about. */
-  concerns: (row: Transaction) => boolean;
-}
-
 export interface BadgeInputs {
   history: History;
   /** The ledger that `history` was built from. */
@@ -48,7 +40,7 @@ export interface BadgeInputs {
   today: Day;
   goals: readonly Goal[];
   habits: readonly Habit[];
-  advice: readonly FollowedAdvice[];
+  commitments: readonly Commitment[];
   snapshotsIn: (range: DayRange) => readonly Snapshot[];
   seenAccounts: readonly SeenAccount[];
 }

@@ -1,5 +1,4 @@
 export * from './badge';
-export type { BadgeInputs, FollowedAdvice } from './facts';
 export * from './nearest';
 export * from './proof';
 export { watchAccounts, type SeenAccount } from './removals';

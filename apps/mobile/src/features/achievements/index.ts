@@ -1,11 +1,23 @@
 import type { ScreenTable } from '@/shared/routes';
+import { AchievementScreen } from './screens/AchievementScreen';
+import { AchievementsScreen } from './screens/AchievementsScreen';
 
-export const achievementsScreens: ScreenTable = {};
+export { NextBadgeCard } from './components/NextBadgeCard';
+export { UnlockCelebration } from './components/UnlockCelebration';
 
-export function NextBadgeCard(): null {
-  return null;
+declare module '@/shared/routes' {
+  interface RouteParams {
+    Achievement: { code: string };
+  }
 }
 
-export function UnlockCelebration(): null {
-  return null;
-}
+export const achievementsScreens: ScreenTable = {
+  Achievements: {
+    component: AchievementsScreen,
+    title: (text) => text.achievements.title,
+  },
+  Achievement: {
+    component: AchievementScreen,
+    title: (text) => text.achievements.badge,
+  },
+};

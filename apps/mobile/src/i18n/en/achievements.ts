@@ -1,1 +1,62 @@
-export const achievements = {};
+export const achievements = {
+  title: 'Achievements',
+  badge: 'Badge',
+  earnedOf: (earned: number, total: number) => `${earned} of ${total} earned`,
+  promise: 'Each one is earned from your transactions, and is yours for good.',
+  nearest: 'Within reach',
+  next: 'Next badge',
+  grid: 'Badges',
+  timeline: 'Timeline',
+  moments: 'Moments',
+  inapplicable: 'Not in your total',
+  inapplicableNote:
+    'Your accounts give no way to earn these now. They join the total if that changes.',
+  locked: 'Locked',
+  waiting: 'Waiting',
+  whyWaiting: 'Why this is waiting',
+  earnedOn: (day: string) => `Earned ${day}`,
+  decidedOn: (day: string) => `Decided ${day} at the earliest`,
+  progress: 'Progress',
+  rule: 'The rule',
+  proof: 'The proof',
+  proofNote: (accounts: string) =>
+    `As it stood when it was earned, from ${accounts}.`,
+  proofUnlinked:
+    'Its transactions went when their account was removed. The badge stays yours.',
+  transactions: 'Transactions',
+  largest: (shown: number, all: number) => `The ${shown} largest of ${all}.`,
+  showAll: (count: number) => `Show all ${count}`,
+  wholePeriod: 'See every transaction in this period',
+  gone: 'This badge is not available',
+  actions: {
+    link: 'Open linked accounts',
+    goal: 'Open goals',
+    habit: 'Open habits',
+    insights: 'Open insights',
+  },
+  empty: {
+    title: 'Your history may have earned some already',
+    body: 'Link an account and we will look back through it, dating each badge to the day you earned it.',
+  },
+  unlock: {
+    one: 'Badge unlocked',
+    several: (count: number) => `${count} badges unlocked`,
+    history: (count: number) => `Your history already earned ${count}`,
+    historyBody: 'Each is dated to the day you earned it, with the proof.',
+    seeProof: 'See the proof',
+    seeAll: 'See your badges',
+    later: 'Not now',
+  },
+  share: {
+    open: 'Share',
+    title: 'Share this badge',
+    privacy:
+      'Only this picture is shared. It shows no amounts, accounts or names.',
+    picture: 'Share picture',
+    copy: 'Copy as text',
+    copied: 'Copied',
+    failed: "The picture couldn't be shared. You can still copy the text.",
+    message: (name: string, claim: string, app: string) =>
+      `I earned “${name}” in ${app}. ${claim}`,
+  },
+};

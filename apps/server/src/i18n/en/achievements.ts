@@ -178,9 +178,9 @@ const figures: Record<FigureLabel, Line> = {
   }),
   monthlyPrice: ({ amount }) => ({ label: 'Freed each month', value: amount }),
   missedCharge: ({ day }) => ({ label: day, value: 'Not charged' }),
-  clearChange: ({ day }) => ({
+  clearChange: ({ day, amount, against }) => ({
     label: `28 days to ${day}`,
-    value: 'Clear change',
+    value: `${amount} spent`, note: `Used to be ${against}`,
   }),
 };
 

@@ -173,9 +173,9 @@ export const achievements: typeof en.achievements = {
       value: amount,
     }),
     missedCharge: ({ day }) => ({ label: day, value: 'Sin cargo' }),
-    clearChange: ({ day }) => ({
+    clearChange: ({ day, amount, against }) => ({
       label: `28 días hasta el ${day}`,
-      value: 'Cambio claro',
+      value: `${amount} de gasto`, note: `Antes: ${against}`,
     }),
   },
 };

@@ -13,7 +13,9 @@ import {
   seenSampleAccounts,
 } from '../../db/collections/achievements';
 import { storedSnapshots } from '../../db/collections/compass';
+import { goals } from '../../db/collections/goals';
 import { habits } from '../../db/collections/habits';
+import { commitments } from '../../db/collections/insights';
 import { links } from '../../db/collections/links';
 import type { Draft } from '../../db/draft';
 import type { Derivation } from '../derivation';
@@ -30,9 +32,9 @@ export function deriveAchievements(derivation: Derivation): void {
       history,
       ledger: draft.ledger,
       today,
-      goals: [],
+      goals: draft.all(goals),
       habits: draft.all(habits),
-      advice: [],
+      commitments: draft.all(commitments),
       snapshotsIn: (range) => storedSnapshots(draft, range),
       seenAccounts: watch(draft, isSample, today),
     },

@@ -1,74 +1,84 @@
 import { addDays, trailingDays, type DayRange } from '../../calendar';
+import {
+  BLOCK_DAYS,
+  holdsSubject,
+  isEveryday,
+  merchantSubject,
+  type Commitment,
+  type FollowUp,
+  type Subject,
+} from '../../insights';
 import { isSpending, within, type Transaction } from '../../ledger';
 import { total } from '../../money';
 import type { Judge } from '../badge';
-import type { Facts, FollowedAdvice } from '../facts';
+import type { Facts } from '../facts';
 import { bestOf, notStarted } from '../judges';
 import { SETTLING_DAYS } from '../months';
-import { holdOf, windowsOf, type Outcome } from '../outcome';
+import { holdOf, type Outcome } from '../outcome';
 
-const FOLLOW_UP_DAYS = 28;
 const FOLLOW_UPS = 2;
+const MIN_PURCHASES = 5;
 
-function adviceJudge(facts: Facts, advice: FollowedAdvice): Judge {
-  const { followUps, concerns } = advice;
-  const spendingIn = (
-    rows: readonly Transaction[],
-    range: DayRange,
-  ): Transaction[] =>
-    within(rows, range).filter((row) => isSpending(row) && concerns(row));
-  const periods = windowsOf(followUps, FOLLOW_UPS)
-    .filter((run) => run.every(({ isClearChange }) => isClearChange))
-    .map((run) => ({
-      days: run.map(({ date }) => date),
-      period: trailingDays(
-        run[FOLLOW_UPS - 1]?.date ?? '',
-        FOLLOW_UPS * FOLLOW_UP_DAYS,
-      ),
-    }));
+function blockOf({ date }: FollowUp): DayRange {
+  return trailingDays(addDays(date, -1), BLOCK_DAYS);
+}
 
-  function outcomeOf(period: DayRange): Outcome {
-    const flaw = facts.flawIn(period);
-    if (flaw) return flaw;
-    const counted = total(spendingIn(facts.history.transactions, period));
-    if (total(spendingIn(facts.banked.rows, period)) > counted) return 'edits';
-    const isQuiet = facts.months.some(
-      ({ flaw: why, range }) =>
-        why === 'quiet' && range.to >= period.from && range.to <= period.to,
+function adviceJudge(
+  facts: Facts,
+  { acceptedOn, followUps }: Commitment,
+  subject: Subject | null,
+): Judge {
+  const ownIn = (rows: readonly Transaction[], range: DayRange): Transaction[] =>
+    within(rows, range).filter(
+      (row) =>
+        isSpending(row) &&
+        (subject ? holdsSubject(subject, merchantSubject(row)) : isEveryday(row)),
     );
-    return isQuiet ? 'quiet' : 'met';
+
+  function outcomeOf(followUp: FollowUp): Outcome {
+    const { result, amount, expected, elsewhere } = followUp;
+    if (result !== 'clearChange') return 'missed';
+    const block = blockOf(followUp);
+    const flaw = facts.flawIn(block);
+    if (flaw) return flaw;
+    const banked = within(facts.banked.rows, block);
+    if (banked.filter(isSpending).length < MIN_PURCHASES) return 'quiet';
+    if (total(ownIn(banked, block)) > amount) return 'edits';
+    return amount + elsewhere <= expected ? 'met' : 'spendingMoved';
   }
 
+  const [first, second] = followUps;
   return {
     earning() {
-      const held = periods.find(({ period }) => outcomeOf(period) === 'met');
-      return (
-        held && {
-          period: held.period,
-          figures: held.days.map((day) => ({ label: 'clearChange', day })),
-          rows: spendingIn(facts.history.transactions, held.period),
-        }
-      );
+      if (!first || !second) return undefined;
+      if (followUps.some((one) => outcomeOf(one) !== 'met')) return undefined;
+      const period = { from: blockOf(first).from, to: blockOf(second).to };
+      return {
+        period,
+        figures: followUps.map((followUp) => ({
+          label: 'clearChange',
+          day: blockOf(followUp).to,
+          amount: followUp.amount,
+          against: followUp.expected,
+        })),
+        rows: ownIn(facts.history.transactions, period),
+      };
     },
     standing(tier) {
-      const last = followUps[followUps.length - 1];
-      if (last && !last.isClearChange) {
-        return notStarted('takeAdvice').standing(tier);
+      const failed = followUps
+        .filter((one) => blockOf(one).to <= facts.settledThrough || one.result !== 'clearChange')
+        .map(outcomeOf)
+        .find((outcome) => outcome !== 'met');
+      if (failed) {
+        return notStarted('takeAdvice', holdOf(failed)?.kind).standing(tier);
       }
-      const latest = periods[periods.length - 1]?.period;
-      const isSettling = latest && latest.to > facts.settledThrough;
-      const missing = last ? 1 : FOLLOW_UPS;
-      const day = isSettling
-        ? latest.to
-        : addDays(last?.date ?? advice.acceptedOn, missing * FOLLOW_UP_DAYS);
-      if (day < facts.settledThrough) {
-        return notStarted('takeAdvice').standing(tier);
-      }
+      const last = second ?? first;
+      const missing = FOLLOW_UPS - followUps.length;
+      const day = addDays(last ? blockOf(last).to : acceptedOn, missing * BLOCK_DAYS);
       return {
         have: 0,
-        share: 1 - missing / FOLLOW_UPS,
+        share: followUps.length / FOLLOW_UPS,
         next: { kind: 'holdLonger', day },
-        hold: latest && !isSettling ? holdOf(outcomeOf(latest)) : undefined,
         decidedOn: addDays(day, SETTLING_DAYS),
       };
     },
@@ -76,8 +86,10 @@ function adviceJudge(facts: Facts, advice: FollowedAdvice): Judge {
 }
 
 export function madeItStick(facts: Facts): Judge {
-  return bestOf(
-    facts.advice.map((advice) => adviceJudge(facts, advice)),
-    notStarted('takeAdvice'),
+  const judges = facts.commitments.flatMap((commitment) =>
+    commitment.watch.type === 'spending'
+      ? adviceJudge(facts, commitment, commitment.watch.subject)
+      : [],
   );
+  return bestOf(judges, notStarted('takeAdvice'));
 }

@@ -40,8 +40,7 @@ function goalJudge(facts: Facts, goal: Goal, category: Category): Judge {
 
   function outcome(month: MonthSummary): Outcome {
     const { from, to } = month.range;
-    // A target that was changed counts only from then on.
-    if (from < goal.revisedOn || !isRunning(goal, to)) return 'missed';
+    if (from < goal.startDate || !isRunning(goal, to)) return 'missed';
     const atTarget = outcomeOf(
       [month],
       (view) => spentIn(month, view) <= goal.targetAmount,
@@ -71,7 +70,7 @@ function goalJudge(facts: Facts, goal: Goal, category: Category): Judge {
   if (!isRunning(goal, facts.today)) {
     return { ...notStarted('setReduceGoal'), earning: judge.earning };
   }
-  if (open.range.from >= goal.revisedOn) return judge;
+  if (open.range.from >= goal.startDate) return judge;
   return {
     earning: judge.earning,
     standing: (count) => ({

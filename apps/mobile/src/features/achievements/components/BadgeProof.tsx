@@ -1,0 +1,87 @@
+import type { AchievementRecord } from '@finance-habit/contract';
+import { useState, type ReactNode } from 'react';
+import { useFormat, useText } from '@/i18n';
+import { AppText, Button, ListRow, RowGroup } from '@/shared/components';
+import { useNavigator } from '@/shared/routes';
+import { isInflow, rowAmount } from '@/shared/transactions';
+import { CATEGORY_LOOK } from '@/theme';
+import { fullName } from '../useBadges';
+
+const FIRST_ROWS = 5;
+
+/** The figures and transactions as they were kept, which later edits do not change. */
+export function BadgeProof({ badge }: { badge: AchievementRecord }): ReactNode {
+  const { achievements: text, categories } = useText();
+  const format = useFormat();
+  const navigator = useNavigator();
+  const [showsAll, setShowsAll] = useState(false);
+  const { proof, currency } = badge;
+  const { period, accounts, rows, rowCount } = proof;
+  const names = accounts.map(({ name }) => name).join(', ');
+  const hasMore = !showsAll && rows.length > FIRST_ROWS;
+  const title = fullName(badge);
+  return (
+    <>
+      <RowGroup
+        caption={`${text.proof} · ${format.range(period)}`}
+        footer={names ? text.proofNote(names) : text.proofUnlinked}
+      >
+        {proof.figures.map(({ label, value, note }, index) => (
+          <ListRow
+            key={index}
+            title={label}
+            description={note}
+            trailing={<AppText variant="amount">{value}</AppText>}
+          />
+        ))}
+      </RowGroup>
+      {rows.length > 0 && (
+        <RowGroup
+          caption={text.transactions}
+          footer={
+            rowCount > rows.length
+              ? text.largest(rows.length, rowCount)
+              : undefined
+          }
+        >
+          {rows.slice(0, hasMore ? FIRST_ROWS : undefined).map((row) => (
+            <ListRow
+              key={row.id}
+              {...CATEGORY_LOOK[row.category]}
+              title={row.name}
+              description={`${categories[row.category]} · ${format.day(row.date)}`}
+              trailing={
+                <AppText
+                  variant="amount"
+                  color={isInflow(row) ? 'green' : 'text'}
+                >
+                  {rowAmount({ ...row, currency }, format)}
+                </AppText>
+              }
+            />
+          ))}
+          {hasMore && (
+            <Button
+              kind="text"
+              label={text.showAll(rows.length)}
+              onPress={() => setShowsAll(true)}
+            />
+          )}
+        </RowGroup>
+      )}
+      {rows.length > 0 && (
+        <Button
+          kind="outline"
+          compact
+          label={text.wholePeriod}
+          onPress={() =>
+            navigator.navigate('Evidence', {
+              title,
+              filter: { ...period, currency },
+            })
+          }
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,72 @@
+import type { LockedBadgeRecord } from '@finance-habit/contract';
+import type { ReactNode } from 'react';
+import { useFormat, useText } from '@/i18n';
+import {
+  AppText,
+  Banner,
+  Button,
+  Card,
+  Icon,
+  ProgressBar,
+  Row,
+} from '@/shared/components';
+import { useNavigator } from '@/shared/routes';
+import { ARTWORK } from '../emblems/artwork';
+
+export function BadgeStanding({
+  badge,
+}: {
+  badge: LockedBadgeRecord;
+}): ReactNode {
+  const text = useText().achievements;
+  const format = useFormat();
+  const { tone } = ARTWORK[badge.family];
+  return (
+    <>
+      <Card>
+        <Row spread wrap>
+          <AppText variant="caption" role="heading">
+            {text.progress}
+          </AppText>
+          {!!badge.status && <AppText variant="amount">{badge.status}</AppText>}
+        </Row>
+        {badge.applies && (
+          <ProgressBar value={badge.share} label={text.progress} tone={tone} />
+        )}
+        <AppText>{badge.missing}</AppText>
+        {badge.decidedOn && (
+          <Row gap={6}>
+            <Icon name="calendar-outline" size={16} />
+            <AppText variant="small" style={{ flexShrink: 1 }}>
+              {text.decidedOn(format.day(badge.decidedOn, 'long'))}
+            </AppText>
+          </Row>
+        )}
+      </Card>
+      {!!badge.waiting && (
+        <Banner
+          tone="amber"
+          icon="time-outline"
+          title={text.whyWaiting}
+          body={badge.waiting}
+        />
+      )}
+    </>
+  );
+}
+
+interface StandingActionProps {
+  action: NonNullable<LockedBadgeRecord['action']>;
+}
+
+export function StandingAction({ action }: StandingActionProps): ReactNode {
+  const text = useText().achievements;
+  const navigator = useNavigator();
+  const open = {
+    link: () => navigator.navigate('LinkAccounts'),
+    goal: () => navigator.navigate('Goals'),
+    habit: () => navigator.navigate('Habits'),
+    insights: () => navigator.popTo('Tabs', { screen: 'Insights' }),
+  };
+  return <Button label={text.actions[action]} onPress={open[action]} />;
+}

@@ -1,0 +1,127 @@
+import type { AchievementRecord } from '@finance-habit/contract';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import {
+  useEffect,
+  useState,
+  useSyncExternalStore,
+  type ReactNode,
+} from 'react';
+import { useText } from '@/i18n';
+import { AppText, Button, Row, Sheet, Stack } from '@/shared/components';
+import { navigationRef } from '@/shared/routes';
+import { queueEdit } from '@/store';
+import { fullName, useBadges } from '../useBadges';
+import { UnlockedEmblem } from './UnlockedEmblem';
+
+/** Anywhere else the member is in the middle of something, so the celebration waits. */
+const RESTING_SCREENS = ['Home', 'Achievements'];
+const MOST_BESIDE = 5;
+
+function useIsResting(): boolean {
+  return useSyncExternalStore(
+    (onChange) => navigationRef.addListener('state', onChange),
+    () =>
+      navigationRef.isReady() &&
+      RESTING_SCREENS.includes(navigationRef.getCurrentRoute()?.name ?? ''),
+  );
+}
+
+/** The highest new tier of each family, highest first. */
+function highlightsOf(
+  badges: readonly AchievementRecord[],
+): AchievementRecord[] {
+  return [...badges]
+    .sort((a, b) => b.level - a.level)
+    .filter(
+      (badge, index, all) =>
+        all.findIndex(({ family }) => family === badge.family) === index,
+    );
+}
+
+/** One celebration for everything that was unlocked since the last. */
+export function UnlockCelebration(): ReactNode {
+  const text = useText().achievements.unlock;
+  const fresh = useBadges().earned.filter(({ celebrated }) => !celebrated);
+  const isOpen = useIsResting() && fresh.length > 0;
+  // Kept after they are marked, so that the sheet does not empty as it slides away.
+  const [dismissed, setDismissed] = useState<AchievementRecord[]>([]);
+  const badges = isOpen ? fresh : dismissed;
+  const [hero, ...beside] = highlightsOf(badges);
+
+  useEffect(() => {
+    // A device without haptics loses nothing.
+    if (isOpen)
+      notificationAsync(NotificationFeedbackType.Success).catch(
+        () => undefined,
+      );
+  }, [isOpen]);
+
+  if (!hero) return null;
+  const isAlone = badges.length === 1;
+  const isBackfill = !isAlone && badges.some(({ backfilled }) => backfilled);
+  const several = isBackfill ? text.history : text.several;
+
+  function close(): void {
+    if (!isOpen) return;
+    setDismissed(fresh);
+    queueEdit(
+      'POST /achievements/celebrated',
+      { body: { codes: fresh.map(({ code }) => code) } },
+      fresh.map(({ id }) => ({
+        patch: 'achievements',
+        where: { id },
+        set: { celebrated: true },
+      })),
+    );
+  }
+
+  function look(code: string): void {
+    close();
+    if (isAlone) navigationRef.navigate('Achievement', { code });
+    else navigationRef.navigate('Achievements');
+  }
+
+  return (
+    <Sheet
+      visible={isOpen}
+      title={isAlone ? text.one : several(badges.length)}
+      onClose={close}
+      footer={
+        <>
+          <Button
+            label={isAlone ? text.seeProof : text.seeAll}
+            onPress={() => look(hero.code)}
+          />
+          <Button kind="text" label={text.later} onPress={close} />
+        </>
+      }
+    >
+      <Stack align="center" testID="celebration">
+        <UnlockedEmblem badge={hero} size={150} withSparks />
+        <AppText variant="headline" centered>
+          {fullName(hero)}
+        </AppText>
+        <AppText color="secondary" centered>
+          {hero.claim}
+        </AppText>
+        {beside.length > 0 && (
+          <Row gap={4}>
+            {beside.slice(0, MOST_BESIDE).map((badge, index) => (
+              <UnlockedEmblem
+                key={badge.code}
+                badge={badge}
+                size={52}
+                turn={index + 1}
+              />
+            ))}
+          </Row>
+        )}
+        {isBackfill && (
+          <AppText variant="small" centered>
+            {text.historyBody}
+          </AppText>
+        )}
+      </Stack>
+    </Sheet>
+  );
+}

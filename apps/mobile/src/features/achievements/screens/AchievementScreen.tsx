@@ -1,0 +1,89 @@
+import { useState, type ReactNode } from 'react';
+import { useFormat, useText } from '@/i18n';
+import { AppText, Button, Card, EmptyState, Pill, Row, Screen, Stack } from '@/shared/components';
+import type { ScreenProps } from '@/shared/routes';
+import { SPACE } from '@/theme';
+import { BadgeProof } from '../components/BadgeProof';
+import { BadgeStanding, StandingAction } from '../components/BadgeStanding';
+import { BadgeTile } from '../components/BadgeTile';
+import { ShareSheet } from '../components/ShareSheet';
+import { ARTWORK } from '../emblems/artwork';
+import { Emblem } from '../emblems/Emblem';
+import { fullName, isEarned, useBadges } from '../useBadges';
+
+export function AchievementScreen({ route, navigation }: ScreenProps<'Achievement'>): ReactNode {
+  const { achievements: text, common } = useText();
+  const format = useFormat();
+  const { all } = useBadges();
+  const [isSharing, setIsSharing] = useState(false);
+  const badge = all.find(({ code }) => code === route.params.code);
+
+  if (!badge) {
+    return (
+      <Screen>
+        <EmptyState
+          icon="ribbon-outline"
+          title={text.gone}
+          action={{ label: common.back, onPress: navigation.goBack }}
+        />
+      </Screen>
+    );
+  }
+  const earned = isEarned(badge) ? badge : null;
+  const footer = isEarned(badge) ? (
+    <Button icon="share-outline" label={text.share.open} onPress={() => setIsSharing(true)} />
+  ) : (
+    badge.action && <StandingAction action={badge.action} />
+  );
+  return (
+    <Screen footer={footer}>
+      <Stack align="center">
+        <Emblem badge={badge} size={168} />
+        <AppText variant="headline" role="heading" centered>
+          {fullName(badge)}
+        </AppText>
+        {earned ? (
+          <>
+            <AppText color="secondary" centered>
+              {earned.claim}
+            </AppText>
+            <Pill
+              icon="checkmark"
+              tone={ARTWORK[badge.family].tone}
+              label={text.earnedOn(format.day(earned.earnedOn, 'long'))}
+            />
+          </>
+        ) : (
+          <Pill icon="lock-closed-outline" label={text.locked} />
+        )}
+      </Stack>
+      {!isEarned(badge) && <BadgeStanding badge={badge} />}
+      <Card>
+        <AppText variant="caption" role="heading">
+          {text.rule}
+        </AppText>
+        <AppText>{badge.rule}</AppText>
+        {badge.levels > 1 && (
+          <Row gap={0} align="stretch" style={{ margin: -SPACE.sm, marginTop: 0 }}>
+            {all
+              .filter(({ family }) => family === badge.family)
+              .map((tier) => (
+                <BadgeTile
+                  key={tier.code}
+                  badge={tier}
+                  isCurrent={tier === badge}
+                  onPress={() => navigation.setParams({ code: tier.code })}
+                />
+              ))}
+          </Row>
+        )}
+      </Card>
+      {earned && (
+        <>
+          <BadgeProof key={earned.code} badge={earned} />
+          <ShareSheet badge={earned} visible={isSharing} onClose={() => setIsSharing(false)} />
+        </>
+      )}
+    </Screen>
+  );
+}
