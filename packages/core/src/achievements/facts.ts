@@ -14,12 +14,7 @@ import type { Goal } from '../goals';
 import type { Habit } from '../habits';
 import type { Commitment } from '../insights';
 import type { Ledger } from '../intake';
-import {
-  buildHistory,
-  within,
-  type Account,
-  type History,
-} from '../ledger';
+import { buildHistory, within, type Account, type History } from '../ledger';
 import type { Hold } from './badge';
 import { spanOf } from './outcome';
 import { asBanked } from './banked';

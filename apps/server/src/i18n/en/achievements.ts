@@ -180,7 +180,8 @@ const figures: Record<FigureLabel, Line> = {
   missedCharge: ({ day }) => ({ label: day, value: 'Not charged' }),
   clearChange: ({ day, amount, against }) => ({
     label: `28 days to ${day}`,
-    value: `${amount} spent`, note: `Used to be ${against}`,
+    value: `${amount} spent`,
+    note: `Used to be ${against}`,
   }),
 };
 

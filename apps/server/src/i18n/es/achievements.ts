@@ -175,7 +175,8 @@ export const achievements: typeof en.achievements = {
     missedCharge: ({ day }) => ({ label: day, value: 'Sin cargo' }),
     clearChange: ({ day, amount, against }) => ({
       label: `28 días hasta el ${day}`,
-      value: `${amount} de gasto`, note: `Antes: ${against}`,
+      value: `${amount} de gasto`,
+      note: `Antes: ${against}`,
     }),
   },
 };

@@ -28,11 +28,16 @@ function adviceJudge(
   { acceptedOn, followUps }: Commitment,
   subject: Subject | null,
 ): Judge {
-  const ownIn = (rows: readonly Transaction[], range: DayRange): Transaction[] =>
+  const ownIn = (
+    rows: readonly Transaction[],
+    range: DayRange,
+  ): Transaction[] =>
     within(rows, range).filter(
       (row) =>
         isSpending(row) &&
-        (subject ? holdsSubject(subject, merchantSubject(row)) : isEveryday(row)),
+        (subject
+          ? holdsSubject(subject, merchantSubject(row))
+          : isEveryday(row)),
     );
 
   function outcomeOf(followUp: FollowUp): Outcome {
@@ -66,7 +71,11 @@ function adviceJudge(
     },
     standing(tier) {
       const failed = followUps
-        .filter((one) => blockOf(one).to <= facts.settledThrough || one.result !== 'clearChange')
+        .filter(
+          (one) =>
+            blockOf(one).to <= facts.settledThrough ||
+            one.result !== 'clearChange',
+        )
         .map(outcomeOf)
         .find((outcome) => outcome !== 'met');
       if (failed) {
@@ -74,7 +83,10 @@ function adviceJudge(
       }
       const last = second ?? first;
       const missing = FOLLOW_UPS - followUps.length;
-      const day = addDays(last ? blockOf(last).to : acceptedOn, missing * BLOCK_DAYS);
+      const day = addDays(
+        last ? blockOf(last).to : acceptedOn,
+        missing * BLOCK_DAYS,
+      );
       return {
         have: 0,
         share: followUps.length / FOLLOW_UPS,

@@ -60,7 +60,13 @@ export function Poster({ badge, signature, ref }: PosterProps): ReactNode {
             {name}
           </Text>
           {badge.claim.match(LINES)?.map((line, index) => (
-            <Text {...FACES.body} key={line} y={129 + 15 * index} fontSize={11} fill={DARK.text}>
+            <Text
+              {...FACES.body}
+              key={line}
+              y={129 + 15 * index}
+              fontSize={11}
+              fill={DARK.text}
+            >
               {line}
             </Text>
           ))}

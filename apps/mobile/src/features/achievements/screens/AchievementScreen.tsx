@@ -1,6 +1,15 @@
 import { useState, type ReactNode } from 'react';
 import { useFormat, useText } from '@/i18n';
-import { AppText, Button, Card, EmptyState, Pill, Row, Screen, Stack } from '@/shared/components';
+import {
+  AppText,
+  Button,
+  Card,
+  EmptyState,
+  Pill,
+  Row,
+  Screen,
+  Stack,
+} from '@/shared/components';
 import type { ScreenProps } from '@/shared/routes';
 import { SPACE } from '@/theme';
 import { BadgeProof } from '../components/BadgeProof';
@@ -11,7 +20,10 @@ import { ARTWORK } from '../emblems/artwork';
 import { Emblem } from '../emblems/Emblem';
 import { fullName, isEarned, useBadges } from '../useBadges';
 
-export function AchievementScreen({ route, navigation }: ScreenProps<'Achievement'>): ReactNode {
+export function AchievementScreen({
+  route,
+  navigation,
+}: ScreenProps<'Achievement'>): ReactNode {
   const { achievements: text, common } = useText();
   const format = useFormat();
   const { all } = useBadges();
@@ -31,7 +43,11 @@ export function AchievementScreen({ route, navigation }: ScreenProps<'Achievemen
   }
   const earned = isEarned(badge) ? badge : null;
   const footer = isEarned(badge) ? (
-    <Button icon="share-outline" label={text.share.open} onPress={() => setIsSharing(true)} />
+    <Button
+      icon="share-outline"
+      label={text.share.open}
+      onPress={() => setIsSharing(true)}
+    />
   ) : (
     badge.action && <StandingAction action={badge.action} />
   );
@@ -64,7 +80,11 @@ export function AchievementScreen({ route, navigation }: ScreenProps<'Achievemen
         </AppText>
         <AppText>{badge.rule}</AppText>
         {badge.levels > 1 && (
-          <Row gap={0} align="stretch" style={{ margin: -SPACE.sm, marginTop: 0 }}>
+          <Row
+            gap={0}
+            align="stretch"
+            style={{ margin: -SPACE.sm, marginTop: 0 }}
+          >
             {all
               .filter(({ family }) => family === badge.family)
               .map((tier) => (
@@ -81,7 +101,11 @@ export function AchievementScreen({ route, navigation }: ScreenProps<'Achievemen
       {earned && (
         <>
           <BadgeProof key={earned.code} badge={earned} />
-          <ShareSheet badge={earned} visible={isSharing} onClose={() => setIsSharing(false)} />
+          <ShareSheet
+            badge={earned}
+            visible={isSharing}
+            onClose={() => setIsSharing(false)}
+          />
         </>
       )}
     </Screen>

@@ -1,6 +1,17 @@
 import { useState, type ReactNode } from 'react';
 import { useText } from '@/i18n';
-import { AppText, Card, EmptyState, ProgressBar, Row, RowGroup, Screen, Segmented, Skeleton, Stack } from '@/shared/components';
+import {
+  AppText,
+  Card,
+  EmptyState,
+  ProgressBar,
+  Row,
+  RowGroup,
+  Screen,
+  Segmented,
+  Skeleton,
+  Stack,
+} from '@/shared/components';
 import type { ScreenProps } from '@/shared/routes';
 import { useIsLoaded } from '@/store';
 import { BadgeGrid } from '../components/BadgeGrid';
@@ -9,7 +20,9 @@ import { BadgeTimeline } from '../components/BadgeTimeline';
 import { Emblem } from '../emblems/Emblem';
 import { useBadges } from '../useBadges';
 
-export function AchievementsScreen({ navigation }: ScreenProps<'Achievements'>): ReactNode {
+export function AchievementsScreen({
+  navigation,
+}: ScreenProps<'Achievements'>): ReactNode {
   const { achievements: text, common } = useText();
   const isLoaded = useIsLoaded();
   const { all, earned, nearest, total } = useBadges();
@@ -44,7 +57,9 @@ export function AchievementsScreen({ navigation }: ScreenProps<'Achievements'>):
       <Card tone="green">
         <Row gap={12}>
           <Stack grow gap={4}>
-            <AppText variant="figure">{text.earnedOf(earned.length, total)}</AppText>
+            <AppText variant="figure">
+              {text.earnedOf(earned.length, total)}
+            </AppText>
             <AppText variant="small" color="secondary">
               {text.promise}
             </AppText>
@@ -68,7 +83,11 @@ export function AchievementsScreen({ navigation }: ScreenProps<'Achievements'>):
         value={showsTimeline}
         onChange={setShowsTimeline}
       />
-      {showsTimeline ? <BadgeTimeline earned={earned} /> : <BadgeGrid badges={all} />}
+      {showsTimeline ? (
+        <BadgeTimeline earned={earned} />
+      ) : (
+        <BadgeGrid badges={all} />
+      )}
     </Screen>
   );
 }
