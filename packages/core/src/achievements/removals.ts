@@ -28,7 +28,8 @@ export function watchAccounts(
     const first = rows.find((row) => row.accountId === id);
     if (!first || !from) return [];
     const likeness = mask || `${first.date} ${first.amount}`;
-    const isGone = (one: SeenAccount): boolean => accounts.every((other) => other.id !== one.id);
+    const isGone = (one: SeenAccount): boolean =>
+      accounts.every((other) => other.id !== one.id);
     const earlier = seen.filter(
       (one) => one.id === id || (one.likeness === likeness && isGone(one)),
     );
@@ -40,7 +41,9 @@ export function watchAccounts(
   });
   const removed = seen
     .filter((one) => !matched.has(one))
-    .map((one) => (one.isLinked ? { ...one, isLinked: false, hiddenThrough: today } : one));
+    .map((one) =>
+      one.isLinked ? { ...one, isLinked: false, hiddenThrough: today } : one,
+    );
   return [...linked, ...removed];
 }
 

@@ -1,7 +1,12 @@
 import { describe, expect, it } from 'vitest';
 import { households } from './testing/household';
 import { line, months, move, repeat, type Plan } from './testing/lines';
-import { cutDiningTo, giveUp, resolveToDineLess, saveFor } from './testing/steps';
+import {
+  cutDiningTo,
+  giveUp,
+  resolveToDineLess,
+  saveFor,
+} from './testing/steps';
 
 const household = households();
 
@@ -33,8 +38,13 @@ describe('On course', () => {
 
   it('allows exactly 5% over, and not a cent more', async () => {
     const exact = await after('2025-03-03', months({}, { dining: 500 }));
-    expect(await exact.earned('on_course')).toEqual({ on_course_1: '2025-02-28' });
-    const over = await after('2025-03-03', months({}, { dining: 500, more: [[9, 0.01, 'GUM']] }));
+    expect(await exact.earned('on_course')).toEqual({
+      on_course_1: '2025-02-28',
+    });
+    const over = await after(
+      '2025-03-03',
+      months({}, { dining: 500, more: [[9, 0.01, 'GUM']] }),
+    );
     expect(await over.earned('on_course')).toEqual({});
   });
 
@@ -42,11 +52,14 @@ describe('On course', () => {
     const home = await after('2025-03-02', months({}, {}));
     expect(await home.locked('on_course_1')).toMatchObject({
       status: '0 of 1 month',
-      missing: 'February counts if it ends with no more than another $100 spent.',
+      missing:
+        'February counts if it ends with no more than another $100 spent.',
       decidedOn: '2025-03-03',
     });
     await home.reach('2025-03-03');
-    expect(await home.earned('on_course')).toEqual({ on_course_1: '2025-02-28' });
+    expect(await home.earned('on_course')).toEqual({
+      on_course_1: '2025-02-28',
+    });
   });
 });
 
@@ -63,10 +76,18 @@ describe('Comeback', () => {
 });
 
 describe('Course corrected', () => {
-  const splurge = (day, amount): Plan => ({ groceries: 100, dining: 0, more: [[day, amount, 'LUMEN ELECTRONICS']] });
+  const splurge = (day, amount): Plan => ({
+    groceries: 100,
+    dining: 0,
+    more: [[day, amount, 'LUMEN ELECTRONICS']],
+  });
 
   it.each([
-    ['is turned round after a warning', splurge(8, 950), { course_corrected: '2025-04-30' }],
+    [
+      'is turned round after a warning',
+      splurge(8, 950),
+      { course_corrected: '2025-04-30' },
+    ],
     ['never warned', splurge(8, 400), {}],
     ['still ends just over', splurge(8, 1001), {}],
   ])('for a month that %s', async (_, plan, earned) => {
@@ -78,7 +99,10 @@ describe('Course corrected', () => {
 describe('In the black', () => {
   it('needs months in a row with something left over', async () => {
     const ahead = { pay: 2000.01 };
-    const home = await after('2026-04-03', months(ahead, ahead, {}, ...repeat(12, ahead)));
+    const home = await after(
+      '2026-04-03',
+      months(ahead, ahead, {}, ...repeat(12, ahead)),
+    );
     expect(await home.earned('in_the_black')).toEqual({
       in_the_black_1: '2025-01-31',
       in_the_black_3: '2025-06-30',
@@ -115,25 +139,39 @@ describe('Cushion', () => {
     [12_300, ['cushion_0.25', 'cushion_1', 'cushion_3', 'cushion_6']],
     [12_299.99, ['cushion_0.25', 'cushion_1', 'cushion_3']],
     [799.99, []],
-  ])('with %d at the lowest and 300 owed on a card', async (checking, codes) => {
-    const home = await after('2025-03-10', months(...repeat(3)), { checking, card: -300 });
-    expect(await home.earned('cushion')).toEqual(
-      Object.fromEntries(codes.map((code) => [code, '2025-02-01'])),
-    );
-  });
+  ])(
+    'with %d at the lowest and 300 owed on a card',
+    async (checking, codes) => {
+      const home = await after('2025-03-10', months(...repeat(3)), {
+        checking,
+        card: -300,
+      });
+      expect(await home.earned('cushion')).toEqual(
+        Object.fromEntries(codes.map((code) => [code, '2025-02-01'])),
+      );
+    },
+  );
 
   it('waits for a card whose balance is unknown', async () => {
     const lines = months(...repeat(3, { more: [[3, 1, 'GUM', 'card']] }));
     const home = await after('2025-03-10', lines, { checking: 50_000 });
-    expect((await home.locked('cushion_0.25'))?.waiting).toMatch(/need a balance/);
+    expect((await home.locked('cushion_0.25'))?.waiting).toMatch(
+      /need a balance/,
+    );
   });
 });
 
 describe('Steady saver', () => {
-  const saving = (amount): Plan => ({ pay: 2500, more: move(3, amount, 'savings') });
+  const saving = (amount): Plan => ({
+    pay: 2500,
+    more: move(3, amount, 'savings'),
+  });
 
   it('needs 2% of income put away, month after month', async () => {
-    const home = await after('2026-04-03', months(saving(50), saving(50), saving(49.99), ...repeat(12, saving(50))));
+    const home = await after(
+      '2026-04-03',
+      months(saving(50), saving(50), saving(49.99), ...repeat(12, saving(50))),
+    );
     expect(await home.earned('steady_saver')).toEqual({
       steady_saver_3: '2025-06-30',
       steady_saver_6: '2025-09-30',
@@ -144,15 +182,23 @@ describe('Steady saver', () => {
   it('counts transfers to savings that are not linked', async () => {
     const plan: Plan = { pay: 2500, more: [[3, 100, 'TRANSFER TO SAVINGS']] };
     const home = await after('2025-04-03', months(...repeat(3, plan)));
-    expect(await home.earned('steady_saver')).toEqual({ steady_saver_3: '2025-03-31' });
+    expect(await home.earned('steady_saver')).toEqual({
+      steady_saver_3: '2025-03-31',
+    });
   });
 });
 
 describe('Goal getter', () => {
-  const saving = (amount): Plan => ({ pay: 2500, more: move(3, amount, 'savings') });
+  const saving = (amount): Plan => ({
+    pay: 2500,
+    more: move(3, amount, 'savings'),
+  });
 
   it('dates each tier to the seventh day it was held, once the goal is 28 days old', async () => {
-    const home = await after('2025-03-31', months(...repeat(3), ...repeat(4, saving(250))));
+    const home = await after(
+      '2025-03-31',
+      months(...repeat(3), ...repeat(4, saving(250))),
+    );
     await saveFor(home, 1000);
     await home.reach('2025-07-12');
     expect(await home.earned('goal_getter')).toEqual({
@@ -164,7 +210,16 @@ describe('Goal getter', () => {
 
   it.each([
     ['a cent short', [saving(249.99), {}]],
-    ['held for six days', [{}, { pay: 2500, more: [...move(3, 250, 'savings'), ...move(9, -250, 'savings')] }]],
+    [
+      'held for six days',
+      [
+        {},
+        {
+          pay: 2500,
+          more: [...move(3, 250, 'savings'), ...move(9, -250, 'savings')],
+        },
+      ],
+    ],
   ])('is not earned when %s', async (_, plans) => {
     const home = await after('2025-03-31', months(...repeat(3), ...plans));
     await saveFor(home, 1000);
@@ -175,7 +230,11 @@ describe('Goal getter', () => {
 
 describe('New normal', () => {
   it('needs months in a row at the target', async () => {
-    const lines = months(...repeat(3), { dining: 300.04 }, ...repeat(6, { dining: 300 }));
+    const lines = months(
+      ...repeat(3),
+      { dining: 300.04 },
+      ...repeat(6, { dining: 300 }),
+    );
     const home = await after('2025-04-01', lines);
     await cutDiningTo(home, 300);
     await home.reach('2025-11-03');
@@ -189,12 +248,18 @@ describe('New normal', () => {
 
 describe('Streak', () => {
   it('earns the first as its seventh day closes, and the rest once they settle', async () => {
-    const home = await after('2025-04-01', months(...repeat(3), ...repeat(7, { dining: 0 })).concat(
-      [4, 5, 6, 7, 8, 9].map((month) => line(`2025-0${month}-29`, 5, 'GUM')),
-    ));
+    const home = await after(
+      '2025-04-01',
+      months(...repeat(3), ...repeat(7, { dining: 0 })).concat(
+        [4, 5, 6, 7, 8, 9].map((month) => line(`2025-0${month}-29`, 5, 'GUM')),
+      ),
+    );
     await giveUp(home, 'dining');
     await home.reach('2025-04-07');
-    expect(await home.locked('streak_7')).toMatchObject({ status: '6 of 7 days', decidedOn: '2025-04-08' });
+    expect(await home.locked('streak_7')).toMatchObject({
+      status: '6 of 7 days',
+      decidedOn: '2025-04-08',
+    });
     await home.reach('2025-04-08');
     expect(await home.earned('streak')).toEqual({ streak_7: '2025-04-07' });
     await home.reach('2025-09-30');
@@ -220,7 +285,10 @@ describe('Lighter living', () => {
     [200.04, ['lighter_living_10', 'lighter_living_5']],
     [350.04, []],
   ])('when dining falls from 400 to %d', async (dining, codes) => {
-    const home = await after('2025-07-03', months(...repeat(3), ...repeat(3, { dining })));
+    const home = await after(
+      '2025-07-03',
+      months(...repeat(3), ...repeat(3, { dining })),
+    );
     expect(await home.earned('lighter_living')).toEqual(
       Object.fromEntries(codes.map((code) => [code, '2025-06-30'])),
     );
@@ -228,11 +296,18 @@ describe('Lighter living', () => {
 });
 
 describe('Debt down', () => {
-  const paying = (amount): Plan => ({ pay: 2500, more: move(1, amount, 'card') });
+  const paying = (amount): Plan => ({
+    pay: 2500,
+    more: move(1, amount, 'card'),
+  });
   const openings = { checking: 500, card: -2000 };
 
   it('dates each tier to the thirtieth day below it', async () => {
-    const home = await after('2025-07-03', months({}, {}, ...repeat(4, paying(500))), openings);
+    const home = await after(
+      '2025-07-03',
+      months({}, {}, ...repeat(4, paying(500))),
+      openings,
+    );
     expect(await home.earned('debt_down')).toEqual({
       debt_down_25: '2025-03-30',
       debt_down_50: '2025-04-30',
@@ -241,13 +316,25 @@ describe('Debt down', () => {
   });
 
   it('is not earned a cent short', async () => {
-    const home = await after('2025-05-03', months({}, {}, paying(499.99), {}), openings);
-    expect(await home.locked('debt_down_25')).toMatchObject({ status: '24% of the 25% needed', applies: true });
+    const home = await after(
+      '2025-05-03',
+      months({}, {}, paying(499.99), {}),
+      openings,
+    );
+    expect(await home.locked('debt_down_25')).toMatchObject({
+      status: '24% of the 25% needed',
+      applies: true,
+    });
   });
 
   it('does not apply to a purchase that was paid off within the month', async () => {
-    const bought: Plan = { more: [[2, 900, 'LUMEN ELECTRONICS', 'card'], ...move(25, 900, 'card')] };
-    const home = await after('2025-05-03', months({}, bought, {}, {}), { checking: 2000, card: 0 });
+    const bought: Plan = {
+      more: [[2, 900, 'LUMEN ELECTRONICS', 'card'], ...move(25, 900, 'card')],
+    };
+    const home = await after('2025-05-03', months({}, bought, {}, {}), {
+      checking: 2000,
+      card: 0,
+    });
     expect((await home.locked('debt_down_25'))?.applies).toBe(false);
   });
 });
@@ -256,8 +343,14 @@ describe('Fee free', () => {
   const fee: Plan = { more: [[15, 12, 'OVERDRAFT FEE']] };
 
   it('counts months without fees after two with them', async () => {
-    const home = await after('2026-06-03', months(fee, fee, {}, {}, fee, ...repeat(12)));
-    expect(await home.earned('fee_free')).toEqual({ fee_free_3: '2025-08-31', fee_free_12: '2026-05-31' });
+    const home = await after(
+      '2026-06-03',
+      months(fee, fee, {}, {}, fee, ...repeat(12)),
+    );
+    expect(await home.earned('fee_free')).toEqual({
+      fee_free_3: '2025-08-31',
+      fee_free_12: '2026-05-31',
+    });
   });
 
   it('does not apply after a single fee', async () => {
@@ -271,12 +364,28 @@ describe('Trimmed', () => {
   const netflix = paid('NETFLIX.COM');
 
   it.each([
-    ['missed twice', [...repeat(3, netflix), {}, {}, {}], { trimmed: '2025-05-13' }],
-    ['missed twice, even if it comes back later', [...repeat(3, netflix), {}, {}, netflix], { trimmed: '2025-05-13' }],
+    [
+      'missed twice',
+      [...repeat(3, netflix), {}, {}, {}],
+      { trimmed: '2025-05-13' },
+    ],
+    [
+      'missed twice, even if it comes back later',
+      [...repeat(3, netflix), {}, {}, netflix],
+      { trimmed: '2025-05-13' },
+    ],
     ['missed once', [...repeat(3, netflix), {}, netflix, netflix], {}],
     ['charged only twice', [{}, netflix, netflix, {}, {}, {}], {}],
-    ['swapped for another', [...repeat(3, netflix), ...repeat(3, paid('HULU', 12))], {}],
-    ['billed under a new name', [...repeat(3, netflix), ...repeat(3, paid('NFX BILLING'))], {}],
+    [
+      'swapped for another',
+      [...repeat(3, netflix), ...repeat(3, paid('HULU', 12))],
+      {},
+    ],
+    [
+      'billed under a new name',
+      [...repeat(3, netflix), ...repeat(3, paid('NFX BILLING'))],
+      {},
+    ],
   ])('for a subscription %s', async (_, plans, earned) => {
     const home = await after('2025-06-30', months(...plans));
     expect(await home.earned('trimmed')).toEqual(earned);
@@ -288,7 +397,10 @@ describe('Made it stick', () => {
     ['holds for both follow-ups', 200, { made_it_stick: '2025-05-26' }],
     ['slips in the second', 480, {}],
   ])('for a clear change that %s', async (_, dining, earned) => {
-    const home = await after('2025-03-31', months(...repeat(3), { dining: 200 }, { dining: dining + 1 }));
+    const home = await after(
+      '2025-03-31',
+      months(...repeat(3), { dining: 200 }, { dining: dining + 1 }),
+    );
     await resolveToDineLess(home);
     await home.reach('2025-05-31');
     expect(await home.earned('made_it_stick')).toEqual(earned);

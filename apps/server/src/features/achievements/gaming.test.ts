@@ -1,7 +1,12 @@
 import { describe, expect, it } from 'vitest';
 import { households } from './testing/household';
 import { line, months, move, repeat, type Plan } from './testing/lines';
-import { cutDiningTo, giveUp, resolveToDineLess, saveFor } from './testing/steps';
+import {
+  cutDiningTo,
+  giveUp,
+  resolveToDineLess,
+  saveFor,
+} from './testing/steps';
 
 const household = households();
 
@@ -26,7 +31,13 @@ describe('missing data is not thrift', () => {
 
   it.each([
     ['few transactions', months({}, { groceries: 0, dining: 0 })],
-    ['under a quarter of the usual spending', [...months({}), ...[3, 4, 5, 6, 7].map((day) => line(`2025-02-0${day}`, 99, 'GUM'))]],
+    [
+      'under a quarter of the usual spending',
+      [
+        ...months({}),
+        ...[3, 4, 5, 6, 7].map((day) => line(`2025-02-0${day}`, 99, 'GUM')),
+      ],
+    ],
   ])('leaves out a month with %s', async (_, lines) => {
     const home = await after('2025-03-03', lines);
     expect(Object.keys(await home.earned())).toEqual(['first_link']);
@@ -47,7 +58,10 @@ describe('missing data is not thrift', () => {
     home.accounts.delete('card');
     const { accounts } = await home.member.sync();
     const params = { id: accounts.find(({ type }) => type === 'credit').id };
-    await home.member.call('PATCH /accounts/:id', { params, body: { closed: true } });
+    await home.member.call('PATCH /accounts/:id', {
+      params,
+      body: { closed: true },
+    });
     await home.reach('2025-03-03');
     expect(await home.earned('on_course')).toEqual({});
   });
@@ -61,8 +75,15 @@ describe('missing data is not thrift', () => {
   });
 
   it('waits for a pending purchase that would tip the month', async () => {
-    const lines = [...months({}, {}), { ...line('2025-02-27', 900, TV), pending: true }];
-    await expectWaiting(await after('2025-03-03', lines), 'on_course_1', /still pending/);
+    const lines = [
+      ...months({}, {}),
+      { ...line('2025-02-27', 900, TV), pending: true },
+    ];
+    await expectWaiting(
+      await after('2025-03-03', lines),
+      'on_course_1',
+      /still pending/,
+    );
   });
 });
 
@@ -70,7 +91,10 @@ describe('edits earn nothing', () => {
   it.each([
     ['excluding a purchase', { excluded: true }],
     ['calling it a transfer', { isTransfer: true }],
-    ['calling its merchant a transfer', { userCategory: 'transfer', alwaysForMerchant: true }],
+    [
+      'calling its merchant a transfer',
+      { userCategory: 'transfer', alwaysForMerchant: true },
+    ],
   ])('by %s', async (_, edit) => {
     const home = await after('2025-03-03', months({}, overspent));
     await home.edit(TV, edit);
@@ -80,48 +104,85 @@ describe('edits earn nothing', () => {
   });
 
   it('but a purchase that was returned may be excluded', async () => {
-    const returned: Plan = { more: [[9, 900, TV], [14, -900, TV]] };
+    const returned: Plan = {
+      more: [
+        [9, 900, TV],
+        [14, -900, TV],
+      ],
+    };
     const home = await after('2025-03-03', months({}, returned));
     expect(await home.earned('on_course')).toEqual({});
     await home.edit(TV, { excluded: true });
-    expect(await home.earned('on_course')).toEqual({ on_course_1: '2025-02-28' });
+    expect(await home.earned('on_course')).toEqual({
+      on_course_1: '2025-02-28',
+    });
   });
 
   it('and an exclusion that changes nothing holds nothing back', async () => {
     const home = await after('2025-02-28', months({}, { more: [[9, 50, TV]] }));
     await home.edit(TV, { excluded: true });
     await home.reach('2025-03-03');
-    expect(await home.earned('on_course')).toEqual({ on_course_1: '2025-02-28' });
+    expect(await home.earned('on_course')).toEqual({
+      on_course_1: '2025-02-28',
+    });
   });
 
   it('by inflating the usual month', async () => {
-    const home = await after('2025-03-03', months({ more: [[3, 900, 'TRANSFER TO SAVINGS']] }, overspent));
+    const home = await after(
+      '2025-03-03',
+      months({ more: [[3, 900, 'TRANSFER TO SAVINGS']] }, overspent),
+    );
     await home.edit('TRANSFER TO SAVINGS', { isTransfer: false });
     await expectWaiting(home, 'on_course_1', /Your edits stay/);
   });
 
-  it('by moving purchases out of a goal, a habit or advice', async () => {
-    const elsewhere: Plan = { dining: 0, more: [6, 13, 20, 27].map((day) => [day, 100, 'SAFFRON RESTAURANT']) };
-    const home = await after('2025-04-01', months(...repeat(3), ...repeat(3, elsewhere)));
+  const elsewhere: Plan = {
+    dining: 0,
+    more: [6, 13, 20, 27].map((day) => [day, 100, 'SAFFRON RESTAURANT']),
+  };
+
+  it('by moving purchases out of a goal or a habit', async () => {
+    const home = await after(
+      '2025-04-01',
+      months(...repeat(3), ...repeat(3, elsewhere)),
+    );
     await cutDiningTo(home, 300);
     await giveUp(home, 'dining');
-    await resolveToDineLess(home);
     await home.reach('2025-07-03');
     const before = await home.earned();
-    await home.edit('SAFFRON RESTAURANT', { userCategory: 'health', alwaysForMerchant: true });
+    await home.edit('SAFFRON RESTAURANT', {
+      userCategory: 'health',
+      alwaysForMerchant: true,
+    });
     expect(await home.earned()).toEqual(before);
     await expectWaiting(home, 'new_normal_1', /Your edits stay/);
     await expectWaiting(home, 'lighter_living_5', /Your edits stay/);
     await expectWaiting(home, 'streak_30', /Your edits stay/);
+  });
+
+  it('by moving purchases out of advice', async () => {
+    const home = await after(
+      '2025-04-01',
+      months(...repeat(3), ...repeat(2, elsewhere)),
+    );
+    await resolveToDineLess(home);
+    await home.reach('2025-05-31');
+    await home.edit('SAFFRON RESTAURANT', { userCategory: 'health' });
     await expectWaiting(home, 'made_it_stick', /Your edits stay/);
   });
 
   it('by calling a card something else', async () => {
     const lines = months({ more: [[3, 5, 'GUM', 'card']] }, {}, {});
-    const home = await after('2025-03-10', lines, { checking: 3000, card: -3000 });
+    const home = await after('2025-03-10', lines, {
+      checking: 3000,
+      card: -3000,
+    });
     const { accounts } = await home.member.sync();
     const params = { id: accounts.find(({ type }) => type === 'credit').id };
-    await home.member.call('PATCH /accounts/:id', { params, body: { type: 'other' } });
+    await home.member.call('PATCH /accounts/:id', {
+      params,
+      body: { type: 'other' },
+    });
     expect(await home.earned('cushion')).toEqual({});
   });
 });
@@ -139,20 +200,31 @@ describe('trivial goals and habits earn nothing', () => {
   it('a target that was lowered', async () => {
     const home = await after('2025-03-31', months(...repeat(3), saving, {}));
     const { id } = await saveFor(home, 5000);
-    await home.member.call('PATCH /goals/:id', { params: { id }, body: { targetAmount: '600' } });
+    await home.member.call('PATCH /goals/:id', {
+      params: { id },
+      body: { targetAmount: '600' },
+    });
     await home.reach('2025-05-20');
-    expect(await home.locked('goal_getter_25')).toMatchObject({ status: '9% of the 25% needed' });
+    expect(await home.locked('goal_getter_25')).toMatchObject({
+      status: '9% of the 25% needed',
+    });
   });
 
   it('a cut of under 10%', async () => {
-    const home = await after('2025-04-01', months(...repeat(3), { dining: 300 }));
+    const home = await after(
+      '2025-04-01',
+      months(...repeat(3), { dining: 300 }),
+    );
     await cutDiningTo(home, 361);
     await home.reach('2025-05-03');
     await expectWaiting(home, 'new_normal_1', /Badges ask for more/);
   });
 
   it('a cut that is spent on something else', async () => {
-    const home = await after('2025-04-01', months(...repeat(3), { dining: 200, groceries: 804 }));
+    const home = await after(
+      '2025-04-01',
+      months(...repeat(3), { dining: 200, groceries: 804 }),
+    );
     await cutDiningTo(home, 300);
     await home.reach('2025-05-03');
     await expectWaiting(home, 'new_normal_1', /up elsewhere/);
@@ -160,7 +232,10 @@ describe('trivial goals and habits earn nothing', () => {
 
   it('spending that moved to cash', async () => {
     const inCash: Plan = { dining: 0, more: [[8, 400, 'ATM WITHDRAWAL']] };
-    const home = await after('2025-07-03', months(...repeat(3), ...repeat(3, inCash)));
+    const home = await after(
+      '2025-07-03',
+      months(...repeat(3), ...repeat(3, inCash)),
+    );
     await expectWaiting(home, 'lighter_living_5', /up elsewhere/);
   });
 
@@ -173,16 +248,30 @@ describe('trivial goals and habits earn nothing', () => {
   });
 
   it('goals and habits set after the fact', async () => {
-    const home = await after('2025-07-03', months(...repeat(3), ...repeat(3, { ...saving, dining: 0 })));
+    const home = await after(
+      '2025-07-03',
+      months(...repeat(3), ...repeat(3, { ...saving, dining: 0 })),
+    );
     await saveFor(home, 1000);
     await giveUp(home, 'dining');
-    expect({ ...(await home.earned('goal')), ...(await home.earned('streak')) }).toEqual({});
+    expect({
+      ...(await home.earned('goal')),
+      ...(await home.earned('streak')),
+    }).toEqual({});
   });
 });
 
 describe('unlinking earns nothing', () => {
-  const spending = (amount): Plan => ({ pay: 2500, more: [[9, amount, TV, 'second']] });
-  const lines = months(spending(600), spending(900), spending(1200), ...repeat(2, { pay: 2500 }));
+  const spending = (amount): Plan => ({
+    pay: 2500,
+    more: [[9, amount, TV, 'second']],
+  });
+  const lines = months(
+    spending(600),
+    spending(900),
+    spending(1200),
+    ...repeat(2, { pay: 2500 }),
+  );
 
   it('for the months that the account took part in, and counts again from the next', async () => {
     const home = await after('2025-03-10', lines);
@@ -190,7 +279,10 @@ describe('unlinking earns nothing', () => {
     expect(Object.keys(await home.earned())).toEqual(['first_link']);
     await expectWaiting(home, 'in_the_black_1', /An account was removed/);
     await home.reach('2025-06-03');
-    expect(await home.earned()).toMatchObject({ in_the_black_1: '2025-04-30', on_course_1: '2025-05-31' });
+    expect(await home.earned()).toMatchObject({
+      in_the_black_1: '2025-04-30',
+      on_course_1: '2025-05-31',
+    });
   });
 
   it('even when everything is removed and only the good account comes back', async () => {
@@ -207,21 +299,33 @@ describe('unlinking earns nothing', () => {
     await home.unlink('checking');
     home.accounts.add('checking');
     await home.reach('2025-02-03', '2025-01-01');
-    expect(await home.earned('in_the_black')).toEqual({ in_the_black_1: '2025-01-31' });
+    expect(await home.earned('in_the_black')).toEqual({
+      in_the_black_1: '2025-01-31',
+    });
   });
 });
 
 describe('money moved in circles earns nothing', () => {
   it('as income, when it went out as savings', async () => {
-    const round: Plan = { more: [[3, 700, 'TRANSFER TO SAVINGS'], [10, -700, 'J OKAFOR']] };
+    const round: Plan = {
+      more: [
+        [3, 700, 'TRANSFER TO SAVINGS'],
+        [10, -700, 'J OKAFOR'],
+      ],
+    };
     const home = await after('2025-04-03', months(...repeat(3, round)));
-    expect(Object.keys(await home.earned()).sort()).toEqual(['first_link', 'on_course_1']);
+    expect(Object.keys(await home.earned()).sort()).toEqual([
+      'first_link',
+      'on_course_1',
+    ]);
     await expectWaiting(home, 'in_the_black_1', /came back soon after/);
   });
 
   it('as saving, when it was already there', async () => {
     const shuffled: Plan = { more: move(3, 600, 'savings') };
-    const home = await after('2025-01-31', months({}, ...repeat(3, shuffled)), { savings: 0 });
+    const home = await after('2025-01-31', months({}, ...repeat(3, shuffled)), {
+      savings: 0,
+    });
     await saveFor(home, 1000);
     await home.reach('2025-05-03');
     await expectWaiting(home, 'steady_saver_3', /Money has moved/);
@@ -230,15 +334,30 @@ describe('money moved in circles earns nothing', () => {
   });
 
   it('as income, a cushion or less debt, when it was borrowed', async () => {
-    const borrowed: Plan = { more: [[2, -9000, 'PERSONAL LOAN DISBURSEMENT'], ...move(3, 2000, 'card')] };
-    const home = await after('2025-05-03', months({}, {}, borrowed, {}), { checking: 100, card: -2000 });
-    expect(Object.keys(await home.earned()).sort()).toEqual(['first_link', 'on_course_1', 'on_course_3']);
+    const borrowed: Plan = {
+      more: [
+        [2, -9000, 'PERSONAL LOAN DISBURSEMENT'],
+        ...move(3, 2000, 'card'),
+      ],
+    };
+    const home = await after('2025-05-03', months({}, {}, borrowed, {}), {
+      checking: 100,
+      card: -2000,
+    });
+    expect(Object.keys(await home.earned()).sort()).toEqual([
+      'first_link',
+      'on_course_1',
+      'on_course_3',
+    ]);
     await expectWaiting(home, 'debt_down_25', /other borrowing went up/);
   });
 
   it('as less debt, when an unlinked card took it over', async () => {
     const moved: Plan = { more: [[2, -2000, 'PAYMENT THANK YOU', 'card']] };
-    const home = await after('2025-05-03', months({}, {}, moved, {}), { checking: 100, card: -2000 });
+    const home = await after('2025-05-03', months({}, {}, moved, {}), {
+      checking: 100,
+      card: -2000,
+    });
     await expectWaiting(home, 'debt_down_25', /other borrowing went up/);
   });
 });

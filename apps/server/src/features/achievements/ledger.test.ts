@@ -12,19 +12,28 @@ async function thrifty() {
 }
 
 async function badge(home, code) {
-  return (await home.member.sync()).achievements.find((one) => one.code === code);
+  return (await home.member.sync()).achievements.find(
+    (one) => one.code === code,
+  );
 }
 
 describe('the ledger of badges', () => {
   it('accounts for all 41, with a rule and a next step on each locked one', async () => {
-    const { achievements, badgeProgress } = await (await thrifty()).member.sync();
-    const codes = [...achievements, ...badgeProgress.locked].map(({ code }) => code);
+    const { achievements, badgeProgress } = await (
+      await thrifty()
+    ).member.sync();
+    const codes = [...achievements, ...badgeProgress.locked].map(
+      ({ code }) => code,
+    );
     expect(codes.sort()).toEqual(BADGES.map(({ code }) => code).sort());
     expect(codes).toHaveLength(41);
     for (const { rule, missing } of badgeProgress.locked) {
       expect(`${rule} ${missing}`).toMatch(/^[A-Z].+\. \S.+\.$/);
     }
-    expect(badgeProgress.nearest.slice(0, 2)).toEqual(['on_course_3', 'in_the_black_6']);
+    expect(badgeProgress.nearest.slice(0, 2)).toEqual([
+      'on_course_3',
+      'in_the_black_6',
+    ]);
     expect(badgeProgress.nearest).toHaveLength(3);
   });
 
@@ -36,7 +45,10 @@ describe('the ledger of badges', () => {
       discoveredAt: '2025-04-20T12:00:00.000Z',
       backfilled: true,
     });
-    expect(await badge(home, 'on_course_3')).toMatchObject({ earnedOn: '2025-04-30', backfilled: false });
+    expect(await badge(home, 'on_course_3')).toMatchObject({
+      earnedOn: '2025-04-30',
+      backfilled: false,
+    });
   });
 
   it('celebrates each badge once', async () => {
@@ -44,7 +56,9 @@ describe('the ledger of badges', () => {
     const body = { codes: ['first_link', 'streak_180', 'unknown'] };
     await home.member.call('POST /achievements/celebrated', { body });
     const { achievements } = await home.member.sync();
-    expect(achievements.filter((one) => one.celebrated).map((one) => one.code)).toEqual(['first_link']);
+    expect(
+      achievements.filter((one) => one.celebrated).map((one) => one.code),
+    ).toEqual(['first_link']);
     expect(await badge(home, 'streak_180')).toBeUndefined();
   });
 
@@ -89,6 +103,9 @@ describe('the ledger of badges', () => {
   it('speaks Spanish', async () => {
     const home = await thrifty();
     await home.member.call('PATCH /me', { body: { language: 'es' } });
-    expect(await home.locked('in_the_black_6')).toMatchObject({ title: 'En positivo', status: '3 de 6 meses' });
+    expect(await home.locked('in_the_black_6')).toMatchObject({
+      title: 'En positivo',
+      status: '3 de 6 meses',
+    });
   });
 });

@@ -1,4 +1,14 @@
-import { addDays, addMonths, dayInMonth, dayOfMonth, laterDay, monthOf, shiftMonths, trailingDays, type Day } from '../../calendar';
+import {
+  addDays,
+  addMonths,
+  dayInMonth,
+  dayOfMonth,
+  laterDay,
+  monthOf,
+  shiftMonths,
+  trailingDays,
+  type Day,
+} from '../../calendar';
 import {
   booksOf,
   goalTimelines,
@@ -24,7 +34,9 @@ const MIN_SHARE_OF_USUAL = 0.25;
 /** The last day by `start` at the same point of a month as `day`, so that pay not yet spent is no gain. */
 function likeDay(day: Day, start: Day): Day {
   const like = dayInMonth(monthOf(start), dayOfMonth(day));
-  return like <= start ? like : dayInMonth(addMonths(monthOf(start), -1), dayOfMonth(day));
+  return like <= start
+    ? like
+    : dayInMonth(addMonths(monthOf(start), -1), dayOfMonth(day));
 }
 
 function goalJudge(facts: Facts, goal: Goal, days: readonly GoalDay[]): Judge {
@@ -35,7 +47,10 @@ function goalJudge(facts: Facts, goal: Goal, days: readonly GoalDay[]): Judge {
   );
   // Money that was only moved into savings is no progress, so it is capped by what the member gained.
   const gained = days.map(({ date, amount }) =>
-    Math.min(amount, -outflow({ from: addDays(likeDay(date, startDate), 1), to: date })),
+    Math.min(
+      amount,
+      -outflow({ from: addDays(likeDay(date, startDate), 1), to: date }),
+    ),
   );
   const held = lowestOver(gained, HELD_DAYS);
   const oldEnoughOn = addDays(startDate, MIN_AGE_DAYS);

@@ -82,14 +82,20 @@ export class Household {
       .filter(({ account, date }) => account === name && date <= to)
       .sort(byDate);
     const opening = this.openings[name];
-    const paidOut = own.reduce((sum, row) => sum + (row.pending ? 0 : row.amount), 0);
+    const paidOut = own.reduce(
+      (sum, row) => sum + (row.pending ? 0 : row.amount),
+      0,
+    );
     const source: SourceAccount = {
       key: null,
       name,
       type: TYPES[name],
       currency: 'USD',
       period: { from, to },
-      balance: opening === undefined ? null : { amount: dollars(opening - paidOut), date: to },
+      balance:
+        opening === undefined
+          ? null
+          : { amount: dollars(opening - paidOut), date: to },
       rows: own
         .filter(({ date }) => date >= from)
         .map((row) => ({ ...row, amount: dollars(row.amount) })),
@@ -113,7 +119,10 @@ export class Household {
 }
 
 /** Starts one stand-in for a test file, and gives the function that adds a household to it. */
-export function households(): (lines: Line[], openings?: Openings) => Promise<Household> {
+export function households(): (
+  lines: Line[],
+  openings?: Openings,
+) => Promise<Household> {
   let server: StandIn;
   beforeAll(async () => {
     server = await startStandIn();

@@ -30,14 +30,21 @@ export interface Plan {
   groceries?: number;
   dining?: number;
   /** Further rows, by day of the month. */
-  more?: [day: number, amount: number, description: string, account?: AccountName][];
+  more?: [
+    day: number,
+    amount: number,
+    description: string,
+    account?: AccountName,
+  ][];
 }
 
 const WEEKS = [5, 12, 19, 26];
 
 /** One month for each plan, from January 2025. Left alone, a month earns 2,000 and spends 2,000. */
 export function months(...plans: Plan[]): Line[] {
-  return plans.flatMap((plan, index) => monthOf(addMonths('2025-01', index), plan));
+  return plans.flatMap((plan, index) =>
+    monthOf(addMonths('2025-01', index), plan),
+  );
 }
 
 export function repeat(count: number, plan: Plan = {}): Plan[] {

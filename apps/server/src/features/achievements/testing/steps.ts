@@ -6,19 +6,37 @@ const DEADLINE = '2026-12-31';
 
 export function saveFor({ member }: Household, target: number) {
   return member.call('POST /goals', {
-    body: { name: 'Lisbon', type: 'save', targetAmount: `${target}`, targetDate: DEADLINE },
+    body: {
+      name: 'Lisbon',
+      type: 'save',
+      targetAmount: `${target}`,
+      targetDate: DEADLINE,
+    },
   });
 }
 
 export function cutDiningTo({ member }: Household, target: number) {
   return member.call('POST /goals', {
-    body: { name: 'Cook more', type: 'reduce', category: 'dining', targetAmount: `${target}`, targetDate: DEADLINE },
+    body: {
+      name: 'Cook more',
+      type: 'reduce',
+      category: 'dining',
+      targetAmount: `${target}`,
+      targetDate: DEADLINE,
+    },
   });
 }
 
 export function giveUp({ member }: Household, category: string) {
   return member.call('POST /habits', {
-    body: { name: 'Go without', scope: 'category', scopeValue: category, limitType: 'count', limit: '0', period: 'day' },
+    body: {
+      name: 'Go without',
+      scope: 'category',
+      scopeValue: category,
+      limitType: 'count',
+      limit: '0',
+      period: 'day',
+    },
   });
 }
 
