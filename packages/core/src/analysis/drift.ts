@@ -53,7 +53,9 @@ export function merchantDrift(history: History, day: Day): MerchantDrift[] {
   );
   const chargesIn = (ranges: typeof blocks): Map<string, Transaction[]> =>
     groupBy(
-      ranges.flatMap((range) => within(history.spending, range)),
+      ([] as Transaction[]).concat(
+        ...ranges.map((range) => within(history.spending, range)),
+      ),
       (row) => row.merchantKey,
     );
   const earlier = chargesIn([...known].reverse());

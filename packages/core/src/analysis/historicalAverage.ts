@@ -41,7 +41,8 @@ interface Sums {
   spent: number;
   whole: number;
   toDate: number;
-  months: Set<Month>;
+  months: number;
+  lastMonth?: Month;
 }
 
 /** Each category's month so far on `day`, beside up to six earlier full months. */
@@ -56,7 +57,7 @@ export function historicalAverage(
   const sumsOf = (category: Category): Sums => {
     let own = sums.get(category);
     if (!own) {
-      own = { spent: 0, whole: 0, toDate: 0, months: new Set() };
+      own = { spent: 0, whole: 0, toDate: 0, months: 0 };
       sums.set(category, own);
     }
     return own;
@@ -67,7 +68,8 @@ export function historicalAverage(
     for (const row of within(history.spending, monthRange(month))) {
       const own = sumsOf(categoryOf(row));
       own.whole += row.amount;
-      own.months.add(month);
+      if (own.lastMonth !== month) own.months += 1;
+      own.lastMonth = month;
       if (row.date <= sameDay) own.toDate += row.amount;
     }
   }
@@ -81,7 +83,7 @@ export function historicalAverage(
     spent: money(own.spent),
     average: roundMoney(own.whole / count),
     averageToDate: roundMoney(own.toDate / count),
-    monthsWithSpending: own.months.size,
+    monthsWithSpending: own.months,
   }));
   categories.sort(
     (a, b) => b.average - a.average || (a.category < b.category ? -1 : 1),

@@ -1,7 +1,9 @@
-import { daysBetween, type Day } from '../calendar';
+import { addDays, daysBetween, type Day } from '../calendar';
 import {
   coveredFrom,
   groupBy,
+  through,
+  within,
   type Account,
   type Transaction,
 } from '../ledger';
@@ -36,13 +38,26 @@ export function findUnusual(
   accounts: readonly Account[],
   from: Day,
 ): UnusualCharge[] {
-  const charges = rows.filter(isCharge);
+  const byMerchant = new Map<string, Transaction[]>();
+  for (const row of within(rows, {
+    from,
+    to: rows[rows.length - 1]?.date ?? from,
+  })) {
+    if (isCharge(row)) byMerchant.set(row.merchantKey, []);
+  }
+  for (const row of rows) {
+    if (isCharge(row)) byMerchant.get(row.merchantKey)?.push(row);
+  }
   const starts = new Map(accounts.map((one) => [one.id, coveredFrom(one)]));
   const isSettledIn = ({ accountId, date }: Transaction): boolean =>
     daysBetween(starts.get(accountId) ?? date, date) >= SETTLING_IN_DAYS;
-  return [...groupBy(charges, (row) => row.merchantKey).values()]
-    .filter((own) => (own[own.length - 1] as Transaction).date >= from)
-    .flatMap((own) => [...groupBy(own, (row) => row.currency).values()])
+  const isMixed = accounts.some(
+    (one) => one.currency !== accounts[0]?.currency,
+  );
+  return [...byMerchant.values()]
+    .flatMap((own) =>
+      isMixed ? [...groupBy(own, (row) => row.currency).values()] : [own],
+    )
     .flatMap((own) => unusualAtMerchant(own, from))
     .filter(({ row, reason }) => reason === 'large' || isSettledIn(row));
 }
@@ -52,36 +67,47 @@ function unusualAtMerchant(
   from: Day,
 ): UnusualCharge[] {
   const found: UnusualCharge[] = [];
-  const earlier = charges
-    .filter((row) => row.date < from)
-    .map((row) => row.amount)
-    .sort((a, b) => a - b);
-  const days = groupBy(charges.slice(earlier.length), (row) => row.date);
-  for (const rows of days.values()) {
-    for (const row of rows) {
-      const unusual = row.excluded ? null : judge(row, earlier);
-      if (unusual) found.push(unusual);
+  // The first `known` amounts are those of earlier days, kept in order.
+  const amounts = new Float64Array(charges.length);
+  const first = through(charges, addDays(from, -1)).length;
+  let known = 0;
+  for (; known < first; known++) amounts[known] = charges[known]?.amount ?? 0;
+  amounts.subarray(0, known).sort();
+
+  for (let index = first; index < charges.length; index++) {
+    const row = charges[index] as Transaction;
+    for (; (charges[known] as Transaction).date < row.date; known++) {
+      insert(amounts, known, (charges[known] as Transaction).amount);
     }
-    for (const { amount } of rows) {
-      const above = earlier.findIndex((other) => other >= amount);
-      earlier.splice(above < 0 ? earlier.length : above, 0, amount);
-    }
+    const unusual = row.excluded ? null : judge(row, amounts, known);
+    if (unusual) found.push(unusual);
   }
   return found;
 }
 
+function insert(sorted: Float64Array, count: number, amount: number): void {
+  let low = 0;
+  for (let high = count; low < high;) {
+    const middle = (low + high) >> 1;
+    if ((sorted[middle] as number) < amount) low = middle + 1;
+    else high = middle;
+  }
+  sorted.copyWithin(low + 1, low, count)[low] = amount;
+}
+
 function judge(
   row: Transaction,
-  sorted: readonly Money[],
+  sorted: Float64Array,
+  count: number,
 ): UnusualCharge | null {
-  if (sorted.length === 0) {
+  if (count === 0) {
     return row.amount > wholeUnits(NEW_MERCHANT_UNITS, row.currency)
       ? { row, reason: 'newMerchant', usual: ZERO }
       : null;
   }
-  if (sorted.length < MIN_EARLIER_CHARGES) return null;
-  const below = sorted[(sorted.length - 1) >> 1] as Money;
-  const above = sorted[sorted.length >> 1] as Money;
+  if (count < MIN_EARLIER_CHARGES) return null;
+  const below = sorted[(count - 1) >> 1] as number;
+  const above = sorted[count >> 1] as number;
   const median = (below + above) / 2;
   return row.amount > MEDIAN_MULTIPLE * median
     ? { row, reason: 'large', usual: roundMoney(median) }

@@ -36,13 +36,13 @@ function card(facts: PlainFacts, say: Wording): CardText {
     }
     case 'driftingMerchant':
       return {
-        title: `${facts.merchantName} is creeping up`,
+        title: `Creeping up: ${facts.merchantName}`,
         body: `${facts.charges} charges came to ${about(facts.recent)} in the last 30 days. Before that, a month was about ${about(facts.priorAverage)}.`,
       };
     case 'categoryRise':
       return {
         title: `${say.category(facts.category)}: ${about(money(facts.spent - facts.usual))} above usual`,
-        body: `${facts.purchases} purchases came to ${about(facts.spent)} by ${say.day(facts.through)}. By that day of the month you usually spend ${about(facts.usual)}.`,
+        body: `${facts.purchases} transactions came to ${about(facts.spent)} by ${say.day(facts.through)}. By that day of the month you usually spend ${about(facts.usual)}.`,
       };
     case 'weeklyWin':
       return {
@@ -51,8 +51,8 @@ function card(facts: PlainFacts, say: Wording): CardText {
       };
     case 'weeklyWatch':
       return {
-        title: `More at ${facts.merchantName}`,
-        body: `You spent ${about(facts.recent)} there in the last 30 days, up from about ${about(facts.priorAverage)} a month.`,
+        title: `${facts.merchantName} is up`,
+        body: `It came to ${about(facts.recent)} in the last 30 days, up from about ${about(facts.priorAverage)} a month.`,
       };
     case 'weeklyMove':
       return {

@@ -31,13 +31,13 @@ export const signals: typeof en.signals = {
       }
       case 'driftingMerchant':
         return {
-          title: `${facts.merchantName} va subiendo`,
+          title: `Va subiendo: ${facts.merchantName}`,
           body: `${facts.charges} cargos suman ${about(facts.recent)} en los últimos 30 días. Antes, un mes rondaba los ${about(facts.priorAverage)}.`,
         };
       case 'categoryRise':
         return {
           title: `${say.category(facts.category)}: ${about(money(facts.spent - facts.usual))} más de lo habitual`,
-          body: `${facts.purchases} compras suman ${about(facts.spent)} hasta el ${say.day(facts.through)}. A esa altura del mes sueles llevar ${about(facts.usual)}.`,
+          body: `${facts.purchases} movimientos suman ${about(facts.spent)} hasta el ${say.day(facts.through)}. A esa altura del mes sueles llevar ${about(facts.usual)}.`,
         };
       case 'weeklyWin':
         return {
@@ -46,8 +46,8 @@ export const signals: typeof en.signals = {
         };
       case 'weeklyWatch':
         return {
-          title: `Más en ${facts.merchantName}`,
-          body: `Gastaste allí ${about(facts.recent)} en los últimos 30 días, frente a unos ${about(facts.priorAverage)} al mes.`,
+          title: `Sube ${facts.merchantName}`,
+          body: `Suma ${about(facts.recent)} en los últimos 30 días, frente a unos ${about(facts.priorAverage)} al mes.`,
         };
       case 'weeklyMove':
         return {

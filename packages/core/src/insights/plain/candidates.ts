@@ -17,8 +17,10 @@ import {
 } from './rules';
 
 export const WEEKLY_HOUR = 8;
+/** Among many merchants some are always up, so only the largest new drift gets a card, once a week. */
+const DRIFT_GAP_DAYS = 7;
 const DRIFT_REST_DAYS = 45;
-/** A signal rests on a subject for two Mondays, so that the weeks do not repeat. */
+/** For two Mondays, a signal prefers any other subject. */
 const SIGNAL_REST_DAYS = 14;
 const WEEKLY_RULES = ['weeklyWin', 'weeklyWatch', 'weeklyMove'] as const;
 
@@ -57,16 +59,19 @@ export function dailyCandidates(
     find(rule, history, asOf, (subject) =>
       insightId(rule, subject, monthOf(asOf)),
     );
-  const drifts = monthly('driftingMerchant').filter(
-    ({ subject }) =>
-      !cards.some(
-        (card) =>
-          card.subject === subject &&
-          (card.kind === 'drift' || card.kind === 'watch') &&
-          daysBetween(card.date, today) < DRIFT_REST_DAYS,
-      ),
+  const told = cards.filter(
+    (card) =>
+      (card.kind === 'drift' || card.kind === 'watch') &&
+      daysBetween(card.date, today) < DRIFT_REST_DAYS,
   );
-  return [...unusual, ...drifts, ...monthly('categoryRise')];
+  const isDriftDue = told.every(
+    ({ kind, date }) =>
+      kind === 'watch' || daysBetween(date, today) >= DRIFT_GAP_DAYS,
+  );
+  const drifts = (isDriftDue ? monthly('driftingMerchant') : []).filter(
+    ({ subject }) => told.every((card) => card.subject !== subject),
+  );
+  return [...unusual, ...monthly('categoryRise'), ...drifts.slice(0, 1)];
 }
 
 /** This week's Win, Watch and Move: from Monday 08:00, once the data reaches Sunday. Missed weeks are not made up. */
@@ -85,11 +90,16 @@ export function weeklyCandidates(
   return WEEKLY_RULES.flatMap((rule) => {
     const id = insightId(rule, monday);
     if (lately.some((card) => card.id === id)) return [];
-    const resting = lately
-      .filter((card) => card.facts.rule === rule)
-      .map((card) => card.subject);
-    return find(rule, history, sunday, () => id)
-      .filter(({ subject }) => !resting.includes(subject))
-      .slice(0, 1);
+    const earlier = lately.filter((card) => card.facts.rule === rule);
+    // A Win or Watch that lasts has new figures each week. A Move would only repeat itself.
+    const barred = earlier.filter(
+      (card) => card.state === 'dismissed' || rule === 'weeklyMove',
+    );
+    const found = find(rule, history, sunday, () => id);
+    const firstOutside = (others: PlainCard[]): Candidate | undefined =>
+      found.find(({ subject }) =>
+        others.every((card) => card.subject !== subject),
+      );
+    return firstOutside(earlier) ?? firstOutside(barred) ?? [];
   });
 }

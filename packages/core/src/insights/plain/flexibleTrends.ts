@@ -24,8 +24,19 @@ export interface FlexibleTrend {
   rows: readonly Transaction[];
 }
 
+// Win and Move ask about the same Sunday, both when rechecking and when filling a slot.
+const measured = new WeakMap<History, { day: Day; trends: FlexibleTrend[] }>();
+
 /** The flexible categories that the member spends in every month: the only ones that Win and Move judge. */
 export function flexibleTrends(history: History, day: Day): FlexibleTrend[] {
+  const known = measured.get(history);
+  if (known?.day === day) return known.trends;
+  const trends = measure(history, day);
+  measured.set(history, { day, trends });
+  return trends;
+}
+
+function measure(history: History, day: Day): FlexibleTrend[] {
   const days = trailingDays(day, TREND_DAYS);
   if (!covers(history.covered, days)) return [];
   const { months, categories } = historicalAverage(history, day);

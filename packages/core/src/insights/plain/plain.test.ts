@@ -164,6 +164,24 @@ describe('updatePlainCards', () => {
     expect(weekly(MONDAY, { history })).toEqual([]);
   });
 
+  it('repeats a lasting Watch unless it was dismissed, but never a Move', () => {
+    const first = update(linkedInMarch(), changed, '2026-07-13');
+    const subjects = (cards: PlainCard[], kind: string) =>
+      update(cards, changed, MONDAY)
+        .filter((card) => card.kind === kind)
+        .map((card) => card.subject);
+    const dismissed = first.map((card) => ({
+      ...card,
+      state: 'dismissed' as const,
+    }));
+    expect(subjects(first, 'watch')).toEqual([
+      'copper kettle',
+      'copper kettle',
+    ]);
+    expect(subjects(dismissed, 'watch')).toHaveLength(1);
+    expect(subjects(first, 'move')).toEqual(['dining']);
+  });
+
   it('withdraws a card once its charge is excluded, and alerts once for a hold', () => {
     const hold = { ...buy(SUNDAY, 300, 'Inn', 'travel'), pending: true };
     const cards = update(linkedInMarch(), [...rent, hold], SUNDAY);

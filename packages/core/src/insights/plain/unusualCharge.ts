@@ -1,7 +1,7 @@
 import { findUnusual, isCharge, type UnusualReason } from '../../analysis';
 import { addDays, trailingDays, type Day } from '../../calendar';
 import { usualMonth } from '../../compass';
-import { through, within, type History } from '../../ledger';
+import { through, within, type History, type Transaction } from '../../ledger';
 import type { Money } from '../../money';
 import { RECENT_DAYS, type Finding } from './finding';
 
@@ -29,25 +29,39 @@ export function unusualCharge(
     history.spentIn(trailingDays(day, MONTH_DAYS));
   const leastExcess = monthly * LEAST_EXCESS_SHARE;
   const week = trailingDays(day, RECENT_DAYS);
-  const merchants = new Set(
-    within(history.transactions, week)
-      .filter((row) => row.amount >= leastExcess)
-      .map((row) => row.merchantKey),
+  const chargesAt = (
+    rows: readonly Transaction[],
+    merchants: readonly string[],
+  ): Transaction[] =>
+    rows.filter((row) => merchants.includes(row.merchantKey) && isCharge(row));
+  const yearBefore = ({ date }: Transaction): Transaction[] =>
+    within(history.transactions, trailingDays(addDays(date, -1), RECORD_DAYS));
+
+  // Tested first, because few charges pass and the merchant's whole history is then seldom read.
+  const records = within(history.transactions, week).filter(
+    (row) =>
+      row.amount >= leastExcess &&
+      yearBefore(row).every(
+        (other) =>
+          other.amount < row.amount ||
+          other.merchantKey !== row.merchantKey ||
+          !isCharge(other),
+      ),
   );
-  if (merchants.size === 0) return [];
-  const charges = through(history.transactions, day).filter(
-    (row) => merchants.has(row.merchantKey) && isCharge(row),
+  if (records.length === 0) return [];
+  const charges = chargesAt(
+    through(history.transactions, day),
+    records.map((row) => row.merchantKey),
   );
   return findUnusual(charges, history.accounts, week.from)
-    .filter(({ row, usual }) => row.amount - usual >= leastExcess)
+    .filter(
+      ({ row, usual }) =>
+        records.includes(row) && row.amount - usual >= leastExcess,
+    )
     .sort((a, b) => b.row.amount - a.row.amount)
-    .flatMap(({ row, reason, usual }) => {
+    .map(({ row, reason, usual }) => {
       const { date, amount, merchantKey } = row;
-      const pastYear = within(
-        charges,
-        trailingDays(addDays(date, -1), RECORD_DAYS),
-      ).filter((other) => other.merchantKey === merchantKey);
-      if (pastYear.some((other) => other.amount >= amount)) return [];
+      const pastYear = chargesAt(yearBefore(row), [merchantKey]);
       const merchantName = row.merchantName ?? row.description;
       return {
         // Not the row's id, so that a hold and its posted charge alert once.
