@@ -63,8 +63,7 @@ const goalOutlook = z.object({
   /** What the open save goals already need each month. */
   committed: amount,
   suggestedSaving: amount.nullable(),
-  saveDate: day,
-  reduceDate: day,
+
   categories: z.array(
     z.object({
       category,
@@ -77,8 +76,14 @@ const goalOutlook = z.object({
 
 const goalReport = z.object({
   currency,
-  /** Every day since the goal was set, as `amount` stood then. */
-  days: z.array(z.object({ date: day, amount })),
+  chart: z.array(
+    z.object({
+      date: day,
+      amount: amount.nullable(),
+      needed: amount.nullable(),
+      projected: amount.nullable(),
+    }),
+  ),
   sources: z.array(
     z.object({
       range: dayRange,

@@ -51,6 +51,20 @@ export function goalProblems(
   return Object.fromEntries(found.filter(([, problem]) => problem !== null));
 }
 
+/** An edit answers only for what it changes, so an overdue goal can still be renamed. */
+export function changedProblems(
+  problems: GoalProblems,
+  draft: GoalDraft,
+  before: GoalDraft,
+): GoalProblems {
+  return Object.fromEntries(
+    Object.entries(problems).filter(
+      ([field]) =>
+        draft[field as keyof GoalDraft] !== before[field as keyof GoalDraft],
+    ),
+  );
+}
+
 function nameProblem(name: string): GoalProblem | null {
   if (name === '') return 'nameMissing';
   return name.length > NAME_MAX_LENGTH ? 'nameTooLong' : null;

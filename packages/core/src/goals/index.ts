@@ -1,5 +1,6 @@
 export * from './basis';
 export * from './books';
+export * from './chart';
 export * from './draft';
 export * from './goal';
 export * from './outlook';

@@ -20,7 +20,7 @@ import {
   monthsSpentOn,
   saveMethodOf,
 } from './basis';
-import type { SaveMethod } from './goal';
+import type { GoalType, SaveMethod } from './goal';
 import { isOpen, type Standing } from './standing';
 
 const SAVE_MONTHS = 6;
@@ -46,9 +46,8 @@ export interface GoalOutlook {
   /** What the open save goals already need each month. */
   committed: Money;
   suggestedSaving: Money | null;
-  saveDate: Day;
-  reduceDate: Day;
-  /** Those with recent spending: flexible ones first, then by size. */
+
+  /** Those with recent spending: flexible ones other than groceries first, then by size. */
   categories: CategoryOutlook[];
 }
 
@@ -61,18 +60,17 @@ export function goalOutlook(
   const committed = committedBy(standings);
   const free = (median(leftOver) - committed) * SUGGESTED_SHARE * SAVE_MONTHS;
   const suggested = roundFigure(free, history.currency);
-  const isFlexible = ({ category }: CategoryOutlook): number =>
-    Number(FLEXIBLE_CATEGORIES.includes(category));
+  const isTreat = ({ category }: CategoryOutlook): number =>
+    Number(FLEXIBLE_CATEGORIES.includes(category) && category !== 'groceries');
   return {
     method: saveMethodOf(history),
     leftOver,
     committed,
     suggestedSaving: free > 0 && suggested > 0 ? suggested : null,
-    saveDate: monthEndAfter(today, SAVE_MONTHS),
-    reduceDate: suggestedReduceDate(today),
+
     categories: SPENDING_CATEGORIES.flatMap(
       (category) => categoryOutlook(history, category, today) ?? [],
-    ).sort((a, b) => isFlexible(b) - isFlexible(a) || b.baseline - a.baseline),
+    ).sort((a, b) => isTreat(b) - isTreat(a) || b.baseline - a.baseline),
   };
 }
 
@@ -103,12 +101,9 @@ export function categoryOutlook(
   return { category, baseline, months, suggestedTarget };
 }
 
-export function suggestedReduceDate(today: Day): Day {
-  return monthEndAfter(today, REDUCE_MONTHS);
-}
-
-function monthEndAfter(day: Day, months: number): Day {
-  return monthRange(addMonths(monthOf(day), months)).to;
+export function suggestedDate(type: GoalType, today: Day): Day {
+  const months = type === 'save' ? SAVE_MONTHS : REDUCE_MONTHS;
+  return monthRange(addMonths(monthOf(today), months)).to;
 }
 
 /** Down to two significant digits and whole units: 1,284 becomes 1,200. */

@@ -48,7 +48,7 @@ export interface Standing {
   arrival: Day | null;
 }
 
-export function isOpen({ status }: Standing): boolean {
+export function isOpen({ status }: { status: GoalStatus }): boolean {
   return ['measuring', 'onPace', 'behind'].includes(status);
 }
 

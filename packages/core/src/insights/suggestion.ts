@@ -1,4 +1,4 @@
-import { categoryOutlook, suggestedReduceDate } from '../goals';
+import { categoryOutlook, suggestedDate } from '../goals';
 import type { Candidate } from './goalCard';
 import { findLevers, leverFacts, type FoundLever } from './levers';
 import type { Setting } from './scene';
@@ -24,7 +24,7 @@ function suggestionFrom(
   if (!outlook) return null;
   const { baseline, suggestedTarget: target } = outlook;
   if (target <= 0 || baseline - target < material) return null;
-  const targetDate = suggestedReduceDate(today);
+  const targetDate = suggestedDate('reduce', today);
   return {
     goal: null,
     topic: 'suggestion',

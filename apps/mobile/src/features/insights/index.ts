@@ -1,14 +1,27 @@
 import type { ScreenTable } from '@/shared/routes';
+import { InsightScreen } from './screens/InsightScreen';
+import { LessonsScreen } from './screens/LessonsScreen';
 
-export const insightsScreens: ScreenTable = {};
-
-export function InsightsScreen(): null {
-  return null;
+declare module '@/shared/routes' {
+  interface RouteParams {
+    Insight: { id: string };
+    Lessons: undefined;
+  }
 }
 
-export function TodayInsightCard(): null {
-  return null;
-}
+export const insightsScreens: ScreenTable = {
+  Insight: { component: InsightScreen, title: (text) => text.insights.card },
+  Lessons: {
+    component: LessonsScreen,
+    title: (text) => text.insights.lessons.title,
+  },
+};
+
+export { undoAdvice } from './answers';
+export { GoalAdvice } from './components/GoalAdvice';
+export { TodayInsightCard } from './components/TodayInsightCard';
+export { RESULT_TONE } from './look';
+export { InsightsScreen } from './screens/InsightsScreen';
 
 export function SignalChips(): null {
   return null;

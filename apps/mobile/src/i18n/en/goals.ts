@@ -1,1 +1,168 @@
-export const goals = {};
+import type { GoalProblem, GoalStatus } from '@finance-habit/core/goals';
+
+const statuses: Record<GoalStatus, string> = {
+  measuring: 'Measuring',
+  onPace: 'On pace',
+  behind: 'Behind',
+  achieved: 'Achieved',
+  overdue: 'Overdue',
+  closed: 'Closed',
+  stale: 'Needs data',
+  resting: 'Resting',
+};
+
+const problems: Record<GoalProblem, string> = {
+  nameMissing: 'Give the goal a name.',
+  nameTooLong: 'Choose a shorter name.',
+  categoryMissing: 'Choose a category.',
+  noBaseline:
+    'No full month shows spending here yet, so there is nothing to compare with.',
+  amountInvalid: 'Enter an amount above zero, such as 1200 or 49.50.',
+  amountNotBelowBaseline:
+    'Choose a monthly level below what you usually spend.',
+  dateInvalid: 'Choose a date.',
+  dateNotFuture: 'Choose a date after today.',
+  dateBeforeMonthEnd:
+    'Choose the end of this month or later: a whole month decides this goal.',
+  dateTooFar: 'Choose a nearer date.',
+};
+
+export const goals = {
+  title: 'Goals',
+  detail: 'Goal',
+  add: 'New goal',
+  edit: 'Edit goal',
+  first: {
+    title: 'Set a goal',
+    intro:
+      'We measure it from your transactions and tell you which change brings it closest. You enter nothing by hand.',
+    skip: 'Skip for now',
+  },
+  empty: {
+    title: 'What are you working toward?',
+    body: 'Save an amount, or bring a category down. We suggest a target from your own months and track it for you.',
+    action: 'Set a goal',
+  },
+  gone: 'This goal no longer exists',
+  finished: 'Finished',
+  home: 'Your goal',
+  summary: {
+    caption: 'Saved toward your goals',
+    needs: (monthly: string) => `Together they need ${monthly} a month.`,
+  },
+  statuses,
+  saved: (amount: string, target: string) => `${amount} of ${target}`,
+  spent: (amount: string, target: string) =>
+    `${amount} in 30 days, aiming for ${target}`,
+  by: (day: string) => `By ${day}`,
+  progress: (name: string) => `Progress of ${name}`,
+  lines: {
+    arrives: (day: string) => `At your recent rate you arrive around ${day}.`,
+    needs: (monthly: string) => `It needs ${monthly} a month from here.`,
+    behind: (gap: string) => `${gap} behind the plan.`,
+    shortfall: (amount: string) =>
+      `${amount} more has gone out than come in since you set it.`,
+    over: (gap: string) => `${gap} over the plan for now.`,
+    under: (gap: string) => `${gap} under the plan for now.`,
+    firstPayday: 'Its pace shows after a week of data and your next payday.',
+    firstWeek: 'Its pace shows after a week of data.',
+    unlinked: 'Link an account and measuring starts.',
+    achieved: 'You got there.',
+    overdue: 'Its date has passed. Extend it or close it.',
+    closed: 'It is no longer measured.',
+    stale: 'Your data is out of date, so its pace is not judged.',
+    resting: (currency: string) =>
+      `It is in ${currency}, and rests while your main currency is another.`,
+  },
+  figures: {
+    saved: 'Saved',
+    leftOver: 'Left over',
+    target: 'Target',
+    last30: 'Last 30 days',
+    monthlyTarget: 'Monthly target',
+    baseline: 'Usual before',
+    monthlyNeed: 'Needed a month',
+    deadline: 'Target date',
+  },
+  methods: {
+    savings:
+      'Counts what reaches your linked savings accounts, less what leaves them.',
+    leftOver:
+      'Counts income less spending, each time a pay cycle ends. Money moved to savings stays counted.',
+    reduce: 'The last full month before the target date decides it.',
+  },
+  chart: {
+    title: 'Progress',
+    label: (name: string) => `${name} against its plan`,
+    plan: 'Plan',
+    projected: 'At your recent rate',
+  },
+  cards: 'Advice',
+  levers: {
+    title: 'What would help most',
+    days: (days: number) => `${days} ${days === 1 ? 'day' : 'days'} closer`,
+    monthly: (amount: string) => `${amount} a month`,
+    started: 'Habit started. We report back in 28 days.',
+  },
+  sources: {
+    save: 'Where the progress came from',
+    reduce: 'Where the last 30 days went',
+    shared:
+      'Several goals share what is saved, and the first pay cycle counts only from the day you set the goal.',
+    showAll: (count: number) => `Show all ${count}`,
+  },
+  history: {
+    title: 'How earlier advice turned out',
+    results: {
+      clearChange: 'Clear change',
+      backToUsual: 'Back to usual',
+      noChange: 'No change yet',
+      moved: 'Moved',
+      notMoved: 'Not moved yet',
+    },
+  },
+  actions: {
+    extend: 'Extend',
+    close: 'Close goal',
+    closed: 'Goal closed',
+    reopen: 'Reopen goal',
+    update: 'Update your data',
+    delete: 'Delete goal',
+    deleteTitle: (name: string) => `Delete ${name}?`,
+    deleteBody:
+      'Its cards and reminders go with it. Your habits, badges and transactions stay.',
+  },
+  form: {
+    type: 'I want to',
+    types: { save: 'Save an amount', reduce: 'Spend less' },
+    name: 'Name',
+    saveName: 'Rainy-day fund',
+    reduceName: (category: string) => `Less on ${category.toLowerCase()}`,
+    amount: 'Target amount',
+    monthly: 'Monthly target',
+    usually: (amount: string) => `You usually spend ${amount} a month.`,
+    date: 'Target date',
+    create: 'Set goal',
+    problems,
+  },
+  realism: {
+    verdicts: {
+      realistic: 'Looks realistic',
+      stretch: 'A stretch',
+      beyond: 'More than your recent months allow',
+    },
+    needs: (needed: string) => `It needs ${needed} a month.`,
+    leaves: (usual: string, best: string) =>
+      `A usual month leaves you ${usual}, and your best left ${best}.`,
+    leavesNothing: 'Your recent months left nothing over.',
+    afterOthers: 'That is after your other goals.',
+    met: (met: number, months: number) =>
+      `You stayed within it in ${met} of your last ${months} months.`,
+    lowest: (lowest: string, months: number) =>
+      `The lowest of your last ${months} months was ${lowest}.`,
+    useDate: (day: string) => `Use ${day}`,
+    useAmount: (amount: string) => `Use ${amount}`,
+    unknown:
+      'After two full months of data we can say whether a target is realistic.',
+  },
+};

@@ -1,3 +1,163 @@
 import type { goals as source } from '../en/goals';
 
-export const goals: typeof source = {};
+export const goals: typeof source = {
+  title: 'Metas',
+  detail: 'Meta',
+  add: 'Nueva meta',
+  edit: 'Editar meta',
+  first: {
+    title: 'Ponte una meta',
+    intro:
+      'La medimos con tus movimientos y te decimos qué cambio la acerca más. No anotas nada a mano.',
+    skip: 'Ahora no',
+  },
+  empty: {
+    title: '¿Qué quieres conseguir?',
+    body: 'Ahorra una cantidad o baja una categoría. Te proponemos un objetivo según tus propios meses y lo seguimos por ti.',
+    action: 'Crear una meta',
+  },
+  gone: 'Esta meta ya no existe',
+  finished: 'Terminadas',
+  home: 'Tu meta',
+  summary: {
+    caption: 'Ahorrado para tus metas',
+    needs: (monthly) => `Juntas necesitan ${monthly} al mes.`,
+  },
+  statuses: {
+    measuring: 'Midiendo',
+    onPace: 'A buen ritmo',
+    behind: 'Con retraso',
+    achieved: 'Conseguida',
+    overdue: 'Vencida',
+    closed: 'Cerrada',
+    stale: 'Faltan datos',
+    resting: 'En pausa',
+  },
+  saved: (amount, target) => `${amount} de ${target}`,
+  spent: (amount, target) => `${amount} en 30 días; objetivo, ${target}`,
+  by: (day) => `Para el ${day}`,
+  progress: (name) => `Avance de ${name}`,
+  lines: {
+    arrives: (day) => `A tu ritmo reciente llegas hacia el ${day}.`,
+    needs: (monthly) => `Necesita ${monthly} al mes a partir de ahora.`,
+    behind: (gap) => `${gap} por detrás del plan.`,
+    shortfall: (amount) =>
+      `Desde que la creaste han salido ${amount} más de los que entraron.`,
+    over: (gap) => `${gap} por encima del plan, de momento.`,
+    under: (gap) => `${gap} por debajo del plan, de momento.`,
+    firstPayday: 'Verás su ritmo tras una semana de datos y tu próximo cobro.',
+    firstWeek: 'Verás su ritmo tras una semana de datos.',
+    unlinked: 'Vincula una cuenta y empezamos a medir.',
+    achieved: 'Lo has conseguido.',
+    overdue: 'Su fecha ya pasó. Amplíala o ciérrala.',
+    closed: 'Ya no se mide.',
+    stale: 'Tus datos no están al día, así que no valoramos su ritmo.',
+    resting: (currency) =>
+      `Está en ${currency} y descansa mientras tu moneda principal sea otra.`,
+  },
+  figures: {
+    saved: 'Ahorrado',
+    leftOver: 'Sobrante',
+    target: 'Objetivo',
+    last30: 'Últimos 30 días',
+    monthlyTarget: 'Objetivo mensual',
+    baseline: 'Habitual antes',
+    monthlyNeed: 'Necesario al mes',
+    deadline: 'Fecha objetivo',
+  },
+  methods: {
+    savings:
+      'Cuenta lo que llega a tus cuentas de ahorro vinculadas, menos lo que sale de ellas.',
+    leftOver:
+      'Cuenta los ingresos menos el gasto al cerrar cada ciclo de cobro. Lo que pasas al ahorro sigue contando.',
+    reduce: 'La decide el último mes completo antes de la fecha objetivo.',
+  },
+  chart: {
+    title: 'Avance',
+    label: (name) => `${name} frente a su plan`,
+    plan: 'Plan',
+    projected: 'A tu ritmo reciente',
+  },
+  cards: 'Consejos',
+  levers: {
+    title: 'Lo que más ayudaría',
+    days: (days) => `${days} ${days === 1 ? 'día' : 'días'} antes`,
+    monthly: (amount) => `${amount} al mes`,
+    started: 'Hábito iniciado. Te contamos cómo fue en 28 días.',
+  },
+  sources: {
+    save: 'De dónde viene el avance',
+    reduce: 'En qué se fueron los últimos 30 días',
+    shared:
+      'Varias metas se reparten lo ahorrado, y el primer ciclo solo cuenta desde el día en que creaste la meta.',
+    showAll: (count) => `Ver los ${count}`,
+  },
+  history: {
+    title: 'Cómo fueron los consejos anteriores',
+    results: {
+      clearChange: 'Cambio claro',
+      backToUsual: 'De vuelta a lo habitual',
+      noChange: 'Aún sin cambios',
+      moved: 'Traspasado',
+      notMoved: 'Aún sin traspasar',
+    },
+  },
+  actions: {
+    extend: 'Ampliar',
+    close: 'Cerrar meta',
+    closed: 'Meta cerrada',
+    reopen: 'Reabrir meta',
+    update: 'Actualizar tus datos',
+    delete: 'Eliminar meta',
+    deleteTitle: (name) => `¿Eliminar ${name}?`,
+    deleteBody:
+      'Sus tarjetas y recordatorios se van con ella. Tus hábitos, logros y movimientos se quedan.',
+  },
+  form: {
+    type: 'Quiero',
+    types: { save: 'Ahorrar', reduce: 'Gastar menos' },
+    name: 'Nombre',
+    saveName: 'Fondo para imprevistos',
+    reduceName: (category) => `Menos en ${category.toLowerCase()}`,
+    amount: 'Importe objetivo',
+    monthly: 'Objetivo mensual',
+    usually: (amount) => `Sueles gastar ${amount} al mes.`,
+    date: 'Fecha objetivo',
+    create: 'Crear meta',
+    problems: {
+      nameMissing: 'Ponle un nombre a la meta.',
+      nameTooLong: 'Elige un nombre más corto.',
+      categoryMissing: 'Elige una categoría.',
+      noBaseline:
+        'Aún no hay un mes completo con gasto aquí, así que no hay con qué comparar.',
+      amountInvalid: 'Escribe un importe mayor que cero, como 1200 o 49,50.',
+      amountNotBelowBaseline:
+        'Elige un nivel mensual por debajo de lo que sueles gastar.',
+      dateInvalid: 'Elige una fecha.',
+      dateNotFuture: 'Elige una fecha posterior a hoy.',
+      dateBeforeMonthEnd:
+        'Elige el fin de este mes o después: esta meta se decide con un mes completo.',
+      dateTooFar: 'Elige una fecha más cercana.',
+    },
+  },
+  realism: {
+    verdicts: {
+      realistic: 'Parece realista',
+      stretch: 'Exigente',
+      beyond: 'Más de lo que permiten tus últimos meses',
+    },
+    needs: (needed) => `Necesita ${needed} al mes.`,
+    leaves: (usual, best) =>
+      `En un mes normal te sobran ${usual}, y en el mejor sobraron ${best}.`,
+    leavesNothing: 'En tus últimos meses no sobró nada.',
+    afterOthers: 'Ya descontadas tus otras metas.',
+    met: (met, months) =>
+      `Lo cumpliste en ${met} de tus últimos ${months} meses.`,
+    lowest: (lowest, months) =>
+      `El más bajo de tus últimos ${months} meses fue de ${lowest}.`,
+    useDate: (day) => `Usar el ${day}`,
+    useAmount: (amount) => `Usar ${amount}`,
+    unknown:
+      'Con dos meses completos de datos podremos decirte si un objetivo es realista.',
+  },
+};

@@ -1,3 +1,70 @@
 import type { insights as source } from '../en/insights';
 
-export const insights: typeof source = {};
+export const insights: typeof source = {
+  card: 'Consejo',
+  today: 'El consejo de hoy',
+  filters: { all: 'Todo', goal: 'Metas', daily: 'Diario', weekly: 'Semanal' },
+  kinds: {
+    change: 'Cambio',
+    unusual: 'Inusual',
+    goal: 'Meta',
+    win: 'Acierto',
+    watch: 'Atención',
+    move: 'Ajuste',
+    drift: 'Al alza',
+  },
+  followUp: 'Seguimiento',
+  new: 'Nuevo',
+  expired: 'Ya no se aplica',
+  why: '¿Por qué?',
+  whyTitle: 'Detrás de esta tarjeta',
+  markRead: 'Marcar leído',
+  openGoal: 'Ver meta',
+  tryWhatIf: 'Probar en el simulador',
+  dismissed: 'Tarjeta descartada',
+  wrongNote:
+    'Toca un movimiento para cambiar su categoría. El consejo se calcula de nuevo.',
+  dismiss: {
+    title: 'Descartar este consejo',
+    note: 'El motivo es opcional. Cambia lo que verás después.',
+    plain: 'Solo descartar',
+    reasons: {
+      essential: { title: 'Esencial', body: 'No me propongas recortarlo' },
+      oneOff: { title: 'Algo puntual', body: 'No suelo gastar así' },
+      wrong: { title: 'Incorrecto', body: 'Quiero corregir los movimientos' },
+      later: {
+        title: 'Más tarde',
+        body: 'Pregúntame en 14 días, si sigue igual',
+      },
+    },
+  },
+  empty: {
+    title: 'Nada requiere tu atención',
+    body: 'Las tarjetas aparecen cuando algo cambia y cada lunes por la mañana. Con una meta, también te dicen qué la acercaría.',
+    action: 'Ver metas',
+  },
+  noneFiltered: { title: 'No hay tarjetas de este tipo', action: 'Ver todas' },
+  gone: {
+    title: 'Esta tarjeta ya no está',
+    body: 'Se descartó, o han cambiado los movimientos en que se basaba.',
+  },
+  reminders: {
+    title: 'Recordatorios',
+    cancel: (title) => `Cancelar recordatorio: ${title}`,
+    cancelled: 'Recordatorio cancelado',
+  },
+  lessons: {
+    title: 'Lo que hemos aprendido',
+    intro:
+      'Tus respuestas afinan los consejos. Puedes restablecer cualquiera: las tarjetas descartadas no vuelven.',
+    reset: 'Restablecer',
+    resetAll: 'Restablecer todo',
+    confirmTitle: '¿Restablecer todo lo aprendido?',
+    confirmBody:
+      'Los consejos se ordenan como el primer día, incluido lo que marcaste como esencial.',
+    emptyTitle: 'Aún no hemos aprendido nada',
+    emptyBody:
+      'Si sigues un consejo, verás más como ese. Si lo descartas, verás menos.',
+    emptyAction: 'Volver a los consejos',
+  },
+};

@@ -1,6 +1,7 @@
 import type { GoalReport, InMinorUnits } from '@finance-habit/contract';
 import type { Day } from '@finance-habit/core/calendar';
 import {
+  goalChart,
   isOpen,
   progressSources,
   standingsOf,
@@ -70,7 +71,7 @@ export function goalReport(
   const words = wording.texts.insights;
   return {
     currency: standing.goal.currency,
-    days: standing.timeline,
+    chart: goalChart(standing),
     sources: progressSources(standing, history),
     levers: (scene ? topLevers(scene) : []).map((lever) => ({
       id: leverId(lever),

@@ -2,6 +2,7 @@ import type { GoalTermsBody } from '@finance-habit/contract';
 import type { Day } from '@finance-habit/core/calendar';
 import {
   baselineOf,
+  changedProblems,
   goalProblems,
   revise,
   startGoal,
@@ -52,7 +53,6 @@ export function addGoal(
   });
 }
 
-/** Only what the edit changes is checked, so an overdue goal can still be renamed or closed. */
 export function editedGoal(
   goal: StoredGoal,
   { closed, ...edit }: Partial<GoalTermsBody> & { closed?: boolean },
@@ -73,13 +73,8 @@ export function editedGoal(
         ? goal.targetAmount
         : parseDecimal(edit.targetAmount, goal.currency),
   };
-  const problems = Object.entries(
-    goalProblems(typed, goal.baseline, today),
-  ).filter(
-    ([field]) =>
-      typed[field as keyof GoalDraft] !== goal[field as keyof GoalDraft],
-  );
-  const terms = unlessWrong(typed, Object.fromEntries(problems));
+  const problems = goalProblems(typed, goal.baseline, today);
+  const terms = unlessWrong(typed, changedProblems(problems, typed, goal));
   const isClosed = closed ?? goal.closedOn !== null;
   return {
     ...revise(goal, terms, today),

@@ -1,0 +1,99 @@
+import type { GoalRecord } from '@finance-habit/contract';
+import { isOpen } from '@finance-habit/core/goals';
+import type { ReactNode } from 'react';
+import { useFormat, useText } from '@/i18n';
+import {
+  AppText,
+  Card,
+  Divider,
+  IconTile,
+  Pill,
+  ProgressBar,
+  Row,
+  Stack,
+} from '@/shared/components';
+import { goalLook, STATUS_LOOK } from '../look';
+import { useGoalWords } from '../useGoalWords';
+
+export function GoalFigures({ goal }: { goal: GoalRecord }): ReactNode {
+  const { goals } = useText();
+  const format = useFormat();
+  const { money, standing } = useGoalWords(goal);
+  const { figures } = goals;
+  const { name, status, baseline, method } = goal;
+  const isSave = goal.type === 'save';
+  const held = method === 'leftOver' ? figures.leftOver : figures.saved;
+  const measure = isSave ? method : 'reduce';
+  return (
+    <>
+      <Stack align="center">
+        <IconTile {...goalLook(goal)} size={64} />
+        <AppText variant="headline" role="heading" centered>
+          {name}
+        </AppText>
+        <Row>
+          <Pill label={goals.statuses[status]} {...STATUS_LOOK[status]} />
+        </Row>
+        <AppText color="secondary" centered>
+          {standing}
+        </AppText>
+      </Stack>
+      <Card>
+        <Row align="flex-start">
+          <Figure
+            large
+            caption={isSave ? held : figures.last30}
+            value={money(goal.amount)}
+          />
+          <Figure
+            large
+            caption={isSave ? figures.target : figures.monthlyTarget}
+            value={money(goal.targetAmount)}
+          />
+        </Row>
+        <ProgressBar
+          value={goal.progress}
+          label={goals.progress(name)}
+          tone={STATUS_LOOK[status].tone}
+          height={6}
+        />
+        <Row align="flex-start">
+          {baseline !== null && (
+            <Figure caption={figures.baseline} value={money(baseline)} />
+          )}
+          {isSave && isOpen(goal) && (
+            <Figure
+              caption={figures.monthlyNeed}
+              value={money(goal.monthlyNeed)}
+            />
+          )}
+          <Figure
+            caption={figures.deadline}
+            value={format.day(goal.targetDate)}
+          />
+        </Row>
+        {measure && (
+          <>
+            <Divider />
+            <AppText variant="small">{goals.methods[measure]}</AppText>
+          </>
+        )}
+      </Card>
+    </>
+  );
+}
+
+interface FigureProps {
+  caption: string;
+  value: string;
+  large?: boolean;
+}
+
+function Figure({ caption, value, large }: FigureProps): ReactNode {
+  return (
+    <Stack gap={2} grow accessible>
+      <AppText variant="caption">{caption}</AppText>
+      <AppText variant={large ? 'figure' : 'amount'}>{value}</AppText>
+    </Stack>
+  );
+}

@@ -1,0 +1,53 @@
+import type { GoalRecord } from '@finance-habit/contract';
+import type { ReactNode } from 'react';
+import { useFormat, useText } from '@/i18n';
+import {
+  AppText,
+  Card,
+  IconTile,
+  Pill,
+  ProgressBar,
+  Row,
+  Stack,
+} from '@/shared/components';
+import { useNavigator } from '@/shared/routes';
+import { goalLook, STATUS_LOOK } from '../look';
+import { useGoalWords } from '../useGoalWords';
+
+export function GoalTile({ goal }: { goal: GoalRecord }): ReactNode {
+  const { goals } = useText();
+  const format = useFormat();
+  const navigator = useNavigator();
+  const { figures, standing } = useGoalWords(goal);
+  const { id, name, status, progress } = goal;
+  const by = goals.by(format.day(goal.targetDate));
+  return (
+    <Card
+      label={[name, goals.statuses[status], figures, by, standing].join('. ')}
+      onPress={() => navigator.navigate('Goal', { id })}
+    >
+      <Row gap={12}>
+        <IconTile {...goalLook(goal)} size={44} />
+        <Stack gap={2} grow>
+          <AppText variant="heading">{name}</AppText>
+          <AppText variant="small">{figures}</AppText>
+        </Stack>
+        <AppText variant="amount">
+          {format.percent(Math.floor(progress * 100) / 100)}
+        </AppText>
+      </Row>
+      <ProgressBar
+        value={progress}
+        label={goals.progress(name)}
+        tone={STATUS_LOOK[status].tone}
+      />
+      <Row spread wrap>
+        <Pill label={goals.statuses[status]} {...STATUS_LOOK[status]} />
+        <AppText variant="small">{by}</AppText>
+      </Row>
+      <AppText variant="small" color="secondary">
+        {standing}
+      </AppText>
+    </Card>
+  );
+}

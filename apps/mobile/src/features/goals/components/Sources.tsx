@@ -1,0 +1,50 @@
+import type { GoalRecord, GoalReport } from '@finance-habit/contract';
+import { useState, type ReactNode } from 'react';
+import { useFormat, useText } from '@/i18n';
+import { ListRow, RowGroup } from '@/shared/components';
+import { useNavigator } from '@/shared/routes';
+
+const SHOWN_FIRST = 4;
+
+export function Sources({
+  goal,
+  sources,
+}: {
+  goal: GoalRecord;
+  sources: GoalReport['sources'];
+}): ReactNode {
+  const text = useText().goals.sources;
+  const format = useFormat();
+  const navigator = useNavigator();
+  const [showsAll, setShowsAll] = useState(false);
+  if (sources.length === 0) return null;
+  const { type, currency } = goal;
+  const isCut = !showsAll && sources.length > SHOWN_FIRST + 1;
+  const rows = (isCut ? sources.slice(0, SHOWN_FIRST) : sources).map(
+    ({ range, merchantName, amount, evidence }) => {
+      const title = merchantName ?? format.range(range);
+      const note = type === 'save' ? text.shared : undefined;
+      return (
+        <ListRow
+          key={title}
+          title={title}
+          value={format.money(amount, { currency, signed: type === 'save' })}
+          onPress={() =>
+            navigator.navigate('Evidence', { title, note, ids: evidence })
+          }
+        />
+      );
+    },
+  );
+  return (
+    <RowGroup caption={text[type]}>
+      {rows}
+      {isCut && (
+        <ListRow
+          title={text.showAll(sources.length)}
+          onPress={() => setShowsAll(true)}
+        />
+      )}
+    </RowGroup>
+  );
+}

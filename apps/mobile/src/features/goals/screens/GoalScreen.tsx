@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { GoalAdvice } from '@/features/insights';
+import { useText } from '@/i18n';
+import { HeaderAction, ReportView, Screen } from '@/shared/components';
+import type { ScreenProps } from '@/shared/routes';
+import { useRecord, useReport } from '@/store';
+import { GoalActions, NextStep } from '../components/GoalActions';
+import { GoalChart } from '../components/GoalChart';
+import { GoalFigures } from '../components/GoalFigures';
+import { GoneGoal } from '../components/GoneGoal';
+import { Levers } from '../components/Levers';
+import { PastAdvice } from '../components/PastAdvice';
+import { Sources } from '../components/Sources';
+
+export function GoalScreen({
+  route: { params },
+  navigation,
+}: ScreenProps<'Goal'>): ReactNode {
+  const { common } = useText();
+  const { id } = params;
+  const goal = useRecord('goals', id);
+  const report = useReport(
+    'GET /goals/:id/report',
+    { params: { id } },
+    { enabled: !!goal },
+  );
+  if (!goal) return <GoneGoal />;
+  return (
+    <Screen>
+      <HeaderAction
+        label={common.edit}
+        onPress={() => navigation.navigate('GoalEditor', { id })}
+      />
+      <GoalFigures goal={goal} />
+      <NextStep goal={goal} />
+      <ReportView report={report}>
+        {({ chart }) => <GoalChart goal={goal} points={chart} />}
+      </ReportView>
+      <GoalAdvice goalId={id} />
+      {report.data && (
+        <>
+          <Levers goal={goal} levers={report.data.levers} />
+          <Sources goal={goal} sources={report.data.sources} />
+          <PastAdvice advice={report.data.advice} />
+        </>
+      )}
+      <GoalActions goal={goal} />
+    </Screen>
+  );
+}

@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { useText } from '@/i18n';
+import { SectionTitle } from '@/shared/components';
+import { useList } from '@/store';
+import { feedOf } from '../feed';
+import { FeedCard } from './FeedCard';
+import { Reminders } from './Reminders';
+
+const MOST_CARDS = 3;
+
+/** One goal's latest cards that still apply, and its reminders. */
+export function GoalAdvice({ goalId }: { goalId: string }): ReactNode {
+  const { goals } = useText();
+  const cards = feedOf(useList('insights'))
+    .filter((card) => card.goalId === goalId && !card.expired)
+    .slice(0, MOST_CARDS);
+  return (
+    <>
+      {cards.length > 0 && <SectionTitle title={goals.cards} />}
+      {cards.map((card) => (
+        <FeedCard key={card.id} card={card} inGoal />
+      ))}
+      <Reminders goalId={goalId} />
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { useFormat, useText } from '@/i18n';
+import { IconButton, ListRow, RowGroup, showToast } from '@/shared/components';
+import { useList } from '@/store';
+import { undoAdvice } from '../answers';
+
+/** Every reminder, or one goal's. Cancelling one undoes the advice that set it. */
+export function Reminders({ goalId }: { goalId?: string }): ReactNode {
+  const text = useText().insights.reminders;
+  const format = useFormat();
+  const cards = useList('insights');
+  const reminders = useList('reminders')
+    .filter((reminder) => !goalId || reminder.goalId === goalId)
+    .sort((a, b) => a.due.localeCompare(b.due));
+  if (reminders.length === 0) return null;
+  return (
+    <RowGroup caption={text.title}>
+      {reminders.map(({ id, title, due }) => (
+        <ListRow
+          key={id}
+          icon="notifications-outline"
+          tone="blue"
+          title={title}
+          description={format.day(due, 'weekday')}
+          trailing={
+            <IconButton
+              icon="close"
+              tone="neutral"
+              label={text.cancel(title)}
+              onPress={() => {
+                undoAdvice(cards.find((card) => card.id === id) ?? { id });
+                showToast(text.cancelled);
+              }}
+            />
+          }
+        />
+      ))}
+    </RowGroup>
+  );
+}

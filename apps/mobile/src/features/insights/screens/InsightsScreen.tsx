@@ -1,0 +1,101 @@
+import type { InsightRecord } from '@finance-habit/contract';
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useText } from '@/i18n';
+import {
+  EmptyState,
+  FirstSync,
+  HeaderAction,
+  LinkPrompt,
+  PeriodPills,
+  Screen,
+  usePullToSync,
+} from '@/shared/components';
+import { useNavigator } from '@/shared/routes';
+import { useIsLoaded, useList, useView } from '@/store';
+import { SPACE } from '@/theme';
+import { FeedCard } from '../components/FeedCard';
+import { Reminders } from '../components/Reminders';
+import { FEED_FILTERS, feedOf, type FeedFilter } from '../feed';
+
+const keyOf = (card: InsightRecord): string => card.id;
+const renderItem = ({ item }: { item: InsightRecord }): ReactElement => (
+  <View style={styles.spaced}>
+    <FeedCard card={item} />
+  </View>
+);
+
+export function InsightsScreen(): ReactNode {
+  const { insights } = useText();
+  const navigator = useNavigator();
+  const pull = usePullToSync();
+  const isLoaded = useIsLoaded();
+  const hasRows = !!useView('month');
+  const hasReminders = useList('reminders').length > 0;
+  const all = useList('insights');
+  const [filter, setFilter] = useState<FeedFilter>('all');
+
+  if (!isLoaded || (!hasRows && all.length === 0)) {
+    return <Screen>{isLoaded ? <LinkPrompt /> : <FirstSync />}</Screen>;
+  }
+  const empty =
+    filter === 'all' || filter === 'goal' ? (
+      <EmptyState
+        icon="bulb-outline"
+        tone="green"
+        title={insights.empty.title}
+        body={insights.empty.body}
+        action={{
+          label: insights.empty.action,
+          onPress: () => navigator.navigate('Goals'),
+        }}
+      />
+    ) : (
+      <EmptyState
+        icon="bulb-outline"
+        title={insights.noneFiltered.title}
+        action={{
+          label: insights.noneFiltered.action,
+          onPress: () => setFilter('all'),
+        }}
+      />
+    );
+  return (
+    <Screen scroll={false} gap={SPACE.sm}>
+      <HeaderAction
+        icon="options-outline"
+        label={insights.lessons.title}
+        onPress={() => navigator.navigate('Lessons')}
+      />
+      <PeriodPills
+        options={FEED_FILTERS.map((value) => ({
+          value,
+          label: insights.filters[value],
+        }))}
+        value={filter}
+        onChange={setFilter}
+      />
+      <FlashList
+        {...pull}
+        key={filter}
+        data={feedOf(all, filter)}
+        renderItem={renderItem}
+        keyExtractor={keyOf}
+        ListHeaderComponent={
+          hasReminders ? (
+            <View style={styles.spaced}>
+              <Reminders />
+            </View>
+          ) : null
+        }
+        ListEmptyComponent={empty}
+        // A card that arrives at the top should be seen, not scrolled past.
+        maintainVisibleContentPosition={{ disabled: true }}
+        showsVerticalScrollIndicator={false}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ spaced: { paddingBottom: SPACE.md } });
