@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ComponentType, ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HomeScreen } from '@/features/home';
 import { InsightsScreen } from '@/features/insights';
@@ -13,6 +14,7 @@ import { Header } from './Header';
 
 const Tab = createBottomTabNavigator<Record<TabName, undefined>>();
 const BAR_HEIGHT = 58;
+const NARROW_BELOW = 375;
 
 export const TABS: { name: TabName; icon: IconName; screen: ComponentType }[] =
   [
@@ -26,6 +28,7 @@ export function Tabs(): ReactNode {
   const { tabs } = useText().common;
   const { tones, hint } = usePalette();
   const { bottom } = useSafeAreaInsets();
+  const isNarrow = useWindowDimensions().width < NARROW_BELOW;
   return (
     <Tab.Navigator
       backBehavior="history"
@@ -39,7 +42,11 @@ export function Tabs(): ReactNode {
         ),
         tabBarActiveTintColor: tones.green.ink,
         tabBarInactiveTintColor: hint,
-        tabBarLabelStyle: TYPE.tag,
+        // Wider than the item's padding allows, so that long names fit a small phone.
+        tabBarLabelStyle: [
+          TYPE.tag,
+          isNarrow && { fontSize: 11, marginHorizontal: -4, maxWidth: '120%' },
+        ],
         tabBarStyle: { height: BAR_HEIGHT + bottom, elevation: 0 },
       }}
     >

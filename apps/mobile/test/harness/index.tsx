@@ -79,15 +79,18 @@ export function setAirplaneMode(isOn: boolean) {
   act(() => network.listeners.forEach((hear) => hear({ isConnected: !isOn })));
 }
 
-/** Taps the last enabled control with this name, which is the one in the topmost sheet, or else this text. */
+function isInSheet(element) {
+  return !!element && (element.type === 'Modal' || isInSheet(element.parent));
+}
+
+/** Taps the last control with this name, or else this text, once it is enabled. An open sheet comes first. */
 export async function tap(name: string | RegExp) {
   const target = await waitFor(() => {
     const controls = screen.queryAllByRole(/button|radio|checkbox|switch/, {
       name,
     });
-    const found = (controls.length ? controls : screen.getAllByText(name)).at(
-      -1,
-    );
+    const all = controls.length ? controls : screen.getAllByText(name);
+    const found = all.findLast(isInSheet) ?? all.at(-1);
     expect(found).toBeEnabled();
     return found;
   });

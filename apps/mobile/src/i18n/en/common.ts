@@ -32,6 +32,7 @@ export const common = {
     body: 'Your linked accounts have not sent any so far.',
     action: 'Check linked accounts',
   },
+  checkFields: 'Check the marked fields above.',
   queued: 'Saved on this device. It will be sent when you are back online.',
   unreachable:
     "We can't reach the server. Check your connection and try again.",

@@ -1,5 +1,5 @@
 export const transactions = {
-  search: 'Search merchant, category or amount',
+  search: 'Search transactions',
   count: (count: number, shown: string) =>
     count === 1 ? '1 transaction' : `${shown} transactions`,
   loadingOlder: 'loading older ones',
@@ -18,7 +18,7 @@ export const transactions = {
   },
   noResults: {
     title: 'No transactions match',
-    body: 'Try another word or a longer period.',
+    body: 'Try a merchant, a category or an amount, or a longer period.',
     clear: 'Clear search and filters',
   },
   noEvidence: {
@@ -66,7 +66,6 @@ export const transactions = {
       count === 1
         ? 'One merchant has no category yet. One tap sorts its past and future payments.'
         : `${count} merchants have no category yet. The largest come first, and one tap sorts past and future payments.`,
-    all: 'All',
     sorted: (merchant: string, category: string) =>
       `${merchant} is now ${category}`,
     finished: {

@@ -34,6 +34,7 @@ export const common: typeof source = {
     body: 'Tus cuentas vinculadas todavía no han enviado ninguno.',
     action: 'Revisar las cuentas vinculadas',
   },
+  checkFields: 'Revisa los campos marcados arriba.',
   queued: 'Guardado en este dispositivo. Se enviará cuando tengas conexión.',
   unreachable:
     'No podemos conectar con el servidor. Revisa tu conexión e inténtalo de nuevo.',

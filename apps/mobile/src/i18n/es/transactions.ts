@@ -1,7 +1,7 @@
 import type { transactions as source } from '../en/transactions';
 
 export const transactions: typeof source = {
-  search: 'Busca comercio, categoría o importe',
+  search: 'Buscar movimientos',
   count: (count, shown) =>
     count === 1 ? '1 movimiento' : `${shown} movimientos`,
   loadingOlder: 'cargando los anteriores',
@@ -20,7 +20,7 @@ export const transactions: typeof source = {
   },
   noResults: {
     title: 'Ningún movimiento coincide',
-    body: 'Prueba con otra palabra o con un periodo más largo.',
+    body: 'Prueba con un comercio, una categoría o un importe, o con un periodo más largo.',
     clear: 'Quitar búsqueda y filtros',
   },
   noEvidence: {
@@ -68,7 +68,6 @@ export const transactions: typeof source = {
       count === 1
         ? 'Un comercio aún no tiene categoría. Un toque clasifica sus pagos pasados y futuros.'
         : `${count} comercios aún no tienen categoría. Los mayores van primero, y un toque clasifica los pagos pasados y futuros.`,
-    all: 'Todas',
     sorted: (merchant, category) => `${merchant} ahora es ${category}`,
     finished: {
       title: 'Todo está clasificado',

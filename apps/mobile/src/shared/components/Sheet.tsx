@@ -1,5 +1,10 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -37,7 +42,8 @@ export function Sheet({
 }: SheetProps & SheetParts): ReactNode {
   const { card, border, backdrop, isDark } = usePalette();
   const { common } = useText();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
   const timing = useReducedMotion() ? 1 : FADE_MS;
   return (
     <Modal
@@ -45,6 +51,9 @@ export function Sheet({
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
       onModalHide={onClosed}
+      // Left alone, the backdrop keeps the window's first size and misses Android's bars.
+      deviceWidth={width}
+      deviceHeight={height + top + bottom}
       backdropColor={backdrop}
       backdropOpacity={isDark ? 0.7 : 0.4}
       animationInTiming={timing}

@@ -1,3 +1,4 @@
+import { ACCOUNT_TYPES } from '@finance-habit/core/ledger';
 import type { ReactNode } from 'react';
 import { useFormat, useText } from '@/i18n';
 import {
@@ -18,7 +19,13 @@ export function AccountsCard(): ReactNode {
   const navigator = useNavigator();
   const isOffline = useIsOffline();
   const today = useToday();
-  const accounts = useList('accounts').filter(({ closed }) => !closed);
+  const accounts = useList('accounts')
+    .filter(({ closed }) => !closed)
+    .sort(
+      (a, b) =>
+        ACCOUNT_TYPES.indexOf(a.type) - ACCOUNT_TYPES.indexOf(b.type) ||
+        a.name.localeCompare(b.name),
+    );
   const openLinks = (): void => navigator.navigate('LinkAccounts');
   return (
     <Card>

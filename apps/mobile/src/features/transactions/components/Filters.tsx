@@ -1,3 +1,4 @@
+import { monthToDate } from '@finance-habit/core/calendar';
 import { CATEGORIES } from '@finance-habit/core/ledger';
 import { useState, type ReactNode } from 'react';
 import { useFormat, useText } from '@/i18n';
@@ -37,6 +38,7 @@ export function Filters({ filters, onChange }: FiltersProps): ReactNode {
   const labels = text.transactions.filters;
   const format = useFormat();
   const accounts = useList('accounts');
+  const [newest] = useList('transactions');
   const [picker, setPicker] = useState<Picker | null>(null);
   const { period, accountIds, categories } = filters;
   const days = typeof period === 'string' ? null : period;
@@ -94,7 +96,8 @@ export function Filters({ filters, onChange }: FiltersProps): ReactNode {
       <DayRangePicker
         visible={picker === 'days'}
         title={labels.dates}
-        value={days}
+        // Opens where the transactions are, which for an old statement is years back.
+        value={days ?? (newest && monthToDate(newest.date))}
         onSelect={(range) => change({ period: range })}
         onClose={close}
       />

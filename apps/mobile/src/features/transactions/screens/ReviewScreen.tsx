@@ -14,7 +14,7 @@ import {
 } from '@/shared/components';
 import type { ScreenProps } from '@/shared/routes';
 import { useList } from '@/store';
-import { CATEGORY_LOOK } from '@/theme';
+import { SPACE } from '@/theme';
 import { FOR_OUTFLOWS } from '../components/CategoryChooser';
 import { recategorise, undoMerchantCategory } from '../edits';
 import { unsortedMerchants, type UnsortedMerchant } from '../ledgerRows';
@@ -63,13 +63,17 @@ export function ReviewScreen({
       )}
       {merchants.slice(0, MERCHANTS_SHOWN).map((merchant) => {
         const { name, count, spent } = merchant;
-        const { merchantKey, currency } = merchant.latest;
+        const { merchantKey, currency, date } = merchant.latest;
         return (
-          <Card key={merchantKey} style={{ gap: 0, paddingVertical: 8 }}>
+          <Card key={merchantKey} style={{ gap: 0, paddingVertical: SPACE.sm }}>
             <ListRow
               bare
               title={name}
-              description={transactions.count(count, format.number(count))}
+              description={
+                count > 1
+                  ? transactions.count(count, format.number(count))
+                  : format.day(date)
+              }
               value={format.money(spent, { currency })}
               onPress={() =>
                 navigation.push('Evidence', {
@@ -82,7 +86,7 @@ export function ReviewScreen({
               <Chip
                 dropdown
                 tone="green"
-                label={review.all}
+                label={common.choose}
                 onPress={() => {
                   setPicking(merchant);
                   setIsOpen(true);
@@ -91,7 +95,6 @@ export function ReviewScreen({
               {LIKELY.map((category) => (
                 <Chip
                   key={category}
-                  icon={CATEGORY_LOOK[category].icon}
                   label={categories[category]}
                   onPress={() => sort(merchant, category)}
                 />

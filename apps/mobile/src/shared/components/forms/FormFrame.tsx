@@ -18,6 +18,7 @@ import { currentText, errorText, useText } from '@/i18n';
 import { ApiError } from '@/services/api';
 import type { EditOutcome } from '@/store';
 import { useNavigator } from '../../routes';
+import { AppText } from '../AppText';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { ConfirmSheet } from '../ConfirmSheet';
@@ -59,6 +60,12 @@ export function FormFrame<Values>({
     <>
       {typeof form.status === 'string' && (
         <Banner tone="red" title={form.status} />
+      )}
+      {form.submitCount > 0 && !form.isValid && (
+        // The field itself may be out of sight, or under the keyboard.
+        <AppText variant="small" color="red" centered>
+          {common.checkFields}
+        </AppText>
       )}
       <Button
         kind={destructive ? 'danger' : 'primary'}
