@@ -139,6 +139,17 @@ describe('questions and corrections', () => {
     expect(transactions.at(-1).amount).toBe('-20.00');
   });
 
+  test('a correction also holds for a file that joins after a warning', async () => {
+    const { member, linkId, accountId } = await memberWith(csv(month(1)), {
+      answers: { swapped: true },
+    });
+    await uploadStatement(member, csv(month(2, { shops: ['MOSS GARAGE'] })), {
+      linkId,
+      accounts: { 0: { confirmed: accountId } },
+    });
+    expect((await member.sync()).transactions[0].amount).toBe('-59.00');
+  });
+
   test('name, currency, type, period and columns can be corrected', async () => {
     const content =
       'Date,Description,Notes,Amount\n2026-03-15,POS 1,QUAY BOOKS,-12.00';

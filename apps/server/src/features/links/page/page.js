@@ -2,6 +2,7 @@
 // every step, and shows the view that the server answers with. The server keeps nothing between steps.
 
 const SAVED = 201;
+const TYPING_PAUSE_MS = 1200;
 
 const main = document.querySelector('main');
 const status = document.querySelector('.status');
@@ -14,6 +15,7 @@ const startView = main.innerHTML;
 let files = [];
 let choices = {};
 let latest = null;
+let waiting = 0;
 
 /** `path` is dotted, such as "files.0.currency". */
 function choose(path, value) {
@@ -120,17 +122,25 @@ main.addEventListener('change', ({ target }) => {
     return;
   }
   choose(target.name, valueOf(target));
-  if (target.dataset.action) send(target.dataset.action);
+  const { action } = target.dataset;
+  if (!action) return;
+  // A typed date changes with every digit, and a new view would take the caret away.
+  clearTimeout(waiting);
+  if (target.type === 'date')
+    waiting = setTimeout(send, TYPING_PAUSE_MS, action);
+  else send(action);
 });
 
 main.addEventListener('click', ({ target }) => {
   const button = target.closest('button');
   if (!button) return;
+  clearTimeout(waiting);
   if (button.name) choose(button.name, valueOf(button));
   if (button.dataset.action !== 'restart') {
     send(button.dataset.action);
     return;
   }
+  latest?.abort();
   files = [];
   choices = {};
   setStatus();

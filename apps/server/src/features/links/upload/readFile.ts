@@ -48,7 +48,7 @@ export async function readFile(
     const key = JSON.stringify(options);
     const known = attempts.get(key);
     if (known) return known;
-    const reading = await readStatement(file.bytes, options);
+    const reading = await readTyped(file.bytes, options);
     const placements =
       reading.outcome === 'read'
         ? placeAccounts(member, reading.accounts, {
@@ -74,12 +74,21 @@ export async function readFile(
     const remembered = origin?.readings[layout];
     if (!account || !remembered) continue;
     const again = await read(account.currency, remembered);
-    const belongs = again.placements.some(
-      (placed) => placed.account === account && !placed.doubt,
-    );
-    if (belongs) return again;
+    if (again.placements.some((one) => one.account === account)) return again;
   }
   return plain;
+}
+
+// A type tells how to read the whole file, so one account's must not speak for its neighbours.
+async function readTyped(
+  bytes: Buffer,
+  options: ReadOptions,
+): Promise<Reading> {
+  const reading = await readStatement(bytes, options);
+  const isShared = reading.outcome === 'read' && reading.accounts.length > 1;
+  return isShared && options.accountType
+    ? readStatement(bytes, { ...options, accountType: null })
+    : reading;
 }
 
 export function mergeAnswers(earlier?: Answers, later?: Answers): Answers {

@@ -124,8 +124,14 @@ function remember(
   const { layout } = read.reading;
   if (!layout) return;
   const { keys = [], readings = {} } = draft.get(accountOrigins, id) ?? {};
+  // What a long file showed by itself also settles the short ones that follow.
   const dateOrder = layout.provenOrder ?? layout.dateOrder;
-  const answers = { ...read.answers, ...(dateOrder && { dateOrder }) };
+  const { outflow } = layout;
+  const answers = {
+    ...read.answers,
+    ...(dateOrder && { dateOrder }),
+    ...(outflow && { outflow }),
+  };
   const accountType =
     choices.accounts?.[0]?.type ?? readings[layout.signature]?.accountType;
   draft.put(accountOrigins, {
