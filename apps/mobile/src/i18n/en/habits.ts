@@ -92,6 +92,4 @@ export const habits = {
     title: (name: string) => `Delete ${name}?`,
     body: 'Its streak stops counting towards your score. Badges you earned stay.',
   },
-
-  signals: { title: 'This week', win: 'Win', watch: 'Watch', move: 'Move' },
 };

@@ -92,11 +92,4 @@ export const habits: typeof source = {
     title: (name) => `¿Eliminar ${name}?`,
     body: 'Su racha deja de sumar a tu puntuación. Conservas las insignias ganadas.',
   },
-
-  signals: {
-    title: 'Esta semana',
-    win: 'Logro',
-    watch: 'Atención',
-    move: 'Ajuste',
-  },
 };

@@ -42,7 +42,7 @@ export const notices: typeof source = {
       description: 'Consejos nuevos y recordatorios que pediste',
     },
     weekly: {
-      title: 'Logro, Atención y Ajuste',
+      title: 'Acierto, Atención y Ajuste',
       description: 'Los lunes por la mañana',
     },
     badge: { title: 'Insignias', description: 'Cuando ganas una' },

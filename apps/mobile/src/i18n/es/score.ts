@@ -12,9 +12,9 @@ export const score: typeof source = {
     days === 1 ? '1 día de racha' : `${days} días de racha`,
   streakHint: (points, most) => `${points} puntos por día, hasta ${most} días`,
   compass: {
-    on_track: 'Brújula en rumbo',
-    drifting: 'Brújula desviándose',
-    off_course: 'Brújula fuera de rumbo',
+    on_track: 'Brújula: en rumbo',
+    drifting: 'Brújula: desviándote',
+    off_course: 'Brújula: fuera de rumbo',
     none: 'Brújula sin lectura reciente',
   },
   compassHint: 'En rumbo suma 100; fuera de rumbo resta 100',

@@ -56,6 +56,17 @@ describe('notices', () => {
     expect(insights.length).toBeLessThanOrEqual(4);
   });
 
+  it('keeps a flag through a recategorisation, and drops it on a transfer', async () => {
+    const { member } = await start();
+    const id = (await member.sync()).transactions[0]?.id ?? '';
+    const flagAfter = async (body: object) =>
+      (await member.call('PATCH /transactions/:id', { params: { id }, body }))
+        .unusual;
+    expect(await flagAfter({ userCategory: 'giving' })).toBe('newMerchant');
+    expect(await flagAfter({ isTransfer: true })).toBeUndefined();
+    expect(await flagAfter({ isTransfer: false })).toBe('newMerchant');
+  });
+
   it('announces an unusual charge at once, without its amount', async () => {
     const { shopAt, notices, member } = await start();
     await shopAt('2026-06-10T10:00:00Z', ['ALDER CYCLES']);
