@@ -171,6 +171,14 @@ test('a weekly charge is a bill once it is confirmed', () => {
   expect(due([{ ...decision, status: 'confirmed' }])).toBe(dollars(150));
 });
 
+test('two policies with one insurer are two bills', () => {
+  const policies = ['03', '04', '05'].flatMap((month) => [
+    aRow(`2026-${month}-08`, 30, 'Insurer'),
+    aRow(`2026-${month}-21`, 95, 'Insurer'),
+  ]);
+  expect(usual('2026-06-05', policies).explanation.billsDue).toBe(dollars(125));
+});
+
 test('a bill is expected until it is seven days late', () => {
   const gym = ['03', '04', '05'].map((m) => aRow(`2026-${m}-05`, 45, 'Gym'));
   expect(usual('2026-06-12', gym).explanation.billsDue).toBe(dollars(45));

@@ -30,6 +30,7 @@ export function coveredThrough(account: Account): Day | null {
 
 /** The days covered by every account. A closed or newly opened one is known to be empty outside its own. */
 export function sharedCoverage(accounts: readonly Account[]): DayRange[] {
+  if (accounts.length === 1) return (accounts[0] as Account).coverage;
   const all = joinRanges(accounts.flatMap((account) => account.coverage));
   const first = all[0]?.from;
   if (!first) return [];

@@ -1,4 +1,4 @@
-import { earlierDay, overlapOf, type Day, type DayRange } from '../calendar';
+import { earlierDay, type Day, type DayRange } from '../calendar';
 import { money, ZERO } from '../money';
 import type { Account } from './account';
 import { balancesFrom, withBalanceOn, type BalanceOn } from './balances';
@@ -32,6 +32,17 @@ export interface History {
 
 const LAST_DAY: Day = '2199-12-31';
 
+/** What every day's view of one ledger shares. */
+interface Source {
+  currency: string;
+  accounts: readonly Account[];
+  transactions: readonly Transaction[];
+  spending: readonly Transaction[];
+  /** Spending by account id. */
+  totals: ReadonlyMap<string, RangeTotal>;
+  balances: () => BalanceOn;
+}
+
 /** `rows` are sorted by date, and may hold other currencies. */
 export function buildHistory(
   allAccounts: readonly Account[],
@@ -44,70 +55,91 @@ export function buildHistory(
   for (const [id, own] of groupBy(spending, (row) => row.accountId)) {
     totals.set(id, runningTotal(own));
   }
-  const spentFrom = (account: Account): RangeTotal =>
-    totals.get(account.id) ?? (() => ZERO);
-  const balances = once(() => balancesFrom(transactions));
-  const ownAccounts = allAccounts.filter((one) => one.currency === currency);
+  const accounts = allAccounts.filter((one) => one.currency === currency);
+  let balanceOn: BalanceOn | undefined;
+  const balances = (): BalanceOn => (balanceOn ??= balancesFrom(transactions));
+  return new KnownHistory(
+    { currency, accounts, transactions, spending, totals, balances },
+    LAST_DAY,
+  );
+}
 
-  function knownOn(day: Day): History {
-    const accounts = ownAccounts
-      .map((account) => accountOn(account, day))
-      .filter((account) => account.coverage.length > 0);
-    const { active, omitted } = accountRoles(accounts, spentFrom);
-    const omittedIds = new Set(omitted.map((account) => account.id));
-    const counted = [...totals].filter(([id]) => !omittedIds.has(id));
-    const knownRows = once(() => through(transactions, day));
-    const knownSpending = once(() => {
-      const known = through(spending, day);
-      return omitted.length === 0
-        ? known
-        : known.filter((row) => !omittedIds.has(row.accountId));
-    });
-    const withBalances = once(() =>
-      accounts.map((account) => {
-        const whole = ownAccounts.find(
-          ({ id }) => id === account.id,
-        ) as Account;
-        if ((whole.balanceDate ?? day) <= day) return account;
-        const { coverage } = account;
-        return { ...withBalanceOn(balances(), whole, day), coverage };
-      }),
+// A class, because a replay makes thousands and an object literal with getters is slow to build.
+class KnownHistory implements History {
+  readonly currency: string;
+  readonly activeAccounts: readonly Account[];
+  readonly omittedAccounts: readonly Account[];
+  readonly covered: readonly DayRange[];
+  readonly asOf: Day | null;
+  private knownAccounts?: readonly Account[];
+  private knownRows?: readonly Transaction[];
+  private knownSpending?: readonly Transaction[];
+
+  constructor(
+    private readonly source: Source,
+    private readonly day: Day,
+  ) {
+    const { active, omitted } = accountRoles(
+      source.accounts.map((account) => accountOn(account, day)).filter(hasData),
+      ({ id }) => source.totals.get(id) ?? (() => ZERO),
     );
-    return {
-      currency,
-      get accounts() {
-        return withBalances();
-      },
-      balanceOn: (account, at) => (at > day ? null : balances()(account, at)),
-      get transactions() {
-        return knownRows();
-      },
-      get spending() {
-        return knownSpending();
-      },
-      spentIn: ({ from, to }) => {
-        const range = { from, to: earlierDay(to, day) };
-        return money(counted.reduce((sum, [, of]) => sum + of(range), 0));
-      },
-      activeAccounts: active,
-      omittedAccounts: omitted,
-      covered: sharedCoverage(active),
-      asOf: earliestEnd(active),
-      on: (earlier) => knownOn(earlierDay(earlier, day)),
-    };
+    this.currency = source.currency;
+    this.activeAccounts = active;
+    this.omittedAccounts = omitted;
+    this.covered = sharedCoverage(active);
+    this.asOf = earliestEnd(active);
   }
-  return knownOn(LAST_DAY);
+
+  get accounts(): readonly Account[] {
+    return (this.knownAccounts ??= this.source.accounts
+      .map((account) => withBalanceOn(this.balanceOn, account, this.day))
+      .map((account) => accountOn(account, this.day))
+      .filter(hasData));
+  }
+
+  get transactions(): readonly Transaction[] {
+    return (this.knownRows ??= through(this.source.transactions, this.day));
+  }
+
+  get spending(): readonly Transaction[] {
+    if (this.knownSpending) return this.knownSpending;
+    const known = through(this.source.spending, this.day);
+    return (this.knownSpending =
+      this.omittedAccounts.length === 0
+        ? known
+        : known.filter((row) => this.counts(row.accountId)));
+  }
+
+  readonly spentIn: RangeTotal = ({ from, to }) => {
+    const range = { from, to: earlierDay(to, this.day) };
+    let sum = 0;
+    this.source.totals.forEach((totalIn, id) => {
+      if (this.counts(id)) sum += totalIn(range);
+    });
+    return money(sum);
+  };
+
+  readonly balanceOn: BalanceOn = (account, at) =>
+    at > this.day ? null : this.source.balances()(account, at);
+
+  readonly on = (earlier: Day): History =>
+    new KnownHistory(this.source, earlierDay(earlier, this.day));
+
+  private counts(accountId: string): boolean {
+    return !this.omittedAccounts.some(({ id }) => id === accountId);
+  }
+}
+
+function hasData(account: Account): boolean {
+  return account.coverage.length > 0;
 }
 
 function accountOn(account: Account, day: Day): Account {
   if (account.coverage.every(({ to }) => to <= day)) return account;
-  const coverage = overlapOf(account.coverage, [{ from: '', to: day }]);
+  const coverage = account.coverage
+    .filter(({ from }) => from <= day)
+    .map(({ from, to }) => ({ from, to: earlierDay(to, day) }));
   return { ...account, coverage };
-}
-
-function once<Value>(compute: () => Value): () => Value {
-  let value: Value | undefined;
-  return () => (value ??= compute());
 }
 
 /** The currency with the most transactions. */

@@ -30,6 +30,7 @@ export function accountRoles(
   spentFrom: (account: Account) => RangeTotal,
 ): AccountRoles {
   const active = majorAccounts(accounts, spentFrom);
+  if (active.length === 1) return { active, omitted: [] };
   const byStart = [...active].sort((a, b) =>
     daysBetween(coveredFrom(b) as Day, coveredFrom(a) as Day),
   );
@@ -56,6 +57,7 @@ function majorAccounts(
   accounts: readonly Account[],
   spentFrom: (account: Account) => RangeTotal,
 ): Account[] {
+  if (accounts.length === 1) return [...accounts];
   const major = accounts.filter((account) => {
     const year = trailingDays(
       coveredThrough(account) as Day,

@@ -4,12 +4,29 @@ export function mean(values: readonly number[]): number {
   return values.reduce((sum, value) => sum + value, 0) / values.length;
 }
 
+// Allocating a typed array costs more than sorting a short list by insertion.
+const SHORT_LIST = 64;
+
+function ascending(values: readonly number[]): ArrayLike<number> {
+  if (values.length > SHORT_LIST) return new Float64Array(values).sort();
+  const sorted = values.slice();
+  for (let next = 1; next < sorted.length; next++) {
+    const value = sorted[next] as number;
+    let place = next;
+    for (; place > 0 && (sorted[place - 1] as number) > value; place--) {
+      sorted[place] = sorted[place - 1] as number;
+    }
+    sorted[place] = value;
+  }
+  return sorted;
+}
+
 /** Each share runs from 0 to 1. Interpolates between neighbours. */
 export function percentiles(
   values: readonly number[],
   shares: readonly number[],
 ): number[] {
-  const sorted = new Float64Array(values).sort();
+  const sorted = ascending(values);
   return shares.map((share) => {
     const position = (sorted.length - 1) * share;
     const below = sorted[Math.floor(position)] ?? 0;

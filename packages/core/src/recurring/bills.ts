@@ -1,7 +1,12 @@
-import { addDays, laterDay, type Day, type DayRange } from '../calendar';
+import {
+  addDays,
+  laterDay,
+  trailingDays,
+  type Day,
+  type DayRange,
+} from '../calendar';
 import {
   categoryOf,
-  groupBy,
   countThrough,
   byDate,
   within,
@@ -11,11 +16,19 @@ import {
 import { roundMoney, type Money } from '../money';
 import { billCadence } from './billRhythm';
 import { scheduleOf } from './cadence';
-import { isNearAmount, latestOf, medianAmount, samePrices } from './charges';
+import {
+  chargesByMerchant,
+  isNearAmount,
+  latestOf,
+  medianAmount,
+  samePrices,
+} from './charges';
 import { decisionFor, type SeriesDecision } from './decision';
 import { MIN_CHARGES } from './runs';
 
 const GRACE_DAYS = 7;
+const RECENT_DAYS = 125;
+const QUIET_CHARGES = 20;
 
 /** A bill as one month sees it. `charges` and `paidOn` may run past the day being judged. */
 export interface Bill {
@@ -58,15 +71,25 @@ export function billFinder(
   start: Day,
   decisions: readonly SeriesDecision[],
 ): (month: DayRange) => Bill[] {
-  const merchants = [...groupBy(spending, (row) => row.merchantKey)]
-    .filter(([key]) => key !== '')
-    .map(([, all]) => ({
-      all,
-      prices:
-        all.length > MIN_CHARGES
-          ? samePrices(all).filter(({ length }) => length >= MIN_CHARGES)
-          : [],
-    }));
+  const merchants = chargesByMerchant(spending);
+  const confirmedAt = new Set(
+    decisions
+      .filter(({ status }) => status === 'confirmed')
+      .map(({ merchantKey }) => merchantKey),
+  );
+
+  /** Two policies with one insurer are two bills. A busy shop's repeated prices are none, unless confirmed. */
+  function pricesAt(
+    all: readonly Transaction[],
+    recent: DayRange,
+  ): Transaction[][] {
+    const count = countThrough(all, recent.to) - countThrough(all, recent.from);
+    const isQuiet = count > MIN_CHARGES && count <= QUIET_CHARGES;
+    if (!isQuiet && !confirmedAt.has(latestOf(all).merchantKey)) return [];
+    return samePrices(within(all, recent))
+      .filter(({ length }) => length >= MIN_CHARGES)
+      .map((same) => all.filter(({ amount }) => amount === same[0]?.amount));
+  }
 
   function billOf(
     charges: readonly Transaction[],
@@ -109,10 +132,12 @@ export function billFinder(
 
   return (month) => {
     const eve = addDays(month.from, -1);
-    return merchants.flatMap(({ all, prices }) => {
+    const recent = trailingDays(eve, RECENT_DAYS);
+    return merchants.flatMap((all) => {
+      if ((all[0] as Transaction).date > month.to) return [];
       const whole = billOf(all, all, month, eve);
       if (whole) return whole;
-      const priced = prices.flatMap(
+      const priced = pricesAt(all, recent).flatMap(
         (charges) => billOf(charges, all, month, eve) ?? [],
       );
       if (priced.length > 0) return priced;

@@ -22,12 +22,20 @@ export function latestOf(charges: readonly Transaction[]): Transaction {
   return charges[charges.length - 1] as Transaction;
 }
 
-/** Each merchant's posted charges, oldest first. */
+const grouped = new WeakMap<readonly Transaction[], Transaction[][]>();
+
+/** Each named merchant's rows, oldest first. Series and bills share the one pass. */
 export function chargesByMerchant(
   spending: readonly Transaction[],
-): Transaction[][] {
-  const posted = spending.filter((row) => !row.pending && row.merchantKey);
-  return [...groupBy(posted, (row) => row.merchantKey).values()];
+): readonly Transaction[][] {
+  let merchants = grouped.get(spending);
+  if (!merchants) {
+    const groups = groupBy(spending, (row) => row.merchantKey);
+    groups.delete('');
+    merchants = [...groups.values()];
+    grouped.set(spending, merchants);
+  }
+  return merchants;
 }
 
 /** Splits one merchant's charges wherever no amount lies within 10% of the next. */

@@ -18,6 +18,7 @@ export function decisionFor<Decision extends SeriesDecision>(
   decisions: readonly Decision[],
   charges: readonly Transaction[],
 ): Decision | undefined {
+  if (decisions.length === 0) return undefined;
   const distance = ({ amount }: Decision): number =>
     charges.reduce(
       (least, charge) =>

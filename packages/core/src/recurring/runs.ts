@@ -1,13 +1,21 @@
 import { daysBetween } from '../calendar';
-import type { Transaction } from '../ledger';
+import { within, type Transaction } from '../ledger';
 import { median } from '../money';
 import { SLACK_DAYS, snapCadence, type Cadence } from './cadence';
-import { haveOnePrice, latestOf, priceBands, samePrices } from './charges';
+import {
+  haveOnePrice,
+  isNearAmount,
+  latestOf,
+  priceBands,
+  samePrices,
+} from './charges';
 
 export const MIN_CHARGES = 3;
 export const MIN_CADENCE_DAYS = 6;
 /** A larger jump is more likely another purchase than a new price. */
 const MAX_PRICE_CHANGE = 0.5;
+/** A run is lost in the crowd when this many times as many charges have about its price. */
+const CROWDED = 2;
 
 /** Charges that came at a steady rhythm, oldest first. */
 export interface Run {
@@ -15,9 +23,29 @@ export interface Run {
   cadence: Cadence;
 }
 
-/** The runs among one merchant's charges: all of them, or else those at each price. */
-export function runsOf(charges: readonly Transaction[]): Run[] {
-  if (charges.length < MIN_CHARGES) return [];
+// Rows never change in place, so an edit costs only the merchants whose rows it replaced.
+const remembered = new WeakMap<
+  Transaction,
+  { rows: readonly Transaction[]; runs: Run[] }
+>();
+
+/** The runs among one merchant's posted rows: all of them, or else those at each price. */
+export function runsOf(rows: readonly Transaction[]): Run[] {
+  if (rows.length < MIN_CHARGES) return [];
+  const first = rows[0] as Transaction;
+  const known = remembered.get(first);
+  if (
+    known?.rows.length === rows.length &&
+    known.rows.every((row, index) => row === rows[index])
+  ) {
+    return known.runs;
+  }
+  const runs = findRuns(rows.filter((row) => !row.pending));
+  remembered.set(first, { rows, runs });
+  return runs;
+}
+
+function findRuns(charges: readonly Transaction[]): Run[] {
   const whole = latestRun(charges);
   if (whole) return [whole];
   const clusters = priceBands(charges).flatMap((band) =>
@@ -26,7 +54,7 @@ export function runsOf(charges: readonly Transaction[]): Run[] {
   const claimed = new Set<readonly Transaction[]>();
   return clusters.flatMap((cluster) => {
     let run = claimed.has(cluster) ? null : clusterRun(cluster);
-    if (!run) return [];
+    if (!run || couldBeChance(run, charges)) return [];
     for (const next of clusters) {
       const longer: Run | null = claimed.has(next) ? null : repriced(run, next);
       if (longer) claimed.add(next);
@@ -40,6 +68,16 @@ export function runsOf(charges: readonly Transaction[]): Run[] {
 function clusterRun(cluster: readonly Transaction[]): Run | null {
   const run = latestRun(cluster);
   return run?.cadence.name === 'other' ? null : run;
+}
+
+// A shop visited every few days repeats some price at even gaps now and then.
+function couldBeChance({ charges }: Run, all: readonly Transaction[]): boolean {
+  const last = latestOf(charges);
+  const span = { from: (charges[0] as Transaction).date, to: last.date };
+  const alike = within(all, span).filter((row) =>
+    isNearAmount(row.amount, last.amount),
+  );
+  return alike.length > CROWDED * charges.length;
 }
 
 /** The run carried on at the price of `next`, when that price took over on schedule. */

@@ -81,6 +81,17 @@ test.each([1, 2, 3])('a series survives %i charges at a new price', (count) => {
   ]);
 });
 
+test('a price that repeats evenly among many like it is chance', () => {
+  const visits = Array.from({ length: 30 }, (_, index) =>
+    charge(addDays('2026-01-09', index * 2), 9.5 + index / 100),
+  );
+  const three = monthly([9.99, 9.99, 9.99]);
+  const dearer = visits.map((row) => ({ ...row, amount: row.amount * 3 }));
+  const count = (rows) => findSeries(until('2026-03-15', rows)).length;
+  expect(count([...three, ...visits])).toBe(0);
+  expect(count([...three, ...dearer])).toBe(1);
+});
+
 test('a series lapses after two covered misses, and not over a gap', () => {
   const rows = monthly([9.99, 9.99, 9.99]);
   expect(findSeries(until('2026-05-10', rows))).toMatchObject([

@@ -1,7 +1,10 @@
 import {
   addDays,
   earlierDay,
+  eachMonth,
   monthOf,
+  monthRange,
+  overlapOf,
   type Day,
 } from '@finance-habit/core/calendar';
 import {
@@ -13,6 +16,7 @@ import {
 } from '@finance-habit/core/compass';
 import { groupBy } from '@finance-habit/core/ledger';
 import { isDeepStrictEqual } from 'node:util';
+import { breather } from '../../db/breathe';
 import { compass, compassMonths } from '../../db/collections/compass';
 import { seriesDecisions } from '../../db/collections/series';
 import type { Draft } from '../../db/draft';
@@ -20,7 +24,7 @@ import { Member } from '../../db/member';
 import { firstDayOf } from '../changedFrom';
 import type { Derivation } from '../derivation';
 
-export function deriveCompass(derivation: Derivation): void {
+export async function deriveCompass(derivation: Derivation): Promise<void> {
   const { draft, history, today } = derivation;
   if (history.asOf === null) {
     draft.replaceAll(compassMonths, []);
@@ -29,7 +33,14 @@ export function deriveCompass(derivation: Derivation): void {
   const to = earlierDay(history.asOf, today);
   const range = { from: earlierDay(staleFrom(derivation) ?? to, to), to };
   const read = compassReader(history, range, draft.all(seriesDecisions));
-  replaceSnapshots(draft, range.from, snapshotsOver(read, range));
+  const breathe = breather();
+  const fresh: Snapshot[] = [];
+  const months = eachMonth(monthOf(range.from), monthOf(to)).map(monthRange);
+  for (const days of overlapOf(months, [range])) {
+    fresh.push(...snapshotsOver(read, days));
+    await breathe();
+  }
+  replaceSnapshots(draft, range.from, fresh);
   draft.set(compass, currentCompass(read(to), today));
 }
 

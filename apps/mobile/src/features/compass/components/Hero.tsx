@@ -130,7 +130,8 @@ export function Hero({ compass, isPast, note, onPress }: HeroProps): ReactNode {
           {content}
         </View>
       )}
-      {(stale || unrated) && !isPast && (
+      {/* On Home, the link's own banner already offers to update stale data. */}
+      {(stale ? !onPress : unrated) && !isPast && (
         <Button
           kind="tinted"
           compact
