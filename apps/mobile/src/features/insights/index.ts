@@ -19,10 +19,7 @@ export const insightsScreens: ScreenTable = {
 
 export { undoAdvice } from './answers';
 export { GoalAdvice } from './components/GoalAdvice';
+export { SignalChips } from './components/SignalChips';
 export { TodayInsightCard } from './components/TodayInsightCard';
 export { RESULT_TONE } from './look';
 export { InsightsScreen } from './screens/InsightsScreen';
-
-export function SignalChips(): null {
-  return null;
-}
