@@ -22,7 +22,7 @@ export function ledgerRow(record: TransactionRecord): Transaction {
   let row = converted.get(record);
   if (!row) {
     const amount = parseDecimal(record.amount, record.currency) ?? ZERO;
-    row = { trait: null, userTransfer: null, ...record, amount };
+    row = { userTransfer: null, ...record, amount };
     converted.set(record, row);
   }
   return row;
