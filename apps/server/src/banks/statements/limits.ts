@@ -5,7 +5,14 @@ export const MAX_BYTES = MAX_MEGABYTES * 1024 * 1024;
 export const MAX_ROWS = 200_000;
 
 /** Room for titles, empty rows and descriptions that run over several lines. */
-export const MAX_LINES = 5 * MAX_ROWS;
+export const MAX_LINES = 3 * MAX_ROWS;
+
+const LONGEST_STRETCH = 1024 * 1024;
+
+/** No statement runs this far without a line end or a tag, and a parser could not pause in it. */
+export function checkStretch(characters: number): void {
+  if (characters > LONGEST_STRETCH) refuse({ cause: 'notStatement' });
+}
 
 export function checkRowCount(count: number): void {
   if (count > MAX_ROWS) refuse({ cause: 'tooManyRows' });

@@ -1,6 +1,8 @@
 import { Parser } from 'htmlparser2';
+import { checkStretch } from './limits';
 import { pause } from './slices';
 import { refuse } from './stop';
+import { remembering } from './values/text';
 
 export interface MarkupHandler {
   open: (name: string, attributes: Record<string, string>) => void;
@@ -9,7 +11,7 @@ export interface MarkupHandler {
   close: (name: string) => void;
 }
 
-const CHARACTERS_PER_SLICE = 512 * 1024;
+const CHARACTERS_PER_SLICE = 128 * 1024;
 /** The parser's cost for a tag grows with the depth, which in a statement is a few dozen. */
 const MAX_DEPTH = 1000;
 const STRAY_BRACKET = /<(?![!?]|[^<>]*>)/g;
@@ -22,8 +24,9 @@ export async function walkMarkup(
   let depth = 0;
   let field = '';
   let text = '';
-  const nameOf = (tag: string): string =>
-    tag.slice(tag.indexOf(':') + 1).toUpperCase();
+  const nameOf = remembering((tag) =>
+    tag.slice(tag.indexOf(':') + 1).toUpperCase(),
+  );
   const endField = (): void => {
     const trimmed = field && text.trim();
     if (trimmed) handler.field(field, trimmed);
@@ -48,10 +51,13 @@ export async function walkMarkup(
     },
     { xmlMode: true, lowerCaseTags: true },
   );
-  const escaped = markup.replace(STRAY_BRACKET, '&lt;');
-  for (let at = 0; at < escaped.length; at += CHARACTERS_PER_SLICE) {
-    if (at > 0) await pause();
-    parser.write(escaped.slice(at, at + CHARACTERS_PER_SLICE));
+  for (let start = 0; start < markup.length;) {
+    await pause();
+    const nextTag = markup.indexOf('<', start + CHARACTERS_PER_SLICE);
+    const end = nextTag < 0 ? markup.length : nextTag;
+    checkStretch(end - start);
+    parser.write(markup.slice(start, end).replace(STRAY_BRACKET, '&lt;'));
+    start = end;
   }
   parser.end();
 }

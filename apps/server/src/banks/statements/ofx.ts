@@ -32,8 +32,9 @@ const OUT_TYPES = new Set(
 
 /** Some banks write 05/01/2026 against the standard. It is taken only where it can mean one day. */
 function dayIn(text: string | undefined): Day | null {
-  const readings = text && !leadingDay(text) ? readDate(text) : null;
-  if (!readings) return leadingDay(text);
+  const day = leadingDay(text);
+  const readings = text && !day ? readDate(text) : null;
+  if (!readings) return day;
   const { dmy, mdy } = readings;
   return dmy && mdy && dmy !== mdy ? null : (dmy ?? mdy);
 }

@@ -1,5 +1,5 @@
 import type { Layout, Outflow, ReadOptions, ShownRow } from './reading';
-import { ask } from './stop';
+import { ask, ROWS_TO_SHOW } from './stop';
 import { countOf, spreadOf } from './values/tally';
 import { directionOfWording } from './words/directions';
 
@@ -21,7 +21,6 @@ export interface SignEvidence<Row extends SignedRow> {
 }
 
 const ROWS_TO_READ_FOR_WORDING = 300;
-const ROWS_TO_SHOW = 3;
 /** One side outweighs the other when it has more than this many times as much. */
 const CLEAR_LEAD = 2;
 

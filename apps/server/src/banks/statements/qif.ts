@@ -3,14 +3,31 @@ import type { AccountType } from '@finance-habit/core/ledger';
 import { money } from '@finance-habit/core/money';
 import { groupBy, oldestFirst } from './blocks';
 import { checkOccurrences, checkRowCount, MAX_ROWS } from './limits';
-import { decideOutflow } from './outflow';
-import type { Layout, ReadOptions, ShownRow, Statement } from './reading';
-import { eachInSlices } from './slices';
+import { decideOutflow, type SignedRow } from './outflow';
+import type {
+  Layout,
+  Outflow,
+  ReadOptions,
+  ShownRow,
+  Statement,
+} from './reading';
+import { eachInSlices, pause } from './slices';
 import { refuseValue } from './stop';
-import { decimalMarkOf, requireMoney, takeAmountApart } from './values/amount';
-import { readDateOrNumber } from './values/date';
-import { decideDateOrder, dateEvidenceOf } from './values/dateOrder';
-import { remembering, tidy } from './values/text';
+import {
+  AMOUNTS_TO_SAMPLE,
+  decimalMarkOf,
+  requireMoney,
+  takeAmountApart,
+  type WrittenAmount,
+} from './values/amount';
+import { dateReader, type DateReadings } from './values/date';
+import {
+  dateEvidenceOf,
+  decideDateOrder,
+  type PartOrder,
+} from './values/dateOrder';
+import { spreadOf } from './values/tally';
+import { tidy } from './values/text';
 import { accountTypeOf, balanceRowKind } from './words/rows';
 
 interface QifRecord {
@@ -66,12 +83,54 @@ async function recordsIn(text: string): Promise<QifRecord[]> {
   return records;
 }
 
-function shown({ fields }: QifRecord): ShownRow {
-  return {
+/** A record that is a transaction, with its fields taken apart. */
+interface Item extends ShownRow, SignedRow {
+  record: QifRecord;
+  readings: DateReadings;
+  written: WrittenAmount | null;
+}
+
+async function itemsIn(text: string): Promise<Item[]> {
+  const dateIn = dateReader();
+  const items: Item[] = [];
+  await eachInSlices(await recordsIn(text), (record) => {
+    const { D = '', P, M, L, T, U } = record.fields;
+    const description = tidy(P || M || L || '');
+    if (balanceRowKind(description)) return;
     // Quicken pads with spaces and sets off the year with an apostrophe: 1/ 5' 6.
-    date: (fields.D ?? '').replace(/(?<=[/'.-]) +/g, ''),
-    description: tidy(fields.P || fields.M || fields.L || ''),
-    amount: fields.T ?? fields.U ?? '',
+    const date = D.replace(/(?<=[/'.-]) +/g, '');
+    const readings = dateIn(date) ?? refuseValue('badDate', record.row, date);
+    const amount = T ?? U ?? '';
+    items.push({
+      record,
+      date,
+      description,
+      amount,
+      readings,
+      written: takeAmountApart(amount),
+      value: 0,
+    });
+  });
+  return items;
+}
+
+function shown({ date, description, amount }: Item): ShownRow {
+  return { date: tidy(date), description, amount: tidy(amount) };
+}
+
+function rowOf(item: Item, order: PartOrder, outflow: Outflow): SourceRow {
+  const { P: payee, M: memo, L: category } = item.record.fields;
+  return {
+    date:
+      item.readings[order] ??
+      refuseValue('badDate', item.record.row, item.date),
+    amount: money(outflow === 'negative' ? -item.value : item.value),
+    description: item.description,
+    memo: payee && memo ? tidy(memo) : undefined,
+    // An account's name in brackets stands in the category's place on a transfer.
+    bankCategory: category?.startsWith('[')
+      ? 'Transfer'
+      : category && tidy(category),
   };
 }
 
@@ -81,82 +140,43 @@ export async function readQif(
   options: ReadOptions,
   layout: Layout,
 ): Promise<Statement> {
-  checkOccurrences(text, '\n^', 2 * MAX_ROWS);
   checkOccurrences(text, '\n', LINES_PER_RECORD * MAX_ROWS);
-  const dateIn = remembering(readDateOrNumber);
-  const records = (await recordsIn(text))
-    .map((record) => ({ record, ...shown(record) }))
-    .filter(({ description }) => !balanceRowKind(description))
-    .map((record) => ({
-      ...record,
-      written: takeAmountApart(record.amount),
-      readings: dateIn(record.date),
-    }));
-  layout.signature = records[0]?.date.replace(/\d+/g, '0') ?? '';
-  const dated = records.map((record) => ({
-    ...record,
-    readings:
-      record.readings ?? refuseValue('badDate', record.record.row, record.date),
-  }));
-  const show = ({ date, description, amount }: ShownRow): ShownRow => ({
-    date,
-    description,
-    amount,
-  });
-  const order = decideDateOrder(dateEvidenceOf(dated, show), options, layout);
   const { currency } = options;
+  const items = await itemsIn(text);
+  layout.signature = items[0]?.date.replace(/\d+/g, '0') ?? '';
+  const order = decideDateOrder(dateEvidenceOf(items, shown), options, layout);
   const mark = decimalMarkOf(
-    records.flatMap(({ written }) => written ?? []),
+    spreadOf(items, AMOUNTS_TO_SAMPLE).flatMap(({ written }) => written ?? []),
     currency,
   );
-  const valued = dated.map((entry) => ({
-    ...entry,
-    value: requireMoney(entry.written, currency, mark, {
-      row: entry.record.row,
-      cell: entry.amount,
-    }),
-  }));
+  await eachInSlices(items, (item) => {
+    item.value = requireMoney(item.written, currency, mark, {
+      row: item.record.row,
+      cell: item.amount,
+    });
+  });
   const isCard =
     options.accountType === 'credit' ||
-    records.every(({ record }) => record.account.type === 'credit');
+    items.every(({ record }) => record.account.type === 'credit');
   const outflow = decideOutflow(
-    { rows: valued, isCard, byBalance: null, isConventional: true, show },
+    { rows: items, isCard, byBalance: null, isConventional: true, show: shown },
     options,
     layout,
   );
+  await pause();
 
-  const rowOf = ({
-    record,
-    readings,
-    date,
-    value,
-    description,
-  }: (typeof valued)[number]): SourceRow => {
-    const { P: payee, M: memo, L: category } = record.fields;
-    return {
-      date: readings[order] ?? refuseValue('badDate', record.row, date),
-      amount: money(outflow === 'negative' ? -value : value),
-      description,
-      memo: payee && memo ? tidy(memo) : undefined,
-      // An account's name in brackets stands in the category's place on a transfer.
-      bankCategory: category?.startsWith('[')
-        ? 'Transfer'
-        : category && tidy(category),
-    };
-  };
   const accounts = groupBy(
-    valued,
+    items,
     ({ record }) => record.account.name ?? '',
   ).map((group): SourceAccount => {
     const { name, type } = group[0].record.account;
-    // Banks head every export "!Type:Bank", cards and savings too.
-    const knownType = name || type === 'credit' ? type : null;
     return {
       key: name,
       name,
-      type: knownType,
+      // Banks head every export "!Type:Bank", cards and savings too.
+      type: name || type === 'credit' ? type : null,
       currency,
-      rows: oldestFirst(group.map(rowOf)),
+      rows: oldestFirst(group.map((item) => rowOf(item, order, outflow))),
       period: null,
       balance: null,
     };

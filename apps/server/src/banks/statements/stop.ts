@@ -7,6 +7,7 @@ export class Stop extends Error {
   }
 }
 
+export const ROWS_TO_SHOW = 3;
 const SHOWN_LENGTH = 40;
 
 export function ask(question: Question): never {

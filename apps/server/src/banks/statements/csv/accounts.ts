@@ -8,7 +8,7 @@ import { tidy } from '../values/text';
 import { accountTypeOf } from '../words/rows';
 import { readBalance, type NumberStyle } from './amounts';
 import { periodIn, type Asides, type StatedBalance } from './asides';
-import { balanceSign, followBalance } from './balances';
+import { balanceSign, followBalance, ROWS_TO_FOLLOW } from './balances';
 import type { Plan } from './columns';
 import type { Dated } from './direction';
 import { caution, cellOf } from './entries';
@@ -94,7 +94,7 @@ function runningBalance(
   // A card's balance may be money held or money owed, and only its movement tells which.
   const shown =
     isCard || posted.length >= ROWS_TO_TRUST_BALANCE
-      ? balanceSign(posted)
+      ? balanceSign(posted.slice(0, ROWS_TO_FOLLOW))
       : null;
   const sign = shown ?? (isCard ? null : 1);
   if (!sign) return null;

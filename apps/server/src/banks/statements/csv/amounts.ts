@@ -1,8 +1,9 @@
 import { decimalsOf, money, type Money } from '@finance-habit/core/money';
 import type { DecimalMark, ReadOptions } from '../reading';
 import { eachInSlices } from '../slices';
-import { ask } from '../stop';
+import { ask, ROWS_TO_SHOW } from '../stop';
 import {
+  AMOUNTS_TO_SAMPLE,
   decimalMarkOf,
   isAmbiguous,
   requireMoney,
@@ -41,9 +42,6 @@ export interface NumberStyle {
   decimalMark: DecimalMark | null;
 }
 
-const ROWS_TO_SAMPLE = 500;
-const ROWS_TO_SHOW = 3;
-
 function writtenIn(
   entries: readonly Entry[],
   columns: readonly (Column | null)[],
@@ -60,7 +58,7 @@ export function numberStyleOf(
   options: ReadOptions,
 ): NumberStyle {
   const columns = columnsOf(plan.amounts);
-  const written = writtenIn(spreadOf(entries, ROWS_TO_SAMPLE), [
+  const written = writtenIn(spreadOf(entries, AMOUNTS_TO_SAMPLE), [
     ...columns,
     plan.balance,
   ]);
@@ -96,7 +94,7 @@ export function numberStyleOf(
 /** In a column for one side, the usual sign is the plain one and the other marks a reversal. */
 function usualSign(entries: readonly Entry[], column: Column | null): number {
   const filled = entries.filter((entry) => isNonZero(cellOf(entry, column)));
-  const written = writtenIn(spreadOf(filled, ROWS_TO_SAMPLE), [column]);
+  const written = writtenIn(spreadOf(filled, AMOUNTS_TO_SAMPLE), [column]);
   return 2 * countOf(written, ({ negative }) => negative) > written.length
     ? -1
     : 1;

@@ -1,5 +1,8 @@
 import { money, type Money } from '@finance-habit/core/money';
 
+/** Enough rows to show which way a balance runs. */
+export const ROWS_TO_FOLLOW = 200;
+
 export interface Step {
   row: number;
   /** What the row adds to the balance. */

@@ -10,7 +10,7 @@ import {
   type Direction,
 } from '../words/directions';
 import type { Valued } from './amounts';
-import { balanceSign } from './balances';
+import { balanceSign, ROWS_TO_FOLLOW } from './balances';
 import type { Plan } from './columns';
 import { cellOf, shownRow } from './entries';
 
@@ -26,8 +26,6 @@ interface Context {
   options: ReadOptions;
   layout: Layout;
 }
-
-const ROWS_TO_FOLLOW = 500;
 
 const opposite = (direction: Direction): Direction =>
   direction === 'out' ? 'in' : 'out';

@@ -2,7 +2,7 @@ import { checkRowCount } from '../limits';
 import type { Caution, ShownRow } from '../reading';
 import { eachInSlices } from '../slices';
 import { refuseValue } from '../stop';
-import { readDateOrNumber, type DateReadings } from '../values/date';
+import { dateReader, type DateReadings } from '../values/date';
 import { remembering, tidy } from '../values/text';
 import {
   balanceRowKind,
@@ -89,7 +89,7 @@ export async function sortLines(table: Table, plan: Plan): Promise<Sorted> {
   const { entries, asides, cautions } = sorted;
   for (const { row } of table.earlierRows) caution(cautions, 'otherTable', row);
   const moneyColumns = columnsOf(plan.amounts);
-  const dateIn = remembering(readDateOrNumber);
+  const dateIn = dateReader();
   const statusIn = remembering((cell): Status =>
     /^(true|yes|y)$/i.test(cell) && plan.status?.name.includes('pending')
       ? 'pending'

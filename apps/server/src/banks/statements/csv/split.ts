@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { checkOccurrences, MAX_LINES } from '../limits';
+import { checkOccurrences, checkStretch, MAX_LINES } from '../limits';
 import { pause } from '../slices';
 import { takeAmountApart } from '../values/amount';
 import { isRealDate, readDate } from '../values/date';
@@ -12,9 +12,9 @@ export interface Line {
 }
 
 const SEPARATORS = ['\t', ';', ',', '|', '~', '^', ':'];
-const SAMPLE_CHARACTERS = 16_384;
+const SAMPLE_CHARACTERS = 12_000;
 const SAMPLE_ROWS = 80;
-const CHARACTERS_PER_SLICE = 1024 * 1024;
+const CHARACTERS_PER_SLICE = 256 * 1024;
 const MAX_COLUMNS = 200;
 
 function parse(text: string, delimiter: string): Papa.ParseResult<string[]> {
@@ -59,8 +59,7 @@ export function looksLikeTransaction(cells: readonly string[]): boolean {
 /** The right separator is the one that lays bare dates and amounts, in rows of even width. */
 function fitOf(sample: string, delimiter: string): number {
   if (!sample.includes(delimiter)) return 0;
-  const rows = rowsIn(sample, delimiter)
-    .slice(0, SAMPLE_ROWS)
+  const rows = rowsIn(sample.split('\n', SAMPLE_ROWS).join('\n'), delimiter)
     .filter((cells) => cells.length > 1)
     .map(trimmed);
   const width = commonest(rows.map(({ length }) => length));
@@ -129,6 +128,7 @@ export async function splitLines(
   for (let start = 0; start < text.length;) {
     const from = start + CHARACTERS_PER_SLICE;
     const end = from < text.length ? sliceEnd(text, start, from) : text.length;
+    checkStretch(end - start);
     for (const rawCells of rowsIn(text.slice(start, end), delimiter)) {
       row++;
       const cells = trimmed(rawCells);

@@ -78,13 +78,14 @@ function firstRowAt(head: readonly Line[]): number {
 
 function headerAt(head: readonly Line[]): { at: number; isNamed: boolean } {
   const named = namedHeaderAt(head);
-  const first = firstRowAt(head);
+
   // A header below many transactions belongs to a summary at the foot.
   const isFooter =
     named !== undefined &&
     countOf(head.slice(0, named), ({ cells }) => looksLikeTransaction(cells)) >
       head.length - named;
   if (named !== undefined && !isFooter) return { at: named, isNamed: true };
+  const first = firstRowAt(head);
   const filled = countOf(head[first]?.cells ?? [], Boolean);
   const at = head
     .slice(0, Math.max(first, 1))

@@ -8,6 +8,7 @@ import type { DecimalMark } from '../reading';
 import { refuseValue } from '../stop';
 import { directionOfMark, type Direction } from '../words/directions';
 import { currencyOf, isCurrencyMark } from './currency';
+import { remembering } from './text';
 
 /** An amount taken apart, before the file's decimal mark is known. */
 export interface WrittenAmount {
@@ -19,10 +20,15 @@ export interface WrittenAmount {
   currency: string | null;
 }
 
+/** Enough to show how a file writes its numbers. */
+export const AMOUNTS_TO_SAMPLE = 500;
+
 const MAX_LENGTH = 48;
 const PLAIN = /^-?\d+(?:[.,]\d+)?$/;
 // A larger exponent is an account number that a spreadsheet has mangled.
 const EXPONENT = /^[-+]?\d(?:[.,]\d+)?e[-+]?0?[0-8]$/i;
+/** Nearly every amount, which earns it a short cut. */
+const WITH_CENTS = /^\d{1,9}[.,]\d\d$/;
 const PARTS = /^(\D*?)((?:\d|(?<!\p{L})[.,]\d)(?:[\d.,'’ ]*\d)?)(\D*)$/u;
 const GROUPED = /^\d{1,3}([.,'’ ])(?:\d{2,3}\1)*\d{3}(?:(?!\1)[.,]\d+)?$/;
 const UNGROUPED = /^\d*(?:[.,]\d+)?$/;
@@ -41,28 +47,46 @@ export function takeAmountApart(cell: string): WrittenAmount | null {
     return takeAmountApart(
       Number(cell.replace(',', '.')).toFixed(4).replace(/\.0+$/, ''),
     );
-  const plain = cell.normalize('NFKC').replace(/\p{Cf}/gu, '');
+  const plain = /[^ -~£€]/.test(cell)
+    ? cell.normalize('NFKC').replace(/\p{Cf}/gu, '')
+    : cell;
   const [, before = '', figures, after = ''] = PARTS.exec(plain) ?? [];
-  if (!figures || !(GROUPED.test(figures) || UNGROUPED.test(figures))) {
+  if (!figures || !(UNGROUPED.test(figures) || GROUPED.test(figures)))
     return null;
-  }
-  // "12,-" is a whole amount, and "12-" a negative one.
-  const around = `${before} ${after.replace(/^[.,][-–]+/, '')}`;
-  const amount: WrittenAmount = {
+  const marks = marksAround(`${before}0${after}`);
+  if (!marks) return null;
+  const { negative, direction, currency } = marks;
+  return {
     figures: figures.replace(/['’ ]/g, ''),
-    negative: MINUS.test(around) || /\(.*\)/.test(around),
-    direction: null,
-    currency: null,
+    negative,
+    direction,
+    currency,
   };
-  for (const word of around.match(BESIDE_FIGURES) ?? []) {
-    const direction =
-      after.includes(word) || word.length > 1 ? directionOfMark(word) : null;
-    if (direction) amount.direction = direction;
-    else if (isCurrencyMark(word)) amount.currency ??= currencyOf(word);
-    else return null;
-  }
-  return amount;
 }
+
+/** `frame` is a cell with "0" in place of its figures, such as "(£0)". A file has only a few. */
+const marksAround = remembering(
+  (frame): Omit<WrittenAmount, 'figures'> | null => {
+    const [before = '', after = ''] = frame.split('0');
+    // "12,-" is a whole amount, and "12-" a negative one.
+    const around = `${before} ${after.replace(/^[.,][-–]+/, '')}`;
+    let direction: Direction | null = null;
+    let currency: string | null = null;
+    for (const word of around.match(BESIDE_FIGURES) ?? []) {
+      const marked =
+        after.includes(word) || word.length > 1 ? directionOfMark(word) : null;
+      if (marked) direction = marked;
+      else if (isCurrencyMark(word)) currency ??= currencyOf(word);
+      else return null;
+    }
+    return {
+      negative:
+        MINUS.test(around) || (before.includes('(') && after.includes(')')),
+      direction,
+      currency,
+    };
+  },
+);
 
 /** "1.234" may be a thousand or one and a bit. */
 export function isAmbiguous(figures: string): boolean {
@@ -84,6 +108,11 @@ export function toMoney(
   currency: string,
   fileMark: DecimalMark | null,
 ): Money | null {
+  if (WITH_CENTS.test(figures) && decimalsOf(currency) === 2) {
+    const cents =
+      Number(figures.slice(0, -3)) * 100 + Number(figures.slice(-2));
+    return money(negative ? -cents : cents);
+  }
   const mark = decimalMarkIn(figures) ?? fileMark;
   const at = mark ? figures.lastIndexOf(mark) : -1;
   const whole = (at < 0 ? figures : figures.slice(0, at)).replace(/\D/g, '');

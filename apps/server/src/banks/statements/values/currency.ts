@@ -44,8 +44,9 @@ const BY_SYMBOL = new Map(
   }),
 );
 
+// The last few are what ¥ and £ become when a short file's encoding is mistaken.
 const SHARED_SYMBOL =
-  /^(\p{L}{0,3}\p{Sc}|KR|RS|FR|SFR|R|S\/|元|ЛВ|KSH|DH|\?|\uFFFD)$/u;
+  /^(\p{L}{0,3}\p{Sc}|KR|RS|FR|SFR|R|S\/|元|ЛВ|KSH|DH|\\|Ł|Ј|\uFFFD)$/u;
 
 /** The ISO code for a code or symbol in any letter case. */
 export function currencyOf(word: string): string | null {

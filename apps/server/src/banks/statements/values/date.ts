@@ -1,6 +1,6 @@
 import { dayFromNumber, isDay, type Day } from '@finance-habit/core/calendar';
 import { calendarMeaningOf } from './calendarWords';
-import { fold } from './text';
+import { fold, remembering } from './text';
 
 /** What a written date means under each order of its parts. Null where that gives no real day. */
 export interface DateReadings {
@@ -18,11 +18,16 @@ const SECONDS_PER_DAY = 86_400;
 
 // The time of day is dropped, never converted: the day that the bank printed is the member's day.
 const TIME =
-  /(?:T|,? +|, ?|^|-(?=\d\d\.\d\d\.\d\d\.))(?:(?:[ap]m|오[전후]|[上下]午) ?)?\d{1,2}(?::\d\d(?::\d\d)?|h\d\d|(?<=\d{4}.*)\.\d\d(?:\.\d\d)?(?=$|\.\d{6}))(?:[.,]\d+)? ?(?:[ap]\.? ?m\.?)? ?(?:Z|UTC|GMT|Uhr|[A-Z]{1,3}T\b)? ?(?:[+-]\d\d?:?(?:\d\d)?(?!\d))?(?: ?\([\w ]+\))?/i;
+  /(?:T|(?: -)? +|, ?|^| ?[-+](?=\d\d:)|-(?=\d\d\.\d\d\.\d\d\.))(?:(?:[ap]m|오[전후]|[上下]午) ?)?\d{1,2}(?::\d\d(?::\d\d)?|h\d\d|(?<=\d{4}.*)\.\d\d(?:\.\d\d)?(?=$|\.\d{6}))(?:[.,]\d+)? ?(?:[ap]\.? ?m\.?)? ?(?:Z|UTC|GMT|Uhr|[A-Z]{1,3}T\b)? ?(?:[+-]\d\d?:?(?:\d\d)?(?!\d))?(?: ?\([\w ]+\)| [a-z]+\/\w+)?/i;
 const STAMP =
-  /^((?:19|20)\d\d)(\d\d)(\d\d)(?:[T ]?\d{4}(?:\d\d)?(?:[.:]\d+)?Z?)?(?: ?\[.*\])?$/;
+  /^((?:19|20)\d\d)(\d\d)(\d\d)(?:[T ]?\d\d:?\d\d(?::?\d\d)?(?:[.:]\d+)?Z?)?(?: ?\[.*\])?$/;
 const NUMERIC =
-  /^'?(\d{1,4}) ?[-/.,\\ 年년] ?(\d{1,2}) ?[-/.,\\' 月월] ?'?(\d{1,4})[.日일]?(?: ?[гr]\.?| ?\(.{1,3}\))?$/;
+  /^'?(\d{1,4}) ?[-/.,\\ 年년] ?(\d{1,2}) ?[-/.,\\' 月월] ?'?(\d{1,4})[.日일Z]?(?: ?[гr]\.?| ?\(.{1,3}\))?$/;
+
+// A day and a year beside a month's name, or three numbers beside a weekday. Descriptions rarely get past it.
+const WORDED =
+  /^(?:[\p{L}-]{2,14}[.,]{0,2} )?(?:\p{L}{3,12}[-./ ]{0,2}\d\d?(?:st|nd|rd|th)?[-,/' ]{1,2}\d{2}(?:\d\d)?|(?:\d\d?|\d{4})(?:st|nd|rd|th|er)?[-./ ]{0,2}(?:\p{L}{2} )?\p{L}{3,14}[-.,/' ]{0,3}(?:del? )?(?:\d\d?|\d{4})|\d{1,4}[-/.] ?\d\d?[-/.] ?\d{1,4})\.?(?: ?[гrр]\.?|,? \p{L}{2,10}| at)?$/iu;
+const TIMED = /^\d{1,4}[-/.]\d\d?[-/.]\d{1,4}(?=[ T]\d\d?:\d\d)/;
 
 function dayOf(year: string, month: string | number, day: string): Day | null {
   let number = Number(year);
@@ -50,11 +55,10 @@ function fromNumbers(
 }
 
 function fromWords(text: string): DateReadings | null {
+  if (!WORDED.test(text)) return null;
   const numbers = text.match(/\d+/g) ?? [];
-  if (numbers.length < 2 || numbers.length > 3) return null;
-  if (numbers.some(({ length }) => length === 3 || length > 4)) return null;
   const words = fold(text).match(/[\p{L}\p{M}]+/gu) ?? [];
-  if (words.length === 0 || words.length > 5) return null;
+  if (words.length === 0) return null;
   let month = 0;
   for (const word of words) {
     const meaning = calendarMeaningOf(word);
@@ -112,6 +116,13 @@ export function readDateOrNumber(cell: string): DateReadings | null {
     /^(\d\d)(\d\d)(\d\d)$/.exec(cell) ??
     [];
   return first ? fromNumbers(first, second, third) : null;
+}
+
+/** For one file's date column, in which days repeat even when the times beside them don't. */
+export function dateReader(): (cell: string) => DateReadings | null {
+  const read = remembering(readDateOrNumber);
+  return (cell) =>
+    read(cell.length > 10 ? (TIMED.exec(cell)?.[0] ?? cell) : cell);
 }
 
 export function isRealDate(readings: DateReadings | null): boolean {

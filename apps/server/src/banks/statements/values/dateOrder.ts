@@ -1,6 +1,6 @@
 import { dayNumber, daysBetween, type Day } from '@finance-habit/core/calendar';
 import type { DateOrder, Layout, ReadOptions, ShownRow } from '../reading';
-import { ask } from '../stop';
+import { ask, ROWS_TO_SHOW } from '../stop';
 import type { DateReadings } from './date';
 import { countOf } from './tally';
 
@@ -121,8 +121,6 @@ export function decideDateOrder(
     });
   return layout.dateOrder;
 }
-
-const ROWS_TO_SHOW = 3;
 
 /** What the rows' own dates show. No country that writes them with points puts the month first. */
 export function dateEvidenceOf<Row extends { readings: DateReadings }>(

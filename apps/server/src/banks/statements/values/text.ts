@@ -1,4 +1,5 @@
 const MAX_TEXT_LENGTH = 500;
+const MOST_REMEMBERED = 4096;
 
 const PLAIN_LETTERS: Record<string, string> = {
   ß: 'ss',
@@ -27,6 +28,7 @@ export function fold(text: string): string {
 
 /** One line of bounded length. Runs of spaces stay, since banks set off places and references with them. */
 export function tidy(text: string, longest: number = MAX_TEXT_LENGTH): string {
+  if (text === '') return text;
   return text
     .slice(0, longest)
     .replace(/[\x00-\x1f\x7f\xa0]+/g, ' ')
@@ -37,7 +39,7 @@ export function hasWords(text: string): boolean {
   return /\p{L}{2}/u.test(text);
 }
 
-/** Statements repeat their dates, flags and categories, so each is worked out once for a file. */
+/** Statements repeat their dates, flags and categories, so each is worked out once. */
 export function remembering<Result>(
   work: (text: string) => Result,
 ): (text: string) => Result {
@@ -45,6 +47,7 @@ export function remembering<Result>(
   return (text) => {
     const known = results.get(text);
     if (known !== undefined) return known;
+    if (results.size === MOST_REMEMBERED) results.clear();
     const result = work(text);
     results.set(text, result);
     return result;

@@ -42,7 +42,7 @@ const CLOSING = exactly(
 const LONGEST_BALANCE_LABEL = 60;
 // Every row is tested, and nearly all fail this far cheaper pattern first.
 const MAY_BE_BALANCE =
-  /bal|s ?[ao] ?l ?d|forward|stand|^[bc]\W?f|devir|egyenleg|[^ -~]|statek/i;
+  /bal|s ?[ao] ?l ?d|forward|stand|^[bc]\W?f|devir|egyenleg|statek|остаток|繰越|余额/i;
 
 /** For a row that states a balance and moves no money. */
 export function balanceRowKind(text: string): 'opening' | 'closing' | null {
