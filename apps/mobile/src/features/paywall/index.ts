@@ -1,7 +1,12 @@
 import type { ScreenTable } from '@/shared/routes';
+import { PaywallScreen } from './screens/PaywallScreen';
 
-export const paywallScreens: ScreenTable = {};
+export { PremiumOffer } from './components/PremiumOffer';
 
-export function PremiumOffer(): null {
-  return null;
-}
+export const paywallScreens: ScreenTable = {
+  Paywall: {
+    component: PaywallScreen,
+    title: (text) => text.common.premium,
+    modal: true,
+  },
+};
