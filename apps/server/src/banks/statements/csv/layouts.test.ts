@@ -342,6 +342,12 @@ describe('one statement, however it is laid out', () => {
     }
   });
 
+  it('keeps a lone accent in English text', async () => {
+    const text = 'The coffee and the tea company of the north É';
+    const file = `Date,Description,Amount\n2026-03-02,${text},-4.35\n2026-03-03,payment to the station for the parking,-1.00`;
+    expect((await rowsIn(file))[0]).toContain(text);
+  });
+
   it('finds the encoding when the first accent comes late', async () => {
     const text = `Date,Description,Amount\n${'2026-03-02,FERNLEAF GROCER,-1.00\n'.repeat(2000)}2026-03-03,CAFÉ MÖWE,-4.35\n`;
     for (const bytes of [fileOf(text), iconv.encode(text, 'windows-1252')]) {
