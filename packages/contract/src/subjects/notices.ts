@@ -37,6 +37,7 @@ const notice = z.object({
     'badge',
   ]),
   targetId: z.string().nullable(),
+  premium: z.boolean(),
 });
 
 export type NoticeRecord = z.infer<typeof notice>;

@@ -20,7 +20,7 @@ export async function deliverNotices(): Promise<void> {
     notifier.cancelQueued(),
     ...notices
       .sort(byPriority)
-      .map(({ deliverAt, ...note }) =>
+      .map(({ deliverAt, premium, ...note }) =>
         notifier.schedule(
           note,
           new Date(Date.parse(deliverAt) - state.clockOffset),

@@ -1,7 +1,7 @@
 import type { BodyOf, NoticeRecord } from '@finance-habit/contract';
 import type { QuietHours } from '@finance-habit/core/notices';
 
-export type Note = Omit<NoticeRecord, 'deliverAt'>;
+export type Note = Omit<NoticeRecord, 'deliverAt' | 'premium'>;
 export type Permission = 'granted' | 'denied' | 'undetermined';
 
 /** A note reaches the app when it shows while the app is open, and again when it is tapped. */

@@ -19,7 +19,10 @@ export type NoticeFacts =
   | { about: 'weekly' }
   | { about: 'badge'; code: string };
 
-export interface StoredNotice extends Omit<NoticeRecord, 'title' | 'body'> {
+export interface StoredNotice extends Omit<
+  NoticeRecord,
+  'title' | 'body' | 'premium'
+> {
   facts: NoticeFacts;
   /** The member's day at `deliverAt`. */
   day: Day;

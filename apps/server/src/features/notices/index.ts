@@ -39,6 +39,7 @@ export const noticesFeature: Feature<typeof noticesApi> = {
     notices: synced(notices, (notice, wording) => ({
       ...notice,
       ...wording.texts.notices.notice(notice.facts, wording),
+      premium: notice.type === 'bill',
     })),
   },
   views: { noticePrefs: synced(noticePrefs) },

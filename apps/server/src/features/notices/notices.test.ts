@@ -129,6 +129,11 @@ describe('notices', () => {
         deliverAt: '2026-06-18T07:00:00.000Z',
       },
     ]);
+    await trialUntil('2026-06-19T10:00:00.000Z');
+    standIn.setNow('2026-06-19T09:00:00Z');
+    expect(await notices('bill')).toHaveLength(1);
+    standIn.setNow('2026-06-19T10:00:00Z');
+    expect(await notices('bill')).toEqual([]);
   });
 
   it('warns of a month running high once', async () => {

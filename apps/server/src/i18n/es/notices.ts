@@ -36,7 +36,7 @@ export const notices: typeof en.notices = {
       case 'advice':
         return {
           title: facts.goalName ?? 'Una idea para una meta',
-          body: 'Hay un consejo nuevo basado en tus gastos.',
+          body: 'Hay una idea nueva basada en tus gastos.',
         };
       case 'reminder':
         return { title: facts.goalName, body: REMINDERS[facts.purpose] };

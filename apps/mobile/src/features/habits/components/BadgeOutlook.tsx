@@ -7,16 +7,18 @@ import {
 import type { ReactNode } from 'react';
 import { useText } from '@/i18n';
 import { Banner } from '@/shared/components';
-import { useCurrency, useReport } from '@/store';
+import { useCurrency, useReport, useView } from '@/store';
 
 /** Says before saving whether the rule asks enough to earn the longer streak badges. */
 export function BadgeOutlook({ draft }: { draft: HabitDraft }): ReactNode {
   const { outlook } = useText().habits;
   const currency = useCurrency();
   const { name, ...query } = draft;
-  const enabled = Object.keys(ruleProblems(query, currency)).length === 0;
+  const hasData = useView('month') !== null;
+  const enabled =
+    hasData && Object.keys(ruleProblems(query, currency)).length === 0;
   const { data } = useReport('GET /habits/trial', { query }, { enabled });
-  if (!data) return null;
+  if (!enabled || !data) return null;
   return (
     <Banner
       tone={data.qualifies ? 'green' : 'neutral'}

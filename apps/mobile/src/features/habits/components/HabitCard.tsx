@@ -114,7 +114,7 @@ export function HabitCard({ habit }: { habit: HabitRecord }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingBottom: SPACE.xs },
+  card: { gap: 12, paddingBottom: SPACE.xs },
   line: { minHeight: TOUCH_TARGET },
   label: { flex: 1 },
 });

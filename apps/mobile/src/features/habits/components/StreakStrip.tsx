@@ -56,20 +56,24 @@ export function StreakStrip(): ReactNode {
             <Row gap={12}>
               <IconTile {...lookOf(habit)} />
               <Stack grow gap={2}>
-                <AppText variant="subheading" numberOfLines={1}>
-                  {habit.name}
-                </AppText>
+                <Row spread>
+                  <Stack grow>
+                    <AppText variant="subheading" numberOfLines={2}>
+                      {habit.name}
+                    </AppText>
+                  </Stack>
+                  <Pill
+                    icon="flame"
+                    tone={habit.currentStreak > 0 ? 'orange' : 'neutral'}
+                    label={streak}
+                  />
+                </Row>
                 {habit.status === 'within' ? (
                   <PeriodDots recent={habit.recent} size={16} />
                 ) : (
                   <AppText variant="small">{status}</AppText>
                 )}
               </Stack>
-              <Pill
-                icon="flame"
-                tone={habit.currentStreak > 0 ? 'orange' : 'neutral'}
-                label={streak}
-              />
             </Row>
           </Tappable>
         );

@@ -11,6 +11,7 @@ import { ListRow, RowGroup } from '@/shared/components';
 import { useNavigator } from '@/shared/routes';
 
 function signed(points: number): string {
+  if (points === 0) return '0';
   return points < 0 ? `−${-points}` : `+${points}`;
 }
 

@@ -11,7 +11,7 @@ export function HabitScoreScreen(): ReactNode {
     <Screen>
       {score ? (
         <>
-          <Card tone="green">
+          <Card>
             <ScoreHeadline score={score} />
           </Card>
           <ScoreParts score={score} />
