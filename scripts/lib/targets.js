@@ -31,7 +31,12 @@ async function bundle(entryPoints, outdir, options = {}) {
     platform: 'node',
     format: 'esm',
     target: 'node20',
-    external: ['better-sqlite3', '@node-rs/argon2', 'pg-native'],
+    external: [
+      'better-sqlite3',
+      '@node-rs/argon2',
+      'pg-native',
+      'playwright-core',
+    ],
     plugins: [rawImports],
     logLevel: 'warning',
     banner: {
@@ -71,6 +76,10 @@ const TARGETS = {
     SERVER_SOURCES,
     () =>
       bundle({ standIn: 'apps/server/src/testing/index.ts' }, 'dist/testing'),
+  ],
+  bench: [
+    [...SERVER_SOURCES, 'bench', 'e2e'],
+    () => bundle(['bench/main.ts', 'bench/actual.ts'], 'dist/bench'),
   ],
   web: [[...SHARED_SOURCES, 'apps/mobile'], exportWeb],
 };

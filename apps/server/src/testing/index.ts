@@ -1,4 +1,5 @@
 export * from './client';
+export * from './coaching';
 export * from './commands';
 export * from './databases';
 export * from './faults';

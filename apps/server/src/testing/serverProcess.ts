@@ -33,10 +33,11 @@ export function environmentFor(
 export async function startServerProcess(
   env: NodeJS.ProcessEnv,
   flags: string[] = [],
+  command: string = CLI,
 ): Promise<ServerProcess> {
   const child = spawn(
     process.execPath,
-    [CLI, 'serve', '--port', '0', ...flags],
+    [command, 'serve', '--port', '0', ...flags],
     { env },
   );
   let output = '';
