@@ -1,4 +1,4 @@
-import type { Day } from '@finance-habit/core/calendar';
+import type { Day, DayRange } from '@finance-habit/core/calendar';
 import type { Category } from '@finance-habit/core/ledger';
 import {
   createNavigationContainerRef,
@@ -14,16 +14,23 @@ import type { Catalogue } from '@/i18n';
 
 export type TabName = 'Home' | 'Transactions' | 'Insights' | 'Settings';
 
+/** Without transfers and excluded rows. "counted" is the other three together. */
+export type CountedFlow = 'spending' | 'income' | 'refunds' | 'counted';
+
+/** With them, as a balance sees money move. */
+export type GrossFlow = 'in' | 'out' | 'any';
+
 /** Rows must match every part that is given. */
 export interface EvidenceFilter {
   from?: Day;
   to?: Day;
+  /** The row's day is in one of these. */
+  ranges?: readonly DayRange[];
   categories?: readonly Category[];
   merchantKey?: string;
   accountId?: string;
   currency?: string;
-  /** Only what counts as this, so without transfers and excluded rows. "counted" is all three. */
-  flow?: 'spending' | 'income' | 'refunds' | 'counted';
+  flow?: CountedFlow | GrossFlow;
   withoutIds?: readonly string[];
 }
 

@@ -1,6 +1,7 @@
 import type { TransactionRecord } from '@finance-habit/contract';
 import {
   addMonths,
+  coversDay,
   monthOf,
   monthRange,
   trailingDays,
@@ -16,7 +17,12 @@ import {
   type Category,
   type Transaction,
 } from '@finance-habit/core/ledger';
-import type { EvidenceFilter, EvidenceParams } from '@/shared/routes';
+import type {
+  CountedFlow,
+  EvidenceFilter,
+  EvidenceParams,
+  GrossFlow,
+} from '@/shared/routes';
 import { shownCategory } from '@/shared/transactions';
 import { ledgerRow } from './ledgerRows';
 
@@ -82,10 +88,23 @@ export function searchTest(
     (digits !== null && row.amount.replace('-', '').startsWith(digits));
 }
 
-const FLOW_TESTS: Record<
-  NonNullable<EvidenceFilter['flow']>,
+type FlowTests<Flow extends string> = Record<
+  Flow,
   (row: Transaction) => boolean
-> = {
+>;
+
+const GROSS_TESTS: FlowTests<GrossFlow> = {
+  in: (row) => row.amount < 0,
+  out: (row) => row.amount > 0,
+  any: () => true,
+};
+
+export function isGross({ flow }: EvidenceFilter): boolean {
+  return !!flow && flow in GROSS_TESTS;
+}
+
+const FLOW_TESTS: FlowTests<CountedFlow | GrossFlow> = {
+  ...GROSS_TESTS,
   spending: isSpending,
   income: isIncome,
   refunds: isRefund,
@@ -99,6 +118,7 @@ function filterTest(filter: EvidenceFilter): RowTest {
   return (row) =>
     (!from || row.date >= from) &&
     (!to || row.date <= to) &&
+    (!filter.ranges || coversDay(filter.ranges, row.date)) &&
     (!categories || categories.includes(shownCategory(row))) &&
     (merchantKey === undefined || row.merchantKey === merchantKey) &&
     (!accountId || row.accountId === accountId) &&

@@ -1,9 +1,9 @@
 import type { TransactionRecord } from '@finance-habit/contract';
+import { grossOf } from '@finance-habit/core/cashflow';
 import {
   flowsOf,
   groupBy,
   isSpending,
-  type Flows,
   type Transaction,
 } from '@finance-habit/core/ledger';
 import {
@@ -28,13 +28,24 @@ export function ledgerRow(record: TransactionRecord): Transaction {
   return row;
 }
 
-export type Totals = Flows & { currency: string };
+export interface Total {
+  name: 'spend' | 'income' | 'refunds' | 'moneyIn' | 'moneyOut';
+  amount: Money;
+  currency: string;
+}
 
-/** One for each currency, since they are never added together. */
-export function totalsOf(records: readonly TransactionRecord[]): Totals[] {
-  return [...groupBy(records.map(ledgerRow), (row) => row.currency)].map(
-    ([currency, rows]) => ({ currency, ...flowsOf(rows) }),
-  );
+/** The totals that aren't zero, for each currency apart. Gross ones also count transfers and excluded rows. */
+export function totalsOf(
+  records: readonly TransactionRecord[],
+  isGross: boolean,
+): Total[] {
+  const currencies = groupBy(records.map(ledgerRow), (row) => row.currency);
+  return [...currencies].flatMap(([currency, rows]) => {
+    const { spend, income, refunds } = flowsOf(rows);
+    return Object.entries(isGross ? grossOf(rows) : { spend, income, refunds })
+      .filter(([, amount]) => amount !== 0)
+      .map(([name, amount]) => ({ name, amount, currency }) as Total);
+  });
 }
 
 export interface UnsortedMerchant {

@@ -4,7 +4,13 @@ export const transactions = {
     count === 1 ? '1 transaction' : `${shown} transactions`,
   loadingOlder: 'loading older ones',
   missing: (month: string) => `${month} and earlier need a connection`,
-  totals: { spend: 'Spent', income: 'Income', refunds: 'Refunds' },
+  totals: {
+    spend: 'Spent',
+    income: 'Income',
+    refunds: 'Refunds',
+    moneyIn: 'Money in',
+    moneyOut: 'Money out',
+  },
   filters: {
     periods: {
       all: 'All time',

@@ -6,7 +6,13 @@ export const transactions: typeof source = {
     count === 1 ? '1 movimiento' : `${shown} movimientos`,
   loadingOlder: 'cargando los anteriores',
   missing: (month) => `los de ${month} y anteriores necesitan conexión`,
-  totals: { spend: 'Gastos', income: 'Ingresos', refunds: 'Reembolsos' },
+  totals: {
+    spend: 'Gastos',
+    income: 'Ingresos',
+    refunds: 'Reembolsos',
+    moneyIn: 'Entradas',
+    moneyOut: 'Salidas',
+  },
   filters: {
     periods: {
       all: 'Todo',

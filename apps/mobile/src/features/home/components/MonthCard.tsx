@@ -13,11 +13,9 @@ import {
   SectionTitle,
   Tappable,
 } from '@/shared/components';
-import { useNavigator, type EvidenceFilter } from '@/shared/routes';
+import { useNavigator, type CountedFlow } from '@/shared/routes';
 import { useToday } from '@/store';
 import type { Look } from '@/theme';
-
-type Flow = NonNullable<EvidenceFilter['flow']>;
 
 interface FigureProps {
   label: string;
@@ -78,7 +76,11 @@ export function MonthCard({ summary }: { summary: MonthSummary }): ReactNode {
   const month = format.month(summary.month);
   const isCurrent = useToday() === asOf;
 
-  function figure(flow: Flow, amount: string, code = currency): FigureProps {
+  function figure(
+    flow: CountedFlow,
+    amount: string,
+    code = currency,
+  ): FigureProps {
     const label = code === currency ? text[flow] : text.spentIn(code);
     const filter = { ...monthToDate(asOf), currency: code, flow };
     return {

@@ -2,7 +2,7 @@ import type { TransactionRecord } from '@finance-habit/contract';
 import { addDays, type Day } from '@finance-habit/core/calendar';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { useFormat, useText } from '@/i18n';
 import { AppText, TransactionRow, usePullToSync } from '@/shared/components';
 import { useToday } from '@/store';
@@ -84,7 +84,8 @@ export function DayList({ rows, header, topKey }: DayListProps): ReactNode {
       ListHeaderComponent={header}
       // Rows that arrive at the top should be seen, not scrolled past.
       maintainVisibleContentPosition={{ disabled: true }}
-      keyboardDismissMode="on-drag"
+      // Not `keyboardDismissMode`, which on the web also takes the focus when a search returns to the top.
+      onScrollBeginDrag={Keyboard.dismiss}
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
       contentContainerStyle={styles.content}

@@ -5,8 +5,6 @@ import { AppText, Card, Row, Stack } from '@/shared/components';
 import { useStore } from '@/store';
 import { totalsOf } from '../ledgerRows';
 
-const FLOWS = ['spend', 'income', 'refunds'] as const;
-
 interface RowsProps {
   rows: readonly TransactionRecord[];
 }
@@ -28,25 +26,24 @@ export function RowCount({ rows }: RowsProps): ReactNode {
   );
 }
 
-/** What the listed rows add up to, counted as everywhere else. */
-export function RowTotals({ rows }: RowsProps): ReactNode {
+/** What the listed rows add up to, counted as the figure that opened them was. */
+export function RowTotals({
+  rows,
+  gross = false,
+}: RowsProps & { gross?: boolean }): ReactNode {
   const { totals } = useText().transactions;
   const format = useFormat();
-  const figures = totalsOf(rows).flatMap(({ currency, ...flows }) =>
-    FLOWS.filter((flow) => flows[flow] !== 0).map((flow) => ({
-      key: flow + currency,
-      label: totals[flow],
-      amount: format.money(flows[flow], { currency }),
-    })),
-  );
+  const figures = totalsOf(rows, gross);
   return (
     <Card>
       {figures.length > 0 && (
         <Row wrap gap={0} style={{ columnGap: 28, rowGap: 12 }}>
-          {figures.map(({ key, label, amount }) => (
-            <Stack key={key} gap={2} accessible>
-              <AppText variant="caption">{label}</AppText>
-              <AppText variant="figure">{amount}</AppText>
+          {figures.map(({ name, amount, currency }) => (
+            <Stack key={name + currency} gap={2} accessible>
+              <AppText variant="caption">{totals[name]}</AppText>
+              <AppText variant="figure">
+                {format.money(amount, { currency })}
+              </AppText>
             </Stack>
           ))}
         </Row>

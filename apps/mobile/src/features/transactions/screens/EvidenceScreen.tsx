@@ -11,7 +11,7 @@ import type { ScreenProps } from '@/shared/routes';
 import { useList, useStore } from '@/store';
 import { DayList } from '../components/DayList';
 import { RowTotals } from '../components/RowTotals';
-import { evidenceTest } from '../filters';
+import { evidenceTest, isGross } from '../filters';
 
 /** The transactions behind a figure. */
 export function EvidenceScreen({
@@ -23,7 +23,8 @@ export function EvidenceScreen({
   const rows = useList('transactions').filter(evidenceTest(params));
   const isLoading = useStore((state) => state.isLoadingRows);
   const isPartial = useStore((state) => state.missingThrough !== null);
-  const { from, to } = 'filter' in params ? params.filter : {};
+  const filter = 'filter' in params ? params.filter : {};
+  const { from, to } = filter;
 
   if (rows.length === 0) {
     const { title, gone, offline } = transactions.noEvidence;
@@ -54,7 +55,7 @@ export function EvidenceScreen({
             {!!from && !!to && (
               <AppText variant="caption">{format.range({ from, to })}</AppText>
             )}
-            <RowTotals rows={rows} />
+            <RowTotals rows={rows} gross={isGross(filter)} />
           </Stack>
         }
       />

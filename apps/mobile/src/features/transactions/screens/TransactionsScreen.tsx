@@ -27,11 +27,11 @@ import {
 
 export function TransactionsScreen(): ReactNode {
   const { transactions } = useText();
-  const rows = useList('transactions');
   const isLoaded = useIsLoaded();
   const [search, setSearch] = useState('');
   const [filters, setFilters] = useState(NO_FILTERS);
-  // Typing stays instant while the list catches up.
+  // Typing and editing stay instant while the list catches up.
+  const rows = useDeferredValue(useList('transactions'));
   const settledSearch = useDeferredValue(search);
 
   if (rows.length === 0) {
