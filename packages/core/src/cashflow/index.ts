@@ -1,1 +1,3 @@
 export * from './gross';
+export * from './upcoming';
+export * from './weeks';

@@ -1,0 +1,4 @@
+export * from './baseline';
+export * from './change';
+export * from './goalPreview';
+export * from './preview';
