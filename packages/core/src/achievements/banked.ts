@@ -1,17 +1,24 @@
-import { daysBetween } from '../calendar';
+import { daysBetween, type Day, type DayRange } from '../calendar';
 import type { Ledger, LedgerRow } from '../intake';
 import { settle } from '../intake/settle';
-import { isIncome, type Transaction } from '../ledger';
+import { isIncome, within, type Transaction } from '../ledger';
 import type { Hold } from './badge';
 
 /** Money that comes back this soon after a transfer of the same amount has only gone round. */
 const CIRCLE_DAYS = 45;
 
+/** One row on which the member's ledger and the bank's disagree. */
+export interface Difference {
+  date: Day;
+  edited: Transaction;
+  banked: Transaction;
+  cause: Extract<Hold, 'edits' | 'pending' | 'circle'>;
+}
+
 export interface Banked {
-  /** In the same places as the member's rows. One that did not change keeps its identity. */
-  rows: Transaction[];
-  /** What sets some of the member's rows apart from these, given that something does. */
-  differenceIn: (rows: readonly Transaction[]) => Hold;
+  /** Oldest first. */
+  differences: Difference[];
+  rowsIn: (range: DayRange) => Transaction[];
 }
 
 /**
@@ -22,8 +29,7 @@ export function asBanked(rows: readonly Transaction[], ledger: Ledger): Banked {
   const unedited = withoutEdits(ledger);
   const sentAway = new Map<number, Transaction>();
 
-  function bank(edited: Transaction): Transaction {
-    const row = (unedited.size > 0 && unedited.get(edited)) || edited;
+  function bank(row: Transaction): Transaction {
     if (row.amount > 0) {
       if (isUnmatchedTransfer(row)) sentAway.set(row.amount, row);
       return row.pending ? { ...row, pending: false } : row;
@@ -36,13 +42,38 @@ export function asBanked(rows: readonly Transaction[], ledger: Ledger): Banked {
     return { ...row, isTransfer: true, trait: sent.trait };
   }
 
+  const differences: Difference[] = [];
+  for (const edited of rows) {
+    const plain = isEdited(edited, ledger) && unedited.get(edited);
+    const banked = bank(plain || edited);
+    if (banked === edited) continue;
+    const unaided = edited.pending ? 'pending' : 'circle';
+    const cause = plain ? 'edits' : unaided;
+    differences.push({ date: edited.date, edited, banked, cause });
+  }
   return {
-    rows: rows.map(bank),
-    differenceIn(some) {
-      if (some.some((row) => unedited.has(row))) return 'edits';
-      return some.some((row) => row.pending) ? 'pending' : 'circle';
-    },
+    differences,
+    rowsIn: (range) =>
+      withBankedRows(within(rows, range), within(differences, range)),
   };
+}
+
+function withBankedRows(
+  rows: Transaction[],
+  differences: readonly Difference[],
+): Transaction[] {
+  if (differences.length === 0) return rows;
+  const banked = new Map(differences.map((one) => [one.edited, one.banked]));
+  return rows.map((row) => banked.get(row) ?? row);
+}
+
+function isEdited(row: Transaction, { merchantRules }: Ledger): boolean {
+  return (
+    row.excluded ||
+    row.userCategory !== null ||
+    row.userTransfer !== null ||
+    (merchantRules.size > 0 && merchantRules.has(row.merchantKey))
+  );
 }
 
 export function isUnmatchedTransfer(row: Transaction): boolean {
@@ -51,17 +82,13 @@ export function isUnmatchedTransfer(row: Transaction): boolean {
 
 /** From each edited row to what intake makes of it unaided. A transfer whose other leg is linked needs no doubt. */
 function withoutEdits(ledger: Ledger): Map<Transaction, Transaction> {
-  const { accounts, merchantRules } = ledger;
-  const isEdited = (row: LedgerRow): boolean =>
-    row.excluded ||
-    row.userCategory !== null ||
-    row.userTransfer !== null ||
-    (merchantRules.size > 0 && merchantRules.has(row.merchantKey));
+  const { accounts } = ledger;
   const edited = ledger.rows.filter(
-    (row) => isEdited(row) && !(row.isTransfer && row.transferPairId),
+    (row) => isEdited(row, ledger) && !(row.isTransfer && row.transferPairId),
   );
   if (edited.length === 0) return new Map();
-  const refunded = refundedAmounts(ledger.rows);
+  const hasExclusions = edited.some((row) => row.excluded);
+  const refunded = refundedAmounts(hasExclusions ? ledger.rows : []);
   const plain = edited.map((row) => ({
     ...row,
     excluded:

@@ -1,16 +1,14 @@
-import {
-  dayNumber,
-  earlierDay,
-  lengthOf,
-  type Day,
-  type DayRange,
-} from '../calendar';
+import { dayNumber, earlierDay, type Day } from '../calendar';
 import type { Account, History } from '../ledger';
-import { isUnmatchedTransfer } from './banked';
+import { yardstickFor, type MonthSummary } from './months';
+import { spanOf } from './outcome';
+import { addAt, type Tally } from './tally';
 
 /** One value for each day from `start`, in minor units. NaN where a balance is unknown. */
 export interface DailyBalances {
   start: Day;
+  /** The usual month. Zero while there is none. */
+  usual: Float64Array;
   /** Current and savings accounts together. */
   cash: Float64Array;
   cardDebt: Float64Array;
@@ -21,78 +19,84 @@ export interface DailyBalances {
   paidFromElsewhere: Float64Array;
 }
 
-/** `accounts` are the current accounts, savings and cards. */
+/** `accounts` are the current accounts, savings and cards. `months` run without a break to the one that holds `asOf`. */
 export function dailyBalances(
   history: History,
   accounts: readonly Account[],
-  range: DayRange,
+  months: readonly MonthSummary[],
+  asOf: Day,
 ): DailyBalances {
-  const first = dayNumber(range.from);
-  const series = (): Float64Array => new Float64Array(lengthOf(range));
-  const sums = {
-    cash: series(),
-    cardDebt: series(),
-    overdrafts: series(),
-    borrowed: series(),
-    paidFromElsewhere: series(),
-  };
-  const outflows = new Map(accounts.map(({ id }) => [id, series()]));
-  for (const row of history.transactions) {
-    const own = outflows.get(row.accountId);
-    if (!own || row.pending) continue;
-    const day = dayNumber(row.date) - first;
-    add(own, day, row.amount);
-    if (row.trait === 'loan' && row.amount < 0) {
-      add(sums.borrowed, day, -row.amount);
-    } else if (row.trait === 'cardPayment' && isUnmatchedTransfer(row)) {
-      add(sums.paidFromElsewhere, day, -row.amount);
-    }
-  }
-  accumulate(sums.borrowed);
-  accumulate(sums.paidFromElsewhere);
+  const start = spanOf(months).from;
+  const indexOf = (day: Day): number => dayNumber(day) - dayNumber(start);
+  const series = (): Float64Array => new Float64Array(indexOf(asOf) + 1);
+  const firstDays = months.map(({ range }) => indexOf(range.from));
 
-  for (const account of accounts) {
-    const flows = outflows.get(account.id) as Float64Array;
-    const balances = series();
-    let end = 0;
-    account.coverage.forEach((covered, index) => {
-      const to = earlierDay(covered.to, range.to);
-      const start = dayNumber(covered.from) - first;
-      if (index > 0) balances.fill(NaN, end + 1, start);
-      end = dayNumber(to) - first;
-      let balance: number = history.balanceOn(account, to) ?? NaN;
-      for (let day = end; day >= start; day--) {
-        balances[day] = balance;
-        balance += flows[day] as number;
-      }
+  function joined(
+    part: (tally: Tally) => Float64Array | undefined,
+  ): Float64Array {
+    const values = series();
+    months.forEach(({ tally }, index) => {
+      const first = firstDays[index] as number;
+      const days = part(tally)?.subarray(0, values.length - first);
+      if (days) values.set(days, first);
     });
+    return values;
+  }
+
+  function balancesOf(account: Account): Float64Array {
+    const outflows = joined((tally) => tally.outflows.get(account.id));
+    const balances = series();
+    let end = -1;
+    for (const covered of account.coverage) {
+      if (covered.from > asOf) break;
+      const to = earlierDay(covered.to, asOf);
+      const first = indexOf(covered.from);
+      if (end >= 0) balances.fill(NaN, end + 1, first);
+      end = indexOf(to);
+      let balance: number = history.balanceOn(account, to) ?? NaN;
+      for (let day = end; day >= first; day--) {
+        balances[day] = balance;
+        balance += outflows[day] as number;
+      }
+    }
+    if (end < 0) return balances;
     // Marking an account closed does not settle what was owed on it.
     const owed = Math.min(0, balances[end] || 0);
-    balances.fill(account.closed ? owed : NaN, end + 1);
-    balances.forEach((balance, day) => count(sums, account, day, balance));
+    return balances.fill(account.closed ? owed : NaN, end + 1);
   }
-  return { start: range.from, ...sums };
+
+  const [usual, cash, cardDebt, overdrafts] = [
+    series(),
+    series(),
+    series(),
+    series(),
+  ];
+  months.forEach((month, index) =>
+    usual.fill(yardstickFor(month), firstDays[index], firstDays[index + 1]),
+  );
+  for (const account of accounts) {
+    balancesOf(account).forEach((balance, day) => {
+      if (account.type === 'credit') return addAt(cardDebt, day, -balance);
+      // Unknown savings can only make the total too low, so they need not hold a badge back.
+      const held = account.type === 'savings' ? balance || 0 : balance;
+      addAt(cash, day, held);
+      addAt(overdrafts, day, Math.max(0, -held));
+    });
+  }
+  return {
+    start,
+    usual,
+    cash,
+    cardDebt,
+    overdrafts,
+    borrowed: accumulated(joined((tally) => tally.borrowed)),
+    paidFromElsewhere: accumulated(joined((tally) => tally.paidFromElsewhere)),
+  };
 }
 
-function count(
-  sums: Omit<DailyBalances, 'start'>,
-  { type }: Account,
-  day: number,
-  balance: number,
-): void {
-  if (type === 'credit') return add(sums.cardDebt, day, -balance);
-  // Unknown savings can only make the total too low, so they need not hold a badge back.
-  const held = type === 'savings' ? balance || 0 : balance;
-  add(sums.cash, day, held);
-  add(sums.overdrafts, day, Math.max(0, -held));
-}
-
-function add(values: Float64Array, index: number, amount: number): void {
-  values[index] = (values[index] as number) + amount;
-}
-
-function accumulate(values: Float64Array): void {
+function accumulated(values: Float64Array): Float64Array {
   for (let index = 1; index < values.length; index++) {
-    add(values, index, values[index - 1] as number);
+    addAt(values, index, values[index - 1] as number);
   }
+  return values;
 }

@@ -3,7 +3,6 @@ import {
   covers,
   earlierDay,
   joinRanges,
-  lengthOf,
   monthOf,
   overlapOf,
   type Day,
@@ -14,15 +13,13 @@ import type { Goal } from '../goals';
 import type { Habit } from '../habits';
 import type { Commitment } from '../insights';
 import type { Ledger } from '../intake';
-import { buildHistory, within, type Account, type History } from '../ledger';
+import { buildHistory, type Account, type History } from '../ledger';
 import type { Hold } from './badge';
-import { spanOf } from './outcome';
 import { asBanked } from './banked';
 import { dailyBalances, type DailyBalances } from './dailyBalances';
 import {
   SETTLING_DAYS,
   summariseMonths,
-  yardstickFor,
   type MonthSources,
   type MonthSummary,
 } from './months';
@@ -36,7 +33,8 @@ export interface BadgeInputs {
   goals: readonly Goal[];
   habits: readonly Habit[];
   commitments: readonly Commitment[];
-  snapshotsIn: (range: DayRange) => readonly Snapshot[];
+  /** Oldest first. */
+  snapshots: readonly Snapshot[];
   seenAccounts: readonly SeenAccount[];
 }
 
@@ -44,6 +42,8 @@ export interface BadgeInputs {
 export interface Facts extends BadgeInputs, MonthSources {
   /** The decided months, oldest first, with none skipped. */
   months: readonly MonthSummary[];
+  /** With those that are not decided yet. */
+  allMonths: readonly MonthSummary[];
   /** The month that is decided next. */
   open: MonthSummary;
   monthHolding: (day: Day) => MonthSummary | undefined;
@@ -53,8 +53,6 @@ export interface Facts extends BadgeInputs, MonthSources {
   flawIn: (range: DayRange, settlingDays?: number) => Hold | null;
   bankedHistory: (range: DayRange) => History;
   balances: DailyBalances;
-  /** The usual month on each day from `balances.start`. Zero while there is none. */
-  usualByDay: Float64Array;
 }
 
 export function factsOf(inputs: BadgeInputs): Facts {
@@ -78,6 +76,7 @@ export function factsOf(inputs: BadgeInputs): Facts {
     ...inputs,
     ...sources,
     months,
+    allMonths: all,
     open: all[months.length] as MonthSummary,
     monthHolding: (day) => byMonth.get(monthOf(day)),
     settledThrough: addDays(sources.asOf, -SETTLING_DAYS),
@@ -87,27 +86,14 @@ export function factsOf(inputs: BadgeInputs): Facts {
       const to = addDays(range.to, settlingDays);
       return covers(covered, { from: range.from, to }) ? null : 'uncovered';
     },
-    balances: dailyBalances(history, cashAndCards(inputs), {
-      from: (all[0] as MonthSummary).range.from,
-      to: sources.asOf,
-    }),
-    usualByDay: usualByDay(all),
+    balances: dailyBalances(history, cashAndCards(inputs), all, sources.asOf),
     bankedHistory: (range) =>
       buildHistory(
         history.accounts,
-        within(sources.banked.rows, range),
+        sources.banked.rowsIn(range),
         history.currency,
       ),
   };
-}
-
-function usualByDay(months: readonly MonthSummary[]): Float64Array {
-  const usual = new Float64Array(lengthOf(spanOf(months)));
-  let day = 0;
-  for (const month of months) {
-    usual.fill(yardstickFor(month), day, (day += lengthOf(month.range)));
-  }
-  return usual;
 }
 
 // Calling a card "other" does not hide what is owed on it.

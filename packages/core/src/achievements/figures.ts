@@ -6,7 +6,7 @@ import {
   type Category,
   type Transaction,
 } from '../ledger';
-import { isUnmatchedTransfer } from './banked';
+import { isUnmatchedTransfer, type Difference } from './banked';
 
 /** Sums of posted rows, in minor units. */
 export interface Figures {
@@ -38,30 +38,44 @@ export function figuresOf(
     cashGain: 0,
     byCategory: {},
   };
-  for (const row of rows) {
-    if (row.pending) continue;
-    if (!row.isTransfer) sums.activity++;
-    sums.saved += savedBy(row, savingsIds);
-    if (changesCash(row)) sums.cashGain -= row.amount;
-    if (isSpending(row)) addSpending(sums, row);
-    else if (isIncome(row)) sums.income -= row.amount;
+  for (const row of rows) add(sums, row, 1, savingsIds);
+  return sums;
+}
+
+/** `figures` with the member's version of each differing row swapped for the bank's. */
+export function bankedFigures(
+  figures: Figures,
+  differences: readonly Difference[],
+  savingsIds: ReadonlySet<string>,
+): Figures {
+  const sums = { ...figures, byCategory: { ...figures.byCategory } };
+  for (const { edited, banked } of differences) {
+    add(sums, edited, -1, savingsIds);
+    add(sums, banked, 1, savingsIds);
   }
   return sums;
 }
 
-function addSpending(sums: Figures, row: Transaction): void {
+function add(
+  sums: Figures,
+  row: Transaction,
+  sign: 1 | -1,
+  savingsIds: ReadonlySet<string>,
+): void {
+  if (row.pending) return;
+  const amount = sign * row.amount;
+  if (!row.isTransfer) sums.activity += sign;
+  sums.saved += sign * savedBy(row, savingsIds);
+  if (changesCash(row)) sums.cashGain -= amount;
+  if (isIncome(row)) sums.income -= amount;
+  if (!isSpending(row)) return;
   const category = categoryOf(row);
-  sums.spend += row.amount;
-  sums.byCategory[category] = (sums.byCategory[category] ?? 0) + row.amount;
-  if (isFlexible(row)) {
-    sums.flexible += row.amount;
-  } else if (
-    category === 'cash' ||
-    category === 'other' ||
-    row.trait === 'cardPayment'
-  ) {
-    sums.untraced += row.amount;
-  }
+  sums.spend += amount;
+  sums.byCategory[category] = (sums.byCategory[category] ?? 0) + amount;
+  const isUntraced =
+    category === 'cash' || category === 'other' || row.trait === 'cardPayment';
+  if (isFlexible(row)) sums.flexible += amount;
+  else if (isUntraced) sums.untraced += amount;
 }
 
 function isUnlinkedSaving(row: Transaction): boolean {

@@ -11,11 +11,12 @@ import {
   type Month,
 } from '../calendar';
 import { AVERAGED_MONTHS } from '../compass';
-import { coveredFrom, within, type History, type Transaction } from '../ledger';
+import { coveredFrom, within, type History } from '../ledger';
 import { mean } from '../money';
 import type { Hold } from './badge';
-import type { Banked } from './banked';
-import { figuresOf, type Figures } from './figures';
+import type { Banked, Difference } from './banked';
+import { bankedFigures, type Figures } from './figures';
+import { tallyOf, type Tally } from './tally';
 
 /** Late rows arrive for this long, so a period is judged only once these days are covered too. */
 export const SETTLING_DAYS = 3;
@@ -34,9 +35,8 @@ export interface MonthSummary extends Record<View, Figures> {
   isDecided: boolean;
   /** Why it can earn nothing. */
   flaw: Hold | null;
-  /** Why its two views differ, when they do. */
-  difference: Hold | null;
-  rows: readonly Transaction[];
+  differences: Difference[];
+  tally: Tally;
   /** Its days that every spending account covers. */
   covered: DayRange[];
   spendingIds: string[];
@@ -81,10 +81,8 @@ function summarise(month: Month, sources: MonthSources): MonthSummary {
   const judged = { from: range.from, to: earlierDay(decidedOn, asOf) };
   const soFar = { from: range.from, to: earlierDay(range.to, asOf) };
   const known = history.on(judged.to);
-  const rows = within(history.transactions, soFar);
-  const banked = within(sources.banked.rows, soFar);
-  const edited = figuresOf(rows, savingsIds);
-  const isUntouched = rows.every((row, index) => row === banked[index]);
+  const tally = tallyOf(within(history.transactions, soFar), savingsIds);
+  const differences = within(sources.banked.differences, soFar);
   const gap = covers(known.covered, judged) ? null : 'uncovered';
   return {
     month,
@@ -92,18 +90,18 @@ function summarise(month: Month, sources: MonthSources): MonthSummary {
     decidedOn,
     isDecided: decidedOn <= asOf,
     flaw: overlapOf(hidden, [range]).length > 0 ? 'accountRemoved' : gap,
-    difference: isUntouched ? null : sources.banked.differenceIn(rows),
-    rows,
+    differences,
+    tally,
     covered: overlapOf(known.covered, [range]),
     spendingIds: known.activeAccounts
       .filter(({ coverage }) => overlapOf(coverage, [range]).length > 0)
       .map(({ id }) => id),
-    wholeIds: known.accounts
+    wholeIds: history.accounts
       .filter(({ coverage }) => covers(coverage, soFar))
       .map(({ id }) => id),
     baseline: [],
-    edited,
-    banked: isUntouched ? edited : figuresOf(banked, savingsIds),
+    edited: tally.figures,
+    banked: bankedFigures(tally.figures, differences, savingsIds),
   };
 }
 

@@ -1,28 +1,30 @@
 import { badgeOf } from './badge';
 import type { BadgeProgress } from './review';
 
-export const NEAREST_COUNT = 3;
-
+const NEAREST_COUNT = 3;
 /** Later than any real decision. */
 const UNDECIDED = '9999';
+/** Anyone can earn the first streak in a week, so it is near even before a habit is started. */
+const HEAD_START: Record<string, number> = { streak_7: 0.3 };
+
+// A badge that is held back is further off than its figures suggest.
+function reachOf({ code, share, hold }: BadgeProgress): number {
+  const reach = Math.max(share, HEAD_START[code] ?? 0);
+  return hold && hold.kind !== 'stale' ? reach / 2 : reach;
+}
 
 /** The codes of the badges most within reach: each family's lowest locked tier, furthest along first. */
 export function nearestBadges(progress: readonly BadgeProgress[]): string[] {
-  const familyAt = (index: number): string | undefined => {
-    const code = progress[index]?.code;
-    return code && badgeOf(code).family;
-  };
-  // A badge that is held back is further off than its figures suggest.
-  const reach = ({ share, hold }: BadgeProgress): number =>
-    hold && hold.kind !== 'stale' ? share / 2 : share;
+  const families = progress.map(({ code }) => badgeOf(code).family);
   return progress
     .filter(
       ({ applies }, index) =>
-        applies && familyAt(index) !== familyAt(index - 1),
+        applies && families[index] !== families[index - 1],
     )
     .sort(
       (a, b) =>
-        reach(b) - reach(a) ||
+        reachOf(b) - reachOf(a) ||
+        badgeOf(a.code).level - badgeOf(b.code).level ||
         (a.decidedOn ?? UNDECIDED).localeCompare(b.decidedOn ?? UNDECIDED),
     )
     .slice(0, NEAREST_COUNT)

@@ -24,8 +24,10 @@ export function outcomeOf(
   if (!meets('edited')) return 'missed';
   if (meets('banked')) return 'met';
   const read = months.flatMap((month) => [month, ...month.baseline]);
-  const differences = read.flatMap((month) => month.difference ?? []);
-  return differences.includes('edits') ? 'edits' : (differences[0] ?? 'edits');
+  const causes = read.flatMap(({ differences }) =>
+    differences.map(({ cause }) => cause),
+  );
+  return causes.includes('edits') ? 'edits' : (causes[0] ?? 'edits');
 }
 
 export function holdOf(
@@ -37,7 +39,7 @@ export function holdOf(
 }
 
 export function rowsOf(months: readonly MonthSummary[]): Transaction[] {
-  return months.flatMap((month) => month.rows);
+  return months.flatMap((month) => month.tally.rows);
 }
 
 /** `months` must not be empty. */

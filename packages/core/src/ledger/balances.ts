@@ -1,7 +1,6 @@
 import { addDays, type Day } from '../calendar';
 import { money, type Money } from '../money';
 import type { Account } from './account';
-import { groupBy } from './rows';
 import { runningTotal, type RangeTotal } from './runningTotal';
 import type { Transaction } from './transaction';
 
@@ -13,17 +12,16 @@ export type BalanceOn = (account: Account, day: Day) => Money | null;
  * `rows` are sorted by date. Build it once: each answer then takes constant time.
  */
 export function balancesFrom(rows: readonly Transaction[]): BalanceOn {
-  const posted = rows.filter((row) => !row.pending);
   const outflows = new Map<string, RangeTotal>();
-  for (const [id, own] of groupBy(posted, (row) => row.accountId)) {
-    outflows.set(id, runningTotal(own));
-  }
   return (account, day) => {
-    const { currentBalance, balanceDate } = account;
+    const { id, currentBalance, balanceDate } = account;
     if (currentBalance === null || balanceDate === null) return null;
+    if (day === balanceDate) return currentBalance;
     if (!isReachable(account, balanceDate, day)) return null;
-    const outflow = outflows.get(account.id);
-    if (!outflow) return currentBalance;
+    const outflow =
+      outflows.get(id) ??
+      runningTotal(rows.filter((row) => row.accountId === id && !row.pending));
+    outflows.set(id, outflow);
     const undone = outflow({ from: addDays(day, 1), to: balanceDate });
     const since = outflow({ from: addDays(balanceDate, 1), to: day });
     return money(currentBalance + undone - since);
@@ -32,7 +30,6 @@ export function balancesFrom(rows: readonly Transaction[]): BalanceOn {
 
 // A balance stated during the day after coverage ends includes that day's rows so far, as the source does.
 function isReachable(account: Account, stated: Day, day: Day): boolean {
-  if (day === stated) return true;
   return account.coverage.some(({ from, to }) => {
     const opening = addDays(from, -1);
     const holdsStated = opening <= stated && stated <= addDays(to, 1);

@@ -30,6 +30,18 @@ export function fullName({ title, tierName }: BadgeRecord): string {
   return tierName ? `${title} · ${tierName}` : title;
 }
 
+/** The highest tier of each family, highest first. */
+export function highlightsOf(
+  badges: readonly AchievementRecord[],
+): AchievementRecord[] {
+  return [...badges]
+    .sort((a, b) => b.level - a.level)
+    .filter(
+      (badge, index, all) =>
+        all.findIndex(({ family }) => family === badge.family) === index,
+    );
+}
+
 export function useBadges(): Badges {
   const earned = useList('achievements');
   const { locked = [], nearest = [] } = useView('badgeProgress') ?? {};

@@ -12,6 +12,7 @@ export const achievements = {
   inapplicableNote:
     'Your accounts give no way to earn these now. They join the total if that changes.',
   locked: 'Locked',
+  along: (share: string) => `${share} there`,
   waiting: 'Waiting',
   whyWaiting: 'Why this is waiting',
   earnedOn: (day: string) => `Earned ${day}`,

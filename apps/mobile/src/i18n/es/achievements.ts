@@ -14,6 +14,7 @@ export const achievements: typeof source = {
   inapplicableNote:
     'Con tus cuentas no se pueden conseguir ahora. Se sumarán al total si eso cambia.',
   locked: 'Bloqueada',
+  along: (share) => `Vas al ${share}`,
   waiting: 'En espera',
   whyWaiting: 'Por qué está en espera',
   earnedOn: (day) => `Conseguida el ${day}`,

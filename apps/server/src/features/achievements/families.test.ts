@@ -322,7 +322,7 @@ describe('Debt down', () => {
       openings,
     );
     expect(await home.locked('debt_down_25')).toMatchObject({
-      status: '24% of the 25% needed',
+      status: '24% paid down',
       applies: true,
     });
   });

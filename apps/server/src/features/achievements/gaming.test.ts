@@ -206,7 +206,7 @@ describe('trivial goals and habits earn nothing', () => {
     });
     await home.reach('2025-05-20');
     expect(await home.locked('goal_getter_25')).toMatchObject({
-      status: '9% of the 25% needed',
+      status: '9% saved',
     });
   });
 

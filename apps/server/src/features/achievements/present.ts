@@ -14,8 +14,9 @@ import {
   type Step,
   type Values,
 } from '@finance-habit/core/achievements';
-import { ZERO } from '@finance-habit/core/money';
+import { money, wholeUnits, ZERO } from '@finance-habit/core/money';
 import type { StoredAchievement } from '../../db/collections/achievements';
+import type { Member } from '../../db/member';
 import type { Wording } from '../../i18n';
 import type { Worded } from '../../i18n/en/achievements';
 
@@ -29,6 +30,15 @@ const ACTIONS: Partial<Record<Step | Hold, LockedBadgeRecord['action']>> = {
   startHabit: 'habit',
   takeAdvice: 'insights',
 };
+
+/** Their amounts are rounded down and all others up, so that doing what a step says is always enough. */
+const LIMITS: readonly Step[] = [
+  'roomLeft',
+  'ahead',
+  'savedEnough',
+  'payDown',
+  'stayBelow',
+];
 
 function wordWith({
   money,
@@ -82,18 +92,33 @@ export function presentAchievement(
 export function presentProgress(
   progress: BadgeProgress[],
   wording: Wording,
+  { currency }: Member,
 ): BadgeProgressRecord {
   const { families, steps, holds } = wording.texts.achievements;
-  const word = wordWith({ ...wording, money: wording.roundedMoney });
+  const unit = wholeUnits(1, currency);
+  const wordRounded = (
+    round: (units: number) => number,
+  ): ((values: Values) => Worded) =>
+    wordWith({
+      ...wording,
+      money: (amount) =>
+        wording.roundedMoney(money(round(amount / unit) * unit)),
+    });
+  const [wordLimit, word] = [wordRounded(Math.floor), wordRounded(Math.ceil)];
   return {
     nearest: nearestBadges(progress),
     locked: progress.map(({ code, have, next, hold, ...rest }) => {
       const badge = badgeOf(code);
+      const isUnderWay = have > 0 || rest.decidedOn !== null;
       return {
         ...rest,
         ...describe(badge, wording),
-        status: families[badge.family].status?.(have, badge.tier) ?? null,
-        missing: steps[next.kind](word(next)),
+        status: isUnderWay
+          ? (families[badge.family].status?.(have, badge.tier) ?? null)
+          : null,
+        missing: steps[next.kind](
+          (LIMITS.includes(next.kind) ? wordLimit : word)(next),
+        ),
         waiting: hold && holds[hold.kind](word(hold)),
         action: (hold && ACTIONS[hold.kind]) ?? ACTIONS[next.kind] ?? null,
       };

@@ -25,10 +25,7 @@ const inMonths = {
   tierName: months,
   status: (have: number, tier: number) => `${have} of ${months(tier)}`,
 };
-const inPercent = {
-  tierName: (tier: number) => `${tier}%`,
-  status: (have: number, tier: number) => `${have}% of the ${tier}% needed`,
-};
+const percent = (tier: number): string => `${tier}%`;
 
 export const badgeFamilies: Record<Family, FamilyTexts> = {
   first_link: {
@@ -65,7 +62,8 @@ export const badgeFamilies: Record<Family, FamilyTexts> = {
     claim: (tier) => `Spent less than came in for ${fullMonths(tier)}.`,
   },
   keeper: {
-    ...inPercent,
+    tierName: percent,
+    status: (have) => `${have}% kept lately`,
     title: 'Keeper',
     rule: (tier) =>
       `Keep at least ${tier}% of your income over three full months in a row.`,
@@ -87,7 +85,8 @@ export const badgeFamilies: Record<Family, FamilyTexts> = {
     claim: (tier) => `Saved something for ${fullMonths(tier)}.`,
   },
   goal_getter: {
-    ...inPercent,
+    tierName: percent,
+    status: (have) => `${have}% saved`,
     title: 'Goal getter',
     rule: (tier) =>
       `Reach ${tier}% of a saving goal and hold it for 7 days. The goal must be 28 days old and at least a quarter of a usual month.`,
@@ -113,14 +112,16 @@ export const badgeFamilies: Record<Family, FamilyTexts> = {
     claim: (tier) => `Kept a money habit for ${tier} days in a row.`,
   },
   lighter_living: {
-    ...inPercent,
+    tierName: percent,
+    status: (have) => `${have}% less lately`,
     title: 'Lighter living',
     rule: (tier) =>
       `Spend at least ${tier}% less on flexible things, such as dining, shopping and groceries, over three full months than over the three before.`,
     claim: (tier) => `Cut everyday spending by ${tier}% for three months.`,
   },
   debt_down: {
-    ...inPercent,
+    tierName: percent,
+    status: (have) => `${have}% paid down`,
     title: 'Debt down',
     rule: (tier) =>
       `${tier === 100 ? 'Owe nothing on your cards' : `Keep card debt at least ${tier}% below the most you carried`} for 30 days, without borrowing elsewhere. You must have carried at least a quarter of a usual month for 30 days.`,

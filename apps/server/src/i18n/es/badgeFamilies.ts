@@ -16,10 +16,7 @@ const inMonths = {
   tierName: months,
   status: (have: number, tier: number) => `${decimal(have)} de ${months(tier)}`,
 };
-const inPercent = {
-  tierName: (tier: number) => `${tier} %`,
-  status: (have: number, tier: number) => `${have} % del ${tier} % necesario`,
-};
+const percent = (tier: number): string => `${tier} %`;
 
 export const badgeFamilies: typeof en.badgeFamilies = {
   first_link: {
@@ -59,7 +56,8 @@ export const badgeFamilies: typeof en.badgeFamilies = {
     claim: (tier) => `Menos gastos que ingresos durante ${fullMonths(tier)}.`,
   },
   keeper: {
-    ...inPercent,
+    tierName: percent,
+    status: (have) => `${have} % conservado`,
     title: 'Buena hucha',
     rule: (tier) =>
       `Conserva al menos el ${tier} % de tus ingresos durante tres meses completos seguidos.`,
@@ -82,7 +80,8 @@ export const badgeFamilies: typeof en.badgeFamilies = {
     claim: (tier) => `Algo ahorrado durante ${fullMonths(tier)}.`,
   },
   goal_getter: {
-    ...inPercent,
+    tierName: percent,
+    status: (have) => `${have} % ahorrado`,
     title: 'Hacia la meta',
     rule: (tier) =>
       `Alcanza el ${tier} % de una meta de ahorro y mantenlo 7 días. La meta debe tener 28 días y ser de al menos un cuarto de mes habitual.`,
@@ -110,7 +109,8 @@ export const badgeFamilies: typeof en.badgeFamilies = {
     claim: (tier) => `Un hábito de dinero mantenido ${tier} días seguidos.`,
   },
   lighter_living: {
-    ...inPercent,
+    tierName: percent,
+    status: (have) => `${have} % menos`,
     title: 'Vida ligera',
     rule: (tier) =>
       `Gasta al menos un ${tier} % menos en lo flexible, como restaurantes, compras y supermercado, en tres meses completos que en los tres anteriores.`,
@@ -118,7 +118,8 @@ export const badgeFamilies: typeof en.badgeFamilies = {
       `Un ${tier} % menos de gasto cotidiano durante tres meses.`,
   },
   debt_down: {
-    ...inPercent,
+    tierName: percent,
+    status: (have) => `${have} % saldado`,
     title: 'Menos deuda',
     rule: (tier) =>
       `${tier === 100 ? 'No debas nada en tus tarjetas' : `Mantén la deuda de tarjetas al menos un ${tier} % por debajo de la mayor que arrastraste`} durante 30 días, sin endeudarte por otro lado. Debes haber arrastrado al menos un cuarto de mes habitual durante 30 días.`,

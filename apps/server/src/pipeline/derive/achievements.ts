@@ -35,7 +35,7 @@ export function deriveAchievements(derivation: Derivation): void {
       goals: draft.all(goals),
       habits: draft.all(habits),
       commitments: draft.all(commitments),
-      snapshotsIn: (range) => storedSnapshots(draft, range),
+      snapshots: storedSnapshots(draft),
       seenAccounts: watch(draft, isSample, today),
     },
     owned,

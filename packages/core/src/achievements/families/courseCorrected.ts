@@ -1,12 +1,12 @@
 import { dayInMonth } from '../../calendar';
 import { DRIFTING_PERCENT, type Snapshot } from '../../compass';
-import { isSpending } from '../../ledger';
+import { isSpending, within } from '../../ledger';
 import { ZERO } from '../../money';
 import type { Judge } from '../badge';
 import type { Facts } from '../facts';
 import { endsOnTrack, onTrackNote, spentFigure } from '../monthEnd';
 import type { MonthSummary } from '../months';
-import { earningOver, holdOf, windowsOf } from '../outcome';
+import { earningOver, holdOf } from '../outcome';
 
 const FIRST_WARNING_DAY = 10;
 const WARNING_DAYS = 3;
@@ -15,11 +15,15 @@ function warns({ forecast, average }: Snapshot): boolean {
   return !!average && 100 * (forecast ?? 0) > DRIFTING_PERCENT * average;
 }
 
-export function courseCorrected({ months, open, snapshotsIn }: Facts): Judge {
+export function courseCorrected({ months, open, snapshots }: Facts): Judge {
   function warningIn({ month, range }: MonthSummary): Snapshot | undefined {
     const from = dayInMonth(month, FIRST_WARNING_DAY);
-    const days = snapshotsIn({ from, to: range.to });
-    return windowsOf(days, WARNING_DAYS).find((run) => run.every(warns))?.[0];
+    const days = within(snapshots, { from, to: range.to });
+    let run = 0;
+    const last = days.findIndex(
+      (day) => (run = warns(day) ? run + 1 : 0) === WARNING_DAYS,
+    );
+    return days[last + 1 - WARNING_DAYS];
   }
 
   return {

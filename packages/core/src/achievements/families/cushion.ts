@@ -12,13 +12,12 @@ const HELD_DAYS = 30;
 const LOAN_DAYS = 365;
 
 export function cushion(facts: Facts): Judge {
-  const { start, cash, cardDebt, borrowed } = facts.balances;
+  const { start, usual, cash, cardDebt, borrowed } = facts.balances;
   const own = cash.map((held, day) => {
     const loans = (borrowed[day] as number) - (borrowed[day - LOAN_DAYS] ?? 0);
     return held - (cardDebt[day] as number) - loans;
   });
   const lowest = lowestOver(own, HELD_DAYS);
-  const usual = facts.usualByDay;
 
   return {
     earning(tier) {

@@ -12,7 +12,7 @@ const HELD_DAYS = 30;
 const MIN_SHARE_OF_USUAL = 0.25;
 
 export function debtDown(facts: Facts): Judge {
-  const { history, balances, usualByDay } = facts;
+  const { history, balances } = facts;
   const cardIds = history.accounts
     .filter((account) => account.type === 'credit')
     .map((account) => account.id);
@@ -25,7 +25,7 @@ export function debtDown(facts: Facts): Judge {
   const at = (values: Float64Array, day: number): number => values[day] ?? NaN;
   let peak = -1;
   const peaks = carried.map((debt, day) => {
-    const usual = at(usualByDay, day);
+    const usual = at(balances.usual, day);
     const isLarge = usual > 0 && debt >= MIN_SHARE_OF_USUAL * usual;
     if (isLarge && (peak < 0 || debt > at(carried, peak))) peak = day;
     return peak;

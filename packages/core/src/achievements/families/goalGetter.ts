@@ -17,7 +17,7 @@ import {
   type Goal,
   type GoalDay,
 } from '../../goals';
-import { runningTotal, within } from '../../ledger';
+import { runningTotal } from '../../ledger';
 import { money } from '../../money';
 import type { Judge } from '../badge';
 import { lowestOver } from '../dailySeries';
@@ -42,9 +42,7 @@ function likeDay(day: Day, start: Day): Day {
 function goalJudge(facts: Facts, goal: Goal, days: readonly GoalDay[]): Judge {
   const { startDate, highestTarget, name, method } = goal;
   const life = { from: shiftMonths(startDate, -1), to: facts.asOf };
-  const outflow = runningTotal(
-    within(facts.banked.rows, life).filter(changesCash),
-  );
+  const outflow = runningTotal(facts.banked.rowsIn(life).filter(changesCash));
   // Money that was only moved into savings is no progress, so it is capped by what the member gained.
   const gained = days.map(({ date, amount }) =>
     Math.min(

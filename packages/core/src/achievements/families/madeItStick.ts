@@ -46,7 +46,7 @@ function adviceJudge(
     const block = blockOf(followUp);
     const flaw = facts.flawIn(block);
     if (flaw) return flaw;
-    const banked = within(facts.banked.rows, block);
+    const banked = facts.banked.rowsIn(block);
     if (banked.filter(isSpending).length < MIN_PURCHASES) return 'quiet';
     if (total(ownIn(banked, block)) > amount) return 'edits';
     return amount + elsewhere <= expected ? 'met' : 'spendingMoved';

@@ -26,6 +26,10 @@ function habitJudge(facts: Facts, habit: Habit): Judge {
   const { history, banked, today } = facts;
   const length = DAYS_IN_PERIOD[habit.period];
   const periods = replayHabit(habit, history, today);
+  const rows = banked.rowsIn({
+    from: addDays(habit.since, -DAYS_IN_WEEK),
+    to: today,
+  });
   const lookback = (QUALIFYING_WEEKS + 1) * DAYS_IN_WEEK;
   const qualifies =
     qualifiesForBadges(habit, history) &&
@@ -38,7 +42,7 @@ function habitJudge(facts: Facts, habit: Habit): Judge {
     if (period.outcome === 'broken') return 'missed';
     const flaw = facts.flawIn(period, 0);
     if (flaw || period.outcome === 'waiting') return flaw ?? 'uncovered';
-    const week = within(banked.rows, trailingDays(period.to, DAYS_IN_WEEK));
+    const week = within(rows, trailingDays(period.to, DAYS_IN_WEEK));
     if (week.length === 0) return 'quiet';
     const used = within(week, period).filter((row) =>
       countsAgainst(habit, row),

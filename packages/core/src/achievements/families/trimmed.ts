@@ -1,9 +1,8 @@
 import { addDays, daysBetween, type Day } from '../../calendar';
 import {
   buildHistory,
-  categoryOf,
+  byDate,
   groupBy,
-  isSpending,
   within,
   type Transaction,
 } from '../../ledger';
@@ -18,6 +17,7 @@ import type { Facts } from '../facts';
 import { inapplicable } from '../judges';
 import { SETTLING_DAYS } from '../months';
 import { holdOf, type Outcome } from '../outcome';
+import { isSubscription } from '../tally';
 
 const MIN_CHARGES = 3;
 /** A gap this many times the one before may hold two missed charges. */
@@ -30,10 +30,16 @@ interface Lapse {
 }
 
 /** Each subscription as it stood when its merchant fell silent, whether or not it came back later. */
-function subscriptionsAtSilences({ history, banked }: Facts): Series[] {
-  const charges = banked.rows.filter(
-    (row) => categoryOf(row) === 'subscriptions' && isSpending(row),
-  );
+function subscriptionsAtSilences({ history, allMonths }: Facts): Series[] {
+  const charges = allMonths.flatMap(({ tally, differences }) => {
+    const isAsBanked = (row: Transaction): boolean =>
+      differences.every(({ edited }) => edited !== row);
+    return differences
+      .map(({ banked }) => banked)
+      .filter(isSubscription)
+      .concat(tally.subscriptions.filter(isAsBanked))
+      .sort(byDate);
+  });
   return [...groupBy(charges, (row) => row.merchantKey).values()].flatMap(
     (own) =>
       own.flatMap((charge, index) => {

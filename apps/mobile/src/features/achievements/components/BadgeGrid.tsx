@@ -35,11 +35,16 @@ export function BadgeGrid({ badges }: BadgeGridProps): ReactNode {
   );
 }
 
+function hasTiers({ levels }: AnyBadge): boolean {
+  return levels > 1;
+}
+
 function Shelves({ badges }: BadgeGridProps): ReactNode {
   const text = useText().achievements;
   const navigator = useNavigator();
-  const shelves = groupBy(badges, ({ levels, title }) =>
-    levels > 1 ? title : text.moments,
+  const shelves = groupBy(
+    [...badges.filter(hasTiers), ...badges.filter((one) => !hasTiers(one))],
+    ({ levels, title }) => (levels > 1 ? title : text.moments),
   );
   return [...shelves].map(([title, own]) => (
     <Card key={title} style={styles.shelf}>

@@ -25,7 +25,9 @@ export function BadgeTile({
   const { border } = usePalette();
   const day = isEarned(badge) ? format.day(badge.earnedOn) : null;
   const share =
-    !isEarned(badge) && badge.share > 0 && format.percent(badge.share);
+    !isEarned(badge) &&
+    badge.share > 0 &&
+    text.along(format.percent(badge.share));
   const spoken = day
     ? text.earnedOn(day)
     : [text.locked, share].filter(Boolean).join(', ');

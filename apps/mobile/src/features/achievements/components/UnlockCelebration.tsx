@@ -10,7 +10,7 @@ import { useText } from '@/i18n';
 import { AppText, Button, Row, Sheet, Stack } from '@/shared/components';
 import { navigationRef } from '@/shared/routes';
 import { queueEdit } from '@/store';
-import { fullName, useBadges } from '../useBadges';
+import { fullName, highlightsOf, useBadges } from '../useBadges';
 import { UnlockedEmblem } from './UnlockedEmblem';
 
 /** Anywhere else the member is in the middle of something, so the celebration waits. */
@@ -24,18 +24,6 @@ function useIsResting(): boolean {
       navigationRef.isReady() &&
       RESTING_SCREENS.includes(navigationRef.getCurrentRoute()?.name ?? ''),
   );
-}
-
-/** The highest new tier of each family, highest first. */
-function highlightsOf(
-  badges: readonly AchievementRecord[],
-): AchievementRecord[] {
-  return [...badges]
-    .sort((a, b) => b.level - a.level)
-    .filter(
-      (badge, index, all) =>
-        all.findIndex(({ family }) => family === badge.family) === index,
-    );
 }
 
 /** One celebration for everything that was unlocked since the last. */

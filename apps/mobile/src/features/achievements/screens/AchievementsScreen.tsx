@@ -18,7 +18,7 @@ import { BadgeGrid } from '../components/BadgeGrid';
 import { BadgeRow } from '../components/BadgeRow';
 import { BadgeTimeline } from '../components/BadgeTimeline';
 import { Emblem } from '../emblems/Emblem';
-import { useBadges } from '../useBadges';
+import { highlightsOf, useBadges } from '../useBadges';
 
 export function AchievementsScreen({
   navigation,
@@ -27,7 +27,7 @@ export function AchievementsScreen({
   const isLoaded = useIsLoaded();
   const { all, earned, nearest, total } = useBadges();
   const [showsTimeline, setShowsTimeline] = useState(false);
-  const [latest] = earned;
+  const [finest] = highlightsOf(earned);
 
   if (!isLoaded) {
     return (
@@ -36,7 +36,7 @@ export function AchievementsScreen({
       </Screen>
     );
   }
-  if (!latest) {
+  if (!finest) {
     return (
       <Screen>
         <EmptyState
@@ -64,7 +64,7 @@ export function AchievementsScreen({
               {text.promise}
             </AppText>
           </Stack>
-          <Emblem badge={latest} size={72} />
+          <Emblem badge={finest} size={72} />
         </Row>
         <ProgressBar value={earned.length / total} label={text.title} />
       </Card>
