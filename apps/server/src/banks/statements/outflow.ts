@@ -71,7 +71,7 @@ function infer<Row extends SignedRow>(
     2 * Math.max(votes.negative, votes.positive) >= rows.length;
   if (readsLikeCard)
     return isWordedEnough && !isConventional ? 'positive' : null;
-  if (byWording === 'positive' && votes.positive > 1) return null;
+  if (byWording === 'positive' && (votes.positive > 1 || !byCount)) return null;
   if (byCount !== 'positive' || isConventional || isSavings) return 'negative';
   if (byWording === 'negative') return isWordedEnough ? 'negative' : null;
   return negatives > 0 && !isLopsided ? 'negative' : null;

@@ -121,6 +121,17 @@ describe('GET /export.csv', () => {
     expect(await holdings(other)).toEqual(await holdings(member));
   });
 
+  it('imports again after a spreadsheet has saved it', async () => {
+    const member = await server.signUp();
+    await linkSandbox(member);
+    const resaved = (await member.call('GET /export.csv'))
+      .replace(/(?<=^|,)(\d{4})-0?(\d+)-0?(\d+)(?=,|\r)/gm, '$2/$3/$1')
+      .replace(/\.00,/g, ',');
+    const other = await server.signUp();
+    await uploadStatement(other, resaved);
+    expect(await holdings(other)).toEqual(await holdings(member));
+  });
+
   it('adds nothing when its owner uploads it', async () => {
     const member = await withHostileRows();
     const before = await holdings(member);

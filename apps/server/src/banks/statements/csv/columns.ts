@@ -1,17 +1,19 @@
 import type { ColumnChoice, Layout, ReadOptions } from '../reading';
 import { ask, refuse, refuseValue } from '../stop';
-import { currencyOf } from '../values/currency';
 import { readDate } from '../values/date';
-import { bestOf, shareOf } from '../values/tally';
-import { fold, hasWords, tidy } from '../values/text';
-import { directionOfFlag } from '../words/directions';
-import {
-  FOREIGN,
-  PURCHASE_DATE,
-  VALUE_DATE,
-  type Role,
-} from '../words/headings';
+import { bestOf } from '../values/tally';
+import { fold, tidy } from '../values/text';
+import type { Role } from '../words/headings';
 import { statusOf } from '../words/rows';
+import {
+  currencyColumn,
+  dateRank,
+  distanceFromAmount,
+  isFlag,
+  isOwnAccount,
+  ranked,
+  textRank,
+} from './columnTraits';
 import { columnsOf, planMoney, type MoneyPlan } from './moneyColumns';
 import { profileColumns, type Column } from './profile';
 import type { Table } from './table';
@@ -33,155 +35,9 @@ export interface Plan extends MoneyPlan {
 }
 
 const SAMPLE_ROWS = 5;
-const MOST_ACCOUNTS = 30;
 /** Beyond these a column is free text, where "cancelled" may describe a refund. */
 const MOST_STATUSES = 8;
 const LONGEST_STATUS = 24;
-const TEXT_RANKS: Partial<Record<Role | 'none', number>> = {
-  payee: 40,
-  description: 30,
-  none: 20,
-  memo: 20,
-  note: 18,
-  type: 10,
-  payer: 5,
-  category: 1,
-  status: 1,
-};
-
-function ranked(
-  columns: readonly Column[],
-  rankOf: (column: Column) => number,
-): Column[] {
-  return columns.toSorted((a, b) => rankOf(b) - rankOf(a));
-}
-
-function isConstant({ values, cells, filledShare }: Column): boolean {
-  return values.length === 1 && cells.length * filledShare >= 4;
-}
-
-function dateRank(column: Column): number {
-  const { role, name, filledShare } = column;
-  return (
-    (filledShare >= 0.5 ? 16 : 0) +
-    (role === 'date' ? 8 : role ? 0 : 4) +
-    (PURCHASE_DATE.test(name) ? 2 : 0) -
-    (VALUE_DATE.test(name) ? 3 : 0) -
-    (isConstant(column) ? 3 : 0)
-  );
-}
-
-/** Headings outrank content, so that two exports from one bank describe a row alike. */
-function textRank(column: Column): number {
-  const { role, values, cells, filledShare } = column;
-  const rank = TEXT_RANKS[role ?? 'none'];
-  if (
-    !rank ||
-    column.holdsDates ||
-    column.holdsAmounts ||
-    !values.some(hasWords)
-  )
-    return 0;
-  const variety = values.length / cells.length;
-  const spaced = shareOf(
-    values,
-    (cell) => /\p{L}{3}/u.test(cell) && !/^\S*\d\S*$/.test(cell),
-  );
-  const isTelling = role === 'payee' || role === 'description';
-  // A constant "Name" is the member's own.
-  if (column.name === 'name' && isConstant(column)) return 1;
-  return (
-    rank +
-    (isTelling
-      ? variety < 0.1
-        ? -1
-        : 0
-      : 4 * spaced + 3 * variety + 2 * filledShare - column.index / 4)
-  );
-}
-
-function isFlag({ role, values, cells }: Column): boolean {
-  if (role === 'flag') return true;
-  if (
-    role === 'status' ||
-    role === 'reference' ||
-    role === 'account' ||
-    role === 'payee'
-  )
-    return false;
-  const filled = cells.filter(Boolean);
-  if (new Set(filled).size > 12) return false;
-  const directions = new Set(filled.map(directionOfFlag));
-  if (directions.has('in') && directions.has('out'))
-    return shareOf(filled, directionOfFlag) >= (role === 'category' ? 1 : 0.5);
-  // A lone "C" may mean cleared, and a lone "Deposit" may be all that a description says.
-  return (
-    (role === null || role === 'type') &&
-    values.length > 0 &&
-    !directions.has(null) &&
-    values.every(({ length }) => length > 1 || role === 'type')
-  );
-}
-
-/** A number such as "IBAN" is as often the other party's, which shows in how it varies. */
-function isOwnAccount({
-  role,
-  name,
-  values,
-  cells,
-  filledShare,
-}: Column): boolean {
-  if (
-    role !== 'account' ||
-    filledShare < 1 ||
-    /holder|owner|inhaber|titular/.test(name)
-  )
-    return false;
-  if (/^account( name)?$/.test(name))
-    return (
-      values.length <= Math.min(MOST_ACCOUNTS, Math.max(4, cells.length / 2))
-    );
-  if (/^(iban|kontonummer|konto)$/.test(name))
-    return values.length === 1 && cells.length > 2;
-  return (
-    values.length === 1 ||
-    (values.length <= MOST_ACCOUNTS && 4 * values.length <= cells.length)
-  );
-}
-
-function currencyColumn(
-  columns: readonly Column[],
-  money: MoneyPlan,
-): Column | null {
-  const amountAt = columnsOf(money.amounts)[0]?.index ?? 0;
-  const isForeign = ({ name }: Column): boolean => FOREIGN.test(name);
-  const holdsCodes = ({ role, values, filledShare }: Column): boolean =>
-    (role === null ||
-      role === 'currency' ||
-      role === 'date' ||
-      role === 'amount') &&
-    filledShare >= 0.75 &&
-    values.every(currencyOf);
-  // A currency follows its amount, so one that follows another number is that number's.
-  const followsOther = ({ index }: Column): boolean => {
-    const before = columns[index - 1];
-    return before?.role === 'amount' && before.index !== amountAt;
-  };
-  const candidates = columns.filter(
-    (column) =>
-      holdsCodes(column) &&
-      isForeign(column) === columnsOf(money.amounts).some(isForeign),
-  );
-  return (
-    bestOf(
-      candidates,
-      (column) =>
-        -Math.abs(column.index - amountAt - 0.5) -
-        (followsOther(column) ? 100 : 0) -
-        10 * column.values.length,
-    ) ?? null
-  );
-}
 
 function firstValue(
   all: readonly Column[],
@@ -284,7 +140,8 @@ export function planColumns(
   const flag =
     bestOf(
       rest.filter((column) => !column.holdsAmounts && isFlag(column)),
-      ({ role }) => Number(role === 'flag'),
+      ({ role, index }) =>
+        (role === 'flag' ? 100 : 0) - distanceFromAmount(index, money),
     ) ?? null;
   const currency = currencyColumn(rest, money);
   const texts = ranked(

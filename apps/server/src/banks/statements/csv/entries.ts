@@ -3,7 +3,7 @@ import type { Caution, ShownRow } from '../reading';
 import { eachInSlices } from '../slices';
 import { refuseValue } from '../stop';
 import { dateReader, type DateReadings } from '../values/date';
-import { remembering, tidy } from '../values/text';
+import { hasWords, remembering, tidy } from '../values/text';
 import {
   balanceRowKind,
   isTotalLabel,
@@ -97,9 +97,20 @@ export async function sortLines(table: Table, plan: Plan): Promise<Sorted> {
   );
   const statesBalance = (line: Line): boolean => {
     const text = cellOf(line, plan.texts[0]);
-    return text
-      ? balanceRowKind(text) !== null
-      : line.cells.some(balanceRowKind);
+    if (text) return balanceRowKind(text) !== null;
+    // Without a header, a balance may stand unlabelled above or below the rows, in a shape of its own.
+    const neighbour =
+      line === table.lines[0]
+        ? table.lines[1]
+        : line === table.lines.at(-1)
+          ? table.lines.at(-2)
+          : undefined;
+    const isOdd =
+      table.header.length === 0 &&
+      neighbour &&
+      neighbour.cells.length !== line.cells.length &&
+      !line.cells.some(hasWords);
+    return isOdd || line.cells.some(balanceRowKind);
   };
   const skipWithoutAmount = (line: Line): void => {
     const word = moneyColumns

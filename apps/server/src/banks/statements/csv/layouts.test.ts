@@ -227,6 +227,23 @@ const LAYOUTS: Record<string, string> = {
     ,,
     ,Total,"$1,661.90"
     ,,1661.90`,
+  'a flag for the balance before the one for the amount': `
+    Date,Description,Balance,Dr/Cr,Amount,Dr/Cr
+    02-03-2026  Mon,FERNLEAF,1957.90,CR,42.10,DR
+    14-03-2026  Sat,BRAMBLE,861.90,CR,1096.00,DR
+    25-03-2026  Wed,QUILLON,3661.90,CR,2800.00,CR`,
+  'no header, and an unlabelled balance on top': `
+    31/03/2026;3661,90;;12345678901
+    25/03/2026;2800,00;;;QUILLON;
+    14/03/2026;-1096,00;;;BRAMBLE;
+    02/03/2026;-42,10;;;FERNLEAF;`,
+  'dated turnover rows': `
+    Date,Details,Amount,Debit/Credit
+    02.03.2026,FERNLEAF,42.10,D
+    14.03.2026,BRAMBLE,1096.00,D
+    25.03.2026,QUILLON,2800.00,K
+    31.03.2026,Turnover,1138.10,D
+    31.03.2026,Turnover,2800.00,K`,
   'a dated total': `
     Date,Description,Amount
     2026-03-02,FERNLEAF,-42.10

@@ -6,6 +6,7 @@ const BY_SYMBOL = new Map(
     '€': 'EUR',
     EURO: 'EUR',
     EUROS: 'EUR',
+    EUROA: 'EUR',
     '£': 'GBP',
     US$: 'USD',
     R$: 'BRL',

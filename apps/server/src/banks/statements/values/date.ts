@@ -87,7 +87,8 @@ export function readDate(cell: string): DateReadings | null {
   const plain = cell
     .normalize('NFKC')
     .replace(/\p{Cf}/gu, '')
-    .replace(/\p{Pd}/gu, '-');
+    .replace(/\p{Pd}/gu, '-')
+    .replace(/ {2,}/g, ' ');
   const text = (plain.length > 10 ? plain.replace(TIME, ' ') : plain).trim();
   const [, first, second = '', third = ''] = NUMERIC.exec(text) ?? [];
   if (!first) return fromWords(text);

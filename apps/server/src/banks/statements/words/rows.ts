@@ -27,7 +27,7 @@ const DATE_TAIL =
 const OPENING = exactly(
   `(opening|beginning|starting|start|initial|previous|prior|old)( ledger| statement| account)? balance, (balance )?brought forward, balance (forward|b f|b fwd|from previous statement), b f,
   saldo (anterior|inicial|iniziale|precedente|poczatkowe|initial), (ancien solde|solde (initial|precedent|anterieur|d ouverture)),
-  anfangssaldo, anfangsbestand, alter (kontostand|saldo), saldovortrag, beginsaldo, (ingaende|inngaende) (saldo|balans), alkusaldo, pocatecni zustatek, nyito egyenleg, devir, saldo awal,
+  anfangssaldo, anfangsbestand, alter (kontostand|saldo), saldovortrag, beginsaldo, (ingaende|inngaende) (saldo|balans), alkusaldo, algsaldo, sakuma atlikums, likutis pradziai, pocatecni zustatek, nyito egyenleg, devir, saldo awal,
   входящии остаток, 繰越, 前月繰越, 期初余额`,
   DATE_TAIL,
 );
@@ -35,21 +35,28 @@ const OPENING = exactly(
 const CLOSING = exactly(
   `(closing|ending|end|final|daily|current|available|ledger|statement|end of day)( ledger| statement| account)? balance, balance, (balance )?carried forward, balance (c f|c fwd), c f,
   s ?a ?l ?d ?o, saldo (final|finale|actual|atual|do dia|del dia|total|total disponivel dia|disponivel|disponible|contabile|koncowe|akhir), (nouveau solde|solde( final| de cloture)?),
-  endsaldo, schlusssaldo, endbestand, (neuer )?kontostand, neuer saldo, tagessaldo, eindsaldo, utgaende (saldo|balans), loppusaldo, konecny zustatek, zaro egyenleg, исходящии остаток, 期末余额`,
+  endsaldo, schlusssaldo, endbestand, (neuer )?kontostand, neuer saldo, tagessaldo, eindsaldo, utgaende (saldo|balans), loppu?saldo, beigu atlikums, likutis pabaigai, konecny zustatek, zaro egyenleg, исходящии остаток, 期末余额`,
   DATE_TAIL,
+);
+
+const TURNOVER = exactly(
+  'total (debits|credits|withdrawals|deposits|in|out), ((debit|credit) )?turnover, kaive, apgrozijums, apyvarta',
 );
 
 const LONGEST_BALANCE_LABEL = 60;
 // Every row is tested, and nearly all fail this far cheaper pattern first.
 const MAY_BE_BALANCE =
-  /bal|s ?[ao] ?l ?d|forward|stand|^[bc]\W?f|devir|egyenleg|statek|остаток|繰越|余额/i;
+  /bal|s ?[ao] ?l ?d|forward|stand|^[bc]\W?f|devir|egyenleg|statek|atlikums|likutis|total |turnover|k.ive|apgroz|apyvarta|остаток|繰越|余额/i;
 
-/** For a row that states a balance and moves no money. */
-export function balanceRowKind(text: string): 'opening' | 'closing' | null {
+/** For a row that states a balance or a period's turnover, and moves no money. */
+export function balanceRowKind(
+  text: string,
+): 'opening' | 'closing' | 'turnover' | null {
   if (text.length > LONGEST_BALANCE_LABEL || !MAY_BE_BALANCE.test(text))
     return null;
   const folded = fold(text);
   if (OPENING.test(folded)) return 'opening';
+  if (TURNOVER.test(folded)) return 'turnover';
   return CLOSING.test(folded) ? 'closing' : null;
 }
 
