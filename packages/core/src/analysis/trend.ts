@@ -49,5 +49,6 @@ export function spendingTrend(history: History, day: Day): TrendMonth[] {
       };
     },
   );
-  return months.slice(months.findIndex(({ coverage }) => coverage !== 'none'));
+  const first = months.findIndex(({ coverage }) => coverage !== 'none');
+  return first < 0 ? [] : months.slice(first);
 }

@@ -1,3 +1,10 @@
 import type { ScreenTable } from '@/shared/routes';
+import { AnalysisScreen } from './screens/AnalysisScreen';
 
-export const analysisScreens: ScreenTable = {};
+export const analysisScreens: ScreenTable = {
+  Analysis: {
+    component: AnalysisScreen,
+    title: (text) => text.analysis.title,
+    premium: true,
+  },
+};

@@ -1,3 +1,6 @@
 import type { ScreenTable } from '@/shared/routes';
+import { CashFlowScreen } from './screens/CashFlowScreen';
 
-export const cashflowScreens: ScreenTable = {};
+export const cashflowScreens: ScreenTable = {
+  CashFlow: { component: CashFlowScreen, title: (text) => text.cashflow.title },
+};

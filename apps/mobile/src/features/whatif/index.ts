@@ -1,3 +1,10 @@
 import type { ScreenTable } from '@/shared/routes';
+import { WhatIfScreen } from './screens/WhatIfScreen';
 
-export const whatifScreens: ScreenTable = {};
+export const whatifScreens: ScreenTable = {
+  WhatIf: {
+    component: WhatIfScreen,
+    title: (text) => text.whatif.title,
+    premium: true,
+  },
+};

@@ -1,1 +1,53 @@
-export const planning = {};
+import type { SeriesRecord } from '@finance-habit/contract';
+
+export const planning = {
+  title: 'Planning',
+  total: 'Due in the next 30 days',
+  summary: (count: number) =>
+    count === 0
+      ? 'No recurring payment is due.'
+      : `${count} recurring ${count === 1 ? 'payment' : 'payments'}. Tap one to confirm or ignore it.`,
+  soon: 'Coming up',
+  later: 'Later',
+  wasDue: (day: string) => `Was due ${day}`,
+  statuses: {
+    detected: 'Detected',
+    confirmed: 'Confirmed',
+    ignored: 'Ignored',
+  },
+  cadence: ({ cadence, cadenceDays }: SeriesRecord): string =>
+    ({
+      weekly: 'Every week',
+      fortnightly: 'Every two weeks',
+      monthly: 'Every month',
+      quarterly: 'Every three months',
+      yearly: 'Every year',
+      other: `Every ${cadenceDays} days`,
+    })[cadence],
+  next: 'Next payment',
+  charges: (count: number) => `See the last ${count} charges`,
+  meaning: {
+    detected:
+      'Found in your transactions. Ignore it if it is no bill, or if you have cancelled it.',
+    confirmed: 'Your compass counts on this payment in its outlook.',
+    ignored:
+      'It is left out of your plan, your bill notices and the bills in your outlook.',
+  },
+  decide: {
+    confirmed: 'Confirm',
+    ignored: 'Ignore',
+    detected: 'Stop ignoring',
+  },
+  decided: {
+    confirmed: (name: string) => `${name} confirmed`,
+    ignored: (name: string) => `${name} ignored`,
+    detected: (name: string) => `${name} is back in your plan`,
+  },
+  stale: (day: string) =>
+    `Your data ends on ${day}, so these dates may be out of date.`,
+  empty: {
+    title: 'No recurring payments yet',
+    body: 'A bill or subscription shows here after three similar charges at a steady interval.',
+  },
+  addData: 'Add more history',
+};

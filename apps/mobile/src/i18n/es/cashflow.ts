@@ -1,3 +1,26 @@
 import type { cashflow as source } from '../en/cashflow';
 
-export const cashflow: typeof source = {};
+export const cashflow: typeof source = {
+  title: 'Flujo de caja',
+  period: (weeks) => `${weeks} semanas`,
+  allAccounts: 'Todas las cuentas',
+  flows: { in: 'Entradas', out: 'Salidas', any: 'Entradas y salidas' },
+  weekly: 'Entradas y salidas por semana',
+  weeks: 'Semana a semana',
+  inAndOut: (moneyIn, moneyOut) => `Entra ${moneyIn} · Sale ${moneyOut}`,
+  noData: 'Sin datos',
+  partial: 'Faltan días',
+  balance: 'Evolución del saldo',
+  change: 'Variación acumulada',
+  noBalance:
+    'En tus extractos falta un saldo, así que se muestra la variación desde la primera semana.',
+  since: (day) => `Variación desde el ${day}`,
+  startedAt: (amount) => `Empezó en ${amount}`,
+  countsEverything:
+    'A diferencia de los ingresos y los gastos, el flujo de caja cuenta las transferencias y los movimientos excluidos, para cuadrar con tu saldo.',
+  internal:
+    'Los traspasos entre tus cuentas quedan fuera si se compensan en la misma semana.',
+  pending: 'Incluye los movimientos pendientes.',
+  otherCurrencies: (currency) =>
+    `Estas cifras están en ${currency}. Elige una cuenta para ver otra moneda.`,
+};

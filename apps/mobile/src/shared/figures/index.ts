@@ -1,0 +1,2 @@
+export * from './FigureTiles';
+export * from './FirstFew';

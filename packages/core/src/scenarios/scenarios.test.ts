@@ -1,0 +1,161 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { dayInMonth } from '../calendar';
+import { usualMonth } from '../compass';
+import { money } from '../money';
+import { aHistory, anAccount, aRow, dollars, SEEDED } from '../testing';
+import {
+  baselineOn,
+  goalPreviews,
+  monthEndPreview,
+  previewOf,
+  readChange,
+} from '.';
+
+const percent = (changePct) => ({ changePct, weeklyAmount: null });
+const eachWeek = (amount) => ({
+  changePct: null,
+  weeklyAmount: dollars(amount),
+});
+
+/** Every month: rent of 800 on the 1st, and coffee of 50 four times. */
+const HISTORY = aHistory(
+  ['2026-03', '2026-04', '2026-05'].flatMap((month) => [
+    aRow(`${month}-01`, 800, 'Landlord', { category: 'housing' }),
+    ...[4, 11, 18, 25].map((day) =>
+      aRow(dayInMonth(month, day), 50, 'Copper Kettle', { category: 'coffee' }),
+    ),
+  ]),
+  [anAccount('2026-03-01', '2026-06-30')],
+);
+
+function setting(day, key = 'coffee') {
+  const { monthly, targets } = baselineOn(HISTORY, day);
+  return { monthly, targets, target: targets.find((one) => one.key === key) };
+}
+
+describe('the whole month', () => {
+  it.each([1, 15, 30])('drops by 100 for half of 200, on day %i', (day) => {
+    const { monthly, target } = setting(dayInMonth('2026-06', day));
+    const { month, week } = previewOf(monthly, target, percent(-50));
+    expect(month).toEqual({ before: 1000_00, after: 900_00, change: -100_00 });
+    expect(week.change).toBe(-23_08);
+  });
+
+  it('turns a weekly amount into a month and back', () => {
+    const { monthly, target } = setting('2026-06-15', 'copper kettle');
+    const { month, week } = previewOf(monthly, target, eachWeek(-12));
+    expect([month.change, week.change]).toEqual([-52_00, -12_00]);
+  });
+
+  it('never saves more than is spent', () => {
+    const { monthly, target } = setting('2026-06-15');
+    fc.assert(
+      fc.property(fc.integer({ min: -500, max: 500 }), (amount) => {
+        const preview = previewOf(monthly, target, eachWeek(amount));
+        expect(preview.target.after).toBeGreaterThanOrEqual(0);
+        expect(preview.month.change).toBe(preview.target.change);
+      }),
+      SEEDED,
+    );
+  });
+
+  it('uses the daily mean before a full month, and nothing before 30 days', () => {
+    const history = aHistory(
+      [aRow('2026-05-20', 80)],
+      [anAccount('2026-05-11', '2026-06-19')],
+    );
+    expect(baselineOn(history, '2026-06-08')).toBeNull();
+    expect(baselineOn(history, '2026-06-19')).toMatchObject({
+      months: 0,
+      monthly: dollars(60),
+    });
+  });
+});
+
+describe('the rest of this month', () => {
+  function ending(key, change, day = '2026-06-15') {
+    const usual = usualMonth(HISTORY, day);
+    const underWay = {
+      day,
+      usual,
+      spent: dollars(1000),
+      forecast: dollars(1100),
+    };
+    return monthEndPreview(underWay, setting(day, key).target, change);
+  }
+
+  it('moves the compass by what is still to come', () => {
+    const { forecast, pace } = ending('coffee', percent(-50));
+    expect(forecast.after).toBe(dollars(1050));
+    expect([pace.before.state, pace.after.state]).toEqual([
+      'drifting',
+      'on_track',
+    ]);
+  });
+
+  it('cannot cut rent that is paid, or a month that is over', () => {
+    expect(ending('housing', percent(-50)).forecast.change).toBe(0);
+    expect(ending('coffee', percent(-50), '2026-06-30').forecast.change).toBe(
+      0,
+    );
+  });
+
+  it('spreads an extra weekly amount over the days left', () => {
+    expect(ending('housing', eachWeek(12)).forecast.change).toBe(dollars(26));
+  });
+});
+
+describe('goals', () => {
+  const { targets, target } = setting('2026-06-15');
+  const saving = {
+    category: null,
+    baseline: null,
+    amount: money(0),
+    targetAmount: dollars(3650),
+    targetDate: '2027-06-15',
+    measuredOn: '2026-06-15',
+    dailyRate: dollars(1),
+    share: 0.5,
+  };
+  const previews = (...goals) =>
+    goalPreviews(goals, targets, target, dollars(-100), '2026-06-15');
+
+  it('shares one saving between save goals', () => {
+    for (const { amount, arrival } of previews(saving, saving)) {
+      expect(amount).toEqual({ before: dollars(365), after: dollars(965) });
+      expect(arrival.after < arrival.before).toBe(true);
+    }
+  });
+
+  it('moves a reduce goal only in its own category', () => {
+    const reducing = {
+      ...saving,
+      baseline: dollars(200),
+      amount: dollars(200),
+      targetAmount: dollars(75),
+    };
+    expect(
+      previews(
+        { ...reducing, category: 'dining' },
+        { ...reducing, category: 'coffee' },
+      ),
+    ).toMatchObject([
+      { amount: { after: dollars(100) }, progress: { before: 0, after: 0.8 } },
+    ]);
+  });
+});
+
+it.each([
+  [{}, 'oneChange'],
+  [{ changePct: -10, weeklyAmount: '5' }, 'oneChange'],
+  [{ changePct: -101 }, 'percentInvalid'],
+  [{ changePct: 51 }, 'percentInvalid'],
+  [{ changePct: 2.5 }, 'percentInvalid'],
+  [{ weeklyAmount: '0.00' }, 'amountInvalid'],
+  [{ weeklyAmount: '1.005' }, 'amountInvalid'],
+  [{ changePct: -100 }, percent(-100)],
+  [{ weeklyAmount: '-7.50' }, eachWeek(-7.5)],
+])('reads the change %j', (draft, expected) => {
+  expect(readChange(draft, 'USD')).toEqual(expected);
+});
