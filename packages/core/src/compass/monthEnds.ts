@@ -30,7 +30,9 @@ export interface Accuracy {
 
 export function monthEndOf(read: CompassReader, month: Month): MonthEnd {
   const reading = read(monthRange(month).to);
-  const rated = isRated(reading) ? reading : null;
+  // Without an earlier full month, the month would only be compared with itself.
+  const rated =
+    isRated(reading) && reading.usual.months.length > 0 ? reading : null;
   const midMonth = read(dayInMonth(month, JUDGED_DAY));
   return {
     month,

@@ -17,7 +17,7 @@ export type Reason =
   | { kind: 'learning'; daysLeft: number }
   | { kind: 'missingDays' | 'noUsual' | 'onPace' }
   | { kind: 'belowPace'; amount: Money }
-  | { kind: 'inflatedAverage'; oneOff: OneOff }
+  | { kind: 'inflatedAverage'; oneOff: OneOff; isDecisive: boolean }
   | { kind: 'billDue'; name: string; amount: Money }
   | { kind: 'spendsMoreLater'; forecast: Money }
   | { kind: 'billEarly'; name: string; finish: Money; isUsual: boolean }
@@ -55,9 +55,11 @@ function whyOnTrack(reading: RatedReading): Reason {
       : { kind: 'spendsMoreLater', forecast: roughly(outlook.forecast, spent) };
   }
   const { oneOffs, perMonth } = usualParts(reading);
-  const withoutThem = usual.average - perMonth(oneOffs);
-  if (oneOffs[0] && 100 * outlook.forecast > ON_TRACK_PERCENT * withoutThem) {
-    return { kind: 'inflatedAverage', oneOff: oneOffs[0] };
+  if (oneOffs[0]) {
+    // "Far below usual" would be flattery while a one-off sits in the average.
+    const withoutThem = usual.average - perMonth(oneOffs);
+    const isDecisive = 100 * outlook.forecast > ON_TRACK_PERCENT * withoutThem;
+    return { kind: 'inflatedAverage', oneOff: oneOffs[0], isDecisive };
   }
   const amount = roundMoney(pace.expected - spent);
   return amount > usual.average * NOTABLE_SHARE

@@ -127,7 +127,11 @@ test('a huge purchase is named, not projected, and flagged in the three averages
   expect(flagged).toEqual([1, 1, 1, 0]);
   expect(usual('2026-06-20', [...roof, ...dinners(30)]).compass).toMatchObject({
     state: 'on_track',
-    reason: { kind: 'inflatedAverage', oneOff: { name: 'Roofers' } },
+    reason: {
+      kind: 'inflatedAverage',
+      oneOff: { name: 'Roofers' },
+      isDecisive: true,
+    },
   });
 });
 
@@ -177,6 +181,17 @@ test('two policies with one insurer are two bills', () => {
     aRow(`2026-${month}-21`, 95, 'Insurer'),
   ]);
   expect(usual('2026-06-05', policies).explanation.billsDue).toBe(dollars(125));
+});
+
+test('a varying charge a month apart is a bill only at a biller', () => {
+  const due = (category) => {
+    const rows = [60, 90, 75].map((amount, index) =>
+      aRow(`2026-0${3 + index}-18`, amount, 'Riverbend', { category }),
+    );
+    return usual('2026-06-05', rows).explanation.billsDue;
+  };
+  expect(due('utilities')).toBe(dollars(75));
+  expect(due('groceries')).toBe(0);
 });
 
 test('a bill is expected until it is seven days late', () => {

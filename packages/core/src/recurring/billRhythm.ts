@@ -6,6 +6,8 @@ import { MIN_CADENCE_DAYS } from './runs';
 
 const MIN_GAP_DAYS = 24;
 const MAX_GAP_DAYS = 38;
+/** Leaves room for interest and exchange rates. */
+const SAME_PRICE_SHARE = 0.02;
 const BILL_CATEGORIES: readonly Category[] = [
   'housing',
   'utilities',
@@ -32,26 +34,33 @@ export function billCadence(
   const [newest, middle, oldest] = [...latest].reverse();
   if (!newest) return null;
   if (!middle) return isFirstBill(newest, start) ? MONTHLY : null;
+  // A shop or a cash machine can fall a month apart twice, but seldom at the same price.
+  const isBiller = isConfirmed || hasBillCategory(newest);
+  const holdsPrice = isBiller
+    ? haveOnePrice([newest, middle])
+    : isSamePrice(newest, middle);
   const last = daysBetween(middle.date, newest.date);
-  if (!oldest) return isMonth(last) && haveOnePrice(latest) ? MONTHLY : null;
+  if (!oldest) return isMonth(last) && holdsPrice ? MONTHLY : null;
+
   const before = daysBetween(oldest.date, middle.date);
   if (isMonth(last) && isMonth(before)) {
-    // A shop or a cash machine can fall a month apart twice, but seldom at one price.
-    const isBill =
-      hasBillCategory(newest) ||
-      haveOnePrice([newest, middle]) ||
-      haveOnePrice([middle, oldest]);
+    const isBill = isBiller || holdsPrice || isSamePrice(middle, oldest);
     return isBill ? MONTHLY : null;
   }
-  if (Math.abs(last - before) > 2 * SLACK_DAYS) return null;
+  if (!holdsPrice || Math.abs(last - before) > 2 * SLACK_DAYS) return null;
   const cadence = snapCadence((last + before) / 2);
-  const counts =
-    cadence.months > 0 || (isConfirmed && cadence.days >= MIN_CADENCE_DAYS);
-  return counts && haveOnePrice([newest, middle]) ? cadence : null;
+  const counts = isConfirmed
+    ? cadence.days >= MIN_CADENCE_DAYS
+    : cadence.months > 0;
+  return counts ? cadence : null;
 }
 
 export function hasBillCategory(row: Transaction): boolean {
   return BILL_CATEGORIES.includes(categoryOf(row));
+}
+
+function isSamePrice(a: Transaction, b: Transaction): boolean {
+  return Math.abs(a.amount - b.amount) <= SAME_PRICE_SHARE * b.amount;
 }
 
 function isMonth(gap: number): boolean {

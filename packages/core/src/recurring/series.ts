@@ -36,7 +36,7 @@ export interface Series {
   missed: Day[];
   /** The day the second miss became certain. Null while the series is alive. */
   lapsedOn: Day | null;
-  /** The next three due dates. The first may be up to three days overdue. Empty once lapsed. */
+  /** The next three due dates. The first may be up to three days overdue. Empty once it lapses or its account closes. */
   nextDates: Day[];
 }
 
@@ -73,7 +73,9 @@ function seriesOf(run: Run, history: History, asOf: Day): Series {
     .filter((charge) => isNearAmount(charge.amount, last.amount));
   const amount = roundMoney(total(current) / current.length);
   const schedule = scheduleOf(charges, cadence);
-  const { missed, next } = missesOf(last, schedule, history, asOf);
+  const account = history.accounts.find(({ id }) => id === last.accountId);
+  const coverage = account?.coverage ?? [];
+  const { missed, next } = missesOf(last, schedule, history, coverage, asOf);
   const lapsed = missed[MISSES_TO_LAPSE - 1];
   return {
     id: (charges[0] as Transaction).id,
@@ -86,7 +88,8 @@ function seriesOf(run: Run, history: History, asOf: Day): Series {
     monthlyAmount: roundMoney(amount * chargesPerMonth(cadence)),
     missed,
     lapsedOn: lapsed ? addDays(lapsed, SLACK_DAYS) : null,
-    nextDates: lapsed ? [] : [next, next + 1, next + 2].map(schedule),
+    nextDates:
+      lapsed || account?.closed ? [] : [next, next + 1, next + 2].map(schedule),
   };
 }
 
@@ -94,9 +97,9 @@ function missesOf(
   last: Transaction,
   schedule: Schedule,
   history: History,
+  coverage: readonly DayRange[],
   asOf: Day,
 ): { missed: Day[]; next: number } {
-  const account = history.accounts.find(({ id }) => id === last.accountId);
   const missed: Day[] = [];
   let next = 1;
   for (; missed.length < MISSES_TO_LAPSE; next++) {
@@ -110,7 +113,7 @@ function missesOf(
     );
     if (isHeld) continue;
     if (window.to > asOf) break;
-    if (covers(account?.coverage ?? [], window)) missed.push(due);
+    if (covers(coverage, window)) missed.push(due);
   }
   return { missed, next };
 }

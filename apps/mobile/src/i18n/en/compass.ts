@@ -38,7 +38,7 @@ export const compass = {
     billPaid: 'Bill paid',
     billDue: 'Bill due',
     between: (low: string, high: string) => `${low} to ${high}`,
-    hint: 'Drag along the chart to read any day.',
+    hint: 'Drag to read any day.',
   },
   why: {
     title: 'What moves the dial',

@@ -40,7 +40,7 @@ export const compass: typeof source = {
     billPaid: 'Recibo pagado',
     billDue: 'Recibo previsto',
     between: (low, high) => `de ${low} a ${high}`,
-    hint: 'Desliza por el gráfico para ver cualquier día.',
+    hint: 'Desliza para ver cualquier día.',
   },
   why: {
     title: 'Qué mueve la brújula',

@@ -30,7 +30,7 @@ export function inspectCompass({
 
 export function inspectRecurring({ member, decimal }: Inspected): object[] {
   return findSeries(member.history)
-    .filter(({ lapsedOn }) => lapsedOn === null)
+    .filter(({ nextDates }) => nextDates.length > 0)
     .map(({ merchantName, amount, nextDates }) => ({
       merchant: merchantName,
       amount: decimal(amount),

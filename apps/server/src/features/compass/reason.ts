@@ -1,9 +1,13 @@
-import type { Cause, CurrentCompass } from '@finance-habit/core/compass';
+import {
+  monthShare,
+  type Cause,
+  type CurrentCompass,
+} from '@finance-habit/core/compass';
 import type { Wording } from '../../i18n';
 
 /** The one line under the dial. */
 export function compassReason(
-  { reason }: CurrentCompass,
+  { reason, date, spent }: CurrentCompass,
   wording: Wording,
 ): string {
   const { roundedMoney: money, month } = wording;
@@ -15,7 +19,8 @@ export function compassReason(
       return texts.belowPace(money(reason.amount));
     case 'inflatedAverage': {
       const { name, amount, month: when } = reason.oneOff;
-      return texts.inflatedAverage(money(amount), name, month(when));
+      const text = reason.isDecisive ? texts.onlyInflated : texts.inflated;
+      return text(money(amount), name, month(when));
     }
     case 'billDue':
       return texts.billDue(money(reason.amount), reason.name);
@@ -25,8 +30,13 @@ export function compassReason(
       const finish = reason.isUsual ? texts.nearUsual : texts.belowUsual;
       return `${texts.billEarly(reason.name)} ${finish(money(reason.finish))}`;
     }
-    case 'above':
-      return `${causeText(reason.cause, wording)} ${texts.headingFor(money(reason.forecast))}`;
+    case 'above': {
+      const ending =
+        monthShare(date) === 1
+          ? texts.comesTo(money(spent))
+          : texts.headingFor(money(reason.forecast));
+      return `${causeText(reason.cause, wording)} ${ending}`;
+    }
     default:
       return texts[reason.kind];
   }
@@ -41,5 +51,8 @@ function causeText(cause: Cause | null, wording: Wording): string {
   if (cause.name !== null) return texts.purchase(amount, cause.name);
   return cause.category === 'other'
     ? texts.uncategorisedAbove(amount)
-    : texts.categoryAbove(wording.category(cause.category), amount);
+    : texts.categoryAbove(
+        wording.category(cause.category).toLowerCase(),
+        amount,
+      );
 }

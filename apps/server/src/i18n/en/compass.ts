@@ -9,8 +9,10 @@ export const compass = {
   noUsual: 'The compass starts once there is a month of spending behind it.',
   onPace: 'Right around your usual pace.',
   belowPace: (amount: string): string => `${amount} below your usual pace.`,
-  inflatedAverage: (amount: string, name: string, month: string): string =>
-    `On track, but only because ${amount} at ${name} in ${month} lifts your average.`,
+  inflated: (amount: string, name: string, month: string): string =>
+    `On track, even without the ${amount} paid to ${name} in ${month} that lifts your average.`,
+  onlyInflated: (amount: string, name: string, month: string): string =>
+    `On track, but only because ${amount} paid to ${name} in ${month} lifts your average.`,
   billDue: (amount: string, name: string): string =>
     `On track so far, but ${amount} to ${name} is still due.`,
   spendsMoreLater: (forecast: string): string =>
@@ -22,13 +24,14 @@ export const compass = {
     `Likely to finish under your usual, near ${forecast}.`,
   spendsLessLater: 'Ahead of pace, but you usually spend less from here.',
   categoryAbove: (category: string, amount: string): string =>
-    `${category} spending is ${amount} above usual.`,
+    `Spending on ${category} is ${amount} above usual.`,
   uncategorisedAbove: (amount: string): string =>
     `Uncategorised spending is ${amount} above usual.`,
   purchase: (amount: string, name: string): string =>
-    `${amount} at ${name} put you above usual.`,
+    `${amount} paid to ${name} put you above usual.`,
   billsAbove: (amount: string, name: string): string =>
     `Bills are ${amount} above usual, led by ${name}.`,
   aboveOverall: 'Spending is running above usual.',
+  comesTo: (total: string): string => `The month comes to ${total}.`,
   headingFor: (forecast: string): string => `Heading for about ${forecast}.`,
 };

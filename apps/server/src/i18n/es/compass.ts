@@ -10,7 +10,9 @@ export const compass: typeof en.compass = {
   noUsual: 'La brújula empieza cuando hay un mes de gastos detrás.',
   onPace: 'Justo a tu ritmo habitual.',
   belowPace: (amount) => `${amount} por debajo de tu ritmo habitual.`,
-  inflatedAverage: (amount, name, month) =>
+  inflated: (amount, name, month) =>
+    `Vas bien, incluso sin el pago de ${amount} a ${name} en ${month} que eleva tu media.`,
+  onlyInflated: (amount, name, month) =>
     `Vas bien, pero solo porque un pago de ${amount} a ${name} en ${month} eleva tu media.`,
   billDue: (amount, name) =>
     `Vas bien por ahora, pero falta el pago de ${amount} a ${name}.`,
@@ -32,5 +34,6 @@ export const compass: typeof en.compass = {
   billsAbove: (amount, name) =>
     `Los recibos van ${amount} por encima de lo habitual, sobre todo ${name}.`,
   aboveOverall: 'El gasto va por encima de lo habitual.',
+  comesTo: (total) => `El mes suma ${total}.`,
   headingFor: (forecast) => `Vas camino de unos ${forecast}.`,
 };

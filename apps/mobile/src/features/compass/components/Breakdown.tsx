@@ -99,8 +99,8 @@ function CauseRow({ cause, largest }: CauseRowProps): ReactNode {
     >
       <IconTile {...look} size={36} />
       <Stack grow gap={4}>
-        <Row spread align="flex-start">
-          <AppText variant="subheading" style={styles.grow}>
+        <Row spread wrap style={styles.heading}>
+          <AppText variant="subheading" style={styles.shrink}>
             {title}
           </AppText>
           <AppText variant="amount">{amount}</AppText>
@@ -134,6 +134,8 @@ const styles = StyleSheet.create({
     paddingVertical: 9,
   },
   grow: { flex: 1 },
+  shrink: { flexShrink: 1 },
+  heading: { rowGap: 0 },
   total: { marginRight: 26 },
   bar: { height: 4, borderRadius: RADIUS.pill },
   fill: { position: 'absolute', minWidth: 3 },
