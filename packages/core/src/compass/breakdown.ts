@@ -2,6 +2,7 @@ import { monthToDate } from '../calendar';
 import {
   categoryOf,
   groupBy,
+  nameOf,
   through,
   within,
   type Category,
@@ -10,7 +11,7 @@ import {
 import { apportion, money, sumMoney, total, type Money } from '../money';
 import { monthShare } from './pace';
 import type { RatedReading } from './reading';
-import { nameOf, type UsualParts } from './usualParts';
+import type { UsualParts } from './usualParts';
 
 /** A single purchase above this share of the usual month gets a row of its own. */
 const OWN_ROW_SHARE = 0.1;

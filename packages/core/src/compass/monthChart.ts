@@ -9,13 +9,13 @@ import {
   monthToDate,
   type Day,
 } from '../calendar';
-import { through, within } from '../ledger';
+import { nameOf, through, within } from '../ledger';
 import { mean, roundMoney, type Money } from '../money';
 import { latestOf } from '../recurring';
 import { expectedBy, monthShare } from './pace';
 import { projectionOf } from './projection';
 import { isRated, type RatedReading, type Reading } from './reading';
-import { nameOf, type UsualParts } from './usualParts';
+import type { UsualParts } from './usualParts';
 
 /** Running totals at the end of one day. */
 export interface ChartDay {

@@ -2,6 +2,7 @@ import { monthOf, monthRange, type Month } from '../calendar';
 import {
   categoryOf,
   groupBy,
+  nameOf,
   within,
   type Category,
   type Transaction,
@@ -32,10 +33,6 @@ export interface UsualParts {
   /** The monthly share of rows from the averaged months. */
   perMonth: (rows: readonly { amount: Money }[]) => number;
   oneOffs: OneOff[];
-}
-
-export function nameOf(row: Transaction): string {
-  return row.merchantName ?? row.description;
 }
 
 export function usualParts(reading: RatedReading): UsualParts {

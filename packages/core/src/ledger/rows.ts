@@ -52,6 +52,11 @@ export function byDate(a: Dated, b: Dated): number {
   return a.date < b.date ? -1 : 1;
 }
 
+/** What to call a row: its merchant, or else the bank's own text. */
+export function nameOf(row: Transaction): string {
+  return row.merchantName ?? row.description;
+}
+
 /** `Map.groupBy`, which Node 20 and Hermes lack. */
 export function groupBy<Row, Key>(
   rows: readonly Row[],

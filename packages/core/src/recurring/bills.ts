@@ -9,6 +9,7 @@ import {
   categoryOf,
   countThrough,
   byDate,
+  nameOf,
   within,
   type Category,
   type Transaction,
@@ -118,7 +119,7 @@ export function billFinder(
     }
     return {
       merchantKey: last.merchantKey,
-      merchantName: last.merchantName ?? last.description,
+      merchantName: nameOf(last),
       category: categoryOf(last),
       amount,
       knownFrom: laterDay(judgedOn, month.from),

@@ -1,6 +1,7 @@
 import { addDays, covers, type Day, type DayRange } from '../calendar';
 import {
   categoryOf,
+  nameOf,
   within,
   type Category,
   type History,
@@ -80,7 +81,7 @@ function seriesOf(run: Run, history: History, asOf: Day): Series {
   return {
     id: (charges[0] as Transaction).id,
     merchantKey: last.merchantKey,
-    merchantName: last.merchantName ?? last.description,
+    merchantName: nameOf(last),
     category: categoryOf(last),
     charges,
     cadence,
