@@ -1,4 +1,5 @@
 import { addMonths, monthOf, monthRange, type Day } from '../calendar';
+import { usualMonth } from '../compass';
 import {
   FLEXIBLE_CATEGORIES,
   SPENDING_CATEGORIES,
@@ -10,6 +11,7 @@ import {
   median,
   money,
   percentile,
+  roundMoney,
   sumMoney,
   wholeUnits,
   type Money,
@@ -21,6 +23,7 @@ import {
   saveMethodOf,
 } from './basis';
 import type { GoalType, SaveMethod } from './goal';
+import { GENTLE_CUT } from './realism';
 import { isOpen, type Standing } from './standing';
 
 const SAVE_MONTHS = 6;
@@ -28,7 +31,7 @@ const REDUCE_MONTHS = 3;
 /** Of a usual month's leftover, so that one dear month does not sink the plan. */
 const SUGGESTED_SHARE = 0.8;
 const GOOD_MONTH_PERCENTILE = 0.2;
-const SMALLEST_CUT = 0.1;
+const STARTER_SHARE_OF_MONTH = 0.25;
 const LARGEST_CUT = 0.3;
 
 export interface CategoryOutlook {
@@ -59,14 +62,17 @@ export function goalOutlook(
   const leftOver = monthsLeftOver(history, today).map(({ amount }) => amount);
   const committed = committedBy(standings);
   const free = (median(leftOver) - committed) * SUGGESTED_SHARE * SAVE_MONTHS;
-  const suggested = roundFigure(free, history.currency);
+  // With little left over, a first cushion of about a week's spending.
+  const starter =
+    (usualMonth(history, today)?.average ?? 0) * STARTER_SHARE_OF_MONTH;
+  const suggested = roundFigure(Math.max(free, starter), history.currency);
   const isTreat = ({ category }: CategoryOutlook): number =>
     Number(FLEXIBLE_CATEGORIES.includes(category) && category !== 'groceries');
   return {
     method: saveMethodOf(history),
     leftOver,
     committed,
-    suggestedSaving: free > 0 && suggested > 0 ? suggested : null,
+    suggestedSaving: suggested > 0 ? suggested : null,
 
     categories: SPENDING_CATEGORIES.flatMap(
       (category) => categoryOutlook(history, category, today) ?? [],
@@ -95,9 +101,10 @@ export function categoryOutlook(
   const target = clamp(
     percentile(months, GOOD_MONTH_PERCENTILE),
     baseline * (1 - LARGEST_CUT),
-    baseline * (1 - SMALLEST_CUT),
+    baseline * (1 - GENTLE_CUT),
   );
-  const suggestedTarget = roundFigure(target, history.currency);
+  const rounded = roundFigure(target, history.currency, Math.ceil);
+  const suggestedTarget = rounded < baseline ? rounded : roundMoney(target);
   return { category, baseline, months, suggestedTarget };
 }
 
@@ -106,12 +113,16 @@ export function suggestedDate(type: GoalType, today: Day): Day {
   return monthRange(addMonths(monthOf(today), months)).to;
 }
 
-/** Down to two significant digits and whole units: 1,284 becomes 1,200. */
-export function roundFigure(amount: number, currency: string): Money {
+/** Two significant digits and whole units: 1,284 becomes 1,200, or 1,300 with `Math.ceil`. */
+export function roundFigure(
+  amount: number,
+  currency: string,
+  round: (value: number) => number = Math.floor,
+): Money {
   if (amount <= 0) return money(0);
   const step = Math.max(
     wholeUnits(1, currency),
     10 ** (Math.floor(Math.log10(amount)) - 1),
   );
-  return money(Math.floor(amount / step) * step);
+  return money(round(amount / step) * step);
 }

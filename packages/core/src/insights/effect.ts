@@ -6,7 +6,7 @@ import type { Effect } from './facts';
 /** Further past the deadline than this, a small saving moves the arrival by absurd numbers of days. */
 const MAX_DAYS_LATE = 365;
 
-function isArriving({ goal, arrival }: Standing): boolean {
+export function isArriving({ goal, arrival }: Standing): boolean {
   return (
     arrival !== null && daysBetween(goal.targetDate, arrival) <= MAX_DAYS_LATE
   );

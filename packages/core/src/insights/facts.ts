@@ -11,11 +11,12 @@ export interface Effect {
   days: number | null;
 }
 
-/** A level that the member has already lived at, and what going back to it would give each month. */
+/** A lower level of spending, and what keeping to it would give each month. */
 export interface Lever {
   subject: Subject;
   now: MonthTotal;
-  managed: MonthTotal;
+  /** Without a month, it is a tenth off `now`: no recent month was lower than that. */
+  managed: { month: Month | null; amount: Money };
   effect: Effect;
 }
 

@@ -1,4 +1,4 @@
-import { laterDay, trailingDays, type DayRange } from '../calendar';
+import { laterDay, trailingDays } from '../calendar';
 import { rateWindow, REDUCE_WINDOW_DAYS, savingRows } from '../goals';
 import { isIncome, within, type Category, type Transaction } from '../ledger';
 import { isEssential, type Scene } from './scene';
@@ -31,8 +31,9 @@ export function progressRows(scene: Scene): Transaction[] {
   if (category) return books.spendingOn(category, lastMonth);
   if (!method) return [];
   const { from, to } = rateWindow(books, method, day) ?? lastMonth;
-  const range: DayRange = { from: laterDay(from, startDate), to };
-  const rows = savingRows(books, method, range);
+  // What is left over rests on every row since the start: the latest cycles stand for them.
+  const since = method === 'savings' ? startDate : laterDay(from, startDate);
+  const rows = savingRows(books, method, { from: since, to });
   return rows.length > 0
     ? rows
     : within(history.transactions, { from, to }).filter(isIncome);

@@ -12,3 +12,4 @@ export * from './scene';
 export * from './subject';
 export { BLOCK_DAYS } from './blocks';
 export { COSTLY_DAY_WINDOW_WEEKS } from './rules';
+export { CARD_LIFE_DAYS } from './pacing';

@@ -1,5 +1,10 @@
 import { monthOf, monthRange, type Month } from '../calendar';
-import { COMPARED_MONTHS, monthsSpentOn, type MonthTotal } from '../goals';
+import {
+  COMPARED_MONTHS,
+  GENTLE_CUT,
+  monthsSpentOn,
+  type MonthTotal,
+} from '../goals';
 import {
   categoryOf,
   fullMonthsBefore,
@@ -30,7 +35,7 @@ const RECENT_MONTHS = 3;
 /** A month far below today's level was a month away, not a way of living. */
 const DEEPEST_CUT = 0.5;
 const DEEPEST_GROCERY_CUT = 0.3;
-const SMALLEST_SHARE_OF_MATERIAL = 0.25;
+const SMALLEST_SHARE_OF_MATERIAL = 0.1;
 
 export interface FoundLever extends Lever {
   /** The purchases of both months. */
@@ -62,7 +67,7 @@ function isAtTarget({ standing: { goal }, history, day }: Scene): boolean {
   const months = goal.category
     ? monthsSpentOn(history, goal.category, day)
     : [];
-  return months.length > 1 && typicalMonth(months).amount <= goal.targetAmount;
+  return months.length > 0 && typicalMonth(months).amount <= goal.targetAmount;
 }
 
 export function findLevers(
@@ -71,7 +76,7 @@ export function findLevers(
 ): FoundLever[] {
   const { history, day } = setting;
   const months = fullMonthsBefore(history.covered, day, COMPARED_MONTHS);
-  if (months.length < 2) return [];
+  if (months.length === 0) return [];
   const rows = cuttableRows(setting, { from: `${months[0]}-01`, to: day });
   return subjectsOf(rows)
     .filter(({ subject }) => !hasHabitOn(setting, subject))
@@ -93,10 +98,14 @@ function leverIn(
   const deepest =
     subject.category === 'groceries' ? DEEPEST_GROCERY_CUT : DEEPEST_CUT;
   // The very lowest month is usually a fluke, when there are enough to tell.
-  const managed = ascending(totals)
+  const lived = ascending(totals)
     .slice(totals.length > RECENT_MONTHS ? 1 : 0)
     .find(({ amount }) => amount >= now.amount * (1 - deepest));
-  if (!managed) return null;
+  const trimmed = {
+    month: null,
+    amount: roundMoney(now.amount * (1 - GENTLE_CUT)),
+  };
+  const managed = lived && lived.amount <= trimmed.amount ? lived : trimmed;
   const saving = now.amount - managed.amount;
   if (saving < setting.material * SMALLEST_SHARE_OF_MATERIAL) return null;
   const isOnePurchase =
@@ -122,7 +131,7 @@ function leverIn(
 /** The latest month, or the middle one of the last three when the latest was a spike. */
 function typicalMonth(totals: readonly MonthTotal[]): MonthTotal {
   const latest = totals[totals.length - 1] as MonthTotal;
-  const middle = ascending(totals.slice(-RECENT_MONTHS))[1] as MonthTotal;
+  const middle = ascending(totals.slice(-RECENT_MONTHS))[1] ?? latest;
   return middle.amount < latest.amount ? middle : latest;
 }
 

@@ -1,5 +1,7 @@
 import {
+  countDays,
   daysBetween,
+  overlapOf,
   trailingDays,
   type Day,
   type DayRange,
@@ -44,7 +46,7 @@ export interface Scene extends Setting {
 
 const MATERIAL_SHARE = 0.01;
 const REGULAR_WINDOW_WEEKS = 16;
-const REGULAR_WEEKS = 7;
+const REGULAR_SHARE = 0.4;
 
 /** Null until there is a usual month to compare with. */
 export function settingOf(
@@ -106,9 +108,10 @@ export function isRecent(setting: Setting, day: Day, days: number): boolean {
 
 /** A weekly cap means nothing for two holidays a year. */
 export function isRegular(
-  { day }: Setting,
+  { day, history }: Setting,
   rows: readonly Transaction[],
 ): boolean {
-  const recent = within(rows, trailingDays(day, REGULAR_WINDOW_WEEKS * 7));
-  return weeksWith(recent, day) >= REGULAR_WEEKS;
+  const window = trailingDays(day, REGULAR_WINDOW_WEEKS * 7);
+  const knownWeeks = countDays(overlapOf(history.covered, [window])) / 7;
+  return weeksWith(within(rows, window), day) >= knownWeeks * REGULAR_SHARE;
 }

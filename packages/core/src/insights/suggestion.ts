@@ -8,9 +8,12 @@ export const SUGGESTION_COOLDOWN_DAYS = 56;
 
 /** For a member without goals: a reduce goal, prefilled from their best lever. */
 export function goalSuggestion(setting: Setting): Candidate | null {
-  const [best] = findLevers(setting, byCategory).flatMap(
-    (lever) => suggestionFrom(lever, setting) ?? [],
-  );
+  // Groceries come last: they are large, but seldom where anyone wants to begin.
+  const isFood = ({ subject }: FoundLever): number =>
+    Number(subject.category === 'groceries');
+  const [best] = findLevers(setting, byCategory)
+    .sort((a, b) => isFood(a) - isFood(b))
+    .flatMap((lever) => suggestionFrom(lever, setting) ?? []);
   return best ?? null;
 }
 
@@ -23,7 +26,7 @@ function suggestionFrom(
   const outlook = categoryOutlook(history, category, today);
   if (!outlook) return null;
   const { baseline, suggestedTarget: target } = outlook;
-  if (target <= 0 || baseline - target < material) return null;
+  if (target <= 0 || baseline - target < material / 2) return null;
   const targetDate = suggestedDate('reduce', today);
   return {
     goal: null,

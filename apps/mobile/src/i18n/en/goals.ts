@@ -81,12 +81,12 @@ export const goals = {
     last30: 'Last 30 days',
     monthlyTarget: 'Monthly target',
     baseline: 'Usual before',
-    monthlyNeed: 'Needed a month',
+    monthlyNeed: 'Each month',
     deadline: 'Target date',
   },
   methods: {
     savings:
-      'Counts what reaches your linked savings accounts, less what leaves them.',
+      'Counts what reaches your linked savings accounts, less what leaves them. Its pace is judged at each payday.',
     leftOver:
       'Counts income less spending, each time a pay cycle ends. Money moved to savings stays counted.',
     reduce: 'The last full month before the target date decides it.',

@@ -62,12 +62,12 @@ export const goals: typeof source = {
     last30: 'Últimos 30 días',
     monthlyTarget: 'Objetivo mensual',
     baseline: 'Habitual antes',
-    monthlyNeed: 'Necesario al mes',
+    monthlyNeed: 'Cada mes',
     deadline: 'Fecha objetivo',
   },
   methods: {
     savings:
-      'Cuenta lo que llega a tus cuentas de ahorro vinculadas, menos lo que sale de ellas.',
+      'Cuenta lo que llega a tus cuentas de ahorro vinculadas, menos lo que sale de ellas. Su ritmo se valora en cada cobro.',
     leftOver:
       'Cuenta los ingresos menos el gasto al cerrar cada ciclo de cobro. Lo que pasas al ahorro sigue contando.',
     reduce: 'La decide el último mes completo antes de la fecha objetivo.',

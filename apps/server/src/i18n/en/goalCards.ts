@@ -45,7 +45,11 @@ function frees(
 }
 
 export function lever({ now, managed }: Lever, say: Wording): string {
-  return `${say.roundedMoney(now.amount)} in ${say.month(now.month)}. You managed ${say.roundedMoney(managed.amount)} in ${say.month(managed.month)}.`;
+  const level = say.roundedMoney(managed.amount);
+  const lower = managed.month
+    ? `You managed ${level} in ${say.month(managed.month)}.`
+    : `A tenth less would be ${level}.`;
+  return `${say.roundedMoney(now.amount)} in ${say.month(now.month)}. ${lower}`;
 }
 
 export function outcome(followUp: FollowUp, say: Wording): string {
@@ -103,7 +107,7 @@ export const cards: CardWriters = {
     const about = say.roundedMoney;
     if (facts.type === 'reduce') {
       return {
-        title: `${goal.name} is ${about(facts.gap)} over its line`,
+        title: `${goal.name} is ${about(facts.gap)} over plan`,
         body: `You spent ${about(facts.amount)} on ${noun(facts.category, say)} in the last 30 days, where the plan allows ${about(money(facts.amount - facts.gap))} by now. About ${about(facts.weeklyCut)} less a week closes the gap.`,
       };
     }
@@ -118,7 +122,7 @@ export const cards: CardWriters = {
     const stands =
       amount < 0
         ? `Since you set it, ${about(money(-amount))} more has gone out than come in.`
-        : `You have ${about(amount)} of the ${about(money(amount + gap))} planned by now.`;
+        : `You have ${about(amount)} of the ${about(money(amount + gap))} planned by your last payday.`;
     const why = cause
       ? ` A payment of ${about(cause.amount)} to ${cause.name} set it back.`
       : '';
@@ -129,7 +133,7 @@ export const cards: CardWriters = {
       };
     }
     const step = best
-      ? ` Bringing ${subjectName(best.subject, say)} back to ${say.month(best.managed.month)}’s ${about(best.managed.amount)} frees about ${about(best.effect.amount)} a month.`
+      ? ` ${subjectName(best.subject, say)} came to ${lever(best, say)} That frees about ${about(best.effect.amount)} a month.`
       : '';
     return {
       title:
@@ -146,8 +150,8 @@ export const cards: CardWriters = {
   }),
 
   bestLever: (facts, goal, say) => ({
-    title: `You have spent less ${where(facts.subject, say)} before`,
-    body: `${subjectName(facts.subject, say)} came to ${lever(facts, say)} Going back to that ${frees(facts.effect, goal, say)}.`,
+    title: `Room to spend less ${where(facts.subject, say)}`,
+    body: `${subjectName(facts.subject, say)} came to ${lever(facts, say)} Keeping to that ${frees(facts.effect, goal, say)}.`,
   }),
 
   moreVisits: (
@@ -179,7 +183,7 @@ export const cards: CardWriters = {
 
   roomToSave: ({ smallestSurplus, effect }, goal, say) => ({
     title: `Room to set ${say.roundedMoney(effect.amount)} aside`,
-    body: `Your pay is in, and each of your last three pay cycles left at least ${say.roundedMoney(smallestSurplus)} unspent. Moving ${say.roundedMoney(effect.amount)} to savings now ${effect.days ? `brings ${goal.name} ${days(effect.days)} closer` : `keeps it for ${goal.name}`}.`,
+    body: `Your pay is in, and each of your last three months of pay left at least ${say.roundedMoney(smallestSurplus)} unspent. Moving ${say.roundedMoney(effect.amount)} to savings now ${effect.days ? `brings ${goal.name} ${days(effect.days)} closer` : `keeps it for ${goal.name}`}.`,
   }),
 
   missedContribution: ({ expectedOn, effect }, goal, say) => ({
@@ -232,11 +236,11 @@ export const cards: CardWriters = {
 
   suggestion: ({ lever: best, baseline, target }, _goal, say) => ({
     title: `A goal to try: less ${where(best.subject, say)}`,
-    body: `You usually spend ${say.roundedMoney(baseline)} a month, and you managed ${say.roundedMoney(best.managed.amount)} in ${say.month(best.managed.month)}. Aiming for ${say.roundedMoney(target)} frees about ${say.roundedMoney(money(baseline - target))} a month.`,
+    body: `You usually spend ${say.roundedMoney(baseline)} a month${best.managed.month ? `, and you managed ${say.roundedMoney(best.managed.amount)} in ${say.month(best.managed.month)}` : ''}. Aiming for ${say.roundedMoney(target)} frees about ${say.roundedMoney(money(baseline - target))} a month.`,
   }),
 
   followUp: ({ subject, followUp }, goal, say) => ({
     title: `${RESULTS[followUp.result]}${subject ? `: ${subjectName(subject, say)}` : ''}`,
-    body: `You took a step for ${goal.name}. ${outcome(followUp, say)}`,
+    body: `${outcome(followUp, say)} This follows up the step you took for ${goal.name}.`,
   }),
 };

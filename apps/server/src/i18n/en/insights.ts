@@ -130,7 +130,7 @@ export const insights = {
   reminder,
   lesson,
   habitName: (subject: Subject, say: Wording): string =>
-    `Weekly cap: ${subjectName(subject, say)}`,
+    `${subjectName(subject, say)} cap`,
   measuring: 'We report back once 28 days of transactions are in.',
   expired: 'This advice no longer applies.',
 };

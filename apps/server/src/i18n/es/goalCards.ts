@@ -46,7 +46,11 @@ function setsAside({ days }: Effect, goal: NamedGoal): string {
 }
 
 export function lever({ now, managed }: Lever, say: Wording): string {
-  return `${say.roundedMoney(now.amount)} en ${say.month(now.month)}. En ${say.month(managed.month)} te bastaron ${say.roundedMoney(managed.amount)}.`;
+  const level = say.roundedMoney(managed.amount);
+  const lower = managed.month
+    ? `En ${say.month(managed.month)} te bastaron ${level}.`
+    : `Una décima parte menos serían ${level}.`;
+  return `${say.roundedMoney(now.amount)} en ${say.month(now.month)}. ${lower}`;
 }
 
 export function outcome(followUp: FollowUp, say: Wording): string {
@@ -116,7 +120,7 @@ export const cards: CardWriters = {
     const stands =
       amount < 0
         ? `Desde que la creaste han salido ${about(money(-amount))} más de los que entraron.`
-        : `Llevas ${about(amount)} de los ${about(money(amount + gap))} previstos hasta hoy.`;
+        : `Llevas ${about(amount)} de los ${about(money(amount + gap))} previstos para tu último cobro.`;
     const why = cause
       ? ` Un pago de ${about(cause.amount)} a ${cause.name} la hizo retroceder.`
       : '';
@@ -127,7 +131,7 @@ export const cards: CardWriters = {
       };
     }
     const step = best
-      ? ` Volver ${where(best.subject, say)} a los ${about(best.managed.amount)} de ${say.month(best.managed.month)} libera unos ${about(best.effect.amount)} al mes.`
+      ? ` ${subjectName(best.subject, say)}: ${lever(best, say)} Eso libera unos ${about(best.effect.amount)} al mes.`
       : '';
     return {
       title:
@@ -144,8 +148,8 @@ export const cards: CardWriters = {
   }),
 
   bestLever: (facts, goal, say) => ({
-    title: `Ya has gastado menos ${where(facts.subject, say)}`,
-    body: `Gastaste ${lever(facts, say)} Volver a ese nivel ${frees(facts.effect, goal, say)}.`,
+    title: `Hay margen para gastar menos ${where(facts.subject, say)}`,
+    body: `Gastaste ${lever(facts, say)} Quedarte en ese nivel ${frees(facts.effect, goal, say)}.`,
   }),
 
   moreVisits: (
@@ -179,7 +183,7 @@ export const cards: CardWriters = {
 
   roomToSave: ({ smallestSurplus, effect }, goal, say) => ({
     title: `Hay margen para apartar ${say.roundedMoney(effect.amount)}`,
-    body: `Ya has cobrado, y en cada uno de tus tres últimos ciclos sobraron al menos ${say.roundedMoney(smallestSurplus)}. Pasar ahora ${say.roundedMoney(effect.amount)} al ahorro ${setsAside(effect, goal)}.`,
+    body: `Ya has cobrado, y en cada uno de tus tres últimos meses de sueldo sobraron al menos ${say.roundedMoney(smallestSurplus)}. Pasar ahora ${say.roundedMoney(effect.amount)} al ahorro ${setsAside(effect, goal)}.`,
   }),
 
   missedContribution: ({ expectedOn, effect }, goal, say) => ({
@@ -232,11 +236,11 @@ export const cards: CardWriters = {
 
   suggestion: ({ lever: best, baseline, target }, _goal, say) => ({
     title: `Una meta para probar: menos ${where(best.subject, say)}`,
-    body: `Sueles gastar ${say.roundedMoney(baseline)} al mes, y en ${say.month(best.managed.month)} te bastaron ${say.roundedMoney(best.managed.amount)}. Apuntar a ${say.roundedMoney(target)} libera unos ${say.roundedMoney(money(baseline - target))} al mes.`,
+    body: `Sueles gastar ${say.roundedMoney(baseline)} al mes${best.managed.month ? `, y en ${say.month(best.managed.month)} te bastaron ${say.roundedMoney(best.managed.amount)}` : ''}. Apuntar a ${say.roundedMoney(target)} libera unos ${say.roundedMoney(money(baseline - target))} al mes.`,
   }),
 
   followUp: ({ subject, followUp }, goal, say) => ({
     title: `${RESULTS[followUp.result]}${subject ? `: ${subjectName(subject, say)}` : ''}`,
-    body: `Diste un paso hacia ${goal.name}. ${outcome(followUp, say)}`,
+    body: `${outcome(followUp, say)} Es el seguimiento del paso que diste para ${goal.name}.`,
   }),
 };

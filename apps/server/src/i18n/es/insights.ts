@@ -110,7 +110,7 @@ export const insights: typeof en.insights = {
           : 'Aparece menos, porque lo descartaste.',
     };
   },
-  habitName: (subject, say) => `Tope semanal: ${subjectName(subject, say)}`,
+  habitName: (subject, say) => `${subjectName(subject, say)} con tope`,
   measuring: 'Te contamos cómo fue cuando haya 28 días de movimientos.',
   expired: 'Este consejo ya no se aplica.',
 };

@@ -98,8 +98,9 @@ function checkCut(scene: Scene): Found | null {
   const gentler = roundFigure(
     Math.min(best, baseline * (1 - GENTLE_CUT)),
     scene.history.currency,
+    Math.ceil,
   );
-  if (gentler <= target) return null;
+  if (gentler <= target || gentler >= baseline) return null;
   return {
     facts: {
       rule: 'realityCheck',

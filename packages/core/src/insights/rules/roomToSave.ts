@@ -1,57 +1,60 @@
-import { addDays, lengthOf, type DayRange } from '../../calendar';
-import { cyclesBefore, rateWindow, roundFigure, savedIn } from '../../goals';
 import {
-  byDate,
-  combinedBalance,
-  isIncome,
-  through,
-  within,
-} from '../../ledger';
+  addDays,
+  countDays,
+  joinRanges,
+  lengthOf,
+  type DayRange,
+} from '../../calendar';
+import { cyclesBefore, roundFigure, savedIn, savingRows } from '../../goals';
+import { byDate, combinedBalance, through } from '../../ledger';
 import { money } from '../../money';
 import { remind } from '../action';
-import { perMonth } from '../blocks';
+import { BLOCK_DAYS } from '../blocks';
 import { netSaved, savingsMoves } from '../contributions';
 import { transferEffect } from '../effect';
 import type { GoalRule } from '../rule';
 import { isRecent, type Scene } from '../scene';
 
 const PAY_NEWS_DAYS = 7;
-const CYCLES = 3;
+const MONTHS = 3;
 
-/** Pay has arrived, and each of the last three cycles ended with money unspent and unmoved. */
+/** Pay has arrived, and each of the last three months of pay ended with money unspent and unmoved. */
 export const roomToSave: GoalRule<'roomToSave'> = {
   name: 'roomToSave',
   goalTypes: ['save'],
-  // One card a cycle would be one a week for weekly pay.
   cooldownDays: 25,
   about: 'money',
   find(scene) {
     const { books, day, history, standing } = scene;
     const payday = through(books.paydays(), day).pop();
     if (!payday || !isRecent(scene, payday.date, PAY_NEWS_DAYS)) return [];
-    const cycles = cyclesBefore(books, day, CYCLES);
-    const [first] = cycles;
-    const longRun = rateWindow(books, 'leftOver', day);
-    if (!first || !longRun || cycles.length < CYCLES) return [];
-    const smallestSurplus = money(
-      Math.min(...cycles.map((cycle) => surplusOf(scene, cycle))),
-    );
-    // Three good weeks may only mean that the rent fell in a fourth.
-    const usualSurplus =
-      (surplusOf(scene, longRun) * payday.cycleDays) / lengthOf(longRun);
+    // Weekly and fortnightly cycles are joined: alone, the one with the rent never has a surplus.
+    const perMonth = Math.max(1, Math.round(BLOCK_DAYS / payday.cycleDays));
+    const cycles = cyclesBefore(books, day, MONTHS * perMonth);
+    const span = { from: cycles[0]?.from ?? day, to: addDays(payday.date, -1) };
+    const isWhole =
+      cycles.length === MONTHS * perMonth &&
+      countDays(cycles) === lengthOf(span);
+    if (!isWhole) return [];
+    const surpluses = Array.from({ length: MONTHS }, (_, month) =>
+      joinRanges(cycles.slice(month * perMonth, (month + 1) * perMonth)),
+    )
+      .flat()
+      .map((range) => surplusOf(scene, range));
+    const smallestSurplus = money(Math.min(...surpluses));
     const amount = roundFigure(
       Math.min(
         smallestSurplus / 2,
-        usualSurplus / 2,
-        spareCash(scene, longRun),
+        spareCash(scene, cycles),
         standing.remaining,
       ),
       history.currency,
     );
-    const weight = perMonth(amount, payday.cycleDays);
-    if (weight < scene.material) return [];
-    const span = { from: first.from, to: day };
-    const pay = within(history.transactions, span).filter(isIncome);
+    if (amount < scene.material) return [];
+    const rows = new Set([
+      ...savingRows(books, 'leftOver', span),
+      ...savingsMoves(books, span),
+    ]);
     return [
       {
         facts: {
@@ -61,9 +64,9 @@ export const roomToSave: GoalRule<'roomToSave'> = {
         },
         subject: null,
         occasion: payday.date,
-        weight,
-        observations: CYCLES,
-        evidence: [...pay, ...savingsMoves(books, span)].sort(byDate),
+        weight: amount,
+        observations: cycles.length,
+        evidence: [...rows].sort(byDate),
         action: remind('transfer', addDays(scene.today, 1), amount),
       },
     ];
@@ -75,18 +78,19 @@ function surplusOf({ books }: Scene, range: DayRange): number {
   return savedIn(books, 'leftOver', range) - Math.max(0, moved);
 }
 
-/** Everyday money less card debt and the dearest recent cycle, bills and standing transfers included. */
-function spareCash({ books, history, day }: Scene, recent: DayRange): number {
+/** Everyday money less card debt and the dearest of `cycles`, bills and standing transfers included. */
+function spareCash(
+  { books, history, day }: Scene,
+  cycles: readonly DayRange[],
+): number {
   const everyday = history.accounts.filter(
     ({ type, closed }) => !closed && (type === 'checking' || type === 'credit'),
   );
   const balance = combinedBalance(history.balanceOn, everyday, day);
   if (balance === null) return Infinity;
-  const outgoings = cyclesBefore(books, day)
-    .filter((cycle) => cycle.from >= recent.from)
-    .map(
-      (cycle) =>
-        history.spentIn(cycle) + netSaved(books, savingsMoves(books, cycle)),
-    );
+  const outgoings = cycles.map(
+    (cycle) =>
+      history.spentIn(cycle) + netSaved(books, savingsMoves(books, cycle)),
+  );
   return balance - Math.max(...outgoings);
 }

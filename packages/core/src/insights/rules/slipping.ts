@@ -8,6 +8,7 @@ import {
 import { roundMoney } from '../../money';
 import { checkIn, type AdviceAction } from '../action';
 import { largestOf, perWeek } from '../blocks';
+import { isArriving } from '../effect';
 import { coachedCategory, progressRows } from '../goalEvidence';
 import { leverFacts, leversOf } from '../levers';
 import type { Finding, GoalRule } from '../rule';
@@ -60,7 +61,12 @@ function savingSlips(scene: Scene): Finding<'slipping'>[] {
         ({ effect }) =>
           perWeek(effect.amount) >= (weeklyNeed - pace) * LEVER_SHARE,
       );
-  const targetDate = arrivalAt(plannedDaily, remaining, today);
+  // A date that the member's real rate meets, or they would be behind again next month.
+  const isOwnRate =
+    !isOutOfReach && isArriving(standing) && standing.dailyRate < plannedDaily;
+  const targetDate = isOwnRate
+    ? standing.arrival
+    : arrivalAt(plannedDaily, remaining, today);
   const laterDate: AdviceAction = targetDate
     ? { type: 'retarget', targetDate }
     : checkIn(today);

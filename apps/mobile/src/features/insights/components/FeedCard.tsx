@@ -1,6 +1,6 @@
 import type { InsightRecord } from '@finance-habit/contract';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useFormat, useText } from '@/i18n';
 import {
   AppText,
@@ -14,7 +14,7 @@ import {
 } from '@/shared/components';
 import { useNavigator } from '@/shared/routes';
 import { useToday } from '@/store';
-import { SPACE } from '@/theme';
+import { SPACE, usePalette } from '@/theme';
 import { markRead } from '../answers';
 import { lookOf } from '../look';
 import { CardAction } from './CardAction';
@@ -32,6 +32,7 @@ export function FeedCard({ card, caption, inGoal }: FeedCardProps): ReactNode {
   const { insights, common } = useText();
   const format = useFormat();
   const today = useToday();
+  const { tones } = usePalette();
   const navigator = useNavigator();
   const { title, body, goalId, relatedTxIds: ids } = card;
   const isNew = card.state === 'new' && !card.expired;
@@ -55,7 +56,13 @@ export function FeedCard({ card, caption, inGoal }: FeedCardProps): ReactNode {
             <AppText variant="caption">
               {caption ?? `${kind} · ${when}`}
             </AppText>
-            {isNew && <Pill label={insights.new} tone="green" />}
+            {isNew && (
+              <View
+                role="img"
+                aria-label={insights.new}
+                style={[styles.dot, { backgroundColor: tones.green.mark }]}
+              />
+            )}
             {card.expired && <Pill label={insights.expired} />}
           </Row>
           <AppText
@@ -101,6 +108,7 @@ export function FeedCard({ card, caption, inGoal }: FeedCardProps): ReactNode {
 // The targets keep their size while their labels line up with the card's padding.
 const styles = StyleSheet.create({
   card: { paddingBottom: SPACE.xs },
+  dot: { width: 8, height: 8, borderRadius: 4 },
   corner: { margin: -SPACE.sm },
   links: { marginHorizontal: -SPACE.sm },
 });

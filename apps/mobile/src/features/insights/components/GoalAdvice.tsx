@@ -1,7 +1,9 @@
+import { daysBetween } from '@finance-habit/core/calendar';
+import { CARD_LIFE_DAYS } from '@finance-habit/core/insights';
 import type { ReactNode } from 'react';
 import { useText } from '@/i18n';
 import { SectionTitle } from '@/shared/components';
-import { useList } from '@/store';
+import { useList, useToday } from '@/store';
 import { feedOf } from '../feed';
 import { FeedCard } from './FeedCard';
 import { Reminders } from './Reminders';
@@ -11,8 +13,10 @@ const MOST_CARDS = 3;
 /** One goal's latest cards that still apply, and its reminders. */
 export function GoalAdvice({ goalId }: { goalId: string }): ReactNode {
   const { goals } = useText();
+  const today = useToday();
   const cards = feedOf(useList('insights'))
     .filter((card) => card.goalId === goalId && !card.expired)
+    .filter((card) => daysBetween(card.date, today) < CARD_LIFE_DAYS)
     .slice(0, MOST_CARDS);
   return (
     <>

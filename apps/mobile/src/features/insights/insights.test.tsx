@@ -1,0 +1,71 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import {
+  currentScreen,
+  goTo,
+  openApp,
+  openTab,
+  serverTools,
+  settle,
+  startingWith,
+  startServer,
+  tap,
+} from '../../../test/harness';
+
+async function openFeed() {
+  const server = await startServer({ now: '2026-06-15T12:00:00Z' });
+  const member = await server.signUp();
+  await (await serverTools()).linkSandbox(member, 'drifting');
+  const [{ category, suggestedTarget }] = (
+    await member.call('GET /goals/outlook')
+  ).categories;
+  await member.call('POST /goals', {
+    body: {
+      name: 'Cook more',
+      type: 'reduce',
+      category,
+      targetAmount: suggestedTarget,
+      targetDate: '2026-09-30',
+    },
+  });
+  const stored = async () =>
+    (await member.sync()).insights.find(({ kind }) => kind === 'goal');
+  await openApp(member);
+  await openTab('Insights');
+  return { member, stored, card: await stored() };
+}
+
+test('"Why?" opens the transactions and marks the card read', async () => {
+  const { card, stored } = await openFeed();
+  await tap(`Why? ${card.title}`);
+  await waitFor(() => expect(currentScreen()).toBe('Evidence'));
+  await screen.findByText(
+    startingWith(`${card.relatedTxIds.length} transactions`),
+  );
+  await waitFor(async () => expect((await stored()).state).toBe('read'));
+});
+
+test('one tap starts the habit, and another undoes it', async () => {
+  const { member, card } = await openFeed();
+  await tap(card.action.label);
+  await settle();
+  expect((await member.sync()).habits).toHaveLength(1);
+  await tap(/^Undo: Habit started/);
+  await settle();
+  expect((await member.sync()).habits).toEqual([]);
+});
+
+test('a dismissal with a reason is learned, shown and can be reset', async () => {
+  const { member, card, stored } = await openFeed();
+  await tap(`Dismiss: ${card.title}`);
+  await tap(/^Essential/);
+  await settle();
+  expect(screen.queryByText(card.title)).toBeNull();
+  await goTo('Lessons');
+  await tap(/^Reset: .+ is essential/);
+  await screen.findByText('Nothing learned yet');
+  await settle();
+  expect([(await member.sync()).lessons, (await stored()).state]).toEqual([
+    [],
+    'dismissed',
+  ]);
+});
