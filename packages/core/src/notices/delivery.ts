@@ -1,7 +1,6 @@
 import { addDays, type Day } from '../calendar';
 import {
   byPriority,
-  timeOfDay,
   type NoticeType,
   type QuietHours,
   type TimeOfDay,
@@ -13,17 +12,6 @@ export const DAILY_NOTICES = 3;
 export interface LocalTime {
   day: Day;
   time: TimeOfDay;
-}
-
-/** Reads `date` in its own zone: the device's, or the member's for a zoned date. */
-export function localTimeOf(date: Date): LocalTime {
-  const day = new Date(
-    Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()),
-  );
-  return {
-    day: day.toISOString().slice(0, 10),
-    time: timeOfDay(date.getHours(), date.getMinutes()),
-  };
 }
 
 function later(a: LocalTime, b: LocalTime): LocalTime {

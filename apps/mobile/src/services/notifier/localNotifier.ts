@@ -2,10 +2,10 @@ import {
   clockOf,
   DEFAULT_NOTICE_PREFS,
   deliverySlot,
-  localTimeOf,
   type LocalTime,
   type QuietHours,
 } from '@finance-habit/core/notices';
+import { lightFormat } from 'date-fns/lightFormat';
 import { Platform } from 'react-native';
 import { eraseStored, inTurn, readStored, writeStored } from '../cache/storage';
 import { newId } from '../device';
@@ -32,6 +32,10 @@ async function loadBookings(): Promise<Booking[]> {
 
 function saveBookings(bookings: Booking[]): Promise<boolean> {
   return writeStored(BOOKINGS_KEY, JSON.stringify(bookings));
+}
+
+function localTimeOf(at: number): LocalTime {
+  return { day: lightFormat(at, 'yyyy-MM-dd'), time: lightFormat(at, 'HH:mm') };
 }
 
 function dateOf({ day, time }: LocalTime): Date {
@@ -93,9 +97,9 @@ export function createLocalNotifier(tray: Tray): Notifier {
         const others = bookings.filter(({ id }) => id !== note.id);
         const taken = others
           .filter(({ shows }) => shows)
-          .map((booking) => localTimeOf(new Date(booking.at)).day);
+          .map((booking) => localTimeOf(booking.at).day);
         const wanted = Math.max(at.getTime(), now);
-        const slot = deliverySlot(localTimeOf(new Date(wanted)), quiet, taken);
+        const slot = deliverySlot(localTimeOf(wanted), quiet, taken);
         const showsAt = Math.max(wanted, slot ? dateOf(slot).getTime() : 0);
         // Booked first: a note that a full device cannot remember would show again at every sync.
         const isBooked = await saveBookings([

@@ -1,10 +1,5 @@
-import { TZDate } from '@date-fns/tz';
 import { daysBetween, type Day } from '@finance-habit/core/calendar';
-import {
-  clockOf,
-  localTimeOf,
-  planDelivery,
-} from '@finance-habit/core/notices';
+import { clockOf, planDelivery, timeOfDay } from '@finance-habit/core/notices';
 import {
   noticeLog,
   noticePrefs,
@@ -14,7 +9,7 @@ import {
   type StoredNotice,
 } from '../../db/collections/notices';
 import type { Derivation } from '../derivation';
-import { instantAt } from '../localTime';
+import { instantAt, localTime } from '../localTime';
 import { raisedNotices } from '../notices';
 
 /** A phone that syncs later than this has missed the notice. */
@@ -26,7 +21,9 @@ const REMEMBERED_DAYS = 35;
 export function deriveNotices(derivation: Derivation): void {
   const { draft, history, now } = derivation;
   const { timezone } = draft.profile;
-  const local = localTimeOf(new TZDate(now, timezone));
+  // The wall clock, not `today`, which runs ahead of it after travelling west.
+  const clock = localTime(now, timezone);
+  const local = { day: clock.day, time: timeOfDay(clock.hour, clock.minute) };
   const age = ({ day }: { day: Day }): number => daysBetween(day, local.day);
   const prefs = noticePrefsOf(draft);
   const raised = raisedNotices(derivation).filter(({ type }) => prefs[type]);
