@@ -310,11 +310,14 @@ details > .stack {
 }
 progress {
   width: 100%;
-  accent-color: var(--brand);
+  accent-color: var(--green);
 }
 [aria-busy='true'] {
   opacity: 0.5;
   pointer-events: none;
+}
+[aria-busy='true'] .pinned {
+  visibility: hidden;
 }
 .samples {
   display: grid;

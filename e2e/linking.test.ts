@@ -1,0 +1,131 @@
+import { sampleStatement } from '@finance-habit/server/testing';
+import type { Page } from 'playwright-core';
+import { expect, test } from 'vitest';
+import {
+  openTab,
+  PASSWORD,
+  see,
+  signIn,
+  signUp,
+  startJourney,
+  tap,
+} from './support';
+
+const NOW = '2026-06-15T12:00:00Z';
+
+async function openSheet(page: Page, button: string) {
+  const opened = page.waitForEvent('popup');
+  await tap(page, button);
+  return opened;
+}
+
+function csvFile(name: string, text: string) {
+  return { name, mimeType: 'text/csv', buffer: Buffer.from(text) };
+}
+
+async function finish(sheet: Page, button: string | RegExp) {
+  const closed = sheet.waitForEvent('close');
+  // The page closes itself, sometimes before the click has reported back.
+  await Promise.race([closed, tap(sheet, button).then(() => closed)]);
+}
+
+async function spentOnHome(page: Page) {
+  await openTab(page, 'Home');
+  const figure = page.getByRole('button', { name: /^Spent: / }).first();
+  return Number((await figure.getAttribute('aria-label')).replace(/\D/g, ''));
+}
+
+test('from Welcome to a compass on the sandbox bank in six taps', async () => {
+  const { page, context } = await startJourney(
+    { now: NOW },
+    {},
+    { celebrations: true },
+  );
+  let taps = 0;
+  await context.exposeFunction('countTap', () => taps++);
+  await context.addInitScript(() =>
+    addEventListener('pointerdown', () => window.countTap(), true),
+  );
+  await page.reload();
+
+  await signUp(page);
+  await finish(await openSheet(page, 'Link your first account'), /^Drifting/);
+  await tap(page, /^Skip/);
+  await page.getByTestId('celebration').waitFor();
+  await tap(page, 'Not now');
+
+  await see(page, /^Drifting$/);
+  await see(page, /^Dining .* above usual/);
+  expect(taps).toBe(6);
+});
+
+test('an uploaded statement reaches the compass, takes edits, adds nothing twice and outlives a restart', async () => {
+  const { page, server } = await startJourney({ now: NOW, onDisk: true });
+  const rows = sampleStatement({ rows: 1200, seed: 4, lastDay: '2025-12-28' });
+  const file = csvFile('everyday.csv', rows);
+  await signUp(page);
+  const sheet = await openSheet(page, 'Link your first account');
+  await sheet.getByLabel('Upload a statement').setInputFiles(file);
+  await see(sheet, '1,200 new, 0 already here');
+  await sheet.getByLabel('Currency').selectOption('GBP · British Pound');
+  await see(sheet, /£/);
+  await finish(sheet, 'Save 1,200 transactions');
+  await tap(page, /^Skip/);
+
+  await see(page, 'As of December 28, 2025');
+  const spent = await spentOnHome(page);
+  await openTab(page, 'Transactions');
+  await see(page, '1,200 transactions');
+  await page.getByPlaceholder(/^Search/).fill('xfinity');
+  await page
+    .getByRole('button', { name: /Xfinity|Comcast/ })
+    .first()
+    .click();
+  await page.getByRole('switch', { name: 'Exclude' }).click();
+  await tap(page, 'Back');
+  await expect.poll(() => spentOnHome(page)).toBe(spent - 6500);
+
+  await openTab(page, 'Transactions');
+  await page.getByPlaceholder(/^Search/).fill('geico');
+  await page.getByRole('button', { name: /Geico/i }).first().click();
+  await tap(page, /Category/);
+  await page.getByRole('radio', { name: 'Transfer' }).click();
+  await tap(page, 'Back');
+  const edited = spent - 6500 - 11840;
+  await expect.poll(() => spentOnHome(page)).toBe(edited);
+
+  await server.restart();
+  await tap(page, 'Manage: Accounts');
+  const again = await openSheet(page, 'Link another account');
+  await again.getByLabel('Upload a statement').setInputFiles(file);
+  await see(again, '0 new, 1,200 already here');
+  await finish(again, 'Done: nothing new to add');
+
+  // With the device's copy gone, everything shown comes from the restarted server.
+  await page.evaluate(() => localStorage.clear());
+  await page.goto(server.url);
+  await signIn(page, { email: 'member@example.com', password: PASSWORD });
+  expect(await spentOnHome(page)).toBe(edited);
+  await openTab(page, 'Transactions');
+  await see(page, '1,200 transactions');
+});
+
+test('the page asks about an unclear date, and shows markup as text', async () => {
+  const { page, server } = await startJourney({ now: NOW });
+  const member = await server.signUp();
+  await signIn(page, member);
+  await tap(page, 'Link your first account');
+  const sheet = await openSheet(page, 'Link your first account');
+  const rows = 'Date,Description,Amount\n03/04/2026,<b>ALDER</b> BAKERY,-4.50';
+  await sheet
+    .getByLabel('Upload a statement')
+    .setInputFiles(csvFile('a.csv', rows));
+  await see(sheet, '<b>ALDER</b> BAKERY');
+  await tap(sheet, /^3 April 2026/);
+  await sheet.getByRole('textbox', { name: 'Name' }).fill('Everyday');
+  await finish(sheet, 'Save 1 transaction');
+  expect(await member.sync()).toMatchObject({
+    accounts: [{ name: 'Everyday' }],
+    transactions: [{ date: '2026-04-03', amount: '4.50' }],
+  });
+});
