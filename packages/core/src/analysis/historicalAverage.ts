@@ -1,12 +1,4 @@
-import {
-  addDays,
-  dayInMonth,
-  dayOfMonth,
-  monthRange,
-  monthToDate,
-  type Day,
-  type Month,
-} from '../calendar';
+import { monthRange, monthToDate, type Day, type Month } from '../calendar';
 import {
   categoryOf,
   fullMonthsBefore,
@@ -15,6 +7,7 @@ import {
   type History,
 } from '../ledger';
 import { money, roundMoney, type Money } from '../money';
+import { sameDaysIn } from './sameDays';
 
 export const HISTORICAL_MONTHS = 6;
 
@@ -51,8 +44,6 @@ export function historicalAverage(
   day: Day,
 ): HistoricalAverage {
   const months = fullMonthsBefore(history.covered, day, HISTORICAL_MONTHS);
-  // A finished February compares with whole months, not with their first 28 days.
-  const lastDay = dayOfMonth(addDays(day, 1)) === 1 ? 31 : dayOfMonth(day);
   const sums = new Map<Category, Sums>();
   const sumsOf = (category: Category): Sums => {
     let own = sums.get(category);
@@ -64,7 +55,7 @@ export function historicalAverage(
   };
 
   for (const month of months) {
-    const sameDay = dayInMonth(month, lastDay);
+    const sameDay = sameDaysIn(month, day).to;
     for (const row of within(history.spending, monthRange(month))) {
       const own = sumsOf(categoryOf(row));
       own.whole += row.amount;
