@@ -1,8 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
-import { navigationRef } from '@/shared/routes';
 import { getState, queueEdit } from '@/store';
 import {
+  currentScreen,
+  goBack,
   goTo,
   openTab,
   restartApp,
@@ -102,12 +103,12 @@ test('a refused edit is dropped visibly, and the next still goes', async () => {
 test('a 403 undoes the edit and opens the paywall', async () => {
   const { server } = await openWithSmallLedger();
   await openTransaction('Safeway');
-  const navigate = jest.spyOn(navigationRef, 'navigate').mockReturnValue();
   server.inject({ route: PATCH, status: 403 });
   await tap('Exclude');
 
   await outboxEmptied();
-  expect(navigate).toHaveBeenCalledWith('Paywall');
+  expect(currentScreen()).toBe('Paywall');
+  await goBack();
   expect(excludeSwitch()).not.toBeChecked();
 });
 

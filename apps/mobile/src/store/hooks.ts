@@ -64,8 +64,9 @@ export function useIsLoaded(): boolean {
   return useStore((state) => state.updatedAt !== null);
 }
 
+/** Never true before sign-in, when no sync runs that could find the way back. */
 export function useIsOffline(): boolean {
-  return useStore((state) => state.isOffline);
+  return useStore((state) => state.isOffline && state.session !== null);
 }
 
 export function useIsPremium(): boolean {

@@ -117,6 +117,10 @@ export function startingWith(text: string) {
   return new RegExp(`^${text.replace(/[^\w\s]/g, '\\$&')}`);
 }
 
+export async function goBack() {
+  await act(async () => navigationRef.goBack());
+}
+
 export function currentScreen() {
   return navigationRef.getCurrentRoute()?.name;
 }
