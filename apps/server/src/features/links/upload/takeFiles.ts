@@ -1,6 +1,7 @@
 import type { Day, DayRange } from '@finance-habit/core/calendar';
 import { statementPeriod } from '@finance-habit/core/intake';
 import type { Account } from '@finance-habit/core/ledger';
+import { breather } from '../../../db/breathe';
 import { links } from '../../../db/collections/links';
 import type { Draft } from '../../../db/draft';
 import { removeLink } from '../removal';
@@ -42,6 +43,7 @@ export async function takeFiles(
   const sample = draft.all(links).find(({ source }) => source === 'sandbox');
   if (sample) removeLink(draft, sample);
   const files: FileReport[] = [];
+  const breathe = breather();
   for (const [index, file] of uploaded.entries()) {
     const own = choices.files[index] ?? {};
     const read = own.skipped ? null : await readFile(draft, file, own, session);
@@ -59,10 +61,12 @@ export async function takeFiles(
     const isPossible =
       period && period.from <= period.to && period.to <= draft.profile.today;
     if (read && isPossible) {
+      await breathe();
       const details = { ...report, read, period };
       report.stored = storeFile(draft, session, details, now);
     }
     files.push(report);
+    await breathe();
   }
   const included = files.filter(({ read }) => read);
   return {
