@@ -2,14 +2,18 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
-// Toastify asks for ten icon families, each with its font. It gets one that the app ships anyway.
+function replacementFor(name, platform) {
+  // Toastify asks for ten icon families, each with its font. It gets one that the app ships anyway.
+  if (name.startsWith('react-native-vector-icons/')) {
+    return '@expo/vector-icons/Ionicons';
+  }
+  if (platform === 'web' && name.endsWith('/utils/measureLayout')) {
+    return require.resolve('./web/listMeasures.js');
+  }
+  return name;
+}
+
 config.resolver.resolveRequest = (context, name, platform) =>
-  context.resolveRequest(
-    context,
-    name.startsWith('react-native-vector-icons/')
-      ? '@expo/vector-icons/Ionicons'
-      : name,
-    platform,
-  );
+  context.resolveRequest(context, replacementFor(name, platform), platform);
 
 module.exports = config;
