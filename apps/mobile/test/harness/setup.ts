@@ -98,3 +98,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: box(64),
   };
 });
+
+jest.mock('expo-linking', () => ({
+  createURL: (path) => `financehabit://${path}`,
+}));
