@@ -115,7 +115,9 @@ export type Hold =
 /** What is still missing. */
 export type Step =
   | 'linkAccount'
+  | 'addData'
   | 'moreMonths'
+  | 'figuresMet'
   | 'roomLeft'
   | 'overBy'
   | 'afterHardMonth'

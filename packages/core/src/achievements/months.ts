@@ -33,6 +33,8 @@ export interface MonthSummary extends Record<View, Figures> {
   decidedOn: Day;
   /** False until the data reaches `decidedOn`. The figures then cover the month so far. */
   isDecided: boolean;
+  /** The history starts in it, so days missing from it are no fault. */
+  isFirst: boolean;
   /** Why it can earn nothing. */
   flaw: Hold | null;
   differences: Difference[];
@@ -62,7 +64,7 @@ export function summariseMonths(sources: MonthSources): MonthSummary[] {
     .reduce(earlierDay, asOf);
   const whole: MonthSummary[] = [];
   return eachMonth(monthOf(first), monthOf(asOf)).map((month) => {
-    const summary = summarise(month, sources);
+    const summary = summarise(month, month === monthOf(first), sources);
     summary.baseline = whole
       .slice(-AVERAGED_MONTHS)
       .filter((earlier) => areComparable(earlier, summary));
@@ -74,7 +76,11 @@ export function summariseMonths(sources: MonthSources): MonthSummary[] {
   });
 }
 
-function summarise(month: Month, sources: MonthSources): MonthSummary {
+function summarise(
+  month: Month,
+  isFirst: boolean,
+  sources: MonthSources,
+): MonthSummary {
   const { history, savingsIds, hidden, asOf } = sources;
   const range = monthRange(month);
   const decidedOn = addDays(range.to, SETTLING_DAYS);
@@ -89,6 +95,7 @@ function summarise(month: Month, sources: MonthSources): MonthSummary {
     range,
     decidedOn,
     isDecided: decidedOn <= asOf,
+    isFirst,
     flaw: overlapOf(hidden, [range]).length > 0 ? 'accountRemoved' : gap,
     differences,
     tally,

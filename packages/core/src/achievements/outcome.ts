@@ -8,6 +8,7 @@ import {
   type DayRange,
 } from '../calendar';
 import type { Transaction } from '../ledger';
+import { money } from '../money';
 import type { Earning, Figure, Hold, Note, Standing, Step } from './badge';
 import type { Facts } from './facts';
 import { SETTLING_DAYS, type MonthSummary, type View } from './months';
@@ -35,7 +36,15 @@ export function holdOf(
   summary?: MonthSummary,
 ): Note<Hold> | undefined {
   if (!outcome || outcome === 'met' || outcome === 'missed') return undefined;
+  if (outcome === 'uncovered' && summary?.isFirst) return undefined;
   return { kind: outcome, month: summary?.month };
+}
+
+/** The step of closing a gap of `amount`, when there still is one. */
+export function shortBy(kind: Step, amount: number): Note<Step> {
+  return amount > 0
+    ? { kind, amount: money(Math.ceil(amount)) }
+    : { kind: 'figuresMet' };
 }
 
 export function rowsOf(months: readonly MonthSummary[]): Transaction[] {

@@ -127,6 +127,13 @@ describe('edits earn nothing', () => {
     });
   });
 
+  it('by calling a refund income', async () => {
+    const returned: Plan = { more: [[20, -900, TV]] };
+    const home = await after('2025-03-03', months(overspent, returned));
+    await home.edit(TV, { userCategory: 'income', alwaysForMerchant: true });
+    await expectWaiting(home, 'in_the_black_1', /Your edits stay/);
+  });
+
   it('by inflating the usual month', async () => {
     const home = await after(
       '2025-03-03',

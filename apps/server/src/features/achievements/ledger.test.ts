@@ -100,6 +100,18 @@ describe('the ledger of badges', () => {
     expect(await home.earned()).toEqual(real);
   });
 
+  it('asks a newcomer for time, and not for missing days', async () => {
+    const home = await household(months(...repeat(2)));
+    await home.reach('2025-02-10', '2025-01-15');
+    expect(await home.locked('keeper_5')).toMatchObject({
+      missing: 'Needs 3 more full months.',
+      waiting: null,
+      decidedOn: '2025-05-03',
+    });
+    const { badgeProgress } = await home.member.sync();
+    expect(badgeProgress.nearest).toContain('streak_7');
+  });
+
   it('speaks Spanish', async () => {
     const home = await thrifty();
     await home.member.call('PATCH /me', { body: { language: 'es' } });

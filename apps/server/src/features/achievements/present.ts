@@ -22,6 +22,7 @@ import type { Worded } from '../../i18n/en/achievements';
 
 const ACTIONS: Partial<Record<Step | Hold, LockedBadgeRecord['action']>> = {
   linkAccount: 'link',
+  addData: 'link',
   stale: 'link',
   uncovered: 'link',
   noBalances: 'link',
@@ -104,6 +105,7 @@ export function presentProgress(
       money: (amount) =>
         wording.roundedMoney(money(round(amount / unit) * unit)),
     });
+  const wordHold = wordWith({ ...wording, day: wording.dayAndYear });
   const [wordLimit, word] = [wordRounded(Math.floor), wordRounded(Math.ceil)];
   return {
     nearest: nearestBadges(progress),
@@ -119,7 +121,7 @@ export function presentProgress(
         missing: steps[next.kind](
           (LIMITS.includes(next.kind) ? wordLimit : word)(next),
         ),
-        waiting: hold && holds[hold.kind](word(hold)),
+        waiting: hold && holds[hold.kind](wordHold(hold)),
         action: (hold && ACTIONS[hold.kind]) ?? ACTIONS[next.kind] ?? null,
       };
     }),

@@ -16,6 +16,8 @@ type Line = (values: Worded) => { label: string; value: string; note?: string };
 
 const steps: Record<Step, Sentence> = {
   linkAccount: () => 'Link an account to get started.',
+  addData: () => 'Update your accounts to see how your goal is going.',
+  figuresMet: () => 'The figures are there.',
   moreMonths: ({ count }) =>
     count === 1
       ? 'Needs one more full month.'

@@ -5,6 +5,8 @@ export const achievements: typeof en.achievements = {
   families: badgeFamilies,
   steps: {
     linkAccount: () => 'Vincula una cuenta para empezar.',
+    addData: () => 'Actualiza tus cuentas para ver cómo va tu meta.',
+    figuresMet: () => 'Las cifras ya están.',
     moreMonths: ({ count }) =>
       count === 1
         ? 'Falta un mes completo.'

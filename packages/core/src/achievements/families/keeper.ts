@@ -8,6 +8,7 @@ import {
   holdOf,
   moreMonthsStanding,
   outcomeOf,
+  shortBy,
   windowsOf,
   type Outcome,
 } from '../outcome';
@@ -60,10 +61,9 @@ export function keeper(facts: Facts): Judge {
       if (tooFew) return tooFew;
       const latest = facts.months.slice(-MONTHS);
       const needed = (sumOver(latest, 'banked', 'income') * tier) / 100;
-      const short = Math.ceil(needed - keptIn(latest, 'banked'));
       return {
         have: Math.floor(percentKept(latest, 'banked')),
-        next: { kind: 'keepMore', amount: money(Math.max(0, short)) },
+        next: shortBy('keepMore', needed - keptIn(latest, 'banked')),
         hold: holdOf(keeps(latest, tier)),
         decidedOn: facts.open.decidedOn,
       };

@@ -13,6 +13,7 @@ import {
   holdOf,
   moreMonthsStanding,
   outcomeOf,
+  shortBy,
   windowsOf,
   type Outcome,
 } from '../outcome';
@@ -77,10 +78,9 @@ export function lighterLiving(facts: Facts): Judge {
       const latest = halve(facts.months.slice(-2 * MONTHS));
       const was = sumOver(latest.before, 'banked', 'flexible');
       const now = sumOver(latest.after, 'banked', 'flexible');
-      const over = Math.ceil(now - (was * (100 - tier)) / 100);
       return {
         have: Math.floor(percentCut(latest, 'banked')),
-        next: { kind: 'spendLess', amount: money(Math.max(0, over)) },
+        next: shortBy('spendLess', now - (was * (100 - tier)) / 100),
         hold: holdOf(cuts(latest, tier)),
         decidedOn: facts.open.decidedOn,
       };

@@ -20,8 +20,10 @@ const MATERIAL_SHARE_OF_USUAL = 0.01;
 
 function goalJudge(facts: Facts, goal: Goal, category: Category): Judge {
   const start = facts.monthHolding(goal.startDate);
-  const baseline = start?.baseline ?? [];
-  if (!start || baseline.length === 0) return notStarted('setReduceGoal');
+  if (!start) return notStarted('addData');
+  const { baseline } = start;
+  if (baseline.length === 0)
+    return notStarted('setReduceGoal', 'accountsDiffer');
   const spentIn = (month: MonthSummary, view: View): number =>
     month[view].byCategory[category] ?? 0;
   const usual = Math.min(

@@ -43,6 +43,10 @@ export function steadySaver(facts: Facts): Judge {
     next:
       short <= 0 && saved > 0
         ? { kind: 'savedEnough', month: open.month, amount: money(saved) }
-        : { kind: 'saveMore', month: open.month, amount: money(short) },
+        : {
+            kind: 'saveMore',
+            month: open.month,
+            amount: money(Math.max(1, short)),
+          },
   });
 }
