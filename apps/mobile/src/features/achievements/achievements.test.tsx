@@ -64,4 +64,5 @@ it('opens the proof from the timeline, and a locked tier from there', async () =
   await tap(/^Fee free · 12 months, Locked/);
   await screen.findByText(/^Decided .+ at the earliest$/);
   expect(screen.queryByText('Share')).toBeNull();
+  await settle();
 });
