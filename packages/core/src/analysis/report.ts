@@ -69,7 +69,10 @@ export function analysisReport(
     merchants: rankMerchants(spending),
     accounts: rankBy(spending, (row) => row.accountId).map((account) => ({
       ...account,
-      merchants: rankMerchants(account.rows),
+      merchants: rankMerchants(account.rows).map((merchant) => ({
+        ...merchant,
+        share: merchant.share * account.share,
+      })),
     })),
     comparison: comparisonOn(history, day),
     drift: {

@@ -13,7 +13,7 @@ export const analysis = {
   noSpending: 'No spending in this month so far.',
   drift: 'Merchant drift',
   driftDays: (days: string) =>
-    `Spending crept up here in ${days}, against your monthly average before.`,
+    `${days}, against your monthly average before that.`,
   noDrift:
     'Nothing is creeping up. A merchant shows here when 30 days cost at least a quarter more than its earlier average, which takes two months of history.',
   billingTiming: 'Billing timing',

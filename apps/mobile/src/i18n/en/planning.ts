@@ -6,7 +6,7 @@ export const planning = {
   summary: (count: number) =>
     count === 0
       ? 'No recurring payment is due.'
-      : `${count} recurring ${count === 1 ? 'payment' : 'payments'}. Tap one to confirm or ignore it.`,
+      : `${count} recurring ${count === 1 ? 'payment' : 'payments'}.\nTap one to confirm or ignore it.`,
   soon: 'Coming up',
   later: 'Later',
   wasDue: (day: string) => `Was due ${day}`,
@@ -28,7 +28,7 @@ export const planning = {
   charges: (count: number) => `See the last ${count} charges`,
   meaning: {
     detected:
-      'Found in your transactions. Ignore it if it is no bill, or if you have cancelled it.',
+      'Found in your transactions. Ignore it if it isn’t a bill, or you have cancelled it.',
     confirmed: 'Your compass counts on this payment in its outlook.',
     ignored:
       'It is left out of your plan, your bill notices and the bills in your outlook.',

@@ -30,7 +30,7 @@ export const whatif = {
     `Over ${period(months)}, these average ${average} a month.`,
   rest: (month: string) => `The rest of ${month}`,
   fromNow: (change: string) =>
-    `Starting now, you would spend about ${change} this month.`,
+    `Starting now, you would spend ${change} this month.`,
   nothingLeft: 'This would change nothing in what is left of this month.',
   finish: 'Likely finish',
   compass: 'Compass at month end',

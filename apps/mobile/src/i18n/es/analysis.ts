@@ -16,8 +16,7 @@ export const analysis: typeof source = {
   ledBy: (merchant) => `destaca ${merchant}`,
   noSpending: 'Aún no hay gastos en este mes.',
   drift: 'Comercios al alza',
-  driftDays: (days) =>
-    `Aquí subió el gasto (${days}) frente a tu media mensual anterior.`,
+  driftDays: (days) => `${days}, frente a tu media mensual anterior.`,
   noDrift:
     'Nada está subiendo. Un comercio aparece aquí cuando 30 días cuestan al menos un cuarto más que su media anterior, lo que requiere dos meses de historial.',
   billingTiming: 'Fecha de cobro',

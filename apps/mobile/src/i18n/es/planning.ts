@@ -6,7 +6,7 @@ export const planning: typeof source = {
   summary: (count) =>
     count === 0
       ? 'No vence ningún pago recurrente.'
-      : `${count} ${count === 1 ? 'pago recurrente' : 'pagos recurrentes'}. Toca uno para confirmarlo o ignorarlo.`,
+      : `${count} ${count === 1 ? 'pago recurrente' : 'pagos recurrentes'}.\nToca uno para confirmarlo o ignorarlo.`,
   soon: 'Próximamente',
   later: 'Más adelante',
   wasDue: (day) => `Vencía el ${day}`,

@@ -31,7 +31,7 @@ export const whatif: typeof source = {
   averageNote: (months, average) =>
     `En ${period(months)}, la media es de ${average} al mes.`,
   rest: (month) => `Lo que queda de ${month}`,
-  fromNow: (change) => `Si empiezas ya, este mes gastarías unos ${change}.`,
+  fromNow: (change) => `Si empiezas ya, este mes gastarías ${change}.`,
   nothingLeft: 'No cambiaría nada en lo que queda de este mes.',
   finish: 'Cierre probable',
   compass: 'Brújula a fin de mes',

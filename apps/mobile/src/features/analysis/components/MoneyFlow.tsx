@@ -1,10 +1,11 @@
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useText } from '@/i18n';
 import { Card, SectionTitle, Segmented, Stack } from '@/shared/components';
 import { FirstFew } from '@/shared/figures';
 import { accountName } from '@/shared/transactions';
 import { useList } from '@/store';
-import { ACCOUNT_LOOK, CATEGORY_LOOK, SPACE } from '@/theme';
+import { ACCOUNT_LOOK, CATEGORY_LOOK, SPACE, usePalette } from '@/theme';
 import { useSpending, type SectionProps } from '../useSpending';
 import { PortionRow } from './PortionRow';
 
@@ -48,6 +49,7 @@ function Accounts({ analysis }: SectionProps): ReactNode {
   const text = useText().analysis;
   const open = useSpending(analysis);
   const linked = useList('accounts');
+  const { border } = usePalette();
   return analysis.accounts.map(({ key: accountId, merchants, ...portion }) => {
     const account = linked.find(({ id }) => id === accountId);
     if (!account) return null;
@@ -62,7 +64,7 @@ function Accounts({ analysis }: SectionProps): ReactNode {
           detail={text.payments(portion.count)}
           onPress={() => open(name, { accountId })}
         />
-        <Stack style={{ marginLeft: SPACE.md }}>
+        <Stack style={[styles.nested, { borderColor: border }]}>
           <Merchants
             {...{ analysis, merchants, accountId }}
             count={MERCHANTS_PER_ACCOUNT}
@@ -93,3 +95,7 @@ export function MoneyFlow({ analysis }: SectionProps): ReactNode {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  nested: { marginLeft: SPACE.md, paddingLeft: 12, borderLeftWidth: 1 },
+});
