@@ -1,8 +1,8 @@
-import { covers, type Day, type DayRange } from '../calendar';
+import { addDays, covers, type Day, type DayRange } from '../calendar';
 import {
   categoryOf,
   flowsOf,
-  groupBy,
+  FRESH_DAYS,
   within,
   type Category,
   type History,
@@ -32,7 +32,7 @@ export function booksOf(history: History): Books {
 
 function openBooks(history: History): Books {
   const paydays = once(() => findPaydays(history.transactions));
-  const byCategory = once(() => groupBy(history.spending, categoryOf));
+
   const savingsIds = history.accounts
     .filter((account) => account.type === 'savings')
     .map((account) => account.id);
@@ -50,7 +50,9 @@ function openBooks(history: History): Books {
       ),
     ),
     spendingOn: (category, range) =>
-      within(byCategory().get(category) ?? [], range),
+      within(history.spending, range).filter(
+        (row) => categoryOf(row) === category,
+      ),
   };
 }
 
@@ -92,4 +94,19 @@ export function cyclesBefore(
     .cycles()
     .filter((cycle) => cycle.to < day && covers(books.history.covered, cycle))
     .slice(-limit);
+}
+
+/** No data is not no saving: false when a savings account's statements have stopped, or none is linked. */
+export function knowsSavings({ history }: Books, day: Day): boolean {
+  const oldest = addDays(day, -FRESH_DAYS);
+  const open = history.accounts.filter(
+    ({ type, closed, coverage }) =>
+      type === 'savings' && !closed && coverage.some(({ from }) => from <= day),
+  );
+  return (
+    open.length > 0 &&
+    open.every(({ coverage }) =>
+      coverage.some(({ from, to }) => from <= day && to >= oldest),
+    )
+  );
 }

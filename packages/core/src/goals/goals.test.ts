@@ -172,6 +172,24 @@ describe('a save goal', () => {
     });
   });
 
+  test('is not called behind when only the savings statements have stopped', () => {
+    const savings = anAccount('2026-01-01', '2026-05-31', {
+      id: 'savings',
+      type: 'savings',
+    });
+    const rows = household.filter(({ date }) => date <= '2026-06-30');
+    const history = aHistory(rows, [
+      anAccount('2026-01-01', '2026-06-30'),
+      savings,
+    ]);
+    const [{ status, timeline }] = standingsOf(
+      [goalIn(history, 'trip', '2026-04-01', 1200, '2026-10-01')],
+      history,
+      '2026-06-30',
+    );
+    expect([status, timeline.at(-1).onPace]).toEqual(['stale', null]);
+  });
+
   test('is stale, overdue or closed when it should be', () => {
     const history = historyTo('2026-06-30', household);
     const goal = goalIn(history, 'trip', '2026-04-25', 9000, '2026-08-01');

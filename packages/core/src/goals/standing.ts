@@ -1,7 +1,7 @@
 import { addDays, laterDay, type Day } from '../calendar';
 import { isFresh, type History } from '../ledger';
 import { clamp, money, roundMoney, ZERO, type Money } from '../money';
-import { booksOf, cyclesBefore, type Books } from './books';
+import { booksOf, cyclesBefore, knowsSavings, type Books } from './books';
 import {
   DAYS_PER_MONTH,
   daysLeft,
@@ -110,7 +110,7 @@ function standingOf(
   const done = isSave ? amount / target : (start - amount) / (remaining || 1);
   return {
     goal,
-    status: statusOf(goal, latest, isAchieved, books.history, today),
+    status: statusOf(goal, latest, isAchieved, books, today),
     timeline,
     amount,
     needed: latest?.needed ?? start,
@@ -130,14 +130,17 @@ function statusOf(
   goal: Goal,
   latest: GoalDay | undefined,
   isAchieved: boolean,
-  history: History,
+  books: Books,
   today: Day,
 ): GoalStatus {
+  const { history } = books;
   if (goal.currency !== history.currency) return 'resting';
   if (goal.closedOn !== null) return 'closed';
   if (isAchieved) return 'achieved';
   if (!isRunning(goal, laterDay(today, goal.startDate))) return 'overdue';
   if (history.asOf && !isFresh(history.asOf, today)) return 'stale';
+  if (goal.method === 'savings' && !knowsSavings(books, history.asOf ?? today))
+    return 'stale';
   if (!latest || latest.onPace === null) return 'measuring';
   return latest.onPace ? 'onPace' : 'behind';
 }

@@ -15,7 +15,7 @@ import {
 } from '../calendar';
 import { runningTotal, type History } from '../ledger';
 import { clamp, roundMoney, total, type Money } from '../money';
-import { booksOf, savedIn, type Books } from './books';
+import { booksOf, knowsSavings, savedIn, type Books } from './books';
 import {
   decidingMonth,
   durationOf,
@@ -151,6 +151,7 @@ function replaySaving(
       const needed = neededOn(goal, hasHadPayday ? latestPayday : date);
       const isKnown =
         canJudge(goal, books.history, date) &&
+        (goal.method === 'leftOver' || knowsSavings(books, date)) &&
         (hasHadPayday || amount >= needed);
       const onPace = isKnown ? amount >= needed : null;
       record(goal, { date, amount, needed, onPace });

@@ -164,7 +164,9 @@ function reviewed(
     return card.expired ? card : { ...card, expired: true };
   if (!setting) return card;
   const candidate = holding.find((one) => isCardOf(card, one));
-  const wasCorrected = changedFrom !== null && changedFrom <= card.asOf;
+  const wasCorrected =
+    (changedFrom !== null && changedFrom <= card.asOf) ||
+    (candidate?.goal?.revision ?? 0) !== card.revision;
   const figures =
     candidate && wasCorrected ? figuresOf(candidate, setting) : {};
   return { ...card, ...figures, expired: !candidate };

@@ -30,6 +30,8 @@ export interface Acceptance {
   recordId?: string;
   habitBefore?: Habit;
   targetBefore?: GoalTarget;
+  /** Taken from the goal's levers, so the card was never offered. */
+  wasSought?: boolean;
 }
 
 export interface GoalCard extends InsightCard<GoalFacts> {
@@ -43,6 +45,8 @@ export interface GoalCard extends InsightCard<GoalFacts> {
   subject: Subject | null;
   /** The last day of data behind its figures. */
   asOf: Day;
+  /** The goal's revision that they were worked out for. */
+  revision: number;
   /** The card goes when one of these is unlinked. */
   accountIds: string[];
   action: AdviceAction | null;
@@ -65,15 +69,19 @@ export function isGoalCard(card: { kind: string }): card is GoalCard {
 }
 
 export function figuresOf(
-  { finding }: Candidate,
+  { finding, goal }: Candidate,
   { day }: Pick<Setting, 'day'>,
-): Pick<GoalCard, 'facts' | 'evidence' | 'accountIds' | 'action' | 'asOf'> {
+): Pick<
+  GoalCard,
+  'facts' | 'evidence' | 'accountIds' | 'action' | 'asOf' | 'revision'
+> {
   return {
     facts: finding.facts,
     evidence: finding.evidence.map(({ id }) => id),
     accountIds: [...new Set(finding.evidence.map((row) => row.accountId))],
     action: finding.action,
     asOf: day,
+    revision: goal?.revision ?? 0,
   };
 }
 

@@ -67,7 +67,9 @@ export const goalsFeature: Feature<typeof goalsApi> = {
         topLevers(scene).find((one) => leverId(one) === params.leverId),
       );
       const card = leverCard(lever, scene, now.toISOString());
-      await write((draft) => accept(draft, card, { today, now, wording }));
+      await write((draft) =>
+        accept(draft, card, { today, now, wording }, true),
+      );
       return { insightId: card.id };
     },
   },

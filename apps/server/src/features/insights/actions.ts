@@ -30,13 +30,18 @@ interface Moment {
 }
 
 /** Accepting twice changes nothing, so a repeated request is safe. */
-export function accept(draft: Draft, card: GoalCard, moment: Moment): void {
+export function accept(
+  draft: Draft,
+  card: GoalCard,
+  moment: Moment,
+  wasSought?: boolean,
+): void {
   if (card.acceptance) return;
   if (!card.action || card.expired) {
     throw refusal(409, 'expired', (texts) => texts.insights.expired);
   }
-  const undo = carryOut(draft, card, card.action, moment);
-  const acceptance = { on: moment.today, ...undo };
+  const before = carryOut(draft, card, card.action, moment);
+  const acceptance = { on: moment.today, wasSought, ...before };
   draft.put(insights, {
     ...card,
     acceptance,
@@ -142,5 +147,6 @@ export function undo(draft: Draft, card: GoalCard): void {
   }
   draft.remove(reminders, card.id);
   draft.remove(commitments, card.id);
-  draft.put(insights, { ...card, acceptance: null });
+  const state = acceptance.wasSought ? 'dismissed' : card.state;
+  draft.put(insights, { ...card, acceptance: null, state });
 }

@@ -8,6 +8,7 @@ import {
 } from '../../goals';
 import { roundMoney } from '../../money';
 import { progressRows } from '../goalEvidence';
+import { CARD_LIFE_DAYS } from '../pacing';
 import type { GoalRule } from '../rule';
 import type { Scene } from '../scene';
 
