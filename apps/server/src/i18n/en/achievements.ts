@@ -57,8 +57,8 @@ const steps: Record<Step, Sentence> = {
     `Keep card debt at or below ${amount} through ${day}.`,
   noFees: () => 'Your linked accounts show no run of fees to get rid of.',
   noFeesYet: ({ month }) => `No fees in ${month} so far.`,
-  feesCharged: ({ month, amount }) =>
-    `${amount} of fees in ${month}. The count starts again next month.`,
+  feesCharged: ({ month }) =>
+    `There was a fee in ${month}. The count starts again next month.`,
   noSubscriptions: () => 'Your linked accounts show no running subscription.',
   cancelOne: () => 'Cancel a subscription that you no longer use.',
   oneMoreMiss: ({ name, day }) =>

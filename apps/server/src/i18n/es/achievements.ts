@@ -49,8 +49,8 @@ export const achievements: typeof en.achievements = {
     noFees: () =>
       'Tus cuentas vinculadas no muestran comisiones repetidas que evitar.',
     noFeesYet: ({ month }) => `Sin comisiones en ${month} por ahora.`,
-    feesCharged: ({ month, amount }) =>
-      `${amount} de comisiones en ${month}. La cuenta empieza de nuevo el mes que viene.`,
+    feesCharged: ({ month }) =>
+      `Hubo comisiones en ${month}. La cuenta empieza de nuevo el mes que viene.`,
     noSubscriptions: () =>
       'Tus cuentas vinculadas no muestran suscripciones activas.',
     cancelOne: () => 'Cancela una suscripción que ya no uses.',

@@ -38,7 +38,6 @@ export function feeFree(facts: Facts): Judge {
     return chargedBefore(month).length >= MONTHS_WITH_FEES;
   }
 
-  const openFees = money(feesIn(open, 'edited'));
   const run = judgeRun(facts, {
     outcome(month) {
       if (!hasFeesToLose(month)) return 'missed';
@@ -50,10 +49,10 @@ export function feeFree(facts: Facts): Judge {
     figures: (free) =>
       [...chargedBefore(free[0] as MonthSummary), ...free].map(feesFigure),
     isEvidence: () => false,
-    next:
-      openFees > 0
-        ? { kind: 'feesCharged', month: open.month, amount: openFees }
-        : { kind: 'noFeesYet', month: open.month },
+    next: {
+      kind: feesIn(open, 'edited') > 0 ? 'feesCharged' : 'noFeesYet',
+      month: open.month,
+    },
   });
 
   return {
