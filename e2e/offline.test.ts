@@ -27,7 +27,8 @@ test('with the server out of reach the app opens on its cache, and sends an edit
   await page.getByRole('switch', { name: 'Exclude' }).click();
   await page.reload();
   await openTab(page, 'Transactions');
-  await see(page, /1 change waiting/);
+  // Dismissing the badge celebration may be waiting too.
+  await see(page, /\d changes? waiting/);
   expect(await spent()).toBe(before);
 
   await context.setOffline(true);

@@ -29,6 +29,7 @@ export interface Option<Value> extends Choice<Value> {
 
 interface OptionRowProps extends Omit<Option<unknown>, 'value'> {
   selected: boolean;
+  selectedTone?: Tone;
   multiple?: boolean;
   onPress: () => void;
 }
@@ -39,6 +40,7 @@ export function OptionRow({
   icon,
   tone,
   selected,
+  selectedTone = 'green',
   multiple,
   onPress,
 }: OptionRowProps): ReactNode {
@@ -55,7 +57,7 @@ export function OptionRow({
       onPress={() => onPress()}
       style={[
         styles.option,
-        selected ? tinted(tones.green.mark) : { borderColor: border },
+        selected ? tinted(tones[selectedTone].mark) : { borderColor: border },
       ]}
     >
       {icon && <IconTile icon={icon} tone={tone} size={36} />}
@@ -66,7 +68,7 @@ export function OptionRow({
       <Icon
         name={selected ? on : off}
         size={22}
-        tone={selected ? 'green' : 'neutral'}
+        tone={selected ? selectedTone : 'neutral'}
       />
     </Tappable>
   );
