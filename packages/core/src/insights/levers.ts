@@ -78,11 +78,15 @@ export function findLevers(
   const months = fullMonthsBefore(history.covered, day, COMPARED_MONTHS);
   if (months.length === 0) return [];
   const rows = cuttableRows(setting, { from: `${months[0]}-01`, to: day });
-  return subjectsOf(rows)
-    .filter(({ subject }) => !hasHabitOn(setting, subject))
-    .filter((one) => isRegular(setting, one.rows))
-    .flatMap((one) => leverIn(one, months, setting) ?? [])
-    .sort((a, b) => b.effect.amount - a.effect.amount);
+  return (
+    subjectsOf(rows)
+      .filter(({ subject }) => !hasHabitOn(setting, subject))
+      .filter((one) => isRegular(setting, one.rows))
+      // Trips are booked in bursts, which no weekly cap fits.
+      .filter(({ subject }) => subject.category !== 'travel')
+      .flatMap((one) => leverIn(one, months, setting) ?? [])
+      .sort((a, b) => b.effect.amount - a.effect.amount)
+  );
 }
 
 function leverIn(

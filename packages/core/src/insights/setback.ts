@@ -5,10 +5,12 @@ import {
   LONGEST_CYCLE_DAYS,
   type Standing,
 } from '../goals';
-import { within, type Transaction } from '../ledger';
+import { categoryOf, within, type Category, type Transaction } from '../ledger';
 import type { Money } from '../money';
 import { largestOf } from './blocks';
 import type { Scene } from './scene';
+
+const BLAMELESS: readonly Category[] = ['housing', 'debt', 'taxes', 'health'];
 
 /** How much the gap has grown since the line last stood lower. */
 export function latestSetback(standing: Standing): number {
@@ -27,7 +29,9 @@ export function causeOf(
   const [cycle] = cyclesBefore(books, day, 1);
   if (!cycle || setback <= 0 || standing.goal.method !== 'leftOver')
     return null;
-  const rows = within(evidence, cycle);
+  const rows = within(evidence, cycle).filter(
+    (row) => !BLAMELESS.includes(categoryOf(row)),
+  );
   const largest = rows.find((row) => row.amount === largestOf(rows));
   // A bill that comes every month is part of the plan, not a cause.
   const isUsual = (row: Transaction): boolean =>

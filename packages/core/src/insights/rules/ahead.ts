@@ -40,6 +40,8 @@ export const ahead: GoalRule<'ahead'> = {
     const arrivals = [
       ...held.map((day) => arrivalSeenOn(scene, day)),
       atOwnPace,
+      // The offer must still lie ahead on the card's last day.
+      addDays(scene.today, CARD_LIFE_DAYS),
     ];
     if (arrivals.some((day) => day === null || day > lastEarly)) return [];
     const evidence = progressRows(scene);

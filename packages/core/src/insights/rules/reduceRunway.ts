@@ -12,6 +12,8 @@ import { categorySubject } from '../subject';
 import { weeklyCap } from '../weeklyCap';
 
 const USED_PERCENT = 80;
+/** Past this, what is left is too little to plan a week on. */
+const GONE_PERCENT = 95;
 const LAST_DAY = 20;
 
 /** Most of the month's target has gone with much of the month to come, and some of it is left. */
@@ -30,7 +32,8 @@ export const reduceRunway: GoalRule<'reduceRunway'> = {
       return [];
     const evidence = books.spendingOn(category, monthToDate(day));
     const spent = total(evidence);
-    if (100 * spent < USED_PERCENT * target || spent >= target) return [];
+    const used = (100 * spent) / target;
+    if (used < USED_PERCENT || used > GONE_PERCENT) return [];
     const daysLeft = daysInMonth(month) - dayOfMonth(day);
     const leftPerWeek = roundMoney((7 * (target - spent)) / daysLeft);
     const overshoot = (spent * daysInMonth(month)) / dayOfMonth(day) - target;
