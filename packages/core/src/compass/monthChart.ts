@@ -1,5 +1,6 @@
 import {
   addDays,
+  coversDay,
   dayInMonth,
   dayOfMonth,
   eachDay,
@@ -20,7 +21,7 @@ import type { UsualParts } from './usualParts';
 /** Running totals at the end of one day. */
 export interface ChartDay {
   date: Day;
-  /** Null for days to come. */
+  /** Null for days to come, and for days without data. */
   spent: Money | null;
   /** The spec's straight line. */
   expected: Money | null;
@@ -49,7 +50,9 @@ export function chartDaysOf(reading: Reading): ChartDay[] {
     const ahead = projected.find((one) => one.date === date);
     return {
       date,
-      spent: date <= day ? known.spentIn(monthToDate(date)) : null,
+      spent: coversDay(known.covered, date)
+        ? known.spentIn(monthToDate(date))
+        : null,
       expected: rated && expectedBy(date, rated.usual),
       usual: rated && usualBy(date, rated),
       likely: ahead?.likely ?? null,

@@ -76,10 +76,12 @@ test('days missing from this month are not read as thrift', () => {
     { from: '2026-06-12', to: '2026-06-20' },
   ];
   const accounts = [anAccount('', '', { coverage })];
-  expect(usual('2026-06-20', [], { accounts }).compass).toMatchObject({
+  const { compass, chart } = usual('2026-06-20', [], { accounts });
+  expect(compass).toMatchObject({
     state: null,
     reason: { kind: 'missingDays' },
   });
+  expect(chart.findIndex(({ spent }) => spent !== null)).toBe(11);
 });
 
 test('extra dining is named, with a way back through dining', () => {

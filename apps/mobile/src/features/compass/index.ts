@@ -4,6 +4,7 @@ import type { ScreenTable } from '@/shared/routes';
 import { CompassDayScreen, CompassScreen } from './screens/CompassScreen';
 
 export { CompassCard } from './components/CompassCard';
+export { STATE_LOOK } from './look';
 
 declare module '@/shared/routes' {
   interface RouteParams {
