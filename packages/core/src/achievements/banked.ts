@@ -39,7 +39,8 @@ export function asBanked(rows: readonly Transaction[], ledger: Ledger): Banked {
     if (isUnmatchedTransfer(row)) sentAway.delete(sent.amount);
     if (!isIncome(row)) return row;
     sentAway.delete(sent.amount);
-    return { ...row, isTransfer: true, trait: sent.trait };
+    // Like a loan it is neither income nor gain. The match may be chance, so it is no withdrawal from savings.
+    return { ...row, trait: 'loan' };
   }
 
   const differences: Difference[] = [];

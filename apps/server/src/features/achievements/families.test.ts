@@ -8,11 +8,7 @@ import {
   saveFor,
 } from './testing/steps';
 
-const household = households();
-
-async function after(day, lines, openings = {}) {
-  return (await household(lines, openings)).reach(day);
-}
+const { after } = households();
 
 describe('First link', () => {
   it('needs a transaction, and is dated the day of linking', async () => {
@@ -177,6 +173,13 @@ describe('Steady saver', () => {
       steady_saver_6: '2025-09-30',
       steady_saver_12: '2026-03-31',
     });
+  });
+
+  it('is not broken by a friend who happens to pay the same amount', async () => {
+    const put: Plan = { pay: 2500, more: [[3, 100, 'TRANSFER TO SAVINGS']] };
+    const repaid: Plan = { ...put, more: [...put.more, [9, -100, 'J OKAFOR']] };
+    const home = await after('2025-04-03', months(put, repaid, put));
+    expect(await home.earned()).toHaveProperty('steady_saver_3');
   });
 
   it('counts transfers to savings that are not linked', async () => {

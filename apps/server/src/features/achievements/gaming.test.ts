@@ -8,11 +8,7 @@ import {
   saveFor,
 } from './testing/steps';
 
-const household = households();
-
-async function after(day, lines, openings = {}) {
-  return (await household(lines, openings)).reach(day);
-}
+const { after } = households();
 
 async function expectWaiting(home, code, reason) {
   expect((await home.locked(code))?.waiting).toMatch(reason);

@@ -4,7 +4,7 @@ import { linkSandbox } from '../../testing';
 import { households } from './testing/household';
 import { months, repeat } from './testing/lines';
 
-const household = households();
+const { household } = households();
 
 async function thrifty() {
   const home = await household(months(...repeat(5, { pay: 2500 })));

@@ -7,7 +7,7 @@ import { households, type Household } from './testing/household';
 import { months, move, type Plan } from './testing/lines';
 import { cutDiningTo, giveUp, saveFor } from './testing/steps';
 
-const household = households();
+const { household } = households();
 const TIMEOUT_MS = 180_000;
 const LAST_DAY = '2025-08-05';
 const GOALS_DAY = '2025-03-01';

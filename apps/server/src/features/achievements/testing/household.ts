@@ -118,20 +118,24 @@ export class Household {
   }
 }
 
-/** Starts one stand-in for a test file, and gives the function that adds a household to it. */
-export function households(): (
-  lines: Line[],
-  openings?: Openings,
-) => Promise<Household> {
+/** Starts one stand-in for a test file, and gives the functions that add a household to it. */
+export function households() {
   let server: StandIn;
   beforeAll(async () => {
     server = await startStandIn();
   });
   afterAll(() => server.close());
-  return async (lines, openings = {}) => {
+
+  async function household(lines: Line[], openings: Openings = {}) {
     server.setNow(`${FIRST_DAY}T00:00:00Z`);
     const member = await server.signUp();
     const { user } = await member.sync();
     return new Household(server, member, user?.id ?? '', lines, openings);
-  };
+  }
+
+  /** One that links its history on `day`. */
+  async function after(day: Day, lines: Line[], openings?: Openings) {
+    return (await household(lines, openings)).reach(day);
+  }
+  return { household, after };
 }
