@@ -19,6 +19,7 @@ const WITH_ID = keysWhere((_, key) => key.includes(':'));
 
 // For routes that refuse an empty body, which would hide whether they check the id.
 const BODIES = {
+  'PATCH /friends/:id': { status: 'accepted' },
   'PATCH /insights/:id': { state: 'dismissed' },
   'PATCH /series/:id': { status: 'ignored' },
 };

@@ -7,6 +7,7 @@ import { deriveGoals } from './goals';
 import { deriveHabits } from './habits';
 import { deriveMonth } from './month';
 import { deriveNotices } from './notices';
+import { derivePersonality } from './personality';
 import { deriveScore } from './score';
 import { deriveSeries } from './series';
 import { deriveSignals } from './signals';
@@ -21,6 +22,7 @@ const STEPS: readonly ((derivation: Derivation) => void | Promise<void>)[] = [
   deriveSignals,
   deriveGoalInsights,
   deriveScore,
+  derivePersonality,
   deriveAchievements,
   deriveNotices,
 ];

@@ -1,0 +1,4 @@
+export * from './dimensions';
+export * from './friendCode';
+export * from './personality';
+export * from './similarity';
