@@ -10,15 +10,16 @@ it('plans the next of three monthly charges of 9.99, until it is ignored', async
   const stored = async () => (await member.sync()).series[0].status;
   await tap('Planning');
 
-  const payment = await screen.findByRole('button', { name: /^Spotify/ });
-  expect(payment).toHaveTextContent(/Sun, Apr 12.*\$9\.99/);
+  expect(
+    await screen.findByLabelText('Spotify: $9.99, Sun, Apr 12, Detected'),
+  ).toBeOnTheScreen();
 
   await tap(/^Spotify/);
   await tap('Confirm');
   await settle();
   expect(await stored()).toBe('confirmed');
 
-  await tap('Confirmed');
+  await tap(/^Spotify.*Confirmed$/);
   await tap('Ignore');
   await settle();
   expect(await stored()).toBe('ignored');

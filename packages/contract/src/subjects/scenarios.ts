@@ -58,7 +58,7 @@ const basis = z.object({
   ),
   /** The spending of accounts too new to be averaged. */
   omittedIds: z.array(id),
-  /** Null while the compass has no state, or its data is stale. */
+  /** Null while the compass has no state, or no fresh data for this month. */
   underWay: z
     .object({
       day,

@@ -13,7 +13,7 @@ export const cashflow = {
   change: 'Running change',
   noBalance:
     'A balance is missing from your statements, so this shows the change since the first week.',
-  since: (day: string) => `Change since ${day}`,
+  net: 'Net change',
   startedAt: (amount: string) => `Started at ${amount}`,
   countsEverything:
     'Unlike income and spend, cash flow counts transfers and excluded transactions, so it adds up to your balance.',

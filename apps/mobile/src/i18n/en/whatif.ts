@@ -29,13 +29,13 @@ export const whatif = {
   averageNote: (months: number, average: string) =>
     `Over ${period(months)}, these average ${average} a month.`,
   rest: (month: string) => `The rest of ${month}`,
-  fromNow: (change: string) =>
-    `Starting now, you would spend ${change} this month.`,
+  fromNow: (change: string, day: string) =>
+    `After ${day}, you would spend ${change} this month.`,
   nothingLeft: 'This would change nothing in what is left of this month.',
   finish: 'Likely finish',
   compass: 'Compass at month end',
   noCompass:
-    'The effect on your compass shows once it has a state and recent data.',
+    'The effect on your compass shows once it has a state and recent data for this month.',
   goals: 'Your goals',
   openGoals: 'Open',
   noGoals:

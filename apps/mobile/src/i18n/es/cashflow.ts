@@ -14,8 +14,8 @@ export const cashflow: typeof source = {
   change: 'Variación acumulada',
   noBalance:
     'En tus extractos falta un saldo, así que se muestra la variación desde la primera semana.',
-  since: (day) => `Variación desde el ${day}`,
-  startedAt: (amount) => `Empezó en ${amount}`,
+  net: 'Variación neta',
+  startedAt: (amount) => `Desde ${amount}`,
   countsEverything:
     'A diferencia de los ingresos y los gastos, el flujo de caja cuenta las transferencias y los movimientos excluidos, para cuadrar con tu saldo.',
   internal:

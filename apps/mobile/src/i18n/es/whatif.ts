@@ -31,12 +31,12 @@ export const whatif: typeof source = {
   averageNote: (months, average) =>
     `En ${period(months)}, la media es de ${average} al mes.`,
   rest: (month) => `Lo que queda de ${month}`,
-  fromNow: (change) => `Si empiezas ya, este mes gastarías ${change}.`,
+  fromNow: (change, day) => `Después del ${day}, este mes gastarías ${change}.`,
   nothingLeft: 'No cambiaría nada en lo que queda de este mes.',
   finish: 'Cierre probable',
   compass: 'Brújula a fin de mes',
   noCompass:
-    'El efecto en tu brújula aparece cuando tiene un estado y datos recientes.',
+    'El efecto en tu brújula aparece cuando tiene un estado y datos recientes de este mes.',
   goals: 'Tus metas',
   openGoals: 'Abrir',
   noGoals:

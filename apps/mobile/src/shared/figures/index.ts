@@ -1,2 +1,3 @@
+export * from './AmountRow';
 export * from './FigureTiles';
 export * from './FirstFew';

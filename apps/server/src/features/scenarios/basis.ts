@@ -1,6 +1,6 @@
 import type { InMinorUnits, ScenarioBasis } from '@finance-habit/contract';
 import { omittedSpendingIds } from '@finance-habit/core/analysis';
-import type { Day } from '@finance-habit/core/calendar';
+import { monthOf, type Day } from '@finance-habit/core/calendar';
 import { compassReader, isRated } from '@finance-habit/core/compass';
 import { isOpen, standingsOf } from '@finance-habit/core/goals';
 import { isFresh } from '@finance-habit/core/ledger';
@@ -29,7 +29,7 @@ export function basisOf(
     currency,
     omittedIds: omittedSpendingIds(history),
     underWay:
-      isRated(reading) && isFresh(day, today)
+      isRated(reading) && isFresh(day, today) && monthOf(day) === monthOf(today)
         ? { ...reading, forecast: reading.outlook.forecast }
         : null,
     goals: standingsOf(member.all(goals), history, today)

@@ -8,6 +8,7 @@ import {
 import type { StoredScenario } from '../../db/collections/scenarios';
 import type { Member } from '../../db/member';
 import { invalidFields } from '../../http/refusal';
+import { findMerchant } from '../findMerchant';
 
 export function changeFrom(sent: ChangeDraft, currency: string): Change {
   const change = readChange(sent, currency);
@@ -25,10 +26,7 @@ export function targetFrom(
   if (category && scope !== 'merchant') {
     return { scope: 'category', target: category, targetName: null };
   }
-  const { spending } = history;
-  const row =
-    spending.findLast(({ merchantKey }) => merchantKey === target) ??
-    spending.findLast((one) => one.merchantName?.toLowerCase() === wanted);
+  const row = findMerchant(history.spending, target);
   if (!row?.merchantKey || scope === 'category') {
     throw invalidFields((t) => ({ target: t.scenarios.unknownTarget }));
   }

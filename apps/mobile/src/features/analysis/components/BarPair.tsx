@@ -68,20 +68,21 @@ export function BarPair({
           />
         ))}
       </Svg>
-      <Row spread wrap gap={0}>
+      <Row align="stretch">
         {bars.map(({ label, amount, color, onPress }) => (
           <Tappable
             key={label}
             label={`${name}, ${label}: ${format.money(amount)}`}
             onPress={onPress}
+            style={styles.figure}
           >
             <Row gap={5}>
               <Svg width={BAR} height={BAR}>
                 <Circle cx={BAR / 2} cy={BAR / 2} r={BAR / 2} fill={color} />
               </Svg>
               <AppText variant="small">{label}</AppText>
-              <AppText variant="label">{format.money(amount)}</AppText>
             </Row>
+            <AppText variant="label">{format.money(amount)}</AppText>
           </Tappable>
         ))}
       </Row>
@@ -91,5 +92,6 @@ export function BarPair({
 
 const styles = StyleSheet.create({
   pair: { paddingTop: 12 },
+  figure: { flex: 1, paddingVertical: 8 },
   heading: { marginBottom: 8 },
 });

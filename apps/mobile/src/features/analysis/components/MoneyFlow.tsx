@@ -32,7 +32,7 @@ function Merchants({
         const name = merchant.name ?? text.noMerchant;
         return (
           <PortionRow
-            {...CATEGORY_LOOK[merchant.category]}
+            {...(!accountId && CATEGORY_LOOK[merchant.category])}
             name={name}
             amount={merchant.amount}
             share={merchant.share}
@@ -97,5 +97,5 @@ export function MoneyFlow({ analysis }: SectionProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  nested: { marginLeft: SPACE.md, paddingLeft: 12, borderLeftWidth: 1 },
+  nested: { marginLeft: SPACE.md, paddingLeft: 25, borderLeftWidth: 1 },
 });

@@ -1,16 +1,9 @@
 import type { ReactNode } from 'react';
 import { useFormat } from '@/i18n';
-import {
-  AppText,
-  Icon,
-  IconTile,
-  Row,
-  Stack,
-  Tappable,
-} from '@/shared/components';
-import { SPACE, type Look } from '@/theme';
+import { AmountRow } from '@/shared/figures';
+import type { Look } from '@/theme';
 
-interface PortionRowProps extends Look {
+interface PortionRowProps extends Partial<Look> {
   name: string;
   detail?: string | null;
   amount: string;
@@ -18,34 +11,19 @@ interface PortionRowProps extends Look {
   onPress: () => void;
 }
 
-/** A legend row: what it is, its share of the spending and its amount. */
+/** A legend row: what it is, its share of the month's spending and its amount. */
 export function PortionRow({
-  name,
   detail,
   amount,
   share,
-  onPress,
-  icon,
-  tone,
+  ...row
 }: PortionRowProps): ReactNode {
   const format = useFormat();
-  const shown = format.money(amount);
-  const about = [format.percent(share), detail].filter(Boolean).join(' · ');
   return (
-    <Tappable label={`${name}: ${shown}, ${about}`} onPress={onPress}>
-      <Row gap={10} style={{ paddingVertical: SPACE.sm }}>
-        <IconTile icon={icon} tone={tone} size={32} />
-        <Stack grow gap={0}>
-          <AppText variant="subheading" numberOfLines={2}>
-            {name}
-          </AppText>
-          <AppText variant="small" numberOfLines={1}>
-            {about}
-          </AppText>
-        </Stack>
-        <AppText variant="amount">{shown}</AppText>
-        <Icon name="chevron-forward" size={16} />
-      </Row>
-    </Tappable>
+    <AmountRow
+      {...row}
+      amount={format.money(amount)}
+      detail={[format.percent(share), detail].filter(Boolean).join(' · ')}
+    />
   );
 }

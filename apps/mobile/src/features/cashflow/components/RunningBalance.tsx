@@ -50,7 +50,7 @@ export function RunningBalance({ flow }: { flow: FlowView }): ReactNode {
       <Divider />
       <ListRow
         bare
-        title={text.since(format.day(flow.from))}
+        title={text.net}
         description={opening ? text.startedAt(money(opening)) : undefined}
         value={money(flow.net, { signed: true })}
         onPress={() => flow.open('any', flow)}

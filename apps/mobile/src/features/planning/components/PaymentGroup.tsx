@@ -2,9 +2,10 @@ import type { SeriesRecord } from '@finance-habit/contract';
 import type { Payment } from '@finance-habit/core/cashflow';
 import type { ReactNode } from 'react';
 import { useFormat, useText } from '@/i18n';
-import { AppText, ListRow, RowGroup, Stack } from '@/shared/components';
+import { RowGroup, Stack } from '@/shared/components';
+import { AmountRow } from '@/shared/figures';
 import { useToday } from '@/store';
-import { CATEGORY_LOOK } from '@/theme';
+import { CATEGORY_LOOK, SPACE } from '@/theme';
 
 interface PaymentGroupProps {
   caption: string;
@@ -31,24 +32,19 @@ export function PaymentGroup({
   return (
     <RowGroup caption={caption}>
       {payments.map(({ date, amount, series }) => (
-        <ListRow
-          key={series.id + date}
-          {...CATEGORY_LOOK[series.category]}
-          title={series.merchantName}
-          description={when(date)}
-          trailing={
-            <Stack gap={2} align="flex-end">
-              <AppText variant="amount">{format.money(amount)}</AppText>
-              <AppText
-                variant="small"
-                color={series.status === 'confirmed' ? 'green' : 'hint'}
-              >
-                {text.statuses[series.status]}
-              </AppText>
-            </Stack>
-          }
-          onPress={() => onOpen(series.id)}
-        />
+        <Stack key={series.id + date} style={{ paddingHorizontal: SPACE.md }}>
+          <AmountRow
+            {...CATEGORY_LOOK[series.category]}
+            name={series.merchantName}
+            amount={format.money(amount)}
+            detail={when(date)}
+            status={{
+              label: text.statuses[series.status],
+              color: series.status === 'confirmed' ? 'green' : 'hint',
+            }}
+            onPress={() => onOpen(series.id)}
+          />
+        </Stack>
       ))}
     </RowGroup>
   );

@@ -25,7 +25,10 @@ export function CompassResult({
       <AppText variant="small">
         {forecast.change === 0
           ? text.nothingLeft
-          : text.fromNow((forecast.change < 0 ? text.less : text.more)(size))}
+          : text.fromNow(
+              (forecast.change < 0 ? text.less : text.more)(size),
+              format.day(underWay.day),
+            )}
       </AppText>
       <ShiftLine
         label={text.finish}

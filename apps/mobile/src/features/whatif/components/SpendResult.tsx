@@ -6,8 +6,9 @@ import {
 } from '@finance-habit/core/scenarios';
 import type { ReactNode } from 'react';
 import { useFormat, useText } from '@/i18n';
-import { AppText, Button, Card, Divider } from '@/shared/components';
+import { AppText, Card, Divider, Tappable } from '@/shared/components';
 import { useNavigator } from '@/shared/routes';
+import { SPACE } from '@/theme';
 import type { Basis } from '../basis';
 import { ShiftLine } from './ShiftLine';
 
@@ -57,16 +58,11 @@ export function SpendResult({ basis, target, change }: ResultProps): ReactNode {
       {line(text.week, preview.week)}
       <Divider />
       {line(name, preview.target)}
-      <Button
-        kind="text"
-        label={text.basedOn(basis.months)}
-        onPress={openAverage}
-        style={{
-          alignSelf: 'flex-start',
-          marginVertical: -10,
-          paddingHorizontal: 0,
-        }}
-      />
+      <Tappable onPress={openAverage} style={{ marginVertical: -SPACE.sm }}>
+        <AppText variant="label" color="green">
+          {text.basedOn(basis.months)}
+        </AppText>
+      </Tappable>
     </Card>
   );
 }

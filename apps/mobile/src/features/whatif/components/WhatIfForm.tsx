@@ -1,7 +1,7 @@
 import type { ScenarioBasis } from '@finance-habit/contract';
 import { readChange } from '@finance-habit/core/scenarios';
 import { useFormik } from 'formik';
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useFormat, useText } from '@/i18n';
 import { AppText, FormFrame, settleForm, showToast } from '@/shared/components';
 import type { RouteParams } from '@/shared/routes';
@@ -40,6 +40,7 @@ export function WhatIfForm({ sent, params }: WhatIfFormProps): ReactNode {
   const format = useFormat();
   const saved = useList('scenarios');
   const basis = useMemo(() => inMinorUnits(sent), [sent]);
+  const [timesOpened, setTimesOpened] = useState(0);
   const { currency } = basis;
   const { whatif } = text;
 
@@ -86,6 +87,8 @@ export function WhatIfForm({ sent, params }: WhatIfFormProps): ReactNode {
   );
   return (
     <FormFrame
+      // A new frame starts at the top, where an opened scenario shows.
+      key={timesOpened}
       form={form}
       guarded={false}
       saveLabel={isSaved ? whatif.saved : whatif.save}
@@ -105,6 +108,7 @@ export function WhatIfForm({ sent, params }: WhatIfFormProps): ReactNode {
         basis={basis}
         onOpen={(chosen) => {
           void form.setValues({ ...form.values, ...savedValues(chosen) });
+          setTimesOpened(timesOpened + 1);
           showToast(whatif.showing(scenarioText(chosen, text, format)));
         }}
       />

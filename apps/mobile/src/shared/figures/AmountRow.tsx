@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { SPACE, type Look } from '@/theme';
+import {
+  AppText,
+  IconTile,
+  Row,
+  Stack,
+  Tappable,
+  type TextColor,
+} from '../components';
+
+interface AmountRowProps extends Partial<Look> {
+  name: string;
+  amount: string;
+  detail: string;
+  /** Under the amount. */
+  status?: { label: string; color: TextColor };
+  onPress: () => void;
+}
+
+/** A name and its amount. It has no chevron, which would leave a narrow phone no room for the name. */
+export function AmountRow({
+  name,
+  amount,
+  detail,
+  status,
+  icon,
+  tone,
+  onPress,
+}: AmountRowProps): ReactNode {
+  const facts = [amount, detail, status?.label].filter(Boolean);
+  return (
+    <Tappable label={`${name}: ${facts.join(', ')}`} onPress={onPress}>
+      <Row gap={10} style={styles.row}>
+        {icon && <IconTile icon={icon} tone={tone} size={32} />}
+        <Stack grow gap={2}>
+          <Row align="flex-start">
+            <AppText variant="subheading" style={styles.fill}>
+              {name}
+            </AppText>
+            <AppText variant="amount">{amount}</AppText>
+          </Row>
+          <Row>
+            <AppText variant="small" style={styles.fill}>
+              {detail}
+            </AppText>
+            {status && (
+              <AppText variant="small" color={status.color}>
+                {status.label}
+              </AppText>
+            )}
+          </Row>
+        </Stack>
+      </Row>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: SPACE.sm + 2 },
+  fill: { flex: 1 },
+});
