@@ -18,6 +18,7 @@ export default defineConfig({
         test: {
           ...patience,
           name: 'server',
+          css: true,
           include: ['apps/server/src/**/*.test.{ts,tsx}'],
           isolate: false,
         },
@@ -27,6 +28,7 @@ export default defineConfig({
           testTimeout: 300_000,
           hookTimeout: 120_000,
           name: 'e2e',
+          css: true,
           include: ['e2e/**/*.test.ts'],
           fileParallelism: false,
         },

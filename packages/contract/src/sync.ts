@@ -8,10 +8,12 @@ export type ViewName = keyof typeof syncedViews;
 export type Lists = { [Name in ListName]: z.infer<(typeof syncedLists)[Name]> };
 export type Views = { [Name in ViewName]: z.infer<(typeof syncedViews)[Name]> };
 
-/** Every list is present, holding what changed. A view is present when it changed, and null when it is gone. */
-export type SyncPage = { [Name in ListName]: Lists[Name][] } & {
+export type AllRecords = { [Name in ListName]: Lists[Name][] } & {
   [Name in ViewName]?: Views[Name] | null;
-} & {
+};
+
+/** Every list is present, holding what changed. A view is present when it changed, and null when it is gone. */
+export type SyncPage = AllRecords & {
   cursor: string;
   /** More pages follow: ask again with `cursor`. Later pages hold only older transactions. */
   hasMore: boolean;
@@ -30,9 +32,13 @@ function shapeOf(
   );
 }
 
-const syncPage = z.object({
+const allRecords = {
   ...shapeOf(syncedLists, (record) => z.array(record)),
   ...shapeOf(syncedViews, (record) => record.nullish()),
+};
+
+const syncPage = z.object({
+  ...allRecords,
   cursor: z.string(),
   hasMore: z.boolean(),
   reset: z.boolean(),
@@ -47,6 +53,12 @@ export const syncApi = {
       access: 'member',
       query: z.object({ cursor: z.string().max(100).optional() }),
       output: syncPage,
+    },
+    'GET /export.json': {
+      summary: 'Every record, with those that the free tier hides',
+      access: 'member',
+      output: z.object(allRecords) as z.ZodType as z.ZodType<AllRecords>,
+      file: { type: 'application/json', name: 'finance-habit.json' },
     },
   },
   lists: {},

@@ -22,6 +22,7 @@ const BODIES = {
   'PATCH /friends/:id': { status: 'accepted' },
   'PATCH /insights/:id': { state: 'dismissed' },
   'PATCH /series/:id': { status: 'ignored' },
+  'POST /games/:id/answers': { answers: [0, 0, 0, 0, 0] },
 };
 
 const inputFor = (key, id = 'made-up') => ({

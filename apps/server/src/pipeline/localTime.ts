@@ -1,7 +1,6 @@
 import { TZDate } from '@date-fns/tz';
 import { addDays, weekdayOf, type Day } from '@finance-habit/core/calendar';
-
-export const WEEKLY_HOUR = 8;
+import { WEEKLY_HOUR } from '@finance-habit/core/insights/plain';
 
 export interface LocalTime {
   day: Day;

@@ -1,6 +1,8 @@
 import { coversDay } from '../calendar';
 import type { Account } from '../ledger';
-import { cardNamedIn, wordsOf } from '../merchants';
+// Not through the index, which would put the brand list in the app.
+import { cardNamedIn } from '../merchants/cards';
+import { wordsOf } from '../merchants/words';
 import type { LedgerRow } from './ledger';
 
 /**

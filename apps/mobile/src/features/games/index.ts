@@ -1,3 +1,15 @@
+import type { TrackId } from '@finance-habit/core/games';
 import type { ScreenTable } from '@/shared/routes';
+import { GamesScreen } from './screens/GamesScreen';
+import { LessonScreen } from './screens/LessonScreen';
 
-export const gamesScreens: ScreenTable = {};
+declare module '@/shared/routes' {
+  interface RouteParams {
+    Lesson: { id: string; trackId: TrackId; title: string };
+  }
+}
+
+export const gamesScreens: ScreenTable = {
+  Games: { component: GamesScreen, title: (text) => text.games.title },
+  Lesson: { component: LessonScreen, title: (_text, { title }) => title },
+};

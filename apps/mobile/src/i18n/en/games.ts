@@ -1,1 +1,18 @@
-export const games = {};
+export const games = {
+  title: 'Games',
+  intro: 'Five questions a lesson, each with the reason behind its answer.',
+  track: (number: number, title: string) => `Track ${number} · ${title}`,
+  best: (score: number, outOf: number) => `Best: ${score} of ${outOf}`,
+  notPlayed: 'Not played yet',
+  question: (number: number, outOf: number) => `Question ${number} of ${outOf}`,
+  right: 'That’s right',
+  wrong: (answer: string) => `The answer is: ${answer}`,
+  next: 'Next question',
+  finish: 'See your score',
+  score: (score: number, outOf: number) => `${score} of ${outOf}`,
+  perfect: 'Every answer right.',
+  imperfect: 'Your best score is kept, so another try costs nothing.',
+  review: 'Worth another look',
+  again: 'Play again',
+  backToGames: 'Back to games',
+};

@@ -4,6 +4,7 @@ import { readFile } from 'node:fs/promises';
 import { basename } from 'node:path';
 import {
   readStatement,
+  wordCaution,
   wordQuestion,
   wordRefusal,
 } from '../../banks/statements';
@@ -19,6 +20,8 @@ export interface ReadFile {
   /** From the `@type` after the file's name. */
   type: AccountType | undefined;
   sources: SourceAccount[];
+  /** What the upload page would point out before saving. */
+  cautions: string[];
 }
 
 /** The file is ambiguous. The message is the question that the upload page would ask. */
@@ -46,5 +49,8 @@ export async function readFileArgument(
     const cause = wordRefusal(reading.refusal, 'en');
     throw new OperatorError(`${basename(path)}: ${cause}`);
   }
-  return { type, sources: reading.accounts };
+  const cautions = reading.cautions.map(
+    (caution) => `${basename(path)}: ${wordCaution(caution, 'en')}`,
+  );
+  return { type, sources: reading.accounts, cautions };
 }

@@ -80,6 +80,7 @@ export async function inspect(
       isTransfer: row.isTransfer,
       pending: row.pending,
     })),
+    cautions: files.flatMap((file) => file.cautions),
     spend: view.decimal(spend),
     income: view.decimal(income),
     compass: inspectCompass(view),

@@ -14,7 +14,12 @@ export interface ChangedRecords {
 /** Every list and view but the transactions, as this member may see them. */
 export function changedRecords(
   { lists, views }: SyncedRecords,
-  { member, wording, isPremium, now }: MemberCall<'GET /sync'>,
+  {
+    member,
+    wording,
+    isPremium,
+    now,
+  }: MemberCall<'GET /sync' | 'GET /export.json'>,
   since: number,
 ): ChangedRecords {
   const isHidden = (record: unknown): boolean =>

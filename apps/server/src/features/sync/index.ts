@@ -1,4 +1,9 @@
-import type { InMinorUnits, syncApi, SyncPage } from '@finance-habit/contract';
+import type {
+  AllRecords,
+  InMinorUnits,
+  syncApi,
+  SyncPage,
+} from '@finance-habit/contract';
 import { tierAt } from '@finance-habit/core/tiers';
 import type { AnyFeature, Feature, MemberCall } from '../../http/feature';
 import { changedRecords, type SyncedRecords } from './changedRecords';
@@ -13,7 +18,15 @@ export function syncFeature(
     views: Object.assign({}, ...features.map(({ views }) => views)),
   };
   return {
-    handlers: { 'GET /sync': (call) => syncPage(records, call) },
+    handlers: {
+      'GET /sync': (call) => syncPage(records, call),
+      // What a member made during a trial is theirs to take, whatever their tier.
+      'GET /export.json': (call) => ({
+        ...(changedRecords(records, { ...call, isPremium: true }, 0)
+          .shown as InMinorUnits<AllRecords>),
+        transactions: call.member.ledger.rows,
+      }),
+    },
     lists: {},
     views: {},
   };

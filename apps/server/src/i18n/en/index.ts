@@ -3,6 +3,7 @@ import { auth } from './auth';
 import { billing } from './billing';
 import { compass } from './compass';
 import { friends } from './friends';
+import { games } from './games';
 import { goals } from './goals';
 import { habits } from './habits';
 import { insights } from './insights';
@@ -19,6 +20,7 @@ export const en = {
   categories,
   compass,
   friends,
+  games,
   goals,
   habits,
   insights,

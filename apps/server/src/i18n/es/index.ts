@@ -3,6 +3,7 @@ import { auth } from './auth';
 import { billing } from './billing';
 import { compass } from './compass';
 import { friends } from './friends';
+import { games } from './games';
 import { goals } from './goals';
 import { habits } from './habits';
 import { insights } from './insights';
@@ -20,6 +21,7 @@ export const es: Texts = {
   categories,
   compass,
   friends,
+  games,
   goals,
   habits,
   insights,
