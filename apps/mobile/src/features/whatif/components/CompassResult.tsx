@@ -2,6 +2,7 @@ import { monthOf } from '@finance-habit/core/calendar';
 import type { Pace } from '@finance-habit/core/compass';
 import { monthEndPreview } from '@finance-habit/core/scenarios';
 import type { ReactNode } from 'react';
+import { STATE_LOOK } from '@/features/compass';
 import { useFormat, useText } from '@/i18n';
 import { AppText, Card, SectionTitle } from '@/shared/components';
 import { ShiftLine } from './ShiftLine';
@@ -39,6 +40,7 @@ export function CompassResult({
         label={text.compass}
         before={stateOf(pace.before)}
         after={stateOf(pace.after)}
+        look={pace.after ? STATE_LOOK[pace.after.state] : undefined}
       />
     </Card>
   );

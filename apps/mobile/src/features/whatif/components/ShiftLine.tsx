@@ -1,14 +1,22 @@
 import type { Shift } from '@finance-habit/core/scenarios';
 import type { ReactNode } from 'react';
 import { useText } from '@/i18n';
-import { AppText, Icon, Row } from '@/shared/components';
+import { AppText, Icon, Pill, Row } from '@/shared/components';
+import type { Look } from '@/theme';
+
+interface ShiftLineProps extends Shift<string> {
+  label: string;
+  /** Shows `after` as a status. */
+  look?: Look;
+}
 
 /** A figure as it is, and as it would be. */
 export function ShiftLine({
   label,
   before,
   after,
-}: Shift<string> & { label: string }): ReactNode {
+  look,
+}: ShiftLineProps): ReactNode {
   const text = useText().whatif;
   const isSame = before === after;
   return (
@@ -29,7 +37,11 @@ export function ShiftLine({
             <Icon name="arrow-forward" size={13} />
           </>
         )}
-        <AppText variant="amount">{after}</AppText>
+        {look ? (
+          <Pill label={after} {...look} />
+        ) : (
+          <AppText variant="amount">{after}</AppText>
+        )}
       </Row>
     </Row>
   );

@@ -1,0 +1,25 @@
+import { screen } from '@testing-library/react-native';
+import { currentScreen, goTo, openApp, startServer } from './harness';
+import { openOnTrial } from './harness/premiumMember';
+
+test.each(['CashFlow', 'Analysis', 'Planning', 'WhatIf'] as const)(
+  '%s asks a member without data to link an account',
+  async (route) => {
+    const member = await (await startServer()).signUp();
+    await member.call('POST /billing/trial');
+    await openApp(member);
+    await goTo(route);
+    expect(currentScreen()).toBe(route);
+    expect(await screen.findByText('Link your first account')).toBeEnabled();
+  },
+);
+
+test.each([
+  ['Analysis', 'Your average appears after one full month.'],
+  ['Planning', 'No recurring payments yet'],
+  ['WhatIf', 'Learning your patterns'],
+] as const)('%s says what a short history lacks', async (route, text) => {
+  await openOnTrial('2026-01-10', ['2026-01-05,SAFEWAY 1180,-30.00']);
+  await goTo(route);
+  expect(await screen.findByText(text)).toBeOnTheScreen();
+});
