@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { openApp, startingWith, startServer, tap } from '../../../test/harness';
+import { startingWith, tap } from '../../../test/harness';
 import { eachMonth, openOnTrial } from '../../../test/harness/premiumMember';
 
 const GROCERIES = [
