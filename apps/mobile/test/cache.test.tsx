@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
-import { getState, listOf } from '@/store';
+import { getState, listOf, queueEdit } from '@/store';
 import { withTransactions } from '@/store/records';
 import { publish, saveRecords } from '@/store/slices/recordsSlice';
 import { fetchReport } from '@/store/slices/reportsSlice';
@@ -83,6 +83,56 @@ test('a device with no room still shows what was synced', async () => {
   await restartApp();
   await screen.findByLabelText('Spent: $214.50');
   expect(rows().find((row) => row.id === id).excluded).toBe(true);
+});
+
+describe('a queued edit is kept and sent', () => {
+  async function queueOffline(beforeEdit = async () => undefined) {
+    const { onServer } = await openWithSmallLedger();
+    const [{ id }] = await onServer('safeway');
+    setAirplaneMode(true);
+    await settle();
+    await beforeEdit();
+    const edit = { params: { id }, body: { excluded: true } };
+    queueEdit('PATCH /transactions/:id', edit);
+    await settle();
+    closeApp();
+    return async function expectSent() {
+      setAirplaneMode(false);
+      await openApp();
+      await screen.findByLabelText('Spent: $214.50');
+    };
+  }
+
+  test.each([
+    '{"version":1,',
+    '{"rows":[7],"fields":null}',
+    '{"memberId":"ID","value":[7],"version":1,"rest":{"confirmed":{"views":{"user":{}}}}}',
+  ])('when the whole cache reads %s', async (damage) => {
+    let memberId;
+    const expectSent = await queueOffline(async () => {
+      ({ memberId } = getState().session);
+    });
+    for (const key of await AsyncStorage.getAllKeys()) {
+      if (!key.startsWith('member:')) continue;
+      await AsyncStorage.setItem(key, damage.replace('ID', memberId));
+    }
+    await expectSent();
+  });
+
+  test("when there is room for it only in the cache's place", async () => {
+    const write = jest.mocked(AsyncStorage.setItem);
+    const roomy = write.getMockImplementation();
+    const expectSent = await queueOffline(async () => {
+      write.mockImplementation(async (key, value) => {
+        if (/member:cache/.test(await everythingStored())) {
+          throw new Error('Full');
+        }
+        return roomy(key, value);
+      });
+    });
+    write.mockImplementation(roomy);
+    await expectSent();
+  });
 });
 
 test('the cache keeps the newest months within 4 MB', async () => {

@@ -98,6 +98,9 @@ test('a refused edit is dropped visibly, and the next still goes', async () => {
   await screen.findByText("A change wasn't saved");
   await outboxEmptied();
   expect(await onServer('safeway')).toMatchObject([{ excluded: true }]);
+
+  await restartApp();
+  await screen.findByText("A change wasn't saved");
 });
 
 test('a 403 undoes the edit and opens the paywall', async () => {

@@ -1,7 +1,7 @@
 import type { InputOf, OutputOf, RouteKey } from '@finance-habit/contract';
 import { ApiError } from './apiError';
 import { http } from './http';
-import { accessToken } from './tokens';
+import { tokenSource } from './tokens';
 
 /** The input may be left out when the route needs none. */
 export type InputArgument<Key extends RouteKey> =
@@ -26,6 +26,7 @@ export function call<Key extends RouteKey>(
 
 export async function send(request: ApiRequest): Promise<unknown> {
   if (request.route.includes(' /auth/')) return transmit(request);
+  const accessToken = tokenSource();
   const token = await accessToken();
   try {
     return await transmit(request, token);

@@ -23,7 +23,10 @@ export function setApiLanguage(language: string): void {
 
 http.interceptors.response.use(
   (response: AxiosResponse) => {
-    apiEvents.reached.emit(true);
+    // A Wi-Fi sign-in page answers 200 too, and has saved nothing.
+    const isPage = /html/.test(String(response.headers['content-type']));
+    apiEvents.reached.emit(!isPage);
+    if (isPage) throw new ApiError(response.status);
     return response;
   },
   (error: unknown) => {

@@ -27,8 +27,13 @@ export async function savedSignIn(): Promise<SavedSignIn | null> {
   return saved ? JSON.parse(saved) : null;
 }
 
-/** Returns the member's id. */
-export async function keepTokens(tokens: Tokens): Promise<string> {
+/** Starts a sign-in, and returns the member's id. */
+export function keepTokens(tokens: Tokens): Promise<string> {
+  held = {};
+  return keep(held, tokens);
+}
+
+async function keep(mine: Held, tokens: Tokens): Promise<string> {
   const { sub, iat, exp } = jwtDecode<{
     sub: string;
     iat: number;
@@ -36,13 +41,14 @@ export async function keepTokens(tokens: Tokens): Promise<string> {
   }>(tokens.accessToken);
   // Counted from arrival, because the phone's clock may be wrong.
   const usableUntil = Date.now() + (exp - iat) * 1000 - EXPIRY_MARGIN_MS;
-  held.memberId = sub;
-  held.access = { token: tokens.accessToken, usableUntil };
   const saved: SavedSignIn = {
     memberId: sub,
     refreshToken: tokens.refreshToken,
   };
+  // Stored first: using the new access token retires the old refresh token.
   await vault.write(VAULT_KEY, JSON.stringify(saved));
+  mine.memberId = sub;
+  mine.access = { token: tokens.accessToken, usableUntil };
   return sub;
 }
 
@@ -55,9 +61,15 @@ export async function eraseTokens(): Promise<void> {
   await vault.erase(VAULT_KEY);
 }
 
-/** A token other than `refused`. Calls in flight share one refresh, since each refresh token works once. */
-export async function accessToken(refused?: string): Promise<string> {
+/** Gives tokens of the present sign-in only, so that a slow call is never retried as the next member. */
+export function tokenSource(): (refused?: string) => Promise<string> {
   const mine = held;
+  return (refused) => accessToken(mine, refused);
+}
+
+/** A token other than `refused`. Calls in flight share one refresh, since each refresh token works once. */
+async function accessToken(mine: Held, refused?: string): Promise<string> {
+  if (held !== mine) throw new ApiError(401);
   const { access } = mine;
   if (access && access.token !== refused && Date.now() < access.usableUntil) {
     return mine.refreshing ?? access.token;
@@ -77,7 +89,7 @@ async function refresh(mine: Held): Promise<string> {
       refreshToken: saved.refreshToken,
     });
     if (held !== mine) throw new ApiError(401);
-    await keepTokens(data);
+    await keep(mine, data);
     return data.accessToken;
   } catch (error) {
     if (!(error instanceof ApiError)) throw error;

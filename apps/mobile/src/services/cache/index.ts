@@ -1,4 +1,5 @@
 export * from './memberStorage';
+export * from './outboxStorage';
 export { readStored, writeStored } from './storage';
 export {
   eraseCache,

@@ -17,13 +17,15 @@ export function writeStored(key: string, json: string): Promise<boolean> {
   );
 }
 
+/** A full disk can refuse this too. What stays is bound to its member, and no reason to stop a sync or an edit. */
 export async function eraseStored(
   isDoomed: (key: string) => boolean,
 ): Promise<void> {
   const keys = (await AsyncStorage.getAllKeys().catch(() => [])).filter(
     isDoomed,
   );
-  if (keys.length > 0) await AsyncStorage.multiRemove(keys);
+  if (keys.length > 0)
+    await AsyncStorage.multiRemove(keys).catch(() => undefined);
 }
 
 let lastTurn: Promise<unknown> = Promise.resolve();

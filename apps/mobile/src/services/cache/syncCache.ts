@@ -107,7 +107,8 @@ export function evictCachedRows(): Promise<void> {
   return keepOnly([]);
 }
 
-function eraseAll(): Promise<void> {
+/** Call it in turn. */
+export function eraseAll(): Promise<void> {
   stored.clear();
   return eraseStored((key) => key.startsWith(PREFIX));
 }

@@ -31,9 +31,12 @@ export async function sendEdit<Key extends RouteKey>(
 ): Promise<EditOutcome<OutputOf<Key>>> {
   const id = newId();
   let outcome: EditOutcome<unknown> = { status: 'queued' };
-  awaitedEdits.set(id, (answer) => (outcome = answer));
   await new Promise<void>((resolve) => {
     const timer = setTimeout(resolve, getState().isOffline ? 0 : PATIENCE_MS);
+    awaitedEdits.set(id, (answer) => {
+      outcome = answer;
+      if (answer.status === 'refused') resolve();
+    });
     void enqueue({ id, request: { route, ...input }, effects }).then(() => {
       clearTimeout(timer);
       resolve();

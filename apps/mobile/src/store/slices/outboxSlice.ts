@@ -1,9 +1,10 @@
 import { ApiError, send } from '@/services/api';
-import { memberValue } from '@/services/cache';
+import { readOutbox, writeOutbox } from '@/services/cache';
 import {
   getState,
   isCurrent,
   setState,
+  type MemberState,
   type QueuedEdit,
   type Session,
 } from '../state';
@@ -14,7 +15,8 @@ export type EditOutcome<Result> =
   | { status: 'queued' }
   | { status: 'refused'; error: ApiError };
 
-export const savedOutbox = memberValue<readonly QueuedEdit[]>('outbox');
+/** Stored as one, so that a refused edit is never gone before the member has read why. */
+type Pending = Pick<MemberState, 'outbox' | 'refusals'>;
 
 /** Forms that wait for an edit's answer, by the edit's id. They show a refusal themselves. */
 export const awaitedEdits = new Map<
@@ -22,21 +24,33 @@ export const awaitedEdits = new Map<
   (outcome: EditOutcome<unknown>) => void
 >();
 
-export async function restoreOutbox(session: Session): Promise<void> {
-  const outbox = await savedOutbox.read(session.memberId);
-  if (Array.isArray(outbox) && isCurrent(session)) publish({ outbox });
+export async function storedPending(memberId: string): Promise<Pending> {
+  const { outbox = [], refusals = [] } =
+    (await readOutbox<Partial<Pending>>(memberId)) ?? {};
+  return {
+    outbox,
+    refusals: refusals.map(({ id, error }) => ({
+      id,
+      error: new ApiError(error.status, error.problem),
+    })),
+  };
 }
 
-export async function changeOutbox(
+export function changeOutbox(
   change: (outbox: readonly QueuedEdit[]) => readonly QueuedEdit[],
 ): Promise<void> {
+  return changePending({ outbox: change(getState().outbox) });
+}
+
+async function changePending(changes: Partial<Pending>): Promise<void> {
   const { session } = getState();
   if (!session) return;
-  const outbox = change(getState().outbox);
-  publish({ outbox });
-  const isSaved = await savedOutbox.write(session.memberId, outbox);
+  publish(changes);
+  const { outbox, refusals } = getState();
+  const isSaved = await writeOutbox(session.memberId, { outbox, refusals });
   if (isCurrent(session)) {
-    setState({ isOutboxAtRisk: !isSaved && outbox.length > 0 });
+    const isWaiting = outbox.some(({ isSent }) => !isSent);
+    setState({ isOutboxAtRisk: !isSaved && isWaiting });
   }
 }
 
@@ -49,16 +63,20 @@ export async function replayOutbox(session: Session): Promise<void> {
     if (!isCurrent(session)) return;
     const form = awaitedEdits.get(edit.id);
     form?.(outcome);
-    if (outcome.status === 'refused' && !form) {
-      const refusal = { id: edit.id, error: outcome.error };
-      setState(({ refusals }) => ({ refusals: [...refusals, refusal] }));
-    }
-    await changeOutbox((outbox) =>
+    const { outbox, refusals } = getState();
+    await changePending(
       outcome.status === 'refused'
-        ? outbox.filter(({ id }) => id !== edit.id)
-        : outbox.map((other) =>
-            other.id === edit.id ? { ...other, isSent: true } : other,
-          ),
+        ? {
+            outbox: outbox.filter((other) => other !== edit),
+            refusals: form
+              ? refusals
+              : [...refusals, { id: edit.id, error: outcome.error }],
+          }
+        : {
+            outbox: outbox.map((other) =>
+              other === edit ? { ...edit, isSent: true } : other,
+            ),
+          },
     );
   }
 }
@@ -74,5 +92,5 @@ async function deliver(edit: QueuedEdit): Promise<EditOutcome<unknown>> {
 }
 
 export function dismissRefusals(): void {
-  setState({ refusals: [] });
+  void changePending({ refusals: [] });
 }

@@ -1,11 +1,11 @@
 import type { Tokens } from '@finance-habit/contract';
 import { call, eraseTokens, keepTokens, savedSignIn } from '@/services/api';
-import { eraseMemberStorage } from '@/services/cache';
+import { eraseMemberStorage, eraseOutbox } from '@/services/cache';
 import { vault } from '@/services/vault';
 import { getState, NO_MEMBER, setState, type Session } from '../state';
-import { restoreOutbox, savedOutbox } from './outboxSlice';
+import { storedPending } from './outboxSlice';
 import { changePreferences, restorePreferences } from './preferencesSlice';
-import { restoreRecords } from './recordsSlice';
+import { publish, restoreRecords } from './recordsSlice';
 import { restoreReports } from './reportsSlice';
 import { sync } from './syncSlice';
 
@@ -24,8 +24,13 @@ async function open(
   session: Session,
   recoveryCode: string | null,
 ): Promise<void> {
-  setState({ ...NO_MEMBER, session, recoveryCode, hasExpired: false });
-  for (const restore of [restoreReports, restoreOutbox, restoreRecords]) {
+  const opened = { ...NO_MEMBER, session, recoveryCode };
+  // Before any screen can queue an edit, which would be stored over the ones that wait.
+  await storedPending(session.memberId)
+    .then((pending) => publish({ ...opened, ...pending }))
+    .catch(() => setState(opened));
+  setState({ hasExpired: false });
+  for (const restore of [restoreReports, restoreRecords]) {
     // Whatever is damaged is left behind, and the first sync starts from nothing.
     await restore(session).catch(() => undefined);
   }
@@ -73,7 +78,7 @@ export async function expireSession(): Promise<void> {
 }
 
 export async function signOut(): Promise<void> {
-  const saved = await savedSignIn();
+  const saved = await savedSignIn().catch(() => null);
   await forgetMember();
   if (!saved) return;
   const body = { refreshToken: saved.refreshToken };
@@ -82,13 +87,15 @@ export async function signOut(): Promise<void> {
 }
 
 async function endSession(hasExpired: boolean): Promise<void> {
-  const language = getState().records.views.user?.language;
+  const { session, records } = getState();
+  const language = records.views.user?.language;
   if (language) changePreferences({ language });
   setState({ ...NO_MEMBER, hasExpired });
   await Promise.allSettled([
     eraseTokens(),
     vault.erase(RECOVERY_KEY),
-    eraseMemberStorage(hasExpired ? savedOutbox.key : undefined),
+    eraseMemberStorage(),
+    session && !hasExpired && eraseOutbox(session.memberId),
     ...[...signOutTasks].map(async (task) => task()),
   ]);
 }

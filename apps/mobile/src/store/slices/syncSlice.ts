@@ -60,9 +60,12 @@ async function repeat(mine: Run): Promise<void> {
 
 async function pull(session: Session): Promise<void> {
   for (let hasMore = true; hasMore;) {
-    const query = { cursor: getState().cursor ?? undefined };
+    const { cursor } = getState();
+    const query = { cursor: cursor ?? undefined };
     const page = await call('GET /sync', { query });
     if (!isCurrent(session)) return;
+    // Told meanwhile to start afresh, which this page's cursor would undo.
+    if (getState().cursor !== cursor) continue;
     if (page.reset) void eraseCache();
     hasMore = page.hasMore;
     publish({
