@@ -1,11 +1,25 @@
+const { AndroidConfig, withAndroidManifest } = require('expo/config-plugins');
 const { version } = require('../../package.json');
 
 const BRAND = '#22C55E';
 
+// Each has its own scheme too, so that the linking page leads back to the app that opened it.
 const VARIANTS = {
-  development: { name: 'Finance Habit (Dev)', id: 'app.financehabit.dev' },
-  preview: { name: 'Finance Habit (Preview)', id: 'app.financehabit.preview' },
-  production: { name: 'Finance Habit', id: 'app.financehabit' },
+  development: {
+    name: 'Finance Habit (Dev)',
+    id: 'app.financehabit.dev',
+    scheme: 'financehabit-dev',
+  },
+  preview: {
+    name: 'Finance Habit (Preview)',
+    id: 'app.financehabit.preview',
+    scheme: 'financehabit-preview',
+  },
+  production: {
+    name: 'Finance Habit',
+    id: 'app.financehabit',
+    scheme: 'financehabit',
+  },
 };
 
 const variant = VARIANTS[process.env.APP_VARIANT ?? 'production'];
@@ -15,14 +29,37 @@ if (!variant) {
   );
 }
 
+/** Android's release builds refuse all plain HTTP. The app itself still refuses it to a public host. */
+function withHomeServer(config) {
+  const isPlain = /^http:/.test(process.env.EXPO_PUBLIC_API_URL ?? '');
+  return withAndroidManifest(config, (android) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(
+      android.modResults,
+    );
+    application.$['android:usesCleartextTraffic'] = String(isPlain);
+    return android;
+  });
+}
+
 module.exports = {
   name: variant.name,
   slug: 'finance-habit',
   version,
-  scheme: 'financehabit',
+  scheme: variant.scheme,
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: variant.id, supportsTablet: true },
+  ios: {
+    bundleIdentifier: variant.id,
+    supportsTablet: true,
+    infoPlist: {
+      NSAppTransportSecurity: {
+        NSAllowsArbitraryLoads: false,
+        NSAllowsLocalNetworking: true,
+      },
+      NSLocalNetworkUsageDescription:
+        'Finance Habit connects to your server when it is on this network.',
+    },
+  },
   android: {
     package: variant.id,
     adaptiveIcon: {
@@ -32,14 +69,20 @@ module.exports = {
     },
     // The cache holds transactions, which must stay out of cloud backups.
     allowBackup: false,
+    // Expo's template asks for these, and the app uses none.
+    blockedPermissions: [
+      'READ_EXTERNAL_STORAGE',
+      'WRITE_EXTERNAL_STORAGE',
+      'SYSTEM_ALERT_WINDOW',
+    ].map((name) => `android.permission.${name}`),
   },
   web: { output: 'single', favicon: './assets/favicon.png', themeColor: BRAND },
   plugins: [
     'expo-background-task',
     'expo-font',
-    'expo-localization',
+    ['expo-localization', { supportedLocales: ['en', 'es'] }],
     ['expo-notifications', { icon: './assets/notification.png', color: BRAND }],
-    'expo-secure-store',
+    ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',
       {
@@ -50,6 +93,7 @@ module.exports = {
       },
     ],
     'expo-web-browser',
+    withHomeServer,
   ],
   experiments: { reactCompiler: true },
 };

@@ -1,6 +1,7 @@
 import type { Day, DayRange, Month } from '@finance-habit/core/calendar';
 import {
   formatAmount,
+  roundedTo,
   toDecimal,
   type Decimal,
   type Money,
@@ -87,11 +88,12 @@ export function formatFor(
       return plus + text.replace('-', '−');
     },
     number: (value, decimals = 0) =>
-      value.toLocaleString(locale, {
+      roundedTo(value, decimals).toLocaleString(locale, {
         minimumFractionDigits: decimals,
         maximumFractionDigits: decimals,
       }),
-    percent: (share) => share.toLocaleString(locale, { style: 'percent' }),
+    percent: (share) =>
+      roundedTo(share, 2).toLocaleString(locale, { style: 'percent' }),
     day,
     range: ({ from, to }) =>
       from === to ? day(from) : `${day(from)} – ${day(to)}`,

@@ -25,6 +25,11 @@ export function formatAmount(amount: Decimal, style: MoneyStyle): string {
     formatters.set(key, formatter);
   }
   const value = Number(amount);
-  const showsAsZero = Math.abs(value) < 0.5 / 10 ** decimals;
-  return formatter.format(showsAsZero ? 0 : value);
+  return formatter.format(roundedTo(value, decimals));
+}
+
+/** Halves go away from zero, and zero has no sign. Left to its formatter, an iPhone shows 12.5 as 12. */
+export function roundedTo(value: number, decimals: number): number {
+  const scale = 10 ** decimals;
+  return (Math.sign(value) * Math.round(Math.abs(value) * scale)) / scale || 0;
 }

@@ -61,9 +61,10 @@ export async function runSheet(
   return isFinished;
 }
 
-export function closeSheet(): void {
+/** Resolves once it has gone. Until then iOS would silently drop any sheet of the app's own. */
+export async function closeSheet(): Promise<void> {
   // It fails when the member has closed the sheet already.
-  if (Platform.OS === 'ios') dismissBrowser().catch(() => undefined);
+  if (Platform.OS === 'ios') await dismissBrowser().catch(() => undefined);
 }
 
 function pause(ms: number): Promise<void> {

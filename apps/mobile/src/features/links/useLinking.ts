@@ -47,7 +47,7 @@ export function useLinking(linkId?: string): Linking {
     const session = isUsable ? known : await fetchSession(linkId, isDark);
     const isFinished = await runSheet(session, controller.signal);
     // A second tap has the sheet now. Otherwise it is done with, or its button is gone.
-    if (attempt.current === controller) closeSheet();
+    if (attempt.current === controller) await closeSheet();
     if (!isFinished) return;
     ready.current = null;
     setIsSyncing(true);

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import {
+  KeyboardAvoidingView,
   ScrollView,
   StyleSheet,
   useWindowDimensions,
@@ -60,39 +61,45 @@ export function Sheet({
       animationOutTiming={timing}
       // Any longer, and the backdrop flickers as the sheet leaves.
       backdropTransitionOutTiming={1}
-      avoidKeyboard
       statusBarTranslucent
       aria-label={title}
       style={styles.modal}
     >
-      <View
-        onAccessibilityEscape={onClose}
-        style={[
-          styles.sheet,
-          { backgroundColor: card, borderColor: border, paddingBottom: bottom },
-        ]}
-      >
-        <View style={[styles.handle, { backgroundColor: border }]} />
-        <Row style={styles.heading}>
-          <AppText variant="title" role="heading" style={styles.title}>
-            {title}
-          </AppText>
-          <IconButton icon="close" label={common.close} onPress={onClose} />
-        </Row>
-        {header && <View style={styles.header}>{header}</View>}
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.body}
+      {/* The modal's own `avoidKeyboard` leaves Android to resize the window, which an edge-to-edge one never does. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.room}>
+        <View
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.sheet,
+            {
+              backgroundColor: card,
+              borderColor: border,
+              paddingBottom: bottom,
+            },
+          ]}
         >
-          {children}
-        </ScrollView>
-        {footer && (
-          <>
-            <Divider />
-            <Stack style={styles.footer}>{footer}</Stack>
-          </>
-        )}
-      </View>
+          <View style={[styles.handle, { backgroundColor: border }]} />
+          <Row style={styles.heading}>
+            <AppText variant="title" role="heading" style={styles.title}>
+              {title}
+            </AppText>
+            <IconButton icon="close" label={common.close} onPress={onClose} />
+          </Row>
+          {header && <View style={styles.header}>{header}</View>}
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.body}
+          >
+            {children}
+          </ScrollView>
+          {footer && (
+            <>
+              <Divider />
+              <Stack style={styles.footer}>{footer}</Stack>
+            </>
+          )}
+        </View>
+      </KeyboardAvoidingView>
     </Modal>
   );
 }
@@ -100,7 +107,8 @@ export function Sheet({
 const PADDING = 20;
 
 const styles = StyleSheet.create({
-  modal: { margin: 0, justifyContent: 'flex-end' },
+  modal: { margin: 0 },
+  room: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   sheet: {
     alignSelf: 'center',
     width: '100%',
