@@ -1,7 +1,41 @@
+import { eraseSavedFiles } from '@/services/files';
 import type { ScreenTable } from '@/shared/routes';
+import { onSignOut } from '@/store';
+import { ChangePasswordScreen } from './screens/ChangePasswordScreen';
+import { DeleteAccountScreen } from './screens/DeleteAccountScreen';
+import { PrivacyScreen } from './screens/PrivacyScreen';
+import { RecoverScreen } from './screens/RecoverScreen';
 
-export const accountScreens: ScreenTable = {};
+export { AccountSettings } from './components/AccountSettings';
 
-export function AccountSettings(): null {
-  return null;
+declare module '@/shared/routes' {
+  interface RouteParams {
+    ChangePassword: undefined;
+    DeleteAccount: undefined;
+    Privacy: undefined;
+  }
 }
+
+onSignOut(eraseSavedFiles);
+
+export const accountScreens: ScreenTable = {
+  Recover: {
+    component: RecoverScreen,
+    title: (text) => text.account.recover.title,
+    signedOut: true,
+  },
+  ChangePassword: {
+    component: ChangePasswordScreen,
+    title: (text) => text.account.password.title,
+    modal: true,
+  },
+  DeleteAccount: {
+    component: DeleteAccountScreen,
+    title: (text) => text.account.deletion.title,
+    modal: true,
+  },
+  Privacy: {
+    component: PrivacyScreen,
+    title: (text) => text.account.privacy.title,
+  },
+};

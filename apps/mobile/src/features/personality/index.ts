@@ -1,3 +1,34 @@
 import type { ScreenTable } from '@/shared/routes';
+import { AddFriendScreen } from './screens/AddFriendScreen';
+import { CompareScreen } from './screens/CompareScreen';
+import { FriendsScreen } from './screens/FriendsScreen';
+import { PersonalityScreen } from './screens/PersonalityScreen';
 
-export const personalityScreens: ScreenTable = {};
+declare module '@/shared/routes' {
+  interface RouteParams {
+    AddFriend: undefined;
+    Compare: { id: string };
+  }
+}
+
+export const personalityScreens: ScreenTable = {
+  Personality: {
+    component: PersonalityScreen,
+    title: (text) => text.personality.title,
+    premium: true,
+  },
+  Friends: {
+    component: FriendsScreen,
+    title: (text) => text.personality.friends.title,
+  },
+  AddFriend: {
+    component: AddFriendScreen,
+    title: (text) => text.personality.add.title,
+    modal: true,
+  },
+  Compare: {
+    component: CompareScreen,
+    title: (text) => text.personality.compare.title,
+    premium: true,
+  },
+};

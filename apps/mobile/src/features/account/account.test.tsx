@@ -1,0 +1,89 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { shareAsync } from 'expo-sharing';
+import {
+  currentScreen,
+  openApp,
+  openTab,
+  setAirplaneMode,
+  startingWith,
+  startServer,
+  tap,
+  type,
+} from '../../../test/harness';
+import { openWithSmallLedger } from '../../../test/harness/smallLedger';
+
+const NEW_PASSWORD = 'lantern over the harbour';
+
+const mockFiles = new Map();
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-file-system', () => ({
+  Paths: {},
+  Directory: function () {
+    return { exists: true, create() {}, delete: () => mockFiles.clear() };
+  },
+  File: function (_, uri) {
+    return { uri, write: (text) => mockFiles.set(uri, text) };
+  },
+}));
+
+test('both exports reach the share sheet, and signing out erases the file', async () => {
+  await openWithSmallLedger();
+  await openTab('Settings');
+  await tap(startingWith('Export transactions'));
+  await waitFor(() =>
+    expect(shareAsync).toHaveBeenCalledWith(
+      'transactions.csv',
+      expect.anything(),
+    ),
+  );
+  expect(mockFiles.get('transactions.csv')).toMatch(/^\uFEFF\w.*SAFEWAY 1180/s);
+
+  await tap(startingWith('Export everything'));
+  await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(2));
+  expect(
+    JSON.parse(mockFiles.get('finance-habit.json')).transactions,
+  ).toHaveLength(9);
+
+  setAirplaneMode(true);
+  expect(screen.getByRole('button', { name: 'Delete account' })).toBeDisabled();
+  await tap('Sign out');
+  await waitFor(() => expect(mockFiles.size).toBe(0));
+});
+
+test('changing the password needs the current one', async () => {
+  const server = await startServer();
+  const member = await server.signUp();
+  await openApp(member);
+  await openTab('Settings');
+  await tap('Change password');
+  await type('Current password', 'not my password');
+  await type('New password', NEW_PASSWORD);
+  await tap('Save');
+  await screen.findByText('That is not your current password.');
+  await type('Current password', member.password);
+  await tap('Save');
+  await waitFor(() => expect(currentScreen()).toBe('Settings'));
+  await expect(member.signIn()).rejects.toMatchObject({ status: 401 });
+  await Object.assign(member, { password: NEW_PASSWORD }).signIn();
+});
+
+test('the recovery code sets a new password, and is replaced', async () => {
+  const server = await startServer();
+  const member = await server.signUp();
+  await openApp();
+  await tap('I have an account');
+  await type('Email', member.email);
+  await tap('Forgot your password?');
+  await type('Recovery code', 'AAAA-AAAA');
+  await type('New password', NEW_PASSWORD);
+  await tap('Set new password');
+  await screen.findByText(/recovery code do not match/);
+  await type('Recovery code', member.recoveryCode.toLowerCase());
+  await tap('Set new password');
+  const shown = await screen.findByTestId('recovery-code');
+  expect(shown).toHaveTextContent(/^(\w{4}-){4}\w{4}$/);
+  expect(shown).not.toHaveTextContent(member.recoveryCode);
+  await tap("I've saved it");
+  await waitFor(() => expect(currentScreen()).toBe('Home'));
+});

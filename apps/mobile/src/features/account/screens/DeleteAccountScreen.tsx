@@ -1,0 +1,54 @@
+import { useFormik } from 'formik';
+import type { ReactNode } from 'react';
+import { useText } from '@/i18n';
+import { call } from '@/services/api';
+import {
+  AppText,
+  Banner,
+  FormFrame,
+  showFormError,
+  showToast,
+  TextField,
+} from '@/shared/components';
+import { forgetMember, useIsOffline } from '@/store';
+
+export function DeleteAccountScreen(): ReactNode {
+  const { account, welcome } = useText();
+  const text = account.deletion;
+  const isOffline = useIsOffline();
+  const form = useFormik({
+    initialValues: { password: '' },
+    validate: ({ password }) =>
+      password ? {} : { password: welcome.problems.password },
+    async onSubmit(body, helpers) {
+      try {
+        await call('DELETE /me', { body });
+        await forgetMember();
+        showToast(text.done);
+      } catch (error) {
+        showFormError(helpers, body, error);
+      }
+    },
+  });
+  return (
+    <FormFrame
+      form={form}
+      saveLabel={text.confirm}
+      destructive
+      guarded={false}
+      disabled={isOffline}
+    >
+      <AppText variant="title" role="heading">
+        {text.heading}
+      </AppText>
+      <AppText color="secondary">{text.body}</AppText>
+      <Banner tone="amber" {...text.billing} />
+      <TextField
+        name="password"
+        label={text.password}
+        secret
+        autoComplete="current-password"
+      />
+    </FormFrame>
+  );
+}
