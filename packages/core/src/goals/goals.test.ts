@@ -75,6 +75,11 @@ describe('paydays', () => {
     expect(dates(three)).toEqual(['2026-03-25']);
   });
 
+  test('go on after a December that was paid before the holidays', () => {
+    const days = ['2026-10-30', '2026-11-30', '2026-12-18', '2027-01-29'];
+    expect(dates(days.map((day) => pay(day)))).toEqual(days.slice(2));
+  });
+
   test('survive repaid expenses and one inheritance', () => {
     expect(
       dates([

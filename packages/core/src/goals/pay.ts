@@ -18,6 +18,7 @@ const SHORTEST_CYCLE_DAYS = 6;
 export const LONGEST_CYCLE_DAYS = 38;
 // Wide enough for December's pay arriving before the holidays.
 const CYCLE_SPREAD = 0.45;
+const RHYTHM_SPREAD = 0.15;
 const SMALLEST_PAY_SHARE = 0.4;
 
 export interface Payday {
@@ -46,7 +47,8 @@ export function findPaydays(rows: readonly Transaction[]): Payday[] {
 function paydayOn(day: Day, income: readonly Transaction[]): Payday | null {
   const payer = mainPayer(income);
   if (payer[payer.length - 1]?.date !== day) return null;
-  const [first, second, deposit] = wages(payer).slice(-PAYS_IN_A_ROW);
+  const paid = wages(payer);
+  const [first, second, deposit] = paid.slice(-PAYS_IN_A_ROW);
   if (!first || !second || deposit?.date !== day) return null;
   const gaps = [
     daysBetween(first.date, second.date),
@@ -54,10 +56,14 @@ function paydayOn(day: Day, income: readonly Transaction[]): Payday | null {
   ];
   const [shorter, longer] = [Math.min(...gaps), Math.max(...gaps)];
   const cycleDays = Math.round((shorter + longer) / 2);
-  const isSteady =
-    cycleDays <= LONGEST_CYCLE_DAYS &&
-    longer - shorter <= longer * CYCLE_SPREAD;
-  if (!isSteady) return null;
+  const before = paid[paid.length - PAYS_IN_A_ROW - 1];
+  // One early pay makes a short gap and then a long one, which together keep the rhythm.
+  const isBackInStep =
+    before !== undefined &&
+    Math.abs(daysBetween(before.date, first.date) - cycleDays) <=
+      cycleDays * RHYTHM_SPREAD;
+  const isSteady = longer - shorter <= longer * CYCLE_SPREAD || isBackInStep;
+  if (!isSteady || cycleDays > LONGEST_CYCLE_DAYS) return null;
   const pays = [first, second, deposit].map((row) => -row.amount);
   const usualPay = roundMoney(median(pays));
   return { date: day, deposit, earlier: [first, second], usualPay, cycleDays };
