@@ -61,3 +61,8 @@ export function withoutRemovedAccounts(
     rows: proof.rows.filter((row) => linkedIds.has(row.accountId)),
   };
 }
+
+/** `proof` without the rows that an undone upload took out of the ledger. */
+export function withoutRows(proof: Proof, ids: ReadonlySet<string>): Proof {
+  return { ...proof, rows: proof.rows.filter(({ id }) => !ids.has(id)) };
+}

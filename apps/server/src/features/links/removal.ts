@@ -1,4 +1,7 @@
+import { withoutRows } from '@finance-habit/core/achievements';
 import { removeAccounts, undoUpload } from '@finance-habit/core/intake';
+import { achievements } from '../../db/collections/achievements';
+import { habits, habitStandings } from '../../db/collections/habits';
 import {
   accountOrigins,
   earnedBeforeSample,
@@ -18,6 +21,16 @@ export function removeLink(draft: Draft, link: StoredLink): void {
   if (link.source === 'sandbox') {
     draft.eraseEarned(draft.view(earnedBeforeSample) ?? undefined);
     draft.set(earnedBeforeSample, null);
+    forgetSampleStreaks(draft);
+  }
+}
+
+/** Editing a rule freezes its best streak on the habit. The standings just put back hold what it was before the sample. */
+function forgetSampleStreaks(draft: Draft): void {
+  for (const habit of draft.all(habits)) {
+    const earlierBestDays =
+      draft.get(habitStandings, habit.id)?.earlierBestDays ?? 0;
+    draft.put(habits, { ...habit, earlierBestDays });
   }
 }
 
@@ -33,7 +46,13 @@ export function removeUpload(draft: Draft, upload: UploadRecord): void {
         .map(({ period }) => period),
     ]),
   );
+  const goneIds = new Set(draft.ledger.rows.map(({ id }) => id));
   draft.setLedger(undoUpload(draft.ledger, upload.id, remaining));
+  for (const { id } of draft.ledger.rows) goneIds.delete(id);
+  for (const badge of draft.all(achievements)) {
+    const proof = withoutRows(badge.proof, goneIds);
+    draft.put(achievements, { ...badge, proof });
+  }
   dropAccounts(
     draft,
     upload.accountIds.filter((id) => remaining.get(id)?.length === 0),

@@ -92,6 +92,27 @@ test('a statement asks to clear sample data, and what was earned on it goes', as
   expect(unlocked(cleared)).toEqual(unlocked(clean));
 });
 
+test('a best streak made on sample data goes with it, also after a rule edit', async () => {
+  const member = await server.signUp();
+  await linkSandbox(member);
+  const { id } = await member.call('POST /habits', {
+    body: {
+      name: 'No trips',
+      scope: 'category',
+      scopeValue: 'travel',
+      limitType: 'count',
+      limit: '5',
+      period: 'day',
+    },
+  });
+  server.setNow('2026-06-20T12:00:00Z');
+  const edit = { params: { id }, body: { limit: '4' } };
+  expect((await member.call('PATCH /habits/:id', edit)).bestStreak).toBe(5);
+  const [link] = (await member.sync()).links;
+  await member.call('DELETE /links/:id', { params: { id: link.id } });
+  expect((await member.sync()).habits).toMatchObject([{ bestStreak: 0 }]);
+});
+
 test('the sample bank asks before removing statements, whose badges outlive it', async () => {
   const member = await server.signUp();
   await uploadStatement(member, statement);

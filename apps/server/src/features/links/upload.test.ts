@@ -43,6 +43,44 @@ describe('finding the account', () => {
     expect(await sizes(member)).toEqual([1, 1, 1, 20]);
   });
 
+  test('a file with only the pending version of a posted row brings its purchase date', async () => {
+    const file = (row) =>
+      [
+        'Date,Description,Amount,Status',
+        ...month(1).map((line) => `${line},Posted`),
+        row,
+      ].join('\n');
+    const { member, linkId } = await memberWith(
+      file('2026-01-20,JUNIPER GRILL,-48.00,Posted'),
+    );
+    const pending = file('2026-01-18,JUNIPER GRILL,-40.00,Pending');
+    await uploadStatement(member, pending, { linkId });
+    const { transactions } = await member.sync();
+    expect(
+      transactions.filter((row) => row.description === 'JUNIPER GRILL'),
+    ).toMatchObject([{ date: '2026-01-18', amount: '48.00', pending: false }]);
+  });
+
+  test('undoing an upload takes its rows out of every proof, and keeps the badges', async () => {
+    const { member, linkId } = await memberWith(csv(month(1), month(2)));
+    const covering = { linkId, from: '2026-02-01', to: '2026-06-20' };
+    const later = csv(
+      [2, 3, 4, 5, 6].flatMap((number) => month(number)),
+      '2026-03-25,ACME PAYROLL,9000.00',
+    );
+    await uploadStatement(member, later, covering);
+    const { achievements: before, uploads } = await member.sync();
+    const shown = before.flatMap(({ proof }) => proof.rows);
+    expect(shown.some(({ date }) => date > '2026-03-01')).toBe(true);
+    const { id } = uploads.find(({ period }) => period.to === covering.to);
+    await member.call('DELETE /uploads/:id', { params: { id } });
+    const { achievements, transactions } = await member.sync();
+    const ids = transactions.map(({ id }) => id);
+    const proofRows = achievements.flatMap(({ proof }) => proof.rows);
+    expect(proofRows.filter(({ id }) => !ids.includes(id))).toEqual([]);
+    expect(achievements).toHaveLength(before.length);
+  });
+
   test('an overlapping file adds only what is new', async () => {
     const { member, linkId } = await memberWith(csv(month(1), month(2)));
     const page = await LinkingPage.open(member, linkId);

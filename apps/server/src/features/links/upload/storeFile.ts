@@ -66,6 +66,8 @@ export function storeFile(
   const isNews =
     counts.added + counts.posted > 0 ||
     ledger.rows.length !== before.rows.length ||
+    // A pending row that comes after its posted version brings the purchase date.
+    ledger.rows.some((row, index) => row.date !== before.rows[index]?.date) ||
     !isDeepStrictEqual(ledger.accounts, before.accounts);
   if (!isNews) {
     // Otherwise undoing the first upload would leave its rows behind, held by this copy.
