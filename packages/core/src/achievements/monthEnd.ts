@@ -6,7 +6,13 @@ import {
 } from '../compass';
 import { money, roundMoney } from '../money';
 import type { Figure, Note, Step } from './badge';
-import { sumOver, usualFor, type MonthSummary, type View } from './months';
+import {
+  spentSoFar,
+  sumOver,
+  usualFor,
+  type MonthSummary,
+  type View,
+} from './months';
 import { outcomeOf, type Outcome } from './outcome';
 
 /** The compass on the last day of `month`, against the usual month of `yardstick`. */
@@ -60,5 +66,5 @@ export function onTrackNote(
   yardstick: MonthSummary = open,
 ): Note<Step> {
   const limit = (usualFor(yardstick, 'edited') * ON_TRACK_PERCENT) / 100;
-  return roomNote(open, limit, open.edited.spend);
+  return roomNote(open, limit, spentSoFar(open));
 }

@@ -11,8 +11,14 @@ import {
   type Month,
 } from '../calendar';
 import { AVERAGED_MONTHS } from '../compass';
-import { coveredFrom, within, type History } from '../ledger';
-import { mean } from '../money';
+import {
+  coveredFrom,
+  isSpending,
+  within,
+  type History,
+  type Transaction,
+} from '../ledger';
+import { mean, total } from '../money';
 import type { Hold } from './badge';
 import type { Banked, Difference } from './banked';
 import { bankedFigures, type Figures } from './figures';
@@ -130,6 +136,14 @@ function isQuiet(summary: MonthSummary): boolean {
 /** The average month that `summary` is held against. Zero without one. */
 export function usualFor({ baseline }: MonthSummary, view: View): number {
   return mean(baseline.map((month) => month[view].spend));
+}
+
+/** Spent so far, as Home counts it. Pending purchases earn nothing, but they do use up a month's room. */
+export function spentSoFar(
+  { tally }: MonthSummary,
+  isOwn: (row: Transaction) => boolean = () => true,
+): number {
+  return total(tally.rows.filter((row) => isSpending(row) && isOwn(row)));
 }
 
 /** The usual month as a yardstick for balances and targets, which no edit can shrink. */

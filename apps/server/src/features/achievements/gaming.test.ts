@@ -70,6 +70,12 @@ describe('missing data is not thrift', () => {
     await expectWaiting(home, 'streak_7', /too little activity/);
   });
 
+  it('counts a pending purchase against the room that is left, as Home does', async () => {
+    const gum = { ...line('2025-02-27', 30, 'GUM'), pending: true };
+    const home = await after('2025-02-28', [...months({}, {}), gum]);
+    expect((await home.locked('on_course_1')).missing).toContain('$70');
+  });
+
   it('waits for a pending purchase that would tip the month', async () => {
     const lines = [
       ...months({}, {}),

@@ -35,7 +35,7 @@ const steps: Record<Step, Sentence> = {
     `Keep ${amount} more over three months than in the last three.`,
   holdACushion: () => 'Needs account balances and one full month of spending.',
   holdMore: ({ amount, against }) =>
-    `Stay above ${amount}. Your lowest day was ${against} short.`,
+    `Build up to ${amount} and hold it for 30 days. Your lowest day lately was ${against} short.`,
   stayAbove: ({ amount, day }) => `Stay above ${amount} through ${day}.`,
   holdLonger: ({ day }) => `Keep it up through ${day}.`,
   savedEnough: ({ month, amount }) =>
@@ -49,7 +49,7 @@ const steps: Record<Step, Sentence> = {
   moreDays: ({ name, count }) =>
     `Keep “${name}” for ${count === 1 ? 'one more day' : `${count} more days`}.`,
   spendLess: ({ amount }) =>
-    `The last three months were ${amount} short of it.`,
+    `Spending ${amount} less in the last three months would have earned it.`,
   noDebt: () => 'No card debt has been carried in your linked accounts.',
   payDown: ({ amount }) =>
     `Bring card debt down to ${amount} and keep it there.`,
@@ -100,7 +100,7 @@ const holds: Record<Hold, Sentence> = {
 const figures: Record<FigureLabel, Line> = {
   transactions: ({ count }) => ({
     label: 'Transactions brought in',
-    value: `${count}`,
+    value: count.toLocaleString('en-US'),
   }),
   monthSpent: ({ month, amount, against }) => ({
     label: month,

@@ -25,7 +25,7 @@ export const achievements: typeof en.achievements = {
       `Conserva en tres meses ${amount} más que en los tres últimos.`,
     holdACushion: () => 'Hacen falta los saldos y un mes completo de gastos.',
     holdMore: ({ amount, against }) =>
-      `Mantente por encima de ${amount}. En tu día más bajo faltaron ${against}.`,
+      `Llega a ${amount} y mantenlo 30 días. En tu día más bajo reciente faltaron ${against}.`,
     stayAbove: ({ amount, day }) =>
       `Mantente por encima de ${amount} hasta el ${day}.`,
     holdLonger: ({ day }) => `Sigue así hasta el ${day}.`,
@@ -92,7 +92,7 @@ export const achievements: typeof en.achievements = {
   figures: {
     transactions: ({ count }) => ({
       label: 'Movimientos importados',
-      value: `${count}`,
+      value: count.toLocaleString('es'),
     }),
     monthSpent: ({ month, amount, against }) => ({
       label: month,

@@ -3,11 +3,12 @@ import { money } from '../../money';
 import type { Judge } from '../badge';
 import type { Facts } from '../facts';
 import { judgeRun } from '../monthRun';
+import { spentSoFar } from '../months';
 import { outcomeOf } from '../outcome';
 
 export function inTheBlack(facts: Facts): Judge {
   const { open } = facts;
-  const leftOver = open.edited.income - open.edited.spend;
+  const leftOver = open.edited.income - spentSoFar(open);
   return judgeRun(facts, {
     outcome: (month) =>
       outcomeOf([month], (view) => month[view].income > month[view].spend),

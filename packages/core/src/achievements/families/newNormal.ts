@@ -8,6 +8,7 @@ import { roomNote } from '../monthEnd';
 import { judgeRun } from '../monthRun';
 import {
   areComparable,
+  spentSoFar,
   sumOver,
   yardstickFor,
   type MonthSummary,
@@ -67,7 +68,11 @@ function goalJudge(facts: Facts, goal: Goal, category: Category): Judge {
       })),
     ],
     isEvidence: (row) => isSpending(row) && categoryOf(row) === category,
-    next: roomNote(open, goal.targetAmount, spentIn(open, 'edited')),
+    next: roomNote(
+      open,
+      goal.targetAmount,
+      spentSoFar(open, (row) => categoryOf(row) === category),
+    ),
   });
   if (!isRunning(goal, facts.today)) {
     return { ...notStarted('setReduceGoal'), earning: judge.earning };
