@@ -62,7 +62,9 @@ function whyOnTrack(reading: RatedReading): Reason {
     return { kind: 'inflatedAverage', oneOff: oneOffs[0], isDecisive };
   }
   const amount = roundMoney(pace.expected - spent);
-  return amount > usual.average * NOTABLE_SHARE
+  // In a month's first days a small gap is a large share, and the dial shows it.
+  const isBelow = spent < pace.expected * NEAR_USUAL_SHARE;
+  return isBelow || amount > usual.average * NOTABLE_SHARE
     ? { kind: 'belowPace', amount }
     : { kind: 'onPace' };
 }

@@ -20,8 +20,15 @@ function report(day, rows, more = {}) {
   const { accounts = [anAccount('2026-01-01', day)], today = day } = more;
   const ledgerRows = [...rows].sort(byDate);
   const history = buildHistory(accounts, ledgerRows, 'USD');
-  const decisions = more.decisions ?? [];
-  return compassReport({ history, ledgerRows, decisions, day, today });
+  const { decisions = [], essentials } = more;
+  return compassReport({
+    history,
+    ledgerRows,
+    decisions,
+    day,
+    today,
+    essentials,
+  });
 }
 
 const usual = (day, extra = [], more = {}) =>
@@ -98,6 +105,25 @@ test('extra dining is named, with a way back through dining', () => {
     cuts: [{ category: 'dining' }, { category: 'groceries' }],
   });
   expect(explanation.wayBack.backOn).not.toBeNull();
+});
+
+test('the way back leaves alone what the member called essential', () => {
+  const more = { essentials: ['groceries'] };
+  const { cuts } = usual('2026-06-10', dinners(30), more).explanation.wayBack;
+  expect(cuts.map(({ category }) => category)).toEqual(['dining']);
+});
+
+test('with on track out of reach, it names no room above a usual day and no cut of pennies', () => {
+  const { wayBack } = usual('2026-06-29', dinners(35)).explanation;
+  expect(wayBack).toMatchObject({ target: 'drifting', perDay: null, cuts: [] });
+});
+
+test('a small gap early in the month is not called the usual pace', () => {
+  const { compass } = usual('2026-06-01', [aRow('2026-06-01', 10)], {
+    rentDay: 27,
+  });
+  expect(compass.ratio).toBeCloseTo(0.73);
+  expect(compass.reason).toEqual({ kind: 'belowPace', amount: dollars(26) });
 });
 
 test('a notice needs a forecast over 1.20, fresh data and time to act', () => {

@@ -1,5 +1,10 @@
 import { monthRange, type Day, type Month } from '../calendar';
-import { fullMonthsThrough, type History, type Transaction } from '../ledger';
+import {
+  fullMonthsThrough,
+  type Category,
+  type History,
+  type Transaction,
+} from '../ledger';
 import { money, type Money } from '../money';
 import type { SeriesDecision } from '../recurring';
 import { breakdownOf, shorten, type Contribution } from './breakdown';
@@ -67,10 +72,19 @@ export interface ReportRequest {
   decisions: readonly SeriesDecision[];
   day: Day;
   today: Day;
+  /** What the member has said never to suggest cutting. */
+  essentials?: readonly Category[];
 }
 
 export function compassReport(request: ReportRequest): CompassReport {
-  const { history, ledgerRows, decisions, day, today } = request;
+  const {
+    history,
+    ledgerRows,
+    decisions,
+    day,
+    today,
+    essentials = [],
+  } = request;
   const months = fullMonthsThrough(history.on(day).covered, day, MONTH_ENDS);
   const from = months[0] ? monthRange(months[0]).from : day;
   const read = compassReader(history, { from, to: day }, decisions);
@@ -79,7 +93,7 @@ export function compassReport(request: ReportRequest): CompassReport {
   return {
     compass: currentCompass(reading, today),
     chart: chartDaysOf(reading),
-    explanation: isRated(reading) ? explain(reading) : null,
+    explanation: isRated(reading) ? explain(reading, essentials) : null,
     monthEnds: monthEnds.reverse(),
     accuracy: accuracyOf(monthEnds),
     accounts: countedAccounts(history),
@@ -88,7 +102,10 @@ export function compassReport(request: ReportRequest): CompassReport {
   };
 }
 
-function explain(reading: RatedReading): Explanation {
+function explain(
+  reading: RatedReading,
+  essentials: readonly Category[],
+): Explanation {
   const { known, spent, usual, pace, outlook } = reading;
   const parts = usualParts(reading);
   const breakdown = breakdownOf(reading, parts);
@@ -103,7 +120,7 @@ function explain(reading: RatedReading): Explanation {
     billsDue: outlook.billsDue,
     everydayLeft: outlook.everydayLeft,
     bills: billMarksOf(reading, parts),
-    wayBack: wayBackOf(reading, parts, breakdown),
+    wayBack: wayBackOf(reading, parts, breakdown, essentials),
     clearsOn: isCalm(reading) ? backOnTrackOn(reading) : null,
   };
 }

@@ -21,6 +21,8 @@ const CUT_STEP_PERCENT = 5;
 const GENTLE_CUT_PERCENT = 25;
 /** A category with less than this share of what is left to spend is not worth the effort. */
 const WORTHWHILE_SHARE = 0.05;
+/** Of a usual month: a cut that the target does not need must save this much. */
+const SMALLEST_SAVING_SHARE = 0.005;
 
 export const WAY_BACK_TARGETS = ['on_track', 'drifting', 'next_month'] as const;
 
@@ -36,7 +38,7 @@ export interface WayBack {
   /** The best end to the month that two cuts of at most half can still reach. */
   target: (typeof WAY_BACK_TARGETS)[number];
   daysLeft: number;
-  /** What can still be spent, bills aside. Null, like `perDay`, for next month. */
+  /** What can still be spent, bills aside. Null, like `perDay`, unless it calls for spending less. */
   room: Money | null;
   perDay: Money | null;
   usualPerDay: Money;
@@ -57,11 +59,12 @@ export function wayBackOf(
   reading: RatedReading,
   parts: UsualParts,
   breakdown: readonly Contribution[],
+  essentials: readonly Category[],
 ): WayBack | null {
   if (reading.pace.state === 'on_track' || isCalm(reading)) return null;
   const { day, spent, usual, outlook } = reading;
   const daysLeft = daysBetween(day, monthRange(monthOf(day)).to);
-  const choices = leverChoices(reading, parts, breakdown, daysLeft);
+  const choices = leverChoices(reading, parts, breakdown, daysLeft, essentials);
   const plan = (
     [
       ['on_track', limitOf(usual, ON_TRACK_PERCENT)],
@@ -72,16 +75,21 @@ export function wayBackOf(
       choices.map((levers) => ({
         target,
         room: money(limit - spent - outlook.billsDue),
+        isMet: outlook.forecast <= limit,
         cuts: cutsSaving(outlook.forecast - limit, levers),
       })),
     )
     .find(({ cuts }) => cuts !== null && daysLeft > 0);
-  const cuts = plan?.cuts ?? cutBy(GENTLE_CUT_PERCENT, choices[0]);
+  const gentle = cutBy(GENTLE_CUT_PERCENT, choices[0]);
+  const isWorthIt = total(gentle) >= usual.average * SMALLEST_SAVING_SHARE;
+  // Room above the usual day would read as an invitation to spend it.
+  const needed = plan && !plan.isMet ? plan : null;
+  const cuts = needed?.cuts ?? (isWorthIt ? gentle : []);
   return {
     target: plan?.target ?? 'next_month',
     daysLeft,
-    room: plan?.room ?? null,
-    perDay: plan ? money(Math.floor(plan.room / daysLeft)) : null,
+    room: needed?.room ?? null,
+    perDay: needed ? money(Math.floor(needed.room / daysLeft)) : null,
     usualPerDay: roundMoney(outlook.everydayLeft / Math.max(1, daysLeft)),
     cuts,
     landing: money(outlook.forecast - total(cuts)),
@@ -90,7 +98,7 @@ export function wayBackOf(
 }
 
 function cutsSaving(needed: number, levers: readonly Lever[]): Cut[] | null {
-  if (needed <= 0) return cutBy(GENTLE_CUT_PERCENT, levers);
+  if (needed <= 0) return [];
   const steps = Math.ceil((100 * needed) / total(levers) / CUT_STEP_PERCENT);
   const percent = steps * CUT_STEP_PERCENT;
   return percent <= MAX_CUT_PERCENT ? cutBy(percent, levers) : null;
@@ -111,6 +119,7 @@ function leverChoices(
   parts: UsualParts,
   breakdown: readonly Contribution[],
   daysLeft: number,
+  essentials: readonly Category[],
 ): [Lever[], Lever[]] {
   const oneOffs = new Set(parts.oneOffs.map((one) => one.transactionId));
   const habitual = parts.everydayRows.filter((row) => !oneOffs.has(row.id));
@@ -120,6 +129,7 @@ function leverChoices(
     outlook.everydayLeft / Math.max(1, parts.perMonth(habitual)),
   );
   const largest = [...groupBy(habitual.filter(isFlexible), categoryOf)]
+    .filter(([category]) => !essentials.includes(category))
     .map(([category, rows]) => ({
       category,
       amount: roundMoney(parts.perMonth(rows) * share),

@@ -74,6 +74,14 @@ export function checkIn(today: Day): ReminderAction {
   return remind('review', addDays(today, 7), ZERO);
 }
 
+export function isCheckIn(action: AdviceAction | null): boolean {
+  return (
+    action?.type === 'reminder' &&
+    action.purpose === 'review' &&
+    action.merchantName === null
+  );
+}
+
 /** A reminder accepted late falls due the next day. */
 export function dueDay({ due }: ReminderAction, acceptedOn: Day): Day {
   return laterDay(due, addDays(acceptedOn, 1));

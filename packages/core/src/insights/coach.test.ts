@@ -9,8 +9,10 @@ import {
   lessonsOf,
   mutedUntil,
   preferenceOf,
+  remind,
   savingOf,
 } from '.';
+import { isDue } from './pacing';
 import { rankOf } from './ranking';
 import {
   bought,
@@ -302,6 +304,51 @@ describe('the follow-up', () => {
       limitType: 'count',
       limit: 2,
     });
+  });
+
+  test('measures a gentler step against the first baseline', () => {
+    const { commitments } = accepted();
+    const history = historyThrough('2026-07-29', [...ROWS, ...july(12)]);
+    const again = commitTo(
+      report(july(12)),
+      history,
+      '2026-07-29',
+      commitments,
+    );
+    expect(again.watch).toEqual(commitments[0].watch);
+  });
+
+  test('offers a smaller transfer once, and says nothing once the goal is won', () => {
+    const action = remind('transfer', '2026-07-01', dollars(200));
+    const state = accepted({ ...first(), action });
+    const retry = report([], '2026-07-29', state);
+    expect(retry.action.amount).toBe(dollars(100));
+    const last = accepted({ ...first(), action, facts: retry.facts });
+    const { cards } = turn(last, '2026-07-29', ROWS);
+    expect(cards.slice(1)).toMatchObject([{ action: null }]);
+
+    const wishes = [{ ...LISBON, target: 300 }];
+    const won = turn(state, '2026-07-29', ROWS, { wishes });
+    expect(won.cards.map(({ facts }) => facts.rule)).not.toContain('followUp');
+  });
+
+  test('slows advice that is accepted and never carried out', () => {
+    const told = ['2026-05-01', '2026-06-01'].map((date) => ({
+      ...first(),
+      id: date,
+      date,
+      acceptance: { on: date },
+    }));
+    const reports = told.map(({ id, date }) => ({
+      ...first(),
+      date,
+      topic: `followUp ${id}`,
+      facts: { rule: 'followUp', followUp: { result: 'notMoved' } },
+    }));
+    const { topic, facts, subject, goal } = first();
+    const again = { topic, goal, finding: { facts, subject } };
+    expect(isDue(again, 28, told, '2026-07-10')).toBe(true);
+    expect(isDue(again, 28, [...told, ...reports], '2026-07-10')).toBe(false);
   });
 
   test('looks again after a clear change', () => {

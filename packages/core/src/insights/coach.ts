@@ -1,5 +1,5 @@
 import { daysBetween, type Day } from '../calendar';
-import type { Standing } from '../goals';
+import { isOpen, type Standing } from '../goals';
 import type { HabitRule } from '../habits';
 import { byDate, isFresh, type History } from '../ledger';
 import { findCandidates, type RuleCandidate } from './candidates';
@@ -110,9 +110,12 @@ function reportsOn(
     if (!accepted || !standing || isSettled(commitment, setting.today))
       return [];
     if (accepted.currency !== setting.history.currency) return [];
-    return commitment.followUps.map((followUp) =>
-      followUpCandidate(commitment, followUp, accepted, standing.goal, setting),
-    );
+    // A goal that is won or over needs no word about a transfer that never came.
+    return commitment.followUps
+      .filter(({ result }) => result !== 'notMoved' || isOpen(standing))
+      .map((followUp) =>
+        followUpCandidate(commitment, followUp, accepted, standing, setting),
+      );
   });
 }
 

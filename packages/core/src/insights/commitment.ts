@@ -61,13 +61,20 @@ export interface Commitment {
   followUps: FollowUp[];
 }
 
+export function followUpTopic({ id }: { id: string }): string {
+  return `followUp ${id}`;
+}
+
 /** Null for advice with nothing to measure, such as a new date. */
 export function commitTo(
   card: GoalCard,
   history: History,
   today: Day,
+  earlier: readonly Commitment[] = [],
 ): Commitment | null {
-  const watch = watchFor(card, history);
+  // A gentler step keeps the first step's baseline, or the raised spending would become "usual".
+  const tried = earlier.find((one) => followUpTopic(one) === card.topic)?.watch;
+  const watch = tried?.type === 'spending' ? tried : watchFor(card, history);
   if (!watch || !card.goal) return null;
   return {
     id: card.id,

@@ -1,29 +1,34 @@
 import { addDays, type Day } from '../calendar';
-import { roundFigure, type Goal } from '../goals';
+import { isOpen, roundFigure, type Standing } from '../goals';
 import { within } from '../ledger';
 import { amountCap, countCap, remind, type AdviceAction } from './action';
 import { BLOCK_WEEKS } from './blocks';
-import type { Commitment, FollowUp } from './commitment';
+import { followUpTopic, type Commitment, type FollowUp } from './commitment';
 import type { Candidate, GoalCard } from './goalCard';
 import type { Setting } from './scene';
 
 /** The report on one follow-up of the advice on `accepted`. */
 export function followUpCandidate(
-  { id, watch, acceptedOn, followUps }: Commitment,
+  commitment: Commitment,
   followUp: FollowUp,
   accepted: GoalCard,
-  goal: Goal,
+  standing: Standing,
   setting: Setting,
 ): Candidate {
+  const { watch, acceptedOn, followUps } = commitment;
   const subject = watch.type === 'spending' ? watch.subject : null;
   const { transactions } = setting.history;
   const since = within(transactions, { from: acceptedOn, to: followUp.date });
   const own = since.filter((row) => followUp.evidence.includes(row.id));
   // When nothing was spent or moved, the rows that led to the advice show what it is compared with.
   const before = new Set(own.length > 0 ? [] : accepted.evidence);
+  // One smaller transfer is worth offering. Halving it again and again is nagging.
+  const isLastTry =
+    watch.type === 'transfer' && accepted.facts.rule === 'followUp';
+  const mayRetry = isOpen(standing) && !isLastTry;
   return {
-    goal,
-    topic: `followUp ${id}`,
+    goal: standing.goal,
+    topic: followUpTopic(commitment),
     finding: {
       facts: { rule: 'followUp', subject, followUp },
       subject,
@@ -32,12 +37,14 @@ export function followUpCandidate(
       observations: own.length,
       evidence:
         own.length > 0 ? own : transactions.filter((row) => before.has(row.id)),
-      action: gentlerStep(
-        accepted.action,
-        followUp,
-        setting.today,
-        setting.history.currency,
-      ),
+      action: mayRetry
+        ? gentlerStep(
+            accepted.action,
+            followUp,
+            setting.today,
+            setting.history.currency,
+          )
+        : null,
     },
   };
 }

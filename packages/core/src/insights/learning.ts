@@ -1,5 +1,5 @@
 import { addDays, daysBetween, type Day } from '../calendar';
-import { groupBy } from '../ledger';
+import { groupBy, type Category } from '../ledger';
 import { insightId, type InsightState } from './card';
 import type { GoalRuleName } from './facts';
 import { DISMISS_REASONS, type DismissReason, type GoalCard } from './goalCard';
@@ -72,6 +72,13 @@ export function essentialsOf(cards: readonly GoalCard[]): Subject[] {
   return cards
     .filter(isEssentialCard)
     .flatMap((card) => cutSubject(card) ?? []);
+}
+
+/** The whole categories among them, which the compass and the weekly Move leave alone too. */
+export function essentialCategories(cards: readonly GoalCard[]): Category[] {
+  return essentialsOf(cards)
+    .filter(({ merchant }) => !merchant)
+    .map(({ category }) => category);
 }
 
 export const LESSON_TYPES = ['essential', 'muted', 'less', 'more'] as const;

@@ -11,7 +11,7 @@ import {
   within,
   type Transaction,
 } from '../ledger';
-import { roundMoney, total } from '../money';
+import { median, roundMoney, total } from '../money';
 import { amountCap, type HabitAction } from './action';
 import { largestOf, perWeek } from './blocks';
 import { monthlyEffect } from './effect';
@@ -115,7 +115,9 @@ function leverIn(
   const isOnePurchase =
     now.amount - largestOf(within(rows, monthRange(now.month))) <
     managed.amount / 2;
-  if (isOnePurchase) return null;
+  // A weekly cap below the price of one visit can only be kept by never going.
+  const isBan = perWeek(managed.amount) < median(rows.map((row) => row.amount));
+  if (isOnePurchase || (isBan && subject.merchant)) return null;
   return {
     subject,
     now,
@@ -148,16 +150,25 @@ export function leverFacts({ subject, now, managed, effect }: Lever): Lever {
 }
 
 const LEVERS_SHOWN = 3;
+const LEAST_SHARE_OF_CATEGORY = 0.5;
 
-/** For a goal's own screen. A category and its merchants would count one saving twice, so the merchants stand for it. */
+/** For a goal's own screen. A category and its merchants would count one saving twice, so the merchants stand for it if they hold enough of that. */
 export function topLevers(scene: Scene): FoundLever[] {
   const levers = leversOf(scene);
-  const isSplit = ({ subject }: Lever): boolean =>
-    !subject.merchant &&
-    levers.filter(
-      (one) =>
-        one.subject.merchant && one.subject.category === subject.category,
-    ).length > 1;
+  const isSplit = ({ subject, effect }: Lever): boolean => {
+    const parts = levers
+      .filter(
+        (one) =>
+          one.subject.merchant && one.subject.category === subject.category,
+      )
+      .slice(0, LEVERS_SHOWN)
+      .map((one) => one.effect);
+    return (
+      !subject.merchant &&
+      parts.length > 1 &&
+      total(parts) >= effect.amount * LEAST_SHARE_OF_CATEGORY
+    );
+  };
   const kept = levers.filter((lever) => !isSplit(lever));
   return kept
     .filter(

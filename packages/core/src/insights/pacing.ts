@@ -1,5 +1,7 @@
 import { daysBetween, weekOf, type Day } from '../calendar';
+import { isCheckIn } from './action';
 import { BLOCK_DAYS } from './blocks';
+import { followUpTopic } from './commitment';
 import { savingArea, type Candidate, type GoalCard } from './goalCard';
 import { isRefused, LATER_DAYS, mutedUntil } from './learning';
 
@@ -28,37 +30,50 @@ export function isDue(
   cards: readonly GoalCard[],
   today: Day,
 ): boolean {
-  const earlier = cards.filter((card) => card.topic === candidate.topic);
   return (
-    hasCooled(candidate, cooldownDays, earlier, today) &&
+    hasCooled(candidate, cooldownDays, cards, today) &&
     !mutedUntil(cards, candidate.finding.facts.rule, today) &&
     !cards.some((card) => crowdsOut(card, candidate, cooldownDays, today))
   );
 }
 
 function hasCooled(
-  { finding }: Candidate,
+  { finding, topic }: Candidate,
   cooldownDays: number,
-  earlier: readonly GoalCard[],
+  cards: readonly GoalCard[],
   today: Day,
 ): boolean {
+  const earlier = cards.filter((card) => card.topic === topic);
   const last = earlier[earlier.length - 1];
   if (!last) return true;
   if (last.dismissal?.reason === 'later') {
     return daysBetween(last.dismissal.on, today) >= LATER_DAYS;
   }
   if (earlier.some((card) => card.occasion === finding.occasion)) return false;
-  // Advice that keeps going unanswered comes back ever more slowly.
+  // Advice that keeps coming to nothing comes back ever more slowly.
   const unanswered = earlier.filter(
     (card) =>
-      !card.acceptance &&
-      !card.dismissal &&
+      cameToNothing(card, cards) &&
       daysBetween(card.date, today) < FATIGUE_WINDOW_DAYS,
   ).length;
   const tired = Math.min(LONGEST_FATIGUE_DAYS, cooldownDays * unanswered);
   const wait =
     Math.max(cooldownDays, tired) * 2 ** earlier.filter(isRefused).length;
   return daysBetween(last.date, today) >= wait;
+}
+
+/** Left unanswered, only put off for a week, or accepted without the transfer following. */
+function cameToNothing(card: GoalCard, cards: readonly GoalCard[]): boolean {
+  if (!card.acceptance) return !card.dismissal;
+  return (
+    isCheckIn(card.action) ||
+    cards.some(
+      ({ topic, facts }) =>
+        facts.rule === 'followUp' &&
+        facts.followUp.result === 'notMoved' &&
+        topic === followUpTopic(card),
+    )
+  );
 }
 
 /** One subject gets one card at a time, so that no saving is counted twice. */

@@ -1,5 +1,6 @@
 import type { GoalRecord } from '@finance-habit/contract';
 import { useFormat, useText } from '@/i18n';
+import { useToday } from '@/store';
 
 interface GoalWords {
   /** Rounded, in the goal's currency. */
@@ -8,11 +9,14 @@ interface GoalWords {
   figures: string;
   /** One or two sentences on where it stands. */
   standing: string;
+  /** Measuring has stopped, so its figures are those of its last day. */
+  hasEnded: boolean;
 }
 
 export function useGoalWords(goal: GoalRecord): GoalWords {
   const { goals } = useText();
   const format = useFormat();
+  const today = useToday();
   const { lines } = goals;
   const { status, type, currency, arrival, gap, shortfall } = goal;
   const money = (amount: string): string =>
@@ -44,5 +48,6 @@ export function useGoalWords(goal: GoalRecord): GoalWords {
     money,
     figures: figures(money(goal.amount), money(goal.targetAmount)),
     standing: sentences().join(' '),
+    hasEnded: status === 'closed' || goal.targetDate < today,
   };
 }

@@ -74,6 +74,8 @@ export const compass = {
       `Keep to ${perDay} a day ${days === 1 ? 'tomorrow' : `for the ${days} days left`}, bills aside, and the month ends on track.`,
     drifting: (perDay: string) =>
       `On track is out of reach this month. Keep to ${perDay} a day, bills aside, and it ends drifting rather than off course.`,
+    holding: (day: string) =>
+      `On track is out of reach this month, but usual days from here end it drifting rather than off course. The dial starts afresh on ${day}.`,
     next_month: (day: string) =>
       `This month will end above usual, and one month is not a habit. The dial starts afresh on ${day}.`,
     perDay: 'Room each day',

@@ -79,6 +79,7 @@ export const goals = {
     leftOver: 'Left over',
     target: 'Target',
     last30: 'Last 30 days',
+    final30: 'Its final 30 days',
     monthlyTarget: 'Monthly target',
     baseline: 'Usual before',
     monthlyNeed: 'Each month',
@@ -107,6 +108,7 @@ export const goals = {
   sources: {
     save: 'Where the progress came from',
     reduce: 'Where the last 30 days went',
+    reduceEnded: 'Where its final 30 days went',
     shared:
       'Several goals share what is saved, and the first pay cycle counts only from the day you set the goal.',
     showAll: (count: number) => `Show all ${count}`,
@@ -152,8 +154,8 @@ export const goals = {
       beyond: 'More than your recent months allow',
     },
     needs: (needed: string) => `It needs ${needed} a month.`,
-    leaves: (usual: string, best: string) =>
-      `A usual month leaves you ${usual}, and your best left ${best}.`,
+    leaves: (usual: string | null, best: string) =>
+      `A usual month leaves you ${usual ?? 'nothing'}, and your best left ${best}.`,
     leavesNothing: 'Your recent months left nothing over.',
     afterOthers: 'That is after your other goals.',
     met: (met: number, months: number) =>

@@ -75,6 +75,8 @@ export const compass: typeof source = {
       `No pases de ${perDay} al día ${days === 1 ? 'mañana' : `en los ${days} días que quedan`}, recibos aparte, y el mes acaba en rumbo.`,
     drifting: (perDay) =>
       `Este mes ya no da para volver al rumbo. Si no pasas de ${perDay} al día, recibos aparte, se queda en un desvío leve.`,
+    holding: (day) =>
+      `Este mes ya no da para volver al rumbo, pero con días normales se queda en un desvío leve. La brújula empieza de nuevo el ${day}.`,
     next_month: (day) =>
       `Este mes acabará por encima de lo habitual, y un mes no es un hábito. La brújula empieza de nuevo el ${day}.`,
     perDay: 'Margen al día',

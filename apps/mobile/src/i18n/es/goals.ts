@@ -60,6 +60,7 @@ export const goals: typeof source = {
     leftOver: 'Sobrante',
     target: 'Objetivo',
     last30: 'Últimos 30 días',
+    final30: 'Sus 30 días finales',
     monthlyTarget: 'Objetivo mensual',
     baseline: 'Habitual antes',
     monthlyNeed: 'Cada mes',
@@ -88,6 +89,7 @@ export const goals: typeof source = {
   sources: {
     save: 'De dónde viene el avance',
     reduce: 'En qué se fueron los últimos 30 días',
+    reduceEnded: 'En qué se fueron sus 30 días finales',
     shared:
       'Varias metas se reparten lo ahorrado, y el primer ciclo solo cuenta desde el día en que creaste la meta.',
     showAll: (count) => `Ver los ${count}`,
@@ -148,7 +150,7 @@ export const goals: typeof source = {
     },
     needs: (needed) => `Necesita ${needed} al mes.`,
     leaves: (usual, best) =>
-      `En un mes normal te sobran ${usual}, y en el mejor sobraron ${best}.`,
+      `En un mes normal ${usual ? `te sobran ${usual}` : 'no te sobra nada'}, y en el mejor sobraron ${best}.`,
     leavesNothing: 'En tus últimos meses no sobró nada.',
     afterOthers: 'Ya descontadas tus otras metas.',
     met: (met, months) =>

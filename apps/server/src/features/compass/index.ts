@@ -8,11 +8,13 @@ import {
   LEARNING_DAYS,
   type CurrentCompass,
 } from '@finance-habit/core/compass';
+import { essentialCategories } from '@finance-habit/core/insights';
 import {
   compass,
   compassMonths,
   storedSnapshots,
 } from '../../db/collections/compass';
+import { goalCards } from '../../db/collections/insights';
 import { seriesDecisions } from '../../db/collections/series';
 import { synced, type Feature } from '../../http/feature';
 import { refusal } from '../../http/refusal';
@@ -51,6 +53,7 @@ export const compassFeature: Feature<typeof compassApi> = {
         decisions: member.all(seriesDecisions),
         day,
         today: asked ?? today,
+        essentials: essentialCategories(goalCards(member)),
       });
       return { ...report, compass: present(report.compass, wording) };
     },

@@ -49,6 +49,8 @@ function causeText(cause: Cause | null, wording: Wording): string {
   if (cause.category === null)
     return texts.billsAbove(amount, cause.name ?? '');
   if (cause.name !== null) return texts.purchase(amount, cause.name);
+  if (cause.category === 'people') return texts.peopleAbove(amount);
+  if (cause.category === 'cash') return texts.cashAbove(amount);
   return cause.category === 'other'
     ? texts.uncategorisedAbove(amount)
     : texts.categoryAbove(

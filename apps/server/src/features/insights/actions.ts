@@ -49,7 +49,12 @@ export function accept(
     dismissal: null,
     teaches: true,
   });
-  const commitment = commitTo(card, draft.history, moment.today);
+  const commitment = commitTo(
+    card,
+    draft.history,
+    moment.today,
+    draft.all(commitments),
+  );
   if (commitment) draft.put(commitments, commitment);
 }
 

@@ -25,6 +25,10 @@ export const compass = {
   spendsLessLater: 'Ahead of pace, but you usually spend less from here.',
   categoryAbove: (category: string, amount: string): string =>
     `Spending on ${category} is ${amount} above usual.`,
+  peopleAbove: (amount: string): string =>
+    `Payments to people are ${amount} above usual.`,
+  cashAbove: (amount: string): string =>
+    `Cash withdrawals are ${amount} above usual.`,
   uncategorisedAbove: (amount: string): string =>
     `Uncategorised spending is ${amount} above usual.`,
   purchase: (amount: string, name: string): string =>

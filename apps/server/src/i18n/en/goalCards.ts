@@ -49,7 +49,7 @@ export function lever({ now, managed }: Lever, say: Wording): string {
   const lower = managed.month
     ? `You managed ${level} in ${say.month(managed.month)}.`
     : `A tenth less would be ${level}.`;
-  return `${say.roundedMoney(now.amount)} in ${say.month(now.month)}. ${lower}`;
+  return `${say.roundedMoney(now.amount)} in ${say.month(now.month)}, a typical month lately. ${lower}`;
 }
 
 export function outcome(followUp: FollowUp, say: Wording): string {
@@ -81,6 +81,15 @@ const RESULTS: Record<FollowUp['result'], string> = {
   notMoved: 'No extra saving yet',
 };
 
+function followedSubject(
+  subject: Subject | null,
+  { result }: FollowUp,
+  say: Wording,
+): string {
+  if (result === 'moved' || result === 'notMoved') return '';
+  return `: ${subject ? subjectName(subject, say) : 'Flexible spending'}`;
+}
+
 export const cards: CardWriters = {
   realityCheck(facts, goal, say) {
     const about = say.roundedMoney;
@@ -91,15 +100,13 @@ export const cards: CardWriters = {
         body: `You usually spend ${about(facts.usual)} a month on ${noun(facts.category, say)}, and the lowest of your last ${facts.months} months was ${about(facts.best)}. A target of ${about(facts.target)} is below them all. A nearer one is easier to keep.`,
       };
     }
-    const after = facts.sharesLeftOver ? 'After your other goals, the' : 'The';
-    const usual =
-      facts.usual > 0
-        ? `a usual one ${about(facts.usual)}`
-        : 'a usual one nothing';
-    const had =
+    const start = facts.sharesLeftOver ? 'After your other goals, a' : 'A';
+    const usual = facts.usual > 0 ? about(facts.usual) : 'nothing';
+    const best =
       facts.best > 0
-        ? `${after} best of your last ${facts.months} months left ${about(facts.best)} over, and ${usual}.`
-        : `${after} last ${facts.months} months left nothing over.`;
+        ? `the best of your last ${facts.months} left ${about(facts.best)}`
+        : `so did each of your last ${facts.months}`;
+    const had = `${start} usual month leaves ${usual} over, and ${best}.`;
     return { title, body: `It needs ${about(facts.needed)} a month. ${had}` };
   },
 
@@ -240,7 +247,7 @@ export const cards: CardWriters = {
   }),
 
   followUp: ({ subject, followUp }, goal, say) => ({
-    title: `${RESULTS[followUp.result]}${subject ? `: ${subjectName(subject, say)}` : ''}`,
+    title: `${RESULTS[followUp.result]}${followedSubject(subject, followUp, say)}`,
     body: `${outcome(followUp, say)} This follows up the step you took for ${goal.name}.`,
   }),
 };

@@ -75,9 +75,10 @@ function done(action: AdviceAction, acceptedOn: Day, say: Wording): string {
       return 'Goal set';
     case 'reminder': {
       const set = `Reminder set for ${say.day(dueDay(action, acceptedOn))}`;
-      return action.purpose === 'transfer'
-        ? `${set}: move ${say.roundedMoney(action.amount)}`
-        : set;
+      if (action.purpose === 'transfer')
+        return `${set}: move ${say.roundedMoney(action.amount)}`;
+      if (action.purpose === 'payday') return `${set}: payday`;
+      return `${set}: review ${action.merchantName ?? 'this goal'}`;
     }
   }
 }

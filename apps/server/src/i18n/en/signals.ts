@@ -12,13 +12,13 @@ function card(facts: PlainFacts, say: Wording): CardText {
   switch (facts.rule) {
     case 'summary': {
       const { count, from, to, spent, largest } = facts;
-      const read = `We read ${count} ${count === 1 ? 'transaction' : 'transactions'} from ${say.dayAndYear(from)} to ${say.dayAndYear(to)}.`;
+      const read = `We read ${count.toLocaleString('en-US')} ${count === 1 ? 'transaction' : 'transactions'} from ${say.dayAndYear(from)} to ${say.dayAndYear(to)}.`;
       const most = largest
         ? `, ${about(largest.spent)} of it on ${say.category(largest.category)}`
         : '';
       return {
         title: 'Your history is in',
-        body: `${read} The last 30 days of it came to ${about(spent)}${most}.`,
+        body: `${read} Spending in the last 30 days of it came to ${about(spent)}${most}.`,
       };
     }
     case 'unusualCharge': {

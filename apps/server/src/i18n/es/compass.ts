@@ -27,6 +27,10 @@ export const compass: typeof en.compass = {
     'Vas por delante de tu ritmo, pero sueles gastar menos a partir de aquí.',
   categoryAbove: (category, amount) =>
     `El gasto en ${category} va ${amount} por encima de lo habitual.`,
+  peopleAbove: (amount) =>
+    `Los pagos a personas van ${amount} por encima de lo habitual.`,
+  cashAbove: (amount) =>
+    `Las retiradas de efectivo van ${amount} por encima de lo habitual.`,
   uncategorisedAbove: (amount) =>
     `El gasto sin categoría va ${amount} por encima de lo habitual.`,
   purchase: (amount, name) =>

@@ -50,7 +50,7 @@ export function lever({ now, managed }: Lever, say: Wording): string {
   const lower = managed.month
     ? `En ${say.month(managed.month)} te bastaron ${level}.`
     : `Una décima parte menos serían ${level}.`;
-  return `${say.roundedMoney(now.amount)} en ${say.month(now.month)}. ${lower}`;
+  return `${say.roundedMoney(now.amount)} en ${say.month(now.month)}, un mes típico últimamente. ${lower}`;
 }
 
 export function outcome(followUp: FollowUp, say: Wording): string {
@@ -82,6 +82,15 @@ const RESULTS: Record<FollowUp['result'], string> = {
   notMoved: 'Aún sin ahorro extra',
 };
 
+function followedSubject(
+  subject: Subject | null,
+  { result }: FollowUp,
+  say: Wording,
+): string {
+  if (result === 'moved' || result === 'notMoved') return '';
+  return `: ${subject ? subjectName(subject, say) : 'Gasto flexible'}`;
+}
+
 export const cards: CardWriters = {
   realityCheck(facts, goal, say) {
     const about = say.roundedMoney;
@@ -93,10 +102,11 @@ export const cards: CardWriters = {
       };
     }
     const start = facts.sharesLeftOver ? 'Tras tus otras metas, en' : 'En';
-    const usual = facts.usual > 0 ? about(facts.usual) : 'nada';
+    const usual =
+      facts.usual > 0 ? `sobran ${about(facts.usual)}` : 'no sobra nada';
     const had =
       facts.best > 0
-        ? `${start} el mejor de tus últimos ${facts.months} meses sobraron ${about(facts.best)}; en uno normal, ${usual}.`
+        ? `${start} un mes normal ${usual}, y en el mejor de los últimos ${facts.months} sobraron ${about(facts.best)}.`
         : `${start} los últimos ${facts.months} meses no sobró nada.`;
     return { title, body: `Necesita ${about(facts.needed)} al mes. ${had}` };
   },
@@ -240,7 +250,7 @@ export const cards: CardWriters = {
   }),
 
   followUp: ({ subject, followUp }, goal, say) => ({
-    title: `${RESULTS[followUp.result]}${subject ? `: ${subjectName(subject, say)}` : ''}`,
+    title: `${RESULTS[followUp.result]}${followedSubject(subject, followUp, say)}`,
     body: `${outcome(followUp, say)} Es el seguimiento del paso que diste para ${goal.name}.`,
   }),
 };

@@ -73,9 +73,10 @@ export const insights: typeof en.insights = {
         return 'Meta creada';
       case 'reminder': {
         const set = `Recordatorio para el ${say.day(dueDay(action, acceptedOn))}`;
-        return action.purpose === 'transfer'
-          ? `${set}: apartar ${say.roundedMoney(action.amount)}`
-          : set;
+        if (action.purpose === 'transfer')
+          return `${set}: apartar ${say.roundedMoney(action.amount)}`;
+        if (action.purpose === 'payday') return `${set}: día de cobro`;
+        return `${set}: revisar ${action.merchantName ?? 'esta meta'}`;
       }
     }
   },

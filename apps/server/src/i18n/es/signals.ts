@@ -7,13 +7,13 @@ export const signals: typeof en.signals = {
     switch (facts.rule) {
       case 'summary': {
         const { count, from, to, spent, largest } = facts;
-        const read = `Leímos ${count} ${count === 1 ? 'movimiento' : 'movimientos'} del ${say.dayAndYear(from)} al ${say.dayAndYear(to)}.`;
+        const read = `Leímos ${count.toLocaleString('es')} ${count === 1 ? 'movimiento' : 'movimientos'} del ${say.dayAndYear(from)} al ${say.dayAndYear(to)}.`;
         const most = largest
           ? `, con ${about(largest.spent)} en ${say.category(largest.category)}`
           : '';
         return {
           title: 'Tu historial ya está aquí',
-          body: `${read} Sus últimos 30 días suman ${about(spent)}${most}.`,
+          body: `${read} El gasto de sus últimos 30 días suma ${about(spent)}${most}.`,
         };
       }
       case 'unusualCharge': {

@@ -22,6 +22,8 @@ const DRIFT_GAP_DAYS = 7;
 const DRIFT_REST_DAYS = 45;
 /** For two Mondays, a signal prefers any other subject. */
 const SIGNAL_REST_DAYS = 14;
+/** A Move is worked out from the average, so it would say the same again. */
+const MOVE_REST_DAYS = 35;
 const WEEKLY_RULES = ['weeklyWin', 'weeklyWatch', 'weeklyMove'] as const;
 
 export interface Candidate extends Finding<PlainFacts> {
@@ -80,22 +82,29 @@ export function weeklyCandidates(
   history: History,
   today: Day,
   hour: number,
+  essentials: readonly string[],
 ): Candidate[] {
   const monday = weekOf(today).from;
   const sunday = addDays(monday, -1);
   if (today === monday && hour < WEEKLY_HOUR) return [];
   if (!history.asOf || history.asOf < sunday) return [];
-  const restsFrom = addDays(monday, -SIGNAL_REST_DAYS);
-  const lately = cards.filter((card) => card.date >= restsFrom);
   return WEEKLY_RULES.flatMap((rule) => {
+    const isMove = rule === 'weeklyMove';
+    const restsFrom = addDays(
+      monday,
+      -(isMove ? MOVE_REST_DAYS : SIGNAL_REST_DAYS),
+    );
+    const lately = cards.filter((card) => card.date >= restsFrom);
     const id = insightId(rule, monday);
     if (lately.some((card) => card.id === id)) return [];
     const earlier = lately.filter((card) => card.facts.rule === rule);
     // A Win or Watch that lasts has new figures each week. A Move would only repeat itself.
     const barred = earlier.filter(
-      (card) => card.state === 'dismissed' || rule === 'weeklyMove',
+      (card) => card.state === 'dismissed' || isMove,
     );
-    const found = find(rule, history, sunday, () => id);
+    const found = find(rule, history, sunday, () => id).filter(
+      ({ subject }) => !isMove || !essentials.includes(subject),
+    );
     const firstOutside = (others: PlainCard[]): Candidate | undefined =>
       found.find(({ subject }) =>
         others.every((card) => card.subject !== subject),

@@ -1,8 +1,18 @@
-import { merchantDrift } from '../../analysis';
-import type { Day } from '../../calendar';
-import type { History } from '../../ledger';
-import type { Money } from '../../money';
+import { DRIFT_DAYS, merchantDrift, type MerchantDrift } from '../../analysis';
+import {
+  addDays,
+  countDays,
+  overlapOf,
+  trailingDays,
+  type Day,
+  type DayRange,
+} from '../../calendar';
+import { categoryOf, within, type History } from '../../ledger';
+import { total, type Money } from '../../money';
 import type { Finding } from './finding';
+
+const PRIOR_DAYS = 3 * DRIFT_DAYS;
+const LEAST_SHARE_OF_RISE = 0.5;
 
 export interface DriftFacts {
   rule: 'driftingMerchant';
@@ -17,7 +27,7 @@ export function driftingMerchant(
   day: Day,
 ): Finding<DriftFacts>[] {
   return merchantDrift(history, day)
-    .filter((drift) => drift.sustained)
+    .filter((drift) => drift.sustained && !isChangeOfShop(drift, history, day))
     .map(({ merchantKey, merchantName, recent, priorAverage, rows }) => ({
       subject: merchantKey,
       facts: {
@@ -29,4 +39,25 @@ export function driftingMerchant(
       },
       rows,
     }));
+}
+
+/** More at one supermarket and less at another costs nothing: the category must show half of the rise. */
+function isChangeOfShop(
+  { rows, rise }: MerchantDrift,
+  history: History,
+  day: Day,
+): boolean {
+  const category = rows[0] ? categoryOf(rows[0]) : 'other';
+  if (category === 'other') return false;
+  const spentIn = (range: DayRange): number =>
+    total(
+      within(history.spending, range).filter(
+        (row) => categoryOf(row) === category,
+      ),
+    );
+  const prior = trailingDays(addDays(day, -DRIFT_DAYS), PRIOR_DAYS);
+  const months = countDays(overlapOf(history.covered, [prior])) / DRIFT_DAYS;
+  const categoryRise =
+    spentIn(trailingDays(day, DRIFT_DAYS)) - spentIn(prior) / months;
+  return categoryRise < rise * LEAST_SHARE_OF_RISE;
 }

@@ -47,6 +47,8 @@ function measure(history: History, day: Day): FlexibleTrend[] {
     .filter(
       ({ category, monthsWithSpending }) =>
         FLEXIBLE_CATEGORIES.includes(category) &&
+        // Trips come in bursts: a month without one is no win, and no share of one can be cut.
+        category !== 'travel' &&
         monthsWithSpending >= Math.max(1, months.length),
     )
     .map(({ category, average }) => {

@@ -4,6 +4,7 @@ import type { Category, Transaction } from '../../ledger';
 import { aHistory, anAccount, aRow, dollars } from '../../testing';
 import { updatePlainCards, type PlainCard, type PlainMoment } from '.';
 import { categoryRise } from './categoryRise';
+import { driftingMerchant } from './driftingMerchant';
 import { unusualCharge } from './unusualCharge';
 import { weeklyMove } from './weeklyMove';
 import { weeklyWin } from './weeklyWin';
@@ -66,6 +67,7 @@ function update(
     now: `${today}T12:00:00.000Z`,
     changedFrom: START,
     goalCardsToday: 0,
+    essentials: [],
     ...more,
   });
 }
@@ -112,6 +114,21 @@ describe('the rules', () => {
     ]);
     const gym = monthly([18], 90, 'Gym', 'subscriptions').slice(0, -1);
     expect(weeklyWin(...on([...ordinary, ...gym]))).toEqual([]);
+  });
+
+  it('cards a drift, but not a change of shop within one category', () => {
+    const rival = monthly([5, 6, 7, 8], 10, 'Bean Cart', 'coffee');
+    const left = rival.filter((row) => row.date < '2026-06-20');
+    const drifts = (rows: Transaction[]) =>
+      driftingMerchant(...on([...changed, ...rows])).map((one) => one.subject);
+    expect(drifts(rival)).toEqual(['copper kettle']);
+    expect(drifts(left)).toEqual([]);
+  });
+
+  it('finds no win and no move in travel', () => {
+    const trips = monthly([6], 900, 'Skyway', 'travel');
+    expect(weeklyWin(...on([...ordinary, ...trips.slice(0, -1)]))).toEqual([]);
+    expect(weeklyMove(...on([...rent, ...trips]))).toEqual([]);
   });
 
   it('suggests trimming only flexible spending', () => {
@@ -180,6 +197,14 @@ describe('updatePlainCards', () => {
     ]);
     expect(subjects(dismissed, 'watch')).toHaveLength(1);
     expect(subjects(first, 'move')).toEqual(['dining']);
+  });
+
+  it('suggests no Move on what the member called essential', () => {
+    const move = (essentials: Category[]) =>
+      update(linkedInMarch(), ordinary, MONDAY, { essentials }).find(
+        (card) => card.kind === 'move',
+      )?.subject;
+    expect([move([]), move(['dining'])]).toEqual(['dining', 'shopping']);
   });
 
   it('withdraws a card once its charge is excluded, and alerts once for a hold', () => {

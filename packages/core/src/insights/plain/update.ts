@@ -1,5 +1,5 @@
 import { daysBetween, type Day } from '../../calendar';
-import type { History } from '../../ledger';
+import type { Category, History } from '../../ledger';
 import {
   dailyCandidates,
   summaryCandidates,
@@ -21,6 +21,8 @@ export interface PlainMoment {
   changedFrom: Day | null;
   /** They count towards the day's three. */
   goalCardsToday: number;
+  /** What the member has said never to suggest cutting. */
+  essentials?: readonly Category[];
 }
 
 /** Corrects or withdraws recent cards, then adds what there is room for. Unchanged cards keep their identity. */
@@ -51,7 +53,13 @@ export function updatePlainCards(
         (isLinkDay || card.period === 'daily'),
     ).length;
 
-  const weekly = weeklyCandidates(cards, history, today, hour);
+  const weekly = weeklyCandidates(
+    cards,
+    history,
+    today,
+    hour,
+    moment.essentials ?? [],
+  );
   add(weekly, isLinkDay ? room() : weekly.length);
   const dailyRoom = room() - moment.goalCardsToday;
   if (dailyRoom > 0) {

@@ -194,6 +194,18 @@ describe('best lever', () => {
     );
     expect(levers).toEqual([0, 1]);
   });
+
+  test('caps no merchant below the price of one visit', () => {
+    const meals = ['Taqueria', 'Noodle Bar'].flatMap((name) =>
+      every(14, 13, '2026-06-30', (day) => bought(day, 100, 'dining', name)),
+    );
+    const setting = settingOn(
+      historyThrough('2026-07-01', [...USUAL, ...meals]),
+      [{ target: 200, category: 'dining' }],
+    );
+    const levers = topLevers({ ...setting, standing: setting.standings[0] });
+    expect(levers).toMatchObject([{ subject: { merchant: null } }]);
+  });
 });
 
 /** Six visits of 12 in each of the three blocks before the four weeks to 30 June. */

@@ -29,7 +29,11 @@ export function WayBack({ report, explanation }: ExplainedProps): ReactNode {
     <Card tone="green">
       <SectionTitle title={text.title} />
       {perDay === null || target === 'next_month' ? (
-        <AppText>{text.next_month(format.day(nextMonth, 'long'))}</AppText>
+        <AppText>
+          {text[target === 'next_month' ? target : 'holding'](
+            format.day(nextMonth, 'long'),
+          )}
+        </AppText>
       ) : (
         <>
           <AppText>{text[target](format.money(perDay), daysLeft)}</AppText>

@@ -18,7 +18,7 @@ import { useGoalWords } from '../useGoalWords';
 export function GoalFigures({ goal }: { goal: GoalRecord }): ReactNode {
   const { goals } = useText();
   const format = useFormat();
-  const { money, standing } = useGoalWords(goal);
+  const { money, standing, hasEnded } = useGoalWords(goal);
   const { figures } = goals;
   const { name, status, baseline, method } = goal;
   const isSave = goal.type === 'save';
@@ -42,7 +42,7 @@ export function GoalFigures({ goal }: { goal: GoalRecord }): ReactNode {
         <Row align="flex-start">
           <Figure
             large
-            caption={isSave ? held : figures.last30}
+            caption={isSave ? held : figures[hasEnded ? 'final30' : 'last30']}
             value={money(goal.amount)}
           />
           <Figure

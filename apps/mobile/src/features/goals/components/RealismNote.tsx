@@ -76,7 +76,9 @@ function SavingNote({
     format.money(money(Math.max(0, amount)), { rounded: true });
   const body = [
     text.needs(about(needed)),
-    best > 0 ? text.leaves(about(usual), about(best)) : text.leavesNothing,
+    best > 0
+      ? text.leaves(usual > 0 ? about(usual) : null, about(best))
+      : text.leavesNothing,
     committed > 0 ? text.afterOthers : '',
   ];
   const later =

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useFormat, useText } from '@/i18n';
 import { ListRow, RowGroup } from '@/shared/components';
 import { useNavigator } from '@/shared/routes';
+import { useGoalWords } from '../useGoalWords';
 
 const SHOWN_FIRST = 4;
 
@@ -16,6 +17,7 @@ export function Sources({
   const text = useText().goals.sources;
   const format = useFormat();
   const navigator = useNavigator();
+  const { hasEnded } = useGoalWords(goal);
   const [showsAll, setShowsAll] = useState(false);
   if (sources.length === 0) return null;
   const { type, currency } = goal;
@@ -37,7 +39,9 @@ export function Sources({
     },
   );
   return (
-    <RowGroup caption={text[type]}>
+    <RowGroup
+      caption={text[type === 'reduce' && hasEnded ? 'reduceEnded' : type]}
+    >
       {rows}
       {isCut && (
         <ListRow
