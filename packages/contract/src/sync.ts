@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { instant } from './fields';
 import type { Subject } from './subject';
 import { syncedLists, syncedViews } from './subjects';
+import { friendsApi } from './subjects/friends';
 
 export type ListName = keyof typeof syncedLists;
 export type ViewName = keyof typeof syncedViews;
@@ -46,6 +47,8 @@ const syncPage = z.object({
   deleted: z.record(z.string(), z.array(z.string())),
 }) as z.ZodType as z.ZodType<SyncPage>;
 
+const friendList = friendsApi.routes['GET /friends'].output;
+
 export const syncApi = {
   routes: {
     'GET /sync': {
@@ -57,7 +60,10 @@ export const syncApi = {
     'GET /export.json': {
       summary: 'Every record, with those that the free tier hides',
       access: 'member',
-      output: z.object(allRecords) as z.ZodType as z.ZodType<AllRecords>,
+      output: z.object({
+        ...allRecords,
+        ...friendList.shape,
+      }) as z.ZodType as z.ZodType<AllRecords & z.infer<typeof friendList>>,
       file: { type: 'application/json', name: 'finance-habit.json' },
     },
   },

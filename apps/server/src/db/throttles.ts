@@ -45,3 +45,11 @@ export async function refundAttempt(
     .where('key', '=', fingerprint(secret, limit.name, who))
     .execute();
 }
+
+export async function forgetAttempts(
+  { db, secret }: Vault,
+  limits: readonly [limit: Limit, who: string][],
+): Promise<void> {
+  const keys = limits.map(([{ name }, who]) => fingerprint(secret, name, who));
+  await db.deleteFrom('throttles').where('key', 'in', keys).execute();
+}

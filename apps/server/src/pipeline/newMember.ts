@@ -1,4 +1,5 @@
 import type { Language } from '@finance-habit/core/member';
+import { FRIEND_CODE_LENGTH } from '@finance-habit/core/personality';
 import { randomInt } from 'node:crypto';
 import { profile } from '../db/collections/profile';
 import { Draft } from '../db/draft';
@@ -16,7 +17,6 @@ export interface Newcomer {
 
 // Without 0, O, 1, I and L, which people confuse when they copy a code.
 const CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
-const FRIEND_CODE_LENGTH = 8;
 const CURRENCY_BEFORE_ANY_DATA = 'USD';
 
 export function readableCode(length: number): string {

@@ -1,8 +1,10 @@
 import type { RouteKey } from '@finance-habit/contract';
+import { forgetAttempts } from '../../db/throttles';
 import type { Handler, MemberCall } from '../../http/feature';
 import { invalidFields, refusal } from '../../http/refusal';
 import { startSession } from '../../http/sessions';
 import { limitFailures } from '../../http/throttle';
+import { CODE_GUESSES_PER_MEMBER } from '../friends';
 import {
   emailKey,
   FAILURES_PER_ACCOUNT,
@@ -72,7 +74,15 @@ export const changePassword: Handler<'PUT /me/password'> = async (call) => {
 
 export const deleteAccount: Handler<'DELETE /me'> = async (call) => {
   await confirmPassword(call, call.body.password, 'password');
-  await call.services.members.store.delete(call.member.id);
+  const { services, member } = call;
+  const key = emailKey(services.vault, member.profile.email);
+  await services.members.store.delete(member.id);
+  // Keyed by a hash, so the cascade misses them.
+  await forgetAttempts(services.vault, [
+    [FAILURES_PER_ACCOUNT, key],
+    [RECOVERIES_PER_ACCOUNT, key],
+    [CODE_GUESSES_PER_MEMBER, member.id],
+  ]);
   return {};
 };
 

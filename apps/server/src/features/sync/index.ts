@@ -6,6 +6,7 @@ import type {
 } from '@finance-habit/contract';
 import { tierAt } from '@finance-habit/core/tiers';
 import type { AnyFeature, Feature, MemberCall } from '../../http/feature';
+import { friendsOf } from '../friends';
 import { changedRecords, type SyncedRecords } from './changedRecords';
 import { readCursor, writeCursor } from './cursor';
 import { transactionPage } from './transactionPage';
@@ -21,10 +22,11 @@ export function syncFeature(
     handlers: {
       'GET /sync': (call) => syncPage(records, call),
       // What a member made during a trial is theirs to take, whatever their tier.
-      'GET /export.json': (call) => ({
+      'GET /export.json': async (call) => ({
         ...(changedRecords(records, { ...call, isPremium: true }, 0)
           .shown as InMinorUnits<AllRecords>),
         transactions: call.member.ledger.rows,
+        friends: await friendsOf(call.services, call.member.id),
       }),
     },
     lists: {},
