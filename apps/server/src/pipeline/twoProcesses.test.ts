@@ -7,8 +7,8 @@ let first;
 let second;
 beforeEach(async () => {
   const now = '2027-01-10T20:00:00Z';
-  first = await startStandIn({ now, onDisk: true });
-  second = await startStandIn({ now, storage: first.storage });
+  first = await startStandIn({ now });
+  second = await startStandIn({ now, vault: first.services.vault });
 });
 afterEach(async () => {
   await second.close();

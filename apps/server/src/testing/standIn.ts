@@ -3,7 +3,7 @@ import type { AddressInfo } from 'node:net';
 import { setTimeout as pause } from 'node:timers/promises';
 import type { Storage } from '../cli/environment';
 import { newKey } from '../db/sealing';
-import { openVault } from '../db/vault';
+import { openVault, type Vault } from '../db/vault';
 import { features } from '../features';
 import { buildServer } from '../http/server';
 import {
@@ -12,7 +12,7 @@ import {
   type Settings,
 } from '../pipeline/services';
 import { TestMember, type SignUpDetails } from './client';
-import { scratchDatabase, type ScratchDatabase } from './databases';
+import { scratchDatabase } from './databases';
 import { Faults, type Fault } from './faults';
 
 export interface StandInOptions extends Partial<Settings> {
@@ -24,12 +24,13 @@ export interface StandInOptions extends Partial<Settings> {
   onDisk?: boolean;
   /** Opens a database that the test made, in place of a scratch one. */
   storage?: Storage;
+  /** Shares another stand-in's open database. A second SQLite connection in one thread would deadlock. */
+  vault?: Vault;
 }
 
 export interface StandIn {
   url: string;
   readonly services: Services;
-  storage: Storage;
   /** The route key of every request received, in order. */
   requests: string[];
   /** Days that this closes are caught up on each member's next request. */
@@ -46,15 +47,7 @@ export interface StandIn {
 export async function startStandIn(
   options: StandInOptions = {},
 ): Promise<StandIn> {
-  const scratch = options.storage
-    ? undefined
-    : await scratchDatabase(options.onDisk ?? false);
-  const storage = options.storage ?? {
-    location: (scratch as ScratchDatabase).location,
-    keySource: { base64: newKey().toString('base64') },
-  };
-  const { location, keySource } = storage;
-  const isInMemory = 'file' in location && location.file === ':memory:';
+  const database = await databaseFor(options);
   const faults = new Faults();
   const settings: Settings = {
     localBilling: true,
@@ -64,11 +57,7 @@ export async function startStandIn(
   };
   let now = options.now;
   const clock = (): Date => (now ? new Date(now) : new Date());
-  let services = createServices(
-    await openVault(location, keySource),
-    clock,
-    settings,
-  );
+  let services = createServices(await database.open(), clock, settings);
 
   async function listen(port: number): Promise<FastifyInstance> {
     const started = await buildServer(services, features, (server) => {
@@ -89,7 +78,6 @@ export async function startStandIn(
     get services() {
       return services;
     },
-    storage,
     requests: faults.requests,
     setNow: (instant) => {
       now = instant;
@@ -99,19 +87,44 @@ export async function startStandIn(
     signUp: (details) => TestMember.signUp(url, details),
     restart: async () => {
       await app.close();
-      if (!isInMemory) await services.vault.db.destroy();
-      const vault = isInMemory
-        ? services.vault
-        : await openVault(location, keySource);
-      services = createServices(vault, clock, settings);
+      services = createServices(await database.open(), clock, settings);
       app = await listen(port);
       // Lets clients in this process notice that their kept-alive connections closed.
       await pause(50);
     },
     close: async () => {
       await app.close();
-      await services.vault.db.destroy();
-      await scratch?.drop();
+      await database.close();
+    },
+  };
+}
+
+interface Database {
+  /** Opens it again on each call, unless that would lose it. */
+  open: () => Promise<Vault>;
+  close: () => Promise<void>;
+}
+
+async function databaseFor(options: StandInOptions): Promise<Database> {
+  const { vault: shared, storage, onDisk = false } = options;
+  if (shared) return { open: async () => shared, close: async () => undefined };
+  const { location, drop } = storage
+    ? { ...storage, drop: undefined }
+    : await scratchDatabase(onDisk);
+  const keySource = storage?.keySource ?? {
+    base64: newKey().toString('base64'),
+  };
+  const isInMemory = 'file' in location && location.file === ':memory:';
+  let vault: Vault | undefined;
+  return {
+    open: async () => {
+      if (vault && isInMemory) return vault;
+      await vault?.db.destroy();
+      return (vault = await openVault(location, keySource));
+    },
+    close: async () => {
+      await vault?.db.destroy();
+      await drop?.();
     },
   };
 }
