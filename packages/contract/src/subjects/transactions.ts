@@ -21,7 +21,7 @@ const transaction = z.object({
   isTransfer: z.boolean(),
   transferPairId: id.nullable(),
   refundOfId: id.nullable(),
-  /** Why the spec's rule finds this outflow unusual, when it does. */
+  /** Why this outflow is unusual, when it is. */
   unusual: z.enum(['large', 'newMerchant']).optional(),
 });
 

@@ -4,7 +4,7 @@ import {
   earlierDay,
   joinRanges,
   monthOf,
-  overlapOf,
+  touches,
   type Day,
   type DayRange,
 } from '../calendar';
@@ -81,8 +81,7 @@ export function factsOf(inputs: BadgeInputs): Facts {
     monthHolding: (day) => byMonth.get(monthOf(day)),
     settledThrough: addDays(sources.asOf, -SETTLING_DAYS),
     flawIn: (range, settlingDays = SETTLING_DAYS) => {
-      if (overlapOf(sources.hidden, [range]).length > 0)
-        return 'accountRemoved';
+      if (touches(sources.hidden, range)) return 'accountRemoved';
       const to = addDays(range.to, settlingDays);
       return covers(covered, { from: range.from, to }) ? null : 'uncovered';
     },

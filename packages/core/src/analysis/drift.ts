@@ -2,7 +2,7 @@ import {
   addDays,
   covers,
   daysBetween,
-  overlapOf,
+  touches,
   trailingDays,
   type Day,
 } from '../calendar';
@@ -18,6 +18,7 @@ import {
 
 export const DRIFT_DAYS = 30;
 const PRIOR_BLOCKS = 3;
+export const DRIFT_PRIOR_DAYS = PRIOR_BLOCKS * DRIFT_DAYS;
 const RISE_PERCENT = 125;
 const RISE_UNITS = 20;
 const MIN_CHARGES = 3;
@@ -48,9 +49,7 @@ export function merchantDrift(history: History, day: Day): MerchantDrift[] {
     trailingDays(addDays(day, -DRIFT_DAYS * (index + 1)), DRIFT_DAYS),
   );
   if (!blocks.some((block) => covers(history.covered, block))) return [];
-  const known = blocks.filter(
-    (block) => overlapOf(history.covered, [block]).length > 0,
-  );
+  const known = blocks.filter((block) => touches(history.covered, block));
   const chargesIn = (ranges: typeof blocks): Map<string, Transaction[]> =>
     groupBy(
       ([] as Transaction[]).concat(

@@ -17,9 +17,14 @@ import {
   type Flows,
   type History,
 } from '../ledger';
-import { coverageOf, type CoverageKind } from './coverageKind';
+import { coverageKindOf, type CoverageKind } from './coverageKind';
 import { comparisonOn, type Comparison } from './comparison';
-import { DRIFT_DAYS, merchantDrift, type MerchantDrift } from './drift';
+import {
+  DRIFT_DAYS,
+  DRIFT_PRIOR_DAYS,
+  merchantDrift,
+  type MerchantDrift,
+} from './drift';
 import {
   rankBy,
   rankMerchants,
@@ -27,8 +32,6 @@ import {
   type Portion,
 } from './ranking';
 import { spendingTrend, type TrendMonth } from './trend';
-
-const DRIFT_PRIOR_DAYS = 90;
 
 export interface AnalysisReport extends Flows, DayRange {
   month: Month;
@@ -61,7 +64,7 @@ export function analysisReport(
     ...flowsOf(rows),
     month: monthOf(day),
     currency,
-    coverage: coverageOf(history.covered, days, rows),
+    coverage: coverageKindOf(history.covered, days, rows),
     drivers: rankBy(spending, categoryOf).map((driver) => ({
       ...driver,
       topMerchant: rankMerchants(driver.rows)[0]?.name ?? null,

@@ -16,7 +16,7 @@ import {
   type History,
 } from '../ledger';
 import { total, type Money } from '../money';
-import { coverageOf, type CoverageKind } from './coverageKind';
+import { coverageKindOf, type CoverageKind } from './coverageKind';
 import { rankBy } from './ranking';
 
 export const TREND_MONTHS = 12;
@@ -41,7 +41,7 @@ export function spendingTrend(history: History, day: Day): TrendMonth[] {
         month,
         from: whole.from,
         to: earlierDay(whole.to, day),
-        coverage: coverageOf(known.covered, whole, rows),
+        coverage: coverageKindOf(known.covered, whole, rows),
         spend: total(rows),
         categories: Object.fromEntries(
           rankBy(rows, categoryOf).map(({ key, amount }) => [key, amount]),

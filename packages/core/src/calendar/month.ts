@@ -3,6 +3,9 @@ import { dayOfMonth, daysBetween, type Day, type DayRange } from './day';
 /** A calendar month, "YYYY-MM". */
 export type Month = string;
 
+/** On average, for turning a daily rate into a monthly one. */
+export const DAYS_PER_MONTH = 365 / 12;
+
 export function monthOf(day: Day): Month {
   return day.slice(0, 7);
 }

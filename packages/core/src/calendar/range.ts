@@ -67,3 +67,16 @@ export function coversDay(ranges: readonly DayRange[], day: Day): boolean {
 export function countDays(ranges: readonly DayRange[]): number {
   return ranges.reduce((days, range) => days + lengthOf(range), 0);
 }
+
+/** How many days of `range` the joined `ranges` hold. */
+export function daysCovered(
+  ranges: readonly DayRange[],
+  range: DayRange,
+): number {
+  return countDays(overlapOf(ranges, [range]));
+}
+
+/** True when `ranges` hold any day of `range`. */
+export function touches(ranges: readonly DayRange[], range: DayRange): boolean {
+  return overlapOf(ranges, [range]).length > 0;
+}

@@ -8,7 +8,7 @@ import {
 } from '../calendar';
 import { coveredFrom, within, type History, type Transaction } from '../ledger';
 import { money, sumMoney, ZERO, type Money } from '../money';
-import { coverageOf, type CoverageKind } from '../analysis';
+import { coverageKindOf, type CoverageKind } from '../analysis';
 import { grossOf, type Gross } from './gross';
 import { heldOn } from './held';
 
@@ -57,7 +57,7 @@ export function cashFlow(history: History, count: number): CashFlow | null {
     const gross = grossOf(rows.filter((row) => !internal.has(row.id)));
     const net = money(gross.moneyIn - gross.moneyOut);
     change = money(change + net);
-    const coverage = coverageOf(covered, days, rows);
+    const coverage = coverageKindOf(covered, days, rows);
     const running = hasBalance ? held(days.to) : change;
     weeks.push({
       ...days,

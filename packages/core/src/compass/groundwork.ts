@@ -9,7 +9,7 @@ import {
 import { fullMonthsBefore, type Transaction } from '../ledger';
 import { billFinder, type Bill, type SeriesDecision } from '../recurring';
 import { dailySpend, everydaySpend } from './everyday';
-import { HABIT_MONTHS, type PastSpending, type Span } from './habit';
+import { HABIT_MONTHS, type PastSpending, type Span } from './remainder';
 
 interface Known {
   bills: readonly Bill[];

@@ -23,7 +23,7 @@ export interface ChartDay {
   date: Day;
   /** Null for days to come, and for days without data. */
   spent: Money | null;
-  /** The spec's straight line. */
+  /** The usual month, spread evenly over its days. */
   expected: Money | null;
   /** Where the averaged months stood on this date. */
   usual: Money | null;

@@ -2,7 +2,7 @@ import { dayNumber, type Day } from '../calendar';
 import { money, roundMoney, sumMoney, type Money } from '../money';
 import { stillDue, type Bill, type DueBill } from '../recurring';
 import type { Groundwork } from './groundwork';
-import { remainderAfter } from './habit';
+import { remainderAfter } from './remainder';
 import type { UsualMonth } from './usualMonth';
 
 const PAD_SHARE = 0.03;

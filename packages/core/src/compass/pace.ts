@@ -52,7 +52,7 @@ export function monthShare(day: Day): number {
   return dayOfMonth(day) / daysInMonth(monthOf(day));
 }
 
-/** The spec's straight line, rounded for display. */
+/** The usual month spread evenly up to `day`, rounded for display. */
 export function expectedBy(day: Day, usual: UsualMonth): Money {
   return roundMoney(
     (usual.spent * usual.times * dayOfMonth(day)) /

@@ -3,6 +3,7 @@ import {
   categoryOf,
   flowsOf,
   FRESH_DAYS,
+  isCounted,
   within,
   type Category,
   type History,
@@ -68,9 +69,7 @@ export function savingRows(
   range: DayRange,
 ): Transaction[] {
   if (method === 'savings') return within(books.savingsRows(), range);
-  return within(books.history.transactions, range).filter(
-    (row) => !row.isTransfer && !row.excluded,
-  );
+  return within(books.history.transactions, range).filter(isCounted);
 }
 
 /** Negative when more was taken out, or spent, than came in. */

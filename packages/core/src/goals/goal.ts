@@ -55,8 +55,6 @@ export interface GoalDay {
   onPace: boolean | null;
 }
 
-export const DAYS_PER_MONTH = 365 / 12;
-
 /** A reduce goal is decided by the last month that ends by its deadline. */
 export function decidingMonth(targetDate: Day): Month {
   return addMonths(monthOf(addDays(targetDate, 1)), -1);

@@ -1,6 +1,5 @@
-import { daysBetween, type Day } from '../calendar';
+import { DAYS_PER_MONTH, daysBetween, type Day } from '../calendar';
 import { median, money, roundMoney, type Money } from '../money';
-import { DAYS_PER_MONTH } from './goal';
 import { arrivalAt } from './rate';
 
 const MIN_MONTHS = 2;

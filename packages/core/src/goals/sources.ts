@@ -8,7 +8,7 @@ import {
   trailingDays,
   type DayRange,
 } from '../calendar';
-import { groupBy, type History } from '../ledger';
+import { groupBy, nameOf, type History } from '../ledger';
 import { money, total, type Money } from '../money';
 import { booksOf, savingRows } from './books';
 import type { Standing } from './standing';
@@ -34,7 +34,7 @@ export function progressSources(
   if (goal.category) {
     const range = trailingDays(last, REDUCE_WINDOW_DAYS);
     const rows = books.spendingOn(goal.category, range);
-    return [...groupBy(rows, (row) => row.merchantName ?? row.description)]
+    return [...groupBy(rows, nameOf)]
       .map(([merchantName, own]) => ({
         range,
         merchantName,

@@ -1,14 +1,8 @@
-import { addDays, laterDay, type Day } from '../calendar';
+import { addDays, DAYS_PER_MONTH, laterDay, type Day } from '../calendar';
 import { isFresh, type History } from '../ledger';
 import { clamp, money, roundMoney, ZERO, type Money } from '../money';
 import { booksOf, cyclesBefore, knowsSavings, type Books } from './books';
-import {
-  DAYS_PER_MONTH,
-  daysLeft,
-  isRunning,
-  type Goal,
-  type GoalDay,
-} from './goal';
+import { daysLeft, isRunning, type Goal, type GoalDay } from './goal';
 import { arrivalAt, savingRate } from './rate';
 import { goalTimelines, reducedOn } from './timeline';
 

@@ -1,14 +1,13 @@
 import {
   addDays,
-  countDays,
   covers,
   coversDay,
   daysBetween,
+  daysCovered,
   eachDay,
   earlierDay,
   lengthOf,
   monthRange,
-  overlapOf,
   trailingDays,
   type Day,
   type DayRange,
@@ -25,7 +24,7 @@ import {
 } from './goal';
 import { createPot } from './pot';
 
-export const MIN_COVERED_DAYS = 7;
+const MIN_COVERED_DAYS = 7;
 export const REDUCE_WINDOW_DAYS = 30;
 
 export type GoalTimelines = ReadonlyMap<string, readonly GoalDay[]>;
@@ -77,8 +76,8 @@ export function neededOn(goal: Goal, day: Day): Money {
 }
 
 function canJudge(goal: Goal, { covered }: History, day: Day): boolean {
-  const since = overlapOf(covered, [{ from: goal.startDate, to: day }]);
-  return coversDay(covered, day) && countDays(since) >= MIN_COVERED_DAYS;
+  const known = daysCovered(covered, { from: goal.startDate, to: day });
+  return coversDay(covered, day) && known >= MIN_COVERED_DAYS;
 }
 
 function lifeOf(goal: Goal, asOf: Day): DayRange {

@@ -1,12 +1,12 @@
 import {
   addDays,
   covers,
+  DAYS_PER_MONTH,
   daysBetween,
   trailingDays,
   type Day,
   type DayRange,
 } from '../calendar';
-import { DAYS_PER_MONTH } from '../goals';
 import { within, type History, type Transaction } from '../ledger';
 import { mean, total } from '../money';
 

@@ -1,5 +1,5 @@
-import { daysBetween } from '../calendar';
-import { DAYS_PER_MONTH, type Standing } from '../goals';
+import { DAYS_PER_MONTH, daysBetween } from '../calendar';
+import { type Standing } from '../goals';
 import { roundMoney } from '../money';
 import type { Effect } from './facts';
 

@@ -1,7 +1,14 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { addDays, eachDay, monthOf, weekdayOf, weekOf } from '../calendar';
-import { DAYS_PER_MONTH, standingsOf } from '../goals';
+import {
+  addDays,
+  DAYS_PER_MONTH,
+  eachDay,
+  monthOf,
+  weekdayOf,
+  weekOf,
+} from '../calendar';
+import { standingsOf } from '../goals';
 import { categoryOf, flowsOf, groupBy, isFlexible } from '../ledger';
 import { median, total } from '../money';
 import { aRow, SEEDED } from '../testing';

@@ -1,7 +1,6 @@
 import {
-  countDays,
   daysBetween,
-  overlapOf,
+  daysCovered,
   trailingDays,
   type Day,
   type DayRange,
@@ -112,6 +111,6 @@ export function isRegular(
   rows: readonly Transaction[],
 ): boolean {
   const window = trailingDays(day, REGULAR_WINDOW_WEEKS * 7);
-  const knownWeeks = countDays(overlapOf(history.covered, [window])) / 7;
+  const knownWeeks = daysCovered(history.covered, window) / 7;
   return weeksWith(within(rows, window), day) >= knownWeeks * REGULAR_SHARE;
 }

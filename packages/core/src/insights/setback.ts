@@ -5,7 +5,13 @@ import {
   LONGEST_CYCLE_DAYS,
   type Standing,
 } from '../goals';
-import { categoryOf, within, type Category, type Transaction } from '../ledger';
+import {
+  categoryOf,
+  nameOf,
+  within,
+  type Category,
+  type Transaction,
+} from '../ledger';
 import type { Money } from '../money';
 import { largestOf } from './blocks';
 import type { Scene } from './scene';
@@ -44,8 +50,5 @@ export function causeOf(
         earlier.amount >= row.amount / 2,
     );
   if (!largest || largest.amount < setback / 2 || isUsual(largest)) return null;
-  return {
-    name: largest.merchantName ?? largest.description,
-    amount: largest.amount,
-  };
+  return { name: nameOf(largest), amount: largest.amount };
 }

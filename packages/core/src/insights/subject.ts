@@ -2,6 +2,7 @@ import {
   categoryOf,
   groupBy,
   isFlexible,
+  nameOf,
   type Category,
   type Transaction,
 } from '../ledger';
@@ -17,10 +18,9 @@ export function categorySubject(category: Category): Subject {
 }
 
 export function merchantSubject(row: Transaction): Subject {
-  const name = row.merchantName ?? row.description;
   return {
     category: categoryOf(row),
-    merchant: { key: row.merchantKey, name },
+    merchant: { key: row.merchantKey, name: nameOf(row) },
   };
 }
 

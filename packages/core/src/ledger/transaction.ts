@@ -57,7 +57,7 @@ export function categoryOf(row: Transaction): Category {
   return row.userCategory ?? row.category;
 }
 
-function isCounted(row: Transaction): boolean {
+export function isCounted(row: Transaction): boolean {
   return !row.isTransfer && !row.excluded;
 }
 

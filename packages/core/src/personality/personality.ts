@@ -1,7 +1,6 @@
 import {
-  countDays,
+  daysCovered,
   monthOf,
-  overlapOf,
   trailingDays,
   type Day,
   type DayRange,
@@ -15,7 +14,7 @@ import {
   type Dimension,
 } from './dimensions';
 
-export const PERSONALITY_WINDOW_DAYS = 90;
+const PERSONALITY_WINDOW_DAYS = 90;
 export const PERSONALITY_MIN_DAYS = 60;
 
 const MOST_LEANINGS = 3;
@@ -55,9 +54,9 @@ export interface Personality {
   parts: PersonalityPart[];
 }
 
-export function daysKnownAt(history: History, day: Day): number {
+function daysKnownAt(history: History, day: Day): number {
   const window = trailingDays(day, PERSONALITY_WINDOW_DAYS);
-  return countDays(overlapOf(history.covered, [window]));
+  return daysCovered(history.covered, window);
 }
 
 /** The window moves once a month. Until then it is read again, so that corrections show. */
@@ -76,7 +75,7 @@ export function monthlyPersonality(
 }
 
 /** Null with too few days, or with no spending in any dimension. */
-export function personalityAt(history: History, day: Day): Personality | null {
+function personalityAt(history: History, day: Day): Personality | null {
   if (daysKnownAt(history, day) < PERSONALITY_MIN_DAYS) return null;
   const range = trailingDays(day, PERSONALITY_WINDOW_DAYS);
   const spending = within(history.transactions, range).filter(isSpending);

@@ -3,12 +3,13 @@ import {
   addMonths,
   dayInMonth,
   dayOfMonth,
+  DAYS_PER_MONTH,
   daysBetween,
   monthOf,
   type Day,
 } from '../calendar';
 
-/** How far a charge may fall from its rhythm, by the spec. */
+/** How far a charge may fall from its rhythm. */
 export const SLACK_DAYS = 3;
 
 const ANCHOR_CHARGES = 6;
@@ -47,7 +48,7 @@ export function snapCadence(gap: number): Cadence {
 
 /** How many charges fall in an average month. */
 export function chargesPerMonth({ days, months }: Cadence): number {
-  return months > 0 ? 1 / months : 365 / 12 / days;
+  return months > 0 ? 1 / months : DAYS_PER_MONTH / days;
 }
 
 /** The date of the nth charge after the latest one, counting from 1. */

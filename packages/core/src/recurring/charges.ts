@@ -1,7 +1,7 @@
 import { groupBy, type Transaction } from '../ledger';
 import { median } from '../money';
 
-/** How far a charge may be from the usual amount, by the spec. */
+/** How far a charge may be from the usual amount. */
 const AMOUNT_SLACK_PERCENT = 10;
 
 export function isNearAmount(amount: number, usual: number): boolean {

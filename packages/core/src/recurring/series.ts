@@ -20,7 +20,7 @@ import { MIN_CHARGES, runsOf, type Run } from './runs';
 
 const MISSES_TO_LAPSE = 2;
 
-/** A charge that recurs by the spec's rule. */
+/** Three or more charges by one merchant, at a steady interval and price. */
 export interface Series {
   /** The id of its first charge. */
   id: string;

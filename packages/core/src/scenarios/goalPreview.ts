@@ -1,5 +1,11 @@
-import { addDays, daysBetween, laterDay, type Day } from '../calendar';
-import { arrivalAt, DAYS_PER_MONTH, type Goal, type Standing } from '../goals';
+import {
+  addDays,
+  DAYS_PER_MONTH,
+  daysBetween,
+  laterDay,
+  type Day,
+} from '../calendar';
+import { arrivalAt, type Goal, type Standing } from '../goals';
 import { clamp, roundMoney, type Money } from '../money';
 import type { Target } from './baseline';
 import type { Shift } from './preview';

@@ -15,7 +15,7 @@ export const TOP_SCORE = 1000;
 export const POINTS_PER_STREAK_DAY = 10;
 export const MOST_STREAK_DAYS = 20;
 export const POINTS_PER_GOAL = 50;
-export const COMPASS_POINTS: Record<CompassState, number> = {
+const COMPASS_POINTS: Record<CompassState, number> = {
   on_track: 100,
   drifting: 0,
   off_course: -100,

@@ -19,7 +19,7 @@ import { holdOf, type Outcome } from '../outcome';
 
 const DAYS_IN_WEEK = DAYS_IN_PERIOD.week;
 
-/** The spec's badge: any habit earns it, as soon as its last day closes. */
+/** Any habit earns the first tier, as soon as its last day closes. */
 const OPEN_TIER = TIERS.streak[0];
 
 function habitJudge(facts: Facts, habit: Habit): Judge {

@@ -1,7 +1,13 @@
 import { findUnusual, isCharge, type UnusualReason } from '../../analysis';
 import { addDays, trailingDays, type Day } from '../../calendar';
 import { usualMonth } from '../../compass';
-import { through, within, type History, type Transaction } from '../../ledger';
+import {
+  nameOf,
+  through,
+  within,
+  type History,
+  type Transaction,
+} from '../../ledger';
 import type { Money } from '../../money';
 import { RECENT_DAYS, type Finding } from './finding';
 
@@ -62,7 +68,7 @@ export function unusualCharge(
     .map(({ row, reason, usual }) => {
       const { date, amount, merchantKey } = row;
       const pastYear = chargesAt(yearBefore(row), [merchantKey]);
-      const merchantName = row.merchantName ?? row.description;
+      const merchantName = nameOf(row);
       return {
         // Not the row's id, so that a hold and its posted charge alert once.
         subject: `${merchantKey} ${date}`,

@@ -1,7 +1,12 @@
-import { addDays, daysBetween, laterDay, type Day } from '../../calendar';
+import {
+  addDays,
+  DAYS_PER_MONTH,
+  daysBetween,
+  laterDay,
+  type Day,
+} from '../../calendar';
 import {
   arrivalAt,
-  DAYS_PER_MONTH,
   measuredThrough,
   savingRate,
   type GoalDay,

@@ -1,5 +1,5 @@
-import { addDays } from '../../calendar';
-import { DAYS_PER_MONTH, daysLeft } from '../../goals';
+import { addDays, DAYS_PER_MONTH } from '../../calendar';
+import { daysLeft } from '../../goals';
 import type { Category } from '../../ledger';
 import { money, roundMoney } from '../../money';
 import { chargesPerMonth, findSeries, type Series } from '../../recurring';

@@ -1,5 +1,4 @@
-import { daysBetween } from '../../calendar';
-import { DAYS_PER_MONTH } from '../../goals';
+import { DAYS_PER_MONTH, daysBetween } from '../../calendar';
 import { byDate, within } from '../../ledger';
 import { roundMoney, total } from '../../money';
 import { amountCap } from '../action';

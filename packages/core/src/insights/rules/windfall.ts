@@ -5,6 +5,7 @@ import {
   flowsOf,
   fullMonthsBefore,
   isIncome,
+  nameOf,
   within,
   type Transaction,
 } from '../../ledger';
@@ -54,7 +55,7 @@ function windfallOf(scene: Scene, row: Transaction): Finding<'windfall'>[] {
     history.currency,
   );
   if (hasLeft || amount < scene.material) return [];
-  const payer = row.merchantName ?? row.description;
+  const payer = nameOf(row);
   return [
     {
       facts: {
