@@ -1,4 +1,11 @@
-import type { Day, DayRange, Month } from '@finance-habit/core/calendar';
+import {
+  formatDay,
+  formatInstant,
+  someDayOn,
+  type Day,
+  type DayRange,
+  type Month,
+} from '@finance-habit/core/calendar';
 import {
   formatAmount,
   roundedTo,
@@ -49,28 +56,13 @@ export interface Format {
   moment: (instant: string) => string;
 }
 
-// Building a formatter costs far more than using one.
-const dateFormatters = new Map<string, Intl.DateTimeFormat>();
-
-function formatDate(
-  date: string,
-  locale: string,
-  options: Intl.DateTimeFormatOptions,
-): string {
-  const key = locale + JSON.stringify(options);
-  const formatter =
-    dateFormatters.get(key) ?? new Intl.DateTimeFormat(locale, options);
-  dateFormatters.set(key, formatter);
-  return formatter.format(new Date(date));
-}
-
 export function formatFor(
   locale: string,
   mainCurrency: string,
   today: Day,
 ): Format {
   const calendar = (day: Day, options: Intl.DateTimeFormatOptions): string =>
-    formatDate(day, locale, { ...options, timeZone: 'UTC' });
+    formatDay(day, locale, options);
   const yearOf = (date: string): Intl.DateTimeFormatOptions =>
     date.slice(0, 4) === today.slice(0, 4) ? {} : { year: 'numeric' };
   const day: Format['day'] = (date, style = 'short') =>
@@ -102,11 +94,10 @@ export function formatFor(
         ...MONTH_STYLES[style],
         ...(style === 'long' && yearOf(month)),
       }),
-    // 2024 began on a Monday.
     weekday: (index, weekday = 'long') =>
-      calendar(`2024-01-0${index + 1}`, { weekday }),
+      calendar(someDayOn(index), { weekday }),
     moment: (instant) =>
-      formatDate(instant, locale, {
+      formatInstant(instant, locale, {
         ...DAY_STYLES.short,
         hour: 'numeric',
         minute: '2-digit',

@@ -1,4 +1,4 @@
-import { addDays } from '@finance-habit/core/calendar';
+import { someDayOn } from '@finance-habit/core/calendar';
 import type {
   FactsOf,
   GoalCard,
@@ -61,9 +61,7 @@ export function isVisited({ category, merchant }: Subject): boolean {
   );
 }
 
-const A_MONDAY = '2024-01-01';
-
 /** Monday is 0. */
 export function weekdayName(weekday: number, say: Wording): string {
-  return say.weekday(addDays(A_MONDAY, weekday));
+  return say.weekday(someDayOn(weekday));
 }

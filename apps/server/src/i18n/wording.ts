@@ -1,4 +1,4 @@
-import type { Day, Month } from '@finance-habit/core/calendar';
+import { formatDay, type Day, type Month } from '@finance-habit/core/calendar';
 import type { Category } from '@finance-habit/core/ledger';
 import type { Language } from '@finance-habit/core/member';
 import { formatAmount, toDecimal, type Money } from '@finance-habit/core/money';
@@ -32,25 +32,6 @@ const TEXTS: Record<Language, Texts> = { en, es };
 const DATE_LOCALES: Record<Language, string> = { en: 'en-GB', es: 'es' };
 const MONEY_LOCALES: Record<Language, string> = { en: 'en-US', es: 'es' };
 
-const dateFormats = new Map<string, Intl.DateTimeFormat>();
-
-function dateWriter(
-  language: Language,
-  parts: Intl.DateTimeFormatOptions,
-): (dayOrMonth: string) => string {
-  return (dayOrMonth) => {
-    const key = `${language} ${Object.keys(parts).join()}`;
-    const format =
-      dateFormats.get(key) ??
-      new Intl.DateTimeFormat(DATE_LOCALES[language], {
-        ...parts,
-        timeZone: 'UTC',
-      });
-    dateFormats.set(key, format);
-    return format.format(Date.parse(dayOrMonth));
-  };
-}
-
 export function textsFor(language: Language): Texts {
   return TEXTS[language];
 }
@@ -71,17 +52,21 @@ export function wordingFor({
         currency,
         rounded,
       });
+  const dateWriter =
+    (parts: Intl.DateTimeFormatOptions) =>
+    (dayOrMonth: string): string =>
+      formatDay(dayOrMonth, DATE_LOCALES[language], parts);
   const [day, month, year] = ['numeric', 'long', 'numeric'] as const;
   return {
     language,
     texts,
     money: moneyWriter(false),
     roundedMoney: moneyWriter(true),
-    day: dateWriter(language, { day, month }),
-    dayAndYear: dateWriter(language, { day, month, year }),
-    month: dateWriter(language, { month }),
-    monthAndYear: dateWriter(language, { month, year }),
-    weekday: dateWriter(language, { weekday: 'long' }),
+    day: dateWriter({ day, month }),
+    dayAndYear: dateWriter({ day, month, year }),
+    month: dateWriter({ month }),
+    monthAndYear: dateWriter({ month, year }),
+    weekday: dateWriter({ weekday: 'long' }),
     category: (category) => texts.categories[category],
   };
 }

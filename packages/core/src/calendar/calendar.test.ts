@@ -1,13 +1,17 @@
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { SEEDED } from '../testing';
 import {
   addDays,
+  dayOfMonth,
   daysBetween,
   daysInMonth,
+  eachDay,
   isDay,
   joinRanges,
+  monthOf,
   shiftMonths,
+  weekdayOf,
   weekOf,
 } from '.';
 
@@ -33,6 +37,25 @@ test('weeks run from Monday to Sunday', () => {
     to: '2027-01-03',
   });
 });
+
+test.each(['America/Sao_Paulo', 'Pacific/Apia', 'Australia/Lord_Howe'])(
+  'clock changes in %s move no week or month',
+  async (zone) => {
+    vi.stubEnv('TZ', zone);
+    vi.resetModules();
+    onTestFinished(() => void vi.unstubAllEnvs());
+    const calendar = await import('.');
+    for (const day of eachDay({ from: '2011-01-01', to: '2012-12-31' })) {
+      const monday = addDays(day, -weekdayOf(day));
+      expect(calendar.weekOf(day)).toEqual({
+        from: monday,
+        to: addDays(monday, 6),
+      });
+      const isLast = dayOfMonth(addDays(day, 1)) === 1;
+      expect(calendar.monthRange(monthOf(day)).to === day).toBe(isLast);
+    }
+  },
+);
 
 test('only real days are days', () => {
   expect(['2028-02-29', '2027-02-29', '2027-2-1'].map(isDay)).toEqual([

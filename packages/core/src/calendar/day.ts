@@ -1,5 +1,5 @@
 /**
- * A calendar day, "YYYY-MM-DD". Days compare as strings. All arithmetic runs in UTC,
+ * A calendar day, "YYYY-MM-DD". Days compare as strings. Days are counted in UTC,
  * so a clock change or the device's time zone can never add or lose one.
  */
 export type Day = string;
@@ -60,12 +60,6 @@ export function dayOfMonth(day: Day): number {
 /** Monday is 0 and Sunday is 6. */
 export function weekdayOf(day: Day): number {
   return (((dayNumber(day) + THURSDAY) % 7) + 7) % 7;
-}
-
-/** The Monday to Sunday that holds `day`. */
-export function weekOf(day: Day): DayRange {
-  const from = addDays(day, -weekdayOf(day));
-  return { from, to: addDays(from, 6) };
 }
 
 export function earlierDay(a: Day, b: Day): Day {

@@ -1,4 +1,6 @@
-import { dayOfMonth, daysBetween, type Day, type DayRange } from './day';
+import { getDaysInMonth } from 'date-fns/getDaysInMonth';
+import { dayOfMonth, type Day, type DayRange } from './day';
+import { toLocalDate } from './localDate';
 
 /** A calendar month, "YYYY-MM". */
 export type Month = string;
@@ -23,7 +25,7 @@ const lengths = new Map<Month, number>();
 export function daysInMonth(month: Month): number {
   let length = lengths.get(month);
   if (length === undefined) {
-    length = daysBetween(`${month}-01`, `${addMonths(month, 1)}-01`);
+    length = getDaysInMonth(toLocalDate(`${month}-01`));
     lengths.set(month, length);
   }
   return length;

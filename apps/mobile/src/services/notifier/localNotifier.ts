@@ -1,3 +1,4 @@
+import { fromLocalDate, toLocalDate } from '@finance-habit/core/calendar';
 import {
   clockOf,
   DEFAULT_NOTICE_PREFS,
@@ -6,6 +7,7 @@ import {
   type QuietHours,
 } from '@finance-habit/core/notices';
 import { lightFormat } from 'date-fns/lightFormat';
+import { set } from 'date-fns/set';
 import { Platform } from 'react-native';
 import { eraseStored, inTurn, readStored, writeStored } from '../cache/storage';
 import { newId } from '../device';
@@ -35,13 +37,11 @@ function saveBookings(bookings: Booking[]): Promise<boolean> {
 }
 
 function localTimeOf(at: number): LocalTime {
-  return { day: lightFormat(at, 'yyyy-MM-dd'), time: lightFormat(at, 'HH:mm') };
+  return { day: fromLocalDate(at), time: lightFormat(at, 'HH:mm') };
 }
 
 function dateOf({ day, time }: LocalTime): Date {
-  const { hours, minutes } = clockOf(time);
-  const [year = 0, month = 1, date = 1] = day.split('-').map(Number);
-  return new Date(year, month - 1, date, hours, minutes);
+  return set(toLocalDate(day), clockOf(time));
 }
 
 /**

@@ -1,6 +1,9 @@
-import type { Day, DayRange } from '@finance-habit/core/calendar';
-import { lightFormat } from 'date-fns/lightFormat';
-import { parseISO } from 'date-fns/parseISO';
+import {
+  fromLocalDate,
+  toLocalDate,
+  type Day,
+  type DayRange,
+} from '@finance-habit/core/calendar';
 import type { ReactNode } from 'react';
 import {
   DatePickerModal,
@@ -15,8 +18,7 @@ registerTranslation('es', es);
 
 // The picker speaks in local instants, which become days at once.
 const dateOf = (day?: Day | null): Date | undefined =>
-  day ? parseISO(day) : undefined;
-const dayOf = (date: Date): Day => lightFormat(date, 'yyyy-MM-dd');
+  day ? toLocalDate(day) : undefined;
 
 interface PickerProps<Value> {
   visible: boolean;
@@ -56,7 +58,7 @@ export function DayPicker(props: PickerProps<Day>): ReactNode {
       mode="single"
       date={dateOf(props.value)}
       onConfirm={({ date }) => {
-        if (date) props.onSelect(dayOf(date));
+        if (date) props.onSelect(fromLocalDate(date));
         props.onClose();
       }}
     />
@@ -72,7 +74,10 @@ export function DayRangePicker(props: PickerProps<DayRange>): ReactNode {
       endDate={dateOf(props.value?.to)}
       onConfirm={({ startDate, endDate = startDate }) => {
         if (startDate && endDate) {
-          props.onSelect({ from: dayOf(startDate), to: dayOf(endDate) });
+          props.onSelect({
+            from: fromLocalDate(startDate),
+            to: fromLocalDate(endDate),
+          });
         }
         props.onClose();
       }}
