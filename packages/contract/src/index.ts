@@ -1,4 +1,4 @@
-export { amount, type Amount, type InMinorUnits } from './fields';
+export { amount, type InMinorUnits } from './fields';
 export * as fields from './fields';
 export * from './problem';
 export * from './routes';

@@ -33,7 +33,7 @@ export function invalidFields(
   }));
 }
 
-export function notFound(): Refusal {
+function notFound(): Refusal {
   return refusal(404, 'not_found', ({ refusals }) => refusals.notFound);
 }
 

@@ -57,7 +57,6 @@ const appUrl = z
 
 export type LinkRecord = z.infer<typeof link>;
 export type AccountRecord = z.infer<typeof account>;
-export type AccountEditBody = z.infer<typeof accountEdit>;
 export type UploadRecord = z.infer<typeof upload>;
 
 export const linksApi = {

@@ -37,7 +37,6 @@ const transactionEdit = z
   .partial();
 
 export type TransactionRecord = z.infer<typeof transaction>;
-export type TransactionEditBody = z.infer<typeof transactionEdit>;
 
 export const transactionsApi = {
   routes: {

@@ -1,6 +1,7 @@
 export * from './account';
 export * from './balances';
 export * from './category';
+export * from './categoryNames';
 export * from './coverage';
 export * from './history';
 export * from './rows';

@@ -1,2 +1,3 @@
 export * from './credentials';
+export * from './problems';
 export * from './profile';

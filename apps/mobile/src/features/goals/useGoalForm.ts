@@ -1,4 +1,5 @@
 import { changedProblems, goalProblems } from '@finance-habit/core/goals';
+import { wordProblems } from '@finance-habit/core/member';
 import { useFormik } from 'formik';
 import { useEffect, useRef, useState } from 'react';
 import { useText } from '@/i18n';
@@ -35,12 +36,7 @@ export function useGoalForm(
       const problems = goal
         ? changedProblems(all, draft, draftOf(initialValues, currency))
         : all;
-      return Object.fromEntries(
-        Object.entries(problems).map(([field, problem]) => [
-          field,
-          text.goals.form.problems[problem],
-        ]),
-      );
+      return wordProblems(problems, text.goals.form.problems);
     },
     async onSubmit(values, helpers) {
       if (settleForm(helpers, values, await save(values, setting))) onSaved();

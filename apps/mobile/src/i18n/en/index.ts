@@ -1,8 +1,8 @@
+import { CATEGORY_NAMES } from '@finance-habit/core/ledger';
 import { account } from './account';
 import { achievements } from './achievements';
 import { analysis } from './analysis';
 import { cashflow } from './cashflow';
-import { categories } from './categories';
 import { common } from './common';
 import { compass } from './compass';
 import { games } from './games';
@@ -26,7 +26,7 @@ export const en = {
   achievements,
   analysis,
   cashflow,
-  categories,
+  categories: CATEGORY_NAMES.en,
   common,
   compass,
   games,

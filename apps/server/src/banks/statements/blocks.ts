@@ -1,14 +1,13 @@
 import { earlierDay, laterDay } from '@finance-habit/core/calendar';
 import type { SourceAccount, SourceRow } from '@finance-habit/core/intake';
+import { byDate, groupBy } from '@finance-habit/core/ledger';
 
 /** Keeps the order within a day, turning round a list that runs newest first. */
 export function oldestFirst<Row extends { date: string }>(
   rows: readonly Row[],
 ): Row[] {
   const isNewestFirst = (rows[0]?.date ?? '') > (rows.at(-1)?.date ?? '');
-  return (isNewestFirst ? rows.toReversed() : [...rows]).sort((a, b) =>
-    a.date === b.date ? 0 : a.date < b.date ? -1 : 1,
-  );
+  return (isNewestFirst ? rows.toReversed() : [...rows]).sort(byDate);
 }
 
 function identityOf({ bankId, date, amount, description }: SourceRow): string {
@@ -47,23 +46,17 @@ function joined(
   return account;
 }
 
-export function groupBy<Item>(
+/** In order of first appearance. No group is empty. */
+export function groupsOf<Item>(
   items: readonly Item[],
   keyOf: (item: Item) => string,
 ): [Item, ...Item[]][] {
-  const groups = new Map<string, [Item, ...Item[]]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    const group = groups.get(key);
-    if (group) group.push(item);
-    else groups.set(key, [item]);
-  }
-  return [...groups.values()];
+  return [...groupBy(items, keyOf).values()] as [Item, ...Item[]][];
 }
 
 /** A file may hold several statements for one account, such as one for each month. */
 export function joinBlocks(blocks: readonly SourceAccount[]): SourceAccount[] {
-  return groupBy(
+  return groupsOf(
     blocks,
     ({ key, type, currency }) => `${key} ${type} ${currency}`,
   ).map((group) => joined(group[0], group));

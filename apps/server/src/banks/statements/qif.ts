@@ -1,7 +1,7 @@
 import type { SourceAccount, SourceRow } from '@finance-habit/core/intake';
 import type { AccountType } from '@finance-habit/core/ledger';
 import { money } from '@finance-habit/core/money';
-import { groupBy, oldestFirst } from './blocks';
+import { groupsOf, oldestFirst } from './blocks';
 import { checkOccurrences, checkRowCount, MAX_ROWS } from './limits';
 import { decideOutflow, type SignedRow } from './outflow';
 import type {
@@ -165,7 +165,7 @@ export async function readQif(
   );
   await pause();
 
-  const accounts = groupBy(
+  const accounts = groupsOf(
     items,
     ({ record }) => record.account.name ?? '',
   ).map((group): SourceAccount => {

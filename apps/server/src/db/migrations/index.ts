@@ -8,8 +8,6 @@ const MIGRATIONS: Record<string, Migration> = {
   '001-first-tables': firstTables,
 };
 
-export const MIGRATION_NAMES: readonly string[] = Object.keys(MIGRATIONS);
-
 /** The migrations that have run, read without changing anything. Refuses a later release's database. */
 export async function appliedMigrations(db: Database): Promise<string[]> {
   const tables = await db.introspection.getTables({

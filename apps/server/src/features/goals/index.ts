@@ -6,7 +6,7 @@ import { newId } from '../../db/ids';
 import { synced, type Feature } from '../../http/feature';
 import { found } from '../../http/refusal';
 import { accept } from '../insights/actions';
-import { goalReport, leverId, sceneOf } from './report';
+import { goalReport, leverId, situationOf } from './report';
 import { addGoal, checkedTerms, editedGoal } from './terms';
 
 export const goalsFeature: Feature<typeof goalsApi> = {
@@ -62,7 +62,7 @@ export const goalsFeature: Feature<typeof goalsApi> = {
       now,
       wording,
     }) => {
-      const scene = found(sceneOf(member, params.id, today));
+      const scene = found(situationOf(member, params.id, today).scene);
       const lever = found(
         topLevers(scene).find((one) => leverId(one) === params.leverId),
       );

@@ -5,6 +5,7 @@ import {
   isOpen,
   progressSources,
   standingsOf,
+  type Standing,
 } from '@finance-habit/core/goals';
 import {
   essentialsOf,
@@ -27,12 +28,12 @@ import { inCurrency, subjectName } from '../../i18n/advice';
 
 type Report = InMinorUnits<GoalReport>;
 
-/** Null while the goal cannot be advised on. */
-export function sceneOf(
+/** `scene` is null while the goal cannot be advised on. */
+export function situationOf(
   member: Member,
   goalId: string,
   today: Day,
-): Scene | null {
+): { standing: Standing; scene: Scene | null } {
   const { history } = member;
   const standings = standingsOf(member.all(goals), history, today);
   const standing = found(standings.find(({ goal }) => goal.id === goalId));
@@ -46,7 +47,7 @@ export function sceneOf(
   });
   const isAdvisable =
     setting && isOpen(standing) && isFresh(history.asOf, today);
-  return isAdvisable ? { ...setting, standing } : null;
+  return { standing, scene: isAdvisable ? { ...setting, standing } : null };
 }
 
 export function leverId({ subject }: FoundLever): string {
@@ -60,14 +61,7 @@ export function goalReport(
   wording: Wording,
 ): Report {
   const { history } = member;
-  const scene = sceneOf(member, goalId, today);
-  const standing =
-    scene?.standing ??
-    found(
-      standingsOf(member.all(goals), history, today).find(
-        ({ goal }) => goal.id === goalId,
-      ),
-    );
+  const { standing, scene } = situationOf(member, goalId, today);
   const words = wording.texts.insights;
   return {
     currency: standing.goal.currency,

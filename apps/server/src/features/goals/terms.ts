@@ -10,6 +10,7 @@ import {
   type GoalProblems,
   type GoalTerms,
 } from '@finance-habit/core/goals';
+import { wordProblems } from '@finance-habit/core/member';
 import { parseDecimal } from '@finance-habit/core/money';
 import { goals, type StoredGoal } from '../../db/collections/goals';
 import type { Draft } from '../../db/draft';
@@ -85,12 +86,7 @@ export function editedGoal(
 
 function unlessWrong(typed: GoalDraft, problems: GoalProblems): GoalTerms {
   const { targetAmount } = typed;
-  const wrong = Object.entries(problems);
-  if (wrong.length === 0 && targetAmount !== null)
+  if (Object.keys(problems).length === 0 && targetAmount !== null)
     return { ...typed, targetAmount };
-  throw invalidFields((texts) =>
-    Object.fromEntries(
-      wrong.map(([field, problem]) => [field, texts.goals.problems[problem]]),
-    ),
-  );
+  throw invalidFields((texts) => wordProblems(problems, texts.goals.problems));
 }

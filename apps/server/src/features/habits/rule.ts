@@ -4,8 +4,10 @@ import {
   type RuleDraft,
   type HabitRule,
 } from '@finance-habit/core/habits';
+import { wordProblems } from '@finance-habit/core/member';
 import type { Member } from '../../db/member';
 import { invalidFields } from '../../http/refusal';
+import { findMerchant } from '../findMerchant';
 
 /** The rule that a request describes, or a refusal that names each wrong field. `current` is the rule being edited. */
 export function ruleFrom(
@@ -17,15 +19,11 @@ export function ruleFrom(
   const isKept =
     current?.scope === scope && current.scopeValue === sent.scopeValue;
   const scopeValue = isKept ? sent.scopeValue : scopeValueOf(sent, member);
-  const problems = Object.entries(
-    ruleProblems({ ...sent, scopeValue }, member.currency),
-  );
+  const problems = ruleProblems({ ...sent, scopeValue }, member.currency);
   const limit = parseLimit(sent, member.currency);
-  if (limit === null || problems.length > 0) {
+  if (limit === null || Object.keys(problems).length > 0) {
     throw invalidFields(({ habits }) =>
-      Object.fromEntries(
-        problems.map(([field, problem]) => [field, habits.problems[problem]]),
-      ),
+      wordProblems(problems, habits.problems),
     );
   }
   return { scope, scopeValue, limitType, limit, period };
@@ -36,11 +34,8 @@ function scopeValueOf(
   { scope, scopeValue }: RuleDraft,
   member: Member,
 ): string {
-  const wanted = scopeValue.trim().toLowerCase();
-  if (scope === 'category') return wanted;
-  const { transactions } = member.history;
-  const row =
-    transactions.findLast(({ merchantKey }) => merchantKey === scopeValue) ??
-    transactions.findLast((one) => one.merchantName?.toLowerCase() === wanted);
-  return row?.merchantKey ?? '';
+  if (scope === 'category') return scopeValue.trim().toLowerCase();
+  return (
+    findMerchant(member.history.transactions, scopeValue)?.merchantKey ?? ''
+  );
 }

@@ -1,33 +1,3 @@
-import type { Category } from '@finance-habit/core/ledger';
-
-export const categories: Record<Category, string> = {
-  groceries: 'Groceries',
-  dining: 'Dining',
-  coffee: 'Coffee',
-  shopping: 'Shopping',
-  transport: 'Transport',
-  travel: 'Travel',
-  entertainment: 'Entertainment',
-  subscriptions: 'Subscriptions',
-  health: 'Health',
-  personal_care: 'Personal care',
-  housing: 'Housing',
-  utilities: 'Utilities',
-  insurance: 'Insurance',
-  education: 'Education',
-  childcare: 'Childcare',
-  debt: 'Debt',
-  taxes: 'Taxes',
-  fees: 'Fees',
-  cash: 'Cash',
-  people: 'People',
-  giving: 'Giving',
-  income: 'Income',
-  refund: 'Refund',
-  transfer: 'Transfer',
-  other: 'Other',
-};
-
 export const refusals = {
   invalid: (cause: string): string => `That request is not valid. ${cause}`,
   notFound: 'That no longer exists.',

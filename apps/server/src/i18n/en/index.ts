@@ -1,3 +1,4 @@
+import { CATEGORY_NAMES } from '@finance-habit/core/ledger';
 import { achievements } from './achievements';
 import { auth } from './auth';
 import { billing } from './billing';
@@ -11,13 +12,13 @@ import { links } from './links';
 import { notices } from './notices';
 import { scenarios } from './scenarios';
 import { signals } from './signals';
-import { categories, refusals } from './common';
+import { refusals } from './common';
 
 export const en = {
   achievements,
   auth,
   billing,
-  categories,
+  categories: CATEGORY_NAMES.en,
   compass,
   friends,
   games,

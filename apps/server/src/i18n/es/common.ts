@@ -1,33 +1,5 @@
 import type * as en from '../en/common';
 
-export const categories: typeof en.categories = {
-  groceries: 'Supermercado',
-  dining: 'Restaurantes',
-  coffee: 'Café',
-  shopping: 'Compras',
-  transport: 'Transporte',
-  travel: 'Viajes',
-  entertainment: 'Ocio',
-  subscriptions: 'Suscripciones',
-  health: 'Salud',
-  personal_care: 'Cuidado personal',
-  housing: 'Vivienda',
-  utilities: 'Suministros',
-  insurance: 'Seguros',
-  education: 'Educación',
-  childcare: 'Cuidado infantil',
-  debt: 'Deudas',
-  taxes: 'Impuestos',
-  fees: 'Comisiones',
-  cash: 'Efectivo',
-  people: 'Personas',
-  giving: 'Donaciones',
-  income: 'Ingresos',
-  refund: 'Reembolso',
-  transfer: 'Traspaso',
-  other: 'Otros',
-};
-
 export const refusals: typeof en.refusals = {
   invalid: (cause) => `La solicitud no es válida. ${cause}`,
   notFound: 'Eso ya no existe.',

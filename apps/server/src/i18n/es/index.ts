@@ -1,3 +1,4 @@
+import { CATEGORY_NAMES } from '@finance-habit/core/ledger';
 import { achievements } from './achievements';
 import { auth } from './auth';
 import { billing } from './billing';
@@ -11,14 +12,14 @@ import { links } from './links';
 import { notices } from './notices';
 import { scenarios } from './scenarios';
 import { signals } from './signals';
-import { categories, refusals } from './common';
+import { refusals } from './common';
 import type { Texts } from '../en';
 
 export const es: Texts = {
   achievements,
   auth,
   billing,
-  categories,
+  categories: CATEGORY_NAMES.es,
   compass,
   friends,
   games,

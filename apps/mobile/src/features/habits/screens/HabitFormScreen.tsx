@@ -4,7 +4,7 @@ import {
   tidyHabitDraft,
   type HabitDraft,
 } from '@finance-habit/core/habits';
-import { NAME_MAX_LENGTH } from '@finance-habit/core/member';
+import { NAME_MAX_LENGTH, wordProblems } from '@finance-habit/core/member';
 import { useFormik } from 'formik';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useText } from '@/i18n';
@@ -54,12 +54,7 @@ export function HabitFormScreen({
         tidyHabitDraft(values, currency),
         currency,
       );
-      return Object.fromEntries(
-        Object.entries(problems).map(([field, problem]) => [
-          field,
-          habits.problems[problem],
-        ]),
-      );
+      return wordProblems(problems, habits.problems);
     },
     async onSubmit(values, helpers) {
       const tidy = tidyHabitDraft(values, currency);

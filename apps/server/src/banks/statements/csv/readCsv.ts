@@ -1,5 +1,5 @@
 import type { SourceAccount, SourceRow } from '@finance-habit/core/intake';
-import { groupBy, oldestFirst } from '../blocks';
+import { groupsOf, oldestFirst } from '../blocks';
 import { isOwnHeader } from '../ownFile';
 import type { DateOrder, Layout, ReadOptions, Statement } from '../reading';
 import { eachInSlices, pause } from '../slices';
@@ -98,7 +98,7 @@ export async function readCsv(
       date: readings[order] ?? refuseValue('badDate', number, writtenDate),
     });
   });
-  const groups = groupBy(
+  const groups = groupsOf(
     dated,
     ({ entry, currency }) => currency + cellOf(entry, plan.account),
   ).map(oldestFirst);

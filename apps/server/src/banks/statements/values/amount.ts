@@ -94,7 +94,7 @@ export function isAmbiguous(figures: string): boolean {
 }
 
 /** The decimal mark that these figures show, by holding it or by grouping with the other. */
-export function decimalMarkIn(figures: string): DecimalMark | null {
+function decimalMarkIn(figures: string): DecimalMark | null {
   const at = Math.max(figures.lastIndexOf('.'), figures.lastIndexOf(','));
   if (at < 0 || isAmbiguous(figures)) return null;
   const isPoint = figures[at] === '.';

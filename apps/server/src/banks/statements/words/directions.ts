@@ -55,7 +55,7 @@ const GOES_OUT =
   compra, retiro, saque, tarifa, comision, recibo, achat, prelevement, prlv, retrait, carte, prelievo, addebito,
   *lastschrift*, kartenzahlung, abbuchung, incasso, betaalautomaat, kortkop, varekjop`);
 
-export function isCardRepayment(folded: string): boolean {
+function isCardRepayment(folded: string): boolean {
   return CARD_PAID.test(folded);
 }
 

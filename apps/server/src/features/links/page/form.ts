@@ -4,7 +4,7 @@ import { languageOf } from '../../../http/errors';
 import { refusal, type Refusal } from '../../../http/refusal';
 import type { UploadedFile } from '../upload/choices';
 
-export const MAX_FILES = 36;
+const MAX_FILES = 36;
 
 const CHOICES_MAX_BYTES = 64 * 1024;
 const FILE_NAME_MAX_LENGTH = 120;
