@@ -19,18 +19,20 @@ export class Draft extends Member {
   private readonly writes = new Map<string, Map<string, unknown>>();
   private hasNewLedger = false;
 
-  constructor(private readonly base: Member) {
-    super(base.snapshot);
+  /** `saved` is the member without this draft's writes. */
+  constructor(readonly saved: Member) {
+    super(saved.snapshot);
   }
 
   override get ledger(): Ledger {
-    return this.knownLedger ?? this.base.ledger;
+    return this.knownLedger ?? this.saved.ledger;
   }
 
   override get history(): History {
     const isAsStored =
-      !this.hasNewLedger && this.currency === this.base.view(profile)?.currency;
-    return isAsStored ? this.base.history : super.history;
+      !this.hasNewLedger &&
+      this.currency === this.saved.view(profile)?.currency;
+    return isAsStored ? this.saved.history : super.history;
   }
 
   put<Stored extends { id: string }>(

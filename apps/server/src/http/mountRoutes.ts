@@ -10,12 +10,13 @@ import type { Member } from '../db/member';
 import { wordingFor } from '../i18n';
 import type { Services } from '../pipeline/services';
 import type { AnyFeature, Call, MemberCall } from './feature';
+import { replyEncoderFor } from './longReply';
 import { premiumRequired } from './refusal';
 import { authenticate } from './sessions';
-import { encoderFor } from './wire';
 
 type Access = Omit<MemberCall<RouteKey>, keyof Call<RouteKey>>;
 
+const JSON_TYPE = 'application/json; charset=utf-8';
 const IDEMPOTENCY_KEY_MAX_LENGTH = 100;
 
 /** Every route of the contract passes through here, so none can forget its access check. */
@@ -28,7 +29,7 @@ export function mountRoutes(
     for (const [key, handler] of Object.entries(handlers)) {
       const route: Route = routes[key as RouteKey];
       const [method, url] = key.split(' ') as [Method, string];
-      const encode = encoderFor(route.output);
+      const encode = replyEncoderFor(route.output);
       app.route({
         method,
         url,
@@ -48,11 +49,10 @@ export function mountRoutes(
               `${request.protocol}://${request.host}`,
           } as never);
           reply.header('cache-control', 'no-store');
+          reply.type(route.file?.type ?? JSON_TYPE);
           if (route.file) {
             const attachment = `attachment; filename="${route.file.name}"`;
-            reply
-              .type(route.file.type)
-              .header('content-disposition', attachment);
+            reply.header('content-disposition', attachment);
           }
           return encode(result, access?.member.currency ?? '');
         },

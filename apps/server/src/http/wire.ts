@@ -39,10 +39,14 @@ function objectEncoder(schema: z.ZodObject): Encoder {
   const fields = Object.entries(schema.shape).map(
     ([name, field]) => [name, encoderFor(field)] as const,
   );
+  // An object that gains many fields one by one turns into a hash table, which is slow to write out.
+  const blank: Fields = Object.fromEntries(
+    fields.map(([name]) => [name, null]),
+  );
   return (value, outerCurrency) => {
     const source = value as Fields;
     const currency = (source.currency as string | undefined) ?? outerCurrency;
-    const encoded: Fields = {};
+    const encoded = { ...blank };
     for (const [name, encode] of fields) {
       encoded[name] = encode(source[name], currency);
     }

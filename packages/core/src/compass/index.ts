@@ -10,4 +10,4 @@ export * from './report';
 export * from './snapshot';
 export * from './usualMonth';
 export { WAY_BACK_TARGETS } from './wayBack';
-export * from './relabelled';
+export * from './movedDays';

@@ -31,6 +31,9 @@ export function coveredThrough(account: Account): Day | null {
 /** The days covered by every account. A closed or newly opened one is known to be empty outside its own. */
 export function sharedCoverage(accounts: readonly Account[]): DayRange[] {
   if (accounts.length === 1) return (accounts[0] as Account).coverage;
+  if (accounts.length > 0 && accounts.every(isOngoing)) {
+    return accounts.map(({ coverage }) => coverage).reduce(overlapOf);
+  }
   const all = joinRanges(accounts.flatMap((account) => account.coverage));
   const first = all[0]?.from;
   if (!first) return [];
@@ -45,6 +48,10 @@ export function sharedCoverage(accounts: readonly Account[]): DayRange[] {
     }
     return overlapOf(shared, joinRanges(known));
   }, all);
+}
+
+function isOngoing({ closed, newlyOpened }: Account): boolean {
+  return !closed && !newlyOpened;
 }
 
 /** The latest `limit` months, oldest first, that end before `day`'s month and are covered first day to last. */

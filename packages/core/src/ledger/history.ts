@@ -30,7 +30,7 @@ export interface History {
   on: (day: Day) => History;
 }
 
-const LAST_DAY: Day = '2199-12-31';
+export const LAST_DAY: Day = '2199-12-31';
 
 /** What every day's view of one ledger shares. */
 interface Source {
@@ -49,8 +49,13 @@ export function buildHistory(
   rows: readonly Transaction[],
   currency: string,
 ): History {
-  const transactions = rows.filter((row) => row.currency === currency);
-  const spending = transactions.filter(isSpending);
+  const transactions: Transaction[] = [];
+  const spending: Transaction[] = [];
+  for (const row of rows) {
+    if (row.currency !== currency) continue;
+    transactions.push(row);
+    if (isSpending(row)) spending.push(row);
+  }
   const totals = new Map<string, RangeTotal>();
   for (const [id, own] of groupBy(spending, (row) => row.accountId)) {
     totals.set(id, runningTotal(own));

@@ -14,9 +14,13 @@ export function runningTotal(rows: readonly Transaction[]): RangeTotal {
   const sumBefore = new Float64Array(days + 1);
   let sum = 0;
   let filled = 0;
+  let { date } = first;
   for (const row of rows) {
-    const offset = dayNumber(row.date) - start;
-    while (filled < offset) sumBefore[++filled] = sum;
+    if (row.date !== date) {
+      date = row.date;
+      const offset = dayNumber(date) - start;
+      while (filled < offset) sumBefore[++filled] = sum;
+    }
     sum += row.amount;
   }
   sumBefore[days] = sum;

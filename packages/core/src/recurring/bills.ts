@@ -9,6 +9,7 @@ import {
   categoryOf,
   countThrough,
   byDate,
+  LAST_DAY,
   nameOf,
   within,
   type Category,
@@ -51,6 +52,13 @@ export interface DueBill {
   date: Day;
 }
 
+/** Most merchants are a few stray purchases. One that is no bill stays none until it charges again, so those months are skipped. */
+interface Merchant {
+  all: readonly Transaction[];
+  idleFrom: Day;
+  idleUntil: Day;
+}
+
 /** What is still to be paid after `day`, soonest first. */
 export function stillDue(bills: readonly Bill[], day: Day): DueBill[] {
   const lapsedBefore = addDays(day, -GRACE_DAYS);
@@ -72,7 +80,11 @@ export function billFinder(
   start: Day,
   decisions: readonly SeriesDecision[],
 ): (month: DayRange) => Bill[] {
-  const merchants = chargesByMerchant(spending);
+  const merchants = chargesByMerchant(spending).map((all): Merchant => ({
+    all,
+    idleFrom: '',
+    idleUntil: (all[0] as Transaction).date,
+  }));
   const confirmedAt = new Set(
     decisions
       .filter(({ status }) => status === 'confirmed')
@@ -83,10 +95,10 @@ export function billFinder(
   function pricesAt(
     all: readonly Transaction[],
     recent: DayRange,
+    count: number,
   ): Transaction[][] {
-    const count = countThrough(all, recent.to) - countThrough(all, recent.from);
-    const isQuiet = count > MIN_CHARGES && count <= QUIET_CHARGES;
-    if (!isQuiet && !confirmedAt.has(latestOf(all).merchantKey)) return [];
+    const isBusy = count > QUIET_CHARGES;
+    if (isBusy && !confirmedAt.has(latestOf(all).merchantKey)) return [];
     return samePrices(within(all, recent))
       .filter(({ length }) => length >= MIN_CHARGES)
       .map((same) => all.filter(({ amount }) => amount === same[0]?.amount));
@@ -131,20 +143,36 @@ export function billFinder(
     };
   }
 
-  return (month) => {
-    const eve = addDays(month.from, -1);
-    const recent = trailingDays(eve, RECENT_DAYS);
-    return merchants.flatMap((all) => {
-      if ((all[0] as Transaction).date > month.to) return [];
-      const whole = billOf(all, all, month, eve);
-      if (whole) return whole;
-      const priced = pricesAt(all, recent).flatMap(
+  function billsAt(
+    merchant: Merchant,
+    month: DayRange,
+    recent: DayRange,
+  ): Bill[] {
+    const { all } = merchant;
+    const eve = recent.to;
+    const whole = billOf(all, all, month, eve);
+    if (whole) return [whole];
+    const before = countThrough(all, eve);
+    const count = before - countThrough(all, recent.from);
+    const next = all[before]?.date ?? LAST_DAY;
+    if (count > MIN_CHARGES || confirmedAt.has(latestOf(all).merchantKey)) {
+      const priced = pricesAt(all, recent, count).flatMap(
         (charges) => billOf(charges, all, month, eve) ?? [],
       );
       if (priced.length > 0) return priced;
-      const [first] = within(all, month);
-      return (first && billOf(all, all, month, first.date)) ?? [];
-    });
+    } else {
+      merchant.idleFrom = month.from;
+      merchant.idleUntil = next;
+    }
+    const begun = next <= month.to && billOf(all, all, month, next);
+    return begun ? [begun] : [];
+  }
+
+  return (month) => {
+    const recent = trailingDays(addDays(month.from, -1), RECENT_DAYS);
+    return merchants
+      .filter((one) => month.to >= one.idleUntil || month.from < one.idleFrom)
+      .flatMap((one) => billsAt(one, month, recent));
   };
 }
 

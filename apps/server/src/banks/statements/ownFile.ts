@@ -12,7 +12,7 @@ import {
 } from '@finance-habit/core/ledger';
 import { money, toDecimal } from '@finance-habit/core/money';
 import Papa from 'papaparse';
-import { eachInSlices } from './slices';
+import { pause } from './slices';
 import { tidy } from './values/text';
 
 /** The export's columns. Files with these headings exist on members' disks, so the list only grows at its end. */
@@ -54,6 +54,8 @@ function unguarded(cell: string): string {
 
 /** A payee and a memo, joined. */
 const LONGEST_DESCRIPTION = 1100;
+
+const ROWS_PER_SLICE = 1000;
 
 const yesOrNo = (isSo: boolean): string => (isSo ? 'yes' : 'no');
 
@@ -107,13 +109,14 @@ export async function writeOwnFile(ledger: Ledger): Promise<string> {
   );
   const lastRows = new Map(ledger.rows.map((row) => [row.accountId, row]));
   const lines = [`\uFEFF${HEADINGS.join(',')}`];
-  await eachInSlices(ledger.rows, (row) => {
-    const account = accounts.get(row.accountId);
-    if (account)
-      lines.push(
-        Papa.unparse([cellsOf(row, account, lastRows.get(account.id) === row)]),
-      );
-  });
+  for (let start = 0; start < ledger.rows.length; start += ROWS_PER_SLICE) {
+    const rows = ledger.rows.slice(start, start + ROWS_PER_SLICE).map((row) => {
+      const account = accounts.get(row.accountId) as Account;
+      return cellsOf(row, account, lastRows.get(account.id) === row);
+    });
+    lines.push(Papa.unparse(rows));
+    await pause();
+  }
   return `${lines.join('\r\n')}\r\n`;
 }
 

@@ -15,6 +15,7 @@ import type {
   Reading,
   Statement,
 } from './reading';
+import { pause } from './slices';
 import { refuse, Stop } from './stop';
 
 /** A reader notes in `layout` what it decides, so that a question or refusal can show it too. */
@@ -77,6 +78,7 @@ export async function readStatement(
   let layout: Layout | null = null;
   try {
     const text = textOf(bytes);
+    await pause();
     layout = blankLayout(formatOf(text));
     const statement = await READERS[layout.format](text, options, layout);
     if (statement.accounts.every(({ rows }) => rows.length === 0)) {

@@ -1,13 +1,13 @@
 import type { transactionsApi } from '@finance-habit/contract';
 import { editRow } from '@finance-habit/core/intake';
-import { searchFor, within } from '@finance-habit/core/ledger';
+import { LAST_DAY, searchFor, within } from '@finance-habit/core/ledger';
 import type { Feature } from '../../http/feature';
 import { found } from '../../http/refusal';
 
 export const transactionsFeature: Feature<typeof transactionsApi> = {
   handlers: {
     'GET /transactions': ({ member, query }) => {
-      const { from = '', to = '9999-12-31', search, limit } = query;
+      const { from = '', to = LAST_DAY, search, limit } = query;
       const dated = within(member.ledger.rows, { from, to });
       const rows = search ? dated.filter(searchFor(search)) : dated;
       const newest = limit ? rows.slice(-limit) : rows;

@@ -1,28 +1,32 @@
 import {
   addDays,
+  coversDay,
   earlierDay,
   eachMonth,
+  joinRanges,
   monthOf,
   monthRange,
   overlapOf,
   type Day,
+  type DayRange,
 } from '@finance-habit/core/calendar';
 import {
   compassReader,
   currentCompass,
-  isOnlyRelabelled,
+  movedDays,
+  readsAlike,
   snapshotsOver,
   type Snapshot,
 } from '@finance-habit/core/compass';
-import { groupBy } from '@finance-habit/core/ledger';
+import { byDate, groupBy, LAST_DAY } from '@finance-habit/core/ledger';
 import { isDeepStrictEqual } from 'node:util';
 import { breather } from '../../db/breathe';
 import { compass, compassMonths } from '../../db/collections/compass';
 import { seriesDecisions } from '../../db/collections/series';
 import type { Draft } from '../../db/draft';
-import { Member } from '../../db/member';
 import { firstDayOf } from '../changedFrom';
 import type { Derivation } from '../derivation';
+import { editedRows } from '../editedRows';
 
 export async function deriveCompass(derivation: Derivation): Promise<void> {
   const { draft, history, today } = derivation;
@@ -31,51 +35,64 @@ export async function deriveCompass(derivation: Derivation): Promise<void> {
     return draft.set(compass, null);
   }
   const to = earlierDay(history.asOf, today);
-  const range = { from: earlierDay(staleFrom(derivation) ?? to, to), to };
-  const read = compassReader(history, range, draft.all(seriesDecisions));
+  const stale = staleDays(derivation, to);
+  const decisions = draft.all(seriesDecisions);
   const breathe = breather();
   const fresh: Snapshot[] = [];
-  const months = eachMonth(monthOf(range.from), monthOf(to)).map(monthRange);
-  for (const days of overlapOf(months, [range])) {
-    fresh.push(...snapshotsOver(read, days));
-    await breathe();
+  for (const range of stale) {
+    const read = compassReader(history, range, decisions);
+    const months = eachMonth(monthOf(range.from), monthOf(range.to));
+    for (const days of overlapOf(months.map(monthRange), [range])) {
+      fresh.push(...snapshotsOver(read, days));
+      await breathe();
+    }
+    if (range.to === to) draft.set(compass, currentCompass(read(to), today));
   }
-  replaceSnapshots(draft, range.from, fresh);
-  draft.set(compass, currentCompass(read(to), today));
+  replaceSnapshots(draft, [...stale, { from: to, to: LAST_DAY }], fresh);
 }
 
-/** The first day whose snapshot is missing or may be wrong. */
-function staleFrom({ draft, changedFrom }: Derivation): Day | null {
-  const saved = new Member(draft.snapshot);
+/** The days whose snapshots are missing or may be wrong, oldest first. They always end with `to`. */
+function staleDays(derivation: Derivation, to: Day): DayRange[] {
+  const { draft, history, changedFrom } = derivation;
+  const since = (day: Day | null): DayRange => ({
+    from: earlierDay(day ?? to, to),
+    to,
+  });
   const latest = draft.view(compass)?.date;
+  const decisions = draft.all(seriesDecisions);
   if (
     !latest ||
-    saved.currency !== draft.currency ||
-    !isDeepStrictEqual(saved.all(seriesDecisions), draft.all(seriesDecisions))
+    draft.saved.currency !== draft.currency ||
+    !isDeepStrictEqual(draft.saved.all(seriesDecisions), decisions)
   ) {
-    return firstDayOf(draft.ledger);
+    return [since(firstDayOf(draft.ledger))];
   }
-  const next = addDays(latest, 1);
-  if (changedFrom === null || changedFrom >= next) return next;
-  const isUnmoved =
-    isDeepStrictEqual(saved.ledger.accounts, draft.ledger.accounts) &&
-    isOnlyRelabelled(saved.ledger.rows, draft.ledger.rows);
-  return isUnmoved ? next : changedFrom;
+  const missing = since(addDays(latest, 1));
+  if (changedFrom === null) return [missing];
+  const edited = editedRows(draft, readsAlike);
+  const moved = edited
+    ? movedDays(history, edited, decisions, to)
+    : since(changedFrom);
+  return joinRanges(moved ? [moved, missing] : [missing]);
 }
 
-/** Whatever was stored from `from` on gives way to `fresh`. */
+/** Whatever was stored for the `stale` days gives way to `fresh`. */
 function replaceSnapshots(
   draft: Draft,
-  from: Day,
+  stale: readonly DayRange[],
   fresh: readonly Snapshot[],
 ): void {
   const touched = draft
     .all(compassMonths)
-    .filter(({ id }) => id >= monthOf(from));
-  const kept = touched[0]?.snapshots.filter(({ date }) => date < from) ?? [];
+    .filter(({ id }) =>
+      stale.some(({ from, to }) => monthOf(from) <= id && id <= monthOf(to)),
+    );
+  const kept = touched.flatMap(({ snapshots }) =>
+    snapshots.filter(({ date }) => !coversDay(stale, date)),
+  );
   for (const { id } of touched) draft.remove(compassMonths, id);
-  const months = groupBy([...kept, ...fresh], ({ date }) => monthOf(date));
-  for (const [id, snapshots] of months) {
+  const all = [...kept, ...fresh].sort(byDate);
+  for (const [id, snapshots] of groupBy(all, ({ date }) => monthOf(date))) {
     draft.put(compassMonths, { id, snapshots });
   }
 }

@@ -1,4 +1,9 @@
-import { dayFromNumber, isDay, type Day } from '@finance-habit/core/calendar';
+import {
+  dayFromNumber,
+  dayNumber,
+  isDay,
+  type Day,
+} from '@finance-habit/core/calendar';
 import { calendarMeaningOf } from './calendarWords';
 import { fold, remembering } from './text';
 
@@ -34,7 +39,8 @@ function dayOf(year: string, month: string | number, day: string): Day | null {
   if (year.length <= 2) number += number < CENTURY_PIVOT ? 2000 : 1900;
   else if (number > 2500) number -= BUDDHIST_ERA_OFFSET;
   const text = `${number}-${String(month).padStart(2, '0')}-${day.padStart(2, '0')}`;
-  return isDay(text) ? text : null;
+  // The calendar's own copy: days that are one string compare at once, and every rule compares them.
+  return isDay(text) ? dayFromNumber(dayNumber(text)) : null;
 }
 
 function certain(day: Day | null): DateReadings {
