@@ -16,7 +16,7 @@ import {
 import { hasBillCategory, type SeriesDecision } from '../recurring';
 import { chargesByMerchant, latestOf } from '../recurring/charges';
 import { MIN_CHARGES } from '../recurring/runs';
-import { HABIT_MONTHS } from './habit';
+import { HABIT_MONTHS } from './remainder';
 
 /** A yearly bill is still expected for some days after its month has ended. */
 const REMEMBERED_MONTHS = HABIT_MONTHS + 1;
