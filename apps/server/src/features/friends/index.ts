@@ -10,6 +10,9 @@ import { found } from '../../http/refusal';
 import { comparisonsOf, friendsOf } from './present';
 import { accept, enterCode } from './requests';
 
+export { friendsOf } from './present';
+export { CODE_GUESSES_PER_MEMBER } from './requests';
+
 async function ownFriendship({
   services,
   member,

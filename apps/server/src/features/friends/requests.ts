@@ -20,7 +20,7 @@ export const MAX_FRIENDS = 50;
 
 const HOUR = 60 * 60_000;
 
-const CODE_GUESSES_PER_MEMBER: Limit = {
+export const CODE_GUESSES_PER_MEMBER: Limit = {
   name: 'friendCode',
   attempts: 10,
   windowMs: HOUR,
