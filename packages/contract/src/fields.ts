@@ -36,6 +36,18 @@ export const currency = z
   .string()
   .regex(/^[A-Z]{3}$/, 'Write a currency code such as USD');
 
+/** A category in a request, in any letter case. */
+export const sentCategory = z.preprocess(
+  (sent) => (typeof sent === 'string' ? sent.toLowerCase() : sent),
+  category,
+);
+
+/** An amount or count in a request, as text or a JSON number. The handler checks its digits. */
+export const sentFigure = z.preprocess(
+  (sent) => (typeof sent === 'number' ? String(sent) : sent),
+  z.string().max(40),
+);
+
 export const name = z.string().trim().min(1).max(NAME_MAX_LENGTH);
 
 export const done = z.object({});

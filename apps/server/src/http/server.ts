@@ -5,6 +5,7 @@ import Fastify, { type FastifyInstance } from 'fastify';
 import type { Services } from '../pipeline/services';
 import { sendRefusal } from './errors';
 import type { AnyFeature } from './feature';
+import { readJsonBodies } from './jsonBody';
 import { mountRoutes } from './mountRoutes';
 import { openApiDocument } from './openApi';
 import { refusal } from './refusal';
@@ -27,9 +28,11 @@ export async function buildServer(
     bodyLimit: JSON_BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: settings.trustProxy ?? false,
+    frameworkErrors: sendRefusal,
     routerOptions: { maxParamLength: PARAM_MAX_LENGTH },
   });
   prepare?.(app);
+  readJsonBodies(app);
   app.setErrorHandler(sendRefusal);
   app.setNotFoundHandler(({ method }) => {
     const cause = `${method} is not served at this address.`;

@@ -14,6 +14,8 @@ import {
   done,
   id,
   instant,
+  sentCategory,
+  sentFigure,
 } from '../fields';
 import type { Subject } from '../subject';
 
@@ -51,8 +53,8 @@ const goal = z.object({
 const terms = z.object({
   name: z.string().max(1000),
   type: z.enum(GOAL_TYPES),
-  category: category.nullish(),
-  targetAmount: z.string().max(40),
+  category: sentCategory.nullish(),
+  targetAmount: sentFigure,
   targetDate: z.string().max(40),
 });
 

@@ -6,7 +6,7 @@ import {
   PERIOD_OUTCOMES,
 } from '@finance-habit/core/habits';
 import { z } from 'zod';
-import { currency, day, dayRange, done, id, name } from '../fields';
+import { currency, day, dayRange, done, id, name, sentFigure } from '../fields';
 import type { Subject } from '../subject';
 
 const habitRule = z.object({
@@ -15,7 +15,7 @@ const habitRule = z.object({
   scopeValue: z.string().max(200),
   limitType: z.enum(HABIT_LIMIT_TYPES),
   /** A number of purchases such as "2", or an amount such as "40.00". */
-  limit: z.string().max(20),
+  limit: sentFigure,
   period: z.enum(HABIT_PERIODS),
 });
 
@@ -64,6 +64,11 @@ export const habitsApi = {
       summary: 'Start a habit',
       access: 'member',
       body: habitFields.extend({ id: id.optional() }),
+      output: habit,
+    },
+    'GET /habits/:id': {
+      summary: 'Read a habit',
+      access: 'member',
       output: habit,
     },
     'PATCH /habits/:id': {

@@ -39,6 +39,11 @@ export type MonthSummary = z.infer<typeof monthSummary>;
 
 export const memberApi = {
   routes: {
+    'GET /me': {
+      summary: 'Read the profile and the tier',
+      access: 'member',
+      output: user,
+    },
     'PATCH /me': {
       summary: 'Change the display name, time zone, language or main currency',
       access: 'member',

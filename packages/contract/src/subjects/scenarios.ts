@@ -10,6 +10,7 @@ import {
   id,
   instant,
   month,
+  sentFigure,
 } from '../fields';
 import type { Subject } from '../subject';
 
@@ -37,7 +38,7 @@ const terms = z.object({
   /** A category, or a merchant's key or name. */
   target: z.string().max(200),
   changePct: z.number().nullish(),
-  weeklyAmount: z.string().max(40).nullish(),
+  weeklyAmount: sentFigure.nullish(),
 });
 
 /** All that the device needs to preview any change by itself. */
@@ -111,6 +112,11 @@ export const scenariosApi = {
       summary: 'Save a what-if',
       access: 'premium',
       body: terms.extend({ id: id.optional() }),
+      output: scenario,
+    },
+    'GET /scenarios/:id': {
+      summary: 'Read a saved what-if',
+      access: 'premium',
       output: scenario,
     },
     'PATCH /scenarios/:id': {

@@ -1,6 +1,6 @@
 import { CADENCE_NAMES, SERIES_STATUSES } from '@finance-habit/core/recurring';
 import { z } from 'zod';
-import { amount, category, day, id } from '../fields';
+import { amount, category, day, done, id } from '../fields';
 import type { Subject } from '../subject';
 
 const series = z.object({
@@ -30,11 +30,22 @@ export const seriesApi = {
       access: 'premium',
       output: z.object({ series: z.array(series) }),
     },
+    'GET /series/:id': {
+      summary: 'Read a recurring charge',
+      access: 'premium',
+      output: series,
+    },
     'PATCH /series/:id': {
       summary: 'Confirm or ignore a recurring charge, or take that back',
       access: 'premium',
       body: z.object({ status: z.enum(SERIES_STATUSES) }),
       output: series,
+    },
+    'DELETE /series/:id': {
+      summary:
+        'Ignore a recurring charge, which would otherwise be found again',
+      access: 'premium',
+      output: done,
     },
   },
   lists: { series },

@@ -55,6 +55,9 @@ export const habitsFeature: Feature<typeof habitsApi> = {
       return presentHabit(found(saved.get(habitStandings, id)));
     },
 
+    'GET /habits/:id': ({ member, params }) =>
+      presentHabit(found(member.get(habitStandings, params.id))),
+
     'PATCH /habits/:id': async ({ params: { id }, body, write, today }) => {
       const saved = await write((draft) => {
         const habit = found(draft.get(habits, id));

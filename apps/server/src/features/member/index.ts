@@ -15,6 +15,8 @@ export function presentUser(stored: Profile, now: Date): User {
 
 export const memberFeature: Feature<typeof memberApi> = {
   handlers: {
+    'GET /me': ({ member, now }) => presentUser(member.profile, now),
+
     'PATCH /me': async ({ body, member, write, now }) => {
       const { timezone, currency } = body;
       if (timezone && !isTimeZone(timezone)) {

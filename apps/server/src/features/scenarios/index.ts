@@ -37,6 +37,9 @@ export const scenariosFeature: Feature<typeof scenariosApi> = {
       return found(saved.get(scenarios, id));
     },
 
+    'GET /scenarios/:id': ({ member, params }) =>
+      found(member.get(scenarios, params.id)),
+
     'PATCH /scenarios/:id': async ({ params: { id }, body, write }) => {
       const saved = await write((draft) => {
         const scenario = found(draft.get(scenarios, id));

@@ -1,6 +1,7 @@
-import type { seriesApi } from '@finance-habit/contract';
+import type { SeriesRecord, seriesApi } from '@finance-habit/contract';
 import { decisionFor, findSeries } from '@finance-habit/core/recurring';
 import { series, seriesDecisions } from '../../db/collections/series';
+import type { Draft } from '../../db/draft';
 import { synced, type Feature } from '../../http/feature';
 import { found } from '../../http/refusal';
 
@@ -12,20 +13,34 @@ export const seriesFeature: Feature<typeof seriesApi> = {
         .sort((a, b) => a.nextDate.localeCompare(b.nextDate)),
     }),
 
+    'GET /series/:id': ({ member, params }) =>
+      found(member.get(series, params.id)),
+
     'PATCH /series/:id': async ({ params, body: { status }, write }) => {
-      const saved = await write((draft) => {
-        const { id } = found(draft.get(series, params.id));
-        const { merchantKey, amount, charges } = found(
-          findSeries(draft.history).find((one) => one.id === id),
-        );
-        const earlier = decisionFor(draft.all(seriesDecisions), charges);
-        if (earlier) draft.remove(seriesDecisions, earlier.id);
-        if (status === 'detected') return;
-        draft.put(seriesDecisions, { id, merchantKey, amount, status });
-      });
+      const saved = await write((draft) => decide(draft, params.id, status));
       return found(saved.get(series, params.id));
+    },
+
+    'DELETE /series/:id': async ({ params, write }) => {
+      await write((draft) => decide(draft, params.id, 'ignored'));
+      return {};
     },
   },
   lists: { series: synced(series) },
   views: {},
 };
+
+function decide(
+  draft: Draft,
+  id: string,
+  status: SeriesRecord['status'],
+): void {
+  found(draft.get(series, id));
+  const { merchantKey, amount, charges } = found(
+    findSeries(draft.history).find((one) => one.id === id),
+  );
+  const earlier = decisionFor(draft.all(seriesDecisions), charges);
+  if (earlier) draft.remove(seriesDecisions, earlier.id);
+  if (status === 'detected') return;
+  draft.put(seriesDecisions, { id, merchantKey, amount, status });
+}
