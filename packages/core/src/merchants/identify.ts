@@ -34,8 +34,7 @@ export function identify(
   const guess =
     joinedTrade(tokens.slice(from, to)) ??
     statedTrade(tokens, to) ??
-    suggestedTrade(tokens, from, to) ??
-    (mayBeCut ? cutTrade(tokens[to - 1]?.word ?? '') : undefined);
+    (mayBeCut ? cutTrade : suggestedTrade)(tokens, from, to);
   if (guess) return { kind: guess };
   const branch = isTransfer ? undefined : localBranch(payee, currency);
   if (branch) return as(branch);

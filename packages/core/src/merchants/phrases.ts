@@ -46,6 +46,13 @@ export class PhraseBook<Meaning extends string> {
       ?.find(({ words }) => first.startsWith(words[0] ?? ''));
   }
 
+  /** What the two-word phrases mean that start with `first` and with `cut`. */
+  meaningsCutTo(first: string, cut: string): Meaning[] {
+    return (this.byFirstWord.get(first) ?? [])
+      .filter(({ words }) => words.length === 2 && words[1]?.startsWith(cut))
+      .map(({ meaning }) => meaning);
+  }
+
   /** The phrase that is all of `tokens`. */
   whole(tokens: readonly Token[]): Meaning | undefined {
     const phrase = this.at(tokens, 0);

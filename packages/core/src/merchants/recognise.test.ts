@@ -40,6 +40,12 @@ test.each([
   ['CARD FACTORY 221', 'Card Factory', 'shopping'],
   ['CHEESECAKE FACTO', 'Cheesecake Factory', 'dining'],
   ['LANTERN GARDEN RESTAU', 'Lantern Garden Restau', 'dining'],
+  ['KINGSWAY FILLING S', 'Kingsway Filling S', 'transport'],
+  ['UNIVERSITY CATERIN', 'University Caterin', 'dining'],
+  ['MARINE PARADE HOT', 'Marine Parade Hot', 'travel'],
+  ['QUILLON GREEN CROSS', 'Quillon Green Cross', 'other'],
+  ['THE WHEATSHEAF', 'The Wheatsheaf', 'dining'],
+  ['CO-OP ENERGY', 'Co-op Energy', 'utilities'],
   ['WWW.SUNNYENERGY.CO.UK', 'Sunnyenergy', 'utilities'],
   ['CHURCH STREET PHARMACY LTD', 'Church Street Pharmacy', 'health'],
   [
