@@ -110,6 +110,17 @@ test('an uploaded statement reaches the compass, takes edits, adds nothing twice
   await see(page, '1,200 transactions');
 });
 
+test('a file that names no currency starts in that of the browser’s region', async () => {
+  const { page } = await startJourney({ now: NOW }, { locale: 'en-GB' });
+  await signUp(page);
+  const sheet = await openSheet(page, 'Link your first account');
+  const rows = 'Date,Description,Amount\n2026-06-01,ALDER BAKERY,-4.50';
+  await sheet
+    .getByLabel('Upload a statement')
+    .setInputFiles(csvFile('a.csv', rows));
+  await see(sheet, '£4.50');
+});
+
 test('the page asks about an unclear date, and shows markup as text', async () => {
   const { page, server } = await startJourney({ now: NOW });
   const member = await server.signUp();

@@ -2,9 +2,8 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 
-const SOURCE = createRequire(import.meta.url).resolve(
-  'name-suggestion-index/dist/json/nsi.min.json',
-);
+const require = createRequire(import.meta.url);
+const SOURCE = require.resolve('name-suggestion-index/dist/json/nsi.min.json');
 const TARGET = new URL(
   '../packages/core/src/merchants/brands.generated.json',
   import.meta.url,
@@ -60,13 +59,12 @@ const TAGS = [
 ];
 const OPERATORS = /^operators\/office\/(energy_supplier|water_utility)$/;
 
-const COUNTRIES =
-  `EUR:at,be,bg,cy,de,ee,es,fi,fr,fx,gr,hr,ie,it,lt,lu,lv,mt,nl,pt,si,sk,150
-  USD:us GBP:gb CAD:ca AUD:au NZD:nz CHF:ch SEK:se NOK:no DKK:dk PLN:pl CZK:cz HUF:hu RON:ro
-  TRY:tr UAH:ua RUB:ru JPY:jp CNY:cn TWD:tw HKD:hk KRW:kr INR:in SGD:sg MYR:my IDR:id PHP:ph
-  THB:th ZAR:za AED:ae ILS:il MXN:mx BRL:br COP:co ARS:ar CLP:cl PEN:pe ANY:001`
-    .split(/\s+/)
-    .map((pair) => pair.split(':'));
+const COUNTRIES = [
+  ...Object.entries(require('../packages/core/src/money/regions.json')),
+  // The index's own codes for mainland France, Europe and the world.
+  ['EUR', 'fx 150'],
+  ['ANY', '001'],
+];
 
 function inverted(lists) {
   return new Map(

@@ -1,4 +1,5 @@
 import { LANGUAGES, type Language } from '@finance-habit/core/member';
+import { currencyOfRegion } from '@finance-habit/core/money';
 import { randomUUID } from 'expo-crypto';
 import { getCalendars, getLocales } from 'expo-localization';
 
@@ -13,6 +14,12 @@ export const DEVICE_LANGUAGE: Language =
 export function localeOf(language: Language): string {
   const own = locales.find(({ languageCode }) => languageCode === language);
   return own?.regionCode ? `${language}-${own.regionCode}` : language;
+}
+
+/** A browser names no currency, only a region. */
+export function deviceCurrency(): string | undefined {
+  const [own] = locales;
+  return own?.currencyCode ?? currencyOfRegion(own?.regionCode ?? '');
 }
 
 export function deviceTimezone(): string {

@@ -1,4 +1,5 @@
 import { money, type Money } from './money';
+import REGIONS from './regions.json';
 
 // ISO 4217. Intl is not asked, because engines disagree and stored amounts must not change meaning.
 const WITHOUT_DECIMALS = new Set(
@@ -14,4 +15,11 @@ export function decimalsOf(currency: string): number {
 /** `wholeUnits(20, 'USD')` is twenty dollars. */
 export function wholeUnits(units: number, currency: string): Money {
   return money(units * 10 ** decimalsOf(currency));
+}
+
+/** The currency of a region such as "GB", among the common ones. */
+export function currencyOfRegion(region: string): string | undefined {
+  return Object.entries(REGIONS).find(([, regions]) =>
+    regions.split(' ').includes(region.toLowerCase()),
+  )?.[0];
 }

@@ -1,8 +1,8 @@
 import { createURL } from 'expo-linking';
-import { getLocales } from 'expo-localization';
 import { dismissBrowser, openBrowserAsync } from 'expo-web-browser';
 import { Platform } from 'react-native';
 import { call } from '@/services/api';
+import { deviceCurrency } from '@/services/device';
 
 export interface LinkingSession {
   id: string;
@@ -26,7 +26,7 @@ export async function fetchSession(
     body: {
       linkId,
       returnUrl,
-      currency: getLocales()[0]?.currencyCode ?? undefined,
+      currency: deviceCurrency(),
       appearance: isDark ? 'dark' : 'light',
     },
   });
