@@ -72,6 +72,7 @@ export const transactions = {
       count === 1
         ? 'One merchant has no category yet. One tap sorts its past and future payments.'
         : `${count} merchants have no category yet. The largest come first, and one tap sorts past and future payments.`,
+    more: 'Show more',
     sorted: (merchant: string, category: string) =>
       `${merchant} is now ${category}`,
     finished: {

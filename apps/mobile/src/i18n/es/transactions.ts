@@ -74,6 +74,7 @@ export const transactions: typeof source = {
       count === 1
         ? 'Un comercio aún no tiene categoría. Un toque clasifica sus pagos pasados y futuros.'
         : `${count} comercios aún no tienen categoría. Los mayores van primero, y un toque clasifica los pagos pasados y futuros.`,
+    more: 'Ver más',
     sorted: (merchant, category) => `${merchant} ahora es ${category}`,
     finished: {
       title: 'Todo está clasificado',

@@ -1,4 +1,8 @@
-import type { PlainFacts } from '@finance-habit/core/insights/plain';
+import { daysBetween } from '@finance-habit/core/calendar';
+import {
+  SUMMARY_DAYS,
+  type PlainFacts,
+} from '@finance-habit/core/insights/plain';
 import { money } from '@finance-habit/core/money';
 import type { Wording } from '../wording';
 
@@ -11,14 +15,17 @@ function card(facts: PlainFacts, say: Wording): CardText {
   const about = say.roundedMoney;
   switch (facts.rule) {
     case 'summary': {
-      const { count, from, to, spent, largest } = facts;
+      const { count, from, to, spent, largest, unsorted } = facts;
       const read = `We read ${count.toLocaleString('en-US')} ${count === 1 ? 'transaction' : 'transactions'} from ${say.dayAndYear(from)} to ${say.dayAndYear(to)}.`;
       const most = largest
         ? `, ${about(largest.spent)} of it on ${say.category(largest.category)}`
         : '';
+      const toSort = unsorted
+        ? ` ${about(unsorted)} has no category yet: tap “Why?” to sort it.`
+        : '';
       return {
         title: 'Your history is in',
-        body: `${read} Spending in the last 30 days of it came to ${about(spent)}${most}.`,
+        body: `${read} Spending ${daysBetween(from, to) < SUMMARY_DAYS ? 'in that time' : 'in the last 30 days of it'} came to ${about(spent)}${most}.${toSort}`,
       };
     }
     case 'unusualCharge': {

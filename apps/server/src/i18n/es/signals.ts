@@ -1,3 +1,5 @@
+import { daysBetween } from '@finance-habit/core/calendar';
+import { SUMMARY_DAYS } from '@finance-habit/core/insights/plain';
 import { money } from '@finance-habit/core/money';
 import type * as en from '../en/signals';
 
@@ -6,14 +8,17 @@ export const signals: typeof en.signals = {
     const about = say.roundedMoney;
     switch (facts.rule) {
       case 'summary': {
-        const { count, from, to, spent, largest } = facts;
+        const { count, from, to, spent, largest, unsorted } = facts;
         const read = `Leímos ${count.toLocaleString('es')} ${count === 1 ? 'movimiento' : 'movimientos'} del ${say.dayAndYear(from)} al ${say.dayAndYear(to)}.`;
         const most = largest
           ? `, con ${about(largest.spent)} en ${say.category(largest.category)}`
           : '';
+        const toSort = unsorted
+          ? ` Quedan ${about(unsorted)} sin categoría: toca «¿Por qué?» para clasificarlos.`
+          : '';
         return {
           title: 'Tu historial ya está aquí',
-          body: `${read} El gasto de sus últimos 30 días suma ${about(spent)}${most}.`,
+          body: `${read} El gasto de ${daysBetween(from, to) < SUMMARY_DAYS ? 'ese periodo' : 'sus últimos 30 días'} suma ${about(spent)}${most}.${toSort}`,
         };
       }
       case 'unusualCharge': {

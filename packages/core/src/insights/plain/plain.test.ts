@@ -152,6 +152,17 @@ describe('updatePlainCards', () => {
     );
   });
 
+  it('says in the summary how much has no category, when that matters', () => {
+    const unsorted = (amount: number) =>
+      update(
+        [],
+        [...ordinary, buy(SUNDAY, amount, 'Zorvex', 'other')],
+        SUNDAY,
+      )[0]?.facts;
+    expect(unsorted(900)).toMatchObject({ unsorted: dollars(900) });
+    expect(unsorted(90)).toMatchObject({ unsorted: undefined });
+  });
+
   it('gives an old statement only its summary', () => {
     const history = historyOn(changed, SUNDAY);
     const cards = update([], [], '2026-09-01', { history });

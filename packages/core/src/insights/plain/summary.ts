@@ -9,7 +9,8 @@ import {
 import { total, type Money } from '../../money';
 import type { Finding } from './finding';
 
-const SUMMARY_DAYS = 30;
+export const SUMMARY_DAYS = 30;
+const NOTABLE_UNSORTED_SHARE = 0.15;
 
 export interface SummaryFacts {
   rule: 'summary';
@@ -19,6 +20,8 @@ export interface SummaryFacts {
   /** In the 30 days to `to`, as is `largest`. */
   spent: Money;
   largest: { category: Category; spent: Money } | null;
+  /** Spending without a category, when it is enough to be worth sorting. */
+  unsorted?: Money;
 }
 
 /** Stands in for the backlog of cards that a linked history would otherwise raise. */
@@ -34,6 +37,16 @@ export function summary(history: History): Finding<SummaryFacts>[] {
     .sort((a, b) => b.spent - a.spent);
   const count = transactions.length;
   const spent = total(rows);
-  const facts = { rule: 'summary', count, from, to, spent, largest } as const;
+  const other = total(rows.filter((row) => categoryOf(row) === 'other'));
+  const unsorted = other > spent * NOTABLE_UNSORTED_SHARE ? other : undefined;
+  const facts = {
+    rule: 'summary',
+    count,
+    from,
+    to,
+    spent,
+    largest,
+    unsorted,
+  } as const;
   return [{ subject: '', facts, rows }];
 }

@@ -10,6 +10,7 @@ import {
 import type { ScreenProps } from '@/shared/routes';
 import { useList, useStore } from '@/store';
 import { DayList } from '../components/DayList';
+import { ReviewPrompt } from '../components/ReviewPrompt';
 import { RowTotals } from '../components/RowTotals';
 import { evidenceTest, isGross } from '../filters';
 
@@ -56,6 +57,7 @@ export function EvidenceScreen({
               <AppText variant="caption">{format.range({ from, to })}</AppText>
             )}
             <RowTotals rows={rows} gross={isGross(filter)} />
+            {!filter.merchantKey && <ReviewPrompt rows={rows} />}
           </Stack>
         }
       />

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useFormat, useText } from '@/i18n';
 import {
   AppText,
+  Button,
   Card,
   CategoryPicker,
   Chip,
@@ -18,18 +19,10 @@ import { SPACE } from '@/theme';
 import { FOR_OUTFLOWS } from '../components/CategoryChooser';
 import { recategorise, undoMerchantCategory } from '../edits';
 import { unsortedMerchants, type UnsortedMerchant } from '../ledgerRows';
+import { likelyCategories } from '../likelyCategories';
 
 /** The next ones move up as these are sorted. */
 const MERCHANTS_SHOWN = 8;
-const LIKELY: readonly Category[] = [
-  'shopping',
-  'dining',
-  'groceries',
-  'housing',
-  'utilities',
-  'transport',
-  'people',
-];
 
 export function ReviewScreen({
   navigation,
@@ -37,9 +30,11 @@ export function ReviewScreen({
   const { transactions, categories, common } = useText();
   const { review } = transactions;
   const format = useFormat();
-  const merchants = unsortedMerchants(useList('transactions'));
+  const records = useList('transactions');
+  const merchants = unsortedMerchants(records);
   const [picking, setPicking] = useState<UnsortedMerchant | null>(null);
   const [isOpen, setIsOpen] = useState(false);
+  const [shown, setShown] = useState(MERCHANTS_SHOWN);
 
   function sort({ name, latest }: UnsortedMerchant, category: Category): void {
     recategorise(latest, category, true);
@@ -61,9 +56,10 @@ export function ReviewScreen({
       ) : (
         <AppText color="secondary">{review.intro(merchants.length)}</AppText>
       )}
-      {merchants.slice(0, MERCHANTS_SHOWN).map((merchant) => {
+      {merchants.slice(0, shown).map((merchant) => {
         const { name, count, spent } = merchant;
         const { merchantKey, currency, date } = merchant.latest;
+        const rows = records.filter((row) => row.merchantKey === merchantKey);
         return (
           <Card key={merchantKey} style={{ gap: 0, paddingVertical: SPACE.sm }}>
             <ListRow
@@ -92,7 +88,7 @@ export function ReviewScreen({
                   setIsOpen(true);
                 }}
               />
-              {LIKELY.map((category) => (
+              {likelyCategories(rows).map((category) => (
                 <Chip
                   key={category}
                   label={categories[category]}
@@ -103,6 +99,13 @@ export function ReviewScreen({
           </Card>
         );
       })}
+      {merchants.length > shown && (
+        <Button
+          kind="text"
+          label={review.more}
+          onPress={() => setShown(shown + MERCHANTS_SHOWN)}
+        />
+      )}
       <CategoryPicker
         visible={isOpen}
         title={picking?.name}
