@@ -46,6 +46,12 @@ export interface Transaction {
   refundOfId: string | null;
 }
 
+/** What decides whether a row is spending, income or a refund. */
+export type Countable = Pick<
+  Transaction,
+  'amount' | 'category' | 'userCategory' | 'trait' | 'excluded' | 'isTransfer'
+>;
+
 const MAY_BE_INCOME: readonly Category[] = [
   'income',
   'people',
@@ -57,22 +63,22 @@ export function categoryOf(row: Transaction): Category {
   return row.userCategory ?? row.category;
 }
 
-export function isCounted(row: Transaction): boolean {
+export function isCounted(row: Countable): boolean {
   return !row.isTransfer && !row.excluded;
 }
 
-export function isSpending(row: Transaction): boolean {
+export function isSpending(row: Countable): boolean {
   return row.amount > 0 && isCounted(row);
 }
 
 /** Money in that the member filed under a kind of purchase is a refund of one too. */
-export function isRefund(row: Transaction): boolean {
+export function isRefund(row: Countable): boolean {
   if (row.amount >= 0 || !isCounted(row)) return false;
   if (row.userCategory === null) return row.category === 'refund';
   return !MAY_BE_INCOME.includes(row.userCategory);
 }
 
-export function isIncome(row: Transaction): boolean {
+export function isIncome(row: Countable): boolean {
   if (row.amount >= 0 || !isCounted(row) || isRefund(row)) return false;
   return row.trait !== 'loan' || row.userCategory === 'income';
 }

@@ -15,6 +15,11 @@ export function toDecimal(amount: Money, currency: string): Decimal {
   return `${sign}${digits.slice(0, -decimals)}.${digits.slice(-decimals)}`;
 }
 
+/** Reads back what `toDecimal` wrote. Any other text needs `parseDecimal`. */
+export function fromDecimal(text: Decimal): Money {
+  return money(Number(text.replace('.', '')));
+}
+
 /** Null when the text is no decimal, is too large, or is finer than the currency allows. */
 export function parseDecimal(text: Decimal, currency: string): Money | null {
   const match = /^([+-]?)(?=\.?\d)(\d*)(?:\.(\d*))?$/.exec(text);

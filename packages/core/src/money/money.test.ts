@@ -4,6 +4,7 @@ import { SEEDED } from '../testing';
 import {
   apportion,
   formatAmount,
+  fromDecimal,
   money,
   parseDecimal,
   parseTypedAmount,
@@ -22,6 +23,7 @@ test('any amount survives the trip through a decimal string', () => {
     fc.property(fc.integer(), currencies, (units, currency) => {
       const text = toDecimal(money(units), currency);
       expect(parseDecimal(text, currency)).toBe(units);
+      expect(fromDecimal(text)).toBe(units);
     }),
     SEEDED,
   );
