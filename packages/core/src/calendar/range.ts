@@ -45,14 +45,14 @@ export function overlapOf(
   first: readonly DayRange[],
   second: readonly DayRange[],
 ): DayRange[] {
-  return first.flatMap((a) =>
-    second
-      .map((b) => ({
-        from: laterDay(a.from, b.from),
-        to: earlierDay(a.to, b.to),
-      }))
-      .filter(({ from, to }) => from <= to),
-  );
+  const shared: DayRange[] = [];
+  for (const a of first) {
+    for (const b of second) {
+      const [from, to] = [laterDay(a.from, b.from), earlierDay(a.to, b.to)];
+      if (from <= to) shared.push({ from, to });
+    }
+  }
+  return shared;
 }
 
 /** True when joined `ranges` hold every day of `range`. */

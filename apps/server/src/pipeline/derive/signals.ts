@@ -1,3 +1,4 @@
+import { essentialCategories } from '@finance-habit/core/insights';
 import { updatePlainCards } from '@finance-habit/core/insights/plain';
 import { goalCards, insights, plainCards } from '../../db/collections/insights';
 import type { Derivation } from '../derivation';
@@ -14,6 +15,7 @@ export function deriveSignals(derivation: Derivation): void {
     hour,
     now: now.toISOString(),
     changedFrom,
+    essentials: essentialCategories(goalCards(draft)),
     goalCardsToday: goalCards(draft).filter(({ date }) => date === today)
       .length,
   });
