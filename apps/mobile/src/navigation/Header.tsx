@@ -47,7 +47,8 @@ export function Header({
         <AppText
           variant={onBack ? 'title' : 'headline'}
           role="heading"
-          numberOfLines={1}
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.5}
           style={[styles.title, !onBack && styles.leading]}
         >
           {title}

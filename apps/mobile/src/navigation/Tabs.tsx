@@ -40,6 +40,8 @@ export function Tabs(): ReactNode {
             right={options.headerRight?.({ canGoBack: false })}
           />
         ),
+        // The bar has a fixed height, so its labels keep their size.
+        tabBarAllowFontScaling: false,
         tabBarActiveTintColor: tones.green.ink,
         tabBarInactiveTintColor: hint,
         // Wider than the item's padding allows, so that long names fit a small phone.

@@ -37,11 +37,11 @@ describe.each([
 
   test.each(Object.entries(palette.tones))(
     'keeps %s readable',
-    (_name, { ink, mark, wash }) => {
+    (_name, { ink, mark, wash, accent }) => {
       expect(contrast(ink, wash)).toBeGreaterThanOrEqual(4.5);
-      expect(contrast(ink, card, mark)).toBeGreaterThanOrEqual(4.5);
-      expect(contrast(hint, card, mark)).toBeGreaterThanOrEqual(4.5);
-      expect(contrast(mark, card, mark)).toBeGreaterThanOrEqual(3);
+      expect(contrast(ink, card, accent)).toBeGreaterThanOrEqual(4.5);
+      expect(contrast(hint, card, accent)).toBeGreaterThanOrEqual(4.5);
+      expect(contrast(mark, card, accent)).toBeGreaterThanOrEqual(3);
     },
   );
 });

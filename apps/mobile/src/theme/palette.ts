@@ -18,6 +18,8 @@ export interface ToneColors {
   mark: string;
   /** Behind a pill. */
   wash: string;
+  /** Only ever thinned, for tints. A mark dark enough for a light card turns muddy when thinned. */
+  accent: string;
 }
 
 export interface Palette {
@@ -36,6 +38,15 @@ export interface Palette {
   muted: string;
   backdrop: string;
   tones: Record<Tone, ToneColors>;
+}
+
+function hue(
+  ink: string,
+  mark: string,
+  wash: string,
+  accent: string = mark,
+): ToneColors {
+  return { ink, mark, wash, accent };
 }
 
 const shared = {
@@ -57,17 +68,17 @@ export const LIGHT: Palette = {
   border: '#CBD5E1',
   muted: '#E9EEF4',
   tones: {
-    green: { ink: '#166534', mark: '#15803D', wash: '#DCFCE7' },
-    amber: { ink: '#92400E', mark: '#B45309', wash: '#FEF3C7' },
-    red: { ink: '#B3261E', mark: '#DC2626', wash: '#FEE2E2' },
-    blue: { ink: '#1D4ED8', mark: '#3B82F6', wash: '#DBEAFE' },
-    violet: { ink: '#6D28D9', mark: '#8B5CF6', wash: '#EDE9FE' },
-    pink: { ink: '#9D174D', mark: '#DB2777', wash: '#FCE7F3' },
-    cyan: { ink: '#155E75', mark: '#0E7490', wash: '#CFFAFE' },
-    orange: { ink: '#9A3412', mark: '#C2410C', wash: '#FFEDD5' },
-    teal: { ink: '#065F46', mark: '#047857', wash: '#D1FAE5' },
-    indigo: { ink: '#4338CA', mark: '#6366F1', wash: '#E0E7FF' },
-    neutral: { ink: '#334155', mark: '#64748B', wash: '#E9EEF4' },
+    green: hue('#166534', '#15803D', '#DCFCE7', '#22C55E'),
+    amber: hue('#92400E', '#CC6A04', '#FEF3C7', '#FFB000'),
+    red: hue('#B3261E', '#DC2626', '#FEE2E2', '#F43F3F'),
+    blue: hue('#1D4ED8', '#3B82F6', '#DBEAFE'),
+    violet: hue('#6D28D9', '#8B5CF6', '#EDE9FE'),
+    pink: hue('#9D174D', '#DB2777', '#FCE7F3', '#EC4899'),
+    cyan: hue('#155E75', '#0E7490', '#CFFAFE', '#06B6D4'),
+    orange: hue('#9A3412', '#C2410C', '#FFEDD5', '#FF7A1A'),
+    teal: hue('#065F46', '#047857', '#D1FAE5', '#10B981'),
+    indigo: hue('#4338CA', '#6366F1', '#E0E7FF'),
+    neutral: hue('#334155', '#64748B', '#E9EEF4'),
   },
 };
 
@@ -82,17 +93,17 @@ export const DARK: Palette = {
   border: '#334155',
   muted: '#1A2421',
   tones: {
-    green: { ink: '#4ADE80', mark: '#22C55E', wash: '#064E3B' },
-    amber: { ink: '#FBBF24', mark: '#F59E0B', wash: '#451A03' },
-    red: { ink: '#F2B8B5', mark: '#F87171', wash: '#3A1E1E' },
-    blue: { ink: '#60A5FA', mark: '#60A5FA', wash: '#172554' },
-    violet: { ink: '#C4B5FD', mark: '#A78BFA', wash: '#2E1065' },
-    pink: { ink: '#F9A8D4', mark: '#F472B6', wash: '#500724' },
-    cyan: { ink: '#67E8F9', mark: '#06B6D4', wash: '#083344' },
-    orange: { ink: '#FDBA74', mark: '#F97316', wash: '#431407' },
-    teal: { ink: '#6EE7B7', mark: '#10B981', wash: '#022C22' },
-    indigo: { ink: '#A5B4FC', mark: '#818CF8', wash: '#1E1B4B' },
-    neutral: { ink: '#94A3B8', mark: '#94A3B8', wash: '#1A2421' },
+    green: hue('#4ADE80', '#22C55E', '#064E3B'),
+    amber: hue('#FBBF24', '#F59E0B', '#451A03'),
+    red: hue('#F2B8B5', '#F87171', '#3A1E1E'),
+    blue: hue('#60A5FA', '#60A5FA', '#172554'),
+    violet: hue('#C4B5FD', '#A78BFA', '#2E1065'),
+    pink: hue('#F9A8D4', '#F472B6', '#500724'),
+    cyan: hue('#67E8F9', '#06B6D4', '#083344'),
+    orange: hue('#FDBA74', '#F97316', '#431407'),
+    teal: hue('#6EE7B7', '#10B981', '#022C22'),
+    indigo: hue('#A5B4FC', '#818CF8', '#1E1B4B'),
+    neutral: hue('#94A3B8', '#94A3B8', '#1A2421'),
   },
 };
 
@@ -103,12 +114,12 @@ export function translucent(color: string, opacity: number): string {
 }
 
 /** The app's signature surface: an accent at 8%, bordered at 17%. */
-export function tinted(color: string): {
+export function tinted({ accent }: ToneColors): {
   backgroundColor: string;
   borderColor: string;
 } {
   return {
-    backgroundColor: translucent(color, 0.08),
-    borderColor: translucent(color, 0.17),
+    backgroundColor: translucent(accent, 0.08),
+    borderColor: translucent(accent, 0.17),
   };
 }

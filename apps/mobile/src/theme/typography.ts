@@ -1,7 +1,7 @@
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import type { TextStyle } from 'react-native';
+import { useWindowDimensions, type TextStyle } from 'react-native';
 
 export const FONT_FILES = {
   Inter_400Regular,
@@ -44,3 +44,10 @@ export const TYPE = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TYPE;
+
+const LARGE_TEXT_FROM = 1.4;
+
+/** True when the member's text size leaves room for fewer things side by side. */
+export function useIsLargeText(): boolean {
+  return useWindowDimensions().fontScale >= LARGE_TEXT_FROM;
+}

@@ -29,7 +29,7 @@ test('1,700 by day 15 of 30 against an average of 3,000 is drifting, at 1.13', a
 
   expect(await screen.findByText('Drifting')).toBeOnTheScreen();
   await tap(
-    /^Spending compass\. Drifting\. 1\.13 times your usual pace\. Spending on dining is \$200 above usual/,
+    /^Spending compass\. \w+\. 1\.13× your usual pace\. Drifting\. Spending on dining is \$200 above usual/,
   );
 
   await screen.findByText('$3,000.00 × 15/30 = $1,500.00');

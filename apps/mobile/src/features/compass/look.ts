@@ -1,5 +1,9 @@
 import type { CompassRecord, SnapshotRecord } from '@finance-habit/contract';
-import { ratioDecimals, type CompassState } from '@finance-habit/core/compass';
+import {
+  LEARNING_DAYS,
+  ratioDecimals,
+  type CompassState,
+} from '@finance-habit/core/compass';
 import type { Catalogue, Format } from '@/i18n';
 import type { Look } from '@/theme';
 
@@ -27,6 +31,18 @@ export function ratioText(
 ): string {
   if (state === null || ratio === null) return '';
   return format.number(ratio, ratioDecimals(ratio, state));
+}
+
+/** The figure at the dial's centre and its unit. Empty when it has none. */
+export function dialWords(
+  compass: CompassRecord,
+  { compass: text }: Catalogue,
+  format: Format,
+): string[] {
+  if (compass.state)
+    return [`${ratioText(compass, format)}×`, text.ofUsualPace];
+  if (compass.learnedDays === null) return [];
+  return [String(compass.learnedDays), text.ofDays(LEARNING_DAYS)];
 }
 
 /** The state and ratio, as a screen reader says them. */

@@ -26,7 +26,6 @@ export const achievements = {
     'Its transactions went when their account was removed. The badge stays yours.',
   transactions: 'Transactions',
   largest: (shown: number, all: number) => `The ${shown} largest of ${all}.`,
-  showAll: (count: number) => `Show all ${count}`,
   wholePeriod: 'See every transaction in this period',
   gone: 'This badge is not available',
   actions: {

@@ -3,8 +3,6 @@ const earlierMonths = (count: number): string =>
 
 export const analysis = {
   title: 'Analysis',
-  showAll: (count: number) => `Show all ${count}`,
-  showFewer: 'Show fewer',
   missingDays: 'Some days of this month are missing, so totals may be low.',
   tooNew: (accounts: string) =>
     `Too new to compare, so left out of drift and averages: ${accounts}.`,

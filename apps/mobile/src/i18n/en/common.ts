@@ -11,6 +11,8 @@ export const common = {
   dismiss: 'Dismiss',
   retry: 'Try again',
   seeAll: 'See all',
+  showAll: (count: number) => `Show all ${count}`,
+  showFewer: 'Show fewer',
   choose: 'Choose',
   search: 'Search',
   clearSearch: 'Clear search',

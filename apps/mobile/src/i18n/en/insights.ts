@@ -9,7 +9,7 @@ export const insights = {
     win: 'Win',
     watch: 'Watch',
     move: 'Move',
-    drift: 'Creeping up',
+    drift: 'Trend',
   },
   followUp: 'Follow-up',
   new: 'New',

@@ -14,7 +14,7 @@ export const achievements: typeof source = {
   inapplicableNote:
     'Con tus cuentas no se pueden conseguir ahora. Se sumarán al total si eso cambia.',
   locked: 'Bloqueada',
-  along: (share) => `Vas al ${share}`,
+  along: (share) => `Al ${share}`,
   waiting: 'En espera',
   whyWaiting: 'Por qué está en espera',
   earnedOn: (day) => `Conseguida el ${day}`,
@@ -27,7 +27,6 @@ export const achievements: typeof source = {
     'Sus movimientos se borraron al quitar la cuenta. La insignia sigue siendo tuya.',
   transactions: 'Movimientos',
   largest: (shown, all) => `Los ${shown} mayores de ${all}.`,
-  showAll: (count) => `Mostrar los ${count}`,
   wholePeriod: 'Ver todos los movimientos del periodo',
   gone: 'Esta insignia no está disponible',
   actions: {

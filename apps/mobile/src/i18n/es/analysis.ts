@@ -7,14 +7,12 @@ const ofEarlierMonths = (count: number): string =>
 
 export const analysis: typeof source = {
   title: 'Análisis',
-  showAll: (count) => `Ver todo (${count})`,
-  showFewer: 'Ver menos',
   missingDays: 'Faltan días de este mes, así que los totales pueden ser bajos.',
   tooNew: (accounts) =>
     `Sin historial para comparar, y por eso fuera de subidas y medias: ${accounts}.`,
   drivers: 'Mayores gastos',
   ledBy: (merchant) => `destaca ${merchant}`,
-  noSpending: 'Aún no hay gastos en este mes.',
+  noSpending: 'Aún no hay gastos este mes.',
   drift: 'Comercios al alza',
   driftDays: (days) => `${days}, frente a tu media mensual anterior.`,
   noDrift:

@@ -17,7 +17,7 @@ export const cashflow: typeof source = {
   net: 'Variación neta',
   startedAt: (amount) => `Desde ${amount}`,
   countsEverything:
-    'A diferencia de los ingresos y los gastos, el flujo de caja cuenta las transferencias y los movimientos excluidos, para cuadrar con tu saldo.',
+    'A diferencia de los ingresos y los gastos, el flujo de caja cuenta los traspasos y los movimientos excluidos, para cuadrar con tu saldo.',
   internal:
     'Los traspasos entre tus cuentas quedan fuera si se compensan en la misma semana.',
   pending: 'Incluye los movimientos pendientes.',

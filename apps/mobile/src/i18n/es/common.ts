@@ -13,6 +13,8 @@ export const common: typeof source = {
   dismiss: 'Descartar',
   retry: 'Reintentar',
   seeAll: 'Ver todo',
+  showAll: (count) => `Ver todo (${count})`,
+  showFewer: 'Ver menos',
   choose: 'Elegir',
   search: 'Buscar',
   clearSearch: 'Borrar la búsqueda',
@@ -49,7 +51,7 @@ export const common: typeof source = {
   tabs: {
     Home: 'Inicio',
     Transactions: 'Movimientos',
-    Insights: 'Ideas',
+    Insights: 'Consejos',
     Settings: 'Ajustes',
   },
   sync: {

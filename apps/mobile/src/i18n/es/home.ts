@@ -28,7 +28,7 @@ export const home: typeof source = {
     CashFlow: 'Flujo de caja',
     Analysis: 'Análisis',
     Planning: 'Planificación',
-    WhatIf: '¿Y si…?',
+    WhatIf: 'Simulador',
     Games: 'Juegos',
     Personality: 'Personalidad',
   },

@@ -3,25 +3,25 @@ import type { insights as source } from '../en/insights';
 export const insights: typeof source = {
   card: 'Consejo',
   today: 'El consejo de hoy',
-  filters: { all: 'Todo', goal: 'Metas', daily: 'Diario', weekly: 'Semanal' },
+  filters: { all: 'Todo', goal: 'Metas', daily: 'Día', weekly: 'Semana' },
   kinds: {
     change: 'Cambio',
     unusual: 'Inusual',
     goal: 'Meta',
     win: 'Acierto',
     watch: 'Atención',
-    move: 'Ajuste',
-    drift: 'Al alza',
+    move: 'Acción',
+    drift: 'Tendencia',
   },
   followUp: 'Seguimiento',
   new: 'Nuevo',
   expired: 'Ya no se aplica',
   why: '¿Por qué?',
-  whyTitle: 'Detrás de esta tarjeta',
-  markRead: 'Marcar leído',
+  whyTitle: 'Detrás de este consejo',
+  markRead: 'Ya lo leí',
   openGoal: 'Ver meta',
   tryWhatIf: 'Probar en el simulador',
-  dismissed: 'Tarjeta descartada',
+  dismissed: 'Consejo descartado',
   wrongNote:
     'Toca un movimiento para cambiar su categoría. El consejo se calcula de nuevo.',
   dismiss: {
@@ -40,12 +40,12 @@ export const insights: typeof source = {
   },
   empty: {
     title: 'Nada requiere tu atención',
-    body: 'Las tarjetas aparecen cuando algo cambia y cada lunes por la mañana. Con una meta, también te dicen qué la acercaría.',
+    body: 'Los consejos aparecen cuando algo cambia y cada lunes por la mañana. Con una meta, también te dicen qué la acercaría.',
     action: 'Ver metas',
   },
-  noneFiltered: { title: 'No hay tarjetas de este tipo', action: 'Ver todas' },
+  noneFiltered: { title: 'No hay consejos de este tipo', action: 'Ver todos' },
   gone: {
-    title: 'Esta tarjeta ya no está',
+    title: 'Este consejo ya no está',
     body: 'Se descartó, o han cambiado los movimientos en que se basaba.',
   },
   reminders: {
@@ -56,7 +56,7 @@ export const insights: typeof source = {
   lessons: {
     title: 'Lo que hemos aprendido',
     intro:
-      'Tus respuestas afinan los consejos. Puedes restablecer cualquiera: las tarjetas descartadas no vuelven.',
+      'Tus respuestas afinan los consejos. Puedes restablecer cualquiera: los que descartaste no vuelven.',
     reset: 'Restablecer',
     resetAll: 'Restablecer todo',
     confirmTitle: '¿Restablecer todo lo aprendido?',

@@ -10,7 +10,7 @@ export const links: typeof source = {
   promises: {
     noLogin: 'Sin la clave de tu banco',
     noLoginBody: 'Tú eliges los archivos. Nada de aquí puede mover tu dinero.',
-    encrypted: 'Cifrado, y nunca a la venta',
+    encrypted: 'Datos cifrados, y nunca se venden',
     encryptedBody: 'Si quitas un vínculo, sus movimientos se van con él.',
   },
   linkAnother: 'Vincular otra cuenta',

@@ -14,7 +14,7 @@ export const notices: typeof source = {
   },
   denied: {
     title: 'Las notificaciones están desactivadas',
-    body: 'Para recibirlas, abre los ajustes de esta app en tu teléfono y permite las notificaciones. Las ideas siguen apareciendo en la app.',
+    body: 'Para recibirlas, abre los ajustes de esta app en tu teléfono y permite las notificaciones. Los consejos siguen apareciendo en la app.',
     action: 'Abrir ajustes',
   },
   about: 'Avísame de',
@@ -39,10 +39,10 @@ export const notices: typeof source = {
     },
     goal: {
       title: 'Metas',
-      description: 'Ideas nuevas y recordatorios que pediste',
+      description: 'Consejos nuevos y recordatorios que pediste',
     },
     weekly: {
-      title: 'Acierto, Atención y Ajuste',
+      title: 'Acierto, Atención y Acción',
       description: 'Los lunes por la mañana',
     },
     badge: { title: 'Insignias', description: 'Cuando ganas una' },

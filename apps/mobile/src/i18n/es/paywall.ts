@@ -18,7 +18,7 @@ export const paywall: typeof source = {
       description: 'Los cobros de los próximos 30 días',
     },
     whatIf: {
-      title: '¿Y si…?',
+      title: 'Simulador',
       description: 'Prueba un cambio antes de hacerlo',
     },
     games: {
@@ -31,7 +31,7 @@ export const paywall: typeof source = {
     },
   },
   alwaysFree:
-    'La brújula, las metas, las ideas, los hábitos, los logros y la exportación son siempre gratis.',
+    'La brújula, las metas, los consejos, los hábitos, los logros y la exportación son siempre gratis.',
   startTrial: (days) => `Probar ${days} días gratis`,
   buy: 'Obtener Premium',
   confirm: 'Activar Premium',

@@ -119,7 +119,7 @@ export const personality: typeof source = {
     title: 'Comparar',
     you: 'Tú',
     similarity: 'Afinidad',
-    alike: (percent) => `${percent} afines`,
+    alike: (percent) => `${percent} de afinidad`,
     notYet: 'La afinidad aparece cuando ambas personas tienen personalidad.',
     note: 'Compara cómo reparte sus gastos cada persona, nunca cuánto gasta.',
     gone: 'Ya no está entre tus amigos',

@@ -8,7 +8,7 @@ function period(months: number): string {
 }
 
 export const whatif: typeof source = {
-  title: '¿Y si…?',
+  title: 'Simulador',
   scopes: { category: 'Categoría', merchant: 'Comercio' },
   target: 'Cambiar el gasto en',
   modes: { changePct: 'Porcentaje', weeklyAmount: 'Importe semanal' },
@@ -42,7 +42,7 @@ export const whatif: typeof source = {
   noGoals:
     'No afectaría a ninguna meta abierta. Crea una para ver cuánto antes llegas.',
   goalAim: (name, target) => `${name} · objetivo ${target}`,
-  savedBy: (day) => `Ahorrado el ${day}`,
+  savedBy: (day) => `Ahorrado a ${day}`,
   monthlyLevel: 'Gasto en 30 días',
   arrival: 'Llegada',
   noArrival: 'Sin fecha',

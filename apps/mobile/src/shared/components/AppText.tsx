@@ -11,6 +11,9 @@ export interface AppTextProps extends TextProps {
 }
 
 const MOST_FONT_SCALE = 2;
+/** Type that is already large grows less, as the system's own does. */
+const MOST_HEADLINE_SCALE = 1.5;
+const HEADLINES: TextVariant[] = ['display', 'headline', 'figure'];
 
 export function useTextColor(color: TextColor): string {
   const palette = usePalette();
@@ -36,7 +39,9 @@ export function AppText({
   const ink = useTextColor(color ?? (isQuiet ? 'hint' : 'text'));
   return (
     <Text
-      maxFontSizeMultiplier={MOST_FONT_SCALE}
+      maxFontSizeMultiplier={
+        HEADLINES.includes(variant) ? MOST_HEADLINE_SCALE : MOST_FONT_SCALE
+      }
       style={[
         TYPE[variant],
         { color: ink },

@@ -32,7 +32,7 @@ export function Banner({
   onDismiss,
 }: BannerProps): ReactNode {
   const { common } = useText();
-  const { mark } = usePalette().tones[tone];
+  const { tones } = usePalette();
   const isWarning = tone === 'red' || tone === 'amber';
   const usualIcon = isWarning
     ? 'alert-circle-outline'
@@ -43,7 +43,7 @@ export function Banner({
       aria-live="polite"
       align="flex-start"
       gap={10}
-      style={[styles.banner, tinted(mark)]}
+      style={[styles.banner, tinted(tones[tone])]}
     >
       <Icon name={icon ?? usualIcon} tone={tone} />
       <Stack grow gap={2}>

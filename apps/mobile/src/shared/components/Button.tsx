@@ -49,10 +49,10 @@ export function Button({
   const { color, surface } = (
     {
       primary: { color: 'onBrand', surface: { backgroundColor: brand } },
-      tinted: { color: tone, surface: tinted(tones[tone].mark) },
+      tinted: { color: tone, surface: tinted(tones[tone]) },
       outline: { color: 'text', surface: { borderColor: inputBorder } },
       text: { color: tone, surface: styles.bare },
-      danger: { color: 'red', surface: tinted(tones.red.mark) },
+      danger: { color: 'red', surface: tinted(tones.red) },
     } as const
   )[kind];
   const ink = useTextColor(color);

@@ -32,9 +32,7 @@ export function Card({
   const look = [
     styles.card,
     flush ? styles.flush : styles.padded,
-    tone
-      ? tinted(tones[tone].mark)
-      : { backgroundColor: card, borderColor: border },
+    tone ? tinted(tones[tone]) : { backgroundColor: card, borderColor: border },
     style,
   ];
   return onPress ? (

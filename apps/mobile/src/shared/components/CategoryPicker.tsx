@@ -54,7 +54,7 @@ export function CategoryPicker({
             style={[
               styles.cell,
               chosen.includes(category) && [
-                tinted(green.mark),
+                tinted(green),
                 { borderColor: green.mark },
               ],
             ]}

@@ -52,7 +52,7 @@ export function Chip({
         gap={6}
         style={[
           styles.chip,
-          tone ? tinted(tones[tone].mark) : { borderColor: border },
+          tone ? tinted(tones[tone]) : { borderColor: border },
           selected && { backgroundColor: brand, borderColor: brand },
         ]}
       >

@@ -64,5 +64,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.md,
   },
   spaced: { marginTop: SPACE.sm },
-  action: { marginTop: SPACE.md, paddingHorizontal: SPACE.lg },
+  action: { minWidth: 160, marginTop: SPACE.md, paddingHorizontal: SPACE.lg },
 });

@@ -54,7 +54,7 @@ export function IconTile({
     <View
       style={[
         styles.tile,
-        tinted(tones[tone].mark),
+        tinted(tones[tone]),
         { width: size, height: size, borderRadius },
       ]}
     >

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View, type ViewProps, type ViewStyle } from 'react-native';
 import { SPACE, usePalette } from '@/theme';
+import { AppText } from './AppText';
 
 interface StackProps extends ViewProps {
   gap?: number;
@@ -49,6 +50,24 @@ export function Row({
       ]}
       {...rest}
     />
+  );
+}
+
+/** A name with its figure opposite. When one line can't hold both, the figure drops under it, so that neither is squeezed. */
+export function NameAndFigure({
+  name,
+  children,
+}: {
+  name: string;
+  children: ReactNode;
+}): ReactNode {
+  return (
+    <Row wrap gap={0} style={{ columnGap: SPACE.sm }}>
+      <AppText variant="subheading" style={{ flexShrink: 1 }}>
+        {name}
+      </AppText>
+      <View style={{ marginLeft: 'auto', flexShrink: 1 }}>{children}</View>
+    </Row>
   );
 }
 

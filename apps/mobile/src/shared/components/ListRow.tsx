@@ -1,10 +1,10 @@
 import { Children, Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE, usePalette, type IconName, type Tone } from '@/theme';
-import { AppText } from './AppText';
+import { AppText, type TextColor } from './AppText';
 import { Card } from './Card';
 import { Icon, IconTile } from './Icon';
-import { Divider, Stack } from './Layout';
+import { Divider, NameAndFigure, Stack } from './Layout';
 import { Tappable } from './Tappable';
 
 interface RowContent {
@@ -17,12 +17,22 @@ interface RowContent {
   disabled?: boolean;
 }
 
-function Content({ title, description, icon, tone }: RowContent): ReactNode {
+function Content({
+  title,
+  description,
+  icon,
+  tone,
+  children,
+}: RowContent & { children?: ReactNode }): ReactNode {
   return (
     <>
       {icon && <IconTile icon={icon} tone={tone} />}
       <Stack grow gap={2}>
-        <AppText variant="subheading">{title}</AppText>
+        {children ? (
+          <NameAndFigure name={title}>{children}</NameAndFigure>
+        ) : (
+          <AppText variant="subheading">{title}</AppText>
+        )}
         {!!description && <AppText variant="small">{description}</AppText>}
       </Stack>
     </>
@@ -32,6 +42,8 @@ function Content({ title, description, icon, tone }: RowContent): ReactNode {
 interface ListRowProps extends RowContent {
   /** A setting's current value, or a figure. */
   value?: string;
+  /** Sets the value as a transaction's amount, in this colour. */
+  amountColor?: TextColor;
   /** Anything else for the right side. */
   trailing?: ReactNode;
   /** Adds a chevron. */
@@ -40,6 +52,7 @@ interface ListRowProps extends RowContent {
 
 export function ListRow({
   value,
+  amountColor,
   trailing,
   onPress,
   ...row
@@ -47,12 +60,17 @@ export function ListRow({
   const style = [styles.row, !row.bare && styles.padded];
   const content = (
     <>
-      <Content {...row} />
-      {!!value && (
-        <AppText variant="label" color="secondary" style={styles.value}>
-          {value}
-        </AppText>
-      )}
+      <Content {...row}>
+        {!!value && (
+          <AppText
+            variant={amountColor ? 'amount' : 'label'}
+            color={amountColor ?? 'secondary'}
+            style={styles.value}
+          >
+            {value}
+          </AppText>
+        )}
+      </Content>
       {trailing}
     </>
   );
@@ -108,6 +126,15 @@ export function SwitchRow({
   );
 }
 
+/** Heads the cards under it. Inside a card, use `SectionTitle`. */
+export function GroupTitle({ title }: { title: string }): ReactNode {
+  return (
+    <AppText variant="caption" role="heading" style={styles.aside}>
+      {title}
+    </AppText>
+  );
+}
+
 interface RowGroupProps {
   caption?: string;
   /** A note under the group. */
@@ -123,11 +150,7 @@ export function RowGroup({
 }: RowGroupProps): ReactNode {
   return (
     <Stack>
-      {!!caption && (
-        <AppText variant="caption" role="heading" style={styles.aside}>
-          {caption}
-        </AppText>
-      )}
+      {!!caption && <GroupTitle title={caption} />}
       <Card flush style={styles.group}>
         {Children.toArray(children).map((child, index) => (
           <Fragment key={(child as { key?: string }).key ?? index}>
@@ -154,7 +177,7 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   padded: { paddingHorizontal: SPACE.md },
-  value: { maxWidth: '55%', textAlign: 'right', fontVariant: ['tabular-nums'] },
+  value: { textAlign: 'right', fontVariant: ['tabular-nums'] },
   track: { width: 48, padding: 3, borderWidth: 1, borderRadius: RADIUS.pill },
   thumb: { width: 20, height: 20, borderRadius: RADIUS.pill },
   group: { borderRadius: RADIUS.button },

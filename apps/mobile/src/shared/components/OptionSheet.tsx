@@ -57,7 +57,7 @@ export function OptionRow({
       onPress={() => onPress()}
       style={[
         styles.option,
-        selected ? tinted(tones[selectedTone].mark) : { borderColor: border },
+        selected ? tinted(tones[selectedTone]) : { borderColor: border },
       ]}
     >
       {icon && <IconTile icon={icon} tone={tone} size={36} />}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { RADIUS, usePalette, type Tone } from '@/theme';
+import { RADIUS, translucent, usePalette, type Tone } from '@/theme';
 
 interface ProgressBarProps {
   /** From 0 to 1. */
@@ -17,7 +17,7 @@ export function ProgressBar({
   tone = 'green',
   height = 6,
 }: ProgressBarProps): ReactNode {
-  const { muted, tones } = usePalette();
+  const { tones } = usePalette();
   const percent = Math.round(Math.min(1, Math.max(0, value || 0)) * 100);
   const shape = { height, borderRadius: RADIUS.pill };
   return (
@@ -28,7 +28,10 @@ export function ProgressBar({
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={[shape, { backgroundColor: muted }]}
+      style={[
+        shape,
+        { backgroundColor: translucent(tones.neutral.mark, 0.18) },
+      ]}
     >
       <View
         style={[

@@ -28,6 +28,7 @@ export function Skeleton({
     <Animated.View
       accessible
       role="progressbar"
+      aria-busy
       aria-label={common.loading}
       style={[{ gap: SPACE.md }, pulse]}
     >

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
@@ -12,6 +14,22 @@ export interface TappableProps extends Omit<PressableProps, 'style'> {
   /** What a screen reader says. Without it, the text inside is read. */
   label?: string;
   style?: StyleProp<ViewStyle>;
+}
+
+const TOGGLES = ['radio', 'checkbox', 'switch'];
+
+/** In a browser, Space works a toggle. The web's `Pressable` gives that key only to buttons. */
+function spaceKey({ role, onPress }: TappableProps): object | undefined {
+  if (Platform.OS !== 'web' || !TOGGLES.includes(role ?? '')) return undefined;
+  return {
+    onKeyDown(
+      event: GestureResponderEvent & { key: string; repeat: boolean },
+    ): void {
+      if (event.key !== ' ') return;
+      event.preventDefault();
+      if (!event.repeat) onPress?.(event);
+    },
+  };
 }
 
 /** Anything that can be tapped: large enough for a thumb, and dimmed while pressed. */
@@ -33,6 +51,7 @@ export function Tappable({
         pressed && styles.pressed,
         disabled && styles.disabled,
       ]}
+      {...(!disabled && spaceKey({ role, onPress: rest.onPress }))}
       {...rest}
     />
   );

@@ -3,12 +3,12 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useFormat, useText } from '@/i18n';
-import { CATEGORY_LOOK, SPACE } from '@/theme';
+import { CATEGORY_LOOK, SPACE, useIsLargeText } from '@/theme';
 import { useNavigator } from '../routes';
 import { isInflow, rowAmount, rowName, shownCategory } from '../transactions';
 import { AppText } from './AppText';
 import { IconTile } from './Icon';
-import { Stack } from './Layout';
+import { NameAndFigure, Row, Stack } from './Layout';
 import { Pill } from './Pill';
 import { Tappable } from './Tappable';
 
@@ -26,6 +26,7 @@ export function TransactionRow({
   const { categories, common } = useText();
   const format = useFormat();
   const navigator = useNavigator();
+  const isLargeText = useIsLargeText();
   const category = shownCategory(row);
   const amount = rowAmount(row, format);
   const isCounted = !row.excluded && !row.isTransfer;
@@ -37,6 +38,15 @@ export function TransactionRow({
     row.excluded && `· ${common.row.excluded}`,
   );
   const isUnusual = !!row.unusual && isCounted;
+  const figure = (
+    <AppText
+      variant="amount"
+      color={isCounted ? ink : 'hint'}
+      style={row.excluded && styles.struck}
+    >
+      {amount}
+    </AppText>
+  );
   return (
     <Tappable
       label={clsx(
@@ -48,22 +58,22 @@ export function TransactionRow({
     >
       <IconTile {...CATEGORY_LOOK[category]} />
       <Stack grow gap={2}>
-        <AppText variant="subheading" numberOfLines={1}>
-          {rowName(row)}
-        </AppText>
-        <AppText variant="small" numberOfLines={2}>
-          {details}
-        </AppText>
-      </Stack>
-      <Stack align="flex-end" gap={2}>
-        <AppText
-          variant="amount"
-          color={isCounted ? ink : 'hint'}
-          style={row.excluded && styles.struck}
-        >
-          {amount}
-        </AppText>
-        {isUnusual && <Pill tone="amber" label={common.row.unusual} />}
+        {isLargeText ? (
+          <NameAndFigure name={rowName(row)}>{figure}</NameAndFigure>
+        ) : (
+          <Row>
+            <AppText variant="subheading" numberOfLines={1} style={styles.name}>
+              {rowName(row)}
+            </AppText>
+            {figure}
+          </Row>
+        )}
+        <Row spread wrap gap={2}>
+          <AppText variant="small" style={styles.details}>
+            {details}
+          </AppText>
+          {isUnusual && <Pill tone="amber" label={common.row.unusual} />}
+        </Row>
       </Stack>
     </Tappable>
   );
@@ -77,5 +87,7 @@ const styles = StyleSheet.create({
     minHeight: 64,
     paddingVertical: SPACE.sm,
   },
+  name: { flex: 1 },
+  details: { flexShrink: 1 },
   struck: { textDecorationLine: 'line-through' },
 });

@@ -4,6 +4,7 @@ import { SPACE, type Look } from '@/theme';
 import {
   AppText,
   IconTile,
+  NameAndFigure,
   Row,
   Stack,
   Tappable,
@@ -35,12 +36,9 @@ export function AmountRow({
       <Row gap={10} style={styles.row}>
         {icon && <IconTile icon={icon} tone={tone} size={32} />}
         <Stack grow gap={2}>
-          <Row align="flex-start">
-            <AppText variant="subheading" style={styles.fill}>
-              {name}
-            </AppText>
+          <NameAndFigure name={name}>
             <AppText variant="amount">{amount}</AppText>
-          </Row>
+          </NameAndFigure>
           <Row>
             <AppText variant="small" style={styles.fill}>
               {detail}

@@ -16,7 +16,7 @@ export function FirstFew<Item>({
   count?: number;
   children: (item: Item, index: number) => ReactNode;
 }): ReactNode {
-  const text = useText().analysis;
+  const text = useText().common;
   const [isWhole, setIsWhole] = useState(false);
   return (
     <Stack gap={0}>

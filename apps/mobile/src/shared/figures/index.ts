@@ -1,3 +1,4 @@
 export * from './AmountRow';
+export * from './FigureRow';
 export * from './FigureTiles';
 export * from './FirstFew';

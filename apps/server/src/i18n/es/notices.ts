@@ -35,8 +35,8 @@ export const notices: typeof en.notices = {
         };
       case 'advice':
         return {
-          title: facts.goalName ?? 'Una idea para una meta',
-          body: 'Hay una idea nueva basada en tus gastos.',
+          title: facts.goalName ?? 'Un consejo para una meta',
+          body: 'Hay un consejo nuevo basado en tus gastos.',
         };
       case 'reminder':
         return { title: facts.goalName, body: REMINDERS[facts.purpose] };

@@ -1,7 +1,7 @@
 import type { AchievementRecord } from '@finance-habit/contract';
 import { useState, type ReactNode } from 'react';
 import { useFormat, useText } from '@/i18n';
-import { AppText, Button, ListRow, RowGroup } from '@/shared/components';
+import { Button, ListRow, RowGroup } from '@/shared/components';
 import { useNavigator } from '@/shared/routes';
 import { isInflow, rowAmount } from '@/shared/transactions';
 import { CATEGORY_LOOK } from '@/theme';
@@ -11,7 +11,7 @@ const FIRST_ROWS = 5;
 
 /** The figures and transactions as they were kept, which later edits do not change. */
 export function BadgeProof({ badge }: { badge: AchievementRecord }): ReactNode {
-  const { achievements: text, categories } = useText();
+  const { achievements: text, common, categories } = useText();
   const format = useFormat();
   const navigator = useNavigator();
   const [showsAll, setShowsAll] = useState(false);
@@ -31,7 +31,8 @@ export function BadgeProof({ badge }: { badge: AchievementRecord }): ReactNode {
             key={index}
             title={label}
             description={note}
-            trailing={<AppText variant="amount">{value}</AppText>}
+            value={value}
+            amountColor="text"
           />
         ))}
       </RowGroup>
@@ -50,20 +51,14 @@ export function BadgeProof({ badge }: { badge: AchievementRecord }): ReactNode {
               {...CATEGORY_LOOK[row.category]}
               title={row.name}
               description={`${categories[row.category]} · ${format.day(row.date)}`}
-              trailing={
-                <AppText
-                  variant="amount"
-                  color={isInflow(row) ? 'green' : 'text'}
-                >
-                  {rowAmount({ ...row, currency }, format)}
-                </AppText>
-              }
+              value={rowAmount({ ...row, currency }, format)}
+              amountColor={isInflow(row) ? 'green' : 'text'}
             />
           ))}
           {hasMore && (
             <Button
               kind="text"
-              label={text.showAll(rows.length)}
+              label={common.showAll(rows.length)}
               onPress={() => setShowsAll(true)}
             />
           )}

@@ -9,6 +9,7 @@ import {
   Icon,
   ProgressBar,
   Row,
+  SectionTitle,
 } from '@/shared/components';
 import { useNavigator } from '@/shared/routes';
 import { ARTWORK } from '../emblems/artwork';
@@ -25,9 +26,7 @@ export function BadgeStanding({
     <>
       <Card>
         <Row spread wrap>
-          <AppText variant="caption" role="heading">
-            {text.progress}
-          </AppText>
+          <SectionTitle title={text.progress} />
           {!!badge.status && <AppText variant="amount">{badge.status}</AppText>}
         </Row>
         {badge.applies && (

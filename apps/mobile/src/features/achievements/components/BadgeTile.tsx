@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useFormat, useText } from '@/i18n';
 import { AppText, Tappable } from '@/shared/components';
-import { FONT, RADIUS, SPACE, usePalette } from '@/theme';
+import { FONT, RADIUS, SPACE, useIsLargeText, usePalette } from '@/theme';
 import { Emblem } from '../emblems/Emblem';
 import { fullName, isEarned, type AnyBadge } from '../useBadges';
 
@@ -23,6 +23,7 @@ export function BadgeTile({
   const text = useText().achievements;
   const format = useFormat();
   const { border } = usePalette();
+  const columns = useIsLargeText() ? 2 : across;
   const day = isEarned(badge) ? format.day(badge.earnedOn) : null;
   const share =
     !isEarned(badge) &&
@@ -32,40 +33,43 @@ export function BadgeTile({
     ? text.earnedOn(day)
     : [text.locked, share].filter(Boolean).join(', ');
   return (
-    <Tappable
-      label={`${fullName(badge)}, ${spoken}`}
-      onPress={onPress}
+    <View
       style={[
         styles.tile,
-        { width: `${100 / across}%` },
+        { width: `${100 / columns}%` },
         isCurrent && { borderColor: border },
       ]}
     >
-      <Emblem badge={badge} size={across > 3 ? 60 : 72} />
+      <Tappable
+        label={`${fullName(badge)}, ${spoken}`}
+        onPress={onPress}
+        style={styles.target}
+      >
+        <Emblem badge={badge} size={columns > 3 ? 60 : 72} />
+        <AppText variant="tag" color={day ? 'text' : 'hint'} centered>
+          {badge.tierName ?? badge.title}
+        </AppText>
+      </Tappable>
       <AppText
         variant="tag"
-        color={day ? 'text' : 'hint'}
+        color="hint"
         centered
-        style={styles.name}
+        aria-hidden
+        style={styles.note}
       >
-        {badge.tierName ?? badge.title}
-      </AppText>
-      <AppText variant="tag" color="hint" centered style={styles.note}>
         {day ?? (share || text.locked)}
       </AppText>
-    </Tappable>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   tile: {
-    alignItems: 'center',
-    justifyContent: 'flex-start',
     paddingVertical: SPACE.sm,
     borderRadius: RADIUS.button,
     borderWidth: 1,
     borderColor: 'transparent',
   },
-  name: { marginTop: 6 },
-  note: { fontFamily: FONT.regular },
+  target: { alignItems: 'center', gap: 6 },
+  note: { fontFamily: FONT.regular, fontSize: 11 },
 });

@@ -47,7 +47,7 @@ export function Medal({ badge, palette }: DrawingProps): ReactNode {
   const art = ARTWORK[badge.family];
   const deep = LIGHT.tones[art.tone];
   const bright = DARK.tones[art.tone];
-  const { mark } = palette.tones[art.tone];
+  const { mark, accent } = palette.tones[art.tone];
   const id = `medal${useId().replace(/\W/g, '')}`;
   return (
     <>
@@ -64,9 +64,9 @@ export function Medal({ badge, palette }: DrawingProps): ReactNode {
       </Defs>
       <Circle
         r={61}
-        fill={mark}
+        fill={accent}
         fillOpacity={0.08}
-        stroke={mark}
+        stroke={accent}
         strokeOpacity={0.17}
       />
       <Honours level={badge.level} color={mark} />

@@ -8,6 +8,7 @@ import {
   Pill,
   Row,
   Screen,
+  SectionTitle,
   Stack,
 } from '@/shared/components';
 import type { ScreenProps } from '@/shared/routes';
@@ -75,12 +76,11 @@ export function AchievementScreen({
       </Stack>
       {!isEarned(badge) && <BadgeStanding badge={badge} />}
       <Card>
-        <AppText variant="caption" role="heading">
-          {text.rule}
-        </AppText>
+        <SectionTitle title={text.rule} />
         <AppText>{badge.rule}</AppText>
         {badge.levels > 1 && (
           <Row
+            wrap
             gap={0}
             align="stretch"
             style={{ margin: -SPACE.sm, marginTop: 0 }}

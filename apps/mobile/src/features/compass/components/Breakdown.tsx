@@ -7,6 +7,7 @@ import {
   Divider,
   Icon,
   IconTile,
+  NameAndFigure,
   Row,
   SectionTitle,
   Stack,
@@ -99,12 +100,9 @@ function CauseRow({ cause, largest }: CauseRowProps): ReactNode {
     >
       <IconTile {...look} size={36} />
       <Stack grow gap={4}>
-        <Row spread wrap style={styles.heading}>
-          <AppText variant="subheading" style={styles.shrink}>
-            {title}
-          </AppText>
+        <NameAndFigure name={title}>
           <AppText variant="amount">{amount}</AppText>
-        </Row>
+        </NameAndFigure>
         {!!note && <AppText variant="small">{note}</AppText>}
         <View style={[styles.bar, { backgroundColor: muted }]}>
           <View
@@ -134,8 +132,6 @@ const styles = StyleSheet.create({
     paddingVertical: 9,
   },
   grow: { flex: 1 },
-  shrink: { flexShrink: 1 },
-  heading: { rowGap: 0 },
   total: { marginRight: 26 },
   bar: { height: 4, borderRadius: RADIUS.pill },
   fill: { position: 'absolute', minWidth: 3 },

@@ -7,7 +7,7 @@ import { useFormat, useText } from '@/i18n';
 import { AppText, Icon } from '@/shared/components';
 import { usePalette } from '@/theme';
 import { angleOf, arcPath, ARCS, DIAL_END, pointAt } from '../dialScale';
-import { lookOf, ratioText, STATE_LOOK } from '../look';
+import { dialWords, lookOf, STATE_LOOK } from '../look';
 import { Needle } from './Needle';
 
 const SIZE = 248;
@@ -90,34 +90,33 @@ function Arcs({ compass }: { compass: CompassRecord }): ReactNode {
   return COMPASS_STATES.map((band) => {
     const isActive = band === state;
     const isGrey = stale || (calm && band !== 'on_track');
-    const { mark: color } = tones[isGrey ? 'neutral' : STATE_LOOK[band].tone];
+    const hue = tones[isGrey ? 'neutral' : STATE_LOOK[band].tone];
     const active = isGrey ? 0.6 : 1;
-    return arc(...ARCS[band], color, isActive ? active : 0.24);
+    return isActive
+      ? arc(...ARCS[band], hue.mark, active)
+      : arc(...ARCS[band], hue.accent, isGrey ? 0.24 : 0.36);
   });
 }
 
 function Centre({ compass }: { compass: CompassRecord }): ReactNode {
-  const { compass: text } = useText();
-  const format = useFormat();
-  const { state, learnedDays, stale } = compass;
-  if (state === null && learnedDays === null) {
+  const [figure, unit] = dialWords(compass, useText(), useFormat());
+  if (figure === undefined) {
     return (
       <Icon name="compass-outline" size={56} tone={lookOf(compass).tone} />
     );
   }
-  const figure = state ? `${ratioText(compass, format)}×` : `${learnedDays}`;
   // The dial does not grow with the text size, so what it says is repeated in the detail.
   return (
     <>
       <AppText
         variant={figure.length > 5 ? 'figure' : 'display'}
-        color={stale ? 'hint' : 'text'}
+        color={compass.stale ? 'hint' : 'text'}
         maxFontSizeMultiplier={1.1}
       >
         {figure}
       </AppText>
       <AppText variant="small" maxFontSizeMultiplier={1.2}>
-        {state ? text.ofUsualPace : text.ofDays(LEARNING_DAYS)}
+        {unit}
       </AppText>
     </>
   );

@@ -18,7 +18,7 @@ import {
 import { useNavigator } from '@/shared/routes';
 import { useToday } from '@/store';
 import { SPACE, translucent, usePalette } from '@/theme';
-import { lookOf, spokenRating } from '../look';
+import { dialWords, lookOf } from '../look';
 import { Dial } from './Dial';
 import { Figures, type Figure } from './Figures';
 
@@ -48,13 +48,19 @@ export function Hero({ compass, isPast, note, onPress }: HeroProps): ReactNode {
     : compass.date !== today && text.asOf(day);
   const heading = state ? text.states[state] : unrated && text.unrated[unrated];
   const figures = figuresOf(compass, catalogue, format);
+  const month = format.month(monthOf(compass.date));
+  const caption = onPress ? `${text.title} · ${month}` : text.caption(month);
+  // In the order shown, so that voice control finds the card by what it says.
   const spoken = [
     text.title,
-    ...(state ? spokenRating(compass, catalogue, format) : [heading]),
+    month,
+    dialWords(compass, catalogue, format).join(' '),
+    heading,
+    calm && text.calm,
     early && text.early,
-    dated,
     reason,
     note,
+    dated,
     ...figures.map(({ label, value }) => `${label}: ${value}`),
   ]
     .filter(Boolean)
@@ -65,7 +71,7 @@ export function Hero({ compass, isPast, note, onPress }: HeroProps): ReactNode {
     <>
       <Row spread>
         <AppText variant="caption" style={styles.shrink}>
-          {text.caption(format.month(monthOf(compass.date)))}
+          {caption}
         </AppText>
         {onPress && <Icon name="chevron-forward" size={16} />}
       </Row>

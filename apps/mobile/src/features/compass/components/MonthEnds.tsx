@@ -89,7 +89,9 @@ export function MonthEnds({ report: { monthEnds } }: ReportProps): ReactNode {
             key={end.month}
             bare
             {...lookOf(end)}
-            title={`${format.month(end.month, 'full')}: ${money(end.spent)}`}
+            title={format.month(end.month, 'full')}
+            value={money(end.spent)}
+            amountColor="text"
             description={[verdict(end), said(end)].filter(Boolean).join('\n')}
             onPress={() =>
               navigator.push('CompassDay', { day: monthRange(end.month).to })

@@ -9,7 +9,7 @@ import {
 } from '@finance-habit/core/calendar';
 import { COMPASS_STATES } from '@finance-habit/core/compass';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useFormat, useText } from '@/i18n';
 import {
   AppText,
@@ -27,11 +27,14 @@ import { RADIUS, SPACE, usePalette } from '@/theme';
 import { CALM_LOOK, lookOf, spokenRating, STATE_LOOK } from '../look';
 
 const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
+/** On a narrower phone, seven thumb-sized days need the gutters too. */
+const WEEK_FITS_FROM = 360;
 
 export function StateCalendar({ opening }: { opening: Month }): ReactNode {
   const { compass: words } = useText();
   const format = useFormat();
   const months = useList('compassMonths');
+  const isNarrow = useWindowDimensions().width < WEEK_FITS_FROM;
   const [month, setMonth] = useState(opening);
   if (!months.some(({ snapshots }) => snapshots.some((day) => day.state))) {
     return null;
@@ -43,7 +46,7 @@ export function StateCalendar({ opening }: { opening: Month }): ReactNode {
   const range = monthRange(month);
 
   return (
-    <Card>
+    <Card style={isNarrow && styles.edgeToEdge}>
       <SectionTitle title={words.calendar.title} />
       <Row spread style={styles.pager}>
         <IconButton
@@ -62,7 +65,7 @@ export function StateCalendar({ opening }: { opening: Month }): ReactNode {
           onPress={() => setMonth(later ?? month)}
         />
       </Row>
-      <View style={styles.grid}>
+      <View style={[styles.grid, isNarrow && styles.fullGrid]}>
         {WEEKDAYS.map((index) => (
           <AppText
             key={index}
@@ -148,6 +151,13 @@ function DayCell({ day, snapshot }: DayCellProps): ReactNode {
 const styles = StyleSheet.create({
   pager: { marginVertical: -SPACE.sm, marginHorizontal: -12 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -SPACE.sm },
+  edgeToEdge: {
+    marginHorizontal: -SPACE.md,
+    borderRadius: 0,
+    borderLeftWidth: 0,
+    borderRightWidth: 0,
+  },
+  fullGrid: { marginHorizontal: -10 },
   cell: { width: '14.28%', minWidth: 0, padding: 2 },
   day: {
     minHeight: 42,

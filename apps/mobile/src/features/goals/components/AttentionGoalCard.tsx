@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useText } from '@/i18n';
-import { SectionTitle, Stack } from '@/shared/components';
+import { Card, SectionTitle } from '@/shared/components';
 import { useNavigator } from '@/shared/routes';
 import { useList } from '@/store';
 import { GoalTile } from './GoalTile';
@@ -12,7 +12,7 @@ export function AttentionGoalCard(): ReactNode {
   const goal = goals.find(({ needsAttention }) => needsAttention);
   if (!goal) return null;
   return (
-    <Stack gap={12}>
+    <Card>
       <SectionTitle
         title={goals.length > 1 ? text.title : text.home}
         action={{
@@ -20,7 +20,7 @@ export function AttentionGoalCard(): ReactNode {
           onPress: () => navigator.navigate('Goals'),
         }}
       />
-      <GoalTile goal={goal} />
-    </Stack>
+      <GoalTile goal={goal} bare />
+    </Card>
   );
 }

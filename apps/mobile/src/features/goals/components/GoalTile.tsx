@@ -9,21 +9,38 @@ import {
   ProgressBar,
   Row,
   Stack,
+  Tappable,
 } from '@/shared/components';
 import { useNavigator } from '@/shared/routes';
 import { goalLook, STATUS_LOOK } from '../look';
 import { useGoalWords } from '../useGoalWords';
 
-export function GoalTile({ goal }: { goal: GoalRecord }): ReactNode {
+interface GoalTileProps {
+  goal: GoalRecord;
+  /** Without a card of its own, inside another. */
+  bare?: boolean;
+}
+
+export function GoalTile({ goal, bare }: GoalTileProps): ReactNode {
   const { goals } = useText();
   const format = useFormat();
   const navigator = useNavigator();
   const { figures, standing } = useGoalWords(goal);
   const { id, name, status, progress } = goal;
   const by = goals.by(format.day(goal.targetDate));
+  const percent = format.percent(Math.floor(progress * 100) / 100);
+  const Frame = bare ? Tappable : Card;
   return (
-    <Card
-      label={[name, goals.statuses[status], figures, by, standing].join('. ')}
+    <Frame
+      label={[
+        name,
+        figures,
+        percent,
+        goals.statuses[status],
+        by,
+        standing,
+      ].join('. ')}
+      style={{ gap: 12 }}
       onPress={() => navigator.navigate('Goal', { id })}
     >
       <Row gap={12}>
@@ -32,9 +49,7 @@ export function GoalTile({ goal }: { goal: GoalRecord }): ReactNode {
           <AppText variant="heading">{name}</AppText>
           <AppText variant="small">{figures}</AppText>
         </Stack>
-        <AppText variant="amount">
-          {format.percent(Math.floor(progress * 100) / 100)}
-        </AppText>
+        <AppText variant="amount">{percent}</AppText>
       </Row>
       <ProgressBar
         value={progress}
@@ -48,6 +63,6 @@ export function GoalTile({ goal }: { goal: GoalRecord }): ReactNode {
       <AppText variant="small" color="secondary">
         {standing}
       </AppText>
-    </Card>
+    </Frame>
   );
 }

@@ -3,19 +3,17 @@ import { Fragment, useState, type ReactNode } from 'react';
 import { undoAdvice } from '@/features/insights';
 import { errorText, useText } from '@/i18n';
 import {
-  AppText,
   Button,
   Card,
   Divider,
   ListRow,
   Pill,
-  Row,
   SectionTitle,
   showToast,
 } from '@/shared/components';
 import { useNavigator } from '@/shared/routes';
 import { callAndSync, useIsOffline } from '@/store';
-import { CATEGORY_LOOK } from '@/theme';
+import { CATEGORY_LOOK, SPACE } from '@/theme';
 import { useGoalWords } from '../useGoalWords';
 
 export function Levers({
@@ -50,7 +48,7 @@ export function Levers({
   }
 
   return (
-    <Card>
+    <Card style={{ gap: SPACE.sm }}>
       <SectionTitle title={text.title} />
       {levers.map(
         (
@@ -72,6 +70,8 @@ export function Levers({
               bare
               {...CATEGORY_LOOK[category]}
               title={name}
+              value={text.monthly(money(monthly))}
+              amountColor="green"
               description={body}
               onPress={() =>
                 navigator.navigate('Evidence', {
@@ -81,16 +81,13 @@ export function Levers({
                 })
               }
             />
-            <Row wrap>
-              {daysGained !== null && (
-                <Pill
-                  tone="green"
-                  icon="play-forward"
-                  label={text.days(daysGained)}
-                />
-              )}
-              <AppText variant="label">{text.monthly(money(monthly))}</AppText>
-            </Row>
+            {daysGained !== null && (
+              <Pill
+                tone="green"
+                icon="play-forward"
+                label={text.days(daysGained)}
+              />
+            )}
             <Button
               kind="tinted"
               tone="green"

@@ -2,7 +2,14 @@ import type { GoalReport } from '@finance-habit/contract';
 import type { ReactNode } from 'react';
 import { RESULT_TONE } from '@/features/insights';
 import { useFormat, useText } from '@/i18n';
-import { AppText, Card, Pill, Row, SectionTitle } from '@/shared/components';
+import {
+  AppText,
+  Card,
+  GroupTitle,
+  Pill,
+  Row,
+  Stack,
+} from '@/shared/components';
 import { useNavigator } from '@/shared/routes';
 
 export function PastAdvice({
@@ -15,8 +22,8 @@ export function PastAdvice({
   const navigator = useNavigator();
   if (advice.length === 0) return null;
   return (
-    <>
-      <SectionTitle title={text.title} />
+    <Stack>
+      <GroupTitle title={text.title} />
       {advice.map(({ insightId: id, acceptedOn, summary, result, outcome }) => (
         <Card key={id} onPress={() => navigator.navigate('Insight', { id })}>
           <Row spread wrap>
@@ -33,6 +40,6 @@ export function PastAdvice({
           )}
         </Card>
       ))}
-    </>
+    </Stack>
   );
 }

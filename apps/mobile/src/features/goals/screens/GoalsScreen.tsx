@@ -2,10 +2,10 @@ import type { GoalRecord } from '@finance-habit/contract';
 import type { ReactNode } from 'react';
 import { useText } from '@/i18n';
 import {
-  AppText,
   Button,
   EmptyState,
   FirstSync,
+  GroupTitle,
   Screen,
 } from '@/shared/components';
 import type { ScreenProps } from '@/shared/routes';
@@ -50,11 +50,7 @@ export function GoalsScreen({ navigation }: ScreenProps<'Goals'>): ReactNode {
     <Screen footer={<Button icon="add" label={text.add} onPress={add} />}>
       <SavingSummary goals={goals} />
       {goals.filter((goal) => !isClosed(goal)).map(tile)}
-      {goals.some(isClosed) && (
-        <AppText variant="caption" role="heading">
-          {text.finished}
-        </AppText>
-      )}
+      {goals.some(isClosed) && <GroupTitle title={text.finished} />}
       {goals.filter(isClosed).map(tile)}
     </Screen>
   );

@@ -15,22 +15,11 @@ import {
   Stack,
   Tappable,
 } from '@/shared/components';
+import { FigureRow } from '@/shared/figures';
 import { useNavigator } from '@/shared/routes';
 import { SPACE, TOUCH_TARGET, type Tone } from '@/theme';
 import { evidenceOf, lookOf, ruleText, statusText } from '../wording';
 import { PeriodDots } from './PeriodDots';
-
-function Figure({
-  label,
-  value,
-}: Record<'label' | 'value', string>): ReactNode {
-  return (
-    <Stack grow gap={2} accessible aria-label={`${label}: ${value}`}>
-      <AppText variant="caption">{label}</AppText>
-      <AppText variant="figure">{value}</AppText>
-    </Stack>
-  );
-}
 
 interface LineProps {
   label: string;
@@ -81,16 +70,18 @@ export function HabitCard({ habit }: { habit: HabitRecord }): ReactNode {
           onPress={() => navigator.navigate('HabitForm', { id })}
         />
       </Row>
-      <Row align="flex-end">
-        <Figure
-          label={habits.current}
-          value={habits.length[period](habit.currentStreak)}
-        />
-        <Figure
-          label={habits.best}
-          value={habits.length[period](habit.bestStreak)}
-        />
-      </Row>
+      <FigureRow
+        figures={[
+          {
+            caption: habits.current,
+            value: habits.length[period](habit.currentStreak),
+          },
+          {
+            caption: habits.best,
+            value: habits.length[period](habit.bestStreak),
+          },
+        ]}
+      />
       <PeriodDots recent={habit.recent} size={26} />
       {correction && (
         <Banner title={habits.corrected} body={habits[correction.reason]} />
@@ -115,6 +106,6 @@ export function HabitCard({ habit }: { habit: HabitRecord }): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: 12, paddingBottom: SPACE.xs },
-  line: { minHeight: TOUCH_TARGET },
+  line: { minHeight: TOUCH_TARGET, paddingVertical: 6 },
   label: { flex: 1 },
 });

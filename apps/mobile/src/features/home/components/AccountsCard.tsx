@@ -53,6 +53,7 @@ export function AccountsCard(): ReactNode {
                   ? undefined
                   : format.money(currentBalance, { currency })
               }
+              amountColor="text"
               onPress={() =>
                 navigator.navigate('Evidence', {
                   title: accountName(account),

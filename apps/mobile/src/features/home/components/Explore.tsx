@@ -12,7 +12,7 @@ import {
 } from '@/shared/components';
 import { useNavigator, type RouteName } from '@/shared/routes';
 import { useIsPremium } from '@/store';
-import { RADIUS, SPACE, usePalette, type Look } from '@/theme';
+import { RADIUS, SPACE, useIsLargeText, usePalette, type Look } from '@/theme';
 
 const PLACES = [
   { route: 'Goals', icon: 'flag-outline', tone: 'green' },
@@ -33,6 +33,7 @@ export function Explore(): ReactNode {
   const { home, common } = useText();
   const { card, border } = usePalette();
   const navigator = useNavigator();
+  const isLargeText = useIsLargeText();
   const isPremium = useIsPremium();
   return (
     <Card>
@@ -47,7 +48,7 @@ export function Explore(): ReactNode {
               label={name}
               accessibilityHint={isLocked ? common.premium : undefined}
               onPress={() => navigator.navigate(route)}
-              style={styles.place}
+              style={[styles.place, { width: isLargeText ? '50%' : '33.33%' }]}
             >
               <View>
                 <IconTile {...look} size={44} />
@@ -76,7 +77,6 @@ export function Explore(): ReactNode {
 const styles = StyleSheet.create({
   grid: { marginHorizontal: -SPACE.sm },
   place: {
-    width: '33.33%',
     alignItems: 'center',
     justifyContent: 'flex-start',
     gap: 6,

@@ -4,7 +4,7 @@ import { Card, SectionTitle, Stack, TransactionRow } from '@/shared/components';
 import { useNavigator } from '@/shared/routes';
 import { useList } from '@/store';
 
-const ROWS_SHOWN = 5;
+const ROWS_SHOWN = 3;
 
 export function RecentCard(): ReactNode {
   const { home, common } = useText();

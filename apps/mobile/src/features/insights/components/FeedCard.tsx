@@ -32,7 +32,7 @@ export function FeedCard({ card, caption, inGoal }: FeedCardProps): ReactNode {
   const { insights, common } = useText();
   const format = useFormat();
   const today = useToday();
-  const { tones } = usePalette();
+  const { brand, card: ground } = usePalette();
   const navigator = useNavigator();
   const { title, body, goalId, relatedTxIds: ids } = card;
   const isNew = card.state === 'new' && !card.expired;
@@ -50,19 +50,24 @@ export function FeedCard({ card, caption, inGoal }: FeedCardProps): ReactNode {
   return (
     <Card testID={`insight-${card.rule}`} style={styles.card}>
       <Row gap={12} align="flex-start">
-        <IconTile {...lookOf(card)} size={44} round />
+        <View>
+          <IconTile {...lookOf(card)} size={44} round />
+          {isNew && (
+            <View
+              role="img"
+              aria-label={insights.new}
+              style={[
+                styles.dot,
+                { backgroundColor: brand, borderColor: ground },
+              ]}
+            />
+          )}
+        </View>
         <Stack gap={2} grow>
           <Row wrap>
             <AppText variant="caption">
               {caption ?? `${kind} · ${when}`}
             </AppText>
-            {isNew && (
-              <View
-                role="img"
-                aria-label={insights.new}
-                style={[styles.dot, { backgroundColor: tones.green.mark }]}
-              />
-            )}
             {card.expired && <Pill label={insights.expired} />}
           </Row>
           <AppText
@@ -108,7 +113,15 @@ export function FeedCard({ card, caption, inGoal }: FeedCardProps): ReactNode {
 // The targets keep their size while their labels line up with the card's padding.
 const styles = StyleSheet.create({
   card: { paddingBottom: SPACE.xs },
-  dot: { width: 8, height: 8, borderRadius: 4 },
+  dot: {
+    position: 'absolute',
+    top: -1,
+    right: -1,
+    width: 14,
+    height: 14,
+    borderRadius: 7,
+    borderWidth: 2,
+  },
   corner: { margin: -SPACE.sm },
   links: { marginHorizontal: -SPACE.sm },
 });

@@ -2,8 +2,9 @@ import { daysBetween } from '@finance-habit/core/calendar';
 import { CARD_LIFE_DAYS } from '@finance-habit/core/insights';
 import type { ReactNode } from 'react';
 import { useText } from '@/i18n';
-import { SectionTitle } from '@/shared/components';
+import { GroupTitle, Stack } from '@/shared/components';
 import { useList, useToday } from '@/store';
+import { SPACE } from '@/theme';
 import { feedOf } from '../feed';
 import { FeedCard } from './FeedCard';
 import { Reminders } from './Reminders';
@@ -20,10 +21,16 @@ export function GoalAdvice({ goalId }: { goalId: string }): ReactNode {
     .slice(0, MOST_CARDS);
   return (
     <>
-      {cards.length > 0 && <SectionTitle title={goals.cards} />}
-      {cards.map((card) => (
-        <FeedCard key={card.id} card={card} inGoal />
-      ))}
+      {cards.length > 0 && (
+        <Stack>
+          <GroupTitle title={goals.cards} />
+          <Stack gap={SPACE.md}>
+            {cards.map((card) => (
+              <FeedCard key={card.id} card={card} inGoal />
+            ))}
+          </Stack>
+        </Stack>
+      )}
       <Reminders goalId={goalId} />
     </>
   );

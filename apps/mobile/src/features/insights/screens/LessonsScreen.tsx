@@ -6,6 +6,7 @@ import {
   Button,
   ConfirmSheet,
   EmptyState,
+  IconButton,
   ListRow,
   RowGroup,
   Screen,
@@ -53,10 +54,10 @@ export function LessonsScreen({
                 title={title}
                 description={body}
                 trailing={
-                  <Button
-                    kind="text"
-                    label={text.reset}
-                    spokenLabel={`${text.reset}: ${title}`}
+                  <IconButton
+                    icon="arrow-undo-outline"
+                    tone="green"
+                    label={`${text.reset}: ${title}`}
                     onPress={() =>
                       queueEdit('DELETE /lessons/:id', { params: { id } }, [
                         { remove: 'lessons', where: { id } },

@@ -1,28 +1,32 @@
 import { TOP_SCORE } from '@finance-habit/core/score';
 import type { ReactNode } from 'react';
-import { useText } from '@/i18n';
-import { AppText, Card, Icon, Row, Stack } from '@/shared/components';
+import { useFormat, useText } from '@/i18n';
+import { AppText, Card, Icon, ProgressBar, Row } from '@/shared/components';
 import { useNavigator } from '@/shared/routes';
 import { useView } from '@/store';
-import { ScoreHeadline } from './ScoreHeadline';
 
 export function HabitScoreTile(): ReactNode {
   const text = useText().score;
+  const { number } = useFormat();
   const navigator = useNavigator();
   const score = useView('score');
   if (!score) return null;
   return (
     <Card
-      label={`${text.title}: ${score.value} ${text.outOf(String(TOP_SCORE))}`}
       onPress={() => navigator.navigate('Score')}
+      label={`${text.title}: ${number(score.value)} ${text.outOf(number(TOP_SCORE))}`}
     >
-      <Stack gap={4}>
-        <Row spread>
+      <Row>
+        <Row grow spread wrap>
           <AppText variant="heading">{text.title}</AppText>
-          <Icon name="chevron-forward" size={16} />
+          <Row align="baseline" gap={6}>
+            <AppText variant="figure">{number(score.value)}</AppText>
+            <AppText variant="small">{text.outOf(number(TOP_SCORE))}</AppText>
+          </Row>
         </Row>
-        <ScoreHeadline score={score} />
-      </Stack>
+        <Icon name="chevron-forward" size={16} />
+      </Row>
+      <ProgressBar value={score.value / TOP_SCORE} label={text.title} />
     </Card>
   );
 }

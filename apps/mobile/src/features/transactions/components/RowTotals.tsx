@@ -1,7 +1,8 @@
 import type { TransactionRecord } from '@finance-habit/contract';
 import type { ReactNode } from 'react';
 import { useFormat, useText } from '@/i18n';
-import { AppText, Card, Row, Stack } from '@/shared/components';
+import { AppText, Card } from '@/shared/components';
+import { FigureRow } from '@/shared/figures';
 import { useStore } from '@/store';
 import { totalsOf } from '../ledgerRows';
 
@@ -37,16 +38,12 @@ export function RowTotals({
   return (
     <Card>
       {figures.length > 0 && (
-        <Row wrap gap={0} style={{ columnGap: 28, rowGap: 12 }}>
-          {figures.map(({ name, amount, currency }) => (
-            <Stack key={name + currency} gap={2} accessible>
-              <AppText variant="caption">{totals[name]}</AppText>
-              <AppText variant="figure">
-                {format.money(amount, { currency })}
-              </AppText>
-            </Stack>
-          ))}
-        </Row>
+        <FigureRow
+          figures={figures.map(({ name, amount, currency }) => ({
+            caption: totals[name],
+            value: format.money(amount, { currency }),
+          }))}
+        />
       )}
       <RowCount rows={rows} />
     </Card>

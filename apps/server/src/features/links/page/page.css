@@ -206,10 +206,9 @@ svg {
   padding: 8px 0;
   border-top: 1px solid var(--rule);
 }
-.clipped {
-  overflow: hidden;
-  text-overflow: ellipsis;
-  white-space: nowrap;
+.description {
+  min-width: 0;
+  overflow-wrap: anywhere;
 }
 .sheet {
   overflow-x: auto;

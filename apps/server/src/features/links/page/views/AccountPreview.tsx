@@ -63,7 +63,7 @@ export function AccountPreview(props: Props): VNode {
 }
 
 function labelOf({ name, mask }: Account): string {
-  return mask ? `${name} ••${mask}` : name;
+  return mask ? `${name} •• ${mask}` : name;
 }
 
 function Rows({ source }: { source: SourceAccount }): VNode {
@@ -101,7 +101,7 @@ function Rows({ source }: { source: SourceAccount }): VNode {
             .map(({ date, description, amount, pending }, index) => (
               <li key={index} class="row">
                 <span class="grow">
-                  <span class="clipped">{description}</span>
+                  <span class="description">{description}</span>
                   <span class="hint">
                     {wording.dayAndYear(date)}
                     {pending && ` · ${preview.pending}`}
