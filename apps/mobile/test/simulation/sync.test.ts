@@ -57,20 +57,22 @@ async function play(world: World) {
   }
 }
 
-/** The faults end, and the member comes back to both phones. Then the apps' own timers must do the rest. */
+async function returnToMember(world: World, device: Device) {
+  if (device.state.session?.memberId === world.memberId) return;
+  if (device.state.session) await signOut(world, device);
+  await device.signIn(world.member);
+}
+
+/** The faults end, and the member comes back to both phones. The apps' own timers must do the rest. */
 async function calmDown(world: World) {
-  await world.drain();
-  for (const device of world.devices) {
-    device.disk.capacity = Infinity;
-    if (device.state.session?.memberId === world.memberId) continue;
-    if (device.state.session) await signOut(world, device);
-    await device.signIn(world.member);
-  }
-  for (let minute = 0; minute < 3; minute++) {
-    await world.drain();
+  for (const { disk } of world.devices) disk.capacity = Infinity;
+  for (let minute = 0; minute < 4; minute++) {
     await jest.advanceTimersByTimeAsync(60_000);
+    await world.drain();
+    // A refresh that arrived twice has ended its sign-in, which a phone learns only at its next call.
+    for (const device of world.devices) await returnToMember(world, device);
+    await world.drain();
   }
-  await world.drain();
 }
 
 test.each(SEEDS)(
