@@ -1,0 +1,64 @@
+import type { StandInOptions, Synced } from '@finance-habit/server/testing';
+import { readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { gunzipSync, gzipSync } from 'node:zlib';
+
+/** What a release left behind, beside its database. */
+export interface Release {
+  /** The server's clock. */
+  now: string;
+  phoneTime: number;
+  /** The first has the phone. */
+  members: { email: string; password: string; facts: Facts }[];
+  disk: [key: string, value: string][];
+  keychain: [key: string, secret: string][];
+  /** The transaction that the queued edit excludes. */
+  queuedRowId: string;
+}
+
+type Facts = Record<string, object>;
+
+export const FIXTURES = join(__dirname, 'fixtures');
+export const DATABASE = 'database.sqlite';
+const REST = 'release.json.gz';
+
+/** It seals nothing but these invented members. */
+const TEST_ONLY_KEY = Buffer.from('test-only key for kept releases.');
+
+/** What no later release may change. Wording and derived figures may. */
+const LASTING_FIELDS = new Set(
+  `amount bestScore bestStreak category changePct code currency date description
+  displayName due earnedOn excluded fileName friendCode limit name quietStart state
+  status target targetAmount targetDate tier timezone trialEndsAt userCategory`.split(
+    /\s+/,
+  ),
+);
+
+export function storageAt(file: string): StandInOptions['storage'] {
+  return {
+    location: { file },
+    keySource: { base64: TEST_ONLY_KEY.toString('base64') },
+  };
+}
+
+export function factsOf({ cursor, ...records }: Partial<Synced>): Facts {
+  const lasting = (record: object) =>
+    Object.fromEntries(
+      Object.entries(record).filter(([field]) => LASTING_FIELDS.has(field)),
+    );
+  return Object.fromEntries(
+    Object.entries(records).flatMap(([name, held]) =>
+      [held ?? []]
+        .flat()
+        .map((one) => [`${name} ${one.id ?? ''}`, lasting(one)]),
+    ),
+  );
+}
+
+export function saveRelease(folder: string, release: Release) {
+  writeFileSync(join(folder, REST), gzipSync(JSON.stringify(release)));
+}
+
+export function readRelease(folder: string): Release {
+  return JSON.parse(gunzipSync(readFileSync(join(folder, REST))).toString());
+}
