@@ -1,7 +1,7 @@
 import { coversDay } from '../calendar';
 import type { Account } from '../ledger';
 // Not through the index, which would put the brand list in the app.
-import { cardNamedIn } from '../merchants';
+import { cardNamedIn } from '../merchants/cards';
 import { wordsOf } from '../merchants/words';
 import type { LedgerRow } from './ledger';
 

@@ -1,4 +1,3 @@
-export { cardNamedIn } from './cards';
 export { MEMO_MARK } from './payee';
 export * from './recognise';
 export { wordsOf } from './words';
