@@ -3,7 +3,7 @@ import { newId } from './ids';
 import { appliedMigrations, migrate } from './migrations';
 import { OperatorError } from './operatorError';
 import type { Database, Tables } from './schema';
-import { newKey, seal, unseal } from './sealing';
+import { fingerprint, newKey, seal, unseal } from './sealing';
 import { loadServerKey, type KeySource } from './serverKey';
 
 /** An open database with the keys that read it. */
@@ -47,6 +47,14 @@ export function unsealSecret(serverKey: Buffer, sealed: Buffer): Buffer {
       'The server key is not the one that sealed this data. Check KEY_FILE or SERVER_KEY. Nothing was changed.',
     );
   }
+}
+
+/** A key of its own for each kind of token, so that none can pass for another. */
+export function signingKey(
+  { secret }: Vault,
+  purpose: 'access' | 'linking',
+): Buffer {
+  return Buffer.from(fingerprint(secret, purpose), 'base64url');
 }
 
 function readSite(db: Database): Promise<Tables['site'] | undefined> {

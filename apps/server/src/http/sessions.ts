@@ -4,6 +4,7 @@ import { timingSafeEqual } from 'node:crypto';
 import { newId } from '../db/ids';
 import type { Tables } from '../db/schema';
 import { fingerprint } from '../db/sealing';
+import { signingKey } from '../db/vault';
 import type { Services } from '../pipeline/services';
 import { signedOut } from './refusal';
 
@@ -79,7 +80,7 @@ export async function authenticate(
   const token = /^Bearer (\S+)$/i.exec(authorization ?? '')?.[1] ?? '';
   const verified = await jwtVerify<{ sid: string; gen: number }>(
     token,
-    accessKey(services),
+    signingKey(services.vault, 'access'),
     { algorithms: ['HS256'], currentDate: services.clock() },
   ).catch(() => null);
   if (!verified) throw signedOut();
@@ -113,10 +114,6 @@ export async function isSignedIn(
   return session !== undefined;
 }
 
-function accessKey({ vault }: Services): Buffer {
-  return Buffer.from(fingerprint(vault.secret, 'access'), 'base64url');
-}
-
 async function tokensOf(services: Services, session: Session): Promise<Tokens> {
   const { id, user_id, generation } = session;
   const issuedAt = Math.floor(services.clock().getTime() / 1000);
@@ -125,7 +122,7 @@ async function tokensOf(services: Services, session: Session): Promise<Tokens> {
     .setSubject(user_id)
     .setIssuedAt(issuedAt)
     .setExpirationTime(issuedAt + ACCESS_SECONDS)
-    .sign(accessKey(services));
+    .sign(signingKey(services.vault, 'access'));
   return {
     accessToken,
     refreshToken: refreshTokenOf(services, id, generation),

@@ -4,7 +4,7 @@ import { finishedSessions } from '../../db/collections/links';
 import type { Draft } from '../../db/draft';
 import { newId } from '../../db/ids';
 import type { Member } from '../../db/member';
-import { fingerprint } from '../../db/sealing';
+import { signingKey } from '../../db/vault';
 import { refusal, type Refusal } from '../../http/refusal';
 import { isSignedIn } from '../../http/sessions';
 import type { Services } from '../../pipeline/services';
@@ -31,7 +31,7 @@ export async function openLinkSession(
   const session = { ...purpose, id: newId(), expiresAt };
   const token = await new SignJWT({ ...session })
     .setProtectedHeader({ alg: 'HS256' })
-    .sign(signingKey(services));
+    .sign(signingKey(services.vault, 'linking'));
   return { session, path: `${PAGE_ROOT}/${token}` };
 }
 
@@ -39,9 +39,13 @@ export async function readLinkSession(
   services: Services,
   token: string,
 ): Promise<LinkSession> {
-  const session = await jwtVerify<LinkSession>(token, signingKey(services), {
-    algorithms: ['HS256'],
-  }).then(
+  const session = await jwtVerify<LinkSession>(
+    token,
+    signingKey(services.vault, 'linking'),
+    {
+      algorithms: ['HS256'],
+    },
+  ).then(
     ({ payload }) => payload,
     () => null,
   );
@@ -71,8 +75,4 @@ export function finish(draft: Draft, session: LinkSession, now: Date): void {
 
 export function sessionOver(): Refusal {
   return refusal(410, 'session_over', ({ links }) => links.expired);
-}
-
-function signingKey({ vault }: Services): Buffer {
-  return Buffer.from(fingerprint(vault.secret, 'linking'), 'base64url');
 }

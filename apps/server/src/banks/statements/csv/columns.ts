@@ -14,7 +14,8 @@ import {
   ranked,
   textRank,
 } from './columnTraits';
-import { columnsOf, planMoney, type MoneyPlan } from './moneyColumns';
+import { columnsOf, type MoneyPlan } from './moneyColumns';
+import { planMoney } from './planMoney';
 import { profileColumns, type Column } from './profile';
 import type { Table } from './table';
 

@@ -21,7 +21,8 @@ import {
 import { readAsides, type Asides } from './asides';
 import { planColumns, type Plan } from './columns';
 import { outflowsOf } from './direction';
-import { cellOf, shownRow, sortLines, type Entry } from './entries';
+import { cellOf, shownRow, type Entry } from './entries';
+import { sortLines } from './sortLines';
 import { splitLines } from './split';
 import { findTable } from './table';
 

@@ -7,6 +7,7 @@ import {
 } from '@finance-habit/core/intake';
 import type { Account } from '@finance-habit/core/ledger';
 import { recogniser } from '@finance-habit/core/merchants';
+import { spreadOf } from '../../../banks/statements/values/tally';
 import type { AccountOrigin } from '../../../db/collections/links';
 import { maskOf } from '../../../pipeline/ingest';
 
@@ -79,8 +80,9 @@ function compareRows(
 ): { shared: number; agreeing: number } {
   const first = known[0]?.date ?? '';
   const last = known.at(-1)?.date ?? '';
-  const shared = sampleOf(
+  const shared = spreadOf(
     rows.filter(({ date }) => date >= first && date <= last),
+    SAMPLED_ROWS,
   );
   if (shared.length === 0) return { shared: 0, agreeing: 0 };
   // Without the sign, so that a file read the wrong way round still finds its account.
@@ -100,15 +102,10 @@ function compareRows(
 function familiarShare(source: SourceAccount, known: KnownAccount): number {
   const merchants = new Set(known.rows.map((row) => row.merchantKey));
   const recognise = recogniser(known.account);
-  const rows = sampleOf(source.rows);
+  const rows = spreadOf(source.rows, SAMPLED_ROWS);
   const familiar = rows.filter(({ description, amount }) => {
     const { key } = recognise({ description, inflow: amount < 0 });
     return key !== '' && merchants.has(key);
   });
   return familiar.length / Math.max(1, rows.length);
-}
-
-function sampleOf(rows: readonly SourceRow[]): SourceRow[] {
-  const step = Math.ceil(rows.length / SAMPLED_ROWS);
-  return rows.filter((_, index) => index % step === 0);
 }
