@@ -4,6 +4,7 @@ import {
   isIncome,
   isRefund,
   isSpending,
+  type Countable,
   type Transaction,
 } from './transaction';
 
@@ -81,7 +82,7 @@ export interface Flows {
 }
 
 /** `rows` must share one currency. */
-export function flowsOf(rows: readonly Transaction[]): Flows {
+export function flowsOf(rows: readonly Countable[]): Flows {
   let income = 0;
   let spend = 0;
   let refunds = 0;

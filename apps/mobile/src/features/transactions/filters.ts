@@ -15,7 +15,7 @@ import {
   isSpending,
   searchFor,
   type Category,
-  type Transaction,
+  type Countable,
 } from '@finance-habit/core/ledger';
 import type {
   CountedFlow,
@@ -74,7 +74,6 @@ export function searchTest(
   categoryNames: Record<Category, string>,
 ): RowTest {
   const wanted = search.trim();
-  if (wanted === '') return () => true;
   const holdsWords = searchFor(wanted);
   const named = CATEGORIES.filter((category) =>
     holdsWords({ description: categoryNames[category], merchantName: null }),
@@ -88,10 +87,7 @@ export function searchTest(
     (digits !== null && row.amount.replace('-', '').startsWith(digits));
 }
 
-type FlowTests<Flow extends string> = Record<
-  Flow,
-  (row: Transaction) => boolean
->;
+type FlowTests<Flow extends string> = Record<Flow, (row: Countable) => boolean>;
 
 const GROSS_TESTS: FlowTests<GrossFlow> = {
   in: (row) => row.amount < 0,

@@ -4,28 +4,16 @@ import {
   flowsOf,
   groupBy,
   isSpending,
-  type Transaction,
+  type Countable,
 } from '@finance-habit/core/ledger';
-import {
-  parseDecimal,
-  total,
-  ZERO,
-  type Money,
-} from '@finance-habit/core/money';
+import { fromDecimal, total, type Money } from '@finance-habit/core/money';
 import { rowName, shownCategory } from '@/shared/transactions';
 
-// Each keystroke of a search totals thousands of the same rows.
-const converted = new WeakMap<TransactionRecord, Transaction>();
-
 /** The row as core's rules read it, so that a list adds up exactly as the server's figure does. */
-export function ledgerRow(record: TransactionRecord): Transaction {
-  let row = converted.get(record);
-  if (!row) {
-    const amount = parseDecimal(record.amount, record.currency) ?? ZERO;
-    row = { userTransfer: null, ...record, amount };
-    converted.set(record, row);
-  }
-  return row;
+export function ledgerRow(record: TransactionRecord): Countable {
+  const { category, userCategory, trait, excluded, isTransfer } = record;
+  const amount = fromDecimal(record.amount);
+  return { amount, category, userCategory, trait, excluded, isTransfer };
 }
 
 export interface Total {
@@ -39,13 +27,23 @@ export function totalsOf(
   records: readonly TransactionRecord[],
   isGross: boolean,
 ): Total[] {
-  const currencies = groupBy(records.map(ledgerRow), (row) => row.currency);
-  return [...currencies].flatMap(([currency, rows]) => {
+  const currencies = groupBy(records, (row) => row.currency);
+  return [...currencies].flatMap(([currency, own]) => {
+    const rows = own.map(ledgerRow);
     const { spend, income, refunds } = flowsOf(rows);
     return Object.entries(isGross ? grossOf(rows) : { spend, income, refunds })
       .filter(([, amount]) => amount !== 0)
       .map(([name, amount]) => ({ name, amount, currency }) as Total);
   });
+}
+
+export function isUnsorted(record: TransactionRecord): boolean {
+  return (
+    shownCategory(record) === 'other' &&
+    record.userCategory === null &&
+    record.merchantKey !== '' &&
+    isSpending(ledgerRow(record))
+  );
 }
 
 export interface UnsortedMerchant {
@@ -59,13 +57,7 @@ export interface UnsortedMerchant {
 export function unsortedMerchants(
   records: readonly TransactionRecord[],
 ): UnsortedMerchant[] {
-  const unsorted = records.filter(
-    (record) =>
-      shownCategory(record) === 'other' &&
-      record.userCategory === null &&
-      record.merchantKey !== '' &&
-      isSpending(ledgerRow(record)),
-  );
+  const unsorted = records.filter(isUnsorted);
   return [...groupBy(unsorted, (row) => row.merchantKey).values()]
     .flatMap(([latest, ...earlier]) => {
       if (!latest) return [];

@@ -1,5 +1,5 @@
 import type { InMinorUnits, ScenarioBasis } from '@finance-habit/contract';
-import { parseDecimal, ZERO, type Money } from '@finance-habit/core/money';
+import { fromDecimal } from '@finance-habit/core/money';
 import type {
   MonthUnderWay,
   ScenarioScope,
@@ -12,32 +12,30 @@ export interface Basis extends Omit<InMinorUnits<ScenarioBasis>, 'underWay'> {
 
 /** The basis as core's rules read it. */
 export function inMinorUnits(sent: ScenarioBasis): Basis {
-  const units = (amount: string): Money =>
-    parseDecimal(amount, sent.currency) ?? ZERO;
   const { underWay } = sent;
   return {
     ...sent,
-    monthly: units(sent.monthly),
+    monthly: fromDecimal(sent.monthly),
     targets: sent.targets.map((target) => ({
       ...target,
-      monthly: units(target.monthly),
-      stillToCome: units(target.stillToCome),
+      monthly: fromDecimal(target.monthly),
+      stillToCome: fromDecimal(target.stillToCome),
     })),
     underWay: underWay && {
       day: underWay.day,
-      spent: units(underWay.spent),
-      forecast: units(underWay.forecast),
+      spent: fromDecimal(underWay.spent),
+      forecast: fromDecimal(underWay.forecast),
       usual: {
         ...underWay.usual,
-        spent: units(underWay.usual.spent),
-        average: units(underWay.usual.average),
+        spent: fromDecimal(underWay.usual.spent),
+        average: fromDecimal(underWay.usual.average),
       },
     },
     goals: sent.goals.map((goal) => ({
       ...goal,
-      targetAmount: units(goal.targetAmount),
-      baseline: goal.baseline === null ? null : units(goal.baseline),
-      amount: units(goal.amount),
+      targetAmount: fromDecimal(goal.targetAmount),
+      baseline: goal.baseline === null ? null : fromDecimal(goal.baseline),
+      amount: fromDecimal(goal.amount),
     })),
   };
 }

@@ -1,5 +1,5 @@
 import { planOf } from '@finance-habit/core/cashflow';
-import { parseDecimal, ZERO } from '@finance-habit/core/money';
+import { fromDecimal } from '@finance-habit/core/money';
 import { useState, type ReactNode } from 'react';
 import { useFormat, useText } from '@/i18n';
 import {
@@ -11,7 +11,7 @@ import {
   Screen,
 } from '@/shared/components';
 import type { ScreenProps } from '@/shared/routes';
-import { useCurrency, useList, useRecord, useView } from '@/store';
+import { useList, useRecord, useView } from '@/store';
 import { PaymentGroup } from '../components/PaymentGroup';
 import { SeriesSheet } from '../components/SeriesSheet';
 
@@ -20,7 +20,6 @@ export function PlanningScreen({
 }: ScreenProps<'Planning'>): ReactNode {
   const text = useText().planning;
   const format = useFormat();
-  const currency = useCurrency();
   const compass = useView('compass');
   const series = useList('series');
   // The sheet keeps its series while it slides away.
@@ -50,7 +49,7 @@ export function PlanningScreen({
   const { soon, soonTotal, later, ignored } = planOf(
     series.map((one) => ({
       ...one,
-      amount: parseDecimal(one.avgAmount, currency) ?? ZERO,
+      amount: fromDecimal(one.avgAmount),
     })),
   );
   return (

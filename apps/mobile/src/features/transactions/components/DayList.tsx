@@ -1,7 +1,13 @@
 import type { TransactionRecord } from '@finance-habit/contract';
 import { addDays, type Day } from '@finance-habit/core/calendar';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useFormat, useText } from '@/i18n';
 import { AppText, TransactionRow, usePullToSync } from '@/shared/components';
@@ -9,6 +15,10 @@ import { useToday } from '@/store';
 import { SPACE, usePalette } from '@/theme';
 
 type Item = Day | TransactionRecord;
+
+// FlashList lays out every item that it is given, so it is given more only as the end comes near.
+const FIRST_ROWS = 200;
+const SCREENS_AHEAD = 8;
 
 function byDay(rows: readonly TransactionRecord[]): {
   items: Item[];
@@ -33,10 +43,8 @@ function DayHeading({ day }: { day: Day }): ReactNode {
   const format = useFormat();
   const today = useToday();
   const { page } = usePalette();
-  const near = {
-    [today]: common.today,
-    [addDays(today, -1)]: common.yesterday,
-  };
+  const yesterday = addDays(today, -1);
+  const near = { [today]: common.today, [yesterday]: common.yesterday };
   return (
     <AppText
       variant="caption"
@@ -67,7 +75,8 @@ interface DayListProps {
 }
 
 export function DayList({ rows, header, topKey }: DayListProps): ReactNode {
-  const { items, headings } = byDay(rows);
+  const [reach, setReach] = useState(FIRST_ROWS);
+  const { items, headings } = byDay(rows.slice(0, reach));
   const list = useRef<FlashListRef<Item>>(null);
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -81,6 +90,8 @@ export function DayList({ rows, header, topKey }: DayListProps): ReactNode {
       keyExtractor={keyOf}
       getItemType={kindOf}
       stickyHeaderIndices={headings}
+      onEndReached={() => reach < rows.length && setReach(reach * 2)}
+      onEndReachedThreshold={SCREENS_AHEAD}
       ListHeaderComponent={header}
       // Rows that arrive at the top should be seen, not scrolled past.
       maintainVisibleContentPosition={{ disabled: true }}

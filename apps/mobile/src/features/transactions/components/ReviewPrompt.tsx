@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useText } from '@/i18n';
 import { Button } from '@/shared/components';
 import { useNavigator } from '@/shared/routes';
-import { unsortedMerchants } from '../ledgerRows';
+import { isUnsorted } from '../ledgerRows';
 
 export function ReviewPrompt({
   rows,
@@ -12,7 +12,7 @@ export function ReviewPrompt({
 }): ReactNode {
   const { review } = useText().transactions;
   const navigator = useNavigator();
-  if (unsortedMerchants(rows).length === 0) return null;
+  if (!rows.some(isUnsorted)) return null;
   return (
     <Button
       kind="text"

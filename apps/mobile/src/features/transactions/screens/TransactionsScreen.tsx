@@ -70,9 +70,12 @@ interface ResultsProps {
 function Results({ rows, search, filters, onClear }: ResultsProps): ReactNode {
   const { transactions, categories } = useText();
   const today = useToday();
-  const found = rows
-    .filter(listTest(filters, today))
-    .filter(searchTest(search, categories));
+  const filtered = isFiltered(filters)
+    ? rows.filter(listTest(filters, today))
+    : rows;
+  const found = search.trim()
+    ? filtered.filter(searchTest(search, categories))
+    : filtered;
 
   if (found.length === 0) {
     const { title, body, clear } = transactions.noResults;
@@ -88,7 +91,7 @@ function Results({ rows, search, filters, onClear }: ResultsProps): ReactNode {
     );
   }
   const header =
-    search.trim() || isFiltered(filters) ? (
+    found !== rows ? (
       <RowTotals rows={found} />
     ) : (
       <Row spread wrap>
