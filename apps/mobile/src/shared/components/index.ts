@@ -1,5 +1,6 @@
 export * from './AppText';
 export * from './Banner';
+export * from './BelowTheFold';
 export * from './Button';
 export * from './Card';
 export * from './CategoryPicker';

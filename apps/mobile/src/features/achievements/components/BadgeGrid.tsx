@@ -2,7 +2,7 @@ import { groupBy } from '@finance-habit/core/ledger';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useText } from '@/i18n';
-import { AppText, Card, Row, Stack } from '@/shared/components';
+import { AppText, BelowTheFold, Card, Row, Stack } from '@/shared/components';
 import { useNavigator } from '@/shared/routes';
 import { SPACE } from '@/theme';
 import { applies, type AnyBadge } from '../useBadges';
@@ -46,7 +46,7 @@ function Shelves({ badges }: BadgeGridProps): ReactNode {
     [...badges.filter(hasTiers), ...badges.filter((one) => !hasTiers(one))],
     ({ levels, title }) => (levels > 1 ? title : text.moments),
   );
-  return [...shelves].map(([title, own]) => (
+  const [first, ...rest] = [...shelves].map(([title, own]) => (
     <Card key={title} style={styles.shelf}>
       <AppText variant="heading" role="heading" style={styles.title}>
         {title}
@@ -65,6 +65,12 @@ function Shelves({ badges }: BadgeGridProps): ReactNode {
       </Row>
     </Card>
   ));
+  return (
+    <>
+      {first}
+      <BelowTheFold>{rest}</BelowTheFold>
+    </>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -2,6 +2,7 @@ import type { Month } from '@finance-habit/core/calendar';
 import { Fragment, useState, type ReactNode } from 'react';
 import { useFormat } from '@/i18n';
 import {
+  BelowTheFold,
   LinkPrompt,
   PeriodPills,
   ReportView,
@@ -49,10 +50,12 @@ export function AnalysisScreen(): ReactNode {
             <Fragment key={analysis.month}>
               <MonthTotals analysis={analysis} />
               <TopDrivers analysis={analysis} />
-              <DriftList analysis={analysis} />
-              <VersusAverage analysis={analysis} />
-              <Trend analysis={analysis} />
-              <MoneyFlow analysis={analysis} />
+              <BelowTheFold>
+                <DriftList analysis={analysis} />
+                <VersusAverage analysis={analysis} />
+                <Trend analysis={analysis} />
+                <MoneyFlow analysis={analysis} />
+              </BelowTheFold>
             </Fragment>
           ) : (
             <LinkPrompt />

@@ -1,8 +1,10 @@
+import type { CompassRecord } from '@finance-habit/contract';
 import { monthOf } from '@finance-habit/core/calendar';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useFormat, useText } from '@/i18n';
 import {
+  BelowTheFold,
   EmptyState,
   ReportView,
   Row,
@@ -11,7 +13,13 @@ import {
   Stack,
 } from '@/shared/components';
 import type { ScreenProps } from '@/shared/routes';
-import { useIsLoaded, useReport, useToday, useView } from '@/store';
+import {
+  useIsLoaded,
+  useReport,
+  useToday,
+  useView,
+  type Report,
+} from '@/store';
 import { SPACE } from '@/theme';
 import { Breakdown } from '../components/Breakdown';
 import { Counted } from '../components/Counted';
@@ -32,7 +40,6 @@ export function CompassScreen({
   const { compass: text, common } = useText();
   const compass = useView('compass');
   const isLoaded = useIsLoaded();
-  const isWide = useWindowDimensions().width >= TWO_COLUMNS_FROM;
   const report = useReport('GET /compass', {}, { enabled: compass !== null });
   if (!compass) {
     const action = {
@@ -49,14 +56,7 @@ export function CompassScreen({
       </Screen>
     );
   }
-  return (
-    <Screen wide={isWide && report.data !== undefined}>
-      {!report.data && <Hero compass={compass} />}
-      <ReportView report={report}>
-        {(data) => <Latest report={data} isWide={isWide} />}
-      </ReportView>
-    </Screen>
-  );
+  return <Latest synced={compass} report={report} />;
 }
 
 /** The compass as it stood on an earlier day. */
@@ -81,37 +81,57 @@ export function CompassDayScreen({
   );
 }
 
-function Latest({
-  report,
-  isWide,
-}: ReportProps & { isWide: boolean }): ReactNode {
+interface LatestProps {
+  synced: CompassRecord;
+  report: Report<ReportProps['report']>;
+}
+
+/** The dial shows from what is synced, and stays in place when the report arrives. */
+function Latest({ synced, report: request }: LatestProps): ReactNode {
   const { compass: text } = useText();
   const format = useFormat();
   const today = useToday();
-  const { compass, explanation } = report;
+  const report = request.data;
+  const compass = report?.compass ?? synced;
+  const explanation = report?.explanation;
+  const isWide = useWindowDimensions().width >= TWO_COLUMNS_FROM && !!report;
   // Advice about the days left is no use once they have passed.
   const canAct = !compass.stale && monthOf(compass.date) === monthOf(today);
   const clearsOn = canAct ? explanation?.clearsOn : null;
   const Columns = isWide ? Row : Stack;
   return (
-    <Columns gap={SPACE.md} align={isWide ? 'flex-start' : 'stretch'}>
-      <Stack gap={SPACE.md} grow={isWide}>
-        <Hero
-          compass={compass}
-          note={
-            clearsOn ? text.clearsOn(format.day(clearsOn, 'long')) : undefined
-          }
-        />
-        {canAct && explanation && <WayBack {...{ report, explanation }} />}
-        <Reasons report={report} />
-      </Stack>
-      <Stack gap={SPACE.md} grow={isWide}>
-        {explanation && <TheSum {...{ report, explanation }} />}
-        <StateCalendar opening={monthOf(compass.date)} />
-        <MonthEnds report={report} />
-        <Counted report={report} />
-      </Stack>
-    </Columns>
+    <Screen wide={isWide}>
+      <Columns gap={SPACE.md} align={isWide ? 'flex-start' : 'stretch'}>
+        <Stack gap={SPACE.md} grow={isWide}>
+          <Hero
+            compass={compass}
+            note={
+              clearsOn ? text.clearsOn(format.day(clearsOn, 'long')) : undefined
+            }
+          />
+          <ReportView report={request}>
+            {(data) => (
+              <>
+                {canAct && explanation && (
+                  <WayBack report={data} explanation={explanation} />
+                )}
+                <Reasons report={data} />
+              </>
+            )}
+          </ReportView>
+        </Stack>
+        {report && (
+          <Stack gap={SPACE.md} grow={isWide}>
+            <BelowTheFold>
+              {explanation && <TheSum {...{ report, explanation }} />}
+              <StateCalendar opening={monthOf(compass.date)} />
+              <MonthEnds report={report} />
+              <Counted report={report} />
+            </BelowTheFold>
+          </Stack>
+        )}
+      </Columns>
+    </Screen>
   );
 }
 
@@ -120,8 +140,12 @@ function Reasons({ report }: ReportProps): ReactNode {
   return (
     <>
       <MonthChart report={report} />
-      {explanation && <Breakdown {...explanation} />}
-      {explanation && <Outlook {...{ report, explanation }} />}
+      {explanation && (
+        <BelowTheFold>
+          <Breakdown {...explanation} />
+          <Outlook {...{ report, explanation }} />
+        </BelowTheFold>
+      )}
     </>
   );
 }

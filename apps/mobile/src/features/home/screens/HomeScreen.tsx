@@ -11,6 +11,7 @@ import { HabitScoreTile } from '@/features/score';
 import { useText } from '@/i18n';
 import {
   Banner,
+  BelowTheFold,
   FirstSync,
   LinkPrompt,
   Row,
@@ -63,17 +64,21 @@ function Dashboard(): ReactNode {
           <CompassCard />
           <MonthCard summary={month} />
           <TodayInsightCard />
-          <SignalChips />
-          <AttentionGoalCard />
-          <StreakStrip />
-          <HabitScoreTile />
+          <BelowTheFold>
+            <SignalChips />
+            <AttentionGoalCard />
+            <StreakStrip />
+            <HabitScoreTile />
+          </BelowTheFold>
         </Stack>
         <Stack gap={SPACE.md} grow={isWide}>
-          <NextBadgeCard />
-          <NoticeBanner />
-          <Explore />
-          <AccountsCard />
-          <RecentCard />
+          <BelowTheFold>
+            <NextBadgeCard />
+            <NoticeBanner />
+            <Explore />
+            <AccountsCard />
+            <RecentCard />
+          </BelowTheFold>
         </Stack>
       </Columns>
     </>
