@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
+import { decode } from '../banks/statements';
 import { OperatorError } from '../db/operatorError';
 import { openVault } from '../db/vault';
 import { features } from '../features';
@@ -30,6 +31,8 @@ export async function serve(options: ServeOptions): Promise<void> {
     log: process.stderr,
   });
   const app = await buildServer(services, features);
+  // The encoding detector unpacks its model on first use, which would hold up every request in flight.
+  decode(Buffer.from('Date'));
   const stopping = new AbortController();
   process.once('SIGINT', () => stopping.abort());
   process.once('SIGTERM', () => stopping.abort());

@@ -1,10 +1,12 @@
 import {
   takeIn,
+  takeInByStep,
   type Intake,
   type SourceAccount,
   type Upload,
 } from '@finance-habit/core/intake';
 import type { Account } from '@finance-habit/core/ledger';
+import { breather } from '../db/breathe';
 import type { Draft } from '../db/draft';
 import { idSequence, newId } from '../db/ids';
 
@@ -40,4 +42,17 @@ export function ingest(draft: Draft, upload: Omit<Upload, 'newId'>): Intake {
   const intake = takeIn(draft.ledger, { ...upload, newId: idSequence() });
   draft.setLedger(intake.ledger);
   return intake;
+}
+
+/** As `ingest`, with pauses for other members' requests: a file may hold years. */
+export async function ingestFile(
+  draft: Draft,
+  upload: Omit<Upload, 'newId'>,
+): Promise<Intake> {
+  const breathe = breather();
+  const steps = takeInByStep(draft.ledger, { ...upload, newId: idSequence() });
+  let step = steps.next();
+  for (; !step.done; step = steps.next()) await breathe();
+  draft.setLedger(step.value.ledger);
+  return step.value;
 }

@@ -81,6 +81,9 @@ export function isUnmatchedTransfer(row: Transaction): boolean {
   return row.isTransfer && row.transferPairId === null;
 }
 
+// One merchant rule covers thousands of rows. Settling the last answer again is as right as settling a new copy, and copies nothing.
+const lastFound = new WeakMap<LedgerRow, LedgerRow>();
+
 /** From each edited row to what intake makes of it unaided. A transfer whose other leg is linked needs no doubt. */
 function withoutEdits(ledger: Ledger): Map<Transaction, Transaction> {
   const { accounts } = ledger;
@@ -90,24 +93,30 @@ function withoutEdits(ledger: Ledger): Map<Transaction, Transaction> {
   if (edited.length === 0) return new Map();
   const hasExclusions = edited.some((row) => row.excluded);
   const refunded = refundedAmounts(hasExclusions ? ledger.rows : []);
-  const plain = edited.map((row) => ({
-    ...row,
-    excluded:
-      row.excluded &&
-      row.amount > 0 &&
-      (refunded.get(row.id) ?? 0) >= row.amount,
-    userCategory: null,
-    userTransfer: null,
-  }));
+  const plain = edited.map((row) => {
+    const known = row.excluded ? undefined : lastFound.get(row);
+    return known ?? undone(row, refunded);
+  });
   const { rows } = settle({ accounts, rows: plain, merchantRules: new Map() });
-  return new Map(
-    edited.map((row, index) => {
-      const found = rows[index] as LedgerRow;
-      // Only the whole ledger shows which purchase a refund returns.
-      const isRefund = row.refundOfId !== null;
-      return [row, isRefund ? { ...found, category: row.category } : found];
-    }),
-  );
+  const unedited = new Map<Transaction, Transaction>();
+  edited.forEach((row, index) => {
+    const found = rows[index] as LedgerRow;
+    lastFound.set(row, found);
+    // Only the whole ledger shows which purchase a refund returns.
+    const isRefund = row.refundOfId !== null;
+    unedited.set(row, isRefund ? { ...found, category: row.category } : found);
+  });
+  return unedited;
+}
+
+/** Excluding a purchase that was refunded in full needs no doubt either. */
+function undone(
+  row: LedgerRow,
+  refunded: ReadonlyMap<string, number>,
+): LedgerRow {
+  const excluded =
+    row.excluded && row.amount > 0 && (refunded.get(row.id) ?? 0) >= row.amount;
+  return { ...row, excluded, userCategory: null, userTransfer: null };
 }
 
 function refundedAmounts(rows: readonly Transaction[]): Map<string, number> {

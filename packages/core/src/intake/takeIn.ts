@@ -31,11 +31,21 @@ export interface Intake {
   posted: number;
 }
 
+const ROWS_PER_STEP = 500;
+
 /** The one way in for a bank's rows, from a file or a feed. */
-export function takeIn(
+export function takeIn(ledger: Ledger, upload: Upload): Intake {
+  const steps = takeInByStep(ledger, upload);
+  let step = steps.next();
+  while (!step.done) step = steps.next();
+  return step.value;
+}
+
+/** Yields between short steps, so that a caller with a long file can let other work run. */
+export function* takeInByStep(
   ledger: Ledger,
   { uploadId, period, deliveries, newId }: Upload,
-): Intake {
+): Generator<void, Intake> {
   const uploads = [uploadId];
   const counts = { added: 0, alreadyThere: 0, posted: 0 };
   let { accounts, rows } = ledger;
@@ -45,11 +55,12 @@ export function takeIn(
     if (!account) throw new RangeError(`No account has the id ${accountId}`);
     const recognise = recogniser(account);
     const settledIds = new Map<LedgerRow, string>();
-    const arriving = source.rows.map((from) => {
+    const arriving: LedgerRow[] = [];
+    for (const from of source.rows) {
       const row = arrivingRow(from, account, uploads, recognise);
       if (from.settlesBankId) settledIds.set(row, from.settlesBankId);
-      return row;
-    });
+      if (arriving.push(row) % ROWS_PER_STEP === 0) yield;
+    }
     const known = rows.filter((row) => row.accountId === accountId);
     const { kept, added, posted } = mergeRows(account, known, {
       uploadId,
@@ -66,6 +77,7 @@ export function takeIn(
     counts.added += added.length;
     counts.posted += posted;
     counts.alreadyThere += arriving.length - added.length - posted;
+    yield;
   }
   const sorted = [...rows].sort(byDate);
   return { ledger: settle({ ...ledger, accounts, rows: sorted }), ...counts };

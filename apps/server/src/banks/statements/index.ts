@@ -1,3 +1,4 @@
+export { decode } from './decode';
 export { MAX_BYTES, MAX_MEGABYTES, MAX_ROWS } from './limits';
 export type * from './reading';
 export { readStatement } from './readStatement';

@@ -7,7 +7,7 @@ import { accountOrigins, links, uploads } from '../../../db/collections/links';
 import type { Draft } from '../../../db/draft';
 import { idSequence } from '../../../db/ids';
 import { textsFor } from '../../../i18n';
-import { ingest, openAccount } from '../../../pipeline/ingest';
+import { ingestFile, openAccount } from '../../../pipeline/ingest';
 import type { LinkSession } from '../session';
 import type { FileChoices } from './choices';
 import type { ReadFile } from './readFile';
@@ -48,12 +48,12 @@ export function typeFor(
   return choices.accounts?.[index]?.type ?? source.type ?? 'checking';
 }
 
-export function storeFile(
+export async function storeFile(
   draft: Draft,
   session: LinkSession,
   file: ReadyFile,
   now: Date,
-): Stored {
+): Promise<Stored> {
   const before = draft.ledger;
   const { period, fileName } = file;
   const deliveries = file.read.placements.map(({ source, account }, index) => {
@@ -62,7 +62,11 @@ export function storeFile(
     return { accountId, source };
   });
   const uploadId = idSequence()();
-  const { ledger, ...counts } = ingest(draft, { uploadId, period, deliveries });
+  const { ledger, ...counts } = await ingestFile(draft, {
+    uploadId,
+    period,
+    deliveries,
+  });
   const isNews =
     counts.added + counts.posted > 0 ||
     ledger.rows.length !== before.rows.length ||

@@ -61,9 +61,8 @@ export async function takeFiles(
     const isPossible =
       period && period.from <= period.to && period.to <= draft.profile.today;
     if (read && isPossible) {
-      await breathe();
       const details = { ...report, read, period };
-      report.stored = storeFile(draft, session, details, now);
+      report.stored = await storeFile(draft, session, details, now);
     }
     files.push(report);
     await breathe();
