@@ -51,13 +51,20 @@ export function withTransactions(
   return { ...records, lists: { ...records.lists, transactions } };
 }
 
+function byNewest(a: TransactionRecord, b: TransactionRecord): number {
+  if (a.date !== b.date) return a.date < b.date ? 1 : -1;
+  return a.id < b.id ? 1 : -1;
+}
+
 export function newestFirst(
   rows: readonly TransactionRecord[],
-): TransactionRecord[] {
-  return [...rows].sort((a, b) => {
-    if (a.date !== b.date) return a.date < b.date ? 1 : -1;
-    return a.id < b.id ? 1 : -1;
+): readonly TransactionRecord[] {
+  // An edit moves no row, and not every engine sorts a sorted list in one pass.
+  const isSorted = rows.every((row, index) => {
+    const next = rows[index + 1];
+    return !next || byNewest(row, next) < 0;
   });
+  return isSorted ? rows : [...rows].sort(byNewest);
 }
 
 function mergeList(

@@ -1,5 +1,6 @@
 import type { TransactionRecord } from '@finance-habit/contract';
 import { monthOf, type Month } from '@finance-habit/core/calendar';
+import { groupBy } from '@finance-habit/core/ledger';
 import { pack, unpack, type Packed } from './packing';
 import { eraseStored, inTurn, readStored, writeStored } from './storage';
 
@@ -140,15 +141,13 @@ async function saveMonth(
   return json.length;
 }
 
+// Most syncs bring no rows, and leave the very same list to save.
+const grouped = new WeakMap<object, Map<Month, TransactionRecord[]>>();
+
 function byMonth(
   rows: readonly TransactionRecord[],
 ): Map<Month, TransactionRecord[]> {
-  const months = new Map<Month, TransactionRecord[]>();
-  for (const row of rows) {
-    const month = monthOf(row.date);
-    const group = months.get(month);
-    if (group) group.push(row);
-    else months.set(month, [row]);
-  }
+  const months = grouped.get(rows) ?? groupBy(rows, (row) => monthOf(row.date));
+  grouped.set(rows, months);
   return months;
 }

@@ -1,12 +1,13 @@
 import { hasPremium } from '@finance-habit/core/tiers';
 import { readCachedRows, readCacheHead, saveCache } from '@/services/cache';
 import { applyEffects } from '../effects';
-import { withoutPremium, withTransactions } from '../records';
+import { withoutPremium, withTransactions, type Records } from '../records';
 import {
   getState,
   isCurrent,
   setState,
   type MemberState,
+  type QueuedEdit,
   type Session,
 } from '../state';
 import { purgePremiumReports } from './reportsSlice';
@@ -16,18 +17,33 @@ type Cached = Pick<
   'confirmed' | 'cursor' | 'updatedAt' | 'clockOffset'
 >;
 
+/** Each effect reads a whole list, so those that are already on show aren't applied again. */
+function shownRecords(
+  confirmed: Records,
+  outbox: readonly QueuedEdit[],
+): Records {
+  const before = getState();
+  const shown = before.outbox.flatMap((edit) => edit.effects);
+  const effects = outbox.flatMap((edit) => edit.effects);
+  const onlyAdds =
+    confirmed === before.confirmed &&
+    shown.every((effect, index) => effect === effects[index]);
+  return onlyAdds
+    ? applyEffects(before.records, effects.slice(shown.length))
+    : applyEffects(confirmed, effects);
+}
+
 /** The one way to change `confirmed` or `outbox`: it works out again what screens show. */
 export function publish(changes: Partial<MemberState>): void {
   const next = { ...getState(), ...changes };
   const { user } = next.confirmed.views;
   const isPremium = !!user && hasPremium(user, Date.now() + next.clockOffset);
   const confirmed = isPremium ? next.confirmed : withoutPremium(next.confirmed);
-  const effects = next.outbox.flatMap((edit) => edit.effects);
   setState({
     ...changes,
     isPremium,
     confirmed,
-    records: applyEffects(confirmed, effects),
+    records: shownRecords(confirmed, next.outbox),
     // The server may not agree that the trial is over, and wouldn't send these again unasked.
     cursor: confirmed === next.confirmed ? next.cursor : null,
   });
