@@ -42,6 +42,8 @@ export interface Format {
   locale: string;
   /** Takes the API's decimal string, or core's minor units. */
   money: (amount: Decimal | Money, options?: MoneyOptions) => string;
+  /** In the main currency and without minor units, for estimates and headlines. */
+  roundedMoney: (amount: Decimal | Money) => string;
   number: (value: number, decimals?: number) => string;
   /** 0.25 is "25%". */
   percent: (share: number) => string;
@@ -67,18 +69,23 @@ export function formatFor(
     date.slice(0, 4) === today.slice(0, 4) ? {} : { year: 'numeric' };
   const day: Format['day'] = (date, style = 'short') =>
     calendar(date, { ...DAY_STYLES[style], ...yearOf(date) });
+  const money: Format['money'] = (
+    amount,
+    { currency = mainCurrency, ...options } = {},
+  ) => {
+    const exact =
+      typeof amount === 'string' ? amount : toDecimal(amount, currency);
+    const shown = options.absolute ? exact.replace('-', '') : exact;
+    const plus = options.signed && Number(shown) > 0 ? '+' : '';
+    const { rounded } = options;
+    const text = formatAmount(shown, { locale, currency, rounded });
+    return plus + text.replace('-', '−');
+  };
 
   return {
     locale,
-    money(amount, { currency = mainCurrency, ...options } = {}) {
-      const exact =
-        typeof amount === 'string' ? amount : toDecimal(amount, currency);
-      const shown = options.absolute ? exact.replace('-', '') : exact;
-      const plus = options.signed && Number(shown) > 0 ? '+' : '';
-      const { rounded } = options;
-      const text = formatAmount(shown, { locale, currency, rounded });
-      return plus + text.replace('-', '−');
-    },
+    money,
+    roundedMoney: (amount) => money(amount, { rounded: true }),
     number: (value, decimals = 0) =>
       roundedTo(value, decimals).toLocaleString(locale, {
         minimumFractionDigits: decimals,

@@ -1,4 +1,4 @@
 export * from './Chart';
 export * from './ChartLegend';
 export { ChartBand, ChartBars, ChartDot, ChartLine } from './marks';
-export type { Values } from './scale';
+export { valuesOf, type Values } from './scale';

@@ -1,6 +1,16 @@
 /** One value for each position of a chart. Null leaves a gap. */
 export type Values = readonly (number | null)[];
 
+/** One field of each item, from the API's decimal strings. */
+export function valuesOf<Field extends string>(
+  items: readonly Record<NoInfer<Field>, string | null>[],
+  field: Field,
+): Values {
+  return items.map(({ [field]: amount }) =>
+    amount === null ? null : Number(amount),
+  );
+}
+
 /** Turns positions and values into points on the screen. */
 export interface Plot {
   x: (index: number) => number;

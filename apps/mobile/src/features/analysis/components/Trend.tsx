@@ -65,7 +65,7 @@ export function Trend({ analysis }: SectionProps): ReactNode {
         bars
         label={`${text.trend}: ${name}`}
         xLabels={months.map(({ month }) => format.month(month, 'short'))}
-        yLabel={(value) => format.money(value.toFixed(0), { rounded: true })}
+        yLabel={(value) => format.roundedMoney(value.toFixed(0))}
         series={[values]}
         describe={(index) => {
           const { title, description, value } = rowAt(index);

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useFormat, useText } from '@/i18n';
-import { Chart, ChartLine } from '@/shared/charts';
+import { Chart, ChartLine, valuesOf } from '@/shared/charts';
 import {
   AppText,
   Card,
@@ -15,9 +15,7 @@ export function RunningBalance({ flow }: { flow: FlowView }): ReactNode {
   const format = useFormat();
   const { weeks, hasBalance, opening, money } = flow;
   const title = hasBalance ? text.balance : text.change;
-  const values = weeks.map(({ running }) =>
-    running === null ? null : Number(running),
-  );
+  const values = valuesOf(weeks, 'running');
   const dayAt = (index: number): string =>
     format.day((weeks[index] as Week).to);
   const amountAt = (index: number): string => {

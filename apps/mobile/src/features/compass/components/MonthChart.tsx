@@ -7,15 +7,12 @@ import {
   ChartDot,
   ChartLegend,
   ChartLine,
-  type LegendItem,
-  type Values,
 } from '@/shared/charts';
 import { AppText, Card, SectionTitle, Stack } from '@/shared/components';
 import type { ReportProps } from '../evidence';
 import { lookOf } from '../look';
+import { monthLegend, monthLines } from '../monthLines';
 import { Figures, type Figure } from './Figures';
-
-type Line = 'spent' | 'expected' | 'usual' | 'likely' | 'low' | 'high';
 
 export function MonthChart({ report }: ReportProps): ReactNode {
   const { compass: words } = useText();
@@ -26,22 +23,9 @@ export function MonthChart({ report }: ReportProps): ReactNode {
   const now = dayOfMonth(compass.date) - 1;
   const { tone: dialTone } = lookOf(compass);
   const tone = dialTone === 'neutral' ? 'blue' : dialTone;
-  const money = (amount: string): string =>
-    format.money(amount, { rounded: true });
-
-  const valuesOf = (line: Line): Values =>
-    chart.map((day) => (day[line] === null ? null : Number(day[line])));
-  // The outlook's lines start from today's total, so that they join it.
-  const ahead = (line: Line): Values =>
-    valuesOf(line).map((value, index) =>
-      index === now && chart[now + 1]?.[line] ? Number(compass.spent) : value,
-    );
-  const [spent, expected, usual] = [
-    valuesOf('spent'),
-    valuesOf('expected'),
-    valuesOf('usual'),
-  ];
-  const [likely, low, high] = [ahead('likely'), ahead('low'), ahead('high')];
+  const money = format.roundedMoney;
+  const lines = monthLines(report);
+  const { spent, expected, usual, likely, low, high } = lines;
 
   const figuresOn = (index: number): Figure[] =>
     (
@@ -71,37 +55,6 @@ export function MonthChart({ report }: ReportProps): ReactNode {
   };
   const dateOf = (index: number): string =>
     format.day(chart[index]?.date ?? compass.date, 'weekday');
-
-  const isDrawn = (values: Values): boolean => values.some((v) => v !== null);
-  const legend: (LegendItem & { shown: boolean })[] = [
-    { label: words.spent, tone, mark: 'solid', shown: true },
-    { label: text.likely, tone, mark: 'dashed', shown: isDrawn(likely) },
-    { label: text.range, tone, mark: 'band', shown: isDrawn(high) },
-    {
-      label: words.expected,
-      tone: 'neutral',
-      mark: 'thin',
-      shown: isDrawn(expected),
-    },
-    {
-      label: text.usual,
-      tone: 'neutral',
-      mark: 'dotted',
-      shown: isDrawn(usual),
-    },
-    {
-      label: text.billPaid,
-      tone: 'indigo',
-      mark: 'dot',
-      shown: bills.some((b) => b.paid),
-    },
-    {
-      label: text.billDue,
-      tone: 'indigo',
-      mark: 'ring',
-      shown: bills.some((b) => !b.paid),
-    },
-  ];
 
   return (
     <Card>
@@ -148,7 +101,7 @@ export function MonthChart({ report }: ReportProps): ReactNode {
           );
         })}
       </Chart>
-      <ChartLegend items={legend.filter(({ shown }) => shown)} />
+      <ChartLegend items={monthLegend(lines, bills, tone, words)} />
     </Card>
   );
 }

@@ -25,8 +25,7 @@ export function Outlook({ report, explanation }: ExplainedProps): ReactNode {
   const isMonthOver = date === chart[chart.length - 1]?.date;
   if (isMonthOver || !roughForecast || !low || !high || !average) return null;
 
-  const money = (amount: string): string =>
-    format.money(amount, { rounded: true });
+  const money = format.roundedMoney;
   const due = explanation.bills.filter(({ paid }) => !paid);
 
   return (

@@ -21,8 +21,7 @@ export function WayBack({ report, explanation }: ExplainedProps): ReactNode {
   const { target, perDay, usualPerDay, daysLeft, cuts, landing, backOn } =
     explanation.wayBack;
   const { date } = report.compass;
-  const money = (amount: string): string =>
-    format.money(amount, { rounded: true });
+  const money = format.roundedMoney;
   const nextMonth = monthRange(addMonths(monthOf(date), 1)).from;
 
   return (

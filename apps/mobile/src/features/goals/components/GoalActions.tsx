@@ -1,64 +1,9 @@
 import type { GoalRecord } from '@finance-habit/contract';
 import { useState, type ReactNode } from 'react';
-import { currentText, useText } from '@/i18n';
-import {
-  Button,
-  ConfirmSheet,
-  Row,
-  showToast,
-  Stack,
-} from '@/shared/components';
+import { useText } from '@/i18n';
+import { Button, ConfirmSheet, Stack } from '@/shared/components';
 import { useNavigator } from '@/shared/routes';
-import { queueEdit } from '@/store';
-
-function setClosed({ id }: GoalRecord, closed: boolean): void {
-  queueEdit('PATCH /goals/:id', { params: { id }, body: { closed } }, [
-    {
-      patch: 'goals',
-      where: { id },
-      set: { status: closed ? 'closed' : 'measuring' },
-    },
-  ]);
-}
-
-function close(goal: GoalRecord): void {
-  const { goals, common } = currentText();
-  setClosed(goal, true);
-  showToast(goals.actions.closed, {
-    label: common.undo,
-    onPress: () => setClosed(goal, false),
-  });
-}
-
-/** What a goal that has stopped moving asks for. */
-export function NextStep({ goal }: { goal: GoalRecord }): ReactNode {
-  const text = useText().goals.actions;
-  const navigator = useNavigator();
-  if (goal.status === 'stale') {
-    return (
-      <Button
-        kind="tinted"
-        tone="green"
-        label={text.update}
-        onPress={() => navigator.navigate('LinkAccounts')}
-      />
-    );
-  }
-  if (goal.status !== 'overdue') return null;
-  return (
-    <Row>
-      <Stack grow>
-        <Button
-          label={text.extend}
-          onPress={() => navigator.navigate('GoalEditor', { id: goal.id })}
-        />
-      </Stack>
-      <Stack grow>
-        <Button kind="outline" label={text.close} onPress={() => close(goal)} />
-      </Stack>
-    </Row>
-  );
-}
+import { closeGoal, deleteGoal, setClosed } from '../edits';
 
 export function GoalActions({ goal }: { goal: GoalRecord }): ReactNode {
   const { goals, common } = useText();
@@ -70,11 +15,7 @@ export function GoalActions({ goal }: { goal: GoalRecord }): ReactNode {
   function remove(): void {
     setIsDeleting(false);
     navigator.goBack();
-    queueEdit('DELETE /goals/:id', { params: { id } }, [
-      { remove: 'goals', where: { id } },
-      { remove: 'insights', where: { goalId: id } },
-      { remove: 'reminders', where: { goalId: id } },
-    ]);
+    deleteGoal(id);
   }
 
   return (
@@ -90,7 +31,7 @@ export function GoalActions({ goal }: { goal: GoalRecord }): ReactNode {
           <Button
             kind="outline"
             label={text.close}
-            onPress={() => close(goal)}
+            onPress={() => closeGoal(goal)}
           />
         )
       )}

@@ -5,8 +5,8 @@ import {
   Chart,
   ChartLegend,
   ChartLine,
+  valuesOf,
   type LegendItem,
-  type Values,
 } from '@/shared/charts';
 import { Card, SectionTitle } from '@/shared/components';
 import { useGoalWords } from '../useGoalWords';
@@ -23,8 +23,6 @@ export function GoalChart({
   const { chart, figures } = useText().goals;
   const format = useFormat();
   const { money } = useGoalWords(goal);
-  const valuesOf = (line: Line): Values =>
-    points.map((point) => (point[line] === null ? null : Number(point[line])));
   const held = goal.method === 'leftOver' ? figures.leftOver : figures.saved;
   const lines = (
     [
@@ -62,7 +60,7 @@ export function GoalChart({
         label={chart.label(goal.name)}
         xLabels={points.map(({ date }) => format.day(date))}
         yLabel={(value) => money(String(value))}
-        series={lines.map(({ line }) => valuesOf(line))}
+        series={lines.map(({ line }) => valuesOf(points, line))}
         describe={describe}
         initial={Math.max(
           0,
@@ -72,7 +70,7 @@ export function GoalChart({
         {[...lines].reverse().map(({ line, tone, mark }) => (
           <ChartLine
             key={line}
-            values={valuesOf(line)}
+            values={valuesOf(points, line)}
             tone={tone}
             stroke={mark}
             tracked={line !== 'needed'}

@@ -73,7 +73,7 @@ function SavingNote({
   if (!realism) return <AppText variant="small">{text.unknown}</AppText>;
   const { verdict, needed, usual, best, feasibleDate } = realism;
   const about = (amount: Money): string =>
-    format.money(money(Math.max(0, amount)), { rounded: true });
+    format.roundedMoney(money(Math.max(0, amount)));
   const body = [
     text.needs(about(needed)),
     best > 0
@@ -122,7 +122,7 @@ function ReducingNote({ draft, target, ...setting }: NoteProps): ReactNode {
     verdict === 'beyond' &&
     minorUnits(suggestedTarget, setting.currency) > target;
   const gentler = {
-    label: text.useAmount(format.money(suggestedTarget, { rounded: true })),
+    label: text.useAmount(format.roundedMoney(suggestedTarget)),
     onPress: () => void setFieldValue('targetAmount', asTyped(suggestedTarget)),
   };
   return (
@@ -132,7 +132,7 @@ function ReducingNote({ draft, target, ...setting }: NoteProps): ReactNode {
       body={
         monthsMet > 0
           ? text.met(monthsMet, months.length)
-          : text.lowest(format.money(best, { rounded: true }), months.length)
+          : text.lowest(format.roundedMoney(best), months.length)
       }
       action={hasGentler ? gentler : undefined}
     />

@@ -20,8 +20,7 @@ export function SavingSummary({
   if (saving.length < 2) return null;
   const sum = (field: 'amount' | 'targetAmount' | 'monthlyNeed'): Money =>
     sumMoney(saving.map((goal) => minorUnits(goal[field], currency)));
-  const money = (amount: Money): string =>
-    format.money(amount, { rounded: true });
+  const money = format.roundedMoney;
   return (
     <Card tone="green">
       <AppText variant="caption">{text.summary.caption}</AppText>

@@ -4,11 +4,12 @@ import { useText } from '@/i18n';
 import { HeaderAction, ReportView, Screen } from '@/shared/components';
 import type { ScreenProps } from '@/shared/routes';
 import { useRecord, useReport } from '@/store';
-import { GoalActions, NextStep } from '../components/GoalActions';
+import { GoalActions } from '../components/GoalActions';
 import { GoalChart } from '../components/GoalChart';
 import { GoalFigures } from '../components/GoalFigures';
 import { GoneGoal } from '../components/GoneGoal';
 import { Levers } from '../components/Levers';
+import { NextStep } from '../components/NextStep';
 import { PastAdvice } from '../components/PastAdvice';
 import { Sources } from '../components/Sources';
 

@@ -33,8 +33,8 @@ export function CompassResult({
       </AppText>
       <ShiftLine
         label={text.finish}
-        before={format.money(forecast.before, { rounded: true })}
-        after={format.money(forecast.after, { rounded: true })}
+        before={format.roundedMoney(forecast.before)}
+        after={format.roundedMoney(forecast.after)}
       />
       <ShiftLine
         label={text.compass}

@@ -25,8 +25,7 @@ function GoalResult({
 }: GoalPreview): ReactNode {
   const text = useText().whatif;
   const format = useFormat();
-  const about = (value: typeof amount.after): string =>
-    format.money(value, { rounded: true });
+  const about = format.roundedMoney;
   const dayOf = (day: string | null): string =>
     day ? format.day(day) : text.noArrival;
   return (
