@@ -37,7 +37,9 @@ const NAMED_CADENCES: readonly [from: number, to: number, Cadence][] = [
   [6, 8, { name: 'weekly', days: 7, months: 0 }],
   [13, 16, { name: 'fortnightly', days: 14, months: 0 }],
   [28.5, 33, MONTHLY],
+  [59, 62, { name: 'other', days: 61, months: 2 }],
   [88, 94, { name: 'quarterly', days: 91, months: 3 }],
+  [180, 185, { name: 'other', days: 183, months: 6 }],
   [362, 368, { name: 'yearly', days: 365, months: 12 }],
 ];
 

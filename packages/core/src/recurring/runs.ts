@@ -1,7 +1,7 @@
 import { daysBetween } from '../calendar';
 import { within, type Transaction } from '../ledger';
 import { median } from '../money';
-import { SLACK_DAYS, snapCadence, type Cadence } from './cadence';
+import { scheduleOf, SLACK_DAYS, snapCadence, type Cadence } from './cadence';
 import {
   haveOnePrice,
   isNearAmount,
@@ -46,7 +46,7 @@ export function runsOf(rows: readonly Transaction[]): Run[] {
 }
 
 function findRuns(charges: readonly Transaction[]): Run[] {
-  const whole = latestRun(charges);
+  const whole = latestRun(charges) ?? resumedRun(charges);
   if (whole) return [whole];
   const clusters = priceBands(charges).flatMap((band) =>
     clusterRun(band) ? [band] : samePrices(band),
@@ -88,6 +88,24 @@ function repriced(run: Run, next: readonly Transaction[]): Run | null {
   if (Math.abs(first.amount / last.amount - 1) > MAX_PRICE_CHANGE) return null;
   const longer = latestRun([...run.charges, ...next]);
   return longer?.charges.includes(last) ? longer : null;
+}
+
+// One missed charge does not end a run, though too few have followed it to make a new one.
+function resumedRun(charges: readonly Transaction[]): Run | null {
+  for (let since = 1; since < MIN_CHARGES; since++) {
+    const before = clusterRun(charges.slice(0, -since));
+    if (!before) continue;
+    const schedule = scheduleOf(before.charges, before.cadence);
+    const resumed = charges.slice(-since);
+    const keepsToIt = resumed.every(
+      ({ date, amount }, index) =>
+        Math.abs(daysBetween(schedule(index + 2), date)) <= SLACK_DAYS &&
+        isNearAmount(amount, latestOf(before.charges).amount),
+    );
+    if (keepsToIt)
+      return { ...before, charges: [...before.charges, ...resumed] };
+  }
+  return null;
 }
 
 function latestRun(charges: readonly Transaction[]): Run | null {

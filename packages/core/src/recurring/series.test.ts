@@ -115,3 +115,31 @@ test('a new subscription in its place replaces a lapsed one', () => {
   expect(replaced(until('2026-06-01', rows))).toBe(false);
   expect(replaced(until('2026-06-01', [...rows, rival]))).toBe(true);
 });
+
+test('the amount is the mean of three charges within 10% of their median', () => {
+  const [series] = findSeries(until('2026-03-15', monthly([90, 100, 110])));
+  expect(series.amount).toBe(dollars(100));
+});
+
+test.each([2, 6])('a charge every %i months keeps its day', (months) => {
+  const dates = [0, 1, 2, 3, 4, 5].map((nth) =>
+    dayInMonth(addMonths('2025-01', nth * months), 15),
+  );
+  const rows = dates.slice(0, 3).map((date) => charge(date));
+  expect(findSeries(until(dates[2], rows))[0].nextDates).toEqual(
+    dates.slice(3),
+  );
+});
+
+test('a series outlives one missed charge, when the next is on schedule', () => {
+  const after = (...dates) =>
+    findSeries(
+      until(dates.at(-1), [
+        ...monthly([9, 9, 9]),
+        ...dates.map((date) => charge(date, 9)),
+      ]),
+    ).map(({ nextDates }) => nextDates[0]);
+  expect(after('2026-05-08')).toEqual(['2026-06-08']);
+  expect(after('2026-05-08', '2026-06-08')).toEqual(['2026-07-08']);
+  expect(after('2026-05-20')).toEqual([]);
+});

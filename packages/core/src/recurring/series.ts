@@ -15,7 +15,12 @@ import {
   type Cadence,
   type Schedule,
 } from './cadence';
-import { chargesByMerchant, isNearAmount, latestOf } from './charges';
+import {
+  chargesByMerchant,
+  haveOnePrice,
+  isNearAmount,
+  latestOf,
+} from './charges';
 import { MIN_CHARGES, runsOf, type Run } from './runs';
 
 const MISSES_TO_LAPSE = 2;
@@ -69,9 +74,10 @@ export function dueDates(series: Series, { from, to }: DayRange): Day[] {
 function seriesOf(run: Run, history: History, asOf: Day): Series {
   const { charges, cadence } = run;
   const last = latestOf(charges);
-  const current = charges
-    .slice(-MIN_CHARGES)
-    .filter((charge) => isNearAmount(charge.amount, last.amount));
+  const latest = charges.slice(-MIN_CHARGES);
+  const current = haveOnePrice(latest)
+    ? latest
+    : latest.filter((charge) => isNearAmount(charge.amount, last.amount));
   const amount = roundMoney(total(current) / current.length);
   const schedule = scheduleOf(charges, cadence);
   const account = history.accounts.find(({ id }) => id === last.accountId);
