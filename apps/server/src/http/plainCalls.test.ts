@@ -105,3 +105,16 @@ test('a broken address gets the usual refusal', async () => {
     code: 'invalid',
   });
 });
+
+test.each(['userCategory', 'category'])(
+  '%s recategorises a transaction',
+  async (field) => {
+    const { transactions } = await call('GET', '/transactions?limit=1');
+    const path = `/transactions/${transactions[0].id}`;
+    await call('PATCH', path, { userCategory: null });
+    expect(await call('PATCH', path, { [field]: 'Giving' })).toMatchObject({
+      category: transactions[0].category,
+      userCategory: 'giving',
+    });
+  },
+);

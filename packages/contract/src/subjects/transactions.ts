@@ -1,6 +1,6 @@
 import { TRAITS } from '@finance-habit/core/ledger';
 import { z } from 'zod';
-import { amount, category, currency, day, id } from '../fields';
+import { amount, category, currency, day, id, sentCategory } from '../fields';
 import type { Subject } from '../subject';
 
 const transaction = z.object({
@@ -28,13 +28,20 @@ const transaction = z.object({
 const transactionEdit = z
   .object({
     /** Null goes back to the category that was found for it. */
-    userCategory: category.nullable(),
+    userCategory: sentCategory.nullable(),
     /** With `userCategory`: use it for this merchant's other and future rows too. */
     alwaysForMerchant: z.boolean(),
     excluded: z.boolean(),
     isTransfer: z.boolean(),
   })
   .partial();
+
+/** The category that was found never changes, so a caller who sends `category` means the member's own. */
+function withUserCategory(sent: unknown): unknown {
+  return sent instanceof Object && 'category' in sent
+    ? { userCategory: sent.category, ...sent }
+    : sent;
+}
 
 export type TransactionRecord = z.infer<typeof transaction>;
 
@@ -57,7 +64,7 @@ export const transactionsApi = {
     'PATCH /transactions/:id': {
       summary: 'Recategorise a transaction, exclude it or mark it a transfer',
       access: 'member',
-      body: transactionEdit,
+      body: z.preprocess(withUserCategory, transactionEdit),
       output: transaction,
     },
   },
