@@ -17,6 +17,8 @@ export interface SignEvidence<Row extends SignedRow> {
   byBalance: Outflow | null;
   /** True where the format itself makes money out negative. */
   isConventional: boolean;
+  /** True where the sign stands only for which of two columns, with headings we don't know, a row fills. */
+  isArbitrary?: boolean;
   show: (row: Row) => ShownRow;
 }
 
@@ -72,6 +74,7 @@ function infer<Row extends SignedRow>(
   if (readsLikeCard)
     return isWordedEnough && !isConventional ? 'positive' : null;
   if (byWording === 'positive' && (votes.positive > 1 || !byCount)) return null;
+  if (evidence.isArbitrary && !byWording && byCount !== 'negative') return null;
   if (byCount !== 'positive' || isConventional || isSavings) return 'negative';
   if (byWording === 'negative') return isWordedEnough ? 'negative' : null;
   return negatives > 0 && !isLopsided ? 'negative' : null;

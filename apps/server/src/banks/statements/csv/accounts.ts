@@ -14,6 +14,9 @@ import type { Dated } from './direction';
 import { caution, cellOf } from './entries';
 import { isBlank } from './profile';
 
+/** A file without a status column may say so in the text. */
+const SAYS_PENDING = /^[[(]?pending\b|[[(]pending[\])]$/i;
+
 /** What was decided for the whole file. */
 export interface Findings {
   plan: Plan;
@@ -68,7 +71,7 @@ export function rowOf(
       ? tidy(`${description} ${entry.more}`)
       : description,
     memo: memoOf(dated, description, plan),
-    pending: entry.pending || undefined,
+    pending: entry.pending || SAYS_PENDING.test(description) || undefined,
     bankId: tidy(cellOf(entry, plan.id)) || undefined,
     bankCategory: tidy(cellOf(entry, plan.category)) || undefined,
     bankType,

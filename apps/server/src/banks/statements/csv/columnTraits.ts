@@ -145,7 +145,7 @@ export function currencyColumn(
     values.every(currencyOf);
   // A currency follows its amount, so one that follows another number is that number's.
   const followsOther = ({ index }: Column): boolean => {
-    const before = columns[index - 1];
+    const before = columns.find((column) => column.index === index - 1);
     return before?.role === 'amount' && before.index !== amountAt;
   };
   const candidates = columns.filter(

@@ -143,12 +143,14 @@ export function outflowsOf(rows: readonly Dated[], context: Context): number[] {
         change: value,
         balance,
       }));
+    const isArbitrary =
+      plan.amounts.kind === 'sides' && Boolean(plan.amounts.out?.heading);
     const sign = balanceSign(steps);
     const byBalance = sign && (sign === 1 ? 'negative' : 'positive');
     return bySign(
       signed,
       decideOutflow(
-        { rows: signed, isCard, byBalance, isConventional, show },
+        { rows: signed, isCard, byBalance, isConventional, isArbitrary, show },
         options,
         layout,
       ),

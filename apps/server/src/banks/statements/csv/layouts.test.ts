@@ -1,6 +1,6 @@
 import iconv from 'iconv-lite';
 import { describe, expect, it } from 'vitest';
-import { fileOf, rowsIn } from '../testing/read';
+import { fileOf, rowsIn, statement } from '../testing/read';
 
 // Every file here holds the same three transactions, laid out as some kind of bank would.
 const SAME = [
@@ -371,4 +371,26 @@ describe('one statement, however it is laid out', () => {
       expect((await rowsIn(bytes)).at(-1)).toBe('2026-03-03 4.35 CAFÉ MÖWE');
     }
   });
+});
+
+it('gives an amount its own currency where a row names several', async () => {
+  const { accounts } = await statement(`
+    Direction,Created on,Source amount,Source currency,Target name,Target amount,Target currency
+    OUT,2026-03-02,4.50,EUR,Fernleaf,4.90,USD
+    IN,2026-03-25,20.00,EUR,Quillon,20.00,EUR`);
+  expect(accounts).toMatchObject([
+    { currency: 'EUR', rows: [{ amount: 450 }, { amount: -2000 }] },
+  ]);
+});
+
+it('asks about two columns with unknown headings, when the rows do not show which is money out', async () => {
+  const file = `
+    Date,Description,Rruzh,Dlanti
+    2026-03-02,FERNLEAF,,4.50
+    2026-03-03,BRAMBLE,,12.00
+    2026-03-25,QUILLON,2000.00,`;
+  await expect(statement(file)).rejects.toThrow(/"about":"outflow"/);
+  expect((await rowsIn(file, { outflow: 'positive' }))[0]).toBe(
+    '2026-03-02 4.50 FERNLEAF',
+  );
 });

@@ -33,6 +33,8 @@ const PARTS = /^(\D*?)((?:\d|(?<!\p{L})[.,]\d)(?:[\d.,'’ ]*\d)?)(\D*)$/u;
 const GROUPED = /^\d{1,3}([.,'’ ])(?:\d{2,3}\1)*\d{3}(?:(?!\1)[.,]\d+)?$/;
 const UNGROUPED = /^\d*(?:[.,]\d+)?$/;
 const MINUS = /[-\u2010-\u2015\u2212▲△]/;
+/** Normalising would turn a raised digit into a figure. */
+const NO_SUPERSCRIPT = /[^¹²³]+/g;
 const BESIDE_FIGURES = /[^-\u2010-\u2015\u2212▲△+()\s.,'*]+/g;
 
 /** Null when the cell holds anything but one amount. */
@@ -48,7 +50,9 @@ export function takeAmountApart(cell: string): WrittenAmount | null {
       Number(cell.replace(',', '.')).toFixed(4).replace(/\.0+$/, ''),
     );
   const plain = /[^ -~£€]/.test(cell)
-    ? cell.normalize('NFKC').replace(/\p{Cf}/gu, '')
+    ? cell
+        .replace(NO_SUPERSCRIPT, (part) => part.normalize('NFKC'))
+        .replace(/\p{Cf}/gu, '')
     : cell;
   const [, before = '', figures, after = ''] = PARTS.exec(plain) ?? [];
   if (!figures || !(UNGROUPED.test(figures) || GROUPED.test(figures)))

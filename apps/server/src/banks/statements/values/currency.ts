@@ -38,6 +38,9 @@ const BY_SYMBOL = new Map(
     '฿': 'THB',
     ZŁ: 'PLN',
     KČ: 'CZK',
+    // The two above, from a Central European code page.
+    Z3: 'PLN',
+    KÈ: 'CZK',
     FT: 'HUF',
     LEI: 'RON',
     RM: 'MYR',

@@ -17,13 +17,13 @@ export function directionOfMark(word: string): Direction | null {
 export const OUT_SIDE = `debit, debits, debited, dr, out, outflow*, outgoing*, withdraw*, expense*, spent, spend, spending, charge, charges,
   debet*, debito*, debe, cargo*, retiro*, egreso*, gasto*, salida*, saida*, despesa*, addebit*, uscit*, dare, depense*, sortie*, retrait*,
   soll, belastung*, lastschrift*, ausgang, ausgaben?, auszahlung*, af, uit, uttag, ut, ud, haevet, utgift*, otto, menot,
-  obciazeni*, wydat*, wyplat*, vydaj*, odchozi, terheles, kiadas, borc, cikan, keluar, ghi no,
+  obci..eni*, wydat*, wyp.at*, v.daj*, odchoz., isplat*, duguje, breme, terheles, kiadas, borc, c[iy]kan, c[iy]k[iy](s|th), keluar, ghi no,
   расход*, списани*, дебет, витрат*, χρεωση, חובה, مدين, 出金, 支出, 引出, 引き出, 払戻, 支払, 借, 출금, 찾으신, ถอน`;
 
 export const IN_SIDE = `credit, credits, credited, cr, in, inflow*, incoming*, deposit*, income, received, receipts, lodgements?,
   credito*, haber, abono*, ingreso*, entrada*, receita*, accredit*, entrat*, avere, recette*, entree*, depots?,
   haben, gutschrift*, eingang, einnahmen?, einzahlung*, bij, kredit, insattning*, inn, ind, innskudd, indsat, inntekt*, pano, tulot,
-  uznani*, wplyw*, wplat*, prijem, prijmy, prichozi, jovairas, bevetel, alacak, giren, masuk, ghi co,
+  uznani*, wp.yw*, wp.at*, p..jem, p..jmy, p..choz., uplat*, potra.uje, dobro, jovairas, bevetel, alacak, giren, giri(s|th), masuk, ghi co,
   приход*, поступлени*, зачислени*, пополнени*, кредит, доход*, πιστωση, זכות, دائن, 入金, 收入, 存入, 預入, 預け入, 預り, 預かり, 贷, 입금, 맡기신, ฝาก`;
 
 const OUT_FLAG = exactly(

@@ -11,7 +11,7 @@ const DATE =
   дата*, ημερομηνια, ημ νια, תאריך, *تاريخ, 日付, 日期, 日時, 年月日, 取引日, 利用日, 取扱日, 时间, 時間, 일자, 일시, 날짜, วันที่`);
 
 const AMOUNT =
-  holding(`amount*, *amount, amt, value, sum, total, net, gross, price, cost, *betrag*, umsatz, importe*, monto, cantidad, valor, montante, quantia, montant*, somme, importo, import, *bedrag, belopp, belop*, belob*, summa, suma*, maara, upphaed, kwota, .astka, .iastka, objem, *osszeg*, iznos, znesek, tutar*, jumlah, nominal, mutasi, so tien,
+  holding(`amount*, *amount, amt, value, sum, total, net, gross, price, cost, *betrag*, umsatz, importe*, monto, cantidad, valor, montante, quantia, montant*, somme, importo, import, *bedrag, belopp, belop*, belob*, summa, suma*, maara, upphaed, kwota, ..stka, .iastka, objem, *osszeg*, iznos, znesek, tutar*, jumlah, nominal, mutasi, so tien,
   сумма, сума, ποσο, סכום, *مبلغ, 金額, 金额, 금액, จํานวนเงิน`);
 
 /**
@@ -96,7 +96,7 @@ const ROLES = [
   [
     'description',
     holding(
-      `desc*, *description*, narrat*, particulars, details?, title, text, ^transactions?$, item, *beschreibung, verwendungszweck, *text, buchungsdetails, concepto, concepte, detalle*, movimiento, glosa, hist.rico, lancamento*, libell*, intitule, label, ^operation$, nature, causale, dettagli, operazione, omschrijving*, beskrivning, beskrivelse, tekst, rubrik, forklaring, selite, selgitus, opis, tytul*, popis, leiras, aciklama, keterangan, detalii, noi dung, описание, назначение, опис, περιγραφη, ת.אור, פרטים, *بيان, *وصف, 摘要, 内容, 說明, 说明, 商品, 적요, 내용, รายการ`,
+      `desc*, *description*, narrat*, particulars, details?, title, text, ^transactions?$, item, *beschreibung, verwendungszweck, *text, buchungsdetails, concepto, concepte, detalle*, movimiento, glosa, hist.rico, lancamento*, libell*, intitule, label, ^operation$, nature, causale, dettagli, operazione, omschrijving*, beskrivning, beskrivelse, tekst, rubrik, forklaring, selite, selgitus, opis, tytul*, popis, leiras, ac.klama, keterangan, detalii, noi dung, описание, назначение, опис, περιγραφη, ת.אור, פרטים, *بيان, *وصف, 摘要, 内容, 說明, 说明, 商品, 적요, 내용, รายการ`,
     ),
   ],
   // What members write themselves, and may change between two exports.

@@ -5,6 +5,7 @@ const UNSPACED =
 /**
  * Word lists are comma-separated and written as `fold` leaves text.
  * An entry may hold a regular expression, and "*" stands for the rest of a word.
+ * A "." stands for a letter that differs between code pages.
  */
 function entriesOf(list: string): string[] {
   return list.split(',').map((entry) => entry.trim().replaceAll('*', '[^ ]*'));

@@ -26,16 +26,16 @@ const DATE_TAIL =
 
 const OPENING = exactly(
   `(opening|beginning|starting|start|initial|previous|prior|old)( ledger| statement| account)? balance, (balance )?brought forward, balance (forward|b f|b fwd|from previous statement), b f,
-  saldo (anterior|inicial|iniziale|precedente|poczatkowe|initial), (ancien solde|solde (initial|precedent|anterieur|d ouverture)),
-  anfangssaldo, anfangsbestand, alter (kontostand|saldo), saldovortrag, beginsaldo, (ingaende|inngaende) (saldo|balans), alkusaldo, algsaldo, sakuma atlikums, likutis pradziai, pocatecni zustatek, nyito egyenleg, devir, saldo awal,
+  saldo (anterior|inicial|iniziale|precedente|pocz.tkowe|initial), (ancien solde|solde (initial|precedent|anterieur|d ouverture)),
+  anfangssaldo, anfangsbestand, alter (kontostand|saldo), saldovortrag, beginsaldo, (ingaende|inngaende) (saldo|balans), alkusaldo, algsaldo, sakuma atlikums, likutis pradziai, po..te.n. z.statek, nyito egyenleg, devir, dev(ir|reden) bakiye*, saldo awal,
   входящии остаток, 繰越, 前月繰越, 期初余额`,
   DATE_TAIL,
 );
 
 const CLOSING = exactly(
-  `(closing|ending|end|final|daily|current|available|ledger|statement|end of day)( ledger| statement| account)? balance, balance, (balance )?carried forward, balance (c f|c fwd), c f,
-  s ?a ?l ?d ?o, saldo (final|finale|actual|atual|do dia|del dia|total|total disponivel dia|disponivel|disponible|contabile|koncowe|akhir), (nouveau solde|solde( final| de cloture)?),
-  endsaldo, schlusssaldo, endbestand, (neuer )?kontostand, neuer saldo, tagessaldo, eindsaldo, utgaende (saldo|balans), loppu?saldo, beigu atlikums, likutis pabaigai, konecny zustatek, zaro egyenleg, исходящии остаток, 期末余额`,
+  `(closing|ending|end|final|daily|current|available|ledger|statement|end of day)( ledger| statement| account)? bal(ance)?, balance, (balance )?carried forward, balance (c f|c fwd), c f,
+  s ?a ?l ?d ?o, saldo (final|finale|actual|atual|do dia|del dia|total|total disponivel dia|disponivel|disponible|contabile|ko.cowe|akhir), (nouveau solde|solde( final| de cloture)?),
+  endsaldo, schlusssaldo, endbestand, (neuer )?kontostand, neuer saldo, tagessaldo, eindsaldo, utgaende (saldo|balans), loppu?saldo, beigu atlikums, likutis pabaigai, kone.n. z.statek, zaro egyenleg, исходящии остаток, 期末余额`,
   DATE_TAIL,
 );
 
@@ -46,7 +46,7 @@ const TURNOVER = exactly(
 const LONGEST_BALANCE_LABEL = 60;
 // Every row is tested, and nearly all fail this far cheaper pattern first.
 const MAY_BE_BALANCE =
-  /bal|s ?[ao] ?l ?d|forward|stand|^[bc]\W?f|devir|egyenleg|statek|atlikums|likutis|total |turnover|k.ive|apgroz|apyvarta|остаток|繰越|余额/i;
+  /bal|s ?[ao] ?l ?d|forward|stand|^[bc]\W?f|devir|bakiye|egyenleg|statek|atlikums|likutis|total |turnover|k.ive|apgroz|apyvarta|остаток|繰越|余额/i;
 
 /** For a row that states a balance or a period's turnover, and moves no money. */
 export function balanceRowKind(
