@@ -134,3 +134,39 @@ test('overlapping statements give the whole history once, in any order', () => {
     SEEDED,
   );
 });
+
+test.each([
+  ['redated', '2026-03-04', 40],
+  ['tipped', '2026-03-02', 47],
+])(
+  'a row %s under the same bank id stays one, in either order',
+  (_, day, paid) => {
+    const more = { bankId: '7400117781' };
+    const first: Line[] = [['2026-03-02', 'BISTRO NORD', 40, more]];
+    const second: Line[] = [[day, 'BISTRO NORD', paid, more]];
+    for (const files of [
+      [first, second, first, second],
+      [second, first, second],
+    ]) {
+      expect(uploadAll(...files).rows).toMatchObject([
+        { amount: dollars(paid) },
+      ]);
+    }
+  },
+);
+
+test('a row number, or an id on several rows, joins no fares', () => {
+  const file = (bankId, ...days) =>
+    fares(...days).map(([day, text, fare]): Line => [
+      day,
+      text,
+      fare,
+      { bankId },
+    ]);
+  expect(uploadAll(file('0001', '09'), file('0001', '10')).rows).toHaveLength(
+    2,
+  );
+  expect(
+    uploadAll(file('NONE', '08', '09'), file('NONE', '10')).rows,
+  ).toHaveLength(3);
+});

@@ -9,7 +9,7 @@ import { wordsOf } from '../merchants';
 import { bankDate, type LedgerRow } from './ledger';
 import { Matching, nearestOffset } from './matching';
 
-const MAX_POSTING_DELAY_DAYS = 4;
+export const MAX_POSTING_DELAY_DAYS = 4;
 const SHORTEST_TELLING_NAME = 4;
 /** This many rows that agree show that two files are layouts of one account. */
 const CONVINCING_ROWS = 3;

@@ -2,11 +2,13 @@ import {
   addDays,
   covers,
   coversDay,
+  daysBetween,
   laterDay,
   type Day,
   type DayRange,
 } from '../calendar';
-import { readAlike } from './duplicates';
+import { groupBy } from '../ledger';
+import { MAX_POSTING_DELAY_DAYS, readAlike } from './duplicates';
 import type { LedgerRow } from './ledger';
 import type { Matching } from './matching';
 
@@ -14,6 +16,8 @@ export const POSTS_WITHIN_DAYS = 7;
 const MAX_TIP_PERCENT = 30;
 
 const isPending = (row: LedgerRow): boolean => row.pending;
+/** Some banks number each file's rows from 1. */
+const ROW_NUMBER = /^0*\d{0,3}$/;
 const neverHeld = (row: LedgerRow): boolean => !row.pending && !row.hold;
 
 /** Pairs pending rows with their posted versions, whichever of the two arrived first. */
@@ -58,6 +62,27 @@ export function matchHolds(
       accepts: (row, hold) => settles(row, hold, tipPercent),
     });
   }
+}
+
+/** A source with no pending mark lists a hold as posted, and later changes its day or adds the tip under the same id. */
+export function matchRevised(matching: Matching): void {
+  if (matching.known.length === 0 || matching.arriving.length === 0) return;
+  const idOf = (row: LedgerRow): string => row.bankId ?? '';
+  const sides = [
+    [...matching.known, ...matching.pairs.keys()],
+    [...matching.arriving, ...matching.pairs.values()],
+  ].map((rows) => groupBy(rows, idOf));
+  const hasOwnId = (row: LedgerRow): boolean =>
+    !ROW_NUMBER.test(idOf(row)) &&
+    sides.every((side) => side.get(idOf(row))?.length === 1);
+  matching.apply({
+    known: hasOwnId,
+    arriving: hasOwnId,
+    keyOf: idOf,
+    accepts: (a, b) =>
+      Math.abs(daysBetween(a.date, b.date)) <= MAX_POSTING_DELAY_DAYS &&
+      (settles(a, b, MAX_TIP_PERCENT) || settles(b, a, MAX_TIP_PERCENT)),
+  });
 }
 
 function settles(row: LedgerRow, hold: LedgerRow, tipPercent: number): boolean {

@@ -12,6 +12,7 @@ import {
   hasLapsed,
   isWithdrawn,
   matchHolds,
+  matchRevised,
   POSTS_WITHIN_DAYS,
   settleHold,
 } from './holds';
@@ -51,6 +52,7 @@ export function mergeRows(
     arriving: span,
   });
   matchHolds(matching, settledIds);
+  matchRevised(matching);
 
   const coverage = coverageOf([...account.coverage, period]);
   const lastRow = laterDay(lastKnown, span.to);
@@ -92,8 +94,8 @@ function seenAgain(
   uploadId: string,
   lastRow: Day,
 ): LedgerRow {
-  if (row.pending && !twin.pending) return settleHold(row, twin, row);
-  if (twin.pending && !row.pending) {
+  if (isHoldOf(row, twin)) return settleHold(row, twin, row);
+  if (isHoldOf(twin, row)) {
     if (!row.hold) return settleHold(twin, row, row);
     const hold = withUpload(row.hold, uploadId);
     return hold === row.hold ? row : { ...row, hold };
@@ -102,6 +104,14 @@ function seenAgain(
   return withUpload(
     listed ? { ...row, listedThrough: lastRow } : row,
     uploadId,
+  );
+}
+
+// Of two posted versions, the smaller is the one from before the tip.
+function isHoldOf(row: LedgerRow, other: LedgerRow): boolean {
+  return (
+    !other.pending &&
+    (row.pending || Math.abs(row.amount) < Math.abs(other.amount))
   );
 }
 

@@ -8,10 +8,11 @@ import {
   statementPeriod,
   type SourceAccount,
 } from '@finance-habit/core/intake';
-import { through, within } from '@finance-habit/core/ledger';
+import { through, within, type AccountType } from '@finance-habit/core/ledger';
 import { money, total } from '@finance-habit/core/money';
 import { links } from '../../db/collections/links';
 import type { Draft } from '../../db/draft';
+import { likenessOf } from '../../features/links/upload/likeness';
 import { ingest, openAccount } from '../../pipeline/ingest';
 import type { ReadFile } from './files';
 
@@ -32,6 +33,7 @@ export function feedOf(files: ReadFile[], today?: Day): Feed | null {
   });
   if (uploads.length === 0) return null;
   const accountIds = new Map<string, string>();
+  const bankKeys = new Map<string, string>();
 
   function accountFor(
     draft: Draft,
@@ -42,13 +44,33 @@ export function feedOf(files: ReadFile[], today?: Day): Feed | null {
     const key = [source.key ?? type, source.currency].join(' ');
     const id =
       accountIds.get(key) ??
+      (file.sources.length === 1
+        ? sameAccount(draft, source, file.type ?? type)
+        : undefined) ??
       openAccount(draft, source, {
         itemId: LINK_ID,
         name: source.name ?? type,
         type: file.sources.length === 1 ? (file.type ?? type) : type,
       }).id;
     accountIds.set(key, id);
+    if (source.key) bankKeys.set(id, source.key);
     return id;
+  }
+
+  /** As on the upload page, a file in another layout joins the account whose rows it repeats. */
+  function sameAccount(
+    { ledger }: Draft,
+    source: SourceAccount,
+    type: AccountType,
+  ): string | undefined {
+    return ledger.accounts.find((account) => {
+      if (account.type !== type || account.currency !== source.currency)
+        return false;
+      const key = bankKeys.get(account.id);
+      const origin = { id: account.id, keys: key ? [key] : [], readings: {} };
+      const rows = ledger.rows.filter((row) => row.accountId === account.id);
+      return likenessOf(source, '', { account, origin, rows }) === 'same';
+    })?.id;
   }
 
   return {

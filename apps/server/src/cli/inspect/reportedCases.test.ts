@@ -249,3 +249,22 @@ describe('what is derived', () => {
     );
   });
 });
+
+it('joins a CSV and an OFX of the same rows in one account', async () => {
+  const { rows } = await inspected([
+    csv('2026-03-02,COPPER KETTLE CAFE,-12.50'),
+    anOfx([
+      ofxRow('20260302', '-12.50', 'A1', 'Copper Kettle Cafe'),
+      ofxRow('20260303', '-40.00', 'A2', 'Fernleaf Grocer'),
+    ]),
+  ]);
+  expect(rows).toEqual(['2026-03-02 12.50', '2026-03-03 40.00']);
+});
+
+it('replaces a row whose text alone says that it is pending', async () => {
+  const { rows } = await inspected([
+    csv('2026-03-02,PENDING - BISTRO NORD,-40.00'),
+    csv('2026-03-04,BISTRO NORD,-47.00'),
+  ]);
+  expect(rows).toEqual(['2026-03-02 47.00']);
+});

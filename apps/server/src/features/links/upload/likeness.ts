@@ -5,7 +5,7 @@ import {
   type SourceAccount,
   type SourceRow,
 } from '@finance-habit/core/intake';
-import type { Account } from '@finance-habit/core/ledger';
+import { within, type Account } from '@finance-habit/core/ledger';
 import { recogniser } from '@finance-habit/core/merchants';
 import { spreadOf } from '../../../banks/statements/values/tally';
 import type { AccountOrigin } from '../../../db/collections/links';
@@ -80,23 +80,34 @@ function compareRows(
 ): { shared: number; agreeing: number } {
   const first = known[0]?.date ?? '';
   const last = known.at(-1)?.date ?? '';
-  const shared = spreadOf(
-    rows.filter(({ date }) => date >= first && date <= last),
-    SAMPLED_ROWS,
-  );
+  const overlap = rows.filter(({ date }) => date >= first && date <= last);
+  const shared = spreadOf(overlap, SAMPLED_ROWS);
   if (shared.length === 0) return { shared: 0, agreeing: 0 };
-  // Without the sign, so that a file read the wrong way round still finds its account.
-  const mark = (day: number, amount: number): string =>
-    `${day} ${Math.abs(amount)}`;
+  const mark = (day: number, amount: number): string => `${day} ${amount}`;
   const held = new Set(
     known.map((row) => mark(dayNumber(bankDate(row)), row.amount)),
   );
-  const agreeing = shared.filter(({ date, amount }) =>
-    POSTING_OFFSETS.some((days) =>
-      held.has(mark(dayNumber(date) + days, amount)),
-    ),
+  const agreeingWith = (sign: 1 | -1): number =>
+    shared.filter(({ date, amount }) =>
+      POSTING_OFFSETS.some((days) =>
+        held.has(mark(dayNumber(date) + days, sign * amount)),
+      ),
+    ).length;
+  // A file read the wrong way round mirrors all of its account's rows, and in their words.
+  // A savings account mirrors only the transfers to it.
+  const beside = within(known, {
+    from: overlap[0]?.date ?? '',
+    to: overlap.at(-1)?.date ?? '',
+  });
+  const texts = new Set(beside.map(({ description }) => description));
+  const mayBeTurned =
+    overlap.length >= beside.length * SAME_ROWS_SHARE &&
+    shared.some(({ description }) => texts.has(description));
+  const agreeing = Math.max(
+    agreeingWith(1),
+    mayBeTurned ? agreeingWith(-1) : 0,
   );
-  return { shared: shared.length, agreeing: agreeing.length };
+  return { shared: shared.length, agreeing };
 }
 
 function familiarShare(source: SourceAccount, known: KnownAccount): number {
