@@ -22,6 +22,7 @@ const ENTRIES = Object.entries(SCREENS) as [
 function stackHeader({
   options,
   navigation,
+  route,
   back,
 }: NativeStackHeaderProps): ReactNode {
   const canGoBack = !!back && options.headerBackVisible !== false;
@@ -30,6 +31,7 @@ function stackHeader({
       title={options.title}
       onBack={canGoBack ? navigation.goBack : undefined}
       isModal={options.animation === 'slide_from_bottom'}
+      isWide={SCREENS[route.name as RouteName]?.wide}
       right={options.headerRight?.({ canGoBack })}
     />
   );

@@ -80,6 +80,8 @@ export interface ScreenEntry<Name extends RouteName> {
   modal?: boolean;
   /** A free member sees the premium offer in its place. */
   premium?: boolean;
+  /** It takes two columns on a tablet, so its header is as wide. */
+  wide?: boolean;
   /** Reached from Welcome, before sign-in. */
   signedOut?: boolean;
 }

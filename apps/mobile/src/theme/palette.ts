@@ -94,7 +94,7 @@ export const DARK: Palette = {
   muted: '#1A2421',
   tones: {
     green: hue('#4ADE80', '#22C55E', '#064E3B'),
-    amber: hue('#FBBF24', '#F59E0B', '#451A03'),
+    amber: hue('#FBBF24', '#F59E0B', '#3D2C06'),
     red: hue('#F2B8B5', '#F87171', '#3A1E1E'),
     blue: hue('#60A5FA', '#60A5FA', '#172554'),
     violet: hue('#C4B5FD', '#A78BFA', '#2E1065'),

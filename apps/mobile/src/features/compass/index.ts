@@ -13,9 +13,14 @@ declare module '@/shared/routes' {
 }
 
 export const compassScreens: ScreenTable = {
-  Compass: { component: CompassScreen, title: (text) => text.compass.title },
+  Compass: {
+    component: CompassScreen,
+    title: (text) => text.compass.title,
+    wide: true,
+  },
   CompassDay: {
     component: CompassDayScreen,
     title: (_, { day }) => currentFormat().day(day, 'long'),
+    wide: true,
   },
 };

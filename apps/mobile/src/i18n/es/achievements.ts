@@ -21,7 +21,7 @@ export const achievements: typeof source = {
   decidedOn: (day) => `Se decide el ${day} como pronto`,
   progress: 'Progreso',
   rule: 'La regla',
-  proof: 'La prueba',
+  proof: 'Los datos',
   proofNote: (accounts) => `Tal como estaba al conseguirla, según ${accounts}.`,
   proofUnlinked:
     'Sus movimientos se borraron al quitar la cuenta. La insignia sigue siendo tuya.',
@@ -36,15 +36,16 @@ export const achievements: typeof source = {
     insights: 'Abrir consejos',
   },
   empty: {
-    title: 'Puede que tu historial ya haya ganado alguna',
+    title: 'Puede que tu historial ya haya ganado insignias',
     body: 'Vincula una cuenta y la repasaremos, fechando cada insignia el día en que la ganaste.',
   },
   unlock: {
     one: 'Insignia conseguida',
     several: (count) => `${count} insignias conseguidas`,
     history: (count) => `Tu historial ya ha ganado ${count}`,
-    historyBody: 'Cada una lleva la fecha en que la ganaste y su prueba.',
-    seeProof: 'Ver la prueba',
+    historyBody:
+      'Cada una lleva la fecha en que la ganaste y los datos que lo muestran.',
+    seeProof: 'Ver cómo la ganaste',
     seeAll: 'Ver tus insignias',
     later: 'Ahora no',
   },

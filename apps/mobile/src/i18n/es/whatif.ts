@@ -55,7 +55,7 @@ export const whatif: typeof source = {
   deleted: 'Escenario eliminado',
   noSpending: 'Sin gasto habitual que comparar',
   learning: {
-    title: 'Aprendiendo tus hábitos',
+    title: 'Conociendo tus gastos',
     body: 'Hace falta un mes de gastos para saber qué es lo habitual en ti.',
   },
 };

@@ -1,5 +1,10 @@
 import type { ReactNode } from 'react';
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import {
+  useWindowDimensions,
+  View,
+  type ViewProps,
+  type ViewStyle,
+} from 'react-native';
 import { SPACE, usePalette } from '@/theme';
 import { AppText } from './AppText';
 
@@ -53,6 +58,8 @@ export function Row({
   );
 }
 
+const LONG_NAME = { letters: 16, width: 124 };
+
 /** A name with its figure opposite. When one line can't hold both, the figure drops under it, so that neither is squeezed. */
 export function NameAndFigure({
   name,
@@ -61,9 +68,16 @@ export function NameAndFigure({
   name: string;
   children: ReactNode;
 }): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  // A long name wraps beside a short figure.
+  const flexBasis =
+    name.length > LONG_NAME.letters ? LONG_NAME.width * fontScale : 'auto';
   return (
-    <Row wrap gap={0} style={{ columnGap: SPACE.sm }}>
-      <AppText variant="subheading" style={{ flexShrink: 1 }}>
+    <Row wrap gap={0} align="flex-start" style={{ columnGap: SPACE.sm }}>
+      <AppText
+        variant="subheading"
+        style={{ flexGrow: 1, flexShrink: 1, flexBasis }}
+      >
         {name}
       </AppText>
       <View style={{ marginLeft: 'auto', flexShrink: 1 }}>{children}</View>

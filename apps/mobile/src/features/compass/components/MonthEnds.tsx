@@ -55,8 +55,8 @@ export function MonthEnds({ report: { monthEnds } }: ReportProps): ReactNode {
             series={[totals, forecasts]}
             describe={(index) => {
               const end = endAt(index);
-              const state = end.state ? `, ${states[end.state]}` : '';
-              return `${format.month(end.month, 'full')}: ${money(end.spent)}${state}.\n${said(end)}`;
+              const state = end.state ? ` · ${states[end.state]}` : '';
+              return `${format.month(end.month, 'full')}: ${money(end.spent)}${state}\n${said(end)}`;
             }}
           >
             <ChartBars
@@ -101,7 +101,11 @@ export function MonthEnds({ report: { monthEnds } }: ReportProps): ReactNode {
         {monthEnds.length > FIRST_ROWS && (
           <Button
             kind="text"
-            label={showsAll ? text.showFewer : text.showAll(monthEnds.length)}
+            label={
+              showsAll
+                ? catalogue.common.showFewer
+                : catalogue.common.showAll(monthEnds.length)
+            }
             onPress={() => setShowsAll(!showsAll)}
           />
         )}

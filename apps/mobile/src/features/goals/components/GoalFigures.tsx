@@ -12,6 +12,7 @@ import {
   Row,
   Stack,
 } from '@/shared/components';
+import { FigureRow } from '@/shared/figures';
 import { goalLook, STATUS_LOOK } from '../look';
 import { useGoalWords } from '../useGoalWords';
 
@@ -24,6 +25,15 @@ export function GoalFigures({ goal }: { goal: GoalRecord }): ReactNode {
   const isSave = goal.type === 'save';
   const held = method === 'leftOver' ? figures.leftOver : figures.saved;
   const measure = isSave ? method : 'reduce';
+  const terms = [
+    baseline !== null && { caption: figures.baseline, value: money(baseline) },
+    isSave &&
+      isOpen(goal) && {
+        caption: figures.monthlyNeed,
+        value: money(goal.monthlyNeed),
+      },
+    { caption: figures.deadline, value: format.day(goal.targetDate) },
+  ];
   return (
     <>
       <Stack align="center">
@@ -39,39 +49,25 @@ export function GoalFigures({ goal }: { goal: GoalRecord }): ReactNode {
         </AppText>
       </Stack>
       <Card>
-        <Row align="flex-start">
-          <Figure
-            large
-            caption={isSave ? held : figures[hasEnded ? 'final30' : 'last30']}
-            value={money(goal.amount)}
-          />
-          <Figure
-            large
-            caption={isSave ? figures.target : figures.monthlyTarget}
-            value={money(goal.targetAmount)}
-          />
-        </Row>
+        <FigureRow
+          figures={[
+            {
+              caption: isSave ? held : figures[hasEnded ? 'final30' : 'last30'],
+              value: money(goal.amount),
+            },
+            {
+              caption: isSave ? figures.target : figures.monthlyTarget,
+              value: money(goal.targetAmount),
+            },
+          ]}
+        />
         <ProgressBar
           value={goal.progress}
           label={goals.progress(name)}
           tone={STATUS_LOOK[status].tone}
           height={6}
         />
-        <Row align="flex-start">
-          {baseline !== null && (
-            <Figure caption={figures.baseline} value={money(baseline)} />
-          )}
-          {isSave && isOpen(goal) && (
-            <Figure
-              caption={figures.monthlyNeed}
-              value={money(goal.monthlyNeed)}
-            />
-          )}
-          <Figure
-            caption={figures.deadline}
-            value={format.day(goal.targetDate)}
-          />
-        </Row>
+        <FigureRow small figures={terms.filter((term) => term !== false)} />
         {measure && (
           <>
             <Divider />
@@ -80,20 +76,5 @@ export function GoalFigures({ goal }: { goal: GoalRecord }): ReactNode {
         )}
       </Card>
     </>
-  );
-}
-
-interface FigureProps {
-  caption: string;
-  value: string;
-  large?: boolean;
-}
-
-function Figure({ caption, value, large }: FigureProps): ReactNode {
-  return (
-    <Stack gap={2} grow accessible>
-      <AppText variant="caption">{caption}</AppText>
-      <AppText variant={large ? 'figure' : 'amount'}>{value}</AppText>
-    </Stack>
   );
 }

@@ -1,7 +1,7 @@
 import type { GoalRecord, GoalReport } from '@finance-habit/contract';
 import { useState, type ReactNode } from 'react';
 import { useFormat, useText } from '@/i18n';
-import { ListRow, RowGroup } from '@/shared/components';
+import { Button, ListRow, RowGroup } from '@/shared/components';
 import { useNavigator } from '@/shared/routes';
 import { useGoalWords } from '../useGoalWords';
 
@@ -14,7 +14,8 @@ export function Sources({
   goal: GoalRecord;
   sources: GoalReport['sources'];
 }): ReactNode {
-  const text = useText().goals.sources;
+  const { goals, common } = useText();
+  const text = goals.sources;
   const format = useFormat();
   const navigator = useNavigator();
   const { hasEnded } = useGoalWords(goal);
@@ -31,6 +32,7 @@ export function Sources({
           key={title}
           title={title}
           value={format.money(amount, { currency, signed: type === 'save' })}
+          amountColor="text"
           onPress={() =>
             navigator.navigate('Evidence', { title, note, ids: evidence })
           }
@@ -44,8 +46,9 @@ export function Sources({
     >
       {rows}
       {isCut && (
-        <ListRow
-          title={text.showAll(sources.length)}
+        <Button
+          kind="text"
+          label={common.showAll(sources.length)}
           onPress={() => setShowsAll(true)}
         />
       )}
