@@ -60,6 +60,27 @@ test('changing the type suggests again, but not over what was typed', async () =
   expect(valueOf('Name')).toBe('Mine');
 });
 
+test('a month of saving opens a list that adds up to it', async () => {
+  const { member, server } = await linkedMember();
+  const { id } = await member.call('POST /goals', {
+    body: {
+      name: 'Lisbon',
+      type: 'save',
+      targetAmount: '9000',
+      targetDate: '2027-06-30',
+    },
+  });
+  server.setNow('2026-07-31T12:00:00Z');
+  const { sources } = await member.call('GET /goals/:id/report', {
+    params: { id },
+  });
+  await openApp(member);
+  await goTo('Goal', { id });
+  await tap(/^Jul 1/);
+  await screen.findByText('Money in');
+  await screen.findByText(`$${sources[0].amount}`);
+});
+
 test('the first goal can be skipped', async () => {
   const { member } = await linkedMember();
   await openApp(member);

@@ -40,7 +40,9 @@ export function useGoalWords(goal: GoalRecord): GoalWords {
       Number(shortfall) > 0
         ? lines.shortfall(money(shortfall))
         : lines.behind(money(gap));
-    return [behind, arrives ?? needs];
+    const isInTime = arrival !== null && arrival <= goal.targetDate;
+    const catchesUp = isInTime && lines.catchesUp(format.day(arrival, 'long'));
+    return [behind, catchesUp || (arrives ?? needs)];
   }
 
   const figures = type === 'save' ? goals.saved : goals.spent;

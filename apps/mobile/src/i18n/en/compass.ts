@@ -52,6 +52,8 @@ export const compass = {
     rest: 'Everything else',
     above: 'Above your usual pace',
     below: 'Below your usual pace',
+    usualNote: (amount: string) =>
+      `${amount} against your usual pace. Nothing yet this month, so these are from the months that make your usual.`,
     note: (amount: string) => `${amount} against your usual pace.`,
   },
   outlook: {

@@ -59,7 +59,9 @@ export const goals = {
   lines: {
     arrives: (day: string) => `At your recent rate you arrive around ${day}.`,
     needs: (monthly: string) => `It needs ${monthly} a month from here.`,
-    behind: (gap: string) => `${gap} behind the plan.`,
+    behind: (gap: string) => `${gap} behind the plan at your last payday.`,
+    catchesUp: (day: string) =>
+      `Your recent rate would still get you there around ${day}.`,
     shortfall: (amount: string) =>
       `${amount} more has gone out than come in since you set it.`,
     over: (gap: string) => `${gap} over the plan for now.`,
@@ -110,7 +112,7 @@ export const goals = {
     reduce: 'Where the last 30 days went',
     reduceEnded: 'Where its final 30 days went',
     shared:
-      'Several goals share what is saved, and the first pay cycle counts only from the day you set the goal.',
+      'A goal counts only from the day you set it, and shares what is saved with any other saving goal.',
     showAll: (count: number) => `Show all ${count}`,
   },
   history: {

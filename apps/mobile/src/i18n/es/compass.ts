@@ -54,6 +54,8 @@ export const compass: typeof source = {
     rest: 'Todo lo demás',
     above: 'Por encima de tu ritmo',
     below: 'Por debajo de tu ritmo',
+    usualNote: (amount) =>
+      `${amount} frente a tu ritmo habitual. Aún no hay nada este mes: estos son de los meses que forman tu media.`,
     note: (amount) => `${amount} frente a tu ritmo habitual.`,
   },
   outlook: {

@@ -40,7 +40,8 @@ export const goals: typeof source = {
   lines: {
     arrives: (day) => `A tu ritmo reciente llegas hacia el ${day}.`,
     needs: (monthly) => `Necesita ${monthly} al mes a partir de ahora.`,
-    behind: (gap) => `${gap} por detrás del plan.`,
+    behind: (gap) => `${gap} por detrás del plan en tu último cobro.`,
+    catchesUp: (day) => `Aun así, a tu ritmo reciente llegas hacia el ${day}.`,
     shortfall: (amount) =>
       `Desde que la creaste han salido ${amount} más de los que entraron.`,
     over: (gap) => `${gap} por encima del plan, de momento.`,
@@ -91,7 +92,7 @@ export const goals: typeof source = {
     reduce: 'En qué se fueron los últimos 30 días',
     reduceEnded: 'En qué se fueron sus 30 días finales',
     shared:
-      'Varias metas se reparten lo ahorrado, y el primer ciclo solo cuenta desde el día en que creaste la meta.',
+      'Una meta cuenta solo desde el día en que la creas, y comparte lo ahorrado con tus otras metas de ahorro.',
     showAll: (count) => `Ver los ${count}`,
   },
   history: {

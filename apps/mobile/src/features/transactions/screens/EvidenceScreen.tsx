@@ -26,6 +26,8 @@ export function EvidenceScreen({
   const isPartial = useStore((state) => state.missingThrough !== null);
   const filter = 'filter' in params ? params.filter : {};
   const { from, to } = filter;
+  // A figure made of transfers, such as a month's saving, would otherwise total only its interest.
+  const showsTransfers = 'ids' in params && rows.some((row) => row.isTransfer);
 
   if (rows.length === 0) {
     const { title, gone, offline } = transactions.noEvidence;
@@ -56,7 +58,7 @@ export function EvidenceScreen({
             {!!from && !!to && (
               <AppText variant="caption">{format.range({ from, to })}</AppText>
             )}
-            <RowTotals rows={rows} gross={isGross(filter)} />
+            <RowTotals rows={rows} gross={isGross(filter) || showsTransfers} />
             {!filter.merchantKey && <ReviewPrompt rows={rows} />}
           </Stack>
         }
