@@ -22,11 +22,11 @@ test('a goal brings advice, which is accepted and followed up 28 days later', as
   await tap(page, /^Cook more/);
 
   await see(page, /in four weeks, up from your usual/);
-  await tap(page, /^Cap .+ at \d a week/);
-  await see(page, /^Habit started: at most \d a week/);
+  await tap(page, /^Cap .+ at \d purchases? a week/);
+  await see(page, /^Habit started: at most \d purchases? a week/);
   await tap(page, /^Undo: Habit started/);
   await expect.poll(async () => (await member.sync()).habits).toEqual([]);
-  await tap(page, /^Cap .+ at \d a week/);
+  await tap(page, /^Cap .+ at \d purchases? a week/);
   await see(page, 'We report back once 28 days of transactions are in.');
   expect((await member.sync()).habits).toMatchObject([
     { limitType: 'count', period: 'week' },

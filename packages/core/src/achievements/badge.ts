@@ -136,6 +136,7 @@ export type Step =
   | 'setReduceGoal'
   | 'startHabit'
   | 'moreDays'
+  | 'moreWeeks'
   | 'spendLess'
   | 'noDebt'
   | 'payDown'

@@ -22,7 +22,8 @@ export type Reason =
   | { kind: 'spendsMoreLater'; forecast: Money }
   | { kind: 'billEarly'; name: string; finish: Money; isUsual: boolean }
   | { kind: 'spendsLessLater' }
-  | { kind: 'above'; cause: Cause | null; forecast: Money };
+  | { kind: 'above'; cause: Cause | null; forecast: Money }
+  | { kind: 'roughUsual'; forecast: Money };
 
 export function reasonOf(reading: Reading): Reason {
   if (!reading.usual) {
@@ -87,11 +88,16 @@ function whyCalm(reading: RatedReading): Reason {
 
 function whyAbove(reading: RatedReading): Reason {
   const cause = mainCause(breakdownOf(reading, usualParts(reading)), 1);
+  const forecast = roughly(reading.outlook.forecast, reading.spent);
+  // A daily mean over five or six weeks thins out a monthly bill, which then only seems to have risen.
+  if (reading.usual.months.length === 0 && cause?.category === null) {
+    return { kind: 'roughUsual', forecast };
+  }
   const isNotable =
     cause !== null && cause.amount > reading.usual.average * NOTABLE_SHARE;
   return {
     kind: 'above',
     cause: isNotable ? cause : null,
-    forecast: roughly(reading.outlook.forecast, reading.spent),
+    forecast,
   };
 }

@@ -126,6 +126,19 @@ test('a small gap early in the month is not called the usual pace', () => {
   expect(compass.reason).toEqual({ kind: 'belowPace', amount: dollars(26) });
 });
 
+test('before a full month, an unchanged rent is not said to have risen', () => {
+  const accounts = [anAccount('2026-02-10', '2026-03-28')];
+  const { compass } = report(
+    '2026-03-28',
+    routine('2026-02-10', '2026-03-28'),
+    { accounts },
+  );
+  expect(compass).toMatchObject({
+    calm: false,
+    reason: { kind: 'roughUsual' },
+  });
+});
+
 test('a notice needs a forecast over 1.20, fresh data and time to act', () => {
   const isDue = (day, today) =>
     usual(day, dinners(80), { today }).compass.noticeDue;

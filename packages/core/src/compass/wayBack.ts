@@ -129,7 +129,8 @@ function leverChoices(
     outlook.everydayLeft / Math.max(1, parts.perMonth(habitual)),
   );
   const largest = [...groupBy(habitual.filter(isFlexible), categoryOf)]
-    .filter(([category]) => !essentials.includes(category))
+    // Trips are booked in bursts, so no share of one is still to come.
+    .filter(([category]) => ![...essentials, 'travel'].includes(category))
     .map(([category, rows]) => ({
       category,
       amount: roundMoney(parts.perMonth(rows) * share),

@@ -109,6 +109,15 @@ describe('ranking', () => {
     expect(turn(state, '2026-07-05', ROWS, options)).toEqual(state);
   });
 
+  test('hands the day’s card to a goal that is then set on its category', () => {
+    const dining = { target: 70, category: 'dining', start: '2026-06-30' };
+    const state = turn(EMPTY, '2026-06-30', ROWS);
+    const wishes = [LISBON, dining];
+    expect(turn(state, '2026-06-30', ROWS, { wishes }).cards).toMatchObject([
+      { goal: { type: 'reduce' }, expired: false },
+    ]);
+  });
+
   test('says nothing on stale data, or after three other cards', () => {
     expect(
       turn(EMPTY, '2026-07-11', ROWS, { asOf: '2026-06-30' }).cards,

@@ -44,7 +44,9 @@ export interface CoachInput extends Coaching {
 /** One turn of the coach: follows up accepted advice, expires or corrects live cards, and adds at most one. */
 export function coach(input: CoachInput): Coaching {
   const { history, today, now, otherCardsToday } = input;
-  const earlier = [...input.cards].sort(byDate);
+  const earlier = input.cards
+    .filter((card) => !isHandedOver(card, input))
+    .sort(byDate);
   const commitments = input.commitments.map((one) => followedUp(one, input));
   const setting = isFresh(history.asOf, today)
     ? settingOf({ ...input, essentials: essentialsOf(earlier) })
@@ -82,6 +84,24 @@ export function coach(input: CoachInput): Coaching {
     commitments,
     cards: next ? [...cards, goalCardOf(next, setting, now)] : cards,
   };
+}
+
+/** Two goals are often set in one sitting. Today's card on the second one's category gives way, so that the day is not left without advice. */
+function isHandedOver(
+  card: GoalCard,
+  { standings, today }: CoachInput,
+): boolean {
+  const isUnanswered =
+    card.date === today && !card.acceptance && !card.dismissal;
+  return (
+    isUnanswered &&
+    card.goal?.type === 'save' &&
+    card.facts.rule !== 'followUp' &&
+    standings.some(
+      ({ goal }) =>
+        goal.startDate === today && goal.category === card.subject?.category,
+    )
+  );
 }
 
 function isSettled({ followUps }: Commitment, today: Day): boolean {

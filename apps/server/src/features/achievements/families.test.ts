@@ -274,6 +274,16 @@ describe('Streak', () => {
     });
   });
 
+  it('counts what a weekly habit still needs in weeks', async () => {
+    const home = await after('2025-04-01', months(...repeat(3)));
+    const { id } = await giveUp(home, 'dining');
+    await home.member.call('PATCH /habits/:id', {
+      params: { id },
+      body: { period: 'week' },
+    });
+    expect((await home.locked('streak_30')).missing).toContain('5 more weeks');
+  });
+
   it('is not earned by six days at a time', async () => {
     const home = await after('2025-04-01', months(...repeat(4)));
     await giveUp(home, 'dining');

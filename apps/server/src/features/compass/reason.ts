@@ -30,12 +30,17 @@ export function compassReason(
       const finish = reason.isUsual ? texts.nearUsual : texts.belowUsual;
       return `${texts.billEarly(reason.name)} ${finish(money(reason.finish))}`;
     }
+    case 'roughUsual':
     case 'above': {
       const ending =
         monthShare(date) === 1
           ? texts.comesTo(money(spent))
           : texts.headingFor(money(reason.forecast));
-      return `${causeText(reason.cause, wording)} ${ending}`;
+      const why =
+        reason.kind === 'above'
+          ? causeText(reason.cause, wording)
+          : texts.roughUsual;
+      return `${why} ${ending}`;
     }
     default:
       return texts[reason.kind];

@@ -155,7 +155,7 @@ describe('advice', () => {
     const card = await adviceOnVisits();
     expect(card).toMatchObject({
       title: 'More visits to Starbucks',
-      action: { label: 'Cap Starbucks at 1 a week', done: null },
+      action: { label: 'Cap Starbucks at 1 purchase a week', done: null },
     });
     expect(card.relatedTxIds).toHaveLength(14);
     await member.call('POST /insights/:id/accept', on(card));

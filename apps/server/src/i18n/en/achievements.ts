@@ -48,6 +48,8 @@ const steps: Record<Step, Sentence> = {
   startHabit: () => 'Start a habit to begin.',
   moreDays: ({ name, count }) =>
     `Keep “${name}” for ${count === 1 ? 'one more day' : `${count} more days`}.`,
+  moreWeeks: ({ name, count }) =>
+    `Keep “${name}” for ${count === 1 ? 'one more week' : `${count} more weeks`}.`,
   spendLess: ({ amount }) =>
     `Spending ${amount} less in the last three months would have earned it.`,
   noDebt: () => 'No card debt has been carried in your linked accounts.',

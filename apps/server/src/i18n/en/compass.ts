@@ -35,6 +35,7 @@ export const compass = {
     `${amount} paid to ${name} put you above usual.`,
   billsAbove: (amount: string, name: string): string =>
     `Bills are ${amount} above usual, led by ${name}.`,
+  roughUsual: 'Until a full month is in, monthly bills make this read high.',
   aboveOverall: 'Spending is running above usual.',
   comesTo: (total: string): string => `The month comes to ${total}.`,
   headingFor: (forecast: string): string => `Heading for about ${forecast}.`,

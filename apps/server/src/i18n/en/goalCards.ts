@@ -140,7 +140,7 @@ export const cards: CardWriters = {
       };
     }
     const step = best
-      ? ` ${subjectName(best.subject, say)} came to ${lever(best, say)} That frees about ${about(best.effect.amount)} a month.`
+      ? ` Spending ${about(best.managed.amount)} a month ${where(best.subject, say)} instead of ${about(best.now.amount)} would free ${about(best.effect.amount)} toward that.`
       : '';
     return {
       title:
@@ -167,7 +167,7 @@ export const cards: CardWriters = {
     say,
   ) => ({
     title: `More ${purchases(subject, say)}`,
-    body: `${visits} in four weeks, up from your usual ${usualVisits}. ${backTo === usualVisits ? 'Going back' : 'Keeping'} to ${backTo} ${frees(effect, goal, say)}.`,
+    body: `${visits} ${isVisited(subject) ? 'visits' : 'purchases'} in four weeks, up from your usual ${usualVisits}. ${backTo === usualVisits ? 'Going back' : 'Keeping'} to ${backTo} ${frees(effect, goal, say)}.`,
   }),
 
   biggerTickets: ({ subject, before, after, visits, effect }, goal, say) => ({

@@ -36,7 +36,9 @@ const RULE_NAMES: Record<GoalRuleName, string> = {
 };
 
 function cap({ limitType, limit }: HabitAction, say: Wording): string {
-  return `${limitType === 'count' ? limit : say.roundedMoney(money(limit))} a week`;
+  return limitType === 'count'
+    ? `${limit} ${limit === 1 ? 'purchase' : 'purchases'} a week`
+    : `${say.roundedMoney(money(limit))} a week`;
 }
 
 function offer(action: AdviceAction, say: Wording): string {

@@ -38,12 +38,12 @@ function card(facts: PlainFacts, say: Wording): CardText {
           }
         : {
             title: `First payment to ${merchantName}`,
-            body: `${paid} If you don't recognise it, check with your bank.`,
+            body: `${paid} If you don’t recognise it, check with your bank.`,
           };
     }
     case 'driftingMerchant':
       return {
-        title: `Creeping up: ${facts.merchantName}`,
+        title: `More at ${facts.merchantName} lately`,
         body: `${facts.charges} charges came to ${about(facts.recent)} in the last 30 days. Before that, a month was about ${about(facts.priorAverage)}.`,
       };
     case 'categoryRise':

@@ -39,6 +39,8 @@ export const achievements: typeof en.achievements = {
     startHabit: () => 'Crea un hábito para empezar.',
     moreDays: ({ name, count }) =>
       `Mantén «${name}» ${count === 1 ? 'un día más' : `${count} días más`}.`,
+    moreWeeks: ({ name, count }) =>
+      `Mantén «${name}» ${count === 1 ? 'una semana más' : `${count} semanas más`}.`,
     spendLess: ({ amount }) =>
       `En los tres últimos meses faltó recortar ${amount}.`,
     noDebt: () => 'Tus cuentas vinculadas no arrastran deuda de tarjetas.',

@@ -37,6 +37,8 @@ export const compass: typeof en.compass = {
     `Un pago de ${amount} a ${name} te pone por encima de lo habitual.`,
   billsAbove: (amount, name) =>
     `Los recibos van ${amount} por encima de lo habitual, sobre todo ${name}.`,
+  roughUsual:
+    'Hasta tener un mes completo, los recibos mensuales inflan esta lectura.',
   aboveOverall: 'El gasto va por encima de lo habitual.',
   comesTo: (total) => `El mes suma ${total}.`,
   headingFor: (forecast) => `Vas camino de unos ${forecast}.`,

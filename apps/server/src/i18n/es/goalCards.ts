@@ -141,7 +141,7 @@ export const cards: CardWriters = {
       };
     }
     const step = best
-      ? ` ${subjectName(best.subject, say)}: ${lever(best, say)} Eso libera unos ${about(best.effect.amount)} al mes.`
+      ? ` Gastar ${about(best.managed.amount)} al mes ${where(best.subject, say)}, y no ${about(best.now.amount)}, liberaría ${about(best.effect.amount)}.`
       : '';
     return {
       title:
@@ -170,7 +170,7 @@ export const cards: CardWriters = {
     title: isVisited(subject)
       ? `Más visitas a ${subjectName(subject, say)}`
       : `Más compras ${where(subject, say)}`,
-    body: `${visits} en cuatro semanas, cuando lo habitual es ${usualVisits}. ${backTo === usualVisits ? 'Volver a' : 'Quedarte en'} ${backTo} ${frees(effect, goal, say)}.`,
+    body: `${visits} ${isVisited(subject) ? 'visitas' : 'compras'} en cuatro semanas, cuando lo habitual es ${usualVisits}. ${backTo === usualVisits ? 'Volver a' : 'Quedarte en'} ${backTo} ${frees(effect, goal, say)}.`,
   }),
 
   biggerTickets: ({ subject, before, after, visits, effect }, goal, say) => ({

@@ -31,7 +31,9 @@ const RULE_NAMES: Record<GoalRuleName, string> = {
 };
 
 function cap({ limitType, limit }: HabitAction, say: Wording): string {
-  return `${limitType === 'count' ? limit : say.roundedMoney(money(limit))} a la semana`;
+  return limitType === 'count'
+    ? `${limit} ${limit === 1 ? 'compra' : 'compras'} a la semana`
+    : `${say.roundedMoney(money(limit))} a la semana`;
 }
 
 export const insights: typeof en.insights = {

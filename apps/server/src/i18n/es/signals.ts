@@ -36,7 +36,7 @@ export const signals: typeof en.signals = {
       }
       case 'driftingMerchant':
         return {
-          title: `Va subiendo: ${facts.merchantName}`,
+          title: `Más gasto en ${facts.merchantName}`,
           body: `${facts.charges} cargos suman ${about(facts.recent)} en los últimos 30 días. Antes, un mes rondaba los ${about(facts.priorAverage)}.`,
         };
       case 'categoryRise':

@@ -39,6 +39,10 @@ export function deriveGoalInsights(derivation: Derivation): void {
     now: now.toISOString(),
     changedFrom,
   });
+  const kept = new Set(coached.cards.map(({ id }) => id));
+  for (const { id } of goalCards(draft)) {
+    if (!kept.has(id)) draft.remove(insights, id);
+  }
   for (const card of coached.cards) draft.put(insights, card);
   draft.replaceAll(commitments, coached.commitments);
   draft.replaceAll(lessons, lessonsOf(coached.cards, today));

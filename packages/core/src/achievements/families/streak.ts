@@ -95,7 +95,11 @@ function habitJudge(facts: Facts, habit: Habit): Judge {
         have: kept * length,
         next:
           count > 0
-            ? { kind: 'moreDays', name: habit.name, count }
+            ? {
+                kind: habit.period === 'week' ? 'moreWeeks' : 'moreDays',
+                name: habit.name,
+                count: count / length,
+              }
             : { kind: 'holdLonger', day },
         hold: holdOf(known < periods.length - 1 ? 'uncovered' : cause),
         decidedOn: addDays(day, settlingFor(tier) || 1),

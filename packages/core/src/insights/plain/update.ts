@@ -22,7 +22,7 @@ export interface PlainMoment {
   /** They count towards the day's three. */
   goalCardsToday: number;
   /** What the member has said never to suggest cutting. */
-  essentials?: readonly Category[];
+  essentials: readonly Category[];
 }
 
 /** Corrects or withdraws recent cards, then adds what there is room for. Unchanged cards keep their identity. */
@@ -58,7 +58,7 @@ export function updatePlainCards(
     history,
     today,
     hour,
-    moment.essentials ?? [],
+    moment.essentials,
   );
   add(weekly, isLinkDay ? room() : weekly.length);
   const dailyRoom = room() - moment.goalCardsToday;
