@@ -43,6 +43,18 @@ test('calls in flight when the token expires share one refresh, and each is retr
   expect(refreshesOf(server)).toBe(1);
 });
 
+test('a retried call keeps its body, or its lack of one', async () => {
+  const { server } = await openWithSmallLedger();
+  server.inject({ route: 'PATCH /me', status: 401 });
+  server.inject({ route: 'POST /billing/trial', status: 401 });
+
+  const renamed = await call('PATCH /me', { body: { displayName: 'Noor' } });
+  const upgraded = await call('POST /billing/trial');
+
+  expect([renamed.displayName, upgraded.tier]).toEqual(['Noor', 'trial']);
+  expect(refreshesOf(server)).toBe(2);
+});
+
 test('a call is retried only once', async () => {
   const { server } = await openWithSmallLedger();
   server.inject({ route: 'GET /transactions', status: 401, times: Infinity });

@@ -1,5 +1,4 @@
 import type { InputOf, OutputOf, RouteKey } from '@finance-habit/contract';
-import { ApiError } from './apiError';
 import { http } from './http';
 import { tokenSource } from './tokens';
 
@@ -25,18 +24,6 @@ export function call<Key extends RouteKey>(
 }
 
 export async function send(request: ApiRequest): Promise<unknown> {
-  if (request.route.includes(' /auth/')) return transmit(request);
-  const accessToken = tokenSource();
-  const token = await accessToken();
-  try {
-    return await transmit(request, token);
-  } catch (error) {
-    if (!(error instanceof ApiError) || error.status !== 401) throw error;
-    return transmit(request, await accessToken(token));
-  }
-}
-
-async function transmit(request: ApiRequest, token?: string): Promise<unknown> {
   const [method, path = ''] = request.route.split(' ');
   const { data } = await http.request({
     method,
@@ -45,8 +32,8 @@ async function transmit(request: ApiRequest, token?: string): Promise<unknown> {
     ),
     params: request.query,
     data: request.body,
+    tokenSource: path.startsWith('/auth/') ? undefined : tokenSource(),
     headers: {
-      Authorization: token && `Bearer ${token}`,
       'Idempotency-Key': request.idempotencyKey,
       // Axios would call an empty body a form, which the server refuses.
       'Content-Type': request.body !== undefined && 'application/json',

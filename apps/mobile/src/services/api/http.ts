@@ -7,10 +7,21 @@ import {
 import { API_ADDRESS } from './address';
 import { ApiError } from './apiError';
 import { apiEvents } from './events';
+import type { TokenSource } from './tokens';
+
+declare module 'axios' {
+  interface AxiosRequestConfig {
+    /** Makes it a member's call, which carries a token and is retried once after a 401. */
+    tokenSource?: TokenSource;
+    sentToken?: string;
+    /** Set on the retry, so that it asks for another. */
+    refusedToken?: string;
+  }
+}
 
 const TIMEOUT_MS = 30_000;
 
-/** Calls without a token. Every failure is an `ApiError`. */
+/** Every failure is an `ApiError`. */
 export const http: AxiosInstance = create({
   baseURL: API_ADDRESS,
   timeout: TIMEOUT_MS,
@@ -20,6 +31,14 @@ export const http: AxiosInstance = create({
 export function setApiLanguage(language: string): void {
   http.defaults.headers.common['Accept-Language'] = language;
 }
+
+http.interceptors.request.use(async (config) => {
+  if (config.tokenSource) {
+    config.sentToken = await config.tokenSource(config.refusedToken);
+    config.headers.set('Authorization', `Bearer ${config.sentToken}`);
+  }
+  return config;
+});
 
 http.interceptors.response.use(
   (response: AxiosResponse) => {
@@ -37,6 +56,10 @@ http.interceptors.response.use(
     apiEvents.reached.emit(failure.problem !== null);
     if (failure.problem?.code === 'premium_required') {
       apiEvents.premiumRequired.emit();
+    }
+    const { config } = error;
+    if (status === 401 && config?.sentToken && !config.refusedToken) {
+      return http.request({ ...config, refusedToken: config.sentToken });
     }
     throw failure;
   },

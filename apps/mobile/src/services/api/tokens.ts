@@ -61,8 +61,10 @@ export async function eraseTokens(): Promise<void> {
   await vault.erase(VAULT_KEY);
 }
 
+export type TokenSource = (refused?: string) => Promise<string>;
+
 /** Gives tokens of the present sign-in only, so that a slow call is never retried as the next member. */
-export function tokenSource(): (refused?: string) => Promise<string> {
+export function tokenSource(): TokenSource {
   const mine = held;
   return (refused) => accessToken(mine, refused);
 }
