@@ -1,18 +1,12 @@
 import type { ReactNode } from 'react';
 import { useText } from '@/i18n';
-import { EmptyState, Screen } from '@/shared/components';
-import { useNavigator } from '@/shared/routes';
+import { GoneState, Screen } from '@/shared/components';
 
 export function GoneGoal(): ReactNode {
-  const { goals, common } = useText();
-  const navigator = useNavigator();
+  const { goals } = useText();
   return (
     <Screen>
-      <EmptyState
-        icon="flag-outline"
-        title={goals.gone}
-        action={{ label: common.back, onPress: navigator.goBack }}
-      />
+      <GoneState icon="flag-outline" title={goals.gone} />
     </Screen>
   );
 }

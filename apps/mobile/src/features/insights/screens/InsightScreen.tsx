@@ -1,16 +1,13 @@
 import type { ReactNode } from 'react';
 import { useText } from '@/i18n';
-import { EmptyState, Screen } from '@/shared/components';
+import { GoneState, Screen } from '@/shared/components';
 import type { ScreenProps } from '@/shared/routes';
 import { useRecord } from '@/store';
 import { FeedCard } from '../components/FeedCard';
 
 /** One card by itself, opened from a chip or from a goal's earlier advice. */
-export function InsightScreen({
-  route,
-  navigation,
-}: ScreenProps<'Insight'>): ReactNode {
-  const { insights, common } = useText();
+export function InsightScreen({ route }: ScreenProps<'Insight'>): ReactNode {
+  const { insights } = useText();
   const card = useRecord('insights', route.params.id);
   // Advice that was taken can still be undone after its card has been put away.
   const isShown = card && (card.state !== 'dismissed' || !!card.action?.done);
@@ -19,11 +16,7 @@ export function InsightScreen({
       {isShown ? (
         <FeedCard card={card} />
       ) : (
-        <EmptyState
-          icon="bulb-outline"
-          {...insights.gone}
-          action={{ label: common.back, onPress: navigation.goBack }}
-        />
+        <GoneState icon="bulb-outline" {...insights.gone} />
       )}
     </Screen>
   );

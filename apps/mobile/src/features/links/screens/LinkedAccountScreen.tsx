@@ -5,8 +5,8 @@ import { useFormik } from 'formik';
 import type { ReactNode } from 'react';
 import { useFormat, useText } from '@/i18n';
 import {
-  EmptyState,
   FormFrame,
+  GoneState,
   ListRow,
   OptionField,
   RowGroup,
@@ -20,19 +20,14 @@ import { sendEdit, useRecord } from '@/store';
 import { ACCOUNT_LOOK } from '@/theme';
 
 export function LinkedAccountScreen({
-  navigation,
   route,
 }: ScreenProps<'LinkedAccount'>): ReactNode {
-  const { links, common } = useText();
+  const { links } = useText();
   const account = useRecord('accounts', route.params.id);
   if (account) return <AccountForm account={account} />;
   return (
     <Screen>
-      <EmptyState
-        icon="mc:bank-off-outline"
-        title={links.account.gone}
-        action={{ label: common.back, onPress: navigation.goBack }}
-      />
+      <GoneState icon="mc:bank-off-outline" title={links.account.gone} />
     </Screen>
   );
 }

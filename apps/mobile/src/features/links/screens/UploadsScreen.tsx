@@ -1,15 +1,12 @@
 import type { ReactNode } from 'react';
 import { useFormat, useText } from '@/i18n';
 import { call } from '@/services/api';
-import { EmptyState, ListRow, RowGroup, Screen } from '@/shared/components';
+import { GoneState, ListRow, RowGroup, Screen } from '@/shared/components';
 import type { ScreenProps } from '@/shared/routes';
 import { useList } from '@/store';
 import { ConfirmedAction } from '../components/ConfirmedAction';
 
-export function UploadsScreen({
-  navigation,
-  route,
-}: ScreenProps<'Uploads'>): ReactNode {
+export function UploadsScreen({ route }: ScreenProps<'Uploads'>): ReactNode {
   const { links, common } = useText();
   const text = links.uploads;
   const format = useFormat();
@@ -22,11 +19,7 @@ export function UploadsScreen({
   return (
     <Screen>
       {uploads.length === 0 ? (
-        <EmptyState
-          icon="document-text-outline"
-          title={text.none}
-          action={{ label: common.back, onPress: navigation.goBack }}
-        />
+        <GoneState icon="document-text-outline" title={text.none} />
       ) : (
         <RowGroup>
           {uploads.map(({ id, fileName, period, added, uploadedAt }) => (

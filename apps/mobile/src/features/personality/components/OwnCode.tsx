@@ -1,15 +1,13 @@
-import { setStringAsync } from 'expo-clipboard';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useText } from '@/i18n';
-import { AppText, Button, Card } from '@/shared/components';
+import { AppText, Card, CopyButton } from '@/shared/components';
 import { useView } from '@/store';
 import { SPACE } from '@/theme';
 
 export function OwnCode(): ReactNode {
-  const { personality, welcome } = useText();
+  const { personality } = useText();
   const code = useView('user')?.friendCode;
-  const [isCopied, setIsCopied] = useState(false);
   if (!code) return null;
   return (
     <Card tone="green" style={styles.card}>
@@ -19,12 +17,7 @@ export function OwnCode(): ReactNode {
       <AppText variant="headline" centered selectable style={styles.code}>
         {code}
       </AppText>
-      <Button
-        kind="text"
-        icon={isCopied ? 'checkmark' : 'copy-outline'}
-        label={isCopied ? welcome.recovery.copied : welcome.recovery.copy}
-        onPress={() => void setStringAsync(code).then(setIsCopied)}
-      />
+      <CopyButton code={code} />
       <AppText variant="small" color="secondary" centered>
         {personality.friends.shared}
       </AppText>

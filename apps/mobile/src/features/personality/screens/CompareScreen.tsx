@@ -4,7 +4,7 @@ import { useFormat, useText } from '@/i18n';
 import {
   AppText,
   Banner,
-  EmptyState,
+  GoneState,
   Pill,
   ProgressBar,
   ReportView,
@@ -48,11 +48,8 @@ function SideBySide({ friend }: { friend: FriendComparison }): ReactNode {
   );
 }
 
-export function CompareScreen({
-  route,
-  navigation,
-}: ScreenProps<'Compare'>): ReactNode {
-  const { personality: text, common } = useText();
+export function CompareScreen({ route }: ScreenProps<'Compare'>): ReactNode {
+  const { personality: text } = useText();
   const report = useComparisons();
   return (
     <Screen>
@@ -62,11 +59,7 @@ export function CompareScreen({
           return friend ? (
             <SideBySide friend={friend} />
           ) : (
-            <EmptyState
-              icon="people-outline"
-              title={text.compare.gone}
-              action={{ label: common.back, onPress: navigation.goBack }}
-            />
+            <GoneState icon="people-outline" title={text.compare.gone} />
           );
         }}
       </ReportView>

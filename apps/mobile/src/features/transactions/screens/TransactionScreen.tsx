@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useText } from '@/i18n';
 import {
   Banner,
-  EmptyState,
+  GoneState,
   ListRow,
   RowGroup,
   Screen,
@@ -33,11 +33,7 @@ export function TransactionScreen({
         {isLoading ? (
           <Skeleton />
         ) : (
-          <EmptyState
-            icon="receipt-outline"
-            {...detail.gone}
-            action={{ label: common.back, onPress: navigation.goBack }}
-          />
+          <GoneState icon="receipt-outline" {...detail.gone} />
         )}
       </Screen>
     );

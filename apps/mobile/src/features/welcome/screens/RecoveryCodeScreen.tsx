@@ -1,15 +1,20 @@
-import { setStringAsync } from 'expo-clipboard';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useText } from '@/i18n';
-import { AppText, Button, Card, EmptyState, Screen } from '@/shared/components';
+import {
+  AppText,
+  Button,
+  Card,
+  CopyButton,
+  EmptyState,
+  Screen,
+} from '@/shared/components';
 import { dismissRecoveryCode, useStore } from '@/store';
 
 export function RecoveryCodeScreen(): ReactNode {
   const { recovery } = useText().welcome;
   const code = useStore((state) => state.recoveryCode) ?? '';
-  const [isCopied, setIsCopied] = useState(false);
   return (
     <SafeAreaView edges={['top']} style={styles.fill}>
       <Screen
@@ -35,12 +40,7 @@ export function RecoveryCodeScreen(): ReactNode {
           >
             {code}
           </AppText>
-          <Button
-            kind="text"
-            icon={isCopied ? 'checkmark' : 'copy-outline'}
-            label={isCopied ? recovery.copied : recovery.copy}
-            onPress={() => void setStringAsync(code).then(setIsCopied)}
-          />
+          <CopyButton code={code} />
         </Card>
         <AppText variant="small" centered>
           {recovery.advice}

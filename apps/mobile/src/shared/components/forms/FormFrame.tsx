@@ -2,11 +2,7 @@ import {
   usePreventRemove,
   type NavigationAction,
 } from '@react-navigation/native';
-import {
-  FormikProvider,
-  type FormikContextType,
-  type FormikHelpers,
-} from 'formik';
+import { FormikProvider, type FormikContextType } from 'formik';
 import { useState, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
@@ -14,16 +10,13 @@ import {
   useWindowDimensions,
   View,
 } from 'react-native';
-import { currentText, errorText, useText } from '@/i18n';
-import { ApiError } from '@/services/api';
-import type { EditOutcome } from '@/store';
+import { useText } from '@/i18n';
 import { useNavigator } from '../../routes';
 import { AppText } from '../AppText';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { ConfirmSheet } from '../ConfirmSheet';
 import { Screen } from '../Screen';
-import { showToast } from '../Toast';
 
 interface FormFrameProps<Values> {
   /** From `useFormik`. Its `status`, when it is text, shows as an error above the button. */
@@ -112,29 +105,6 @@ export function FormFrame<Values>({
       />
     </FormikProvider>
   );
-}
-
-/** Puts a failed call's messages beside their fields, and any other above the button. */
-export function showFormError<Values extends object>(
-  form: FormikHelpers<Values>,
-  values: Values,
-  error: unknown,
-): void {
-  const fields = (error instanceof ApiError && error.problem?.fields) || {};
-  const known = Object.entries(fields).filter(([name]) => name in values);
-  for (const [name, message] of known) form.setFieldError(name, message);
-  if (known.length === 0) form.setStatus(errorText(error));
-}
-
-/** True when the form may close: its edit was saved or queued. A refusal is shown inline. */
-export function settleForm<Values extends object>(
-  form: FormikHelpers<Values>,
-  values: Values,
-  outcome: EditOutcome<unknown>,
-): boolean {
-  if (outcome.status === 'refused') showFormError(form, values, outcome.error);
-  if (outcome.status === 'queued') showToast(currentText().common.queued);
-  return outcome.status !== 'refused';
 }
 
 const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,17 @@
+import { setStringAsync } from 'expo-clipboard';
+import { useState, type ReactNode } from 'react';
+import { useText } from '@/i18n';
+import { Button } from './Button';
+
+export function CopyButton({ code }: { code: string }): ReactNode {
+  const { copy, copied } = useText().welcome.recovery;
+  const [isCopied, setIsCopied] = useState(false);
+  return (
+    <Button
+      kind="text"
+      icon={isCopied ? 'checkmark' : 'copy-outline'}
+      label={isCopied ? copied : copy}
+      onPress={() => void setStringAsync(code).then(setIsCopied)}
+    />
+  );
+}
