@@ -12,6 +12,7 @@ import {
   categoryOf,
   flowsOf,
   isSpending,
+  omittedSpendingIds,
   within,
   type Category,
   type Flows,
@@ -89,12 +90,4 @@ export function analysisReport(
       transactionIds: omittedSpendingIds(history),
     },
   };
-}
-
-/** The spending that `history.spending` leaves out, so that a list of evidence can too. */
-export function omittedSpendingIds(history: History): string[] {
-  const omitted = new Set(history.omittedAccounts.map(({ id }) => id));
-  return history.transactions
-    .filter((row) => omitted.has(row.accountId) && isSpending(row))
-    .map(({ id }) => id);
 }

@@ -56,13 +56,6 @@ export function countedAccounts(history: History): CountedAccount[] {
   }));
 }
 
-export function omittedRows(known: History): Transaction[] {
-  if (known.omittedAccounts.length === 0) return [];
-  return known.transactions.filter(
-    (row) => isSpending(row) && isAmong(known.omittedAccounts, row.accountId),
-  );
-}
-
 function isAmong(accounts: readonly Account[], id: string): boolean {
   return accounts.some((account) => account.id === id);
 }

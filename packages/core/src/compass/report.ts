@@ -1,6 +1,7 @@
 import { monthRange, type Day, type Month } from '../calendar';
 import {
   fullMonthsThrough,
+  omittedSpendingIds,
   type Category,
   type History,
   type Transaction,
@@ -10,7 +11,6 @@ import type { SeriesDecision } from '../recurring';
 import { breakdownOf, shorten, type Contribution } from './breakdown';
 import {
   countedAccounts,
-  omittedRows,
   rowGroups,
   type CountedAccount,
   type RowGroup,
@@ -98,7 +98,7 @@ export function compassReport(request: ReportRequest): CompassReport {
     accuracy: accuracyOf(monthEnds),
     accounts: countedAccounts(history),
     groups: rowGroups(reading.known, ledgerRows, day),
-    omittedIds: omittedRows(reading.known).map(({ id }) => id),
+    omittedIds: omittedSpendingIds(reading.known),
   };
 }
 

@@ -58,6 +58,10 @@ export function remind(
   return { type: 'reminder', purpose, due, amount, merchantName };
 }
 
+export function transferTomorrow(today: Day, amount: Money): ReminderAction {
+  return remind('transfer', addDays(today, 1), amount);
+}
+
 export function habitRuleOf(action: HabitAction): HabitRule {
   const { subject, limitType, limit } = action;
   return {

@@ -1,7 +1,12 @@
-import { addDays, type Day } from '../calendar';
+import type { Day } from '../calendar';
 import { isOpen, roundFigure, type Standing } from '../goals';
 import { within } from '../ledger';
-import { amountCap, countCap, remind, type AdviceAction } from './action';
+import {
+  amountCap,
+  countCap,
+  transferTomorrow,
+  type AdviceAction,
+} from './action';
 import { BLOCK_WEEKS } from './blocks';
 import { followUpTopic, type Commitment, type FollowUp } from './commitment';
 import type { Candidate, GoalCard } from './goalCard';
@@ -58,7 +63,7 @@ function gentlerStep(
 ): AdviceAction | null {
   if (result === 'notMoved') {
     const half = roundFigure((expected - amount) / 2, currency);
-    return half > 0 ? remind('transfer', addDays(today, 1), half) : null;
+    return half > 0 ? transferTomorrow(today, half) : null;
   }
   if (result !== 'noChange' || tried?.type !== 'habit') return null;
   const isCount = tried.limitType === 'count';

@@ -4,6 +4,7 @@ export * from './category';
 export * from './categoryNames';
 export * from './coverage';
 export * from './history';
+export * from './omitted';
 export * from './rows';
 export * from './runningTotal';
 export * from './search';

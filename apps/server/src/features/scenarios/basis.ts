@@ -1,9 +1,8 @@
 import type { InMinorUnits, ScenarioBasis } from '@finance-habit/contract';
-import { omittedSpendingIds } from '@finance-habit/core/analysis';
 import { monthOf, type Day } from '@finance-habit/core/calendar';
 import { compassReader, isRated } from '@finance-habit/core/compass';
 import { isOpen, standingsOf } from '@finance-habit/core/goals';
-import { isFresh } from '@finance-habit/core/ledger';
+import { isFresh, omittedSpendingIds } from '@finance-habit/core/ledger';
 import { baselineOn } from '@finance-habit/core/scenarios';
 import { goals } from '../../db/collections/goals';
 import { seriesDecisions } from '../../db/collections/series';

@@ -1,7 +1,6 @@
-import { addDays } from '../../calendar';
 import type { Transaction } from '../../ledger';
 import { findSeries, wasReplaced } from '../../recurring';
-import { remind } from '../action';
+import { transferTomorrow } from '../action';
 import { monthlyEffect } from '../effect';
 import type { GoalRule } from '../rule';
 import { isOwnCategory, isRecent } from '../scene';
@@ -43,7 +42,7 @@ export const freedMoney: GoalRule<'freedMoney'> = {
           weight: monthlyAmount,
           observations: charges.length,
           evidence,
-          action: remind('transfer', addDays(scene.today, 1), monthlyAmount),
+          action: transferTomorrow(scene.today, monthlyAmount),
         };
       }),
 };

@@ -3,7 +3,7 @@ import { LONGEST_CYCLE_DAYS } from '../../goals';
 import { groupBy, type Transaction } from '../../ledger';
 import { median, roundMoney } from '../../money';
 import { scheduleOf, snapCadence } from '../../recurring';
-import { remind } from '../action';
+import { transferTomorrow } from '../action';
 import { perMonth } from '../blocks';
 import { netSaved, savedBy, savingsMoves } from '../contributions';
 import { transferEffect } from '../effect';
@@ -76,7 +76,7 @@ function missedAfter(
       weight: perMonth(amount, gap),
       observations: evidence.length,
       evidence,
-      action: remind('transfer', addDays(scene.today, 1), amount),
+      action: transferTomorrow(scene.today, amount),
     },
   ];
 }

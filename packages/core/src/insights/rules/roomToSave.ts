@@ -8,7 +8,7 @@ import {
 import { cyclesBefore, roundFigure, savedIn, savingRows } from '../../goals';
 import { byDate, combinedBalance, through } from '../../ledger';
 import { money } from '../../money';
-import { remind } from '../action';
+import { transferTomorrow } from '../action';
 import { BLOCK_DAYS } from '../blocks';
 import { netSaved, savingsMoves } from '../contributions';
 import { transferEffect } from '../effect';
@@ -67,7 +67,7 @@ export const roomToSave: GoalRule<'roomToSave'> = {
         weight: amount,
         observations: cycles.length,
         evidence: [...rows].sort(byDate),
-        action: remind('transfer', addDays(scene.today, 1), amount),
+        action: transferTomorrow(scene.today, amount),
       },
     ];
   },

@@ -10,7 +10,7 @@ import {
   type Transaction,
 } from '../../ledger';
 import { median, money, roundMoney } from '../../money';
-import { remind } from '../action';
+import { transferTomorrow } from '../action';
 import { oneOffEffect } from '../effect';
 import type { Finding, GoalRule } from '../rule';
 import type { Scene } from '../scene';
@@ -70,7 +70,7 @@ function windfallOf(scene: Scene, row: Transaction): Finding<'windfall'>[] {
       weight: amount,
       observations: 1,
       evidence: [row],
-      action: remind('transfer', addDays(scene.today, 1), amount),
+      action: transferTomorrow(scene.today, amount),
     },
   ];
 }
