@@ -238,3 +238,14 @@ test('a history reads the same at once as day by day', () => {
     SEEDED,
   );
 });
+
+test.each([
+  ['MOVE TO RAINY DAY', 'FROM EVERYDAY'],
+  ['AUTOSAVE', 'AUTOSAVE'],
+])('%s and %s are one move to savings', (sent, received) => {
+  const { rows } = linked({
+    checking: [['2026-03-06', sent, 500]],
+    savings: [['2026-03-09', received, -500]],
+  });
+  expect(flowsOf(rows)).toMatchObject({ spend: 0, income: 0 });
+});

@@ -143,3 +143,21 @@ test('a series outlives one missed charge, when the next is on schedule', () => 
   expect(after('2026-05-08', '2026-06-08')).toEqual(['2026-07-08']);
   expect(after('2026-05-20')).toEqual([]);
 });
+
+test.each([
+  ['later', ['2025-12-31', '2026-02-02', '2026-03-02']],
+  ['earlier', ['2025-12-31', '2026-01-30', '2026-02-27']],
+])(
+  'a month-end bill that weekends moved %s keeps the month end',
+  (_, dates) => {
+    const history = until(
+      '2026-03-05',
+      dates.map((date) => charge(date)),
+    );
+    expect(findSeries(history)[0].nextDates).toEqual([
+      '2026-03-31',
+      '2026-04-30',
+      '2026-05-31',
+    ]);
+  },
+);
