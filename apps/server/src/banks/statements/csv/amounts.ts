@@ -1,4 +1,9 @@
-import { decimalsOf, money, type Money } from '@finance-habit/core/money';
+import {
+  decimalsOf,
+  money,
+  roundMoney,
+  type Money,
+} from '@finance-habit/core/money';
 import type { DecimalMark, ReadOptions } from '../reading';
 import { eachInSlices } from '../slices';
 import { ask, ROWS_TO_SHOW } from '../stop';
@@ -116,6 +121,17 @@ export function readBalance(
   );
 }
 
+const namesMinorUnits = remembering((name) =>
+  /(^| )(cents|pence|minor)( |$)/.test(name),
+);
+
+/** Under a heading such as "amount_cents", 450 is 4.50. */
+function inUnitsOf({ name }: Column, currency: string, read: Money): Money {
+  return namesMinorUnits(name)
+    ? roundMoney(read / 10 ** decimalsOf(currency))
+    : read;
+}
+
 export async function readAmounts(
   entries: readonly Entry[],
   plan: Plan,
@@ -131,6 +147,18 @@ export async function readAmounts(
         : usualSign(entries, column) * (column === amounts.out ? -1 : 1),
   }));
   const currencyInCell = remembering(currencyOf);
+  const figureIn = (
+    entry: Entry,
+    column: Column | null,
+    currency: string,
+  ): Money | null => {
+    const read = readBalance(
+      cellOf(entry, column),
+      currency,
+      style.decimalMark,
+    );
+    return read && column ? inUnitsOf(column, currency, read) : read;
+  };
   const valued: Valued[] = [];
   await eachInSlices(entries, (entry) => {
     let currency =
@@ -146,10 +174,14 @@ export async function readAmounts(
         currency = part.currency ?? written?.currency ?? currency;
       value +=
         part.sign *
-        requireMoney(written, currency, style.decimalMark, {
-          row: entry.row,
-          cell,
-        });
+        inUnitsOf(
+          part.column,
+          currency,
+          requireMoney(written, currency, style.decimalMark, {
+            row: entry.row,
+            cell,
+          }),
+        );
       mark = written?.direction ?? null;
       hasPlus = cell.includes('+');
     }
@@ -158,12 +190,8 @@ export async function readAmounts(
       value: money(value),
       mark,
       hasPlus,
-      fee: readBalance(cellOf(entry, plan.fee), currency, style.decimalMark),
-      balance: readBalance(
-        cellOf(entry, plan.balance),
-        currency,
-        style.decimalMark,
-      ),
+      fee: figureIn(entry, plan.fee, currency),
+      balance: figureIn(entry, plan.balance, currency),
       currency,
       description: tidy(firstFilled(entry, plan.texts)),
       bankType: tidy(cellOf(entry, plan.type)) || undefined,

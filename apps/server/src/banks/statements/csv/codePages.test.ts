@@ -43,3 +43,29 @@ test.each([
     }
   },
 );
+
+test.each([
+  ['cp932', 'JPY', '日付,摘要,お支払金額,お預り金額', '2026年3月2日', 'カフェ'],
+  ['cp949', 'KRW', '거래일자,적요,출금액,입금액', '2026년 3월 2일', '편의점'],
+])(
+  'a file in %s keeps its text',
+  async (encoding, currency, headings, date, description) => {
+    const file = iconv.encode(
+      `${headings}\n${date},${description},450,`,
+      encoding,
+    );
+    expect((await statement(file, { currency })).accounts).toMatchObject([
+      { rows: [{ date: '2026-03-02', amount: 450, description }] },
+    ]);
+  },
+);
+
+test('a short Western file keeps its accents', async () => {
+  const names = ['CAFÉ DÉPÔT', 'MÜLLER MCDONALD’S', 'MÖWENTAL SHOP'];
+  const text = [
+    'Date,Description,Amount',
+    ...names.map((name) => `2026-03-02,${name},-4.50`),
+  ].join('\n');
+  const { accounts } = await statement(iconv.encode(text, 'windows-1252'));
+  expect(accounts[0].rows.map(({ description }) => description)).toEqual(names);
+});

@@ -394,3 +394,12 @@ it('asks about two columns with unknown headings, when the rows do not show whic
     '2026-03-02 4.50 FERNLEAF',
   );
 });
+
+it('reads a column of cents as cents', async () => {
+  expect(
+    await rowsIn(`
+    date,description,amount_cents,balance_cents
+    2026-03-02,FERNLEAF,-450,9550
+    2026-03-03,QUILLON,200000,209550`),
+  ).toEqual(['2026-03-02 4.50 FERNLEAF', '2026-03-03 -2000.00 QUILLON']);
+});
