@@ -14,6 +14,7 @@ import {
   Tappable,
 } from '@/shared/components';
 import { useNavigator } from '@/shared/routes';
+import { useRecord } from '@/store';
 import { CATEGORY_LOOK, RADIUS, usePalette, type Look } from '@/theme';
 import type { Explanation } from '../evidence';
 
@@ -40,7 +41,11 @@ function causeNote({ kind, name, amount }: Cause, text: Catalogue): string {
   return Number(amount) > 0 ? why.paidEarly(name) : why.dueLater(name);
 }
 
-export function Breakdown({ gap, breakdown }: Explanation): ReactNode {
+export function Breakdown({
+  gap,
+  breakdown,
+  averagedMonths,
+}: Explanation): ReactNode {
   const { why } = useText().compass;
   const format = useFormat();
   if (breakdown.length === 0) return null;
@@ -53,7 +58,12 @@ export function Breakdown({ gap, breakdown }: Explanation): ReactNode {
       </Stack>
       <View>
         {breakdown.map((cause, index) => (
-          <CauseRow key={index} cause={cause} largest={largest} />
+          <CauseRow
+            key={index}
+            cause={cause}
+            largest={largest}
+            averagedMonths={averagedMonths}
+          />
         ))}
       </View>
       <Divider />
@@ -72,9 +82,14 @@ export function Breakdown({ gap, breakdown }: Explanation): ReactNode {
 interface CauseRowProps {
   cause: Contribution;
   largest: number;
+  averagedMonths: Explanation['averagedMonths'];
 }
 
-function CauseRow({ cause, largest }: CauseRowProps): ReactNode {
+function CauseRow({
+  cause,
+  largest,
+  averagedMonths,
+}: CauseRowProps): ReactNode {
   const text = useText();
   const format = useFormat();
   const navigator = useNavigator();
@@ -85,6 +100,10 @@ function CauseRow({ cause, largest }: CauseRowProps): ReactNode {
   const share = Number(cause.amount) / largest;
   const look =
     BILL_LOOKS[cause.kind] ?? CATEGORY_LOOK[cause.category ?? 'other'];
+  const row = useRecord('transactions', cause.transactionIds[0] ?? '');
+  const showsUsual =
+    cause.kind === 'category' &&
+    averagedMonths.some(({ month }) => row?.date.startsWith(month));
   const sideTone = share > 0 ? 'amber' : 'green';
   return (
     <Tappable
@@ -93,7 +112,7 @@ function CauseRow({ cause, largest }: CauseRowProps): ReactNode {
       onPress={() =>
         navigator.push('Evidence', {
           title,
-          note: text.compass.why.note(amount),
+          note: text.compass.why[showsUsual ? 'usualNote' : 'note'](amount),
           ids: cause.transactionIds,
         })
       }

@@ -16,7 +16,7 @@ import {
   Tappable,
 } from '@/shared/components';
 import { useNavigator } from '@/shared/routes';
-import { useToday } from '@/store';
+import { useList, useToday } from '@/store';
 import { SPACE, translucent, usePalette } from '@/theme';
 import { dialWords, lookOf } from '../look';
 import { Dial } from './Dial';
@@ -42,6 +42,8 @@ export function Hero({ compass, isPast, note, onPress }: HeroProps): ReactNode {
   const { mark, wash } = tones[tone];
   const { state, unrated, stale, calm, early, reason } = compass;
 
+  // The sample bank has no earlier statements, and takes none.
+  const isSample = useList('links').some(({ source }) => source === 'sandbox');
   const day = format.day(compass.date, 'long');
   const dated = stale
     ? text.stale(day)
@@ -137,7 +139,7 @@ export function Hero({ compass, isPast, note, onPress }: HeroProps): ReactNode {
         </View>
       )}
       {/* On Home, the link's own banner already offers to update stale data. */}
-      {(stale ? !onPress : unrated) && !isPast && (
+      {(stale ? !onPress : unrated && !isSample) && !isPast && (
         <Button
           kind="tinted"
           compact

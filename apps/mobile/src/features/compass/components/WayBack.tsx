@@ -1,9 +1,4 @@
-import {
-  addMonths,
-  monthOf,
-  monthRange,
-  monthToDate,
-} from '@finance-habit/core/calendar';
+import { addMonths, monthOf, monthRange } from '@finance-habit/core/calendar';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useFormat, useText } from '@/i18n';
@@ -22,6 +17,9 @@ export function WayBack({ report, explanation }: ExplainedProps): ReactNode {
     explanation.wayBack;
   const { date } = report.compass;
   const money = format.roundedMoney;
+  // This month alone may hold nothing yet of what a cut is taken from.
+  const firstMonth = explanation.averagedMonths[0]?.month ?? monthOf(date);
+  const usualDays = { from: monthRange(firstMonth).from, to: date };
   const nextMonth = monthRange(addMonths(monthOf(date), 1)).from;
 
   return (
@@ -57,7 +55,7 @@ export function WayBack({ report, explanation }: ExplainedProps): ReactNode {
               )}
               description={text.cutNote(money(amount), money(usual))}
               onPress={() =>
-                openSpending(categories[category], monthToDate(date), category)
+                openSpending(categories[category], usualDays, category)
               }
             />
           ))}
