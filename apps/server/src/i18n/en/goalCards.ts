@@ -28,7 +28,8 @@ export function where({ category, merchant }: Subject, say: Wording): string {
 }
 
 function purchases(subject: Subject, say: Wording): string {
-  if (!subject.merchant) return `purchases in ${noun(subject.category, say)}`;
+  if (!subject.merchant)
+    return `${noun(subject.category, say).replace(/ies$/, 'y')} purchases`;
   return `${isVisited(subject) ? 'visits to' : 'purchases at'} ${subject.merchant.name}`;
 }
 
@@ -38,7 +39,8 @@ function frees(
   say: Wording,
 ): string {
   const monthly = `about ${say.roundedMoney(amount)} a month`;
-  if (goal.type === 'reduce') return `cuts ${monthly} toward ${goal.name}`;
+  if (goal.type === 'reduce')
+    return `cuts ${monthly}, which helps ${goal.name}`;
   return gained
     ? `frees ${monthly} and brings ${goal.name} ${days(gained)} closer`
     : `frees ${monthly} for ${goal.name}`;

@@ -33,7 +33,8 @@ function frees(
   say: Wording,
 ): string {
   const monthly = `unos ${say.roundedMoney(amount)} al mes`;
-  if (goal.type === 'reduce') return `recorta ${monthly} para ${goal.name}`;
+  if (goal.type === 'reduce')
+    return `recorta ${monthly}, lo que ayuda a ${goal.name}`;
   return days
     ? `libera ${monthly} y adelanta ${goal.name} ${dias(days)}`
     : `libera ${monthly} para ${goal.name}`;

@@ -163,6 +163,11 @@ describe('updatePlainCards', () => {
     expect(unsorted(90)).toMatchObject({ unsorted: undefined });
   });
 
+  it('keeps the summary to the day of linking', () => {
+    const [linked] = update([], ordinary, SUNDAY);
+    expect(update([linked!], ordinary, '2026-07-24')[0]).toEqual(linked);
+  });
+
   it('gives an old statement only its summary', () => {
     const history = historyOn(changed, SUNDAY);
     const cards = update([], [], '2026-09-01', { history });

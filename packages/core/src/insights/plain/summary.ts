@@ -2,6 +2,7 @@ import { trailingDays, type Day } from '../../calendar';
 import {
   categoryOf,
   groupBy,
+  through,
   within,
   type Category,
   type History,
@@ -25,12 +26,13 @@ export interface SummaryFacts {
 }
 
 /** Stands in for the backlog of cards that a linked history would otherwise raise. */
-export function summary(history: History): Finding<SummaryFacts>[] {
-  const { transactions, spending } = history;
+export function summary(history: History, day: Day): Finding<SummaryFacts>[] {
+  // Later days' rows must not creep into a card that is dated the day of linking.
+  const transactions = through(history.transactions, day);
   const from = transactions[0]?.date;
   const to = transactions[transactions.length - 1]?.date;
   if (!from || !to) return [];
-  const rows = within(spending, trailingDays(to, SUMMARY_DAYS));
+  const rows = within(history.spending, trailingDays(to, SUMMARY_DAYS));
   const [largest = null] = [...groupBy(rows, categoryOf)]
     .filter(([category]) => category !== 'other')
     .map(([category, own]) => ({ category, spent: total(own) }))
