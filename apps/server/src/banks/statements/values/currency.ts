@@ -38,9 +38,11 @@ const BY_SYMBOL = new Map(
     '฿': 'THB',
     ZŁ: 'PLN',
     KČ: 'CZK',
-    // The two above, from a Central European code page.
+    // The two above, when their code page is taken for the Western or the Cyrillic one.
     Z3: 'PLN',
     KÈ: 'CZK',
+    ZІ: 'PLN',
+    KИ: 'CZK',
     FT: 'HUF',
     LEI: 'RON',
     RM: 'MYR',
