@@ -6,6 +6,7 @@ import {
   monthOf,
   monthRange,
   overlapOf,
+  touches,
   type Day,
   type DayRange,
   type Month,
@@ -102,12 +103,12 @@ function summarise(
     decidedOn,
     isDecided: decidedOn <= asOf,
     isFirst,
-    flaw: overlapOf(hidden, [range]).length > 0 ? 'accountRemoved' : gap,
+    flaw: touches(hidden, range) ? 'accountRemoved' : gap,
     differences,
     tally,
     covered: overlapOf(known.covered, [range]),
     spendingIds: known.activeAccounts
-      .filter(({ coverage }) => overlapOf(coverage, [range]).length > 0)
+      .filter(({ coverage }) => touches(coverage, range))
       .map(({ id }) => id),
     wholeIds: history.accounts
       .filter(({ coverage }) => covers(coverage, soFar))

@@ -8,7 +8,9 @@ import {
 } from '../calendar';
 import { groupBy, within, type History, type Transaction } from '../ledger';
 import {
+  largestOf,
   median,
+  medianAmount,
   money,
   roundMoney,
   total,
@@ -73,7 +75,7 @@ export function merchantDrift(history: History, day: Day): MerchantDrift[] {
       continue;
     }
     const priorAverage = roundMoney(prior / known.length);
-    const largest = rows.reduce((most, row) => Math.max(most, row.amount), 0);
+    const largest = largestOf(rows);
     const billingTiming = isUnchangedBill([...priorRows, ...rows]);
     drifts.push({
       merchantKey,
@@ -95,7 +97,7 @@ export function merchantDrift(history: History, day: Day): MerchantDrift[] {
 }
 
 function isUnchangedBill(rows: readonly Transaction[]): boolean {
-  const amount = median(rows.map((row) => row.amount));
+  const amount = medianAmount(rows);
   const gaps = rows
     .slice(1)
     .map((row, index) => daysBetween(rows[index]?.date ?? row.date, row.date));

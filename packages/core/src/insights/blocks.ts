@@ -67,7 +67,3 @@ export function weeksWith(rows: readonly Transaction[], day: Day): number {
   return new Set(rows.map((row) => Math.floor(daysBetween(row.date, day) / 7)))
     .size;
 }
-
-export function largestOf(rows: readonly Transaction[]): number {
-  return rows.reduce((most, row) => Math.max(most, row.amount), 0);
-}

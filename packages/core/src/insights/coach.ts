@@ -4,7 +4,8 @@ import type { HabitRule } from '../habits';
 import { byDate, isFresh, type History } from '../ledger';
 import { findCandidates, type RuleCandidate } from './candidates';
 import type { InsightPeriod } from './card';
-import { followUpsOf, type Commitment } from './commitment';
+import { type Commitment } from './commitment';
+import { followUpsOf } from './followUp';
 import { followUpCandidate } from './followUpCard';
 import {
   figuresOf,

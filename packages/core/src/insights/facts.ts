@@ -2,7 +2,7 @@ import type { Day, Month } from '../calendar';
 import type { MonthTotal } from '../goals';
 import type { Category } from '../ledger';
 import type { Money } from '../money';
-import type { FollowUp } from './commitment';
+import type { FollowUp } from './followUp';
 import type { Subject } from './subject';
 
 /** What a change is worth to a goal. `days` is null when only money can honestly be given. */

@@ -8,7 +8,8 @@ import {
   type AdviceAction,
 } from './action';
 import { BLOCK_WEEKS } from './blocks';
-import { followUpTopic, type Commitment, type FollowUp } from './commitment';
+import { followUpTopic, type Commitment } from './commitment';
+import type { FollowUp } from './followUp';
 import type { Candidate, GoalCard } from './goalCard';
 import type { Setting } from './scene';
 

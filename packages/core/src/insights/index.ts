@@ -3,6 +3,7 @@ export * from './card';
 export * from './coach';
 export * from './commitment';
 export * from './facts';
+export * from './followUp';
 export * from './goalCard';
 export * from './learning';
 export * from './leverCard';

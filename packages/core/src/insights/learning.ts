@@ -59,11 +59,7 @@ function isEssentialCard(card: GoalCard): boolean {
 }
 
 /** What a card asks the member to spend less on, if anything. */
-export function cutSubject({
-  action,
-  subject,
-  facts,
-}: GoalCard): Subject | null {
+function cutSubject({ action, subject, facts }: GoalCard): Subject | null {
   if (facts.rule === 'freedMoney') return null;
   return action?.type === 'habit' ? action.subject : subject;
 }

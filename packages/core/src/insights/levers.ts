@@ -11,9 +11,9 @@ import {
   within,
   type Transaction,
 } from '../ledger';
-import { median, roundMoney, total } from '../money';
+import { largestOf, median, roundMoney, total } from '../money';
 import { amountCap, type HabitAction } from './action';
-import { largestOf, perWeek } from './blocks';
+import { perWeek } from './blocks';
 import { monthlyEffect } from './effect';
 import type { Lever } from './facts';
 import {

@@ -12,8 +12,7 @@ import {
   type Category,
   type Transaction,
 } from '../ledger';
-import type { Money } from '../money';
-import { largestOf } from './blocks';
+import { largestOf, type Money } from '../money';
 import type { Scene } from './scene';
 
 const BLAMELESS: readonly Category[] = ['housing', 'debt', 'taxes', 'health'];

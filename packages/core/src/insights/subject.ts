@@ -46,6 +46,13 @@ export function isEveryday(row: Transaction): boolean {
   return isFlexible(row) && categoryOf(row) !== 'subscriptions';
 }
 
+/** True for a purchase that advice about `subject` is measured by. Without a subject, that is every everyday one. */
+export function isAbout(subject: Subject | null, row: Transaction): boolean {
+  return subject
+    ? holdsSubject(subject, merchantSubject(row))
+    : isEveryday(row);
+}
+
 /** Transport is left out: only its taxis are flexible, and a habit on it would count the bus too. */
 export function byCategory(rows: readonly Transaction[]): SubjectRows[] {
   return [...groupBy(rows, categoryOf)]

@@ -43,6 +43,15 @@ export function median(values: readonly number[]): number {
   return percentile(values, 0.5);
 }
 
+export function medianAmount(rows: readonly { amount: number }[]): number {
+  return median(rows.map(({ amount }) => amount));
+}
+
+/** The largest outflow, or zero without one. */
+export function largestOf(rows: readonly { amount: number }[]): number {
+  return rows.reduce((most, { amount }) => Math.max(most, amount), 0);
+}
+
 export function clamp(value: number, lowest: number, highest: number): number {
   return Math.min(highest, Math.max(lowest, value));
 }

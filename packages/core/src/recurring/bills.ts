@@ -15,14 +15,13 @@ import {
   type Category,
   type Transaction,
 } from '../ledger';
-import { roundMoney, type Money } from '../money';
+import { medianAmount, roundMoney, type Money } from '../money';
 import { billCadence } from './billRhythm';
 import { scheduleOf } from './cadence';
 import {
   chargesByMerchant,
   isNearAmount,
   latestOf,
-  medianAmount,
   samePrices,
 } from './charges';
 import { decisionFor, type SeriesDecision } from './decision';

@@ -1,15 +1,11 @@
 import { groupBy, type Transaction } from '../ledger';
-import { median } from '../money';
+import { medianAmount } from '../money';
 
 /** How far a charge may be from the usual amount. */
 const AMOUNT_SLACK_PERCENT = 10;
 
 export function isNearAmount(amount: number, usual: number): boolean {
   return 100 * Math.abs(amount - usual) <= AMOUNT_SLACK_PERCENT * usual;
-}
-
-export function medianAmount(charges: readonly Transaction[]): number {
-  return median(charges.map((charge) => charge.amount));
 }
 
 export function haveOnePrice(charges: readonly Transaction[]): boolean {

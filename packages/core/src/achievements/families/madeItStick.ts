@@ -1,9 +1,7 @@
 import { addDays, trailingDays, type DayRange } from '../../calendar';
 import {
   BLOCK_DAYS,
-  holdsSubject,
-  isEveryday,
-  merchantSubject,
+  isAbout,
   type Commitment,
   type FollowUp,
   type Subject,
@@ -33,11 +31,7 @@ function adviceJudge(
     range: DayRange,
   ): Transaction[] =>
     within(rows, range).filter(
-      (row) =>
-        isSpending(row) &&
-        (subject
-          ? holdsSubject(subject, merchantSubject(row))
-          : isEveryday(row)),
+      (row) => isSpending(row) && isAbout(subject, row),
     );
 
   function outcomeOf(followUp: FollowUp): Outcome {

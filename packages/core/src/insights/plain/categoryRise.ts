@@ -7,7 +7,7 @@ import {
   type Category,
   type History,
 } from '../../ledger';
-import { sumMoney, type Money } from '../../money';
+import { largestOf, sumMoney, type Money } from '../../money';
 import type { Finding } from './finding';
 
 /** Bills are left out: a few days' difference in when they leave is no change. */
@@ -51,7 +51,7 @@ export function categoryRise(
     .sort((a, b) => b.spent - b.averageToDate - (a.spent - a.averageToDate))
     .flatMap(({ category, spent, averageToDate: usual }) => {
       const rows = thisMonth.filter((row) => categoryOf(row) === category);
-      const largest = rows.reduce((most, row) => Math.max(most, row.amount), 0);
+      const largest = largestOf(rows);
       if (rows.length < MIN_PURCHASES || spent - largest <= usual) return [];
       return {
         subject: category,

@@ -1,6 +1,5 @@
 import { within } from '../../ledger';
-import { roundMoney, total } from '../../money';
-import { medianAmount } from '../../recurring/charges';
+import { medianAmount, roundMoney, total } from '../../money';
 import { amountCap } from '../action';
 import {
   BLOCK_DAYS,

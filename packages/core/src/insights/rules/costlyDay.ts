@@ -1,8 +1,8 @@
 import { covers, trailingDays, weekdayOf } from '../../calendar';
 import { groupBy, within, type Transaction } from '../../ledger';
-import { total } from '../../money';
+import { largestOf, total } from '../../money';
 import { amountCap, countCap } from '../action';
-import { largestOf, perMonth, weeksWith } from '../blocks';
+import { perMonth, weeksWith } from '../blocks';
 import { monthlyEffect } from '../effect';
 import type { Finding, GoalRule } from '../rule';
 import { hasHabitOn, ownRows, type Scene } from '../scene';

@@ -1,5 +1,5 @@
 import { within } from '../../ledger';
-import { median, total } from '../../money';
+import { medianAmount, total } from '../../money';
 import { countCap } from '../action';
 import {
   BLOCK_DAYS,
@@ -40,7 +40,7 @@ export const moreVisits: GoalRule<'moreVisits'> = {
         visits > Math.max(backTo, cap * BLOCK_WEEKS) &&
         weeksWith(recent, scene.day) >= MIN_WEEKS;
       if (!isMore) return null;
-      const ticket = median(recent.map((row) => row.amount));
+      const ticket = medianAmount(recent);
       // More trips with smaller baskets cost nothing extra.
       const extra = Math.min(
         (visits - backTo) * ticket,

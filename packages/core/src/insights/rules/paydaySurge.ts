@@ -1,8 +1,8 @@
 import { addDays, covers, lengthOf, type DayRange } from '../../calendar';
 import { through, within } from '../../ledger';
-import { roundMoney, total } from '../../money';
+import { largestOf, roundMoney, total } from '../../money';
 import { remind } from '../action';
-import { largestOf, perMonth } from '../blocks';
+import { perMonth } from '../blocks';
 import { monthlyEffect } from '../effect';
 import type { GoalRule } from '../rule';
 import { isRecent, ownRows } from '../scene';

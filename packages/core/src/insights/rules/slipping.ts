@@ -5,9 +5,9 @@ import {
   gapOf,
   REDUCE_WINDOW_DAYS,
 } from '../../goals';
-import { roundMoney } from '../../money';
+import { largestOf, roundMoney } from '../../money';
 import { checkIn, type AdviceAction } from '../action';
-import { largestOf, perWeek } from '../blocks';
+import { perWeek } from '../blocks';
 import { isArriving } from '../effect';
 import { coachedCategory, progressRows } from '../goalEvidence';
 import { leverFacts, leversOf } from '../levers';

@@ -1,12 +1,11 @@
 import { DAYS_PER_MONTH, daysBetween } from '../../calendar';
 import { byDate, within } from '../../ledger';
-import { roundMoney, total } from '../../money';
+import { largestOf, roundMoney, total } from '../../money';
 import { amountCap } from '../action';
 import {
   BLOCK_DAYS,
   BLOCK_WEEKS,
   blocksOn,
-  largestOf,
   perMonth,
   usualSpend,
 } from '../blocks';
