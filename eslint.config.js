@@ -112,6 +112,16 @@ export default defineConfig([
   ),
   boundary(['apps/server/**/*.{ts,tsx}'], serverRules),
   boundary(
+    ['apps/server/src/features/*/*.ts'],
+    [
+      ...serverRules,
+      {
+        regex: '^\\.\\./\\w+/',
+        message: 'Features meet only through their index.',
+      },
+    ],
+  ),
+  boundary(
     ['apps/server/src/{pipeline,banks}/**/*.ts'],
     [...serverRules, above('features', 'http', 'cli')],
   ),

@@ -4,7 +4,8 @@ import { z } from 'zod';
 import { goals } from '../../db/collections/goals';
 import type { Draft } from '../../db/draft';
 import { OperatorError } from '../../db/operatorError';
-import { addGoal, checkedTerms } from '../../features/goals/terms';
+import { addGoal } from '../../features/addGoal';
+import { checkedTerms } from '../../features/goals/terms';
 import { Refusal } from '../../http/refusal';
 import { textsFor } from '../../i18n';
 

@@ -5,9 +5,10 @@ import { goalProgress, goals } from '../../db/collections/goals';
 import { newId } from '../../db/ids';
 import { synced, type Feature } from '../../http/feature';
 import { found } from '../../http/refusal';
-import { accept } from '../insights/actions';
+import { addGoal } from '../addGoal';
+import { accept } from '../insights';
 import { goalReport, leverId, situationOf } from './report';
-import { addGoal, checkedTerms, editedGoal } from './terms';
+import { checkedTerms, editedGoal } from './terms';
 
 export const goalsFeature: Feature<typeof goalsApi> = {
   handlers: {

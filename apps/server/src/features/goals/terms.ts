@@ -5,19 +5,15 @@ import {
   changedProblems,
   goalProblems,
   revise,
-  startGoal,
   type GoalDraft,
   type GoalProblems,
   type GoalTerms,
 } from '@finance-habit/core/goals';
 import { wordProblems } from '@finance-habit/core/member';
 import { parseDecimal } from '@finance-habit/core/money';
-import { goals, type StoredGoal } from '../../db/collections/goals';
-import type { Draft } from '../../db/draft';
+import type { StoredGoal } from '../../db/collections/goals';
 import type { Member } from '../../db/member';
-import { invalidFields, refusal } from '../../http/refusal';
-
-const MAX_GOALS = 50;
+import { invalidFields } from '../../http/refusal';
 
 /** The terms of a new goal, or a refusal that names each wrong field. */
 export function checkedTerms(
@@ -35,23 +31,6 @@ export function checkedTerms(
     ? baselineOf(member.history, category, today)
     : undefined;
   return unlessWrong(typed, goalProblems(typed, baseline, today));
-}
-
-export function addGoal(
-  draft: Draft,
-  id: string,
-  terms: GoalTerms,
-  today: Day,
-  now: Date,
-): void {
-  if (draft.all(goals).length >= MAX_GOALS) {
-    throw refusal(400, 'too_many', (texts) => texts.goals.tooMany(MAX_GOALS));
-  }
-  const { history } = draft;
-  draft.put(goals, {
-    ...startGoal({ id, createdAt: now.toISOString() }, terms, history, today),
-    basisAccountIds: history.accounts.map((account) => account.id),
-  });
 }
 
 export function editedGoal(

@@ -21,7 +21,7 @@ import {
 import type { Draft } from '../../db/draft';
 import { found, refusal } from '../../http/refusal';
 import type { Wording } from '../../i18n';
-import { addGoal } from '../goals/terms';
+import { addGoal } from '../addGoal';
 
 interface Moment {
   today: Day;

@@ -16,6 +16,8 @@ import { found } from '../../http/refusal';
 import { accept, undo } from './actions';
 import { presentCard, presentLesson, presentReminder } from './present';
 
+export { accept };
+
 function goalCardIn(draft: Draft, id: string): GoalCard {
   const card = draft.get(insights, id);
   return found(card && isGoalCard(card) ? card : null);
