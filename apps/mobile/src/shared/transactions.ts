@@ -1,5 +1,5 @@
 import type { AccountRecord, TransactionRecord } from '@finance-habit/contract';
-import type { Category } from '@finance-habit/core/ledger';
+import { ACCOUNT_TYPES, type Category } from '@finance-habit/core/ledger';
 import type { Format } from '@/i18n';
 
 /** The category that a row shows and is filtered by. */
@@ -26,4 +26,12 @@ export function rowAmount(
 
 export function accountName({ name, mask }: AccountRecord): string {
   return mask && !name.includes(mask) ? `${name} •• ${mask}` : name;
+}
+
+/** Current accounts first, then savings and cards, each by name. */
+export function byTypeAndName(a: AccountRecord, b: AccountRecord): number {
+  return (
+    ACCOUNT_TYPES.indexOf(a.type) - ACCOUNT_TYPES.indexOf(b.type) ||
+    a.name.localeCompare(b.name)
+  );
 }

@@ -5,7 +5,7 @@ import {
   type Month,
 } from '@finance-habit/core/calendar';
 import type { LedgerRow } from '@finance-habit/core/intake';
-import { within } from '@finance-habit/core/ledger';
+import { areSameRows, within } from '@finance-habit/core/ledger';
 import { entriesOf, type Snapshot } from './snapshot';
 
 /**
@@ -50,9 +50,7 @@ export function changedMonths(
     const empty: LedgerMonth = { id, rows: [], versions: [], removed: [] };
     const before = (stored?.get(id)?.value as LedgerMonth | undefined) ?? empty;
     const now = within(rows, monthRange(id));
-    const isSame =
-      now.length === before.rows.length &&
-      now.every((row, index) => row === before.rows[index]);
+    const isSame = areSameRows(now, before.rows);
     return isSame ? [] : [rewritten(before, now, snapshot.version + 1)];
   });
 }

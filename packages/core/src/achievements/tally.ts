@@ -1,5 +1,10 @@
 import { dayOfMonth } from '../calendar';
-import { categoryOf, isSpending, type Transaction } from '../ledger';
+import {
+  areSameRows,
+  categoryOf,
+  isSpending,
+  type Transaction,
+} from '../ledger';
 import { isUnmatchedTransfer } from './banked';
 import { figuresOf, type Figures } from './figures';
 
@@ -28,19 +33,12 @@ export function tallyOf(
   const [first] = rows;
   const savings = [...savingsIds].join();
   const known = first && tallies.get(first);
-  if (known?.savings === savings && areSame(known.tally.rows, rows)) {
+  if (known?.savings === savings && areSameRows(known.tally.rows, rows)) {
     return known.tally;
   }
   const tally = count(rows, savingsIds);
   if (first) tallies.set(first, { savings, tally });
   return tally;
-}
-
-function areSame(
-  a: readonly Transaction[],
-  b: readonly Transaction[],
-): boolean {
-  return a.length === b.length && a.every((row, index) => row === b[index]);
 }
 
 export function isSubscription(row: Transaction): boolean {

@@ -7,5 +7,6 @@ export * from './history';
 export * from './omitted';
 export * from './rows';
 export * from './runningTotal';
+export * from './sameRows';
 export * from './search';
 export * from './transaction';

@@ -1,4 +1,3 @@
-import { ACCOUNT_TYPES } from '@finance-habit/core/ledger';
 import type { ReactNode } from 'react';
 import { useFormat, useText } from '@/i18n';
 import {
@@ -9,7 +8,7 @@ import {
   Stack,
 } from '@/shared/components';
 import { useNavigator } from '@/shared/routes';
-import { accountName } from '@/shared/transactions';
+import { accountName, byTypeAndName } from '@/shared/transactions';
 import { useIsOffline, useList, useToday } from '@/store';
 import { ACCOUNT_LOOK } from '@/theme';
 
@@ -21,11 +20,7 @@ export function AccountsCard(): ReactNode {
   const today = useToday();
   const accounts = useList('accounts')
     .filter(({ closed }) => !closed)
-    .sort(
-      (a, b) =>
-        ACCOUNT_TYPES.indexOf(a.type) - ACCOUNT_TYPES.indexOf(b.type) ||
-        a.name.localeCompare(b.name),
-    );
+    .sort(byTypeAndName);
   const openLinks = (): void => navigator.navigate('LinkAccounts');
   return (
     <Card>

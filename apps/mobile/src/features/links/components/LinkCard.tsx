@@ -1,5 +1,4 @@
 import type { LinkRecord } from '@finance-habit/contract';
-import { ACCOUNT_TYPES } from '@finance-habit/core/ledger';
 import { Fragment, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useFormat, useText } from '@/i18n';
@@ -14,6 +13,7 @@ import {
   Stack,
 } from '@/shared/components';
 import { useNavigator } from '@/shared/routes';
+import { byTypeAndName } from '@/shared/transactions';
 import { useList } from '@/store';
 import { SPACE, type Look } from '@/theme';
 import { updateLabel } from '../updateLabel';
@@ -35,11 +35,7 @@ export function LinkCard({ link }: { link: LinkRecord }): ReactNode {
   const { id, institutionName: name, source, status, lastSyncAt } = link;
   const accounts = useList('accounts')
     .filter(({ itemId }) => itemId === id)
-    .sort(
-      (a, b) =>
-        ACCOUNT_TYPES.indexOf(a.type) - ACCOUNT_TYPES.indexOf(b.type) ||
-        a.name.localeCompare(b.name),
-    );
+    .sort(byTypeAndName);
   const isStatement = source === 'statement';
   return (
     <Card flush>
