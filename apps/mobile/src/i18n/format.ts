@@ -47,7 +47,7 @@ export interface Format {
   number: (value: number, decimals?: number) => string;
   /** 0.25 is "25%". */
   percent: (share: number) => string;
-  /** Adds the year when it isn't this one. */
+  /** Adds the year when it isn't this one. "full" stands alone, so it starts with a capital. */
   day: (day: Day, style?: keyof typeof DAY_STYLES) => string;
   range: (range: DayRange) => string;
   /** "long" adds the year when it isn't this one. */
@@ -56,6 +56,11 @@ export interface Format {
   weekday: (index: number, style?: 'narrow' | 'short' | 'long') => string;
   /** An ISO instant, by the device's clock. */
   moment: (instant: string) => string;
+}
+
+/** Spanish writes months and weekdays in lower case, except as a title. */
+function cased(text: string, style: string): string {
+  return style === 'full' ? text.charAt(0).toUpperCase() + text.slice(1) : text;
 }
 
 export function formatFor(
@@ -68,7 +73,7 @@ export function formatFor(
   const yearOf = (date: string): Intl.DateTimeFormatOptions =>
     date.slice(0, 4) === today.slice(0, 4) ? {} : { year: 'numeric' };
   const day: Format['day'] = (date, style = 'short') =>
-    calendar(date, { ...DAY_STYLES[style], ...yearOf(date) });
+    cased(calendar(date, { ...DAY_STYLES[style], ...yearOf(date) }), style);
   const money: Format['money'] = (
     amount,
     { currency = mainCurrency, ...options } = {},
@@ -97,10 +102,13 @@ export function formatFor(
     range: ({ from, to }) =>
       from === to ? day(from) : `${day(from)} – ${day(to)}`,
     month: (month, style = 'long') =>
-      calendar(`${month}-01`, {
-        ...MONTH_STYLES[style],
-        ...(style === 'long' && yearOf(month)),
-      }),
+      cased(
+        calendar(`${month}-01`, {
+          ...MONTH_STYLES[style],
+          ...(style === 'long' && yearOf(month)),
+        }),
+        style,
+      ),
     weekday: (index, weekday = 'long') =>
       calendar(someDayOn(index), { weekday }),
     moment: (instant) =>

@@ -113,13 +113,27 @@ export function translucent(color: string, opacity: number): string {
   return color + alpha.padStart(2, '0');
 }
 
+/** `color` at `opacity` over `ground`, as one solid colour. */
+export function mixed(color: string, opacity: number, ground: string): string {
+  const channel = (hex: string, at: number): number =>
+    parseInt(hex.slice(at, at + 2), 16);
+  const channels = [1, 3, 5].map((at) =>
+    Math.round(
+      channel(color, at) * opacity + channel(ground, at) * (1 - opacity),
+    ),
+  );
+  return `rgb(${channels.join(', ')})`;
+}
+
+export const TINT_OPACITY = 0.08;
+
 /** The app's signature surface: an accent at 8%, bordered at 17%. */
 export function tinted({ accent }: ToneColors): {
   backgroundColor: string;
   borderColor: string;
 } {
   return {
-    backgroundColor: translucent(accent, 0.08),
+    backgroundColor: translucent(accent, TINT_OPACITY),
     borderColor: translucent(accent, 0.17),
   };
 }

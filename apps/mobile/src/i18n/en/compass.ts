@@ -111,8 +111,6 @@ export const compass = {
     ended: 'Month total',
     forecast: 'Outlook on the 15th',
     said: (amount: string) => `Outlook on the 15th: ${amount}`,
-    showAll: (count: number) => `Show all ${count} months`,
-    showFewer: 'Show fewer',
   },
   counted: {
     title: 'What is counted',

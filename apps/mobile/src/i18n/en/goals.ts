@@ -113,7 +113,6 @@ export const goals = {
     reduceEnded: 'Where its final 30 days went',
     shared:
       'A goal counts only from the day you set it, and shares what is saved with any other saving goal.',
-    showAll: (count: number) => `Show all ${count}`,
   },
   history: {
     title: 'How earlier advice turned out',

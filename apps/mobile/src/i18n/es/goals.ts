@@ -54,7 +54,7 @@ export const goals: typeof source = {
     closed: 'Ya no se mide.',
     stale: 'Tus datos no están al día, así que no valoramos su ritmo.',
     resting: (currency) =>
-      `Está en ${currency} y descansa mientras tu moneda principal sea otra.`,
+      `Está en ${currency} y queda en pausa mientras tu moneda principal sea otra.`,
   },
   figures: {
     saved: 'Ahorrado',
@@ -63,7 +63,7 @@ export const goals: typeof source = {
     last30: 'Últimos 30 días',
     final30: 'Sus 30 días finales',
     monthlyTarget: 'Objetivo mensual',
-    baseline: 'Habitual antes',
+    baseline: 'Antes gastabas',
     monthlyNeed: 'Cada mes',
     deadline: 'Fecha objetivo',
   },
@@ -93,7 +93,6 @@ export const goals: typeof source = {
     reduceEnded: 'En qué se fueron sus 30 días finales',
     shared:
       'Una meta cuenta solo desde el día en que la creas, y comparte lo ahorrado con tus otras metas de ahorro.',
-    showAll: (count) => `Ver los ${count}`,
   },
   history: {
     title: 'Cómo fueron los consejos anteriores',
@@ -114,7 +113,7 @@ export const goals: typeof source = {
     delete: 'Eliminar meta',
     deleteTitle: (name) => `¿Eliminar ${name}?`,
     deleteBody:
-      'Sus tarjetas y recordatorios se van con ella. Tus hábitos, logros y movimientos se quedan.',
+      'Sus consejos y recordatorios se van con ella. Tus hábitos, logros y movimientos se quedan.',
   },
   form: {
     type: 'Quiero',

@@ -3,6 +3,8 @@ import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
+  mixed,
+  TINT_OPACITY,
   tinted,
   usePalette,
   type ControlIcon,
@@ -48,14 +50,16 @@ export function IconTile({
   size = 40,
   round,
 }: IconTileProps): ReactNode {
-  const { tones } = usePalette();
+  const { tones, card } = usePalette();
+  // Solid, so that its hue stays clear on a tinted card.
+  const backgroundColor = mixed(tones[tone].accent, TINT_OPACITY, card);
   const borderRadius = round ? size / 2 : Math.round(size * 0.3);
   return (
     <View
       style={[
         styles.tile,
         tinted(tones[tone]),
-        { width: size, height: size, borderRadius },
+        { width: size, height: size, borderRadius, backgroundColor },
       ]}
     >
       <Icon name={icon} tone={tone} size={Math.max(16, size / 2)} />
