@@ -60,6 +60,10 @@ export async function settled(page: Page) {
       );
     for (let still = 0, last = ''; still < STILL_FRAMES;) {
       await new Promise(requestAnimationFrame);
+      // The end of a long screen is drawn in spare time.
+      await new Promise((resolve) =>
+        requestIdleCallback(resolve, { timeout: 2000 }),
+      );
       const now = picture();
       still = now === last && !isBusy() ? still + 1 : 0;
       last = now;

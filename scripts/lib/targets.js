@@ -81,6 +81,10 @@ const TARGETS = {
     [...SERVER_SOURCES, 'bench', 'e2e'],
     () => bundle(['bench/main.ts', 'bench/actual.ts'], 'dist/bench'),
   ],
+  pictures: [
+    [...SERVER_SOURCES, 'e2e'],
+    () => bundle(['e2e/support/pictures.ts'], 'dist/pictures'),
+  ],
   web: [[...SHARED_SOURCES, 'apps/mobile'], exportWeb],
 };
 
