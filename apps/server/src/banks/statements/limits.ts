@@ -1,3 +1,4 @@
+import type { SourceAccount } from '@finance-habit/core/intake';
 import { refuse } from './stop';
 
 export const MAX_MEGABYTES = 50;
@@ -6,6 +7,9 @@ export const MAX_ROWS = 200_000;
 
 /** Room for titles, empty rows and descriptions that run over several lines. */
 export const MAX_LINES = 3 * MAX_ROWS;
+
+/** In minor units. Sums and forecasts many times this size are still exact. */
+const MAX_TURNOVER = 1e14;
 
 const LONGEST_STRETCH = 1024 * 1024;
 
@@ -16,6 +20,11 @@ export function checkStretch(characters: number): void {
 
 export function checkRowCount(count: number): void {
   if (count > MAX_ROWS) refuse({ cause: 'tooManyRows' });
+}
+
+export function checkTurnover({ rows }: SourceAccount): void {
+  const turnover = rows.reduce((sum, { amount }) => sum + Math.abs(amount), 0);
+  if (turnover > MAX_TURNOVER) refuse({ cause: 'tooMuchMoney' });
 }
 
 /** Counts without splitting, so that a file far past the limit is refused at once. */

@@ -5,7 +5,7 @@ import { readCamt } from './camt';
 import { readCsv } from './csv/readCsv';
 import { decode } from './decode';
 import { formatOf, otherKindOf } from './fileKind';
-import { MAX_BYTES } from './limits';
+import { checkTurnover, MAX_BYTES } from './limits';
 import { readOfx } from './ofx';
 import { readQif } from './qif';
 import type {
@@ -84,6 +84,7 @@ export async function readStatement(
     if (statement.accounts.every(({ rows }) => rows.length === 0)) {
       refuse({ cause: 'noTransactions' });
     }
+    statement.accounts.forEach(checkTurnover);
     const accounts = options.swapped
       ? statement.accounts.map(turnedRound)
       : statement.accounts;

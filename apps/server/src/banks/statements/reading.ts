@@ -81,7 +81,14 @@ export type OtherKind = 'pdf' | 'image' | 'workbook' | 'archive' | 'webPage';
 /** `row` counts from 1: a CSV file's rows as a spreadsheet numbers them, or another format's transactions. */
 export type Refusal =
   | { cause: OtherKind }
-  | { cause: 'empty' | 'notStatement' | 'noTransactions' | 'cutShort' }
+  | {
+      cause:
+        | 'empty'
+        | 'notStatement'
+        | 'noTransactions'
+        | 'cutShort'
+        | 'tooMuchMoney';
+    }
   | { cause: 'tooLarge' | 'tooManyRows' }
   | {
       cause: 'badDate' | 'noYear' | 'badAmount' | 'tooPrecise';

@@ -12,6 +12,11 @@ const ofxRow = '<DTPOSTED>20260302<TRNAMT>-1.00';
 
 const REFUSED: [string, () => string | Buffer, Refusal][] = [
   ['a PDF', () => '%PDF-1.7\n', { cause: 'pdf' }],
+  [
+    'amounts too large to add up',
+    () => table('2026-03-02,QUILLON,-99999999999.99\n'.repeat(11)),
+    { cause: 'tooMuchMoney' },
+  ],
   ['a PNG', () => bytes('\x89PNG\r\n'), { cause: 'image' }],
   ['a photo', () => bytes('\0\0\0\x18ftypheic'), { cause: 'image' }],
   [

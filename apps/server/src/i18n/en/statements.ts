@@ -39,6 +39,8 @@ export const statements = {
       'This statement holds no transactions. Download one for a longer period.',
     cutShort:
       'This file stops partway through. Download it from your bank again.',
+    tooMuchMoney:
+      'The amounts in this file are too large to add up. Check that the amount column holds no account or reference numbers.',
     tooLarge: (megabytes: number) =>
       `This file is over the limit of ${megabytes} MB. Export shorter periods, and upload them together.`,
     tooManyRows: (most: string) =>

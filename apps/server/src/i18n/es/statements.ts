@@ -40,6 +40,8 @@ export const statements: typeof english = {
     noTransactions:
       'Este extracto no tiene movimientos. Descarga uno de un periodo más largo.',
     cutShort: 'El archivo está incompleto. Vuelve a descargarlo del banco.',
+    tooMuchMoney:
+      'Los importes de este archivo son demasiado grandes para sumarlos. Comprueba que la columna de importes no tenga números de cuenta o de referencia.',
     tooLarge: (megabytes) =>
       `El archivo supera el límite de ${megabytes} MB. Exporta periodos más cortos y súbelos juntos.`,
     tooManyRows: (most) =>

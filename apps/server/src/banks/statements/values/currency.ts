@@ -36,13 +36,6 @@ const BY_SYMBOL = new Map(
     '₱': 'PHP',
     '₦': 'NGN',
     '฿': 'THB',
-    ZŁ: 'PLN',
-    KČ: 'CZK',
-    // The two above, when their code page is taken for the Western or the Cyrillic one.
-    Z3: 'PLN',
-    KÈ: 'CZK',
-    ZІ: 'PLN',
-    KИ: 'CZK',
     FT: 'HUF',
     LEI: 'RON',
     RM: 'MYR',
@@ -56,6 +49,9 @@ const SHARED_SYMBOL =
 
 /** The ISO code for a code or symbol in any letter case. */
 export function currencyOf(word: string): string | null {
+  // Zł and Kč, whose second letter differs between code pages.
+  if (/^z[^ -~]$/i.test(word)) return 'PLN';
+  if (/^k[^ -~]$/i.test(word)) return 'CZK';
   const upper = word.normalize('NFKC').toUpperCase().replace(/\.$/, '');
   return BY_SYMBOL.get(upper) ?? (CODES.has(upper) ? upper : null);
 }
