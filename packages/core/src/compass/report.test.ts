@@ -139,6 +139,11 @@ test('before a full month, an unchanged rent is not said to have risen', () => {
   });
 });
 
+test('the way back takes at most 30% off groceries', () => {
+  const { cuts } = usual('2026-06-10', dinners(49)).explanation.wayBack;
+  expect(cuts.map(({ percent }) => percent)).toEqual([50, 30]);
+});
+
 test('a notice needs a forecast over 1.20, fresh data and time to act', () => {
   const isDue = (day, today) =>
     usual(day, dinners(80), { today }).compass.noticeDue;

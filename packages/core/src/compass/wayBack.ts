@@ -16,6 +16,8 @@ import type { UsualParts } from './usualParts';
 
 const CUTS = 2;
 const MAX_CUT_PERCENT = 50;
+/** Nobody halves what they eat at home. */
+const MAX_GROCERIES_CUT_PERCENT = 30;
 const CUT_STEP_PERCENT = 5;
 /** Suggested when the target needs no cut or none can reach it. */
 const GENTLE_CUT_PERCENT = 25;
@@ -99,18 +101,29 @@ export function wayBackOf(
 
 function cutsSaving(needed: number, levers: readonly Lever[]): Cut[] | null {
   if (needed <= 0) return [];
-  const steps = Math.ceil((100 * needed) / total(levers) / CUT_STEP_PERCENT);
-  const percent = steps * CUT_STEP_PERCENT;
-  return percent <= MAX_CUT_PERCENT ? cutBy(percent, levers) : null;
+  for (
+    let percent = CUT_STEP_PERCENT;
+    percent <= MAX_CUT_PERCENT;
+    percent += CUT_STEP_PERCENT
+  ) {
+    const cuts = cutBy(percent, levers);
+    if (total(cuts) >= needed) return cuts;
+  }
+  return null;
 }
 
-function cutBy(percent: number, levers: readonly Lever[]): Cut[] {
-  return levers.map(({ category, amount }) => ({
-    category,
-    percent,
-    usual: amount,
-    amount: money(Math.ceil((amount * percent) / 100)),
-  }));
+function cutBy(wanted: number, levers: readonly Lever[]): Cut[] {
+  return levers.map(({ category, amount }) => {
+    const most =
+      category === 'groceries' ? MAX_GROCERIES_CUT_PERCENT : MAX_CUT_PERCENT;
+    const percent = Math.min(wanted, most);
+    return {
+      category,
+      percent,
+      usual: amount,
+      amount: money(Math.ceil((amount * percent) / 100)),
+    };
+  });
 }
 
 /** First the category furthest above usual with the largest other, then simply the two largest. */
