@@ -303,6 +303,22 @@ describe('several save goals', () => {
 });
 
 describe('a reduce goal', () => {
+  test('set after the data ends shows the last 30 known days, not its baseline', () => {
+    const meals = [dining('2026-03-10', 900), dining('2026-05-01', 70)];
+    const history = historyTo('2026-05-05', [...household, ...meals]);
+    const goal = goalIn(
+      history,
+      'a',
+      '2026-05-08',
+      200,
+      '2026-09-30',
+      'dining',
+    );
+    expect(standingsOf([goal], history, '2026-05-08')).toMatchObject([
+      { status: 'measuring', amount: dollars(70), progress: 0 },
+    ]);
+  });
+
   const before = [
     dining('2026-01-10', 400),
     dining('2026-02-10', 420),

@@ -1,10 +1,16 @@
-import { addDays, DAYS_PER_MONTH, laterDay, type Day } from '../calendar';
+import {
+  addDays,
+  DAYS_PER_MONTH,
+  laterDay,
+  trailingDays,
+  type Day,
+} from '../calendar';
 import { isFresh, type History } from '../ledger';
-import { clamp, money, roundMoney, ZERO, type Money } from '../money';
+import { clamp, money, roundMoney, total, ZERO, type Money } from '../money';
 import { booksOf, cyclesBefore, knowsSavings, type Books } from './books';
 import { daysLeft, isRunning, type Goal, type GoalDay } from './goal';
 import { arrivalAt, savingRate } from './rate';
-import { goalTimelines, reducedOn } from './timeline';
+import { goalTimelines, REDUCE_WINDOW_DAYS, reducedOn } from './timeline';
 
 export const GOAL_STATUSES = [
   'measuring',
@@ -93,7 +99,7 @@ function standingOf(
   const latest = timeline[timeline.length - 1];
   const { targetAmount: target, baseline } = goal;
   const start = baseline ?? ZERO;
-  const amount = latest?.amount ?? start;
+  const amount = latest?.amount ?? amountBeforeStart(goal, books);
   const isSave = goal.type === 'save';
   const remaining = money(
     Math.max(0, isSave ? target - amount : start - target),
@@ -108,7 +114,7 @@ function standingOf(
     timeline,
     amount,
     needed: latest?.needed ?? start,
-    progress: isAchieved ? 1 : clamp(done, 0, 1),
+    progress: isAchieved ? 1 : clamp(latest ? done : 0, 0, 1),
     remaining,
     monthlyNeed: roundMoney(
       Math.max(1, isSave ? remaining / monthsLeft : remaining),
@@ -118,6 +124,19 @@ function standingOf(
     dailyRate: 0,
     arrival: null,
   };
+}
+
+/** A statement often ends days before a goal is set. Its last 30 days are then the latest that are known. */
+function amountBeforeStart(
+  { category, currency, baseline }: Goal,
+  books: Books,
+): Money {
+  const { history } = books;
+  if (!category || !history.asOf || currency !== history.currency)
+    return baseline ?? ZERO;
+  return total(
+    books.spendingOn(category, trailingDays(history.asOf, REDUCE_WINDOW_DAYS)),
+  );
 }
 
 function statusOf(

@@ -213,6 +213,14 @@ const BASELINE = ['2026-04-07', '2026-05-05', '2026-06-02'].flatMap((last) =>
   every(4, 6, last, (day) => bought(day, 12)),
 );
 
+test('a later date is one that the real saving meets, however far off', () => {
+  const wishes = [{ target: 20_000 }];
+  const { action } = only('slipping', '2026-06-30', USUAL, wishes);
+  const setting = settingOn(historyThrough('2026-06-30', USUAL), wishes);
+  expect(action.targetDate).toBe(setting.standings[0].arrival);
+  expect(action.targetDate > '2031').toBe(true);
+});
+
 describe('more visits', () => {
   const rows = (visits, amount = 12) => [
     ...USUAL,

@@ -62,8 +62,12 @@ function savingSlips(scene: Scene): Finding<'slipping'>[] {
           perWeek(effect.amount) >= (weeklyNeed - pace) * LEVER_SHARE,
       );
   // A date that the member's real rate meets, or they would be behind again next month.
+  // Transfers to savings are steady enough to trust even with a distant date. What is left over is not.
+  const isTrusted =
+    isArriving(standing) ||
+    (goal.method === 'savings' && standing.arrival !== null);
   const isOwnRate =
-    !isOutOfReach && isArriving(standing) && standing.dailyRate < plannedDaily;
+    !isOutOfReach && isTrusted && standing.dailyRate < plannedDaily;
   const targetDate = isOwnRate
     ? standing.arrival
     : arrivalAt(plannedDaily, remaining, today);
