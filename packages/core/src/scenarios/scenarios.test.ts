@@ -122,7 +122,9 @@ describe('goals', () => {
     goalPreviews(goals, targets, target, dollars(-100), '2026-06-15');
 
   it('shares one saving between save goals', () => {
-    for (const { amount, arrival } of previews(saving, saving)) {
+    const both = previews(saving, saving);
+    expect(both).toHaveLength(2);
+    for (const { amount, arrival } of both) {
       expect(amount).toEqual({ before: dollars(365), after: dollars(965) });
       expect(arrival.after < arrival.before).toBe(true);
     }
