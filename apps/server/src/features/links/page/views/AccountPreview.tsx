@@ -1,6 +1,7 @@
+import { grossOf } from '@finance-habit/core/cashflow';
 import type { SourceAccount } from '@finance-habit/core/intake';
 import { ACCOUNT_TYPES, type Account } from '@finance-habit/core/ledger';
-import { money, total } from '@finance-habit/core/money';
+import { money } from '@finance-habit/core/money';
 import type { VNode } from 'preact';
 import { NEW_ACCOUNT } from '../../upload/choices';
 import type { Placement } from '../../upload/placement';
@@ -70,6 +71,7 @@ function Rows({ source }: { source: SourceAccount }): VNode {
   const wording = useWording();
   const { preview } = wording.texts.links;
   const { rows, currency } = source;
+  const { moneyIn, moneyOut } = grossOf(rows);
   const plain = (units: number): string =>
     wording.money(money(Math.abs(units)), currency);
   return (
@@ -77,15 +79,11 @@ function Rows({ source }: { source: SourceAccount }): VNode {
       <div class="pair">
         <p class="grow">
           <span class="caption">{preview.moneyOut}</span>
-          <span class="figure">
-            {plain(total(rows.filter(({ amount }) => amount > 0)))}
-          </span>
+          <span class="figure">{plain(moneyOut)}</span>
         </p>
         <p class="grow">
           <span class="caption">{preview.moneyIn}</span>
-          <span class="figure inflow">
-            {plain(total(rows.filter(({ amount }) => amount < 0)))}
-          </span>
+          <span class="figure inflow">{plain(moneyIn)}</span>
         </p>
       </div>
       <div class="tight">

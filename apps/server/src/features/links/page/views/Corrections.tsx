@@ -7,7 +7,7 @@ import type { ReadFile } from '../../upload/readFile';
 import type { FileReport } from '../../upload/takeFiles';
 import { Checkbox, Field, Select } from './controls';
 import { useWording } from './parts';
-import { Sheet } from './QuestionForm';
+import { RawTable } from './RawTable';
 
 const COMMON_CURRENCIES = ['USD', 'EUR', 'GBP', 'CAD', 'AUD', 'MXN', 'COP'];
 const CURRENCIES = [
@@ -129,7 +129,11 @@ function Columns(props: {
   );
   return (
     <>
-      <Sheet label={props.file.fileName} headers={headers} rows={sampleRows} />
+      <RawTable
+        label={props.file.fileName}
+        headers={headers}
+        rows={sampleRows}
+      />
       {ROLES.map((role) => (
         <Select<number | null>
           key={role}

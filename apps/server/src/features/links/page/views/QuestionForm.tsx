@@ -4,6 +4,7 @@ import { mergeAnswers } from '../../upload/readFile';
 import type { FileReport } from '../../upload/takeFiles';
 import { Button } from './controls';
 import { useWording } from './parts';
+import { RawTable } from './RawTable';
 
 export function QuestionForm(props: {
   file: FileReport;
@@ -15,7 +16,7 @@ export function QuestionForm(props: {
   return (
     <>
       <h3>{text}</h3>
-      {rows.length > 0 && <Sheet label={file.fileName} rows={rows} />}
+      {rows.length > 0 && <RawTable label={file.fileName} rows={rows} />}
       {choices.map(({ label, answers }) => (
         <Button
           key={label}
@@ -27,33 +28,5 @@ export function QuestionForm(props: {
         </Button>
       ))}
     </>
-  );
-}
-
-/** The member's own rows, as the file spells them. */
-export function Sheet(props: {
-  label: string;
-  headers?: readonly string[];
-  rows: readonly (readonly string[])[];
-}): VNode {
-  return (
-    <div class="sheet" role="group" aria-label={props.label} tabindex={0}>
-      <table>
-        {props.headers && (
-          <tr>
-            {props.headers.map((header, index) => (
-              <th key={index}>{header}</th>
-            ))}
-          </tr>
-        )}
-        {props.rows.map((cells, row) => (
-          <tr key={row}>
-            {cells.map((cell, index) => (
-              <td key={index}>{cell}</td>
-            ))}
-          </tr>
-        ))}
-      </table>
-    </div>
   );
 }
