@@ -5,6 +5,7 @@ export * from './Button';
 export * from './Card';
 export * from './CategoryPicker';
 export * from './Chip';
+export * from './choices';
 export * from './ConfirmSheet';
 export * from './CopyButton';
 export * from './EmptyState';

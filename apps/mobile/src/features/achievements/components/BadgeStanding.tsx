@@ -4,14 +4,12 @@ import { useFormat, useText } from '@/i18n';
 import {
   AppText,
   Banner,
-  Button,
   Card,
   Icon,
   ProgressBar,
   Row,
   SectionTitle,
 } from '@/shared/components';
-import { useNavigator } from '@/shared/routes';
 import { ARTWORK } from '../emblems/artwork';
 
 export function BadgeStanding({
@@ -52,20 +50,4 @@ export function BadgeStanding({
       )}
     </>
   );
-}
-
-interface StandingActionProps {
-  action: NonNullable<LockedBadgeRecord['action']>;
-}
-
-export function StandingAction({ action }: StandingActionProps): ReactNode {
-  const text = useText().achievements;
-  const navigator = useNavigator();
-  const open = {
-    link: () => navigator.navigate('LinkAccounts'),
-    goal: () => navigator.navigate('Goals'),
-    habit: () => navigator.navigate('Habits'),
-    insights: () => navigator.popTo('Tabs', { screen: 'Insights' }),
-  };
-  return <Button label={text.actions[action]} onPress={open[action]} />;
 }

@@ -4,7 +4,7 @@ import {
   AppText,
   Button,
   Card,
-  EmptyState,
+  GoneState,
   Pill,
   Row,
   Screen,
@@ -14,9 +14,10 @@ import {
 import type { ScreenProps } from '@/shared/routes';
 import { SPACE } from '@/theme';
 import { BadgeProof } from '../components/BadgeProof';
-import { BadgeStanding, StandingAction } from '../components/BadgeStanding';
+import { BadgeStanding } from '../components/BadgeStanding';
 import { BadgeTile } from '../components/BadgeTile';
 import { ShareSheet } from '../components/ShareSheet';
+import { StandingAction } from '../components/StandingAction';
 import { ARTWORK } from '../emblems/artwork';
 import { Emblem } from '../emblems/Emblem';
 import { fullName, isEarned, useBadges } from '../useBadges';
@@ -25,7 +26,7 @@ export function AchievementScreen({
   route,
   navigation,
 }: ScreenProps<'Achievement'>): ReactNode {
-  const { achievements: text, common } = useText();
+  const { achievements: text } = useText();
   const format = useFormat();
   const { all } = useBadges();
   const [isSharing, setIsSharing] = useState(false);
@@ -34,11 +35,7 @@ export function AchievementScreen({
   if (!badge) {
     return (
       <Screen>
-        <EmptyState
-          icon="ribbon-outline"
-          title={text.gone}
-          action={{ label: common.back, onPress: navigation.goBack }}
-        />
+        <GoneState icon="ribbon-outline" title={text.gone} />
       </Screen>
     );
   }

@@ -1,7 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useText } from '@/i18n';
-import { Card, SectionTitle, Segmented, Stack } from '@/shared/components';
+import {
+  Card,
+  choicesOf,
+  SectionTitle,
+  Segmented,
+  Stack,
+} from '@/shared/components';
 import { FirstFew } from '@/shared/figures';
 import { accountName } from '@/shared/transactions';
 import { useList } from '@/store';
@@ -83,7 +89,7 @@ export function MoneyFlow({ analysis }: SectionProps): ReactNode {
     <Card>
       <SectionTitle title={text.moneyFlow} />
       <Segmented
-        options={VIEWS.map((value) => ({ value, label: text.views[value] }))}
+        options={choicesOf(VIEWS, text.views)}
         value={view}
         onChange={setView}
       />

@@ -160,8 +160,7 @@ function figuresOf(
   { compass: text }: Catalogue,
   format: Format,
 ): Figure[] {
-  const money = (amount: string): string =>
-    format.money(amount, { rounded: true });
+  const money = format.roundedMoney;
   const soFar = { label: text.spent, value: money(spent) };
   if (expected === null || roughForecast === null) return [soFar];
   const about = roughForecast === spent ? '' : '≈ ';

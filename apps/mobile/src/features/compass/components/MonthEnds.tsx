@@ -3,7 +3,13 @@ import { monthRange } from '@finance-habit/core/calendar';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useFormat, useText } from '@/i18n';
-import { Chart, ChartBars, ChartDot, ChartLegend } from '@/shared/charts';
+import {
+  Chart,
+  ChartBars,
+  ChartDot,
+  ChartLegend,
+  valuesOf,
+} from '@/shared/charts';
 import { Button, Card, ListRow, SectionTitle } from '@/shared/components';
 import { useNavigator } from '@/shared/routes';
 import type { ReportProps } from '../evidence';
@@ -37,9 +43,7 @@ export function MonthEnds({ report: { monthEnds } }: ReportProps): ReactNode {
   const ends = [...monthEnds].reverse();
   const endAt = (index: number): MonthEnd => ends[index] as MonthEnd;
   const totals = ends.map(({ spent }) => Number(spent));
-  const forecasts = ends.map(({ midMonthForecast: amount }) =>
-    amount === null ? null : Number(amount),
-  );
+  const forecasts = valuesOf(ends, 'midMonthForecast');
 
   return (
     <Card>

@@ -7,6 +7,7 @@ import {
   AmountField,
   AppText,
   CategoryField,
+  choicesOf,
   DayField,
   FormFrame,
   Screen,
@@ -79,10 +80,7 @@ function Fields({
         <SegmentedField
           name="type"
           label={text.type}
-          options={GOAL_TYPES.map((value) => ({
-            value,
-            label: text.types[value],
-          }))}
+          options={choicesOf(GOAL_TYPES, text.types)}
         />
       )}
       {!goal && isReduce && (

@@ -11,21 +11,14 @@ import { useText } from '@/i18n';
 import {
   AmountField,
   CategoryField,
+  choicesOf,
   FieldFrame,
   OptionField,
   Segmented,
   SegmentedField,
   TextField,
-  type Choice,
 } from '@/shared/components';
 import { useMerchantOptions } from '@/shared/useMerchantOptions';
-
-function choices<Value extends string>(
-  values: readonly Value[],
-  labels: Record<Value, string>,
-): Choice<Value>[] {
-  return values.map((value) => ({ value, label: labels[value] }));
-}
 
 function MerchantField(): ReactNode {
   const { habits } = useText();
@@ -47,7 +40,7 @@ export function RuleFields(): ReactNode {
     <>
       <FieldFrame name="scope" label={habits.scope}>
         <Segmented
-          options={choices(HABIT_SCOPES, habits.scopes)}
+          options={choicesOf(HABIT_SCOPES, habits.scopes)}
           value={values.scope}
           onChange={(scope) => {
             if (scope === values.scope) return;
@@ -67,7 +60,7 @@ export function RuleFields(): ReactNode {
       <SegmentedField
         name="limitType"
         label={habits.limitType}
-        options={choices(HABIT_LIMIT_TYPES, habits.limitTypes)}
+        options={choicesOf(HABIT_LIMIT_TYPES, habits.limitTypes)}
       />
       {values.limitType === 'count' ? (
         <TextField
@@ -87,7 +80,7 @@ export function RuleFields(): ReactNode {
         name="period"
         label={habits.period}
         hint={habits.periodHints[values.period]}
-        options={choices(HABIT_PERIODS, habits.periods)}
+        options={choicesOf(HABIT_PERIODS, habits.periods)}
       />
     </>
   );

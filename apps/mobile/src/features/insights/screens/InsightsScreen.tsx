@@ -4,6 +4,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useText } from '@/i18n';
 import {
+  choicesOf,
   EmptyState,
   FirstSync,
   HeaderAction,
@@ -69,10 +70,7 @@ export function InsightsScreen(): ReactNode {
         onPress={() => navigator.navigate('Lessons')}
       />
       <PeriodPills
-        options={FEED_FILTERS.map((value) => ({
-          value,
-          label: insights.filters[value],
-        }))}
+        options={choicesOf(FEED_FILTERS, insights.filters)}
         value={filter}
         onChange={setFilter}
       />

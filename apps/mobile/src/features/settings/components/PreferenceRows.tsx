@@ -3,7 +3,7 @@ import { LANGUAGES } from '@finance-habit/core/member';
 import type { ReactNode } from 'react';
 import { useText } from '@/i18n';
 import { deviceTimezone } from '@/services/device';
-import { RowGroup } from '@/shared/components';
+import { choicesOf, RowGroup } from '@/shared/components';
 import { changePreferences, queueEdit, useList, useStore } from '@/store';
 import { cityOf, COMMON_TIMEZONES } from '../timezones';
 import { ChoiceRow } from './ChoiceRow';
@@ -26,10 +26,7 @@ export function PreferenceRows({ user }: { user: User }): ReactNode {
         icon="contrast-outline"
         tone="violet"
         title={settings.appearance}
-        options={APPEARANCES.map((value) => ({
-          value,
-          label: settings.appearances[value],
-        }))}
+        options={choicesOf(APPEARANCES, settings.appearances)}
         value={appearance}
         onChange={(chosen) => changePreferences({ appearance: chosen })}
       />
@@ -37,10 +34,7 @@ export function PreferenceRows({ user }: { user: User }): ReactNode {
         icon="language-outline"
         tone="cyan"
         title={settings.language}
-        options={LANGUAGES.map((value) => ({
-          value,
-          label: settings.languages[value],
-        }))}
+        options={choicesOf(LANGUAGES, settings.languages)}
         value={user.language}
         onChange={(language) => changeProfile({ language })}
       />

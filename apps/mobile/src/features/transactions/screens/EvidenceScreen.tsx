@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useFormat, useText } from '@/i18n';
 import {
   AppText,
-  EmptyState,
+  GoneState,
   Screen,
   Skeleton,
   Stack,
@@ -17,9 +17,8 @@ import { evidenceTest, isGross } from '../filters';
 /** The transactions behind a figure. */
 export function EvidenceScreen({
   route: { params },
-  navigation,
 }: ScreenProps<'Evidence'>): ReactNode {
-  const { transactions, common } = useText();
+  const { transactions } = useText();
   const format = useFormat();
   const rows = useList('transactions').filter(evidenceTest(params));
   const isLoading = useStore((state) => state.isLoadingRows);
@@ -36,11 +35,10 @@ export function EvidenceScreen({
         {isLoading ? (
           <Skeleton />
         ) : (
-          <EmptyState
+          <GoneState
             icon="receipt-outline"
             title={title}
             body={isPartial ? offline : (params.note ?? gone)}
-            action={{ label: common.back, onPress: navigation.goBack }}
           />
         )}
       </Screen>

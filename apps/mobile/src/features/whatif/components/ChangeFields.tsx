@@ -4,6 +4,7 @@ import { useMemo, type ReactNode } from 'react';
 import { useFormat, useText } from '@/i18n';
 import {
   AmountField,
+  choicesOf,
   OptionField,
   Segmented,
   Stack,
@@ -41,7 +42,7 @@ export function ChangeFields({ targets }: Pick<Basis, 'targets'>): ReactNode {
   ): ReactNode {
     return (
       <Segmented
-        options={all.map((value) => ({ value, label: labels[value] }))}
+        options={choicesOf(all, labels)}
         value={values[name]}
         onChange={(value) => void setFieldValue(name, value)}
       />

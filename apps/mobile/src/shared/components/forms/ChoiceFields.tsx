@@ -40,9 +40,8 @@ function usePicking<Value>({ name, label }: FieldProps): Picking<Value> {
 
 export function DayField({
   earliest,
-  latest,
   ...field
-}: FieldProps & { earliest?: Day; latest?: Day }): ReactNode {
+}: FieldProps & { earliest?: Day }): ReactNode {
   const format = useFormat();
   const { value, opener, sheet } = usePicking<Day>(field);
   return (
@@ -53,7 +52,7 @@ export function DayField({
         icon="calendar-outline"
         shown={value && format.day(value, 'long')}
       />
-      <DayPicker {...sheet} value={value} earliest={earliest} latest={latest} />
+      <DayPicker {...sheet} value={value} earliest={earliest} />
     </>
   );
 }

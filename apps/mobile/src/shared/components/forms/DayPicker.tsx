@@ -25,7 +25,6 @@ interface PickerProps<Value> {
   title: string;
   value: Value | null | undefined;
   earliest?: Day;
-  latest?: Day;
   onSelect: (value: Value) => void;
   onClose: () => void;
 }
@@ -35,7 +34,7 @@ function useModalProps<Value>(props: PickerProps<Value>): {
   visible: boolean;
   label: string;
   onDismiss: () => void;
-  validRange: { startDate?: Date; endDate?: Date };
+  validRange: { startDate?: Date };
   startWeekOnMonday: boolean;
 } {
   return {
@@ -43,10 +42,7 @@ function useModalProps<Value>(props: PickerProps<Value>): {
     visible: props.visible,
     label: props.title,
     onDismiss: props.onClose,
-    validRange: {
-      startDate: dateOf(props.earliest),
-      endDate: dateOf(props.latest),
-    },
+    validRange: { startDate: dateOf(props.earliest) },
     startWeekOnMonday: true,
   };
 }
