@@ -102,3 +102,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 jest.mock('expo-linking', () => ({
   createURL: (path) => `financehabit://${path}`,
 }));
+
+// Whole screens at once, so that no test depends on which half it catches. The browser journeys run the real one.
+jest.mock('@/shared/components/BelowTheFold', () => ({
+  BelowTheFold: ({ children }) => children,
+}));
