@@ -41,6 +41,7 @@ export function AchievementsScreen({
       <Screen>
         <EmptyState
           icon="ribbon-outline"
+          tone="green"
           title={text.empty.title}
           body={text.empty.body}
           action={{

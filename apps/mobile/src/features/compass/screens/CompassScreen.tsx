@@ -49,7 +49,12 @@ export function CompassScreen({
     return (
       <Screen>
         {isLoaded ? (
-          <EmptyState icon="compass-outline" {...text.empty} action={action} />
+          <EmptyState
+            icon="compass-outline"
+            tone="green"
+            {...text.empty}
+            action={action}
+          />
         ) : (
           <Skeleton />
         )}

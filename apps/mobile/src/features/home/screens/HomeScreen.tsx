@@ -67,12 +67,12 @@ function Dashboard(): ReactNode {
           <BelowTheFold>
             <SignalChips />
             <AttentionGoalCard />
-            <StreakStrip />
-            <HabitScoreTile />
           </BelowTheFold>
         </Stack>
         <Stack gap={SPACE.md} grow={isWide}>
           <BelowTheFold>
+            <StreakStrip />
+            <HabitScoreTile />
             <NextBadgeCard />
             <NoticeBanner />
             <Explore />

@@ -63,7 +63,7 @@ export function PlanningScreen({
       )}
       <Card tone="indigo" style={{ gap: 4 }}>
         <AppText variant="caption">{text.total}</AppText>
-        <AppText variant="display">{format.money(soonTotal)}</AppText>
+        <AppText variant="figure">{format.money(soonTotal)}</AppText>
         <AppText variant="small" color="secondary">
           {text.summary(soon.length)}
         </AppText>
