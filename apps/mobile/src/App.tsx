@@ -10,7 +10,7 @@ import { useLanguage, useText } from '@/i18n';
 import { CrashBoundary } from '@/navigation/CrashBoundary';
 import { Navigation } from '@/navigation/Navigation';
 import { addressProblem, API_ADDRESS, setApiLanguage } from '@/services/api';
-import { EmptyState, ToastHost } from '@/shared/components';
+import { EmptyState, PAPER_SETTINGS, ToastHost } from '@/shared/components';
 import { startStore, useStore } from '@/store';
 import { FONT_FILES, PAPER_DARK, PAPER_LIGHT } from '@/theme';
 
@@ -44,7 +44,7 @@ export function App(): ReactNode {
   if (!isReady) return null;
   return (
     <SafeAreaProvider>
-      <PaperProvider theme={theme}>
+      <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
         <StatusBar style={theme.dark ? 'light' : 'dark'} />
         <View style={[styles.app, { backgroundColor: page }]}>
           {ADDRESS_PROBLEM ? (

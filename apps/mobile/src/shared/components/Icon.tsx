@@ -37,6 +37,21 @@ export function Icon({
   );
 }
 
+/** Paper's own icons are pictures without a name. Ours leave the naming to the button around them. */
+export const PAPER_SETTINGS = {
+  icon: ({
+    name,
+    size,
+    color,
+  }: {
+    name: string;
+    size: number;
+    color?: string;
+  }): ReactNode => (
+    <Icon name={`mc:${name as SubjectIcon}`} size={size} color={color} />
+  ),
+};
+
 interface IconTileProps {
   icon: IconName;
   tone?: Tone;
