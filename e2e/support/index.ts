@@ -43,6 +43,6 @@ export async function signUp(page: Page, email = 'member@example.com') {
   await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
   await tap(page, 'Create account');
   const recoveryCode = await page.getByTestId('recovery-code').innerText();
-  await tap(page, "I've saved it");
+  await tap(page, 'I’ve saved it');
   return recoveryCode;
 }

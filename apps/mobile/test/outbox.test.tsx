@@ -95,12 +95,12 @@ test('a refused edit is dropped visibly, and the next still goes', async () => {
   await tap('Exclude');
   setAirplaneMode(false);
 
-  await screen.findByText("A change wasn't saved");
+  await screen.findByText('A change wasn’t saved');
   await outboxEmptied();
   expect(await onServer('safeway')).toMatchObject([{ excluded: true }]);
 
   await restartApp();
-  await screen.findByText("A change wasn't saved");
+  await screen.findByText('A change wasn’t saved');
 });
 
 test('a 403 undoes the edit and opens the paywall', async () => {
@@ -140,7 +140,7 @@ test('signing out warns about unsent edits, then leaves nothing on the device', 
   await tap('Exclude');
   await openTab('Settings');
   await tap('Sign out');
-  await screen.findByText("1 change hasn't been sent");
+  await screen.findByText('1 change hasn’t been sent');
   await tap('Discard and sign out');
 
   await screen.findByLabelText('Email');

@@ -127,7 +127,7 @@ test('a failed sign-in offers to create the account, whose recovery code outlive
   closeApp();
   const launched = launchApp();
   await screen.findByText(code);
-  await tap("I've saved it");
+  await tap('I’ve saved it');
   await launched;
   await restartApp();
   expect(screen.queryByText(code)).not.toBeOnTheScreen();

@@ -15,7 +15,7 @@ test('a new member with no linked items sees the empty state and no compass stat
   await type('Email', 'member@example.com');
   await type('Password', 'copper kettle at noon');
   await tap('Create account');
-  await tap("I've saved it");
+  await tap('I’ve saved it');
   await screen.findByRole('heading', { name: /^Link/ });
   expect(currentScreen()).toBe('LinkAccounts');
 

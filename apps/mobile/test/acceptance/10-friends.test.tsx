@@ -39,7 +39,7 @@ test('two members who exchange codes see both personalities and a similarity, wi
   await tap(startingWith('Friends'));
   await tap('Copy code');
   await tap('Add a friend');
-  await type("Your friend's code", (await friend.sync()).user.friendCode);
+  await type('Your friend’s code', (await friend.sync()).user.friendCode);
   await tap('Add friend');
   await screen.findByText('Waiting for them to accept');
 

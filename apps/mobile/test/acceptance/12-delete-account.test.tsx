@@ -53,7 +53,7 @@ test('after deleting the account the device holds nothing, and signing in again 
   await tap('Sign in');
   await tap('Create an account with this email');
   await tap('Create account');
-  await tap("I've saved it");
+  await tap('I’ve saved it');
   await waitFor(() => expect(currentScreen()).toBe('LinkAccounts'));
   await openTab('Home');
   await screen.findByText('See where you stand');

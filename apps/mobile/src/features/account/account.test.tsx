@@ -84,6 +84,6 @@ test('the recovery code sets a new password, and is replaced', async () => {
   const shown = await screen.findByTestId('recovery-code');
   expect(shown).toHaveTextContent(/^(\w{4}-){4}\w{4}$/);
   expect(shown).not.toHaveTextContent(member.recoveryCode);
-  await tap("I've saved it");
+  await tap('I’ve saved it');
   await waitFor(() => expect(currentScreen()).toBe('Home'));
 });

@@ -36,5 +36,5 @@ it('shows what it last loaded when offline, and says when it has nothing', async
   await tap('Cash flow');
   await screen.findByLabelText('Money in: $2,080.00');
   await tap('4 weeks');
-  expect(await screen.findByText("This couldn't be loaded")).toBeOnTheScreen();
+  expect(await screen.findByText('This couldn’t be loaded')).toBeOnTheScreen();
 });

@@ -28,7 +28,7 @@ test('a free member can accept and remove a friend, but not compare', async () =
   expect(server.requests).not.toContain('GET /friends/comparisons');
 
   await tap('Add a friend');
-  await type("Your friend's code", '00000000');
+  await type('Your friend’s code', '00000000');
   await tap('Add friend');
   await screen.findByText(/^Nobody has that code/);
 });

@@ -6,7 +6,7 @@ export const account = {
     csv: { title: 'Export transactions', hint: 'A CSV file for spreadsheets' },
     json: { title: 'Export everything', hint: 'All your records, as JSON' },
     preparing: 'Preparing your file…',
-    failed: "The file couldn't be saved. Check this device's free space.",
+    failed: 'The file couldn’t be saved. Check this device’s free space.',
   },
   password: {
     title: 'Change password',
@@ -24,7 +24,7 @@ export const account = {
   },
   deletion: {
     title: 'Delete account',
-    heading: "This can't be undone",
+    heading: 'This can’t be undone',
     body: 'Your linked accounts, transactions, goals, habits, badges and friendships are erased from the server and from this device. To keep a copy, export it from Settings first.',
     billing: {
       title: 'Store billing continues',

@@ -55,7 +55,7 @@ export const achievements = {
     picture: 'Share picture',
     copy: 'Copy as text',
     copied: 'Copied',
-    failed: "The picture couldn't be shared. You can still copy the text.",
+    failed: 'The picture couldn’t be shared. You can still copy the text.',
     message: (name: string, claim: string, app: string) =>
       `I earned “${name}” in ${app}. ${claim}`,
   },

@@ -37,12 +37,12 @@ export const common = {
   checkFields: 'Check the marked fields above.',
   queued: 'Saved on this device. It will be sent when you are back online.',
   unreachable:
-    "We can't reach the server. Check your connection and try again.",
+    'We can’t reach the server. Check your connection and try again.',
   unexpected: 'Something went wrong on our side. Please try again.',
-  couldNotLoad: "This couldn't be loaded",
+  couldNotLoad: 'This couldn’t be loaded',
   discard: {
     title: 'Discard your changes?',
-    body: "What you typed hasn't been saved.",
+    body: 'What you typed hasn’t been saved.',
     confirm: 'Discard',
     cancel: 'Keep editing',
   },
@@ -53,14 +53,14 @@ export const common = {
     Settings: 'Settings',
   },
   sync: {
-    offline: "You're offline",
-    failed: "Couldn't update",
+    offline: 'You’re offline',
+    failed: 'Couldn’t update',
     slow: 'Updating',
     lastUpdated: (when: string) => `Last updated ${when}`,
     unsent: (count: number) =>
       count === 1 ? '1 change waiting' : `${count} changes waiting`,
     refused: (count: number) =>
-      count === 1 ? "A change wasn't saved" : `${count} changes weren't saved`,
+      count === 1 ? 'A change wasn’t saved' : `${count} changes weren’t saved`,
     storageFull: 'This device is out of space',
     storageFullBody: 'Keep the app open until your changes have been sent.',
   },

@@ -66,7 +66,7 @@ export const links = {
   },
   banners: {
     reauth_required: (name: string) => `${name} needs you to sign in again`,
-    error: (name: string) => `${name} couldn't be updated`,
+    error: (name: string) => `${name} couldn’t be updated`,
     paused: 'New transactions wait until then.',
     failed: 'What you already have is safe.',
     stale: (name: string, day: string) => `${name} ends on ${day}`,

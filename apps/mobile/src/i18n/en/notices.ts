@@ -12,7 +12,7 @@ export const notices = {
   },
   denied: {
     title: 'Notifications are off',
-    body: "To get them, open your phone's settings for this app and allow Notifications. Insights still appear in the app.",
+    body: 'To get them, open your phone’s settings for this app and allow Notifications. Insights still appear in the app.',
     action: 'Open settings',
   },
   about: 'Tell me about',

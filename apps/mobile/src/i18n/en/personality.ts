@@ -99,19 +99,19 @@ export const personality = {
   },
   add: {
     title: 'Add a friend',
-    label: "Your friend's code",
+    label: 'Your friend’s code',
     hint: 'They can find it in Settings, under Friends.',
     submit: 'Add friend',
     sent: 'Request sent.',
     added: (name: string) => `You and ${name} are friends.`,
     problems: {
       malformed: `A friend code has ${FRIEND_CODE_LENGTH} letters and digits.`,
-      own: "That is your own code. Enter your friend's.",
+      own: 'That is your own code. Enter your friend’s.',
     },
   },
   remove: {
     title: (name: string) => `Remove ${name}`,
-    body: "You will stop seeing each other's personality. You can add each other again later.",
+    body: 'You will stop seeing each other’s personality. You can add each other again later.',
     confirm: 'Remove friend',
   },
   compare: {

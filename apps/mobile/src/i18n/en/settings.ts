@@ -8,7 +8,7 @@ export const settings = {
   accountCount: (count: number) =>
     ['None yet', '1 account'][count] ?? `${count} accounts`,
   plans: {
-    free: "You're on the free plan",
+    free: 'You’re on the free plan',
     premium: 'Everything is unlocked',
   },
   trialEnds: (when: string) => `Your trial ends ${when}`,
@@ -29,8 +29,8 @@ export const settings = {
   unsent: {
     title: (count: number) =>
       count === 1
-        ? "1 change hasn't been sent"
-        : `${count} changes haven't been sent`,
+        ? '1 change hasn’t been sent'
+        : `${count} changes haven’t been sent`,
     body: 'Signing out now discards what is unsent. Stay signed in, and it goes out when you are back online.',
     confirm: 'Discard and sign out',
     cancel: 'Stay signed in',

@@ -10,7 +10,7 @@ export const welcome = {
     goals: 'Reach goals with advice that fits you',
     privacy: 'Your data is encrypted and never sold',
   },
-  newHere: "I'm new here",
+  newHere: 'I’m new here',
   returning: 'I have an account',
   name: 'Your name',
   email: 'Email',
@@ -20,7 +20,7 @@ export const welcome = {
   create: 'Create account',
   signIn: 'Sign in',
   forgot: 'Forgot your password?',
-  unknownPair: "That email and password don't match an account.",
+  unknownPair: 'That email and password don’t match an account.',
   createInstead: 'Create an account with this email',
   expired: 'Your sign-in has ended. Sign in again to carry on.',
   problems: {
@@ -39,6 +39,6 @@ export const welcome = {
     copy: 'Copy code',
     copied: 'Copied',
     advice: 'Keep it in a password manager, or on paper somewhere safe.',
-    saved: "I've saved it",
+    saved: 'I’ve saved it',
   },
 };
