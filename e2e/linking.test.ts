@@ -55,7 +55,7 @@ test('from Welcome to a compass on the sandbox bank in six taps', async () => {
   await tap(page, 'Not now');
 
   await see(page, /^Drifting$/);
-  await see(page, /^Dining .* above usual/);
+  await see(page, /^Spending on dining is .* above usual/);
   expect(taps).toBe(6);
 });
 
