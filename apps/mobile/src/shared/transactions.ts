@@ -7,10 +7,6 @@ export function shownCategory(row: TransactionRecord): Category {
   return row.isTransfer ? 'transfer' : (row.userCategory ?? row.category);
 }
 
-export function rowName(row: TransactionRecord): string {
-  return row.merchantName ?? row.description;
-}
-
 export function isInflow(row: Pick<TransactionRecord, 'amount'>): boolean {
   return row.amount.startsWith('-');
 }

@@ -1,10 +1,10 @@
 import type { TransactionRecord } from '@finance-habit/contract';
-import { groupBy } from '@finance-habit/core/ledger';
+import { groupBy, nameOf } from '@finance-habit/core/ledger';
 import { useMemo } from 'react';
 import { useCurrency, useList } from '@/store';
 import { CATEGORY_LOOK } from '@/theme';
 import type { Option } from './components';
-import { isInflow, rowName, shownCategory } from './transactions';
+import { isInflow, shownCategory } from './transactions';
 
 /** The merchants paid in the main currency, by `merchantKey`, the most often paid first. */
 export function useMerchantOptions(): Option<string>[] {
@@ -23,7 +23,7 @@ export function useMerchantOptions(): Option<string>[] {
       .map(([value, own]) => {
         const latest = own[0] as TransactionRecord;
         const look = CATEGORY_LOOK[shownCategory(latest)];
-        return { value, label: rowName(latest), ...look };
+        return { value, label: nameOf(latest), ...look };
       });
   }, [rows, currency]);
 }

@@ -54,7 +54,9 @@ export function byDate(a: Dated, b: Dated): number {
 }
 
 /** What to call a row: its merchant, or else the bank's own text. */
-export function nameOf(row: Transaction): string {
+export function nameOf(
+  row: Pick<Transaction, 'merchantName' | 'description'>,
+): string {
   return row.merchantName ?? row.description;
 }
 

@@ -5,9 +5,10 @@ import {
   groupBy,
   isSpending,
   type Countable,
+  nameOf,
 } from '@finance-habit/core/ledger';
 import { fromDecimal, total, type Money } from '@finance-habit/core/money';
-import { rowName, shownCategory } from '@/shared/transactions';
+import { shownCategory } from '@/shared/transactions';
 
 /** The row as core's rules read it, so that a list adds up exactly as the server's figure does. */
 export function ledgerRow(record: TransactionRecord): Countable {
@@ -65,7 +66,7 @@ export function unsortedMerchants(
         ({ currency }) => currency === latest.currency,
       );
       const spent = total(rows.map(ledgerRow));
-      return { name: rowName(latest), latest, count: rows.length, spent };
+      return { name: nameOf(latest), latest, count: rows.length, spent };
     })
     .sort((a, b) => b.spent - a.spent);
 }

@@ -1,11 +1,12 @@
 import type { TransactionRecord } from '@finance-habit/contract';
+import { nameOf } from '@finance-habit/core/ledger';
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useFormat, useText } from '@/i18n';
 import { CATEGORY_LOOK, SPACE, useIsLargeText } from '@/theme';
 import { useNavigator } from '../routes';
-import { isInflow, rowAmount, rowName, shownCategory } from '../transactions';
+import { isInflow, rowAmount, shownCategory } from '../transactions';
 import { AppText } from './AppText';
 import { IconTile } from './Icon';
 import { NameAndFigure, Row, Stack } from './Layout';
@@ -50,7 +51,7 @@ export function TransactionRow({
   return (
     <Tappable
       label={clsx(
-        `${rowName(row)}, ${amount}, ${details}`,
+        `${nameOf(row)}, ${amount}, ${details}`,
         isUnusual && `· ${common.row.unusual}`,
       )}
       onPress={() => navigator.push('Transaction', { id: row.id })}
@@ -59,11 +60,11 @@ export function TransactionRow({
       <IconTile {...CATEGORY_LOOK[category]} />
       <Stack grow gap={2}>
         {isLargeText ? (
-          <NameAndFigure name={rowName(row)}>{figure}</NameAndFigure>
+          <NameAndFigure name={nameOf(row)}>{figure}</NameAndFigure>
         ) : (
           <Row>
             <AppText variant="subheading" numberOfLines={1} style={styles.name}>
-              {rowName(row)}
+              {nameOf(row)}
             </AppText>
             {figure}
           </Row>

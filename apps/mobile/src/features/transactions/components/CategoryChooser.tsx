@@ -1,5 +1,9 @@
 import type { TransactionRecord } from '@finance-habit/contract';
-import { SPENDING_CATEGORIES, type Category } from '@finance-habit/core/ledger';
+import {
+  SPENDING_CATEGORIES,
+  type Category,
+  nameOf,
+} from '@finance-habit/core/ledger';
 import { useState, type ReactNode } from 'react';
 import { useText } from '@/i18n';
 import {
@@ -8,7 +12,7 @@ import {
   ListRow,
   SwitchRow,
 } from '@/shared/components';
-import { isInflow, rowName, shownCategory } from '@/shared/transactions';
+import { isInflow, shownCategory } from '@/shared/transactions';
 import { CATEGORY_LOOK } from '@/theme';
 import { recategorise } from '../edits';
 
@@ -54,7 +58,7 @@ export function CategoryChooser({
               <SwitchRow
                 bare
                 title={detail.always}
-                description={detail.alwaysHint(rowName(row))}
+                description={detail.alwaysHint(nameOf(row))}
                 value={isAlways}
                 onChange={setIsAlways}
               />

@@ -1,13 +1,9 @@
 import type { TransactionRecord } from '@finance-habit/contract';
+import { nameOf } from '@finance-habit/core/ledger';
 import type { ReactNode } from 'react';
 import { useFormat, useText } from '@/i18n';
 import { AppText, IconTile, Pill, Stack } from '@/shared/components';
-import {
-  isInflow,
-  rowAmount,
-  rowName,
-  shownCategory,
-} from '@/shared/transactions';
+import { isInflow, rowAmount, shownCategory } from '@/shared/transactions';
 import { CATEGORY_LOOK, SPACE } from '@/theme';
 
 export function RowSummary({ row }: { row: TransactionRecord }): ReactNode {
@@ -17,7 +13,7 @@ export function RowSummary({ row }: { row: TransactionRecord }): ReactNode {
     <Stack align="center" gap={SPACE.xs} style={{ marginVertical: SPACE.sm }}>
       <IconTile {...CATEGORY_LOOK[shownCategory(row)]} size={64} />
       <AppText variant="title" centered style={{ marginTop: SPACE.sm }}>
-        {rowName(row)}
+        {nameOf(row)}
       </AppText>
       <AppText
         variant="display"

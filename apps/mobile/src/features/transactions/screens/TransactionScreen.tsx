@@ -1,3 +1,4 @@
+import { nameOf } from '@finance-habit/core/ledger';
 import type { ReactNode } from 'react';
 import { useText } from '@/i18n';
 import {
@@ -10,7 +11,7 @@ import {
   SwitchRow,
 } from '@/shared/components';
 import type { ScreenProps } from '@/shared/routes';
-import { accountName, rowName } from '@/shared/transactions';
+import { accountName } from '@/shared/transactions';
 import { useRecord, useStore } from '@/store';
 import { CategoryChooser } from '../components/CategoryChooser';
 import { OtherLeg, RefundPair } from '../components/RelatedRows';
@@ -77,10 +78,10 @@ export function TransactionScreen({
         <ListRow title={detail.bankText} description={row.description} />
         {merchantKey !== '' && (
           <ListRow
-            title={detail.allAt(rowName(row))}
+            title={detail.allAt(nameOf(row))}
             onPress={() =>
               navigation.push('Evidence', {
-                title: rowName(row),
+                title: nameOf(row),
                 filter: { merchantKey },
               })
             }
