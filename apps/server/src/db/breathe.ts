@@ -3,7 +3,7 @@ import { setTimeout as pause } from 'node:timers/promises';
 
 const LONGEST_STRETCH_MS = 40;
 const TURN_MS = 1;
-const BUSY_SHARE = 0.5;
+const QUIET_TURN_MS = 0.3;
 const MOST_TURNS = 20;
 
 /**
@@ -17,8 +17,8 @@ export function breather(): () => Promise<void> {
     for (let turn = 0; turn < MOST_TURNS; turn++) {
       const before = performance.eventLoopUtilization();
       await pause(TURN_MS);
-      const { utilization } = performance.eventLoopUtilization(before);
-      if (turn > 0 && utilization < BUSY_SHARE) break;
+      const { active } = performance.eventLoopUtilization(before);
+      if (turn > 0 && active < QUIET_TURN_MS) break;
     }
     since = performance.now();
   };
