@@ -3,7 +3,7 @@ import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastManager, { Toast } from 'toastify-react-native';
-import { RADIUS, WIDTH } from '@/theme';
+import { RADIUS, TOUCH_TARGET, WIDTH } from '@/theme';
 import type { Action } from './Button';
 
 const SHOWN_MS = { plain: 3_500, withAction: 6_000 };
@@ -31,7 +31,7 @@ const config = {
       visible
       duration={Infinity}
       onDismiss={() => hide?.()}
-      action={props?.action}
+      action={props?.action && { ...props.action, contentStyle: styles.action }}
       wrapperStyle={styles.wrapper}
       style={styles.toast}
     >
@@ -56,5 +56,6 @@ export function ToastHost(): ReactNode {
 
 const styles = StyleSheet.create({
   wrapper: { position: 'relative', maxWidth: WIDTH.narrow, paddingBottom: 0 },
+  action: { minHeight: TOUCH_TARGET },
   toast: { borderRadius: RADIUS.button },
 });
