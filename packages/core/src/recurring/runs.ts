@@ -1,5 +1,5 @@
 import { daysBetween } from '../calendar';
-import { within, type Transaction } from '../ledger';
+import { areSameRows, within, type Transaction } from '../ledger';
 import { median } from '../money';
 import { scheduleOf, SLACK_DAYS, snapCadence, type Cadence } from './cadence';
 import {
@@ -34,12 +34,7 @@ export function runsOf(rows: readonly Transaction[]): Run[] {
   if (rows.length < MIN_CHARGES) return [];
   const first = rows[0] as Transaction;
   const known = remembered.get(first);
-  if (
-    known?.rows.length === rows.length &&
-    known.rows.every((row, index) => row === rows[index])
-  ) {
-    return known.runs;
-  }
+  if (known && areSameRows(known.rows, rows)) return known.runs;
   const runs = findRuns(rows.filter((row) => !row.pending));
   remembered.set(first, { rows, runs });
   return runs;

@@ -1,6 +1,6 @@
 import type { TransactionRecord } from '@finance-habit/contract';
 import { monthOf, type Month } from '@finance-habit/core/calendar';
-import { groupBy } from '@finance-habit/core/ledger';
+import { areSameRows, groupBy } from '@finance-habit/core/ledger';
 import { pack, unpack, type Packed } from './packing';
 import { eraseStored, inTurn, readStored, writeStored } from './storage';
 
@@ -129,10 +129,7 @@ async function saveMonth(
   room: number,
 ): Promise<number> {
   const known = stored.get(month);
-  const isUnchanged =
-    known?.rows.length === rows.length &&
-    known.rows.every((row, index) => row === rows[index]);
-  if (isUnchanged) return known.size;
+  if (known && areSameRows(known.rows, rows)) return known.size;
   const json = JSON.stringify(pack(rows));
   if (json.length > room || !(await writeStored(monthKey(month), json))) {
     return Infinity;
