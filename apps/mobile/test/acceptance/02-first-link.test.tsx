@@ -1,7 +1,8 @@
+import { nameOf } from '@finance-habit/core/ledger';
 import { screen, waitFor } from '@testing-library/react-native';
 import * as WebBrowser from 'expo-web-browser';
 import { currentFormat } from '@/i18n';
-import { rowAmount, rowName } from '@/shared/transactions';
+import { rowAmount } from '@/shared/transactions';
 import { getState, viewOf } from '@/store';
 import {
   openApp,
@@ -39,6 +40,6 @@ test('after a sandbox bank is linked, Transactions lists its records and Home sh
   await openTab('Transactions');
   await screen.findByText(`${format.number(transactions.length)} transactions`);
   const [newest] = transactions;
-  const label = `${rowName(newest)}, ${rowAmount(newest, format)}`;
+  const label = `${nameOf(newest)}, ${rowAmount(newest, format)}`;
   await screen.findAllByLabelText(startingWith(label));
 });
