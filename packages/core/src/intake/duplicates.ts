@@ -18,7 +18,7 @@ const CONVINCING_SHARE = 0.8;
 /** The days on which each side lists its rows in full. */
 export interface Listed {
   known: readonly DayRange[];
-  arriving: DayRange;
+  arriving: readonly DayRange[];
 }
 
 const posted = (row: LedgerRow): boolean => !row.pending;
@@ -43,7 +43,7 @@ export function matchIdentical(matching: Matching): void {
 export function matchReworded(matching: Matching, listed: Listed): void {
   const accepts = (known: LedgerRow, arriving: LedgerRow): boolean =>
     known.pending === arriving.pending && readAlike(known, arriving);
-  const inBoth = overlapOf(listed.known, [listed.arriving]);
+  const inBoth = overlapOf(listed.known, listed.arriving);
   matching.apply({ keyOf: bankKey, accepts });
   // Our export gives the purchase date, where the bank gave the posting date.
   matching.apply({

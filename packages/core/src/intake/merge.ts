@@ -6,7 +6,7 @@ import {
   type Day,
   type DayRange,
 } from '../calendar';
-import type { Account } from '../ledger';
+import { coveredThrough, type Account } from '../ledger';
 import { matchIdentical, matchReworded } from './duplicates';
 import {
   hasLapsed,
@@ -18,11 +18,12 @@ import {
 } from './holds';
 import { bankDate, type LedgerRow } from './ledger';
 import { Matching } from './matching';
-import { coverageOf, spanOf } from './period';
+import { coverageOf, isFarAhead, spanOf } from './period';
 
 export interface Arrival {
   uploadId: string;
-  period: DayRange;
+  /** The days that it lists in full. Never empty. */
+  covered: readonly DayRange[];
   rows: readonly LedgerRow[];
   /** For each posted row that says so, the bank's id of the hold that it settles. */
   settledIds: ReadonlyMap<LedgerRow, string>;
@@ -39,28 +40,41 @@ export interface Merged {
 export function mergeRows(
   account: Account,
   known: readonly LedgerRow[],
-  { uploadId, period, rows, settledIds }: Arrival,
+  { uploadId, covered, rows, settledIds }: Arrival,
 ): Merged {
-  const span = spanOf(rows.map((row) => row.date)) ?? period;
-  const lastKnown = known.map(bankDate).reduce(laterDay, '');
+  const days = rows.map((row) => row.date);
+  const whole = spanOf(
+    covered.flatMap(({ from, to }) => [from, to]),
+  ) as DayRange;
+  // A row with a stray date says nothing about which holds are still open.
+  const span =
+    spanOf(days.filter((day) => !isFarAhead(day, whole.to))) ?? whole;
+  const knownThrough = coveredThrough(account) ?? whole.to;
+  const lastKnown = known
+    .map(bankDate)
+    .filter((day) => !isFarAhead(day, knownThrough))
+    .reduce(laterDay, '');
   for (const row of rows) if (row.pending) row.listedThrough = span.to;
 
-  const matching = new Matching(withinReach(known, span), rows);
+  const matching = new Matching(
+    withinReach(known, spanOf(days) ?? whole),
+    rows,
+  );
   matchIdentical(matching);
   matchReworded(matching, {
     known: overlapOf(account.coverage, [{ from: '', to: lastKnown }]),
-    arriving: span,
+    arriving: overlapOf(covered, [span]),
   });
   matchHolds(matching, settledIds);
   matchRevised(matching);
 
-  const coverage = coverageOf([...account.coverage, period]);
+  const coverage = coverageOf([...account.coverage, ...covered]);
   const lastRow = laterDay(lastKnown, span.to);
   const isGone = (hold: LedgerRow): boolean =>
-    isWithdrawn(hold, [period], span.to) ||
+    isWithdrawn(hold, covered, span.to) ||
     hasLapsed(hold, coverage, lastRow) ||
     // A feed's newest answer is the truth, even when it has no newer rows.
-    (hold.uploads.includes(uploadId) && coversDay([period], hold.date));
+    (hold.uploads.includes(uploadId) && coversDay(covered, hold.date));
   const isStale = (hold: LedgerRow): boolean =>
     isWithdrawn(hold, account.coverage, lastKnown) ||
     hasLapsed(hold, coverage, lastRow);

@@ -1,6 +1,9 @@
-import { expect, test } from 'vitest';
-import { coverageOf, statementPeriod } from '.';
-import { aSource } from './testing/statements';
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { coverageOf, coveredBy, gapsIn, statementPeriod } from '.';
+import { addDays, eachDay } from '../calendar';
+import { SEEDED } from '../testing';
+import { aLedger, aSource, linesOf, upload } from './testing/statements';
 
 const range = (from, to) => ({ from: `2026-${from}`, to: `2026-${to}` });
 const file = (days, period = null) =>
@@ -65,4 +68,76 @@ test('seven days between statements count as covered, and eight do not', () => {
   const march = range('03-01', '03-20');
   expect(coverageOf([range('03-28', '04-30'), march])).toHaveLength(1);
   expect(coverageOf([range('03-29', '04-30'), march])).toHaveLength(2);
+});
+
+describe('stray dates and holes', () => {
+  const busy = (from, to) => eachDay(range(from, to));
+  function covered(days, stated = null) {
+    const sources = [
+      aSource(
+        days.map((day) => [day, 'Shop', 1]),
+        { period: stated },
+      ),
+    ];
+    const period = statementPeriod(sources, '2026-12-15');
+    return coveredBy({ period, gaps: gapsIn(sources, period) });
+  }
+
+  test('a row far from the others changes no coverage', () => {
+    const distance = fc.oneof(
+      fc.integer({ min: -40_000, max: -33 }),
+      fc.integer({ min: 115, max: 40_000 }),
+    );
+    fc.assert(
+      fc.property(distance, (days) => {
+        expect(
+          covered([...busy('03-10', '05-31'), addDays('2026-03-10', days)]),
+        ).toEqual([range('03-10', '05-31')]);
+      }),
+      SEEDED,
+    );
+  });
+
+  test('rows far ahead do not make an old file current', () => {
+    expect(
+      covered([...busy('11-10', '11-30'), ...busy('12-24', '12-31')]),
+    ).toEqual([range('11-10', '11-30')]);
+  });
+
+  test.each([
+    ['months', '05-20', range('05-20', '06-30')],
+    ['one calendar month', '03-03', range('03-01', '06-30')],
+  ])('a busy file does not cover a hole of %s', (_, next, after) => {
+    expect(
+      covered([...busy('01-01', '01-31'), ...busy(next, '06-30')]),
+    ).toEqual([range('01-01', '01-31'), after]);
+  });
+
+  test('a holiday, a quarterly rhythm and a silence that the bank vouches for stay covered', () => {
+    const whole = range('01-01', '09-30');
+    const quarterly = ['01-01', '03-31', '04-02', '06-30', '09-30'];
+    expect(
+      covered([...busy('01-01', '07-15'), ...busy('08-14', '09-30')]),
+    ).toEqual([whole]);
+    expect(covered(quarterly.map((day) => `2026-${day}`))).toEqual([whole]);
+    expect(
+      covered([...busy('01-01', '01-31'), ...busy('09-01', '09-30')], whole),
+    ).toEqual([whole]);
+  });
+
+  test('a stated period does not vouch for decades', () => {
+    const stated = { from: '1970-01-01', to: '2026-03-31' };
+    expect(covered(['1970-01-01', ...busy('03-01', '03-31')], stated)).toEqual([
+      range('03-01', '03-31'),
+    ]);
+  });
+
+  test('a stray row does not end the holds of the next file', () => {
+    const shops = busy('03-01', '03-10').map((day) => [day, 'Shop', 1]);
+    const { ledger } = upload(aLedger(), [...shops, ['2099-01-01', 'Odd', 2]]);
+    const next = upload(ledger, [
+      ['2026-03-10', 'Grill', 40, { pending: true }],
+    ]);
+    expect(linesOf(next.ledger)).toContain('2026-03-10 4000 pending');
+  });
 });

@@ -9,9 +9,11 @@ import {
   type Day,
   type DayRange,
 } from '../calendar';
+import { MAX_EMPTY_DAYS, runsOf, type Run } from './runs';
 import type { SourceAccount } from './source';
 
-const MAX_EMPTY_EDGE_DAYS = 31;
+const BOOKED_AHEAD_DAYS = 7;
+const MOST_STRAY_DAYS = 2;
 const CURRENT_WITHIN_DAYS = 3;
 const MONTH_START_DAYS = 7;
 const BRIDGED_GAP_DAYS = 7;
@@ -22,28 +24,27 @@ export function spanOf(days: readonly Day[]): DayRange | null {
   return { from: days.reduce(earlierDay), to: days.reduce(laterDay) };
 }
 
-/** The one period that all of a file's accounts cover. Null when it has neither rows nor a stated period. */
+/**
+ * The one period that all of a file's accounts cover, apart from `gapsIn` it. A row with a stray
+ * date does not stretch it. Null when the file has neither rows nor a stated period.
+ */
 export function statementPeriod(
   sources: readonly SourceAccount[],
   today: Day,
 ): DayRange | null {
-  const stated = spanOf(
-    sources.flatMap(({ period }) => (period ? [period.from, period.to] : [])),
-  );
-  const rows = spanOf(
-    sources.flatMap((source) => source.rows.map((row) => row.date)),
-  );
-  if (!rows) return stated && quietPeriod(stated, today);
+  const stated = statedPeriod(sources);
+  const days = daysOf(sources);
+  if (days.length === 0) return stated && quietPeriod(stated, today);
+
+  const possible = days.filter((day) => !isFarAhead(day, today));
+  const runs = withoutStrays(runsOf(possible, stated));
+  const rows = spanOf(runs.flatMap(({ from, to }) => [from, to]));
+  if (!rows) return { from: today, to: today };
 
   const edge = (row: Day, claim: Day | undefined): Day =>
-    claim && Math.abs(daysBetween(row, claim)) <= MAX_EMPTY_EDGE_DAYS
-      ? claim
-      : row;
-  let from = earlierDay(rows.from, edge(rows.from, stated?.from));
+    claim && Math.abs(daysBetween(row, claim)) <= MAX_EMPTY_DAYS ? claim : row;
+  const from = earlierDay(startFor(rows.from), edge(rows.from, stated?.from));
   let to = laterDay(rows.to, edge(rows.to, stated?.to));
-  if (dayOfMonth(rows.from) <= MONTH_START_DAYS) {
-    from = earlierDay(from, monthToDate(rows.from).from);
-  }
   if (daysBetween(rows.to, today) <= CURRENT_WITHIN_DAYS) {
     to = laterDay(to, addDays(today, -1));
   }
@@ -51,10 +52,69 @@ export function statementPeriod(
   return { from: earlierDay(from, today), to: earlierDay(to, today) };
 }
 
+/** The holes between a file's rows in `period`. No data is not no spending, so they stay uncovered. */
+export function gapsIn(
+  sources: readonly SourceAccount[],
+  period: DayRange,
+): DayRange[] {
+  const days = daysOf(sources).filter(
+    (day) => day >= period.from && day <= period.to,
+  );
+  const runs = runsOf(days, statedPeriod(sources));
+  return runs.slice(1).map((run, at) => ({
+    from: addDays((runs[at] as Run).to, 1),
+    to: addDays(startFor(run.from), -1),
+  }));
+}
+
+/** What one upload covers. */
+export interface Covering {
+  period: DayRange;
+  /** In order, inside `period`. */
+  gaps?: readonly DayRange[];
+}
+
+export function coveredBy({ period, gaps = [] }: Covering): DayRange[] {
+  const starts = [period.from, ...gaps.map(({ to }) => addDays(to, 1))];
+  const ends = [...gaps.map(({ from }) => addDays(from, -1)), period.to];
+  return starts.map((from, at) => ({ from, to: ends[at] as Day }));
+}
+
+/** True for a day further off than any bank books ahead. */
+export function isFarAhead(day: Day, today: Day): boolean {
+  return daysBetween(today, day) > BOOKED_AHEAD_DAYS;
+}
+
+function statedPeriod(sources: readonly SourceAccount[]): DayRange | null {
+  return spanOf(
+    sources.flatMap(({ period }) => (period ? [period.from, period.to] : [])),
+  );
+}
+
+function daysOf(sources: readonly SourceAccount[]): Day[] {
+  return sources.flatMap(({ rows }) => rows.map((row) => row.date));
+}
+
+function startFor(firstRow: Day): Day {
+  return dayOfMonth(firstRow) <= MONTH_START_DAYS
+    ? monthToDate(firstRow).from
+    : firstRow;
+}
+
+// A mistyped year or a placeholder such as 1970 leaves a row or two far from the others.
+function withoutStrays(runs: readonly Run[]): readonly Run[] {
+  const longest = runs.reduce(
+    (most, run) => Math.max(most, run.daysWithRows),
+    0,
+  );
+  const enough = Math.min(longest, MOST_STRAY_DAYS + 1);
+  return runs.filter(({ daysWithRows }) => daysWithRows >= enough);
+}
+
 function quietPeriod(stated: DayRange, today: Day): DayRange | null {
   const { from } = stated;
   const to = earlierDay(stated.to, today);
-  return from <= to && daysBetween(from, to) < MAX_EMPTY_EDGE_DAYS
+  return from <= to && daysBetween(from, to) < MAX_EMPTY_DAYS
     ? { from, to }
     : null;
 }

@@ -4,7 +4,7 @@ import { recogniser } from '../merchants';
 import { arrivingRow } from './arrivals';
 import type { Ledger, LedgerRow } from './ledger';
 import { mergeRows } from './merge';
-import { coverageOf } from './period';
+import { coverageOf, coveredBy, type Covering } from './period';
 import { settle } from './settle';
 import type { SourceAccount } from './source';
 
@@ -14,10 +14,9 @@ export interface Delivery {
   source: SourceAccount;
 }
 
-export interface Upload {
+export interface Upload extends Covering {
   /** New for each file. A feed keeps one for life, and lists every hold still open in `period`. */
   uploadId: string;
-  period: DayRange;
   deliveries: readonly Delivery[];
   newId: () => string;
 }
@@ -44,9 +43,10 @@ export function takeIn(ledger: Ledger, upload: Upload): Intake {
 /** Yields between short steps, so that a caller with a long file can let other work run. */
 export function* takeInByStep(
   ledger: Ledger,
-  { uploadId, period, deliveries, newId }: Upload,
+  { uploadId, period, gaps, deliveries, newId }: Upload,
 ): Generator<void, Intake> {
   const uploads = [uploadId];
+  const covered = coveredBy({ period, gaps });
   const counts = { added: 0, alreadyThere: 0, posted: 0 };
   let { accounts, rows } = ledger;
 
@@ -64,7 +64,7 @@ export function* takeInByStep(
     const known = rows.filter((row) => row.accountId === accountId);
     const { kept, added, posted } = mergeRows(account, known, {
       uploadId,
-      period,
+      covered,
       rows: arriving,
       settledIds,
     });
@@ -72,7 +72,7 @@ export function* takeInByStep(
 
     rows = replaced(rows, accountId, kept).concat(added);
     accounts = accounts.map((one) =>
-      one === account ? brought(account, source, period) : one,
+      one === account ? brought(account, source, covered) : one,
     );
     counts.added += added.length;
     counts.posted += posted;
@@ -101,12 +101,12 @@ function replaced(
 function brought(
   account: Account,
   { balance }: SourceAccount,
-  period: DayRange,
+  covered: readonly DayRange[],
 ): Account {
   const isNewest = balance && balance.date >= (account.balanceDate ?? '');
   return {
     ...account,
-    coverage: coverageOf([...account.coverage, period]),
+    coverage: coverageOf([...account.coverage, ...covered]),
     ...(isNewest && {
       currentBalance: balance.amount,
       balanceDate: balance.date,

@@ -1,12 +1,11 @@
 import {
   addDays,
   addMonths,
-  covers,
   daysBetween,
+  earlierDay,
   joinRanges,
   laterDay,
   monthOf,
-  monthRange,
   overlapOf,
   type Day,
   type DayRange,
@@ -61,13 +60,17 @@ export function fullMonthsBefore(
   limit: number = Infinity,
 ): Month[] {
   const months: Month[] = [];
-  const first = monthOf(covered[0]?.from ?? day);
-  for (
-    let month = addMonths(monthOf(day), -1);
-    month >= first && months.length < limit;
-    month = addMonths(month, -1)
-  ) {
-    if (covers(covered, monthRange(month))) months.unshift(month);
+  // Range by range, so that a gap of years costs nothing.
+  for (const { from, to } of [...covered].reverse()) {
+    const first = addMonths(monthOf(addDays(from, -1)), 1);
+    const end = monthOf(earlierDay(day, addDays(to, 1)));
+    for (
+      let month = addMonths(end, -1);
+      month >= first && months.length < limit;
+      month = addMonths(month, -1)
+    ) {
+      months.unshift(month);
+    }
   }
   return months;
 }

@@ -1,5 +1,8 @@
-import { earlierDay, laterDay } from '@finance-habit/core/calendar';
-import type { SourceAccount, SourceRow } from '@finance-habit/core/intake';
+import {
+  coverageOf,
+  type SourceAccount,
+  type SourceRow,
+} from '@finance-habit/core/intake';
 import { byDate, groupBy } from '@finance-habit/core/ledger';
 
 /** Keeps the order within a day, turning round a list that runs newest first. */
@@ -32,14 +35,16 @@ function joined(
   first: SourceAccount,
   blocks: readonly SourceAccount[],
 ): SourceAccount {
-  const account = { ...first, rows: oldestFirst(rowsOf(blocks)) };
-  for (const { period, balance } of blocks) {
-    if (period) {
-      account.period = {
-        from: earlierDay(period.from, account.period?.from ?? period.from),
-        to: laterDay(period.to, account.period?.to ?? period.to),
-      };
-    }
+  // Statements with one missing between them state no single period.
+  const [period = null, later] = coverageOf(
+    blocks.flatMap((block) => block.period ?? []),
+  );
+  const account = {
+    ...first,
+    rows: oldestFirst(rowsOf(blocks)),
+    period: later ? null : period,
+  };
+  for (const { balance } of blocks) {
     if (balance && balance.date >= (account.balance?.date ?? ''))
       account.balance = balance;
   }

@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
-import type { SourceAccount } from '@finance-habit/core/intake';
+import type { Day } from '@finance-habit/core/calendar';
+import { isFarAhead, type SourceAccount } from '@finance-habit/core/intake';
 import { money } from '@finance-habit/core/money';
 import { readCamt } from './camt';
 import { readCsv } from './csv/readCsv';
@@ -70,6 +71,16 @@ function turnedRound(account: SourceAccount): SourceAccount {
   return { ...account, rows };
 }
 
+/** The newest balance wins, so one with a stray date would never be replaced. */
+function withoutFutureBalance(
+  account: SourceAccount,
+  today?: Day,
+): SourceAccount {
+  const isStray =
+    today && account.balance && isFarAhead(account.balance.date, today);
+  return isStray ? { ...account, balance: null } : account;
+}
+
 /** Reads a bank's export. A file that is ambiguous gives a question, and a bad one a refusal. */
 export async function readStatement(
   bytes: Buffer,
@@ -85,9 +96,9 @@ export async function readStatement(
       refuse({ cause: 'noTransactions' });
     }
     statement.accounts.forEach(checkTurnover);
-    const accounts = options.swapped
-      ? statement.accounts.map(turnedRound)
-      : statement.accounts;
+    const accounts = statement.accounts
+      .map((account) => withoutFutureBalance(account, options.today))
+      .map((account) => (options.swapped ? turnedRound(account) : account));
     return { outcome: 'read', ...statement, accounts, layout: signed(layout) };
   } catch (error) {
     if (!(error instanceof Stop)) throw error;

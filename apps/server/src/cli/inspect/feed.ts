@@ -1,14 +1,19 @@
 import {
   earlierDay,
+  joinRanges,
   laterDay,
+  overlapOf,
   type Day,
   type DayRange,
 } from '@finance-habit/core/calendar';
 import {
+  coveredBy,
+  gapsIn,
   statementPeriod,
+  type Covering,
   type SourceAccount,
 } from '@finance-habit/core/intake';
-import { through, within, type AccountType } from '@finance-habit/core/ledger';
+import { LAST_DAY, within, type AccountType } from '@finance-habit/core/ledger';
 import { money, total } from '@finance-habit/core/money';
 import { links } from '../../db/collections/links';
 import type { Draft } from '../../db/draft';
@@ -20,6 +25,8 @@ import type { ReadFile } from './files';
 export interface Feed {
   /** From the first covered day to the day that is taken as today. */
   span: DayRange;
+  /** The days of `span` that some file covers. */
+  covered: DayRange[];
   deliver: (draft: Draft, days: DayRange) => void;
 }
 
@@ -28,8 +35,10 @@ const LINK_ID = 'inspect';
 /** Null when no file covers any day up to `today`. */
 export function feedOf(files: ReadFile[], today?: Day): Feed | null {
   const uploads = files.flatMap((file) => {
-    const period = periodOf(file.sources, today);
-    return period ? [{ ...file, period }] : [];
+    const covering = coveringOf(file.sources, today);
+    return covering
+      ? [{ ...file, ...covering, covered: coveredBy(covering) }]
+      : [];
   });
   if (uploads.length === 0) return null;
   const accountIds = new Map<string, string>();
@@ -78,6 +87,7 @@ export function feedOf(files: ReadFile[], today?: Day): Feed | null {
       from: uploads.map(({ period }) => period.from).reduce(earlierDay),
       to: uploads.map(({ period }) => period.to).reduce(laterDay),
     },
+    covered: joinRanges(uploads.flatMap(({ covered }) => covered)),
     deliver: (draft, days) => {
       draft.put(links, {
         id: LINK_ID,
@@ -87,15 +97,21 @@ export function feedOf(files: ReadFile[], today?: Day): Feed | null {
         lastSyncAt: null,
       });
       for (const [index, file] of uploads.entries()) {
-        const from = laterDay(days.from, file.period.from);
-        const to = earlierDay(days.to, file.period.to);
-        if (from > to) continue;
+        const covered = overlapOf(file.covered, [days]);
+        const [from, to] = [covered[0]?.from, covered.at(-1)?.to];
+        if (!from || !to) continue;
+        // Rows with stray dates arrive with the file's first or last day.
+        const rowDays = {
+          from: from === file.period.from ? '' : from,
+          to: to === file.period.to ? (today ?? LAST_DAY) : to,
+        };
         ingest(draft, {
           uploadId: String(index),
           period: { from, to },
+          gaps: file.gaps.filter((gap) => gap.from > from && gap.to < to),
           deliveries: file.sources.map((source) => ({
             accountId: accountFor(draft, source, file),
-            source: partOf(source, { from, to }),
+            source: partOf(source, rowDays, to),
           })),
         });
       }
@@ -103,29 +119,38 @@ export function feedOf(files: ReadFile[], today?: Day): Feed | null {
   };
 }
 
-function periodOf(sources: SourceAccount[], today?: Day): DayRange | null {
-  const known = today
-    ? sources.map((source) => ({
-        ...source,
-        rows: through(source.rows, today),
-      }))
-    : sources;
+/** The whole file decides its start and its gaps, so that a replayed day equals that day's own result. */
+function coveringOf(
+  sources: SourceAccount[],
+  today?: Day,
+): Required<Covering> | null {
   const lastDay = sources
     .flatMap(({ rows, period }) => [rows.at(-1)?.date, period?.to])
     .reduce<Day>((last, day) => laterDay(last, day ?? ''), '');
-  const period = statementPeriod(known, today ?? lastDay);
-  if (!period || !today) return period;
-  return period.from <= today ? { from: period.from, to: today } : null;
+  const period = statementPeriod(sources, lastDay);
+  if (!period) return null;
+  const gaps = gapsIn(sources, period);
+  if (!today) return { period, gaps };
+  const hasBegun = sources.some(({ rows }) => rows[0] && rows[0].date <= today);
+  if (period.from > today && !hasBegun) return null;
+  return {
+    period: { from: earlierDay(period.from, today), to: today },
+    gaps: gaps.filter(({ to }) => to < today),
+  };
 }
 
-/** The rows of those days, with the balance as it stood when they ended. */
-function partOf(source: SourceAccount, days: DayRange): SourceAccount {
+/** The rows of those days, with the balance as it stood at the end of `last`. */
+function partOf(
+  source: SourceAccount,
+  days: DayRange,
+  last: Day,
+): SourceAccount {
   const part = { ...source, rows: within(source.rows, days) };
   const { balance } = source;
-  if (!balance || balance.date <= days.to) return part;
-  const later = within(source.rows, { from: days.to, to: balance.date }).filter(
-    (row) => row.date > days.to && !row.pending,
+  if (!balance || balance.date <= last) return part;
+  const later = within(source.rows, { from: last, to: balance.date }).filter(
+    (row) => row.date > last && !row.pending,
   );
   const amount = money(balance.amount + total(later));
-  return { ...part, balance: { amount, date: days.to } };
+  return { ...part, balance: { amount, date: last } };
 }

@@ -40,7 +40,8 @@ export async function inspect(
   let planned = (options.goal ?? []).map(readGoalOption);
   const feed = feedOf(files, options.today);
   const span = feed?.span ?? { from: '', to: options.today ?? '1970-01-01' };
-  const stops = options.days && feed ? eachDay(span) : [span.to];
+  const stops =
+    options.days && feed ? feed.covered.flatMap(eachDay) : [span.to];
 
   const draft = newMemberDraft(NOBODY, noonOn(stops[0] ?? span.to));
   draft.updateProfile({ tier: 'premium', currency: options.currency });

@@ -268,3 +268,17 @@ it('replaces a row whose text alone says that it is pending', async () => {
   ]);
   expect(rows).toEqual(['2026-03-02 47.00']);
 });
+
+it('replays only the covered days of a file with stray dates, and keeps every row', async () => {
+  const days = [
+    '1970-01-01',
+    '2026-03-01',
+    '2026-03-02',
+    '2026-03-04',
+    '2099-01-01',
+  ];
+  const file = csv(...days.map((day) => `${day},FERNLEAF GROCER,-4.50`));
+  const result = await inspected([file], { days: true });
+  expect(result.rows).toEqual(days.map((day) => `${day} 4.50`));
+  expect(result.days).toHaveLength(4);
+});

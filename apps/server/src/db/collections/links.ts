@@ -1,5 +1,6 @@
 import type { LinkRecord, UploadRecord } from '@finance-habit/contract';
 import type { Day } from '@finance-habit/core/calendar';
+import type { Covering } from '@finance-habit/core/intake';
 import type { AccountType } from '@finance-habit/core/ledger';
 import type { SandboxLogin, SandboxTrouble } from '../../banks/sandbox';
 import type { Answers } from '../../banks/statements';
@@ -18,6 +19,8 @@ export interface StoredLink extends LinkRecord {
   feed?: Feed;
 }
 
+export type StoredUpload = UploadRecord & Covering;
+
 export interface RememberedReading {
   answers: Answers;
   accountType?: AccountType;
@@ -33,7 +36,7 @@ export interface AccountOrigin {
 }
 
 export const links = collection<StoredLink>('links');
-export const uploads = collection<UploadRecord>('uploads');
+export const uploads = collection<StoredUpload>('uploads');
 export const accountOrigins = collection<AccountOrigin>('accountOrigins');
 
 export const finishedSessions = single<{ id: string; expiresAt: number }[]>(

@@ -1,5 +1,9 @@
 import { withoutRows } from '@finance-habit/core/achievements';
-import { removeAccounts, undoUpload } from '@finance-habit/core/intake';
+import {
+  coveredBy,
+  removeAccounts,
+  undoUpload,
+} from '@finance-habit/core/intake';
 import { achievements } from '../../db/collections/achievements';
 import { habits, habitStandings } from '../../db/collections/habits';
 import {
@@ -43,7 +47,7 @@ export function removeUpload(draft: Draft, upload: UploadRecord): void {
       id,
       others
         .filter(({ accountIds }) => accountIds.includes(id))
-        .map(({ period }) => period),
+        .flatMap(coveredBy),
     ]),
   );
   const goneIds = new Set(draft.ledger.rows.map(({ id }) => id));

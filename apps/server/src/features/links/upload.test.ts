@@ -212,6 +212,61 @@ describe('questions and corrections', () => {
   });
 });
 
+describe('days that a file leaves unknown', () => {
+  const coverage = async (member) => (await member.sync()).accounts[0].coverage;
+  const holed = csv(month(1), month(5));
+  const parts = [
+    { from: '2026-01-01', to: '2026-01-20' },
+    { from: '2026-05-01', to: '2026-05-20' },
+  ];
+
+  test.each(['1970', '2025', '2099'])(
+    'a row dated %s is shown and saved, and moves no figure',
+    async (year) => {
+      const rows = [8, 9].map((number) => month(number));
+      const stray = csv(...rows, `${year}-01-01,MOSS GARAGE,-80.00`);
+      const page = await LinkingPage.open(await server.signUp());
+      expect((await page.preview({ 'a.csv': stray })).text).toContain(
+        `${year}, outside this period`,
+      );
+      const clean = await (await memberWith(csv(...rows))).member.sync();
+      const { accounts, compass, transactions } = await (
+        await memberWith(stray)
+      ).member.sync();
+      expect(transactions).toHaveLength(41);
+      expect(accounts[0].coverage).toEqual(clean.accounts[0].coverage);
+      expect(compass).toMatchObject({
+        date: '2026-09-20',
+        average: clean.compass.average,
+      });
+    },
+  );
+
+  test('a balance dated in the future is not kept', async () => {
+    const { member } = await memberWith(
+      'Date,Description,Amount,Balance\n2026-03-02,QUAY BOOKS,-5.00,95.00\n2099-03-03,QUAY BOOKS,-5.00,90.00',
+    );
+    expect((await member.sync()).accounts[0].balanceDate).toBeNull();
+  });
+
+  test('a hole stays unknown, also after another upload is undone', async () => {
+    const { member, linkId } = await memberWith(holed);
+    await uploadStatement(member, csv(month(3)), { linkId });
+    const { id } = (await member.sync()).uploads.find(
+      ({ added }) => added === 20,
+    );
+    await member.call('DELETE /uploads/:id', { params: { id } });
+    expect(await coverage(member)).toEqual(parts);
+  });
+
+  test('the member can say that the account was idle', async () => {
+    const { member } = await memberWith(holed, { wasIdle: true });
+    expect(await coverage(member)).toEqual([
+      { from: '2026-01-01', to: '2026-05-20' },
+    ]);
+  });
+});
+
 describe('refusals', () => {
   test('one bad row stops every file, until its own is left out', async () => {
     const member = await server.signUp();

@@ -61,6 +61,12 @@ export const links = {
       `${count(added)} new, ${count(known)} already here`,
     posted: (rows: number): string => `${count(rows)} no longer pending`,
     period: (from: string, to: string): string => `${from} to ${to}`,
+    outside: (rows: number, description: string, day: string): string =>
+      rows === 1
+        ? `“${description}” is dated ${day}, outside this period. It is saved with that date.`
+        : `${count(rows)} transactions are dated outside this period, such as “${description}” on ${day}. They are saved with those dates.`,
+    gaps: 'The file has no transactions on these days, so they count as unknown and stay out of your averages:',
+    wasIdle: 'The account was not used then: count them as no spending',
     moneyOut: 'Money out',
     moneyIn: 'Money in',
     pending: 'Pending',

@@ -63,6 +63,12 @@ export const links: typeof en.links = {
       `Nuevos: ${count(added)}. Ya estaban: ${count(known)}`,
     posted: (rows) => `Dejan de estar pendientes: ${count(rows)}`,
     period: (from, to) => `Del ${from} al ${to}`,
+    outside: (rows, description, day) =>
+      rows === 1
+        ? `«${description}» tiene fecha del ${day}, fuera de este periodo. Se guarda con esa fecha.`
+        : `${count(rows)} movimientos tienen fecha fuera de este periodo, como «${description}» del ${day}. Se guardan con esas fechas.`,
+    gaps: 'El archivo no tiene movimientos en estos días, así que cuentan como desconocidos y quedan fuera de tus promedios:',
+    wasIdle: 'No usé la cuenta entonces: contarlos como días sin gastos',
     moneyOut: 'Salidas',
     moneyIn: 'Entradas',
     pending: 'Pendiente',

@@ -1,4 +1,5 @@
-import { dayNumber, daysBetween, type Day } from '@finance-habit/core/calendar';
+import { dayNumber, type Day } from '@finance-habit/core/calendar';
+import { isFarAhead } from '@finance-habit/core/intake';
 import type { DateOrder, Layout, ReadOptions, ShownRow } from '../reading';
 import { ask, ROWS_TO_SHOW } from '../stop';
 import type { DateReadings } from './date';
@@ -23,7 +24,6 @@ export interface DateEvidence {
 const DATES_TO_TRUST_SORTING = 5;
 /** Days up to the 12th that span more than this are years, misread. */
 const WIDE_SPAN_DAYS = 730;
-const BANKS_POST_AHEAD_DAYS = 7;
 
 function daysIn(dates: readonly DateReadings[], order: PartOrder): number[] {
   return dates.flatMap((date) => {
@@ -83,10 +83,7 @@ function infer(evidence: DateEvidence, today?: Day): DateOrder | null {
       : null;
   const past = today
     ? theOnly((order) =>
-        dates.every(
-          (date) =>
-            daysBetween(today, date[order] ?? today) <= BANKS_POST_AHEAD_DAYS,
-        ),
+        dates.every((date) => !isFarAhead(date[order] ?? today, today)),
       )
     : null;
   return (

@@ -43,6 +43,8 @@ const fileChoices = z
     name: name.optional().catch(undefined),
     from: day.optional().catch(undefined),
     to: day.optional().catch(undefined),
+    /** Nothing happened in the file's gaps, so they count as covered. */
+    wasIdle: z.boolean(),
     skipped: z.boolean(),
     /** By the account's place in the file. */
     accounts: z.record(z.string(), accountChoices),

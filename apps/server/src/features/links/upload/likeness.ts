@@ -1,4 +1,4 @@
-import { dayNumber } from '@finance-habit/core/calendar';
+import { coversDay, dayNumber } from '@finance-habit/core/calendar';
 import {
   bankDate,
   type LedgerRow,
@@ -53,7 +53,7 @@ export function likenessOf(
     keys.length > 0 &&
     (mask ? mask !== account.mask : source.name !== account.name);
 
-  const { shared, agreeing } = compareRows(source.rows, known.rows);
+  const { shared, agreeing } = compareRows(source.rows, known);
   const needed = isOtherNumber
     ? ROWS_TO_OVERRULE_A_NUMBER
     : Math.min(TELLING_ROWS, source.rows.length, known.rows.length);
@@ -76,11 +76,14 @@ export function likenessOf(
 /** Of the file's rows on days that the account has too: how many, and how many it already holds. */
 function compareRows(
   rows: readonly SourceRow[],
-  known: readonly LedgerRow[],
+  { account, rows: known }: KnownAccount,
 ): { shared: number; agreeing: number } {
   const first = known[0]?.date ?? '';
   const last = known.at(-1)?.date ?? '';
-  const overlap = rows.filter(({ date }) => date >= first && date <= last);
+  const overlap = rows.filter(
+    ({ date }) =>
+      date >= first && date <= last && coversDay(account.coverage, date),
+  );
   const shared = spreadOf(overlap, SAMPLED_ROWS);
   if (shared.length === 0) return { shared: 0, agreeing: 0 };
   const mark = (day: number, amount: number): string => `${day} ${amount}`;

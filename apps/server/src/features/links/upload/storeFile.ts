@@ -27,6 +27,7 @@ interface ReadyFile {
   choices: FileChoices;
   read: ReadFile;
   period: DayRange;
+  gaps: DayRange[];
 }
 
 export function suggestedName(fileName: string, read: ReadFile | null): string {
@@ -56,6 +57,7 @@ export async function storeFile(
 ): Promise<Stored> {
   const before = draft.ledger;
   const { period, fileName } = file;
+  const gaps = file.choices.wasIdle ? [] : file.gaps;
   const deliveries = file.read.placements.map(({ source, account }, index) => {
     const accountId = account?.id ?? addAccount(draft, session, file, index);
     remember(draft, accountId, source, file);
@@ -65,6 +67,7 @@ export async function storeFile(
   const { ledger, ...counts } = await ingestFile(draft, {
     uploadId,
     period,
+    gaps,
     deliveries,
   });
   const isNews =
@@ -81,7 +84,14 @@ export async function storeFile(
 
   const uploadedAt = now.toISOString();
   const accountIds = [...new Set(deliveries.map((one) => one.accountId))];
-  const upload = { id: uploadId, fileName, uploadedAt, period, accountIds };
+  const upload = {
+    id: uploadId,
+    fileName,
+    uploadedAt,
+    period,
+    gaps,
+    accountIds,
+  };
   draft.put(uploads, { ...upload, added: counts.added });
   for (const { id, itemId } of ledger.accounts) {
     const link = accountIds.includes(id) && draft.get(links, itemId);

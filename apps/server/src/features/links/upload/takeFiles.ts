@@ -1,5 +1,5 @@
 import type { Day, DayRange } from '@finance-habit/core/calendar';
-import { statementPeriod } from '@finance-habit/core/intake';
+import { gapsIn, statementPeriod } from '@finance-habit/core/intake';
 import type { Account } from '@finance-habit/core/ledger';
 import { breather } from '../../../db/breathe';
 import { links } from '../../../db/collections/links';
@@ -21,6 +21,8 @@ export interface FileReport {
   accounts: readonly Account[];
   name: string;
   period: DayRange | null;
+  /** The holes that its rows leave in `period`. */
+  gaps: DayRange[];
   /** Null when the file could not be read, or its period is impossible. */
   stored: Stored | null;
 }
@@ -47,6 +49,8 @@ export async function takeFiles(
   for (const [index, file] of uploaded.entries()) {
     const own = choices.files[index] ?? {};
     const read = own.skipped ? null : await readFile(draft, file, own, session);
+    const period = read && periodOf(read, own, draft.profile.today);
+    const sources = (read?.placements ?? []).map(({ source }) => source);
     const report: FileReport = {
       index,
       fileName: file.name,
@@ -54,10 +58,10 @@ export async function takeFiles(
       read,
       accounts: draft.ledger.accounts,
       name: own.name ?? suggestedName(file.name, read),
-      period: read && periodOf(read, own, draft.profile.today),
+      period,
+      gaps: period ? gapsIn(sources, period) : [],
       stored: null,
     };
-    const { period } = report;
     const isPossible =
       period && period.from <= period.to && period.to <= draft.profile.today;
     if (read && isPossible) {

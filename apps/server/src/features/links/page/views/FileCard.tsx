@@ -8,6 +8,7 @@ import { Button } from './controls';
 import { Corrections, FileBasics } from './Corrections';
 import { Note, Tile, useWording } from './parts';
 import { QuestionForm } from './QuestionForm';
+import { Uncovered } from './Uncovered';
 
 interface Props {
   file: FileReport;
@@ -70,6 +71,7 @@ function Findings({ file, read }: { file: FileReport; read: ReadFile }): VNode {
           {wordCaution(caution, language)}
         </Note>
       ))}
+      {stored && <Uncovered file={file} sources={reading.accounts} />}
       <FileBasics
         file={file}
         placements={placements}
