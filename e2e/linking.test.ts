@@ -67,7 +67,9 @@ test('an uploaded statement reaches the compass, takes edits, adds nothing twice
   const sheet = await openSheet(page, 'Link your first account');
   await sheet.getByLabel('Upload a statement').setInputFiles(file);
   await see(sheet, '1,200 new, 0 already here');
-  await sheet.getByLabel('Currency').selectOption('GBP · British Pound');
+  await sheet
+    .getByLabel('Or another currency')
+    .selectOption('GBP · British Pound');
   await see(sheet, /£/);
   await finish(sheet, 'Save 1,200 transactions');
   await tap(page, /^Skip/);
@@ -110,7 +112,7 @@ test('an uploaded statement reaches the compass, takes edits, adds nothing twice
   await see(page, '1,200 transactions');
 });
 
-test('a file that names no currency starts in that of the browser’s region', async () => {
+test('a file that names no currency is offered that of the browser’s region', async () => {
   const { page } = await startJourney({ now: NOW }, { locale: 'en-GB' });
   await signUp(page);
   const sheet = await openSheet(page, 'Link your first account');
@@ -119,6 +121,8 @@ test('a file that names no currency starts in that of the browser’s region', a
     .getByLabel('Upload a statement')
     .setInputFiles(csvFile('a.csv', rows));
   await see(sheet, '£4.50');
+  await tap(sheet, 'GBP · British Pound');
+  await finish(sheet, 'Save 1 transaction');
 });
 
 test('the page asks about an unclear date, and shows markup as text', async () => {
@@ -133,6 +137,8 @@ test('the page asks about an unclear date, and shows markup as text', async () =
     .setInputFiles(csvFile('a.csv', rows));
   await see(sheet, '<b>ALDER</b> BAKERY');
   await tap(sheet, /^3 April 2026/);
+  await tap(sheet, 'USD · US Dollar');
+  await see(sheet, 'Save 1 transaction');
   await sheet.getByRole('textbox', { name: 'Name' }).fill('Everyday');
   await finish(sheet, 'Save 1 transaction');
   expect(await member.sync()).toMatchObject({

@@ -36,7 +36,10 @@ test('a full disk gives a clear error, saves nothing, and recovers', async () =>
   // SQLite never lowers the limit below the present size, so this leaves no room to grow.
   await sql`pragma max_page_count = 1`.execute(db);
   const page = await LinkingPage.open(member);
-  const refused = await page.save({ 'statement.csv': file });
+  const refused = await page.save(
+    { 'statement.csv': file },
+    { files: { 0: { currency: 'USD' } } },
+  );
   expect(refused.status).toBe(507);
   expect(refused.text).toContain('run out of storage');
   expect(await member.sync()).toMatchObject({ transactions: [], links: [] });

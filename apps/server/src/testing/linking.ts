@@ -74,7 +74,7 @@ export async function linkSandbox(
   mustSave(await page.sandbox(profile, { replace: true, ...more }));
 }
 
-/** Uploads one file. `choices` are the preview's corrections, such as `{ currency, from, to }`. */
+/** Uploads one file. `choices` are the preview's corrections, such as `{ from, to }`. The currency is USD unless given. */
 export async function uploadStatement(
   member: TestMember,
   content: TestFiles[string],
@@ -82,7 +82,8 @@ export async function uploadStatement(
 ): Promise<void> {
   const { linkId, fileName = 'statement.csv', ...file } = choices;
   const page = await LinkingPage.open(member, linkId);
-  mustSave(await page.save({ [fileName]: content }, { files: { 0: file } }));
+  const files = { 0: { currency: 'USD', ...file } };
+  mustSave(await page.save({ [fileName]: content }, { files }));
 }
 
 function mustSave({ status, text }: PageReply): void {

@@ -84,7 +84,7 @@ test('a statement asks to clear sample data, and what was earned on it goes', as
   expect((await page.save(files)).text).toContain('never mix');
   expect((await member.sync()).links[0].source).toBe('sandbox');
 
-  await page.save(files, { replace: true });
+  await page.save(files, { replace: true, files: { 0: { currency: 'USD' } } });
   await uploadStatement(plain, statement);
   const [cleared, clean] = [await member.sync(), await plain.sync()];
   expect(cleared.links).toMatchObject([{ source: 'statement' }]);

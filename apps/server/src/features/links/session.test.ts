@@ -20,7 +20,8 @@ test('an address is good for one link, even when used twice at once', async () =
   const member = await server.signUp();
   const { id, url } = await member.call('POST /links/session', { body: {} });
   const page = new LinkingPage(url);
-  const replies = await Promise.all([page.save(files), page.save(files)]);
+  const save = () => page.save(files, { files: { 0: { currency: 'USD' } } });
+  const replies = await Promise.all([save(), save()]);
   expect(replies.map(({ status }) => status).sort()).toEqual([201, 410]);
   expect((await page.show()).text).toContain('expired or was already used');
   expect(await member.call('GET /links')).toMatchObject({

@@ -94,11 +94,14 @@ describe('finding the account', () => {
     const member = await server.signUp();
     await (
       await LinkingPage.open(member)
-    ).save({
-      'jan.csv': csv(month(1)),
-      'feb.csv': csv(month(2)),
-      'card.csv': csv(month(1, { cents: 35 })),
-    });
+    ).save(
+      {
+        'jan.csv': csv(month(1)),
+        'feb.csv': csv(month(2)),
+        'card.csv': csv(month(1, { cents: 35 })),
+      },
+      { files: { 0: { currency: 'USD' }, 2: { currency: 'USD' } } },
+    );
     expect(await sizes(member)).toEqual([2, 2, 3, 60]);
   });
 
@@ -150,6 +153,38 @@ describe('questions and corrections', () => {
     ]);
   });
 
+  test('no account is opened in a guessed currency, and its later files are not asked', async () => {
+    const member = await server.signUp();
+    const page = await LinkingPage.open(member);
+    const files = { 'a.csv': csv(month(1)) };
+    expect((await page.save(files)).text).toContain('names no currency');
+    expect(await sizes(member)).toEqual([0, 0, 0, 0]);
+    await page.save(files, { files: { 0: { currency: 'GBP' } } });
+    await (await LinkingPage.open(member)).save({ 'b.csv': csv(month(2)) });
+    await (
+      await LinkingPage.open(member)
+    ).save({ 'c.ofx': ofx('11112222', '20260105') });
+    const other = { 'd.csv': csv(month(1, { cents: 35 })) };
+    expect((await (await LinkingPage.open(member)).save(other)).text).toContain(
+      'names no currency',
+    );
+    const { accounts, transactions } = await member.sync();
+    expect(accounts.map(({ currency }) => currency).sort()).toEqual([
+      'GBP',
+      'USD',
+    ]);
+    expect(transactions).toHaveLength(41);
+  });
+
+  test('a currency that refuses the cents can be changed', async () => {
+    const page = await LinkingPage.open(await server.signUp());
+    const { html } = await page.preview(
+      { 'a.csv': csv(month(1, { cents: 35 })) },
+      { files: { 0: { currency: 'JPY' } } },
+    );
+    expect(html).toMatch(/this currency has none.*name="files.0.currency"/s);
+  });
+
   test('an order that one file proved settles the next', async () => {
     const { member, linkId } = await memberWith(unclear('23'));
     await uploadStatement(member, csv(['01/05/2026,QUAY BOOKS,-9.00']), {
@@ -164,7 +199,9 @@ describe('questions and corrections', () => {
     });
     const page = await LinkingPage.open(member);
     const other = csv(['06/07/2026,MOSS GARAGE,-80.00']);
-    expect((await page.save({ 'b.csv': other })).status).toBe(200);
+    expect((await page.save({ 'b.csv': other })).text).toContain(
+      'Is 06/07/2026',
+    );
   });
 
   test('a corrected sign is remembered, so the same file adds nothing', async () => {
@@ -277,7 +314,9 @@ describe('refusals', () => {
     };
     expect((await page.save(files)).text).toMatch(/row 22/i);
     expect(await sizes(member)).toEqual([0, 0, 0, 0]);
-    await page.save(files, { files: { 1: { skipped: true } } });
+    await page.save(files, {
+      files: { 0: { currency: 'USD' }, 1: { skipped: true } },
+    });
     expect(await sizes(member)).toEqual([1, 1, 1, 20]);
   });
 

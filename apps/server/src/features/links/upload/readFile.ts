@@ -17,6 +17,8 @@ export interface ReadFile {
   reading: Reading;
   /** The member's answers, laid over the remembered ones. */
   answers: Answers;
+  /** What the file was read in, where it names no currency. */
+  currency: string;
   placements: Placement[];
 }
 
@@ -57,8 +59,9 @@ export async function readFile(
             choices,
           })
         : [];
-    attempts.set(key, { reading, answers, placements });
-    return { reading, answers, placements };
+    const result = { reading, answers, currency: options.currency, placements };
+    attempts.set(key, result);
+    return result;
   }
 
   // In a first upload, the main currency has not yet followed the earlier files.

@@ -100,9 +100,21 @@ function periodOf(
   return found ? { from: from ?? found.from, to: to ?? found.to } : null;
 }
 
-function isSettled({ read, stored, choices }: FileReport): boolean {
+/** An account keeps its currency for life, so none is opened in one that was only guessed. */
+export function lacksCurrency({ read, choices }: FileReport): boolean {
+  return (
+    read?.reading.outcome === 'read' &&
+    !read.reading.namesCurrency &&
+    !choices.currency &&
+    read.placements.some(({ account }) => !account)
+  );
+}
+
+function isSettled(file: FileReport): boolean {
+  const { read, stored, choices } = file;
   return (
     stored !== null &&
+    !lacksCurrency(file) &&
     (read?.placements ?? []).every(
       ({ account, doubt }, index) =>
         !doubt || choices.accounts?.[index]?.confirmed === account?.id,

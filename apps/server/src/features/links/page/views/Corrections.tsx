@@ -1,18 +1,12 @@
 import type { Day } from '@finance-habit/core/calendar';
-import { NAME_MAX_LENGTH } from '@finance-habit/core/member';
 import type { VNode } from 'preact';
 import type { ColumnChoice, Layout } from '../../../../banks/statements';
-import type { Placement } from '../../upload/placement';
 import type { ReadFile } from '../../upload/readFile';
 import type { FileReport } from '../../upload/takeFiles';
 import { Checkbox, Field, Select } from './controls';
 import { useWording } from './parts';
 import { RawTable } from './RawTable';
 
-const COMMON_CURRENCIES = ['USD', 'EUR', 'GBP', 'CAD', 'AUD', 'MXN', 'COP'];
-const CURRENCIES = [
-  ...new Set([...COMMON_CURRENCIES, ...Intl.supportedValuesOf('currency')]),
-];
 const DATE_ORDERS = ['dmy', 'mdy'] as const;
 const ROLES: readonly (keyof ColumnChoice)[] = [
   'date',
@@ -21,47 +15,6 @@ const ROLES: readonly (keyof ColumnChoice)[] = [
   'moneyOut',
   'moneyIn',
 ];
-
-/** What only the member can know, so it is never folded away. */
-export function FileBasics(props: {
-  file: FileReport;
-  placements: readonly Placement[];
-  namesCurrency: boolean;
-}): VNode {
-  const { file, placements, namesCurrency } = props;
-  const { language, texts } = useWording();
-  const { preview } = texts.links;
-  const names = new Intl.DisplayNames(language, { type: 'currency' });
-  return (
-    <>
-      {placements.every(({ account }) => !account) && (
-        <Field label={preview.name}>
-          <input
-            type="text"
-            name={`files.${file.index}.name`}
-            value={file.name}
-            maxlength={NAME_MAX_LENGTH}
-            autocomplete="off"
-          />
-        </Field>
-      )}
-      {!namesCurrency && (
-        <div class="tight">
-          <Select
-            label={preview.currency}
-            path={`files.${file.index}.currency`}
-            value={placements[0]?.source.currency}
-            options={CURRENCIES.map((code) => [
-              code,
-              `${code} · ${names.of(code)}`,
-            ])}
-          />
-          <p class="hint">{preview.currencyHint}</p>
-        </div>
-      )}
-    </>
-  );
-}
 
 export function Corrections(props: {
   file: FileReport;

@@ -5,7 +5,8 @@ import type { ReadFile } from '../../upload/readFile';
 import type { FileReport } from '../../upload/takeFiles';
 import { AccountPreview } from './AccountPreview';
 import { Button } from './controls';
-import { Corrections, FileBasics } from './Corrections';
+import { Corrections } from './Corrections';
+import { AccountName, CurrencyChoice } from './FileBasics';
 import { Note, Tile, useWording } from './parts';
 import { QuestionForm } from './QuestionForm';
 import { Uncovered } from './Uncovered';
@@ -50,7 +51,14 @@ function Findings({ file, read }: { file: FileReport; read: ReadFile }): VNode {
   const { preview } = texts.links;
   const { reading, placements } = read;
   if (reading.outcome === 'refused') {
-    return <Note hue="red">{wordRefusal(reading.refusal, language)}</Note>;
+    return (
+      <>
+        <Note hue="red">{wordRefusal(reading.refusal, language)}</Note>
+        {reading.refusal.cause === 'tooPrecise' && (
+          <CurrencyChoice file={file} read={read} />
+        )}
+      </>
+    );
   }
   if (reading.outcome === 'question') {
     return <QuestionForm file={file} question={reading.question} />;
@@ -72,11 +80,10 @@ function Findings({ file, read }: { file: FileReport; read: ReadFile }): VNode {
         </Note>
       ))}
       {stored && <Uncovered file={file} sources={reading.accounts} />}
-      <FileBasics
-        file={file}
-        placements={placements}
-        namesCurrency={reading.namesCurrency}
-      />
+      {!reading.namesCurrency && <CurrencyChoice file={file} read={read} />}
+      {placements.every(({ account }) => !account) && (
+        <AccountName file={file} />
+      )}
       {placements.map((placement, index) => (
         <AccountPreview
           key={index}
