@@ -1,8 +1,9 @@
+import { wholeUnits } from '@finance-habit/core/money';
 import iconv from 'iconv-lite';
 import { expect, test } from 'vitest';
 import { statement } from '../testing/read';
 
-// These code pages are read as the Western one, so only some letters of each word survive.
+// The Central European page is read as the Western one, so only some letters of each word survive.
 test.each([
   [
     'windows-1250',
@@ -47,6 +48,14 @@ test.each([
 test.each([
   ['cp932', 'JPY', '日付,摘要,お支払金額,お預り金額', '2026年3月2日', 'カフェ'],
   ['cp949', 'KRW', '거래일자,적요,출금액,입금액', '2026년 3월 2일', '편의점'],
+  ['gbk', 'CNY', '交易日期,摘要,支出,收入', '2026年3月2日', '超市消费'],
+  [
+    'windows-1254',
+    'TRY',
+    'Tarih,Açıklama,Çıkış,Giriş',
+    '2 Mart 2026',
+    'MİGROS ALIŞVERİŞ',
+  ],
 ])(
   'a file in %s keeps its text',
   async (encoding, currency, headings, date, description) => {
@@ -55,7 +64,15 @@ test.each([
       encoding,
     );
     expect((await statement(file, { currency })).accounts).toMatchObject([
-      { rows: [{ date: '2026-03-02', amount: 450, description }] },
+      {
+        rows: [
+          {
+            date: '2026-03-02',
+            amount: wholeUnits(450, currency),
+            description,
+          },
+        ],
+      },
     ]);
   },
 );
