@@ -2,7 +2,7 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet, useColorScheme, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -11,7 +11,7 @@ import { CrashBoundary } from '@/navigation/CrashBoundary';
 import { Navigation } from '@/navigation/Navigation';
 import { addressProblem, API_ADDRESS, setApiLanguage } from '@/services/api';
 import { EmptyState, PAPER_SETTINGS, ToastHost } from '@/shared/components';
-import { startStore, useStore } from '@/store';
+import { useRunningStore, useStore } from '@/store';
 import { FONT_FILES, PAPER_DARK, PAPER_LIGHT } from '@/theme';
 
 void SplashScreen.preventAutoHideAsync();
@@ -25,17 +25,28 @@ function useIsDark(): boolean {
 }
 
 export function App(): ReactNode {
-  const { address } = useText().common;
+  const { address, otherTab } = useText().common;
   const language = useLanguage();
   const theme = useIsDark() ? PAPER_DARK : PAPER_LIGHT;
   const page = theme.colors.background;
   const [hasFonts, fontError] = useFonts(FONT_FILES);
   const isStarted = useStore((state) => state.isStarted);
-  const isReady =
-    (hasFonts || !!fontError) && (isStarted || ADDRESS_PROBLEM !== null);
+  const { isElsewhere, resume } = useRunningStore(!ADDRESS_PROBLEM);
+  const obstacle: ComponentProps<typeof EmptyState> | false = ADDRESS_PROBLEM
+    ? {
+        icon: 'lock-open-outline',
+        title: address.title,
+        body: address[ADDRESS_PROBLEM],
+      }
+    : isElsewhere && {
+        icon: 'browsers-outline',
+        title: otherTab.title,
+        body: otherTab.body,
+        action: { label: otherTab.action, onPress: resume },
+      };
+  const isReady = (hasFonts || !!fontError) && (isStarted || !!obstacle);
 
   useEffect(() => setApiLanguage(language), [language]);
-  useEffect(() => (ADDRESS_PROBLEM ? undefined : startStore()), []);
   useEffect(() => void setBackgroundColorAsync(page), [page]);
   useEffect(() => {
     if (isReady) SplashScreen.hide();
@@ -47,12 +58,8 @@ export function App(): ReactNode {
       <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
         <StatusBar style={theme.dark ? 'light' : 'dark'} />
         <View style={[styles.app, { backgroundColor: page }]}>
-          {ADDRESS_PROBLEM ? (
-            <EmptyState
-              icon="lock-open-outline"
-              title={address.title}
-              body={address[ADDRESS_PROBLEM]}
-            />
+          {obstacle ? (
+            <EmptyState {...obstacle} />
           ) : (
             <CrashBoundary>
               <Navigation />

@@ -148,3 +148,52 @@ test('signing out warns about unsent edits, then leaves nothing on the device', 
     expect(await AsyncStorage.getAllKeys()).toEqual(['preferences']),
   );
 });
+
+/** Puts `write` in place of the disk's writes to the outbox. Returns a function that mends the disk. */
+function troubleDisk(write: () => Promise<void>) {
+  const setItem = jest.mocked(AsyncStorage.setItem);
+  const store = setItem.getMockImplementation();
+  const mend = () => void setItem.mockImplementation(store);
+  setItem.mockImplementation(async (key, value) => {
+    if (key.startsWith('outbox:')) await write();
+    return store(key, value);
+  });
+  return mend;
+}
+
+test('an edit shows, and its form closes, only once it is on the disk', async () => {
+  await openWithSmallLedger();
+  setAirplaneMode(true);
+  await goTo('DisplayName');
+  let finish;
+  const mend = troubleDisk(() => new Promise((done) => (finish = done)));
+  await type('Display name', 'Robin');
+  await tap('Save');
+  await waitFor(() => expect(finish).toBeDefined());
+  mend();
+  await settle();
+  const shown = [getState().records.views.user.displayName, currentScreen()];
+  finish();
+  expect(shown).toEqual([expect.not.stringMatching('Robin'), 'DisplayName']);
+
+  await waitFor(() => expect(currentScreen()).not.toBe('DisplayName'));
+  await restartApp();
+  expect(getState().records.views.user.displayName).toBe('Robin');
+});
+
+test('an edit that the disk refuses is flagged, and stored once there is room', async () => {
+  await openWithSmallLedger();
+  setAirplaneMode(true);
+  await openTransaction('Safeway');
+  const mend = troubleDisk(() => Promise.reject(new Error('disk is full')));
+  await tap('Exclude');
+  await screen.findAllByText('This device is out of space');
+  await settle();
+  mend();
+  expect(excludeSwitch()).toBeChecked();
+
+  await settle();
+  expect(getState().isOutboxAtRisk).toBe(false);
+  await restartApp();
+  expect(getState().outbox).toHaveLength(1);
+});

@@ -15,3 +15,4 @@ export { sync, syncAfresh } from './slices/syncSlice';
 export { startStore } from './startStore';
 export { getState, useStore, type Preferences, type State } from './state';
 export * from './useReport';
+export * from './useRunningStore';

@@ -28,11 +28,10 @@ export class Auditor {
 
   constructor(private readonly memberId: string) {}
 
-  made(device: Device, intent: Intent) {
-    const { outbox, session } = device.state;
-    const { memberId } = session;
+  made(device: Device, key: string, intent: Intent) {
+    const { memberId } = device.state.session;
     const edit: Edit = { ...intent, device, memberId };
-    this.edits.set(outbox.at(-1).id, edit);
+    this.edits.set(key, edit);
     void intent.outcome?.then(({ status }) => {
       edit.isTold ||= status === 'refused';
     });

@@ -49,8 +49,14 @@ export class Device {
     return this.app.store.listOf(this.state, name);
   }
 
+  get nextId() {
+    return `${this.name}-${String(this.ids + 1).padStart(12, '0')}`;
+  }
+
   newId() {
-    return `${this.name}-${String(++this.ids).padStart(12, '0')}`;
+    const id = this.nextId;
+    this.ids++;
+    return id;
   }
 
   /** Kills the app wherever it is, and opens it with only what is on the disk and in the keychain. */

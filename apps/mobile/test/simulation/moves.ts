@@ -67,9 +67,14 @@ async function passDays(world: World) {
   expect({ renamed }).toEqual({ renamed: [] });
 }
 
-function tap({ dice, auditor }: World, device: Device) {
+async function tap({ dice, auditor }: World, device: Device) {
+  const before = new Set(device.state.outbox.map(({ id }) => id));
   const intent = device.state.session && dice.pick(TAPS)(device, dice);
-  if (intent) auditor.made(device, intent);
+  await quiet();
+  // An edit counts from the moment that the member sees it.
+  const shown = device.state.outbox.find(({ id }) => !before.has(id));
+  if (shown) auditor.made(device, shown.id, intent);
+  return { intent, shown };
 }
 
 export function readBanners({ auditor }: World, device: Device) {
@@ -93,7 +98,21 @@ async function changeHands(world: World, device: Device) {
 
 /** Each move, after how often it is made. */
 export const MOVES: Record<string, [weight: number, move: Move]> = {
-  tap: [44, tap],
+  tap: [
+    44,
+    async (world, device) => {
+      const { intent, shown } = await tap(world, device);
+      expect(!!shown).toBe(!!intent);
+    },
+  ],
+  crashWhileTapping: [
+    4,
+    async (world, device) => {
+      device.disk.writesBeforeCrash = 0;
+      await tap(world, device);
+      await device.launch();
+    },
+  ],
   answer: [70, onPacket(({ wire }, packet) => wire.complete(packet))],
   delayReply: [
     12,

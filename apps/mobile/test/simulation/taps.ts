@@ -79,8 +79,8 @@ export const TAPS: Tap[] = [
     const habit = someRecord(device, dice, 'habits');
     const name = `Habit ${device.newId()}`;
     if (!habit || dice.oneIn(4)) {
+      const id = device.nextId;
       const outcome = createHabit({ ...HABIT, name });
-      const { id } = device.list('habits').at(-1);
       return { list: 'habits', id, fields: { name }, outcome };
     }
     if (dice.oneIn(4)) {

@@ -69,6 +69,22 @@ export const common = {
     body: 'Your data is safe on the server. Reload to carry on.',
     action: 'Reload',
   },
+  otherTab: {
+    title: 'Open in another tab',
+    body: 'The app runs in one tab at a time, so that your saved changes stay together.',
+    action: 'Use it here',
+  },
+  calendar: {
+    earlierYear: 'Previous year',
+    laterYear: 'Next year',
+    earlierMonth: 'Previous month',
+    laterMonth: 'Next month',
+    chooseFirst: 'Tap the first day, then the last.',
+    chooseLast: 'Now tap the last day.',
+    show: (days: string) => `Show ${days}`,
+    hour: 'Hour',
+    minutes: 'Minutes',
+  },
   address: {
     title: 'This build has no safe server address',
     missing: 'Build the app with EXPO_PUBLIC_API_URL set to your server.',

@@ -73,6 +73,22 @@ export const common: typeof source = {
     body: 'Tus datos están a salvo en el servidor. Recarga para continuar.',
     action: 'Recargar',
   },
+  otherTab: {
+    title: 'Abierta en otra pestaña',
+    body: 'La app funciona en una sola pestaña a la vez, para que tus cambios guardados no se separen.',
+    action: 'Usarla aquí',
+  },
+  calendar: {
+    earlierYear: 'Año anterior',
+    laterYear: 'Año siguiente',
+    earlierMonth: 'Mes anterior',
+    laterMonth: 'Mes siguiente',
+    chooseFirst: 'Toca el primer día y luego el último.',
+    chooseLast: 'Ahora toca el último día.',
+    show: (days) => `Ver ${days}`,
+    hour: 'Hora',
+    minutes: 'Minutos',
+  },
   address: {
     title: 'Esta versión no tiene una dirección de servidor segura',
     missing: 'Compila la app con EXPO_PUBLIC_API_URL apuntando a tu servidor.',

@@ -1,6 +1,6 @@
 export * from './memberStorage';
 export * from './outboxStorage';
-export { readStored, writeStored } from './storage';
+export { oneAtATime, readStored, writeStored } from './storage';
 export {
   eraseCache,
   readCachedRows,

@@ -5,24 +5,26 @@ import { eraseAll, evictCachedRows } from './syncCache';
 const keyOf = (memberId: string): string => `outbox:${memberId}`;
 
 export function readOutbox<Outbox>(memberId: string): Promise<Outbox | null> {
-  return inTurn(() => readStored<Outbox>(keyOf(memberId)));
+  return readStored<Outbox>(keyOf(memberId));
 }
 
-/** False when it doesn't fit, even in place of the whole cache. */
-export function writeOutbox(
+/** A tap waits for this, so it queues behind the cache only to make room. False when it doesn't fit even then. */
+export async function writeOutbox(
   memberId: string,
   outbox: object,
 ): Promise<boolean> {
   const json = JSON.stringify(outbox);
+  const write = (): Promise<boolean> => writeStored(keyOf(memberId), json);
+  if (await write()) return true;
   return inTurn(async () => {
     for (const makeRoom of [evictCachedRows, eraseAll]) {
-      if (await writeStored(keyOf(memberId), json)) return true;
       await makeRoom();
+      if (await write()) return true;
     }
-    return writeStored(keyOf(memberId), json);
+    return false;
   });
 }
 
 export function eraseOutbox(memberId: string): Promise<void> {
-  return inTurn(() => eraseStored((key) => key === keyOf(memberId)));
+  return eraseStored((key) => key === keyOf(memberId));
 }

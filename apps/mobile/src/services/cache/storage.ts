@@ -28,11 +28,16 @@ export async function eraseStored(
     await AsyncStorage.multiRemove(keys).catch(() => undefined);
 }
 
-let lastTurn: Promise<unknown> = Promise.resolve();
+type Queue = <Result>(job: () => Promise<Result>) => Promise<Result>;
 
-/** Runs storage jobs one at a time, so that a slow save cannot land after the erasing that followed it. */
-export function inTurn<Result>(job: () => Promise<Result>): Promise<Result> {
-  const turn = lastTurn.then(job);
-  lastTurn = turn.catch(() => undefined);
-  return turn;
+export function oneAtATime(): Queue {
+  let lastTurn: Promise<unknown> = Promise.resolve();
+  return (job) => {
+    const turn = lastTurn.then(job);
+    lastTurn = turn.catch(() => undefined);
+    return turn;
+  };
 }
+
+/** Runs the cache's jobs one at a time, so that a slow save cannot land after the erasing that followed it. */
+export const inTurn: Queue = oneAtATime();

@@ -9,18 +9,19 @@ import { sync } from './syncSlice';
 /** How long a form waits for the server before it leaves its edit to the outbox. */
 const PATIENCE_MS = 8_000;
 
-async function enqueue(edit: Omit<QueuedEdit, 'isSent'>): Promise<void> {
-  await changeOutbox((outbox) => [...outbox, { ...edit, isSent: false }]);
-  await sync();
+function enqueue(edit: Omit<QueuedEdit, 'isSent'>): Promise<void> {
+  return changeOutbox((outbox) => [...outbox, { ...edit, isSent: false }]);
 }
 
-/** Shows `effects` at once and sends the call when it can. A refusal undoes them and shows a banner. */
+/** Stores the edit, shows its `effects`, and sends the call when it can. A refusal undoes them and shows a banner. */
 export function queueEdit<Key extends RouteKey>(
   route: Key,
   input: InputOf<Key>,
   effects: readonly Effect[] = [],
 ): void {
-  void enqueue({ id: newId(), request: { route, ...input }, effects });
+  void enqueue({ id: newId(), request: { route, ...input }, effects }).then(
+    sync,
+  );
 }
 
 /** As `queueEdit`, but waits for the answer and the sync after it, so that a form can show a refusal inline. */
@@ -31,13 +32,16 @@ export async function sendEdit<Key extends RouteKey>(
 ): Promise<EditOutcome<OutputOf<Key>>> {
   const id = newId();
   let outcome: EditOutcome<unknown> = { status: 'queued' };
-  await new Promise<void>((resolve) => {
-    const timer = setTimeout(resolve, getState().isOffline ? 0 : PATIENCE_MS);
+  const refused = new Promise<void>((resolve) => {
     awaitedEdits.set(id, (answer) => {
       outcome = answer;
       if (answer.status === 'refused') resolve();
     });
-    void enqueue({ id, request: { route, ...input }, effects }).then(() => {
+  });
+  await enqueue({ id, request: { route, ...input }, effects });
+  await new Promise<void>((resolve) => {
+    const timer = setTimeout(resolve, getState().isOffline ? 0 : PATIENCE_MS);
+    void Promise.race([refused, sync()]).then(() => {
       clearTimeout(timer);
       resolve();
     });

@@ -1,9 +1,13 @@
 import { ApiError, send } from '@/services/api';
-import { readOutbox, writeOutbox } from '@/services/cache';
+import {
+  eraseOutbox,
+  oneAtATime,
+  readOutbox,
+  writeOutbox,
+} from '@/services/cache';
 import {
   getState,
   isCurrent,
-  setState,
   type MemberState,
   type QueuedEdit,
   type Session,
@@ -24,7 +28,18 @@ export const awaitedEdits = new Map<
   (outcome: EditOutcome<unknown>) => void
 >();
 
-export async function storedPending(memberId: string): Promise<Pending> {
+// Each change starts from the one before it, which may still be on its way to the disk.
+const inOrder = oneAtATime();
+
+export function storedPending(memberId: string): Promise<Pending> {
+  return inOrder(() => readPending(memberId));
+}
+
+export function erasePending(memberId: string): Promise<void> {
+  return inOrder(() => eraseOutbox(memberId));
+}
+
+async function readPending(memberId: string): Promise<Pending> {
   const { outbox = [], refusals = [] } =
     (await readOutbox<Partial<Pending>>(memberId)) ?? {};
   return {
@@ -39,23 +54,33 @@ export async function storedPending(memberId: string): Promise<Pending> {
 export function changeOutbox(
   change: (outbox: readonly QueuedEdit[]) => readonly QueuedEdit[],
 ): Promise<void> {
-  return changePending({ outbox: change(getState().outbox) });
+  return changePending(({ outbox }) => ({ outbox: change(outbox) }));
 }
 
-async function changePending(changes: Partial<Pending>): Promise<void> {
+/** Stores a change and only then shows it, so that what the member has seen outlives the app. */
+async function changePending(
+  change: (pending: Pending) => Partial<Pending>,
+): Promise<void> {
   const { session } = getState();
   if (!session) return;
-  publish(changes);
-  const { outbox, refusals } = getState();
-  const isSaved = await writeOutbox(session.memberId, { outbox, refusals });
-  if (isCurrent(session)) {
+  const { memberId } = session;
+  await inOrder(async () => {
+    // If the sign-in expired meanwhile, the edit waits with the others for the member's return.
+    const before = isCurrent(session)
+      ? getState()
+      : await readPending(memberId);
+    const { outbox, refusals } = { ...before, ...change(before) };
+    const isSaved = await writeOutbox(memberId, { outbox, refusals });
+    if (!isCurrent(session)) return;
     const isWaiting = outbox.some(({ isSent }) => !isSent);
-    setState({ isOutboxAtRisk: !isSaved && isWaiting });
-  }
+    publish({ outbox, refusals, isOutboxAtRisk: !isSaved && isWaiting });
+  });
 }
 
 /** Sends edits in order. Throws at the first that may succeed later, which stays at the front. */
 export async function replayOutbox(session: Session): Promise<void> {
+  // There may be room by now.
+  if (getState().isOutboxAtRisk) await changePending(() => ({}));
   while (isCurrent(session)) {
     const edit = getState().outbox.find(({ isSent }) => !isSent);
     if (!edit) return;
@@ -63,18 +88,17 @@ export async function replayOutbox(session: Session): Promise<void> {
     if (!isCurrent(session)) return;
     const form = awaitedEdits.get(edit.id);
     form?.(outcome);
-    const { outbox, refusals } = getState();
-    await changePending(
+    await changePending(({ outbox, refusals }) =>
       outcome.status === 'refused'
         ? {
-            outbox: outbox.filter((other) => other !== edit),
+            outbox: outbox.filter((other) => other.id !== edit.id),
             refusals: form
               ? refusals
               : [...refusals, { id: edit.id, error: outcome.error }],
           }
         : {
             outbox: outbox.map((other) =>
-              other === edit ? { ...edit, isSent: true } : other,
+              other.id === edit.id ? { ...edit, isSent: true } : other,
             ),
           },
     );
@@ -92,5 +116,5 @@ async function deliver(edit: QueuedEdit): Promise<EditOutcome<unknown>> {
 }
 
 export function dismissRefusals(): void {
-  void changePending({ refusals: [] });
+  void changePending(() => ({ refusals: [] }));
 }

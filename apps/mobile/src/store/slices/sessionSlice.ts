@@ -1,9 +1,9 @@
 import type { Tokens } from '@finance-habit/contract';
 import { call, eraseTokens, keepTokens, savedSignIn } from '@/services/api';
-import { eraseMemberStorage, eraseOutbox } from '@/services/cache';
+import { eraseMemberStorage } from '@/services/cache';
 import { vault } from '@/services/vault';
 import { getState, NO_MEMBER, setState, type Session } from '../state';
-import { storedPending } from './outboxSlice';
+import { erasePending, storedPending } from './outboxSlice';
 import { changePreferences, restorePreferences } from './preferencesSlice';
 import { publish, restoreRecords } from './recordsSlice';
 import { restoreReports } from './reportsSlice';
@@ -95,7 +95,7 @@ async function endSession(hasExpired: boolean): Promise<void> {
     eraseTokens(),
     vault.erase(RECOVERY_KEY),
     eraseMemberStorage(),
-    session && !hasExpired && eraseOutbox(session.memberId),
+    session && !hasExpired && erasePending(session.memberId),
     ...[...signOutTasks].map(async (task) => task()),
   ]);
 }

@@ -1,0 +1,1 @@
+export { claimStorage } from './claimStorage';
