@@ -42,7 +42,11 @@ async function tour(language: 'en' | 'es', viewport: object, check: Check) {
     expect(await crash.count(), `${screen} crashed`).toBe(0);
     unvisited.delete(screen);
     for (const opener of sheets) {
-      await tap(page, opener);
+      await page
+        .getByRole('button', { name: opener, exact: true })
+        .or(page.getByRole('radio', { name: opener, exact: true }))
+        .last()
+        .click();
       await page.getByRole('dialog').waitFor();
       await inspect(`${screen}, ${opener}`);
       await page.keyboard.press('Escape');

@@ -127,7 +127,7 @@ test('a refresh answered late in one tab does not sign the other out', async () 
     await second.reload();
     return (await refreshed).status();
   }
-  for (const _ of [1, 2]) {
+  for (let rotations = 0; rotations < 2; rotations++) {
     const synced = second.waitForResponse('**/sync*');
     await reloadStatus();
     await synced;

@@ -10,7 +10,7 @@ export interface Stop {
 
 const PLAIN_SCREENS =
   `Home Insights Compass Goals FirstGoal Lessons Achievements Habits Score
-  CashFlow Analysis WhatIf Games Paywall LinkAccounts ReviewMerchants Notifications DisplayName
+  CashFlow Analysis WhatIf Games Paywall LinkAccounts ReviewMerchants DisplayName
   Personality Friends AddFriend ChangePassword DeleteAccount Privacy`.split(
     /\s+/,
   );
@@ -36,7 +36,11 @@ export async function stopsFor(
     ...PLAIN_SCREENS.map((screen) => ({ screen })),
     {
       screen: 'Transactions',
-      sheets: [transactions.filters.account, common.category],
+      sheets: [
+        transactions.filters.dates,
+        transactions.filters.account,
+        common.category,
+      ],
     },
     { screen: 'Settings', sheets: [starting(settings.timezone)] },
     { screen: 'Planning', sheets: [/^Netflix/] },
@@ -46,7 +50,8 @@ export async function stopsFor(
       params: { id },
       sheets: [goals.actions.delete],
     })),
-    { screen: 'GoalEditor', params: {} },
+    { screen: 'GoalEditor', params: {}, sheets: [starting(goals.form.date)] },
+    { screen: 'Notifications', sheets: [starting(text.notices.quietStart)] },
     {
       screen: 'Insight',
       params: { id: advice.id },

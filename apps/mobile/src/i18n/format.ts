@@ -38,6 +38,8 @@ const MONTH_STYLES = {
   full: { month: 'long', year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
+const CLOCK = { hour: 'numeric', minute: '2-digit' } as const;
+
 export interface Format {
   locale: string;
   /** Takes the API's decimal string, or core's minor units. */
@@ -54,6 +56,8 @@ export interface Format {
   month: (month: Month, style?: keyof typeof MONTH_STYLES) => string;
   /** Monday is 0. */
   weekday: (index: number, style?: 'narrow' | 'short' | 'long') => string;
+  /** "HH:MM", as the member's region writes it. */
+  time: (time: string) => string;
   /** An ISO instant, by the device's clock. */
   moment: (instant: string) => string;
 }
@@ -111,11 +115,15 @@ export function formatFor(
       ),
     weekday: (index, weekday = 'long') =>
       calendar(someDayOn(index), { weekday }),
+    time: (time) =>
+      formatInstant(`2024-01-01T${time}:00Z`, locale, {
+        ...CLOCK,
+        timeZone: 'UTC',
+      }),
     moment: (instant) =>
       formatInstant(instant, locale, {
         ...DAY_STYLES.short,
-        hour: 'numeric',
-        minute: '2-digit',
+        ...CLOCK,
       }),
   };
 }

@@ -3,3 +3,4 @@ export * from './metrics';
 export * from './palette';
 export * from './paperTheme';
 export * from './typography';
+export * from './pickStyles';

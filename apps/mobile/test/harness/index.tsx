@@ -95,6 +95,8 @@ export async function tap(name: string | RegExp) {
     return found;
   });
   fireEvent.press(target);
+  // An edit shows once it is stored.
+  await act(async () => undefined);
 }
 
 export async function type(label: string | RegExp, text: string) {

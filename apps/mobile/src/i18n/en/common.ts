@@ -82,8 +82,8 @@ export const common = {
     chooseFirst: 'Tap the first day, then the last.',
     chooseLast: 'Now tap the last day.',
     show: (days: string) => `Show ${days}`,
-    hour: 'Hour',
-    minutes: 'Minutes',
+    earlierHour: 'An hour earlier',
+    laterHour: 'An hour later',
   },
   address: {
     title: 'This build has no safe server address',

@@ -103,8 +103,6 @@ export const compass = {
   },
   calendar: {
     title: 'Each day',
-    earlier: 'Earlier month',
-    later: 'Later month',
   },
   monthEnds: {
     title: 'How months ended',

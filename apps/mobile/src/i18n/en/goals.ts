@@ -163,8 +163,8 @@ export const goals = {
       `You stayed within it in ${met} of your last ${months} months.`,
     lowest: (lowest: string, months: number) =>
       `The lowest of your last ${months} months was ${lowest}.`,
-    useDate: (day: string) => `Use ${day}`,
-    useAmount: (amount: string) => `Use ${amount}`,
+    takeDate: (day: string) => `Use ${day}`,
+    takeAmount: (amount: string) => `Use ${amount}`,
     unknown:
       'After two full months of data we can say whether a target is realistic.',
   },

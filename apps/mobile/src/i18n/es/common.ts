@@ -86,8 +86,8 @@ export const common: typeof source = {
     chooseFirst: 'Toca el primer día y luego el último.',
     chooseLast: 'Ahora toca el último día.',
     show: (days) => `Ver ${days}`,
-    hour: 'Hora',
-    minutes: 'Minutos',
+    earlierHour: 'Una hora antes',
+    laterHour: 'Una hora después',
   },
   address: {
     title: 'Esta versión no tiene una dirección de servidor segura',

@@ -103,8 +103,6 @@ export const compass: typeof source = {
   },
   calendar: {
     title: 'Cada día',
-    earlier: 'Mes anterior',
-    later: 'Mes siguiente',
   },
   monthEnds: {
     title: 'Cómo acabaron los meses',

@@ -157,8 +157,8 @@ export const goals: typeof source = {
       `Lo cumpliste en ${met} de tus últimos ${months} meses.`,
     lowest: (lowest, months) =>
       `El más bajo de tus últimos ${months} meses fue de ${lowest}.`,
-    useDate: (day) => `Usar el ${day}`,
-    useAmount: (amount) => `Usar ${amount}`,
+    takeDate: (day) => `Usar el ${day}`,
+    takeAmount: (amount) => `Usar ${amount}`,
     unknown:
       'Con dos meses completos de datos podremos decirte si un objetivo es realista.',
   },

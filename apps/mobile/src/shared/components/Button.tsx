@@ -3,6 +3,7 @@ import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import {
   FONT,
+  pickStyles,
   RADIUS,
   SPACE,
   tinted,
@@ -63,8 +64,7 @@ export function Button({
       disabled={disabled || loading}
       aria-busy={loading}
       style={[
-        styles.button,
-        !compact && kind !== 'text' && styles.tall,
+        pickStyles(styles, { button: true, tall: !compact && kind !== 'text' }),
         surface,
         style,
       ]}

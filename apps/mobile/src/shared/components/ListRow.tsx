@@ -1,6 +1,13 @@
 import { Children, Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RADIUS, SPACE, usePalette, type IconName, type Tone } from '@/theme';
+import {
+  pickStyles,
+  RADIUS,
+  SPACE,
+  usePalette,
+  type IconName,
+  type Tone,
+} from '@/theme';
 import { AppText, type TextColor } from './AppText';
 import { Card } from './Card';
 import { Icon, IconTile } from './Icon';
@@ -57,7 +64,7 @@ export function ListRow({
   onPress,
   ...row
 }: ListRowProps): ReactNode {
-  const style = [styles.row, !row.bare && styles.padded];
+  const style = pickStyles(styles, { row: true, padded: !row.bare });
   const content = (
     <>
       <Content {...row}>
@@ -103,7 +110,7 @@ export function SwitchRow({
       aria-checked={value}
       disabled={row.disabled}
       onPress={() => onChange(!value)}
-      style={[styles.row, !row.bare && styles.padded]}
+      style={pickStyles(styles, { row: true, padded: !row.bare })}
     >
       <Content {...row} />
       <View

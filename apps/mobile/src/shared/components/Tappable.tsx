@@ -8,7 +8,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { TOUCH_TARGET } from '@/theme';
+import { pickStyles, TOUCH_TARGET } from '@/theme';
 
 export interface TappableProps extends Omit<PressableProps, 'style'> {
   /** What a screen reader says. Without it, the text inside is read. */
@@ -48,8 +48,7 @@ export function Tappable({
       style={({ pressed }) => [
         styles.target,
         style,
-        pressed && styles.pressed,
-        disabled && styles.disabled,
+        pickStyles(styles, { pressed, disabled }),
       ]}
       {...(!disabled && spaceKey({ role, onPress: rest.onPress }))}
       {...rest}

@@ -1,10 +1,9 @@
 import type { TransactionRecord } from '@finance-habit/contract';
 import { nameOf } from '@finance-habit/core/ledger';
-import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useFormat, useText } from '@/i18n';
-import { CATEGORY_LOOK, SPACE, useIsLargeText } from '@/theme';
+import { CATEGORY_LOOK, pickStyles, SPACE, useIsLargeText } from '@/theme';
 import { useNavigator } from '../routes';
 import { isInflow, rowAmount, shownCategory } from '../transactions';
 import { AppText } from './AppText';
@@ -17,6 +16,10 @@ interface TransactionRowProps {
   row: TransactionRecord;
   /** For lists that aren't grouped by day. */
   showDate?: boolean;
+}
+
+function dotted(...parts: (string | false | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
 }
 
 /** Opens the transaction's detail. It has no side padding of its own. */
@@ -32,27 +35,27 @@ export function TransactionRow({
   const amount = rowAmount(row, format);
   const isCounted = !row.excluded && !row.isTransfer;
   const ink = isInflow(row) ? 'green' : 'text';
-  const details = clsx(
+  const details = dotted(
     categories[category],
-    showDate && `· ${format.day(row.date)}`,
-    row.pending && `· ${common.row.pending}`,
-    row.excluded && `· ${common.row.excluded}`,
+    showDate && format.day(row.date),
+    row.pending && common.row.pending,
+    row.excluded && common.row.excluded,
   );
   const isUnusual = !!row.unusual && isCounted;
   const figure = (
     <AppText
       variant="amount"
       color={isCounted ? ink : 'hint'}
-      style={row.excluded && styles.struck}
+      style={pickStyles(styles, { struck: row.excluded })}
     >
       {amount}
     </AppText>
   );
   return (
     <Tappable
-      label={clsx(
+      label={dotted(
         `${nameOf(row)}, ${amount}, ${details}`,
-        isUnusual && `· ${common.row.unusual}`,
+        isUnusual && common.row.unusual,
       )}
       onPress={() => navigator.push('Transaction', { id: row.id })}
       style={styles.row}

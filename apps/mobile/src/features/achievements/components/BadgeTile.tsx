@@ -18,12 +18,12 @@ export function BadgeTile({
   badge,
   onPress,
   isCurrent,
-  across = badge.levels,
+  across,
 }: BadgeTileProps): ReactNode {
   const text = useText().achievements;
   const format = useFormat();
   const { border } = usePalette();
-  const columns = useIsLargeText() ? 2 : across;
+  const columns = useIsLargeText() ? 2 : (across ?? badge.levels);
   const day = isEarned(badge) ? format.day(badge.earnedOn) : null;
   const share =
     !isEarned(badge) &&

@@ -1,12 +1,5 @@
 import type { SnapshotRecord } from '@finance-habit/contract';
-import {
-  dayOfMonth,
-  eachDay,
-  monthRange,
-  weekdayOf,
-  type Day,
-  type Month,
-} from '@finance-habit/core/calendar';
+import { dayOfMonth, type Day, type Month } from '@finance-habit/core/calendar';
 import { COMPASS_STATES } from '@finance-habit/core/compass';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -15,7 +8,8 @@ import {
   AppText,
   Card,
   Icon,
-  IconButton,
+  MonthGrid,
+  MonthPager,
   Pill,
   Row,
   SectionTitle,
@@ -23,16 +17,14 @@ import {
 } from '@/shared/components';
 import { useNavigator } from '@/shared/routes';
 import { useList } from '@/store';
-import { RADIUS, SPACE, usePalette } from '@/theme';
+import { pickStyles, RADIUS, SPACE, usePalette } from '@/theme';
 import { CALM_LOOK, lookOf, spokenRating, STATE_LOOK } from '../look';
 
-const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 /** On a narrower phone, seven thumb-sized days need the gutters too. */
 const WEEK_FITS_FROM = 360;
 
 export function StateCalendar({ opening }: { opening: Month }): ReactNode {
   const { compass: words } = useText();
-  const format = useFormat();
   const months = useList('compassMonths');
   const isNarrow = useWindowDimensions().width < WEEK_FITS_FROM;
   const [month, setMonth] = useState(opening);
@@ -40,55 +32,28 @@ export function StateCalendar({ opening }: { opening: Month }): ReactNode {
     return null;
   }
   const ids = months.map(({ id }) => id).sort();
-  const earlier = ids.filter((id) => id < month).pop();
-  const later = ids.find((id) => id > month);
   const snapshots = months.find(({ id }) => id === month)?.snapshots ?? [];
-  const range = monthRange(month);
 
   return (
-    <Card style={isNarrow && styles.edgeToEdge}>
+    <Card style={pickStyles(styles, { edgeToEdge: isNarrow })}>
       <SectionTitle title={words.calendar.title} />
-      <Row spread style={styles.pager}>
-        <IconButton
-          icon="chevron-back"
-          label={words.calendar.earlier}
-          disabled={!earlier}
-          onPress={() => setMonth(earlier ?? month)}
-        />
-        <AppText variant="label" aria-live="polite">
-          {format.month(month, 'full')}
-        </AppText>
-        <IconButton
-          icon="chevron-forward"
-          label={words.calendar.later}
-          disabled={!later}
-          onPress={() => setMonth(later ?? month)}
-        />
-      </Row>
-      <View style={[styles.grid, isNarrow && styles.fullGrid]}>
-        {WEEKDAYS.map((index) => (
-          <AppText
-            key={index}
-            variant="tag"
-            color="hint"
-            centered
-            aria-hidden
-            style={styles.cell}
-          >
-            {format.weekday(index, 'narrow')}
-          </AppText>
-        ))}
-        {WEEKDAYS.slice(0, weekdayOf(range.from)).map((index) => (
-          <View key={index} style={styles.cell} />
-        ))}
-        {eachDay(range).map((day) => (
+      <MonthPager
+        month={month}
+        first={ids[0]}
+        last={ids.at(-1)}
+        onChange={setMonth}
+      />
+      <MonthGrid
+        month={month}
+        style={pickStyles(styles, { grid: true, fullGrid: isNarrow })}
+      >
+        {(day) => (
           <DayCell
-            key={day}
             day={day}
             snapshot={snapshots.find(({ date }) => date === day)}
           />
-        ))}
-      </View>
+        )}
+      </MonthGrid>
       <Row wrap gap={6} aria-hidden>
         {COMPASS_STATES.map((state) => (
           <Pill
@@ -149,8 +114,7 @@ function DayCell({ day, snapshot }: DayCellProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  pager: { marginVertical: -SPACE.sm, marginHorizontal: -12 },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -SPACE.sm },
+  grid: { marginHorizontal: -SPACE.sm },
   edgeToEdge: {
     marginHorizontal: -SPACE.md,
     borderRadius: 0,
@@ -158,7 +122,7 @@ const styles = StyleSheet.create({
     borderRightWidth: 0,
   },
   fullGrid: { marginHorizontal: -10 },
-  cell: { width: '14.28%', minWidth: 0, padding: 2 },
+  cell: { minWidth: 0, padding: 2 },
   day: {
     minHeight: 42,
     alignItems: 'center',

@@ -93,7 +93,7 @@ function SavingNote({
       action={
         later
           ? {
-              label: text.useDate(format.day(later, 'long')),
+              label: text.takeDate(format.day(later, 'long')),
               onPress: () => void setFieldValue('targetDate', later),
             }
           : undefined
@@ -122,7 +122,7 @@ function ReducingNote({ draft, target, ...setting }: NoteProps): ReactNode {
     verdict === 'beyond' &&
     minorUnits(suggestedTarget, setting.currency) > target;
   const gentler = {
-    label: text.useAmount(format.roundedMoney(suggestedTarget)),
+    label: text.takeAmount(format.roundedMoney(suggestedTarget)),
     onPress: () => void setFieldValue('targetAmount', asTyped(suggestedTarget)),
   };
   return (

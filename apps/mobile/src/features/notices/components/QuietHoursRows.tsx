@@ -1,30 +1,20 @@
 import {
-  clockOf,
   DEFAULT_NOTICE_PREFS,
-  timeOfDay,
   type QuietHours,
 } from '@finance-habit/core/notices';
 import { useState, type ReactNode } from 'react';
-import { TimePickerModal } from 'react-native-paper-dates';
-import { useFormat, useLanguage, useText } from '@/i18n';
-import { ListRow, RowGroup, SwitchRow } from '@/shared/components';
+import { useFormat, useText } from '@/i18n';
+import { ListRow, RowGroup, SwitchRow, TimePicker } from '@/shared/components';
 import { changePrefs } from '../changePrefs';
 
 const EDGES = ['quietStart', 'quietEnd'] as const;
 
 export function QuietHoursRows({ hours }: { hours: QuietHours }): ReactNode {
-  const { notices, common } = useText();
-  const { locale } = useFormat();
-  const language = useLanguage();
-  const [edge, setEdge] = useState<keyof QuietHours | null>(null);
+  const { notices } = useText();
+  const format = useFormat();
+  const [edge, setEdge] = useState<keyof QuietHours>('quietStart');
+  const [isPicking, setIsPicking] = useState(false);
   const isOn = hours.quietStart !== hours.quietEnd;
-  const clock = new Intl.DateTimeFormat(locale, {
-    hour: 'numeric',
-    minute: '2-digit',
-    timeZone: 'UTC',
-  });
-  const written = (time: string): string =>
-    clock.format(new Date(`2024-01-01T${time}:00Z`));
 
   function switchTo(wanted: boolean): void {
     const { quietStart, quietEnd } = DEFAULT_NOTICE_PREFS;
@@ -46,27 +36,21 @@ export function QuietHoursRows({ hours }: { hours: QuietHours }): ReactNode {
             <ListRow
               key={name}
               title={notices[name]}
-              value={written(hours[name])}
-              onPress={() => setEdge(name)}
+              value={format.time(hours[name])}
+              onPress={() => {
+                setEdge(name);
+                setIsPicking(true);
+              }}
             />
           ))}
       </RowGroup>
-      {edge && (
-        <TimePickerModal
-          visible
-          locale={language}
-          use24HourClock={written('13:00').includes('13')}
-          label={notices[edge]}
-          cancelLabel={common.cancel}
-          confirmLabel={common.save}
-          {...clockOf(hours[edge])}
-          onDismiss={() => setEdge(null)}
-          onConfirm={(time) => {
-            changePrefs({ [edge]: timeOfDay(time.hours % 24, time.minutes) });
-            setEdge(null);
-          }}
-        />
-      )}
+      <TimePicker
+        visible={isPicking}
+        title={notices[edge]}
+        value={hours[edge]}
+        onSelect={(time) => changePrefs({ [edge]: time })}
+        onClose={() => setIsPicking(false)}
+      />
     </>
   );
 }

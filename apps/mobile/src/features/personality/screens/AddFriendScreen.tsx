@@ -24,17 +24,16 @@ export function AddFriendScreen({
       const problem = friendCodeProblem(friendCode, ownCode);
       return problem ? { friendCode: text.problems[problem] } : {};
     },
-    async onSubmit(body, helpers) {
-      try {
-        const { status, displayName } = await call('POST /friends/accept', {
-          body,
-        });
-        showToast(status === 'accepted' ? text.added(displayName) : text.sent);
-        navigation.goBack();
-      } catch (error) {
-        showFormError(helpers, body, error);
-      }
-    },
+    onSubmit: (body, helpers) =>
+      call('POST /friends/accept', { body }).then(
+        ({ status, displayName }) => {
+          showToast(
+            status === 'accepted' ? text.added(displayName) : text.sent,
+          );
+          navigation.goBack();
+        },
+        (error: unknown) => showFormError(helpers, body, error),
+      ),
   });
   return (
     <FormFrame form={form} saveLabel={text.submit}>

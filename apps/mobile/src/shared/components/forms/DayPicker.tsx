@@ -1,82 +1,78 @@
 import {
-  fromLocalDate,
-  toLocalDate,
+  earlierDay,
+  laterDay,
   type Day,
   type DayRange,
 } from '@finance-habit/core/calendar';
-import type { ReactNode } from 'react';
-import {
-  DatePickerModal,
-  en,
-  es,
-  registerTranslation,
-} from 'react-native-paper-dates';
-import { useLanguage } from '@/i18n';
+import { useState, type ReactNode } from 'react';
+import { useFormat, useText } from '@/i18n';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { Sheet, type SheetProps } from '../Sheet';
+import { Calendar } from './Calendar';
 
-registerTranslation('en', en);
-registerTranslation('es', es);
-
-// The picker speaks in local instants, which become days at once.
-const dateOf = (day?: Day | null): Date | undefined =>
-  day ? toLocalDate(day) : undefined;
-
-interface PickerProps<Value> {
-  visible: boolean;
-  title: string;
+interface PickerProps<Value> extends SheetProps {
   value: Value | null | undefined;
-  earliest?: Day;
   onSelect: (value: Value) => void;
-  onClose: () => void;
 }
 
-function useModalProps<Value>(props: PickerProps<Value>): {
-  locale: string;
-  visible: boolean;
-  label: string;
-  onDismiss: () => void;
-  validRange: { startDate?: Date };
-  startWeekOnMonday: boolean;
-} {
-  return {
-    locale: useLanguage(),
-    visible: props.visible,
-    label: props.title,
-    onDismiss: props.onClose,
-    validRange: { startDate: dateOf(props.earliest) },
-    startWeekOnMonday: true,
-  };
-}
-
-export function DayPicker(props: PickerProps<Day>): ReactNode {
+export function DayPicker({
+  value,
+  earliest,
+  onSelect,
+  ...sheet
+}: PickerProps<Day> & { earliest?: Day }): ReactNode {
   return (
-    <DatePickerModal
-      {...useModalProps(props)}
-      mode="single"
-      date={dateOf(props.value)}
-      onConfirm={({ date }) => {
-        if (date) props.onSelect(fromLocalDate(date));
-        props.onClose();
-      }}
-    />
+    <Sheet {...sheet}>
+      <Calendar
+        role="radio"
+        chosen={value ? { from: value, to: value } : null}
+        earliest={earliest}
+        onPress={(day) => {
+          onSelect(day);
+          sheet.onClose();
+        }}
+      />
+    </Sheet>
   );
 }
 
-export function DayRangePicker(props: PickerProps<DayRange>): ReactNode {
+export function DayRangePicker({
+  value,
+  onSelect,
+  ...sheet
+}: PickerProps<DayRange>): ReactNode {
+  const { calendar } = useText().common;
+  const format = useFormat();
+  const [tapped, setTapped] = useState<Day[]>([]);
+  const range = tapped.length
+    ? { from: tapped.reduce(earlierDay), to: tapped.reduce(laterDay) }
+    : value;
+  const isHalfChosen = tapped.length === 1;
   return (
-    <DatePickerModal
-      {...useModalProps(props)}
-      mode="range"
-      startDate={dateOf(props.value?.from)}
-      endDate={dateOf(props.value?.to)}
-      onConfirm={({ startDate, endDate = startDate }) => {
-        if (startDate && endDate) {
-          props.onSelect({
-            from: fromLocalDate(startDate),
-            to: fromLocalDate(endDate),
-          });
-        }
-        props.onClose();
-      }}
-    />
+    <Sheet
+      {...sheet}
+      onClosed={() => setTapped([])}
+      footer={
+        range && (
+          <Button
+            label={calendar.show(format.range(range))}
+            onPress={() => {
+              onSelect(range);
+              sheet.onClose();
+            }}
+          />
+        )
+      }
+    >
+      <AppText variant="small" aria-live="polite">
+        {isHalfChosen ? calendar.chooseLast : calendar.chooseFirst}
+      </AppText>
+      <Calendar
+        role="checkbox"
+        chosen={range}
+        onPress={(day) => setTapped(isHalfChosen ? [...tapped, day] : [day])}
+      />
+    </Sheet>
   );
 }
