@@ -1,6 +1,8 @@
 import type { Language } from '@finance-habit/core/member';
+import { DEFAULT_NOTICE_PREFS } from '@finance-habit/core/notices';
 import { FRIEND_CODE_LENGTH } from '@finance-habit/core/personality';
 import { randomInt } from 'node:crypto';
+import { noticePrefs } from '../db/collections/notices';
 import { profile } from '../db/collections/profile';
 import { Draft } from '../db/draft';
 import { newId } from '../db/ids';
@@ -41,5 +43,6 @@ export function newMemberDraft(newcomer: Newcomer, now: Date): Draft {
     today,
     dueAt: nextDueAt(today, newcomer.timezone, now),
   });
+  draft.set(noticePrefs, DEFAULT_NOTICE_PREFS);
   return draft;
 }
