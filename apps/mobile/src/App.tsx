@@ -6,10 +6,10 @@ import { useEffect, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet, useColorScheme, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { useLanguage, useText } from '@/i18n';
+import { useText } from '@/i18n';
 import { CrashBoundary } from '@/navigation/CrashBoundary';
 import { Navigation } from '@/navigation/Navigation';
-import { addressProblem, API_ADDRESS, setApiLanguage } from '@/services/api';
+import { addressProblem, API_ADDRESS } from '@/services/api';
 import { EmptyState, PAPER_SETTINGS, ToastHost } from '@/shared/components';
 import { useRunningStore, useStore } from '@/store';
 import { FONT_FILES, PAPER_DARK, PAPER_LIGHT } from '@/theme';
@@ -26,7 +26,6 @@ function useIsDark(): boolean {
 
 export function App(): ReactNode {
   const { address, otherTab } = useText().common;
-  const language = useLanguage();
   const theme = useIsDark() ? PAPER_DARK : PAPER_LIGHT;
   const page = theme.colors.background;
   const [hasFonts, fontError] = useFonts(FONT_FILES);
@@ -46,7 +45,6 @@ export function App(): ReactNode {
       };
   const isReady = (hasFonts || !!fontError) && (isStarted || !!obstacle);
 
-  useEffect(() => setApiLanguage(language), [language]);
   useEffect(() => void setBackgroundColorAsync(page), [page]);
   useEffect(() => {
     if (isReady) SplashScreen.hide();

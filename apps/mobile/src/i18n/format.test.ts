@@ -16,6 +16,14 @@ test.each([
 test('a date names its year only when it is another one', () => {
   expect(format.day('2026-01-01')).toBe('Jan 1');
   expect(format.day('2018-12-31')).toBe('Dec 31, 2018');
+  expect(format.moment('2018-12-15T12:00:00Z')).toContain('2018');
+  expect(format.moment('2026-06-15T12:00:00Z')).not.toContain('2026');
+  expect(format.range({ from: '2018-12-01', to: '2018-12-14' })).toBe(
+    'Dec 1 – Dec 14, 2018',
+  );
+  expect(format.range({ from: '2025-12-29', to: '2026-01-04' })).toBe(
+    'Dec 29, 2025 – Jan 4',
+  );
   expect(format.month('2026-05')).toBe('May');
   expect(format.month('2018-12')).toBe('December 2018');
 });

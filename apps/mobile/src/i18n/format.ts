@@ -103,8 +103,11 @@ export function formatFor(
     percent: (share) =>
       roundedTo(share, 2).toLocaleString(locale, { style: 'percent' }),
     day,
-    range: ({ from, to }) =>
-      from === to ? day(from) : `${day(from)} – ${day(to)}`,
+    range({ from, to }) {
+      if (from === to) return day(from);
+      const isOneYear = from.slice(0, 4) === to.slice(0, 4);
+      return `${isOneYear ? calendar(from, DAY_STYLES.short) : day(from)} – ${day(to)}`;
+    },
     month: (month, style = 'long') =>
       cased(
         calendar(`${month}-01`, {
@@ -123,6 +126,7 @@ export function formatFor(
     moment: (instant) =>
       formatInstant(instant, locale, {
         ...DAY_STYLES.short,
+        ...yearOf(instant),
         ...CLOCK,
       }),
   };

@@ -1,5 +1,5 @@
-import type { Language } from '@finance-habit/core/member';
-import { ApiError } from '@/services/api';
+import { LANGUAGES, type Language } from '@finance-habit/core/member';
+import { ApiError, setApiLocales } from '@/services/api';
 import { DEVICE_LANGUAGE, localeOf } from '@/services/device';
 import {
   currencyOf,
@@ -25,6 +25,16 @@ function languageOf(state: State): Language {
     DEVICE_LANGUAGE
   );
 }
+
+function announce(language: Language): void {
+  setApiLocales([...new Set([language, ...LANGUAGES])].map(localeOf));
+}
+
+// While the bundle loads, since a background sync mounts no screen.
+announce(languageOf(getState()));
+useStore.subscribe((now, before) => {
+  if (languageOf(now) !== languageOf(before)) announce(languageOf(now));
+});
 
 let latest: { key: string; format: Format } | undefined;
 

@@ -1,6 +1,6 @@
 import type { GoalRecord } from '@finance-habit/contract';
 import { useFormat, useText } from '@/i18n';
-import { useToday } from '@/store';
+import { useToday, useView } from '@/store';
 
 interface GoalWords {
   /** Rounded, in the goal's currency. */
@@ -11,6 +11,8 @@ interface GoalWords {
   standing: string;
   /** Measuring has stopped, so its figures are those of its last day. */
   hasEnded: boolean;
+  /** Newer transactions could change its status. */
+  lacksData: boolean;
 }
 
 export function useGoalWords(goal: GoalRecord): GoalWords {
@@ -19,12 +21,15 @@ export function useGoalWords(goal: GoalRecord): GoalWords {
   const today = useToday();
   const { lines } = goals;
   const { status, type, currency, arrival, gap, shortfall } = goal;
+  const asOf = useView('compass')?.date ?? today;
+  const isUnsettled = status === 'overdue' && asOf < goal.targetDate;
   const money = (amount: string): string =>
     format.money(amount, { currency, rounded: true, absolute: true });
   const arrives = arrival && lines.arrives(format.day(arrival, 'long'));
   const needs = lines.needs(money(goal.monthlyNeed));
 
   function sentences(): string[] {
+    if (isUnsettled) return [lines.unsettled(format.day(asOf, 'long'))];
     if (status === 'resting') return [lines.resting(currency)];
     if (status === 'measuring') {
       if (type === 'reduce') return [lines.firstWeek];
@@ -50,6 +55,7 @@ export function useGoalWords(goal: GoalRecord): GoalWords {
     money,
     figures: figures(money(goal.amount), money(goal.targetAmount)),
     standing: sentences().join(' '),
-    hasEnded: status === 'closed' || goal.targetDate < today,
+    hasEnded: status === 'closed' || (goal.targetDate < today && !isUnsettled),
+    lacksData: status === 'stale' || isUnsettled,
   };
 }

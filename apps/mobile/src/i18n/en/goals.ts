@@ -70,6 +70,8 @@ export const goals = {
     firstWeek: 'Its pace shows after a week of data.',
     unlinked: 'Link an account and measuring starts.',
     achieved: 'You got there.',
+    unsettled: (day: string) =>
+      `Its date has passed, but your data ends on ${day}. Update it to see how the goal ended.`,
     overdue: 'Its date has passed. Extend it or close it.',
     closed: 'It is no longer measured.',
     stale: 'Your data is out of date, so its pace is not judged.',
@@ -84,7 +86,7 @@ export const goals = {
     final30: 'Its final 30 days',
     monthlyTarget: 'Monthly target',
     baseline: 'Usual before',
-    monthlyNeed: 'Each month',
+    monthlyNeed: 'Monthly need',
     deadline: 'Target date',
   },
   methods: {

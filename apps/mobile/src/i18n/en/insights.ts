@@ -15,6 +15,8 @@ export const insights = {
   new: 'New',
   expired: 'No longer applies',
   why: 'Why?',
+  latestRows: (shown: number, all: number) =>
+    `The latest ${shown} of ${all} transactions`,
   whyTitle: 'Behind this card',
   markRead: 'Mark read',
   openGoal: 'Open goal',

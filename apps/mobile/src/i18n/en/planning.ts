@@ -19,6 +19,7 @@ export const planning = {
     ({
       weekly: 'Every week',
       fortnightly: 'Every two weeks',
+      twiceMonthly: 'Twice a month',
       monthly: 'Every month',
       quarterly: 'Every three months',
       yearly: 'Every year',

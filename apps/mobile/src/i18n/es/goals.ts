@@ -50,6 +50,8 @@ export const goals: typeof source = {
     firstWeek: 'Verás su ritmo tras una semana de datos.',
     unlinked: 'Vincula una cuenta y empezamos a medir.',
     achieved: 'Lo has conseguido.',
+    unsettled: (day) =>
+      `Su fecha ya pasó, pero tus datos terminan el ${day}. Actualízalos para ver cómo acabó la meta.`,
     overdue: 'Su fecha ya pasó. Amplíala o ciérrala.',
     closed: 'Ya no se mide.',
     stale: 'Tus datos no están al día, así que no valoramos su ritmo.',
@@ -64,7 +66,7 @@ export const goals: typeof source = {
     final30: 'Sus 30 días finales',
     monthlyTarget: 'Objetivo mensual',
     baseline: 'Antes gastabas',
-    monthlyNeed: 'Cada mes',
+    monthlyNeed: 'Falta al mes',
     deadline: 'Fecha objetivo',
   },
   methods: {

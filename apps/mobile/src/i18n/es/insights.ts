@@ -17,6 +17,7 @@ export const insights: typeof source = {
   new: 'Nuevo',
   expired: 'Ya no se aplica',
   why: '¿Por qué?',
+  latestRows: (shown, all) => `Los últimos ${shown} de ${all} movimientos`,
   whyTitle: 'Detrás de este consejo',
   markRead: 'Ya lo leí',
   openGoal: 'Ver meta',

@@ -19,6 +19,7 @@ export const planning: typeof source = {
     ({
       weekly: 'Cada semana',
       fortnightly: 'Cada dos semanas',
+      twiceMonthly: 'Dos veces al mes',
       monthly: 'Cada mes',
       quarterly: 'Cada tres meses',
       yearly: 'Cada año',

@@ -27,9 +27,9 @@ export const http: AxiosInstance = create({
   timeout: TIMEOUT_MS,
 });
 
-/** The language of refusals that come before the server knows the member. */
-export function setApiLanguage(language: string): void {
-  http.defaults.headers.common['Accept-Language'] = language;
+/** The first words refusals that come before the server knows the member. Their regions decide how it writes dates. */
+export function setApiLocales(locales: readonly string[]): void {
+  http.defaults.headers.common['Accept-Language'] = locales.join(',');
 }
 
 http.interceptors.request.use(async (config) => {

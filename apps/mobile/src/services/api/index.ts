@@ -2,5 +2,5 @@ export * from './address';
 export * from './apiError';
 export * from './call';
 export { apiEvents } from './events';
-export { setApiLanguage } from './http';
+export { setApiLocales } from './http';
 export { eraseTokens, keepTokens, releaseTokens, savedSignIn } from './tokens';

@@ -25,11 +25,20 @@ function useIsSyncSlow(): boolean {
 }
 
 function StaleNotice({ title }: { title: string }): ReactNode {
-  const { sync } = useText().common;
+  const {
+    common: { sync },
+    home,
+  } = useText();
   const format = useFormat();
   const updatedAt = useStore((state) => state.updatedAt);
   const unsent = useUnsentCount();
-  if (!updatedAt) return null;
+  if (!updatedAt) {
+    return (
+      title === sync.slow && (
+        <Banner tone="green" icon="sync-outline" title={home.syncing} />
+      )
+    );
+  }
   const facts = [sync.lastUpdated(format.moment(updatedAt))];
   if (unsent > 0) facts.push(sync.unsent(unsent));
   return (

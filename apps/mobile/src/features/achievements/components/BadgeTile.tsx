@@ -71,5 +71,5 @@ const styles = StyleSheet.create({
     borderColor: 'transparent',
   },
   target: { alignItems: 'center', gap: 6 },
-  note: { fontFamily: FONT.regular, fontSize: 11 },
+  note: { fontFamily: FONT.regular, fontSize: 11, paddingHorizontal: SPACE.xs },
 });

@@ -4,12 +4,12 @@ import {
   AppText,
   Card,
   EmptyState,
+  FirstSync,
   ProgressBar,
   Row,
   RowGroup,
   Screen,
   Segmented,
-  Skeleton,
   Stack,
 } from '@/shared/components';
 import type { ScreenProps } from '@/shared/routes';
@@ -32,7 +32,7 @@ export function AchievementsScreen({
   if (!isLoaded) {
     return (
       <Screen>
-        <Skeleton />
+        <FirstSync />
       </Screen>
     );
   }

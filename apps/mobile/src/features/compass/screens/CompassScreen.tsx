@@ -6,10 +6,10 @@ import { useFormat, useText } from '@/i18n';
 import {
   BelowTheFold,
   EmptyState,
+  FirstSync,
   ReportView,
   Row,
   Screen,
-  Skeleton,
   Stack,
 } from '@/shared/components';
 import type { ScreenProps } from '@/shared/routes';
@@ -56,7 +56,7 @@ export function CompassScreen({
             action={action}
           />
         ) : (
-          <Skeleton />
+          <FirstSync />
         )}
       </Screen>
     );

@@ -6,11 +6,11 @@ import type { ReactNode } from 'react';
 import { useFormat, useText } from '@/i18n';
 import {
   AppText,
+  FirstSync,
   HeaderAction,
   ListRow,
   RowGroup,
   Screen,
-  Skeleton,
 } from '@/shared/components';
 import type { ScreenProps } from '@/shared/routes';
 import { useIsLoaded } from '@/store';
@@ -35,7 +35,7 @@ export function HabitsScreen({ navigation }: ScreenProps<'Habits'>): ReactNode {
   if (!isLoaded) {
     return (
       <Screen>
-        <Skeleton />
+        <FirstSync />
       </Screen>
     );
   }

@@ -3,6 +3,7 @@ import { useText } from '@/i18n';
 import { GoneState, Screen } from '@/shared/components';
 import type { ScreenProps } from '@/shared/routes';
 import { useRecord } from '@/store';
+import { CardRows } from '../components/CardRows';
 import { FeedCard } from '../components/FeedCard';
 
 /** One card by itself, opened from a chip or from a goal's earlier advice. */
@@ -14,7 +15,10 @@ export function InsightScreen({ route }: ScreenProps<'Insight'>): ReactNode {
   return (
     <Screen>
       {isShown ? (
-        <FeedCard card={card} />
+        <>
+          <FeedCard card={card} />
+          <CardRows card={card} />
+        </>
       ) : (
         <GoneState icon="bulb-outline" {...insights.gone} />
       )}

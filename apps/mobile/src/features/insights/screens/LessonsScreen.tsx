@@ -6,13 +6,14 @@ import {
   Button,
   ConfirmSheet,
   EmptyState,
+  FirstSync,
   IconButton,
   ListRow,
   RowGroup,
   Screen,
 } from '@/shared/components';
 import type { ScreenProps } from '@/shared/routes';
-import { queueEdit, useList } from '@/store';
+import { queueEdit, useIsLoaded, useList } from '@/store';
 import type { Look } from '@/theme';
 
 const LESSON_LOOK: Record<LessonRecord['type'], Look> = {
@@ -27,6 +28,7 @@ export function LessonsScreen({
 }: ScreenProps<'Lessons'>): ReactNode {
   const text = useText().insights.lessons;
   const lessons = useList('lessons');
+  const isLoaded = useIsLoaded();
   const [isConfirming, setIsConfirming] = useState(false);
 
   function resetAll(): void {
@@ -34,6 +36,13 @@ export function LessonsScreen({
     queueEdit('DELETE /lessons', {}, [{ remove: 'lessons', where: {} }]);
   }
 
+  if (!isLoaded) {
+    return (
+      <Screen>
+        <FirstSync />
+      </Screen>
+    );
+  }
   return (
     <Screen>
       {lessons.length === 0 ? (

@@ -4,10 +4,10 @@ import {
   AppText,
   Button,
   EmptyState,
+  FirstSync,
   ListRow,
   RowGroup,
   Screen,
-  Skeleton,
 } from '@/shared/components';
 import type { ScreenProps } from '@/shared/routes';
 import { useIsLoaded, useIsOffline, useList } from '@/store';
@@ -56,7 +56,7 @@ export function LinkAccountsScreen({
   );
   return (
     <Screen footer={footer}>
-      {!isLoaded && !isOnboarding ? <Skeleton /> : !hasLinks && <Invitation />}
+      {!isLoaded && !isOnboarding ? <FirstSync /> : !hasLinks && <Invitation />}
       {[...links]
         .sort((a, b) => a.institutionName.localeCompare(b.institutionName))
         .map((link) => (

@@ -5,7 +5,7 @@ import {
 } from '@finance-habit/core/notices';
 import type { ReactNode } from 'react';
 import { useText } from '@/i18n';
-import { RowGroup, Screen, Skeleton, SwitchRow } from '@/shared/components';
+import { FirstSync, RowGroup, Screen, SwitchRow } from '@/shared/components';
 import { useView } from '@/store';
 import type { Look } from '@/theme';
 import { changePrefs } from '../changePrefs';
@@ -28,7 +28,7 @@ export function NotificationsScreen(): ReactNode {
   if (!prefs) {
     return (
       <Screen>
-        <Skeleton />
+        <FirstSync />
       </Screen>
     );
   }

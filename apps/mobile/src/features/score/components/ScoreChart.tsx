@@ -4,6 +4,9 @@ import { useFormat, useText } from '@/i18n';
 import { Chart, ChartLegend, ChartLine } from '@/shared/charts';
 import { AppText, Card, SectionTitle } from '@/shared/components';
 
+/** Always on the scale, so that a steady score looks steady. */
+const LEAST_SPAN = [400, 600];
+
 export function ScoreChart({
   history,
 }: Pick<ScoreRecord, 'history'>): ReactNode {
@@ -23,7 +26,7 @@ export function ScoreChart({
             label={text.history}
             xLabels={days}
             yLabel={(value) => format.number(value)}
-            series={[values, means]}
+            series={[values, means, LEAST_SPAN]}
             fromZero={false}
             describe={(index) =>
               text.point(

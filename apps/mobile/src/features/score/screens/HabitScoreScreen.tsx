@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Card, Screen, Skeleton } from '@/shared/components';
+import { Card, FirstSync, Screen } from '@/shared/components';
 import { useView } from '@/store';
 import { ScoreChart } from '../components/ScoreChart';
 import { ScoreHeadline } from '../components/ScoreHeadline';
@@ -18,7 +18,7 @@ export function HabitScoreScreen(): ReactNode {
           <ScoreChart history={score.history} />
         </>
       ) : (
-        <Skeleton />
+        <FirstSync />
       )}
     </Screen>
   );

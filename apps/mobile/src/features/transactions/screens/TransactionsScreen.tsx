@@ -38,7 +38,7 @@ export function TransactionsScreen(): ReactNode {
     return <Screen>{isLoaded ? <LinkPrompt /> : <FirstSync />}</Screen>;
   }
   return (
-    <Screen scroll={false} gap={SPACE.xs}>
+    <Screen scroll={false} gap={SPACE.sm}>
       <SearchField
         label={transactions.search}
         value={search}
