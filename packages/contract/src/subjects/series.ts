@@ -1,4 +1,8 @@
-import { CADENCE_NAMES, SERIES_STATUSES } from '@finance-habit/core/recurring';
+import {
+  ADDED_CADENCES,
+  CADENCE_NAMES,
+  SERIES_STATUSES,
+} from '@finance-habit/core/recurring';
 import { z } from 'zod';
 import { amount, category, day, done, id } from '../fields';
 import type { Subject } from '../subject';
@@ -16,6 +20,8 @@ const series = z.object({
   /** Every due date in the next 30 days. Empty for a series that is due later. */
   upcoming: z.array(day),
   status: z.enum(SERIES_STATUSES),
+  /** The member added it, and detection has not found it. The compass's outlook does not count on it. */
+  added: z.boolean(),
   /** The latest charges, oldest first. */
   transactionIds: z.array(id),
   premium: z.literal(true),
@@ -30,6 +36,12 @@ export const seriesApi = {
       access: 'premium',
       output: z.object({ series: z.array(series) }),
     },
+    'POST /series': {
+      summary: 'Add a recurring charge that was not detected, from one payment',
+      access: 'premium',
+      body: z.object({ transactionId: id, cadence: z.enum(ADDED_CADENCES) }),
+      output: series,
+    },
     'GET /series/:id': {
       summary: 'Read a recurring charge',
       access: 'premium',
@@ -43,7 +55,7 @@ export const seriesApi = {
     },
     'DELETE /series/:id': {
       summary:
-        'Ignore a recurring charge, which would otherwise be found again',
+        'Remove an added recurring charge, or ignore a detected one, which would otherwise be found again',
       access: 'premium',
       output: done,
     },

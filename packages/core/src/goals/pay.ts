@@ -10,6 +10,7 @@ import {
 } from '../calendar';
 import { groupBy, isIncome, within, type Transaction } from '../ledger';
 import { median, roundMoney, total, type Money } from '../money';
+import { cadenceOf, scheduleOf } from '../recurring';
 
 export const PAY_WINDOW_DAYS = 110;
 const PAYS_IN_A_ROW = 3;
@@ -42,6 +43,18 @@ export function findPaydays(rows: readonly Transaction[]): Payday[] {
     (day) =>
       paydayOn(day, within(income, trailingDays(day, PAY_WINDOW_DAYS))) ?? [],
   );
+}
+
+/** When the pay after `payday` is due. Monthly and twice-monthly pay keep their days of the month. */
+export function nextPayday(paydays: readonly Payday[], payday: Payday): Day {
+  const { earlier, deposit, cycleDays } = payday;
+  const since = (earlier[0] as Transaction).date;
+  const before = within(
+    paydays,
+    trailingDays(addDays(since, -1), PAY_WINDOW_DAYS),
+  );
+  const pays = [...before, ...earlier, deposit];
+  return scheduleOf(pays, cadenceOf(pays, cycleDays))(1);
 }
 
 function paydayOn(day: Day, income: readonly Transaction[]): Payday | null {

@@ -1,6 +1,6 @@
 import { daysBetween, type Day } from '../calendar';
 import { categoryOf, type Category, type Transaction } from '../ledger';
-import { MONTHLY, SLACK_DAYS, snapCadence, type Cadence } from './cadence';
+import { cadenceOf, MONTHLY, SLACK_DAYS, type Cadence } from './cadence';
 import { haveOnePrice } from './charges';
 import { MIN_CADENCE_DAYS } from './runs';
 
@@ -48,7 +48,7 @@ export function billCadence(
     return isBill ? MONTHLY : null;
   }
   if (!holdsPrice || Math.abs(last - before) > 2 * SLACK_DAYS) return null;
-  const cadence = snapCadence((last + before) / 2);
+  const cadence = cadenceOf(latest, (last + before) / 2);
   const counts = isConfirmed
     ? cadence.days >= MIN_CADENCE_DAYS
     : cadence.months > 0;

@@ -2,25 +2,27 @@ import {
   addDays,
   addMonths,
   dayInMonth,
-  dayOfMonth,
   DAYS_PER_MONTH,
-  daysBetween,
   monthOf,
-  weekdayOf,
   type Day,
 } from '../calendar';
+import { anchorOf, nearestAnchored } from './anchor';
+import {
+  HALF_MONTH_DAYS,
+  monthDaysOf,
+  twiceMonthlyAfter,
+  type MonthDays,
+} from './twiceMonthly';
 
 /** How far a charge may fall from its rhythm. */
 export const SLACK_DAYS = 3;
 
 const ANCHOR_CHARGES = 6;
-const SATURDAY = 5;
-const WEEKEND_DAYS = 2;
-const WEEKEND_MISFIT = 0.125;
 
 export const CADENCE_NAMES = [
   'weekly',
   'fortnightly',
+  'twiceMonthly',
   'monthly',
   'quarterly',
   'yearly',
@@ -30,8 +32,10 @@ export const CADENCE_NAMES = [
 export interface Cadence {
   name: (typeof CADENCE_NAMES)[number];
   days: number;
-  /** Zero for a cadence that counts days and ignores the calendar. */
+  /** Zero for a cadence that is no whole number of months. */
   months: number;
+  /** The two days of a twice-monthly cadence. */
+  monthDays?: MonthDays;
 }
 
 export const MONTHLY: Cadence = { name: 'monthly', days: 30, months: 1 };
@@ -47,13 +51,25 @@ const NAMED_CADENCES: readonly [from: number, to: number, Cadence][] = [
   [362, 368, { name: 'yearly', days: 365, months: 12 }],
 ];
 
-export function snapCadence(gap: number): Cadence {
+function snapCadence(gap: number): Cadence {
   const named = NAMED_CADENCES.find(([from, to]) => from <= gap && gap <= to);
   return named?.[2] ?? { name: 'other', days: Math.round(gap), months: 0 };
 }
 
+/** The cadence of `charges`, oldest first, which have lately come `gap` days apart. */
+export function cadenceOf(
+  charges: readonly { date: Day }[],
+  gap: number,
+): Cadence {
+  const monthDays = monthDaysOf(charges);
+  return monthDays
+    ? { name: 'twiceMonthly', days: HALF_MONTH_DAYS, months: 0, monthDays }
+    : snapCadence(gap);
+}
+
 /** How many charges fall in an average month. */
-export function chargesPerMonth({ days, months }: Cadence): number {
+export function chargesPerMonth({ days, months, monthDays }: Cadence): number {
+  if (monthDays) return monthDays.length;
   return months > 0 ? 1 / months : DAYS_PER_MONTH / days;
 }
 
@@ -67,37 +83,9 @@ export function scheduleOf(
 ): Schedule {
   const dates = charges.slice(-ANCHOR_CHARGES).map(({ date }) => date);
   const last = dates[dates.length - 1] as Day;
+  if (cadence.monthDays) return twiceMonthlyAfter(last, cadence.monthDays);
   if (cadence.months === 0) return (nth) => addDays(last, nth * cadence.days);
   const anchor = anchorOf(dates);
   const month = monthOf(nearestAnchored(last, anchor));
   return (nth) => dayInMonth(addMonths(month, nth * cadence.months), anchor);
-}
-
-// The day of the month that best explains the dates: 31 January and 28 February are both "the 31st".
-function anchorOf(dates: readonly Day[]): number {
-  const candidates = [...new Set(dates.map(dayOfMonth).reverse())];
-  if (candidates.length === 1) return candidates[0] as number;
-  const misfits = candidates.map((anchor) =>
-    dates.reduce((days, date) => days + misfit(date, anchor), 0),
-  );
-  return candidates[misfits.indexOf(Math.min(...misfits))] as number;
-}
-
-// A charge that left a weekend for the Friday before or the Monday after all but kept its day.
-function misfit(date: Day, anchor: number): number {
-  const due = nearestAnchored(date, anchor);
-  const days = Math.abs(daysBetween(date, due));
-  const leftWeekend =
-    days <= WEEKEND_DAYS && isWeekend(due) && !isWeekend(date);
-  return leftWeekend ? days * WEEKEND_MISFIT : days;
-}
-
-function isWeekend(day: Day): boolean {
-  return weekdayOf(day) >= SATURDAY;
-}
-
-// A charge due on the 31st may land on the 2nd, and one due on the 1st may land on the 30th.
-function nearestAnchored(date: Day, anchor: number): Day {
-  const months = Math.round((dayOfMonth(date) - anchor) / 31);
-  return dayInMonth(addMonths(monthOf(date), months), anchor);
 }

@@ -1,3 +1,4 @@
+export * from './added';
 export * from './bills';
 export * from './cadence';
 export * from './replacement';

@@ -1,7 +1,7 @@
 import { daysBetween } from '../calendar';
 import { areSameRows, within, type Transaction } from '../ledger';
 import { median } from '../money';
-import { scheduleOf, SLACK_DAYS, snapCadence, type Cadence } from './cadence';
+import { cadenceOf, scheduleOf, SLACK_DAYS, type Cadence } from './cadence';
 import {
   haveOnePrice,
   isNearAmount,
@@ -13,7 +13,7 @@ import {
 export const MIN_CHARGES = 3;
 export const MIN_CADENCE_DAYS = 6;
 /** A larger jump is more likely another purchase than a new price. */
-const MAX_PRICE_CHANGE = 0.5;
+export const MAX_PRICE_CHANGE = 0.5;
 /** A run is lost in the crowd when this many times as many charges have about its price. */
 const CROWDED = 2;
 
@@ -120,7 +120,7 @@ function latestRun(charges: readonly Transaction[]): Run | null {
   }
   const run = charges.slice(count - gaps.length - 1);
   if (!holdsItsPrice(run)) return null;
-  return { charges: run, cadence: snapCadence(median(gaps)) };
+  return { charges: run, cadence: cadenceOf(charges, median(gaps)) };
 }
 
 // Either the latest three agree, or three did until the last one or two moved to a new price.

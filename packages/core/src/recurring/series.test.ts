@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { addDays, addMonths, dayInMonth } from '../calendar';
+import { addDays, addMonths, dayInMonth, weekdayOf } from '../calendar';
 import { aHistory, anAccount, aRow, dollars, SEEDED } from '../testing';
-import { dueDates, findSeries, wasReplaced } from '.';
+import { addedSeries, dueDates, findSeries, wasReplaced } from '.';
 
 const charge = (date, amount = 9.99, more = {}) =>
   aRow(date, amount, 'Mothlight TV', { category: 'subscriptions', ...more });
@@ -161,3 +161,87 @@ test.each([
     ]);
   },
 );
+
+const twiceMonthly = (days, start, count) =>
+  Array.from({ length: count }, (_, index) =>
+    dayInMonth(
+      addMonths('2026-01', Math.floor((start + index) / 2)),
+      days[(start + index) % 2],
+    ),
+  );
+const seriesOn = (dates) =>
+  findSeries(
+    until(
+      dates.at(-1),
+      dates.map((date) => charge(date, 100)),
+    ),
+  )[0];
+const onFriday = (date) => addDays(date, -Math.max(0, weekdayOf(date) - 4));
+
+test.each([
+  [1, 15],
+  [15, 31],
+  [5, 20],
+])('a charge on days %i and %i keeps them, through weekends', (...days) => {
+  for (let start = 0; start < 48; start++) {
+    const due = twiceMonthly(days, start, 11);
+    for (const paid of [due, due.map(onFriday)]) {
+      expect(seriesOn(paid.slice(0, 8))).toMatchObject({
+        cadence: { name: 'twiceMonthly' },
+        monthlyAmount: dollars(200),
+        nextDates: due.slice(8),
+      });
+    }
+  }
+});
+
+test('three charges are enough to tell twice a month from a fortnight', () => {
+  expect(
+    seriesOn(['2026-04-01', '2026-04-15', '2026-05-01']).nextDates,
+  ).toEqual(['2026-05-15', '2026-06-01', '2026-06-15']);
+});
+
+test('a fortnightly charge stays so when a holiday moves one by a day', () => {
+  const numbers = (min, max) => fc.integer({ min, max });
+  fc.assert(
+    fc.property(
+      numbers(0, 365),
+      numbers(3, 9),
+      numbers(0, 8),
+      numbers(-1, 1),
+      (start, count, moved, by) => {
+        const dates = Array.from({ length: count }, (_, index) =>
+          addDays(
+            '2026-01-01',
+            start + 14 * index + (index === moved ? by : 0),
+          ),
+        );
+        expect(seriesOn(dates).cadence.name).toBe('fortnightly');
+      },
+    ),
+    { ...SEEDED, numRuns: 500 },
+  );
+});
+
+test('an added series follows a bill whose price and day wander, past a missed one', () => {
+  const rows = [
+    charge('2026-01-08', 80),
+    charge('2026-02-08', 3),
+    charge('2026-02-13', 120),
+    charge('2026-04-08', 95),
+  ];
+  const added = { id: rows[0].id, cadence: 'monthly' };
+  expect(addedSeries(added, until('2026-04-20', rows))).toMatchObject({
+    charges: [rows[0], rows[2], rows[3]],
+    amount: dollars(95),
+    nextDates: ['2026-05-08', '2026-06-08', '2026-07-08'],
+  });
+});
+
+test('an added series gives way once detection finds it', () => {
+  const rows = monthly([9.99, 9.99, 9.99]);
+  const added = { id: rows[0].id, cadence: 'monthly' };
+  const two = until('2026-02-20', rows.slice(0, 2));
+  expect(addedSeries(added, two).nextDates[0]).toBe('2026-03-08');
+  expect(addedSeries(added, until('2026-03-20', rows))).toBeNull();
+});

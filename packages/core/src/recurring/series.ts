@@ -71,7 +71,7 @@ export function dueDates(series: Series, { from, to }: DayRange): Day[] {
   return dates.filter((date) => date >= next && date >= from);
 }
 
-function seriesOf(run: Run, history: History, asOf: Day): Series {
+export function seriesOf(run: Run, history: History, asOf: Day): Series {
   const { charges, cadence } = run;
   const last = latestOf(charges);
   const latest = charges.slice(-MIN_CHARGES);

@@ -1,9 +1,14 @@
 import type { SeriesRecord, seriesApi } from '@finance-habit/contract';
 import { decisionFor, findSeries } from '@finance-habit/core/recurring';
-import { series, seriesDecisions } from '../../db/collections/series';
+import {
+  series,
+  seriesAdditions,
+  seriesDecisions,
+} from '../../db/collections/series';
 import type { Draft } from '../../db/draft';
 import { synced, type Feature } from '../../http/feature';
 import { found } from '../../http/refusal';
+import { addSeries } from './add';
 
 export const seriesFeature: Feature<typeof seriesApi> = {
   handlers: {
@@ -12,6 +17,12 @@ export const seriesFeature: Feature<typeof seriesApi> = {
         .all(series)
         .sort((a, b) => a.nextDate.localeCompare(b.nextDate)),
     }),
+
+    'POST /series': async ({ body, write }) => {
+      const added = { id: body.transactionId, cadence: body.cadence };
+      const saved = await write((draft) => addSeries(draft, added));
+      return found(saved.get(series, added.id));
+    },
 
     'GET /series/:id': ({ member, params }) =>
       found(member.get(series, params.id)),
@@ -22,7 +33,13 @@ export const seriesFeature: Feature<typeof seriesApi> = {
     },
 
     'DELETE /series/:id': async ({ params, write }) => {
-      await write((draft) => decide(draft, params.id, 'ignored'));
+      await write((draft) => {
+        if (draft.get(series, params.id)?.added) {
+          draft.remove(seriesAdditions, params.id);
+        } else {
+          decide(draft, params.id, 'ignored');
+        }
+      });
       return {};
     },
   },
@@ -35,7 +52,14 @@ function decide(
   id: string,
   status: SeriesRecord['status'],
 ): void {
-  found(draft.get(series, id));
+  if (found(draft.get(series, id)).added) {
+    const addition = found(draft.get(seriesAdditions, id));
+    draft.put(seriesAdditions, {
+      ...addition,
+      isIgnored: status === 'ignored',
+    });
+    return;
+  }
   const { merchantKey, amount, charges } = found(
     findSeries(draft.history).find((one) => one.id === id),
   );

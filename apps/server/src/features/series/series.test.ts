@@ -23,7 +23,12 @@ async function subscriber() {
   const [{ id }] = (await member.sync()).series;
   const decide = (status) =>
     member.call('PATCH /series/:id', { params: { id }, body: { status } });
-  return { server, member, setTier, decide };
+  const add = async (date, cadence) => {
+    const { transactions } = await member.sync();
+    const transactionId = transactions.find((row) => row.date === date).id;
+    return member.call('POST /series', { body: { transactionId, cadence } });
+  };
+  return { server, member, setTier, decide, add };
 }
 
 test('three monthly charges sync as a series with its next date', async () => {
@@ -69,4 +74,30 @@ test('a free member sees no series, and their decisions are kept', async () => {
   await expect(decide('ignored')).rejects.toMatchObject({ status: 403 });
   await setTier('premium');
   expect((await member.sync()).series).toMatchObject([{ status: 'confirmed' }]);
+});
+
+test('a member adds a payment that was not detected, ignores it and removes it', async () => {
+  const { member, add } = await subscriber();
+  const added = await add('2026-03-01', 'yearly');
+  expect(added).toMatchObject({
+    avgAmount: '80.00',
+    nextDate: '2027-03-01',
+    status: 'confirmed',
+    added: true,
+  });
+  const params = { id: added.id };
+  expect(
+    await member.call('PATCH /series/:id', {
+      params,
+      body: { status: 'ignored' },
+    }),
+  ).toMatchObject({ status: 'ignored' });
+  await member.call('DELETE /series/:id', { params });
+  expect((await member.sync()).series).toMatchObject([{ added: false }]);
+});
+
+test('a payment that is planned already, or has stopped, is refused', async () => {
+  const { add } = await subscriber();
+  await expect(add('2026-05-20', 'monthly')).rejects.toThrow(/already in/);
+  await expect(add('2026-03-01', 'weekly')).rejects.toThrow(/not come again/);
 });

@@ -11,6 +11,7 @@ import { insights } from './insights';
 import { links } from './links';
 import { notices } from './notices';
 import { scenarios } from './scenarios';
+import { series } from './series';
 import { signals } from './signals';
 import { refusals } from './common';
 
@@ -29,6 +30,7 @@ export const en = {
   notices,
   refusals,
   scenarios,
+  series,
   signals,
 };
 

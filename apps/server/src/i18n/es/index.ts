@@ -11,6 +11,7 @@ import { insights } from './insights';
 import { links } from './links';
 import { notices } from './notices';
 import { scenarios } from './scenarios';
+import { series } from './series';
 import { signals } from './signals';
 import { refusals } from './common';
 import type { Texts } from '../en';
@@ -30,5 +31,6 @@ export const es: Texts = {
   notices,
   refusals,
   scenarios,
+  series,
   signals,
 };

@@ -1,5 +1,6 @@
 import { addDays, type Day } from '@finance-habit/core/calendar';
 import {
+  addedSeries,
   decisionFor,
   dueDates,
   findSeries,
@@ -8,8 +9,8 @@ import {
 } from '@finance-habit/core/recurring';
 import {
   series,
+  seriesAdditions,
   seriesDecisions,
-  type StoredDecision,
   type StoredSeries,
 } from '../../db/collections/series';
 import type { Derivation } from '../derivation';
@@ -19,15 +20,24 @@ const SHOWN_CHARGES = 12;
 
 export function deriveSeries({ draft, history, today }: Derivation): void {
   const decisions = draft.all(seriesDecisions);
+  const detected = findSeries(history).map((one) => {
+    const status = decisionFor(decisions, one.charges)?.status ?? 'detected';
+    return recordOf(one, { status, added: false }, today);
+  });
+  const added = draft.all(seriesAdditions).map((addition) => {
+    const one = addedSeries(addition, history);
+    const status = addition.isIgnored ? 'ignored' : 'confirmed';
+    return one && recordOf(one, { status, added: true }, today);
+  });
   draft.replaceAll(
     series,
-    findSeries(history).flatMap((one) => recordOf(one, decisions, today) ?? []),
+    [...detected, ...added].filter((record) => record !== null),
   );
 }
 
 function recordOf(
   found: Series,
-  decisions: readonly StoredDecision[],
+  origin: Pick<StoredSeries, 'status' | 'added'>,
   today: Day,
 ): StoredSeries | null {
   const { id, merchantName, category, cadence, charges } = found;
@@ -47,7 +57,7 @@ function recordOf(
     cadenceDays: cadence.days,
     nextDate: dates[0],
     upcoming: dates.filter((date) => date <= horizon),
-    status: decisionFor(decisions, charges)?.status ?? 'detected',
+    ...origin,
     transactionIds: charges.slice(-SHOWN_CHARGES).map((charge) => charge.id),
     premium: true,
   };

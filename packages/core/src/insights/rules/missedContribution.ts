@@ -2,7 +2,7 @@ import { addDays, covers, daysBetween, trailingDays } from '../../calendar';
 import { LONGEST_CYCLE_DAYS } from '../../goals';
 import { groupBy, type Transaction } from '../../ledger';
 import { median, roundMoney } from '../../money';
-import { scheduleOf, snapCadence } from '../../recurring';
+import { cadenceOf, scheduleOf } from '../../recurring';
 import { transferTomorrow } from '../action';
 import { perMonth } from '../blocks';
 import { netSaved, savedBy, savingsMoves } from '../contributions';
@@ -33,17 +33,18 @@ export const missedContribution: GoalRule<'missedContribution'> = {
       (move) => `${move.accountId} ${move.merchantKey}`,
     );
     return [...routes.values()].flatMap((moves) =>
-      missedAfter(scene, moves.slice(-3), deposits),
+      missedAfter(scene, moves, deposits),
     );
   },
 };
 
 function missedAfter(
   scene: Scene,
-  evidence: readonly Transaction[],
+  moves: readonly Transaction[],
   deposits: readonly Transaction[],
 ): Finding<'missedContribution'>[] {
   const { books, day, history, standing } = scene;
+  const evidence = moves.slice(-3);
   const [first, second, last] = evidence;
   if (!first || !second || !last) return [];
   const gap = daysBetween(first.date, last.date) / 2;
@@ -52,7 +53,7 @@ function missedAfter(
     gap <= LONGEST_CYCLE_DAYS &&
     Math.abs(daysBetween(second.date, last.date) - gap) * 2 <= GAP_SLACK_DAYS;
   if (!isRegular) return [];
-  const expectedOn = scheduleOf(evidence, snapCadence(gap))(1);
+  const expectedOn = scheduleOf(evidence, cadenceOf(moves, gap))(1);
   const late = daysBetween(expectedOn, day);
   if (late < DAYS_LATE || late >= DAYS_LATE + NEWS_DAYS) return [];
   const account = history.accounts.find(({ id }) => id === last.accountId);

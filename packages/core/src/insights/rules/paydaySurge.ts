@@ -1,4 +1,5 @@
 import { addDays, covers, lengthOf, type DayRange } from '../../calendar';
+import { nextPayday } from '../../goals';
 import { through, within } from '../../ledger';
 import { largestOf, roundMoney, total } from '../../money';
 import { remind } from '../action';
@@ -64,7 +65,7 @@ export const paydaySurge: GoalRule<'paydaySurge'> = {
         evidence,
         action: remind(
           'payday',
-          addDays(payday.date, payday.cycleDays),
+          nextPayday(books.paydays(), payday),
           roundMoney(excess),
         ),
       },
