@@ -7,7 +7,7 @@ import {
 import { hasPremium } from '@finance-habit/core/tiers';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Member } from '../db/member';
-import { wordingFor } from '../i18n';
+import { localeIn, wordingFor } from '../i18n';
 import type { Services } from '../pipeline/services';
 import type { AnyFeature, Call, MemberCall } from './feature';
 import { replyEncoderFor } from './longReply';
@@ -79,7 +79,10 @@ async function accessTo(
     member,
     sessionId,
     today: profile.today,
-    wording: wordingFor(profile),
+    wording: wordingFor(
+      profile,
+      localeIn(request.headers['accept-language'], profile.language),
+    ),
     isPremium,
     write: (edit): Promise<Member> =>
       services.members.write(

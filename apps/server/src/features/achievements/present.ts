@@ -45,13 +45,17 @@ function wordWith({
   money,
   month,
   day,
-}: Pick<Wording, 'money' | 'month' | 'day'>): (values: Values) => Worded {
+  number,
+}: Pick<Wording, 'money' | 'month' | 'day' | 'number'>): (
+  values: Values,
+) => Worded {
   return (values) => ({
     amount: money(values.amount ?? ZERO),
     against: money(values.against ?? ZERO),
     month: values.month ? month(values.month) : '',
     day: values.day ? day(values.day) : '',
     count: values.count ?? 0,
+    number: number(values.count ?? 0),
     name: values.name ?? '',
   });
 }
@@ -73,6 +77,7 @@ export function presentAchievement(
   const { families, figures } = wording.texts.achievements;
   const badge = badgeOf(stored.code);
   const word = wordWith({
+    ...wording,
     money: (amount) => wording.money(amount, stored.currency),
     month: wording.monthAndYear,
     day: wording.dayAndYear,

@@ -3,7 +3,7 @@ import type { Month } from '@finance-habit/core/calendar';
 export interface Cursor {
   /** Which copy of the database, and whose records. */
   scope: string;
-  /** The language and tier that records were presented for. */
+  /** The language, region and tier that records were presented for. */
   viewpoint: string;
   /** The device holds everything up to this version. */
   since: number;
@@ -18,7 +18,9 @@ export function writeCursor(cursor: Cursor): string {
 }
 
 export function readCursor(text: string | undefined): Cursor | null {
-  const match = /^([\w-]+)~(\w+)~(\d+)(?:~(\d+)~([\d-]+))?$/.exec(text ?? '');
+  const match = /^([\w-]+)~([\w-]+)~(\d+)(?:~(\d+)~([\d-]+))?$/.exec(
+    text ?? '',
+  );
   if (!match) return null;
   const [, scope = '', viewpoint = '', since, upTo, before] = match;
   const paging = before ? { upTo: Number(upTo), before } : null;

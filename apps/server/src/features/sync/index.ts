@@ -38,16 +38,20 @@ function syncPage(
   records: SyncedRecords,
   call: MemberCall<'GET /sync'>,
 ): InMinorUnits<SyncPage> {
-  const { member, services, query, now } = call;
+  const { member, services, query, now, wording } = call;
   const { snapshot, profile } = member;
   const scope = services.vault.epoch + member.id;
-  const viewpoint = `${profile.language}_${tierAt(profile, now.getTime())}`;
+  const viewpoint = [
+    profile.language,
+    wording.locale,
+    tierAt(profile, now.getTime()),
+  ].join('_');
   const sent = readCursor(query.cursor);
   const isUsable = sent?.scope === scope && sent.since <= snapshot.version;
   const cursor = isUsable ? sent : { scope, viewpoint, since: 0, paging: null };
   const { since, paging } = cursor;
 
-  // Records travel with the first page. A new language or tier presents them all again.
+  // Records travel with the first page. A new language, region or tier presents them all again.
   const recordsSince = cursor.viewpoint === viewpoint ? since : 0;
   const { shown, deleted } = changedRecords(
     records,

@@ -94,6 +94,24 @@ test('a new language words the records again, without resending the rows', async
   expect(page.transactions).toEqual([]);
 });
 
+test('records are worded as the device spells dates and money, and again when that changes', async () => {
+  const member = await memberWith(300);
+  let cursor;
+  const summaryOn = async (device) => {
+    const headers = { 'accept-language': device };
+    const page = await member.call('GET /sync', { headers, query: { cursor } });
+    cursor = page.cursor;
+    return page.insights?.find(({ rule }) => rule === 'summary')?.body;
+  };
+  expect(await summaryOn('es-MX,en-US')).toMatch(/to [A-Z]\w+ \d+, 20.* \$\d/);
+  expect(await summaryOn('en-US')).toBeUndefined();
+  expect(await summaryOn('en-GB,en;q=0.9')).toMatch(
+    /to \d+ [A-Z]\w+ 20.* US\$\d/,
+  );
+  expect(await summaryOn('en-ZZ')).toMatch(/to [A-Z]\w+ \d+, 20/);
+  expect(await summaryOn('en-;;')).toMatch(/to \d+ [A-Z]\w+ 20.* \$\d/);
+});
+
 test('an edit sent again does not undo a later one', async () => {
   const member = await memberWith(300);
   const [{ id }] = (await member.sync()).transactions;

@@ -9,6 +9,8 @@ export interface Worded {
   day: string;
   name: string;
   count: number;
+  /** `count`, written out. */
+  number: string;
 }
 
 type Sentence = (values: Worded) => string;
@@ -100,9 +102,9 @@ const holds: Record<Hold, Sentence> = {
 };
 
 const figures: Record<FigureLabel, Line> = {
-  transactions: ({ count }) => ({
+  transactions: ({ number }) => ({
     label: 'Transactions brought in',
-    value: count.toLocaleString('en-US'),
+    value: number,
   }),
   monthSpent: ({ month, amount, against }) => ({
     label: month,

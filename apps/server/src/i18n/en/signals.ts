@@ -16,7 +16,7 @@ function card(facts: PlainFacts, say: Wording): CardText {
   switch (facts.rule) {
     case 'summary': {
       const { count, from, to, spent, largest, unsorted } = facts;
-      const read = `We read ${count.toLocaleString('en-US')} ${count === 1 ? 'transaction' : 'transactions'} from ${say.dayAndYear(from)} to ${say.dayAndYear(to)}.`;
+      const read = `We read ${say.number(count)} ${count === 1 ? 'transaction' : 'transactions'} from ${say.dayAndYear(from)} to ${say.dayAndYear(to)}.`;
       const most = largest
         ? `, ${about(largest.spent)} of it on ${say.category(largest.category)}`
         : '';

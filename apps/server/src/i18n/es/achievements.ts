@@ -92,9 +92,9 @@ export const achievements: typeof en.achievements = {
       'Tu hábito sigue contando para tu puntuación. Esta insignia pide uno que habrías roto en cuatro de las ocho semanas anteriores a empezarlo.',
   },
   figures: {
-    transactions: ({ count }) => ({
+    transactions: ({ number }) => ({
       label: 'Movimientos importados',
-      value: count.toLocaleString('es'),
+      value: number,
     }),
     monthSpent: ({ month, amount, against }) => ({
       label: month,

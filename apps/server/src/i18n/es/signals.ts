@@ -9,7 +9,7 @@ export const signals: typeof en.signals = {
     switch (facts.rule) {
       case 'summary': {
         const { count, from, to, spent, largest, unsorted } = facts;
-        const read = `Leímos ${count.toLocaleString('es')} ${count === 1 ? 'movimiento' : 'movimientos'} del ${say.dayAndYear(from)} al ${say.dayAndYear(to)}.`;
+        const read = `Leímos ${say.number(count)} ${count === 1 ? 'movimiento' : 'movimientos'} del ${say.dayAndYear(from)} al ${say.dayAndYear(to)}.`;
         const most = largest
           ? `, con ${about(largest.spent)} en ${say.category(largest.category)}`
           : '';
