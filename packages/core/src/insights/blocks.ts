@@ -3,6 +3,7 @@ import {
   covers,
   DAYS_PER_MONTH,
   daysBetween,
+  earlierDay,
   trailingDays,
   type Day,
   type DayRange,
@@ -14,7 +15,7 @@ export const BLOCK_DAYS = 28;
 export const BLOCK_WEEKS = 4;
 const BASELINE_BLOCKS = 3;
 // Two, so that a three-month statement is enough to start.
-const MIN_BASELINE_BLOCKS = 2;
+export const MIN_BASELINE_BLOCKS = 2;
 
 /** The last four weeks, and the blocks before them that say what is usual. */
 export interface Blocks {
@@ -38,6 +39,24 @@ export function blocksOn({ covered }: History, day: Day): Blocks | null {
     };
   }
   return null;
+}
+
+/**
+ * The blocks that advice taken on `day` is measured against. With too short a history for a baseline,
+ * that is one block: the latest that ends before the last four weeks, or else the latest that there is.
+ */
+export function baselineOn(history: History, day: Day): DayRange[] {
+  const blocks = blocksOn(history, day);
+  if (blocks) return blocks.baseline;
+  const { covered } = history;
+  const [block] = [addDays(day, -BLOCK_DAYS), day]
+    .flatMap((last) =>
+      covered
+        .map(({ to }) => trailingDays(earlierDay(to, last), BLOCK_DAYS))
+        .reverse(),
+    )
+    .filter((one) => covers(covered, one));
+  return block ? [block] : [];
 }
 
 export function usualSpend(

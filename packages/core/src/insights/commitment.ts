@@ -1,8 +1,8 @@
 import type { Day, DayRange } from '../calendar';
 import { booksOf } from '../goals';
 import { within, type History, type Transaction } from '../ledger';
-import { median, roundMoney, total, type Money } from '../money';
-import { blocksOn, usualSpend } from './blocks';
+import { mean, median, roundMoney, total, type Money } from '../money';
+import { baselineOn } from './blocks';
 import { netSaved, savingsMoves } from './contributions';
 import type { FollowUp } from './followUp';
 import type { GoalCard } from './goalCard';
@@ -58,17 +58,15 @@ function watchFor(
   { action, subject, facts }: GoalCard,
   history: History,
 ): Watch | null {
-  const blocks = history.asOf ? blocksOn(history, history.asOf) : null;
+  const blocks = history.asOf ? baselineOn(history, history.asOf) : [];
   if (action?.type === 'reminder' && action.purpose === 'transfer') {
     // A standing transfer that would have happened anyway is not the advice at work.
     const books = booksOf(history);
     const usual =
-      facts.rule === 'missedContribution' || !blocks
+      facts.rule === 'missedContribution'
         ? 0
         : median(
-            blocks.baseline.map((block) =>
-              netSaved(books, savingsMoves(books, block)),
-            ),
+            blocks.map((block) => netSaved(books, savingsMoves(books, block))),
           );
     return {
       type: 'transfer',
@@ -77,14 +75,14 @@ function watchFor(
     };
   }
   const isCut = action?.type === 'habit' || facts.rule === 'paydaySurge';
-  if (!isCut || !blocks) return null;
+  if (!isCut || blocks.length === 0) return null;
   const watched = action?.type === 'habit' ? action.subject : subject;
-  const { own, others } = splitSpending(history, watched, blocks.before);
+  const split = blocks.map((block) => splitSpending(history, watched, block));
   return {
     type: 'spending',
     subject: watched,
-    blocks: blocks.baseline.map((block) => total(within(own, block))),
-    usualElsewhere: roundMoney(usualSpend(others, blocks)),
+    blocks: split.map(({ own }) => total(own)),
+    usualElsewhere: roundMoney(mean(split.map(({ others }) => total(others)))),
   };
 }
 

@@ -11,6 +11,6 @@ export * from './levers';
 export * from './reminder';
 export * from './scene';
 export * from './subject';
-export { BLOCK_DAYS } from './blocks';
+export { BLOCK_DAYS, MIN_BASELINE_BLOCKS } from './blocks';
 export { COSTLY_DAY_WINDOW_WEEKS } from './rules';
 export { CARD_LIFE_DAYS } from './pacing';

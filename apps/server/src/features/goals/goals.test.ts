@@ -151,6 +151,33 @@ describe('goals', () => {
 });
 
 describe('advice', () => {
+  test('taken with one month of history is followed up after 28 days', async () => {
+    const statement = (month, price) =>
+      [
+        'Date,Description,Amount',
+        `${month}-01,RENT PAYMENT,-2420.00`,
+        ...['04', '11', '18', '25'].map(
+          (day) => `${month}-${day},STARBUCKS,-${price}.00`,
+        ),
+        `${month}-30,ACME PAYROLL,3000.00`,
+      ].join('\n');
+    await uploadStatement(member, statement('2026-06', 20), {
+      currency: 'USD',
+      to: '2026-07-01',
+    });
+    await create();
+    const { levers } = await member.call('GET /goals/:id/report', on(LISBON));
+    await member.call('POST /goals/:id/levers/:leverId', {
+      params: { id: 'lisbon', leverId: levers[0].id },
+    });
+    const [{ id: linkId }] = (await member.sync()).links;
+    server.setNow('2026-07-31T12:00:00Z');
+    await uploadStatement(member, statement('2026-07', 10), { linkId });
+    expect(
+      (await advice()).find(({ rule }) => rule === 'followUp')?.body,
+    ).toContain('You spent $40 in 28 days, $40 less than usual.');
+  });
+
   test('starts a habit once, and undoing removes it', async () => {
     const card = await adviceOnVisits();
     expect(card).toMatchObject({

@@ -146,7 +146,7 @@ export const badgeFamilies: Record<Family, FamilyTexts> = {
   made_it_stick: {
     title: 'Made it stick',
     rule: () =>
-      'Act on a goal insight and show a clear change at two 28-day follow-ups in a row.',
+      'With 12 weeks of history, act on a goal insight and show a clear change at two 28-day follow-ups in a row.',
     claim: () => 'Made a spending change and kept it for eight weeks.',
   },
 };

@@ -144,7 +144,7 @@ export const badgeFamilies: typeof en.badgeFamilies = {
   made_it_stick: {
     title: 'Cambio que dura',
     rule: () =>
-      'Sigue un consejo sobre una meta y muestra un cambio claro en dos seguimientos de 28 días seguidos.',
+      'Con 12 semanas de historial, sigue un consejo sobre una meta y muestra un cambio claro en dos seguimientos de 28 días seguidos.',
     claim: () => 'Un cambio de gasto mantenido ocho semanas.',
   },
 };

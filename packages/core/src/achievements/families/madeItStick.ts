@@ -2,6 +2,7 @@ import { addDays, trailingDays, type DayRange } from '../../calendar';
 import {
   BLOCK_DAYS,
   isAbout,
+  MIN_BASELINE_BLOCKS,
   type Commitment,
   type FollowUp,
   type Subject,
@@ -92,8 +93,10 @@ function adviceJudge(
 }
 
 export function madeItStick(facts: Facts): Judge {
+  // Against a single block, a clear change is too often chance to certify.
   const judges = facts.commitments.flatMap((commitment) =>
-    commitment.watch.type === 'spending'
+    commitment.watch.type === 'spending' &&
+    commitment.watch.blocks.length >= MIN_BASELINE_BLOCKS
       ? adviceJudge(facts, commitment, commitment.watch.subject)
       : [],
   );

@@ -41,7 +41,7 @@ export function giveUp({ member }: Household, category: string) {
 }
 
 /** As if advice to dine out less had been accepted today. The pipeline does the follow-ups. */
-export function resolveToDineLess(home: Household) {
+export function resolveToDineLess(home: Household, blocks: number = 3) {
   return home.write((draft) =>
     draft.put(commitments, {
       id: 'advice',
@@ -51,7 +51,7 @@ export function resolveToDineLess(home: Household) {
       watch: {
         type: 'spending',
         subject: { category: 'dining', merchant: null },
-        blocks: [400, 400, 400].map(dollars),
+        blocks: Array.from({ length: blocks }, () => dollars(400)),
         usualElsewhere: dollars(600),
       },
     }),
