@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { addDays, eachMonth } from '../calendar';
+import { addDays, eachMonth, monthRange, weekdayOf } from '../calendar';
 import { sumMoney } from '../money';
 import { aHistory, anAccount, aRow, dollars, SEEDED } from '../testing';
 import {
@@ -12,6 +12,7 @@ import {
   goalProblems,
   goalTimelines,
   mostInNeed,
+  nextPayday,
   progressSources,
   reducingRealism,
   revise,
@@ -65,6 +66,21 @@ const amounts = (goals, history) =>
   standingsOf(goals, history, history.asOf).map(({ amount }) => amount / 100);
 
 describe('paydays', () => {
+  test('twice a month are all found through weekends, and the next keeps its day', () => {
+    const due = months('2026-01', '2027-12', (month) => [
+      `${month}-15`,
+      monthRange(month).to,
+    ]);
+    const paid = due.map((day) =>
+      addDays(day, -Math.max(0, weekdayOf(day) - 4)),
+    );
+    const paydays = findPaydays(paid.map((day) => pay(day)));
+    expect(paydays.map(({ date }) => date)).toEqual(paid.slice(2));
+    expect(
+      paydays.slice(6, -1).map((payday) => nextPayday(paydays, payday)),
+    ).toEqual(due.slice(9));
+  });
+
   const dates = (rows) =>
     findPaydays(aHistory(rows).transactions).map(({ date }) => date);
   const three = ['2026-01-25', '2026-02-25', '2026-03-25'].map((day) =>
@@ -432,7 +448,9 @@ describe('the form', () => {
             [],
             '2026-07-05',
           ).categories;
-          expect(usual.suggestedTarget).toBeLessThan(usual.baseline);
+          expect(usual.suggestedTarget).toBeLessThanOrEqual(
+            usual.baseline * 0.9,
+          );
           expect(
             reducingRealism(
               { target: usual.suggestedTarget, baseline: usual.baseline },

@@ -7,11 +7,9 @@ import {
   type History,
 } from '../ledger';
 import {
-  clamp,
   median,
   money,
   percentile,
-  roundMoney,
   sumMoney,
   wholeUnits,
   type Money,
@@ -23,7 +21,7 @@ import {
   saveMethodOf,
 } from './basis';
 import type { GoalType, SaveMethod } from './goal';
-import { GENTLE_CUT } from './realism';
+import { gentleTarget } from './realism';
 import { isOpen, type Standing } from './standing';
 
 const SAVE_MONTHS = 6;
@@ -65,7 +63,12 @@ export function goalOutlook(
   // With little left over, a first cushion of about a week's spending.
   const starter =
     (usualMonth(history, today)?.average ?? 0) * STARTER_SHARE_OF_MONTH;
-  const suggested = roundFigure(Math.max(free, starter), history.currency);
+  const suggested = money(
+    Math.max(
+      roundFigure(free, history.currency),
+      roundFigure(starter, history.currency, Math.ceil),
+    ),
+  );
   const isTreat = ({ category }: CategoryOutlook): number =>
     Number(FLEXIBLE_CATEGORIES.includes(category) && category !== 'groceries');
   return {
@@ -98,14 +101,22 @@ export function categoryOutlook(
   const months = monthsSpentOn(history, category, today).map(
     ({ amount }) => amount,
   );
-  const target = clamp(
+  const level = Math.max(
     percentile(months, GOOD_MONTH_PERCENTILE),
     baseline * (1 - LARGEST_CUT),
-    baseline * (1 - GENTLE_CUT),
   );
-  const rounded = roundFigure(target, history.currency, Math.ceil);
-  const suggestedTarget = rounded < baseline ? rounded : roundMoney(target);
+  const suggestedTarget = targetNear(level, baseline, history.currency);
   return { category, baseline, months, suggestedTarget };
+}
+
+/** A round monthly target at `level`, or else a gentle cut when `level` is less of one. */
+export function targetNear(
+  level: number,
+  baseline: Money,
+  currency: string,
+): Money {
+  const rounded = roundFigure(level, currency, Math.ceil);
+  return money(Math.min(rounded, gentleTarget(baseline)));
 }
 
 export function suggestedDate(type: GoalType, today: Day): Day {

@@ -53,13 +53,20 @@ export interface ReducingRealism {
 /** A cut this small needs no precedent. */
 export const GENTLE_CUT = 0.1;
 
+/** `baseline` less the gentle cut, rounded down to two digits: any higher, and the goal could earn no badge. */
+export function gentleTarget(baseline: Money): Money {
+  const exact = Math.max(1, baseline * (1 - GENTLE_CUT));
+  const step = 10 ** Math.max(0, Math.floor(Math.log10(exact)) - 1);
+  return money(Math.floor(exact / step) * step);
+}
+
 export function reducingRealism(
   plan: { target: Money; baseline: Money },
   spent: readonly Money[],
 ): ReducingRealism | null {
   if (spent.length < MIN_MONTHS) return null;
   const monthsMet = spent.filter((amount) => amount <= plan.target).length;
-  const isGentle = plan.target >= plan.baseline * (1 - GENTLE_CUT);
+  const isGentle = plan.target >= gentleTarget(plan.baseline);
   const stretch = monthsMet > 0 || isGentle ? 'stretch' : 'beyond';
   return {
     verdict: monthsMet > 1 ? 'realistic' : stretch,

@@ -1,13 +1,12 @@
 import { daysBetween, monthRange, type DayRange } from '../../calendar';
 import {
   committedBy,
-  GENTLE_CUT,
   monthsLeftOver,
   monthsSpentOn,
   reducingRealism,
-  roundFigure,
   savingRealism,
   savingRows,
+  targetNear,
   type MonthTotal,
 } from '../../goals';
 import { checkIn } from '../action';
@@ -95,12 +94,8 @@ function checkCut(scene: Scene): Found | null {
   );
   if (realism?.verdict !== 'beyond') return null;
   const { best } = realism;
-  const gentler = roundFigure(
-    Math.min(best, baseline * (1 - GENTLE_CUT)),
-    scene.history.currency,
-    Math.ceil,
-  );
-  if (gentler <= target || gentler >= baseline) return null;
+  const gentler = targetNear(best, baseline, scene.history.currency);
+  if (gentler <= target) return null;
   return {
     facts: {
       rule: 'realityCheck',
