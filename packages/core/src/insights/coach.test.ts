@@ -142,6 +142,41 @@ describe('ranking', () => {
   });
 });
 
+describe('repetition', () => {
+  const datesOf = (rule, { cards }) =>
+    cards.filter(({ facts }) => facts.rule === rule).map(({ date }) => date);
+
+  test('a goal that stays behind is told so once, and again only after it caught up', () => {
+    const wishes = [{ target: 300, category: 'dining', start: '2026-04-01' }];
+    const rows = [
+      ...USUAL,
+      ...every(7, 41, '2026-10-13', (day) => {
+        const isThrifty = day >= '2026-07-01' && day < '2026-08-05';
+        return bought(day, day < '2026-04-01' ? 90 : isThrifty ? 60 : 100);
+      }),
+    ];
+    const state = live(EMPTY, '2026-04-01', '2026-10-15', rows, { wishes });
+    const told = datesOf('slipping', state);
+    expect(told.map((day) => day >= '2026-08-05')).toEqual([false, true]);
+  });
+
+  test('one drop in spending is reported as moved once', () => {
+    const weekly = (category, before, now) =>
+      every(7, 26, '2026-07-07', (day) =>
+        bought(day, day > '2026-06-02' ? now : before, category, category),
+      );
+    const rows = [
+      ...USUAL,
+      ...weekly('dining', 100, 60),
+      ...weekly('coffee', 20, 45),
+      ...weekly('shopping', 20, 45),
+    ];
+    const wishes = [{ target: 300, category: 'dining', start: '2026-06-01' }];
+    const state = live(EMPTY, '2026-06-30', '2026-07-08', rows, { wishes });
+    expect(datesOf('substitution', state)).toHaveLength(1);
+  });
+});
+
 describe('expiry', () => {
   const recategorised = (count) =>
     ROWS.map((row) =>
@@ -313,6 +348,15 @@ describe('the follow-up', () => {
       limitType: 'count',
       limit: 2,
     });
+  });
+
+  test('offers no gentler step after a gentler step', () => {
+    const { facts, action } = report(july(12));
+    const state = accepted({ ...first(), facts, action });
+    const { cards } = turn(state, '2026-07-29', [...ROWS, ...july(12)]);
+    expect(cards.slice(1)).toMatchObject([
+      { facts: { followUp: { result: 'noChange' } }, action: null },
+    ]);
   });
 
   test('measures a gentler step against the first baseline', () => {

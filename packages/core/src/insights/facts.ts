@@ -45,7 +45,9 @@ export interface FactsByRule {
         /** Null when catching up by the deadline is out of reach. */
         weeklyNeed: Money | null;
         plannedWeekly: Money;
-        /** One payment that explains most of the latest setback. */
+        /** What each week must give under the later date, when that is what the card offers. */
+        laterWeekly: Money | null;
+        /** One payment that explains most of the gap. */
         cause: { name: string; amount: Money } | null;
         lever: Lever | null;
       }
@@ -104,6 +106,8 @@ export interface FactsByRule {
     drop: Money;
     subject: Subject;
     rise: Money;
+    /** What is left of the drop. Null when that is too little to mention. */
+    net: Money | null;
   };
   reached: { amount: Money; target: Money } & (
     | { type: 'save'; daysEarly: number }

@@ -28,10 +28,8 @@ export function followUpCandidate(
   const own = since.filter((row) => followUp.evidence.includes(row.id));
   // When nothing was spent or moved, the rows that led to the advice show what it is compared with.
   const before = new Set(own.length > 0 ? [] : accepted.evidence);
-  // One smaller transfer is worth offering. Halving it again and again is nagging.
-  const isLastTry =
-    watch.type === 'transfer' && accepted.facts.rule === 'followUp';
-  const mayRetry = isOpen(standing) && !isLastTry;
+  // One gentler step is worth offering. Easing it again and again is nagging.
+  const mayRetry = isOpen(standing) && accepted.facts.rule !== 'followUp';
   return {
     goal: standing.goal,
     topic: followUpTopic(commitment),

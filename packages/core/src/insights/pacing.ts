@@ -50,6 +50,7 @@ function hasCooled(
     return daysBetween(last.dismissal.on, today) >= LATER_DAYS;
   }
   if (earlier.some((card) => card.occasion === finding.occasion)) return false;
+  if (finding.since && finding.since <= last.date) return false;
   // Advice that keeps coming to nothing comes back ever more slowly.
   const unanswered = earlier.filter(
     (card) =>
@@ -85,6 +86,12 @@ function crowdsOut(
 ): boolean {
   if (finding.facts.rule === 'reached') return false;
   const age = daysBetween(card.date, today);
+  // One drop in spending can be taken up only once.
+  const isSameDrop =
+    finding.facts.rule === 'substitution' &&
+    card.facts.rule === 'substitution' &&
+    card.goal?.id === goal?.id;
+  if (isSameDrop && card.topic !== topic && age < cooldownDays) return true;
   const area = savingArea(finding);
   if (area === null) {
     const isSameGoal = card.goal?.id === goal?.id && savingArea(card) === null;

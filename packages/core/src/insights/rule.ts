@@ -1,3 +1,4 @@
+import type { Day } from '../calendar';
 import type { GoalStatus, GoalType } from '../goals';
 import type { Transaction } from '../ledger';
 import type { AdviceAction } from './action';
@@ -12,6 +13,8 @@ export interface Finding<Name extends GoalRuleName = GoalRuleName> {
   subject: Subject | null;
   /** Names a pay cycle, deposit, price or month that gets one card at most. */
   occasion?: string;
+  /** The first day of a state that lasts, such as being behind. It is told once, however long it lasts. */
+  since?: Day;
   /** Minor units a month, which ranking holds against the goal's need. */
   weight: number;
   observations: number;

@@ -25,7 +25,7 @@ export function latestSetback(standing: Standing): number {
   return gapOf(standing) - (earlier ? earlier.needed - earlier.amount : 0);
 }
 
-/** The one unusual payment of the latest pay cycle that explains at least half of `setback`. */
+/** The one unusual payment of the latest pay cycle that explains at least half of `setback`, and of the whole gap. */
 export function causeOf(
   { books, day, standing }: Scene,
   setback: number,
@@ -48,6 +48,7 @@ export function causeOf(
         earlier.merchantKey === row.merchantKey &&
         earlier.amount >= row.amount / 2,
     );
-  if (!largest || largest.amount < setback / 2 || isUsual(largest)) return null;
+  const least = Math.max(setback, gapOf(standing)) / 2;
+  if (!largest || largest.amount < least || isUsual(largest)) return null;
   return { name: nameOf(largest), amount: largest.amount };
 }

@@ -127,6 +127,7 @@ export const cards: CardWriters = {
       lever: best,
       weeklyNeed,
       plannedWeekly,
+      laterWeekly,
     } = facts;
     const stands =
       amount < 0
@@ -138,18 +139,21 @@ export const cards: CardWriters = {
     if (weeklyNeed === null) {
       return {
         title: `${goal.name} needs more time`,
-        body: `${stands}${why} A later date puts it within reach at the ${about(plannedWeekly)} a week you first chose.`,
+        body: `${stands}${why} A later date puts it within reach at the ${about(plannedWeekly)} a week you planned.`,
       };
     }
     const step = best
       ? ` Spending ${about(best.managed.amount)} a month ${where(best.subject, say)} instead of ${about(best.now.amount)} would free ${about(best.effect.amount)} toward that.`
+      : '';
+    const later = laterWeekly
+      ? ` A later date ${laterWeekly === plannedWeekly ? 'keeps it at' : 'fits your recent'} ${about(laterWeekly)} a week.`
       : '';
     return {
       title:
         amount < 0
           ? `${goal.name} has lost ground`
           : `${goal.name} is ${about(gap)} behind`,
-      body: `${stands}${why} It now needs ${about(weeklyNeed)} a week, up from ${about(plannedWeekly)}.${step}`,
+      body: `${stands}${why} It now needs ${about(weeklyNeed)} a week, up from ${about(plannedWeekly)}.${step}${later}`,
     };
   },
 
@@ -224,9 +228,9 @@ export const cards: CardWriters = {
     body: `You have used ${say.roundedMoney(spent)} of the ${say.roundedMoney(target)} target for ${goal.name}, with ${days(daysLeft)} to go. That leaves about ${say.roundedMoney(leftPerWeek)} a week.`,
   }),
 
-  substitution: ({ category, drop, subject, rise }, goal, say) => ({
+  substitution: ({ category, drop, subject, rise, net }, goal, say) => ({
     title: `Less on ${noun(category, say)}, more ${where(subject, say)}`,
-    body: `${goal.name} is working: you spent ${say.roundedMoney(drop)} less than usual in four weeks. But you spent ${say.roundedMoney(rise)} more ${where(subject, say)}, ${rise < drop ? `so the net saving is ${say.roundedMoney(money(drop - rise))}` : 'which cancels that out'}.`,
+    body: `${goal.name} is working: you spent ${say.roundedMoney(drop)} less than usual in four weeks. But you spent ${say.roundedMoney(rise)} more ${where(subject, say)}, ${net ? `so the net saving is ${say.roundedMoney(net)}` : 'which cancels that out'}.`,
   }),
 
   reached(facts, goal, say) {

@@ -127,6 +127,7 @@ export const cards: CardWriters = {
       lever: best,
       weeklyNeed,
       plannedWeekly,
+      laterWeekly,
     } = facts;
     const stands =
       amount < 0
@@ -144,12 +145,15 @@ export const cards: CardWriters = {
     const step = best
       ? ` Gastar ${about(best.managed.amount)} al mes ${where(best.subject, say)}, y no ${about(best.now.amount)}, liberaría ${about(best.effect.amount)}.`
       : '';
+    const later = laterWeekly
+      ? ` Con una fecha posterior bastan ${about(laterWeekly)} a la semana${laterWeekly === plannedWeekly ? '' : ', tu ritmo reciente'}.`
+      : '';
     return {
       title:
         amount < 0
           ? `${goal.name} ha retrocedido`
           : `${goal.name} lleva ${about(gap)} de retraso`,
-      body: `${stands}${why} Ahora necesita ${about(weeklyNeed)} a la semana, en vez de ${about(plannedWeekly)}.${step}`,
+      body: `${stands}${why} Ahora necesita ${about(weeklyNeed)} a la semana, en vez de ${about(plannedWeekly)}.${step}${later}`,
     };
   },
 
@@ -226,9 +230,9 @@ export const cards: CardWriters = {
     body: `Has usado ${say.roundedMoney(spent)} de los ${say.roundedMoney(target)} de ${goal.name}, y faltan ${dias(daysLeft)}. Eso deja unos ${say.roundedMoney(leftPerWeek)} a la semana.`,
   }),
 
-  substitution: ({ category, drop, subject, rise }, goal, say) => ({
+  substitution: ({ category, drop, subject, rise, net }, goal, say) => ({
     title: `Menos en ${noun(category, say)}, más ${where(subject, say)}`,
-    body: `${goal.name} funciona: gastaste ${say.roundedMoney(drop)} menos de lo habitual en cuatro semanas. Pero gastaste ${say.roundedMoney(rise)} más ${where(subject, say)}, ${rise < drop ? `así que el ahorro neto es de ${say.roundedMoney(money(drop - rise))}` : 'lo que anula ese ahorro'}.`,
+    body: `${goal.name} funciona: gastaste ${say.roundedMoney(drop)} menos de lo habitual en cuatro semanas. Pero gastaste ${say.roundedMoney(rise)} más ${where(subject, say)}, ${net ? `así que el ahorro neto es de ${say.roundedMoney(net)}` : 'lo que anula ese ahorro'}.`,
   }),
 
   reached(facts, goal, say) {

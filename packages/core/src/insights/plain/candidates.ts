@@ -102,8 +102,11 @@ export function weeklyCandidates(
     const barred = earlier.filter(
       (card) => card.state === 'dismissed' || isMove,
     );
-    const found = find(rule, history, sunday, () => id).filter(
-      ({ subject }) => !isMove || !essentials.includes(subject),
+    const found = find(rule, history, sunday, () => id).filter((one) =>
+      isMove
+        ? !essentials.includes(one.subject)
+        : rule !== 'weeklyWatch' ||
+          !earlier.some((card) => holdsAll(card, one)),
     );
     const firstOutside = (others: PlainCard[]): Candidate | undefined =>
       found.find(({ subject }) =>
@@ -111,4 +114,9 @@ export function weeklyCandidates(
       );
     return firstOutside(earlier) ?? firstOutside(barred) ?? [];
   });
+}
+
+/** True when no charge has come since `card` was shown. */
+function holdsAll({ evidence }: PlainCard, { rows }: Candidate): boolean {
+  return rows.every(({ id }) => evidence.includes(id));
 }

@@ -1,5 +1,5 @@
 import { historicalAverage } from '../../analysis';
-import { covers, trailingDays, type Day } from '../../calendar';
+import { covers, monthRange, trailingDays, type Day } from '../../calendar';
 import {
   categoryOf,
   FLEXIBLE_CATEGORIES,
@@ -9,10 +9,12 @@ import {
   type History,
   type Transaction,
 } from '../../ledger';
-import { sumMoney, total, type Money } from '../../money';
+import { largestOf, sumMoney, total, type Money } from '../../money';
 
 const TREND_DAYS = 30;
 const MATERIAL_SHARE = 0.01;
+/** Over fewer months, an ordinary bill would look like a one-off. */
+const ONE_OFF_MONTHS = 3;
 
 export interface FlexibleTrend {
   category: Category;
@@ -43,13 +45,21 @@ function measure(history: History, day: Day): FlexibleTrend[] {
   const material =
     sumMoney(categories.map(({ average }) => average)) * MATERIAL_SHARE;
   const recentRows = groupBy(within(history.spending, days), categoryOf);
+  const averagedRows = groupBy(
+    months.flatMap((month) => within(history.spending, monthRange(month))),
+    categoryOf,
+  );
+  // An average that is mostly one purchase would make every later month a win.
+  const isOneOff = (rows: readonly Transaction[] = []): boolean =>
+    months.length >= ONE_OFF_MONTHS && largestOf(rows) > total(rows) / 2;
   return categories
     .filter(
       ({ category, monthsWithSpending }) =>
         FLEXIBLE_CATEGORIES.includes(category) &&
         // Trips come in bursts: a month without one is no win, and no share of one can be cut.
         category !== 'travel' &&
-        monthsWithSpending >= Math.max(1, months.length),
+        monthsWithSpending >= Math.max(1, months.length) &&
+        !isOneOff(averagedRows.get(category)),
     )
     .map(({ category, average }) => {
       const rows = recentRows.get(category) ?? [];

@@ -116,6 +116,11 @@ describe('the rules', () => {
     expect(weeklyWin(...on([...ordinary, ...gym]))).toEqual([]);
   });
 
+  it('finds no win in an average that is mostly one purchase', () => {
+    const kitchen = buy('2026-04-12', 9000, 'Builder', 'shopping');
+    expect(weeklyWin(...on([...ordinary, kitchen]))).toEqual([]);
+  });
+
   it('cards a drift, but not a change of shop within one category', () => {
     const rival = monthly([5, 6, 7, 8], 10, 'Bean Cart', 'coffee');
     const left = rival.filter((row) => row.date < '2026-06-20');
@@ -213,6 +218,18 @@ describe('updatePlainCards', () => {
     ]);
     expect(subjects(dismissed, 'watch')).toHaveLength(1);
     expect(subjects(first, 'move')).toEqual(['dining']);
+  });
+
+  it('repeats no Watch without a new charge', () => {
+    const rows = [
+      ...changed.filter((row) => row.date !== '2026-07-16'),
+      buy('2026-07-10', 10, 'Copper Kettle', 'coffee'),
+    ];
+    const first = update(linkedInMarch(), rows, '2026-07-13');
+    const watches = update(first, rows, MONDAY).filter(
+      (card) => card.kind === 'watch',
+    );
+    expect(watches.map(({ date }) => date)).toEqual(['2026-07-13']);
   });
 
   it('suggests no Move on what the member called essential', () => {

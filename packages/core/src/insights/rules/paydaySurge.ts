@@ -1,7 +1,14 @@
-import { addDays, covers, lengthOf, type DayRange } from '../../calendar';
+import {
+  addDays,
+  covers,
+  eachDay,
+  lengthOf,
+  weekdayOf,
+  type DayRange,
+} from '../../calendar';
 import { nextPayday } from '../../goals';
-import { through, within } from '../../ledger';
-import { largestOf, roundMoney, total } from '../../money';
+import { through, within, type Transaction } from '../../ledger';
+import { largestOf, mean, roundMoney, total } from '../../money';
 import { remind } from '../action';
 import { perMonth } from '../blocks';
 import { monthlyEffect } from '../effect';
@@ -46,6 +53,7 @@ export const paydaySurge: GoalRule<'paydaySurge'> = {
         total(burst) >= usualDaily * SURGE_DAYS * TIMES_USUAL,
     );
     if (!isSurge || largestOf(evidence) > spent / 2) return [];
+    if (spent < onLikeDays(rows, surges, span) * TIMES_USUAL) return [];
     const excess = (spent - usualDaily * surgeDays) / surges.length;
     const effect = monthlyEffect(standing, perMonth(excess, payday.cycleDays));
     if (effect.amount < scene.material) return [];
@@ -72,3 +80,19 @@ export const paydaySurge: GoalRule<'paydaySurge'> = {
     ];
   },
 };
+
+/** What the same weekdays as those of `surges` cost in other weeks. Pay on a Friday is always followed by a weekend. */
+function onLikeDays(
+  rows: readonly Transaction[],
+  surges: readonly DayRange[],
+  span: DayRange,
+): number {
+  const surgeDays = surges.flatMap((surge) => eachDay(surge));
+  const otherDays = eachDay(span).filter((day) => !surgeDays.includes(day));
+  return surgeDays.reduce((sum, surgeDay) => {
+    const like = otherDays
+      .filter((day) => weekdayOf(day) === weekdayOf(surgeDay))
+      .map((day) => total(within(rows, { from: day, to: day })));
+    return sum + mean(like);
+  }, 0);
+}

@@ -342,6 +342,18 @@ describe('payday surge', () => {
   test('is silent when one of the three was ordinary', () => {
     expect(found('paydaySurge', '2026-06-30', rows(14))).toEqual([]);
   });
+
+  test('does not blame payday for what every weekend costs', () => {
+    const pay = every(14, 12, '2026-06-26', (day) => aRow(day, -1500, 'Acme'));
+    const saturdays = (gap) =>
+      found('paydaySurge', '2026-06-30', [
+        ...pay,
+        ...daily,
+        ...every(gap, 12, '2026-06-27', (day) => bought(day, 90)),
+      ]);
+    expect(saturdays(14)).toHaveLength(1);
+    expect(saturdays(7)).toEqual([]);
+  });
 });
 
 describe('room to save', () => {
@@ -561,6 +573,13 @@ describe('substitution', () => {
 
   test('is silent when under half was taken up', () => {
     expect(found('substitution', '2026-06-30', rows(39), wish)).toEqual([]);
+  });
+
+  test('is silent about a rise that dwarfs the drop, and names no trifling net', () => {
+    expect(found('substitution', '2026-06-30', rows(140), wish)).toEqual([]);
+    const net = (coffee) =>
+      only('substitution', '2026-06-30', rows(coffee), wish).facts.net;
+    expect([net(45), net(59)]).toEqual([dollars(58.9), null]);
   });
 });
 

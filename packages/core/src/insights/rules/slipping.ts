@@ -1,9 +1,11 @@
+import { addDays, type Day } from '../../calendar';
 import {
   arrivalAt,
   daysLeft,
   durationOf,
   gapOf,
   REDUCE_WINDOW_DAYS,
+  type Standing,
 } from '../../goals';
 import { largestOf, roundMoney } from '../../money';
 import { checkIn, type AdviceAction } from '../action';
@@ -38,6 +40,12 @@ export const slipping: GoalRule<'slipping'> = {
     return goal.type === 'save' ? savingSlips(scene) : cutSlips(scene);
   },
 };
+
+/** The first day of the present run of days behind. */
+function behindSince({ timeline, goal }: Standing): Day {
+  const lastNotBehind = timeline.filter((day) => day.onPace !== false).pop();
+  return lastNotBehind ? addDays(lastNotBehind.date, 1) : goal.startDate;
+}
 
 function savingSlips(scene: Scene): Finding<'slipping'>[] {
   const { standing, today } = scene;
@@ -74,6 +82,9 @@ function savingSlips(scene: Scene): Finding<'slipping'>[] {
   const laterDate: AdviceAction = targetDate
     ? { type: 'retarget', targetDate }
     : checkIn(today);
+  const laterWeekly = isOwnRate
+    ? roundMoney(7 * standing.dailyRate)
+    : plannedWeekly;
   const gap = gapOf(standing);
   const evidence = progressRows(scene);
   return [
@@ -85,12 +96,14 @@ function savingSlips(scene: Scene): Finding<'slipping'>[] {
         amount,
         weeklyNeed: isOutOfReach ? null : weeklyNeed,
         plannedWeekly,
+        laterWeekly: lever || !targetDate ? null : laterWeekly,
         cause: causeOf(scene, setback, evidence),
         lever: lever ? leverFacts(lever) : null,
       },
       subject: null,
       // The line moves only on paydays, and a date that is out of reach is said to be so once.
       occasion: isOutOfReach ? goal.targetDate : String(needed),
+      since: isOutOfReach ? undefined : behindSince(standing),
       weight: Math.min(gap, monthlyNeed),
       observations: evidence.length,
       evidence,
@@ -120,6 +133,7 @@ function cutSlips(scene: Scene): Finding<'slipping'>[] {
         weeklyCut,
       },
       subject: categorySubject(category),
+      since: behindSince(scene.standing),
       weight: gap,
       observations: evidence.length,
       evidence,

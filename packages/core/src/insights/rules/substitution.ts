@@ -1,6 +1,6 @@
 import { DAYS_PER_MONTH, daysBetween } from '../../calendar';
 import { byDate, within } from '../../ledger';
-import { largestOf, roundMoney, total } from '../../money';
+import { largestOf, money, roundMoney, total } from '../../money';
 import { amountCap } from '../action';
 import {
   BLOCK_DAYS,
@@ -15,6 +15,9 @@ import { cuttableRows, hasHabitOn, isRegular } from '../scene';
 import { byCategory } from '../subject';
 
 const SHARE_OF_DROP = 0.5;
+/** A rise far larger than the drop has a cause of its own. */
+const MOST_TIMES_DROP = 3;
+const LEAST_NET_SHARE = 0.1;
 
 /** The goal's category is down, but another flexible one took up much of the saving. */
 export const substitution: GoalRule<'substitution'> = {
@@ -54,7 +57,10 @@ export const substitution: GoalRule<'substitution'> = {
         const isNewHigh = blocks.baseline.every(
           (block) => spent > total(within(rows, block)),
         );
-        const isTakenUp = rise >= drop * SHARE_OF_DROP && weight >= material;
+        const isTakenUp =
+          rise >= drop * SHARE_OF_DROP &&
+          rise <= drop * MOST_TIMES_DROP &&
+          weight >= material;
         if (
           !isTakenUp ||
           !isNewHigh ||
@@ -62,8 +68,10 @@ export const substitution: GoalRule<'substitution'> = {
           otherUsual === 0
         )
           return [];
+        const left = money(drop - rise);
+        const net = left >= drop * LEAST_NET_SHARE ? left : null;
         return {
-          facts: { rule: 'substitution', category, drop, subject, rise },
+          facts: { rule: 'substitution', category, drop, subject, rise, net },
           subject,
           weight,
           observations: recent.length,
