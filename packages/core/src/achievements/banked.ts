@@ -1,11 +1,20 @@
 import { daysBetween, type Day, type DayRange } from '../calendar';
 import type { Ledger, LedgerRow } from '../intake';
 import { settle } from '../intake/settle';
-import { isIncome, within, type Transaction } from '../ledger';
+import {
+  categoryOf,
+  groupBy,
+  isFlexible,
+  isIncome,
+  isSpending,
+  within,
+  type Transaction,
+} from '../ledger';
 import type { Hold } from './badge';
 
 /** Money that comes back this soon after a transfer of the same amount has only gone round. */
 const CIRCLE_DAYS = 45;
+const REGULAR_CHARGES = 3;
 
 /** One row on which the member's ledger and the bank's disagree. */
 export interface Difference {
@@ -99,14 +108,36 @@ function withoutEdits(ledger: Ledger): Map<Transaction, Transaction> {
   });
   const { rows } = settle({ accounts, rows: plain, merchantRules: new Map() });
   const unedited = new Map<Transaction, Transaction>();
+  const named: LedgerRow[] = [];
   edited.forEach((row, index) => {
     const found = rows[index] as LedgerRow;
     lastFound.set(row, found);
     // Only the whole ledger shows which purchase a refund returns.
     const isRefund = row.refundOfId !== null;
     unedited.set(row, isRefund ? { ...found, category: row.category } : found);
+    if (namesUnknown(row, found, ledger)) named.push(row);
   });
+  // One unknown payment could be anything, and would be an easy baseline to beat.
+  for (const own of groupBy(named, (row) => row.merchantKey).values()) {
+    if (own.length < REGULAR_CHARGES) continue;
+    for (const row of own) unedited.delete(row);
+  }
   return unedited;
+}
+
+/** A merchant rule that calls uncategorised spending flexible contradicts nothing, and counts before and after alike. */
+function namesUnknown(
+  row: LedgerRow,
+  found: LedgerRow,
+  { merchantRules }: Ledger,
+): boolean {
+  return (
+    found.category === 'other' &&
+    found.trait === null &&
+    isSpending(row) &&
+    isFlexible(row) &&
+    merchantRules.get(row.merchantKey) === categoryOf(row)
+  );
 }
 
 /** Excluding a purchase that was refunded in full needs no doubt either. */

@@ -16,6 +16,8 @@ export type Watch =
       subject: Subject | null;
       /** The four-week blocks before the one that led to the advice: a spike falls back by itself. */
       blocks: Money[];
+      /** The first day of the first of them. */
+      from: Day;
       usualElsewhere: Money;
     }
   | { type: 'transfer'; amount: Money; usual: Money };
@@ -75,12 +77,14 @@ function watchFor(
     };
   }
   const isCut = action?.type === 'habit' || facts.rule === 'paydaySurge';
-  if (!isCut || blocks.length === 0) return null;
+  const [first] = blocks;
+  if (!isCut || !first) return null;
   const watched = action?.type === 'habit' ? action.subject : subject;
   const split = blocks.map((block) => splitSpending(history, watched, block));
   return {
     type: 'spending',
     subject: watched,
+    from: first.from,
     blocks: split.map(({ own }) => total(own)),
     usualElsewhere: roundMoney(mean(split.map(({ others }) => total(others)))),
   };

@@ -73,17 +73,23 @@ function spendingReport(
   const { own, others } = splitSpending(history, subject, range);
   const amount = total(own);
   const expected = roundMoney(mean(blocks));
-  const lowest = Math.min(...blocks);
-  const isClear = lowest > 0 && 100 * amount <= CLEAR_CHANGE_PERCENT * lowest;
   const usual =
     100 * amount <= USUAL_PERCENT * expected ? 'backToUsual' : 'noChange';
   return {
-    result: isClear ? 'clearChange' : usual,
+    result: isClearChange(amount, blocks) ? 'clearChange' : usual,
     amount,
     expected,
     elsewhere: money(Math.max(0, total(others) - usualElsewhere)),
     evidence: own.map(({ id }) => id),
   };
+}
+
+export function isClearChange(
+  amount: Money,
+  blocks: readonly Money[],
+): boolean {
+  const lowest = Math.min(...blocks);
+  return lowest > 0 && 100 * amount <= CLEAR_CHANGE_PERCENT * lowest;
 }
 
 function transferReport(

@@ -415,7 +415,7 @@ describe('Made it stick', () => {
       '2025-03-31',
       months(...repeat(3), { dining: 200 }, { dining: dining + 1 }),
     );
-    await resolveToDineLess(home, blocks);
+    await resolveToDineLess(home, { blocks });
     await home.reach('2025-05-31');
     expect(await home.earned('made_it_stick')).toEqual(earned);
   });

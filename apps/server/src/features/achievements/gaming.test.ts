@@ -180,6 +180,57 @@ describe('edits earn nothing', () => {
     await expectWaiting(home, 'made_it_stick', /Your edits stay/);
   });
 
+  it('by inflating what advice is compared with', async () => {
+    const home = await after('2025-04-01', months(...repeat(5)));
+    await home.edit('OAKFIELD RENT', { userCategory: 'dining' });
+    await resolveToDineLess(home, { usual: 1400 });
+    await home.reach('2025-05-31');
+    await expectWaiting(home, 'made_it_stick', /Your edits stay/);
+  });
+
+  const LOCAL = 'ZORVEX';
+  const atLocal = (amount, days = [6, 13, 20, 27]): Plan => ({
+    dining: 0,
+    more: days.map((day) => [day, amount, LOCAL]),
+  });
+  const asDining = { userCategory: 'dining', alwaysForMerchant: true };
+
+  it('but naming the category of a regular place that we did not know holds nothing back', async () => {
+    const home = await after(
+      '2025-04-01',
+      months(...repeat(3, atLocal(100)), ...repeat(3, { dining: 0 })),
+    );
+    await home.edit(LOCAL, asDining);
+    await cutDiningTo(home, 300);
+    await giveUp(home, 'dining');
+    await home.reach('2025-07-03');
+    expect(await home.earned()).toMatchObject({
+      new_normal_1: '2025-04-30',
+      streak_30: '2025-04-30',
+      lighter_living_20: '2025-06-30',
+    });
+  });
+
+  it('unlike filing one unknown payment under a goal', async () => {
+    const none = { dining: 0 };
+    const home = await after(
+      '2025-04-01',
+      months(none, atLocal(1200, [6]), none, none),
+    );
+    await home.edit(LOCAL, asDining);
+    await cutDiningTo(home, 300);
+    await home.reach('2025-05-03');
+    await expectWaiting(home, 'new_normal_1', /Your edits stay/);
+  });
+
+  it('by making an easy habit look hard', async () => {
+    const home = await after('2025-04-01', months(...repeat(3), {}));
+    await home.edit('JUNIPER RESTAURANT', { userCategory: 'travel' });
+    await giveUp(home, 'travel');
+    await home.reach('2025-05-03');
+    await expectWaiting(home, 'streak_30', /Your edits stay/);
+  });
+
   it('by calling a card something else', async () => {
     const lines = months({ more: [[3, 5, 'GUM', 'card']] }, {}, {});
     const home = await after('2025-03-10', lines, {
@@ -204,6 +255,21 @@ describe('trivial goals and habits earn nothing', () => {
     await saveFor(home, 499);
     await home.reach('2025-05-20');
     await expectWaiting(home, 'goal_getter_25', /Badges ask for more/);
+  });
+
+  it('but a goal that was large enough stays so when spending rises', async () => {
+    const dearer: Plan = { pay: 4000, groceries: 2000 };
+    const home = await after(
+      '2025-03-31',
+      months(...repeat(3), dearer, {
+        ...dearer,
+        more: move(3, 500, 'savings'),
+      }),
+      { savings: 0 },
+    );
+    await saveFor(home, 500);
+    await home.reach('2025-05-20');
+    expect(await home.earned('goal_getter')).toHaveProperty('goal_getter_100');
   });
 
   it('a target that was lowered', async () => {

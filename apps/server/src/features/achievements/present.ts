@@ -121,7 +121,10 @@ export function presentProgress(
         ...rest,
         ...describe(badge, wording),
         status: isUnderWay
-          ? (families[badge.family].status?.(have, badge.tier) ?? null)
+          ? (families[badge.family].status?.(
+              wording.number(have),
+              badge.tier,
+            ) ?? null)
           : null,
         missing: steps[next.kind](
           (LIMITS.includes(next.kind) ? wordLimit : word)(next),

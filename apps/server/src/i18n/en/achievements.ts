@@ -96,7 +96,7 @@ const holds: Record<Hold, Sentence> = {
   otherDebt: () =>
     'Card debt is down, but other borrowing went up. It counts once the total is down.',
   smallGoal: () =>
-    'Your goal still counts for your score. Badges ask for more: saving a quarter of a usual month, or a cut of 10%.',
+    'Your goal still counts for your score. Badges ask for more: saving a quarter of a usual month, or a cut of 10% that is worth 1% of one.',
   easyHabit: () =>
     'Your habit still counts for your score. This badge needs one that you would have broken in four of the eight weeks before starting it.',
 };

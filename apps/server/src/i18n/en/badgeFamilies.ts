@@ -4,14 +4,14 @@ interface FamilyTexts {
   title: string;
   /** Left out, like `status`, in a family of one. */
   tierName?: (tier: number) => string;
-  status?: (have: number, tier: number) => string;
+  status?: (have: string, tier: number) => string;
   rule: (tier: number) => string;
   /** Shared with others, so it holds no amounts and no names. */
   claim: (tier: number) => string;
 }
 
 const months = (count: number): string =>
-  count === 1 ? '1 month' : `${count} months`;
+  count < 1 ? '¼ month' : count === 1 ? '1 month' : `${count} months`;
 const fullMonths = (count: number): string =>
   count === 1 ? 'a full month' : `${count} full months in a row`;
 const usualMonths = (count: number): string =>
@@ -23,7 +23,7 @@ const usualMonths = (count: number): string =>
 
 const inMonths = {
   tierName: months,
-  status: (have: number, tier: number) => `${have} of ${months(tier)}`,
+  status: (have: string, tier: number) => `${have} of ${months(tier)}`,
 };
 const percent = (tier: number): string => `${tier}%`;
 
@@ -70,9 +70,8 @@ export const badgeFamilies: Record<Family, FamilyTexts> = {
     claim: (tier) => `Kept ${tier}% of income over three months.`,
   },
   cushion: {
+    ...inMonths,
     title: 'Cushion',
-    tierName: (tier) => (tier < 1 ? '¼ month' : months(tier)),
-    status: (have, tier) => `${have} of ${months(tier)}`,
     rule: (tier) =>
       `Keep cash, less card debt, at or above ${usualMonths(tier)} of spending for 30 days.`,
     claim: (tier) => `Held ${usualMonths(tier)} of spending in reserve.`,

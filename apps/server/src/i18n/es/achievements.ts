@@ -87,7 +87,7 @@ export const achievements: typeof en.achievements = {
     otherDebt: () =>
       'La deuda de tarjetas bajó, pero subió otra deuda. Contará cuando baje el total.',
     smallGoal: () =>
-      'Tu meta sigue contando para tu puntuación. Las insignias piden más: ahorrar un cuarto de mes habitual o recortar un 10 %.',
+      'Tu meta sigue contando para tu puntuación. Las insignias piden más: ahorrar un cuarto de mes habitual o recortar un 10 % que valga el 1 % de ese mes.',
     easyHabit: () =>
       'Tu hábito sigue contando para tu puntuación. Esta insignia pide uno que habrías roto en cuatro de las ocho semanas anteriores a empezarlo.',
   },

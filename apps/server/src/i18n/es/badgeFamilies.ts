@@ -1,8 +1,7 @@
 import type * as en from '../en/badgeFamilies';
 
 const months = (count: number): string =>
-  count === 1 ? '1 mes' : `${decimal(count)} meses`;
-const decimal = (count: number): string => String(count).replace('.', ',');
+  count < 1 ? '¼ de mes' : count === 1 ? '1 mes' : `${count} meses`;
 const fullMonths = (count: number): string =>
   count === 1 ? 'un mes completo' : `${count} meses completos seguidos`;
 const usualMonths = (count: number): string =>
@@ -14,7 +13,7 @@ const usualMonths = (count: number): string =>
 
 const inMonths = {
   tierName: months,
-  status: (have: number, tier: number) => `${decimal(have)} de ${months(tier)}`,
+  status: (have: string, tier: number) => `${have} de ${months(tier)}`,
 };
 const percent = (tier: number): string => `${tier} %`;
 
@@ -67,7 +66,6 @@ export const badgeFamilies: typeof en.badgeFamilies = {
   cushion: {
     ...inMonths,
     title: 'Colchón',
-    tierName: (tier) => (tier < 1 ? '¼ de mes' : months(tier)),
     rule: (tier) =>
       `Mantén tu saldo, descontada la deuda de tarjetas, en al menos ${usualMonths(tier)} de gasto durante 30 días.`,
     claim: (tier) => `Una reserva de ${usualMonths(tier)} de gasto.`,

@@ -55,9 +55,14 @@ function goalJudge(facts: Facts, goal: Goal, days: readonly GoalDay[]): Judge {
   const neededFor = (tier: number): number =>
     Math.ceil((highestTarget * tier) / 100);
 
-  function qualification(day: Day): Outcome {
+  function usualOn(day: Day): number {
     const month = facts.monthHolding(day);
-    const usual = month ? yardstickFor(month) : 0;
+    return month ? yardstickFor(month) : 0;
+  }
+
+  function qualification(day: Day): Outcome {
+    // A goal that was large enough when it was set stays so.
+    const usual = Math.min(usualOn(day), usualOn(startDate) || Infinity);
     if (usual === 0) return 'missed';
     if (highestTarget < MIN_SHARE_OF_USUAL * usual) return 'smallGoal';
     return facts.flawIn({ from: startDate, to: day }) ?? 'met';
@@ -104,8 +109,8 @@ function goalJudge(facts: Facts, goal: Goal, days: readonly GoalDay[]): Judge {
         const amount = money(needed - now);
         return { have, hold, next: { kind: 'goalMore', name, amount } };
       }
-      const daysSoFar = [...gained].reverse().findIndex((one) => one < needed);
-      const heldOn = addDays(facts.asOf, HELD_DAYS - Math.max(0, daysSoFar));
+      const lastShort = gained.map((one) => one < needed).lastIndexOf(true);
+      const heldOn = addDays(startDate, lastShort + HELD_DAYS);
       const day = laterDay(heldOn, oldEnoughOn);
       const decidedOn = addDays(day, SETTLING_DAYS);
       return { have, hold, next: { kind: 'holdLonger', day }, decidedOn };

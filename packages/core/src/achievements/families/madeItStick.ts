@@ -2,10 +2,11 @@ import { addDays, trailingDays, type DayRange } from '../../calendar';
 import {
   BLOCK_DAYS,
   isAbout,
+  isClearChange,
   MIN_BASELINE_BLOCKS,
   type Commitment,
   type FollowUp,
-  type Subject,
+  type Watch,
 } from '../../insights';
 import { isSpending, within, type Transaction } from '../../ledger';
 import { total } from '../../money';
@@ -25,7 +26,7 @@ function blockOf({ date }: FollowUp): DayRange {
 function adviceJudge(
   facts: Facts,
   { acceptedOn, followUps }: Commitment,
-  subject: Subject | null,
+  { subject, blocks, from }: Extract<Watch, { type: 'spending' }>,
 ): Judge {
   const ownIn = (
     rows: readonly Transaction[],
@@ -35,6 +36,12 @@ function adviceJudge(
       (row) => isSpending(row) && isAbout(subject, row),
     );
 
+  const bankedBlocks = blocks.map((_, index) => {
+    const last = addDays(from, (index + 1) * BLOCK_DAYS - 1);
+    const block = trailingDays(last, BLOCK_DAYS);
+    return total(ownIn(facts.banked.rowsIn(block), block));
+  });
+
   function outcomeOf(followUp: FollowUp): Outcome {
     const { result, amount, expected, elsewhere } = followUp;
     if (result !== 'clearChange') return 'missed';
@@ -43,7 +50,8 @@ function adviceJudge(
     if (flaw) return flaw;
     const banked = facts.banked.rowsIn(block);
     if (banked.filter(isSpending).length < MIN_PURCHASES) return 'quiet';
-    if (total(ownIn(banked, block)) > amount) return 'edits';
+    if (!isClearChange(total(ownIn(banked, block)), bankedBlocks))
+      return 'edits';
     return amount + elsewhere <= expected ? 'met' : 'spendingMoved';
   }
 
@@ -97,7 +105,7 @@ export function madeItStick(facts: Facts): Judge {
   const judges = facts.commitments.flatMap((commitment) =>
     commitment.watch.type === 'spending' &&
     commitment.watch.blocks.length >= MIN_BASELINE_BLOCKS
-      ? adviceJudge(facts, commitment, commitment.watch.subject)
+      ? adviceJudge(facts, commitment, commitment.watch)
       : [],
   );
   return bestOf(judges, notStarted('takeAdvice'));

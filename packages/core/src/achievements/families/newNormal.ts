@@ -27,16 +27,20 @@ function goalJudge(facts: Facts, goal: Goal, category: Category): Judge {
     return notStarted('setReduceGoal', 'accountsDiffer');
   const spentIn = (month: MonthSummary, view: View): number =>
     month[view].byCategory[category] ?? 0;
-  const usual = Math.min(
-    goal.baseline ?? 0,
-    mean(baseline.map((month) => spentIn(month, 'banked'))),
-  );
-  const cut = usual - goal.targetAmount;
-  if (
-    100 * cut < MIN_CUT_PERCENT * usual ||
-    cut < MATERIAL_SHARE_OF_USUAL * yardstickFor(start)
-  ) {
-    return notStarted('setReduceGoal', 'smallGoal');
+  const isRealCut = (view: View): boolean => {
+    const usual = Math.min(
+      goal.baseline ?? 0,
+      mean(baseline.map((month) => spentIn(month, view))),
+    );
+    const cut = usual - goal.targetAmount;
+    return (
+      100 * cut >= MIN_CUT_PERCENT * usual &&
+      cut >= MATERIAL_SHARE_OF_USUAL * yardstickFor(start)
+    );
+  };
+  if (!isRealCut('banked')) {
+    const hold = isRealCut('edited') ? 'edits' : 'smallGoal';
+    return notStarted('setReduceGoal', hold);
   }
   const usualFlexible =
     sumOver(baseline, 'banked', 'flexible') / baseline.length;

@@ -31,8 +31,9 @@ function habitJudge(facts: Facts, habit: Habit): Judge {
     to: today,
   });
   const lookback = (QUALIFYING_WEEKS + 1) * DAYS_IN_WEEK;
+  const looksHard = qualifiesForBadges(habit, history);
   const qualifies =
-    qualifiesForBadges(habit, history) &&
+    looksHard &&
     qualifiesForBadges(
       habit,
       facts.bankedHistory(trailingDays(habit.since, lookback)),
@@ -80,7 +81,8 @@ function habitJudge(facts: Facts, habit: Habit): Judge {
     },
     standing(tier) {
       if (tier !== OPEN_TIER && !qualifies) {
-        return notStarted('startHabit', 'easyHabit').standing(tier);
+        const hold = looksHard ? 'edits' : 'easyHabit';
+        return notStarted('startHabit', hold).standing(tier);
       }
       // Days that are only waiting for data hold the run, as they hold the streak.
       let known = periods.length - 1;

@@ -1,3 +1,4 @@
+import { addDays } from '@finance-habit/core/calendar';
 import { commitments } from '../../../db/collections/insights';
 import { dollars } from '@finance-habit/core/testing';
 import type { Household } from './household';
@@ -41,7 +42,10 @@ export function giveUp({ member }: Household, category: string) {
 }
 
 /** As if advice to dine out less had been accepted today. The pipeline does the follow-ups. */
-export function resolveToDineLess(home: Household, blocks: number = 3) {
+export function resolveToDineLess(
+  home: Household,
+  { blocks = 3, usual = 400 } = {},
+) {
   return home.write((draft) =>
     draft.put(commitments, {
       id: 'advice',
@@ -51,7 +55,8 @@ export function resolveToDineLess(home: Household, blocks: number = 3) {
       watch: {
         type: 'spending',
         subject: { category: 'dining', merchant: null },
-        blocks: Array.from({ length: blocks }, () => dollars(400)),
+        from: addDays(draft.profile.today, -blocks * 28),
+        blocks: Array.from({ length: blocks }, () => dollars(usual)),
         usualElsewhere: dollars(600),
       },
     }),
