@@ -160,6 +160,27 @@ describe('repetition', () => {
     expect(told.map((day) => day >= '2026-08-05')).toEqual([false, true]);
   });
 
+  test('a gap that has tripled is news again', () => {
+    const facts = (gap) => ({ rule: 'slipping', gap });
+    const told = { ...first(), date: '2026-05-01', facts: facts(100) };
+    const isDueAt = (gap) =>
+      isDue(
+        {
+          topic: told.topic,
+          goal: told.goal,
+          finding: {
+            facts: facts(gap),
+            subject: null,
+            behindSince: '2026-04-20',
+          },
+        },
+        14,
+        [told],
+        '2026-07-10',
+      );
+    expect([isDueAt(299), isDueAt(300)]).toEqual([false, true]);
+  });
+
   test('one drop in spending is reported as moved once', () => {
     const weekly = (category, before, now) =>
       every(7, 26, '2026-07-07', (day) =>

@@ -12,6 +12,7 @@ export const CARD_LIFE_DAYS = 14;
 const ONE_OFF_DAYS = 2 * BLOCK_DAYS;
 const FATIGUE_WINDOW_DAYS = 365;
 const LONGEST_FATIGUE_DAYS = 84;
+const RETOLD_TIMES_GAP = 3;
 
 /** One card a day and three a week, whatever the goal. */
 export function hasRoom(cards: readonly GoalCard[], today: Day): boolean {
@@ -50,7 +51,7 @@ function hasCooled(
     return daysBetween(last.dismissal.on, today) >= LATER_DAYS;
   }
   if (earlier.some((card) => card.occasion === finding.occasion)) return false;
-  if (finding.since && finding.since <= last.date) return false;
+  if (isOldNews(finding, last)) return false;
   // Advice that keeps coming to nothing comes back ever more slowly.
   const unanswered = earlier.filter(
     (card) =>
@@ -61,6 +62,18 @@ function hasCooled(
   const wait =
     Math.max(cooldownDays, tired) * 2 ** earlier.filter(isRefused).length;
   return daysBetween(last.date, today) >= wait;
+}
+
+function isOldNews(
+  { behindSince, facts }: Candidate['finding'],
+  last: GoalCard,
+): boolean {
+  if (facts.rule !== 'slipping' || last.facts.rule !== 'slipping') return false;
+  return (
+    behindSince !== undefined &&
+    behindSince <= last.date &&
+    facts.gap < last.facts.gap * RETOLD_TIMES_GAP
+  );
 }
 
 /** Left unanswered, only put off for a week, or accepted without the transfer following. */

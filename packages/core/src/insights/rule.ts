@@ -13,8 +13,8 @@ export interface Finding<Name extends GoalRuleName = GoalRuleName> {
   subject: Subject | null;
   /** Names a pay cycle, deposit, price or month that gets one card at most. */
   occasion?: string;
-  /** The first day of a state that lasts, such as being behind. It is told once, however long it lasts. */
-  since?: Day;
+  /** The day on which the goal fell behind. That is told once, unless the gap grows several times over. */
+  behindSince?: Day;
   /** Minor units a month, which ranking holds against the goal's need. */
   weight: number;
   observations: number;

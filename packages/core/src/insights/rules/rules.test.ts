@@ -100,6 +100,14 @@ describe('slipping', () => {
     expect(found('slipping', '2026-07-10', rows)).toHaveLength(1);
   });
 
+  test('is silent while the weekly need has barely risen', () => {
+    const on = (target) => found('slipping', '2026-07-03', USUAL, [{ target }]);
+    expect(on(3980)).toEqual([]);
+    expect(on(4600)).toMatchObject([
+      { facts: { laterWeekly: dollars(69.23) }, action: { type: 'retarget' } },
+    ]);
+  });
+
   test('asks no absurd weekly sum of a goal that is out of reach', () => {
     const { facts, action } = only('slipping', '2027-03-10', USUAL, [
       { target: 12_000 },

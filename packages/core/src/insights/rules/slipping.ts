@@ -24,6 +24,8 @@ const FIRST_MONTH_DAYS = 31;
 /** A lever is offered only when it would supply this much of what is missing. Otherwise a later date is. */
 const LEVER_SHARE = 0.25;
 const REACHABLE_TIMES_PACE = 2;
+/** A smaller rise in the weekly need changes nothing that the member does. */
+const TELLING_TIMES_PLAN = 1.05;
 
 /** Behind its line for a week, by a material amount. */
 export const slipping: GoalRule<'slipping'> = {
@@ -60,6 +62,7 @@ function savingSlips(scene: Scene): Finding<'slipping'>[] {
   const pace = Math.max(plannedWeekly, 7 * standing.dailyRate);
   // The recent rate catches up by itself.
   if (weeklyNeed <= pace) return [];
+  if (weeklyNeed < plannedWeekly * TELLING_TIMES_PLAN) return [];
   const isOutOfReach = weeklyNeed > pace * REACHABLE_TIMES_PACE;
   const setback = latestSetback(standing);
   if (setback <= 0 && !isOutOfReach) return [];
@@ -103,7 +106,7 @@ function savingSlips(scene: Scene): Finding<'slipping'>[] {
       subject: null,
       // The line moves only on paydays, and a date that is out of reach is said to be so once.
       occasion: isOutOfReach ? goal.targetDate : String(needed),
-      since: isOutOfReach ? undefined : behindSince(standing),
+      behindSince: isOutOfReach ? undefined : behindSince(standing),
       weight: Math.min(gap, monthlyNeed),
       observations: evidence.length,
       evidence,
@@ -133,7 +136,7 @@ function cutSlips(scene: Scene): Finding<'slipping'>[] {
         weeklyCut,
       },
       subject: categorySubject(category),
-      since: behindSince(scene.standing),
+      behindSince: behindSince(scene.standing),
       weight: gap,
       observations: evidence.length,
       evidence,
