@@ -51,3 +51,12 @@ const LARGE_TEXT_FROM = 1.4;
 export function useIsLargeText(): boolean {
   return useWindowDimensions().fontScale >= LARGE_TEXT_FROM;
 }
+
+/** The window's width in points of unscaled text, as on a 390-point phone from 190%. */
+const CRAMPED_BELOW = 210;
+
+/** True when a line holds only a word or two, so that nothing may stand beside the text. */
+export function useIsCramped(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < CRAMPED_BELOW;
+}

@@ -36,6 +36,8 @@ export const compass = {
     range: 'Likely range',
     usual: 'Past months',
     billPaid: 'Bill paid',
+    billsPaid: (count: number) => `${count} bills paid`,
+    billsDue: (count: number) => `${count} bills due`,
     billDue: 'Bill due',
     between: (low: string, high: string) => `${low} to ${high}`,
     hint: 'Drag to read any day.',

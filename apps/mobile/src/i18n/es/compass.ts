@@ -38,6 +38,8 @@ export const compass: typeof source = {
     range: 'Rango probable',
     usual: 'Otros meses',
     billPaid: 'Recibo pagado',
+    billsPaid: (count) => `${count} recibos pagados`,
+    billsDue: (count) => `${count} recibos previstos`,
     billDue: 'Recibo previsto',
     between: (low, high) => `de ${low} a ${high}`,
     hint: 'Desliza para ver cualquier día.',

@@ -106,6 +106,7 @@ const styles = StyleSheet.create({
   button: {
     flexDirection: 'row',
     alignItems: 'center',
+    maxWidth: '100%',
     gap: SPACE.sm,
     paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.sm,

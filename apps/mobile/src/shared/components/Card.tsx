@@ -1,6 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { RADIUS, SPACE, tinted, usePalette, type Tone } from '@/theme';
+import {
+  RADIUS,
+  SPACE,
+  tinted,
+  useIsCramped,
+  usePalette,
+  type Tone,
+} from '@/theme';
 import { AppText } from './AppText';
 import { Button, type Action } from './Button';
 import { Row } from './Layout';
@@ -50,8 +57,9 @@ interface SectionTitleProps {
 
 /** Heads a card or a part of a screen. */
 export function SectionTitle({ title, action }: SectionTitleProps): ReactNode {
+  const isCramped = useIsCramped();
   return (
-    <Row spread>
+    <Row spread wrap={isCramped}>
       <AppText variant="heading" role="heading" style={styles.title}>
         {title}
       </AppText>

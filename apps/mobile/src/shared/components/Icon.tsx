@@ -6,6 +6,7 @@ import {
   mixed,
   TINT_OPACITY,
   tinted,
+  useIsCramped,
   usePalette,
   type ControlIcon,
   type IconName,
@@ -80,6 +81,11 @@ export function IconTile({
       <Icon name={icon} tone={tone} size={Math.max(16, size / 2)} />
     </View>
   );
+}
+
+/** The tile that leads a row. It gives its room to very large text. */
+export function RowIcon(tile: IconTileProps): ReactNode {
+  return !useIsCramped() && <IconTile {...tile} />;
 }
 
 const styles = StyleSheet.create({

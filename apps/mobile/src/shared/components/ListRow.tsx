@@ -10,7 +10,7 @@ import {
 } from '@/theme';
 import { AppText, type TextColor } from './AppText';
 import { Card } from './Card';
-import { Icon, IconTile } from './Icon';
+import { Icon, RowIcon } from './Icon';
 import { Divider, NameAndFigure, Stack } from './Layout';
 import { Tappable } from './Tappable';
 
@@ -33,7 +33,7 @@ function Content({
 }: RowContent & { children?: ReactNode }): ReactNode {
   return (
     <>
-      {icon && <IconTile icon={icon} tone={tone} />}
+      {icon && <RowIcon icon={icon} tone={tone} />}
       <Stack grow gap={2}>
         {children ? (
           <NameAndFigure name={title}>{children}</NameAndFigure>

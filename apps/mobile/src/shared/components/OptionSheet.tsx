@@ -12,7 +12,7 @@ import {
 import { AppText } from './AppText';
 import { Button } from './Button';
 import type { Choice } from './Chip';
-import { Icon, IconTile } from './Icon';
+import { Icon, RowIcon } from './Icon';
 import { Stack } from './Layout';
 import { searchable, SearchField } from './SearchField';
 import { Sheet, type SheetProps } from './Sheet';
@@ -60,7 +60,7 @@ export function OptionRow({
         selected ? tinted(tones[selectedTone]) : { borderColor: border },
       ]}
     >
-      {icon && <IconTile icon={icon} tone={tone} size={36} />}
+      {icon && <RowIcon icon={icon} tone={tone} size={36} />}
       <Stack grow gap={2}>
         <AppText variant="subheading">{label}</AppText>
         {!!description && <AppText variant="small">{description}</AppText>}

@@ -37,6 +37,7 @@ export function Segmented<Value>({
               variant="label"
               color={isChosen ? 'text' : 'hint'}
               centered
+              maxFontSizeMultiplier={1.5}
             >
               {option.label}
             </AppText>

@@ -7,7 +7,7 @@ import { CATEGORY_LOOK, pickStyles, SPACE, useIsLargeText } from '@/theme';
 import { useNavigator } from '../routes';
 import { isInflow, rowAmount, shownCategory } from '../transactions';
 import { AppText } from './AppText';
-import { IconTile } from './Icon';
+import { RowIcon } from './Icon';
 import { NameAndFigure, Row, Stack } from './Layout';
 import { Pill } from './Pill';
 import { Tappable } from './Tappable';
@@ -60,7 +60,7 @@ export function TransactionRow({
       onPress={() => navigator.push('Transaction', { id: row.id })}
       style={styles.row}
     >
-      <IconTile {...CATEGORY_LOOK[category]} />
+      <RowIcon {...CATEGORY_LOOK[category]} />
       <Stack grow gap={2}>
         {isLargeText ? (
           <NameAndFigure name={nameOf(row)}>{figure}</NameAndFigure>

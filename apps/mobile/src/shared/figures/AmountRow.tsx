@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { SPACE, type Look } from '@/theme';
+import { SPACE, useIsCramped, type Look } from '@/theme';
 import {
   AppText,
-  IconTile,
   NameAndFigure,
   Row,
+  RowIcon,
   Stack,
   Tappable,
   type TextColor,
@@ -30,16 +30,17 @@ export function AmountRow({
   tone,
   onPress,
 }: AmountRowProps): ReactNode {
+  const isCramped = useIsCramped();
   const facts = [amount, detail, status?.label].filter(Boolean);
   return (
     <Tappable label={`${name}: ${facts.join(', ')}`} onPress={onPress}>
       <Row gap={10} style={styles.row}>
-        {icon && <IconTile icon={icon} tone={tone} size={32} />}
+        {icon && <RowIcon icon={icon} tone={tone} size={32} />}
         <Stack grow gap={2}>
           <NameAndFigure name={name}>
             <AppText variant="amount">{amount}</AppText>
           </NameAndFigure>
-          <Row>
+          <Row spread wrap={isCramped}>
             <AppText variant="small" style={styles.fill}>
               {detail}
             </AppText>
@@ -57,5 +58,5 @@ export function AmountRow({
 
 const styles = StyleSheet.create({
   row: { paddingVertical: SPACE.sm + 2 },
-  fill: { flex: 1 },
+  fill: { flexShrink: 1 },
 });

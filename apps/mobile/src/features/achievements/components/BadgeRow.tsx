@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useFormat, useText } from '@/i18n';
 import { AppText, Icon, Pill, Stack, Tappable } from '@/shared/components';
 import { useNavigator } from '@/shared/routes';
-import { SPACE } from '@/theme';
+import { SPACE, useIsCramped } from '@/theme';
 import { Emblem } from '../emblems/Emblem';
 import { fullName, isEarned, type AnyBadge } from '../useBadges';
 
@@ -18,6 +18,8 @@ export function BadgeRow({ badge, bare }: BadgeRowProps): ReactNode {
   const text = useText().achievements;
   const format = useFormat();
   const navigator = useNavigator();
+  const isCramped = useIsCramped();
+  const emblem = <Emblem badge={badge} size={56} />;
   const [summary, when] = isEarned(badge)
     ? [badge.claim, text.earnedOn(format.day(badge.earnedOn, 'long'))]
     : [
@@ -29,8 +31,9 @@ export function BadgeRow({ badge, bare }: BadgeRowProps): ReactNode {
       onPress={() => navigator.navigate('Achievement', { code: badge.code })}
       style={[styles.row, !bare && styles.padded]}
     >
-      <Emblem badge={badge} size={56} />
+      {!isCramped && emblem}
       <Stack grow gap={2}>
+        {isCramped && emblem}
         <AppText variant="subheading">{fullName(badge)}</AppText>
         <AppText variant="small" color="secondary">
           {summary}

@@ -14,6 +14,7 @@ import {
 } from '@/shared/components';
 import type { ScreenProps } from '@/shared/routes';
 import { useIsLoaded } from '@/store';
+import { useIsCramped } from '@/theme';
 import { BadgeGrid } from '../components/BadgeGrid';
 import { BadgeRow } from '../components/BadgeRow';
 import { BadgeTimeline } from '../components/BadgeTimeline';
@@ -24,6 +25,7 @@ export function AchievementsScreen({
   navigation,
 }: ScreenProps<'Achievements'>): ReactNode {
   const { achievements: text, common } = useText();
+  const isCramped = useIsCramped();
   const isLoaded = useIsLoaded();
   const { all, earned, nearest, total } = useBadges();
   const [showsTimeline, setShowsTimeline] = useState(false);
@@ -65,7 +67,7 @@ export function AchievementsScreen({
               {text.promise}
             </AppText>
           </Stack>
-          <Emblem badge={finest} size={72} />
+          {!isCramped && <Emblem badge={finest} size={72} />}
         </Row>
         <ProgressBar value={earned.length / total} label={text.title} />
       </Card>

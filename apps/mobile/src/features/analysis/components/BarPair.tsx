@@ -2,7 +2,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, Rect } from 'react-native-svg';
 import { useFormat } from '@/i18n';
-import { AppText, Pill, Row, Stack, Tappable } from '@/shared/components';
+import {
+  AppText,
+  NameAndFigure,
+  Pill,
+  Row,
+  Stack,
+  Tappable,
+} from '@/shared/components';
 import { usePalette, type Tone } from '@/theme';
 
 const BAR = 8;
@@ -44,18 +51,17 @@ export function BarPair({
   const verdict: Tone = rise > 0 ? 'amber' : 'green';
   return (
     <Stack gap={0} style={styles.pair}>
-      <Row style={styles.heading}>
-        <Row grow wrap>
-          <AppText variant="subheading">{name}</AppText>
-          {!!excuse && <Pill label={excuse} />}
-        </Row>
-        <AppText
-          variant="amount"
-          color={excuse || rise === 0 ? 'hint' : verdict}
-        >
-          {format.money(difference, { signed: true })}
-        </AppText>
-      </Row>
+      <Stack gap={4} style={styles.heading}>
+        <NameAndFigure name={name}>
+          <AppText
+            variant="amount"
+            color={excuse || rise === 0 ? 'hint' : verdict}
+          >
+            {format.money(difference, { signed: true })}
+          </AppText>
+        </NameAndFigure>
+        {!!excuse && <Pill label={excuse} />}
+      </Stack>
       <Svg width="100%" height={2 * BAR + GAP} aria-hidden>
         {bars.map(({ amount, color }, index) => (
           <Rect
@@ -68,7 +74,7 @@ export function BarPair({
           />
         ))}
       </Svg>
-      <Row align="stretch">
+      <Row wrap align="stretch">
         {bars.map(({ label, amount, color, onPress }) => (
           <Tappable
             key={label}
@@ -92,6 +98,6 @@ export function BarPair({
 
 const styles = StyleSheet.create({
   pair: { paddingTop: 12 },
-  figure: { flex: 1, paddingVertical: 8 },
+  figure: { flexGrow: 1, minWidth: '45%', paddingVertical: 8 },
   heading: { marginBottom: 8 },
 });

@@ -1,6 +1,13 @@
 import type { ReactNode } from 'react';
 import { useFormat, useText } from '@/i18n';
-import { AppText, Icon, Row, Stack, Tappable } from '@/shared/components';
+import {
+  AppText,
+  Icon,
+  NameAndFigure,
+  Row,
+  Stack,
+  Tappable,
+} from '@/shared/components';
 import { SPACE } from '@/theme';
 import type { FlowView, Week } from '../view';
 
@@ -28,19 +35,18 @@ export function WeekRow({
       <Stack gap={2} style={{ paddingVertical: SPACE.sm }}>
         <Row>
           <Stack grow>
-            <AppText variant="subheading">{format.range(week)}</AppText>
+            <NameAndFigure name={format.range(week)}>
+              {isKnown && (
+                <AppText
+                  variant="amount"
+                  color={Number(week.net) > 0 ? 'green' : 'text'}
+                >
+                  {flow.money(week.net, { signed: true })}
+                </AppText>
+              )}
+            </NameAndFigure>
           </Stack>
-          {isKnown && (
-            <>
-              <AppText
-                variant="amount"
-                color={Number(week.net) > 0 ? 'green' : 'text'}
-              >
-                {flow.money(week.net, { signed: true })}
-              </AppText>
-              <Icon name="chevron-forward" size={16} />
-            </>
-          )}
+          {isKnown && <Icon name="chevron-forward" size={16} />}
         </Row>
         <AppText variant="small">{summary}</AppText>
       </Stack>

@@ -6,9 +6,8 @@ import {
   Card,
   Divider,
   Icon,
-  IconTile,
   NameAndFigure,
-  Row,
+  RowIcon,
   SectionTitle,
   Stack,
   Tappable,
@@ -67,14 +66,13 @@ export function Breakdown({
         ))}
       </View>
       <Divider />
-      <Row spread accessible>
-        <AppText variant="subheading" style={styles.grow}>
-          {Number(gap) < 0 ? why.below : why.above}
-        </AppText>
-        <AppText variant="amount" style={styles.total}>
-          {format.money(gap, { signed: true })}
-        </AppText>
-      </Row>
+      <View accessible>
+        <NameAndFigure name={Number(gap) < 0 ? why.below : why.above}>
+          <AppText variant="amount" style={styles.total}>
+            {format.money(gap, { signed: true })}
+          </AppText>
+        </NameAndFigure>
+      </View>
     </Card>
   );
 }
@@ -117,7 +115,7 @@ function CauseRow({
         })
       }
     >
-      <IconTile {...look} size={36} />
+      <RowIcon {...look} size={36} />
       <Stack grow gap={4}>
         <NameAndFigure name={title}>
           <AppText variant="amount">{amount}</AppText>
@@ -150,7 +148,6 @@ const styles = StyleSheet.create({
     gap: 10,
     paddingVertical: 9,
   },
-  grow: { flex: 1 },
   total: { marginRight: 26 },
   bar: { height: 4, borderRadius: RADIUS.pill },
   fill: { position: 'absolute', minWidth: 3 },

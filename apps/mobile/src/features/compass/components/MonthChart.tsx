@@ -1,4 +1,5 @@
 import { dayOfMonth } from '@finance-habit/core/calendar';
+import { fromDecimal, sumMoney } from '@finance-habit/core/money';
 import type { ReactNode } from 'react';
 import { useFormat, useText } from '@/i18n';
 import {
@@ -9,6 +10,7 @@ import {
   ChartLine,
 } from '@/shared/charts';
 import { AppText, Card, SectionTitle, Stack } from '@/shared/components';
+import { useIsLargeText } from '@/theme';
 import type { ReportProps } from '../evidence';
 import { lookOf } from '../look';
 import { monthLegend, monthLines } from '../monthLines';
@@ -18,6 +20,7 @@ export function MonthChart({ report }: ReportProps): ReactNode {
   const { compass: words } = useText();
   const text = words.chart;
   const format = useFormat();
+  const isLargeText = useIsLargeText();
   const { compass, chart, explanation } = report;
   const bills = explanation?.bills ?? [];
   const now = dayOfMonth(compass.date) - 1;
@@ -39,15 +42,25 @@ export function MonthChart({ report }: ReportProps): ReactNode {
       const amount = chart[index]?.[line];
       return amount ? { label, value: money(amount) } : [];
     });
+  // One line holds one bill, and the first of a month can have six.
+  const billsOn = (date?: string): string[] =>
+    [true, false].flatMap((isPaid) => {
+      const alike = bills.filter(
+        (bill) => bill.date === date && bill.paid === isPaid,
+      );
+      const [first] = alike;
+      if (!first) return [];
+      const sum = money(
+        sumMoney(alike.map(({ amount }) => fromDecimal(amount))),
+      );
+      return alike.length === 1
+        ? `${isPaid ? text.billPaid : text.billDue}: ${first.name}, ${sum}`
+        : `${(isPaid ? text.billsPaid : text.billsDue)(alike.length)}: ${sum}`;
+    });
   const notesOn = (index: number): string[] => {
     const day = chart[index];
     return [
-      ...bills
-        .filter(({ date }) => date === day?.date)
-        .map(
-          ({ name, amount, paid }) =>
-            `${paid ? text.billPaid : text.billDue}: ${name}, ${money(amount)}`,
-        ),
+      ...billsOn(day?.date),
       ...(day?.low && day.high
         ? [`${text.range}: ${text.between(money(day.low), money(day.high))}`]
         : []),
@@ -77,7 +90,7 @@ export function MonthChart({ report }: ReportProps): ReactNode {
           <Stack aria-hidden gap={4} style={{ minHeight: 86 }}>
             <AppText variant="label">{dateOf(index)}</AppText>
             <Figures figures={figuresOn(index)} />
-            <AppText variant="small" numberOfLines={1}>
+            <AppText variant="small" numberOfLines={isLargeText ? 3 : 1}>
               {notesOn(index).join(' · ') || text.hint}
             </AppText>
           </Stack>

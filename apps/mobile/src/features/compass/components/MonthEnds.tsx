@@ -48,7 +48,7 @@ export function MonthEnds({ report: { monthEnds } }: ReportProps): ReactNode {
   return (
     <Card>
       <SectionTitle title={text.title} />
-      {ends.length > 1 && (
+      {ends.length > 1 && totals.some(Boolean) && (
         <>
           <Chart
             bars

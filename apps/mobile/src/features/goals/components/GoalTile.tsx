@@ -4,14 +4,15 @@ import { useFormat, useText } from '@/i18n';
 import {
   AppText,
   Card,
-  IconTile,
   Pill,
   ProgressBar,
   Row,
+  RowIcon,
   Stack,
   Tappable,
 } from '@/shared/components';
 import { useNavigator } from '@/shared/routes';
+import { useIsCramped } from '@/theme';
 import { goalLook, STATUS_LOOK } from '../look';
 import { useGoalWords } from '../useGoalWords';
 
@@ -25,6 +26,7 @@ export function GoalTile({ goal, bare }: GoalTileProps): ReactNode {
   const { goals } = useText();
   const format = useFormat();
   const navigator = useNavigator();
+  const isCramped = useIsCramped();
   const { figures, standing } = useGoalWords(goal);
   const { id, name, status, progress } = goal;
   const by = goals.by(format.day(goal.targetDate));
@@ -44,12 +46,12 @@ export function GoalTile({ goal, bare }: GoalTileProps): ReactNode {
       onPress={() => navigator.navigate('Goal', { id })}
     >
       <Row gap={12}>
-        <IconTile {...goalLook(goal)} size={44} />
+        <RowIcon {...goalLook(goal)} size={44} />
         <Stack gap={2} grow>
           <AppText variant="heading">{name}</AppText>
           <AppText variant="small">{figures}</AppText>
         </Stack>
-        <AppText variant="amount">{percent}</AppText>
+        {!isCramped && <AppText variant="amount">{percent}</AppText>}
       </Row>
       <ProgressBar
         value={progress}

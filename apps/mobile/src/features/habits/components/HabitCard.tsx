@@ -10,8 +10,8 @@ import {
   Divider,
   Icon,
   IconButton,
-  IconTile,
   Row,
+  RowIcon,
   Stack,
   Tappable,
 } from '@/shared/components';
@@ -56,7 +56,7 @@ export function HabitCard({ habit }: { habit: HabitRecord }): ReactNode {
   return (
     <Card style={styles.card}>
       <Row gap={12}>
-        <IconTile {...lookOf(habit)} size={44} />
+        <RowIcon {...lookOf(habit)} size={44} />
         <Stack grow gap={2}>
           <AppText variant="heading" role="heading">
             {habit.name}

@@ -3,10 +3,11 @@ import { useFormat, useText } from '@/i18n';
 import {
   AppText,
   Card,
-  IconTile,
   ListRow,
+  NameAndFigure,
   Pill,
   Row,
+  RowIcon,
   SectionTitle,
   Stack,
   Tappable,
@@ -54,20 +55,15 @@ export function StreakStrip(): ReactNode {
             onPress={open}
           >
             <Row gap={12}>
-              <IconTile {...lookOf(habit)} />
+              <RowIcon {...lookOf(habit)} />
               <Stack grow gap={2}>
-                <Row spread>
-                  <Stack grow>
-                    <AppText variant="subheading" numberOfLines={2}>
-                      {habit.name}
-                    </AppText>
-                  </Stack>
+                <NameAndFigure name={habit.name}>
                   <Pill
                     icon="flame"
                     tone={habit.currentStreak > 0 ? 'orange' : 'neutral'}
                     label={streak}
                   />
-                </Row>
+                </NameAndFigure>
                 {habit.status === 'within' ? (
                   <PeriodDots recent={habit.recent} size={16} />
                 ) : (

@@ -63,7 +63,7 @@ export function Explore(): ReactNode {
                   </View>
                 )}
               </View>
-              <AppText variant="tag" centered>
+              <AppText variant="tag" centered maxFontSizeMultiplier={1.7}>
                 {name}
               </AppText>
             </Tappable>

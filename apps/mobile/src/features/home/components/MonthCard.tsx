@@ -56,12 +56,12 @@ function Line({ label, amount, isGain, onPress }: FigureProps): ReactNode {
       style={styles.line}
     >
       <Row>
-        <AppText color="secondary" style={styles.label}>
-          {label}
-        </AppText>
-        <AppText variant="amount" color={isGain ? 'green' : 'text'}>
-          {amount}
-        </AppText>
+        <Row grow spread wrap gap={2}>
+          <AppText color="secondary">{label}</AppText>
+          <AppText variant="amount" color={isGain ? 'green' : 'text'}>
+            {amount}
+          </AppText>
+        </Row>
         <Icon name="chevron-forward" size={16} />
       </Row>
     </Tappable>
@@ -146,5 +146,4 @@ const styles = StyleSheet.create({
   // Side by side when both fit, and one under the other when an amount is long.
   headline: { flexGrow: 1, minWidth: '45%', gap: 6 },
   line: { marginVertical: -6 },
-  label: { flex: 1 },
 });

@@ -87,7 +87,7 @@ export function FeedCard({ card, caption, inGoal }: FeedCardProps): ReactNode {
       <Stack gap={SPACE.xs}>
         <Divider />
         <Row spread wrap gap={0} style={styles.links}>
-          <Row gap={SPACE.xs}>
+          <Row wrap gap={SPACE.xs} style={styles.questions}>
             {ids.length > 0 &&
               link(insights.why, () => {
                 markRead(card);
@@ -123,5 +123,6 @@ const styles = StyleSheet.create({
     borderWidth: 2,
   },
   corner: { margin: -SPACE.sm },
+  questions: { flexShrink: 1 },
   links: { marginHorizontal: -SPACE.sm },
 });

@@ -1,7 +1,7 @@
 import type { SharedPersonality } from '@finance-habit/contract';
 import type { ReactNode } from 'react';
 import { useText } from '@/i18n';
-import { AppText, Card, IconTile, Pill, Row, Stack } from '@/shared/components';
+import { AppText, Card, Pill, Row, RowIcon, Stack } from '@/shared/components';
 import { personalityLook } from '../look';
 
 interface PortraitProps {
@@ -18,7 +18,7 @@ export function Portrait({ caption, personality }: PortraitProps): ReactNode {
   return (
     <Card>
       <Row gap={14}>
-        <IconTile {...look} size={56} />
+        <RowIcon {...look} size={56} />
         <Stack grow gap={2}>
           <AppText variant="caption">{caption}</AppText>
           <AppText variant="figure" role="heading">

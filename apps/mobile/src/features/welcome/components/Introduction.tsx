@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 import { useText } from '@/i18n';
-import { AppText, IconTile, Row, Stack } from '@/shared/components';
+import { AppText, Row, RowIcon, Stack } from '@/shared/components';
 import { usePalette, type Look } from '@/theme';
 import emblem from '@/theme/emblem.json';
 
@@ -52,7 +52,7 @@ export function Introduction(): ReactNode {
       <Stack gap={10}>
         {PROMISES.map(({ key, ...look }) => (
           <Row key={key} gap={12}>
-            <IconTile {...look} size={32} />
+            <RowIcon {...look} size={32} />
             <Stack grow>
               <AppText color="secondary">{welcome.promises[key]}</AppText>
             </Stack>

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { RADIUS, SPACE, usePalette, type Look } from '@/theme';
 import { AppText } from '../AppText';
-import { Icon, IconTile } from '../Icon';
+import { Icon, RowIcon } from '../Icon';
 import { Stack } from '../Layout';
 import { Tappable } from '../Tappable';
 
@@ -71,7 +71,7 @@ export function PickerField({
         onPress={onPress}
         style={[styles.picker, { borderColor }]}
       >
-        {icon && <IconTile icon={icon} tone={tone} size={32} />}
+        {icon && <RowIcon icon={icon} tone={tone} size={32} />}
         <AppText color={shown ? 'text' : 'hint'} style={styles.shown}>
           {shown || placeholder}
         </AppText>
