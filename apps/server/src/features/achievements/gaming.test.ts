@@ -272,6 +272,18 @@ describe('trivial goals and habits earn nothing', () => {
     expect(await home.earned('goal_getter')).toHaveProperty('goal_getter_100');
   });
 
+  it('and is not charged for a purchase made just before it was set', async () => {
+    const monthly: Plan = { pay: 2500, more: move(3, 500, 'savings') };
+    const home = await after(
+      '2025-03-31',
+      months({}, {}, { more: [[28, 1900, TV]] }, ...repeat(3, monthly)),
+      { savings: 0 },
+    );
+    await saveFor(home, 2000);
+    await home.reach('2025-05-20');
+    expect(await home.earned('goal_getter')).toHaveProperty('goal_getter_25');
+  });
+
   it('a target that was lowered', async () => {
     const home = await after('2025-03-31', months(...repeat(3), saving, {}));
     const { id } = await saveFor(home, 5000);

@@ -30,13 +30,17 @@ import { holdOf, type Outcome } from '../outcome';
 const HELD_DAYS = 7;
 const MIN_AGE_DAYS = 28;
 const MIN_SHARE_OF_USUAL = 0.25;
+/** When the badge counts this much of the target less than the goal shows, it says why. */
+const TELLING_SHARE = 0.1;
 
-/** The last day by `start` at the same point of a month as `day`, so that pay not yet spent is no gain. */
-function likeDay(day: Day, start: Day): Day {
-  const like = dayInMonth(monthOf(start), dayOfMonth(day));
-  return like <= start
-    ? like
-    : dayInMonth(addMonths(monthOf(start), -1), dayOfMonth(day));
+/**
+ * The days just before and after `start` that are at the same point of a month as `day`, so that pay not yet spent
+ * is no gain. The first misses none of the goal's saving, and the second holds no spending from before it was set.
+ */
+function likeDays(day: Day, start: Day): Day[] {
+  const inMonth = (months: number): Day =>
+    dayInMonth(addMonths(monthOf(start), months), dayOfMonth(day));
+  return (inMonth(0) <= start ? [0, 1] : [-1, 0]).map(inMonth);
 }
 
 function goalJudge(facts: Facts, goal: Goal, days: readonly GoalDay[]): Judge {
@@ -44,12 +48,12 @@ function goalJudge(facts: Facts, goal: Goal, days: readonly GoalDay[]): Judge {
   const life = { from: shiftMonths(startDate, -1), to: facts.asOf };
   const outflow = runningTotal(facts.banked.rowsIn(life).filter(changesCash));
   // Money that was only moved into savings is no progress, so it is capped by what the member gained.
-  const gained = days.map(({ date, amount }) =>
-    Math.min(
-      amount,
-      -outflow({ from: addDays(likeDay(date, startDate), 1), to: date }),
-    ),
-  );
+  const gained = days.map(({ date, amount }) => {
+    const gains = likeDays(date, startDate)
+      .filter((like) => like < date)
+      .map((like) => -outflow({ from: addDays(like, 1), to: date }));
+    return Math.min(amount, Math.max(0, ...gains));
+  });
   const held = lowestOver(gained, HELD_DAYS);
   const oldEnoughOn = addDays(startDate, MIN_AGE_DAYS);
   const neededFor = (tier: number): number =>
@@ -95,8 +99,10 @@ function goalJudge(facts: Facts, goal: Goal, days: readonly GoalDay[]): Judge {
       }
       const needed = neededFor(tier);
       const now = Math.max(0, gained[gained.length - 1] ?? 0);
+      const shown = days[days.length - 1]?.amount ?? 0;
       const isOnlyMoved =
-        now < needed && (days[days.length - 1]?.amount ?? 0) >= needed;
+        now < needed &&
+        (shown >= needed || shown - now > highestTarget * TELLING_SHARE);
       const settled = laterDay(startDate, facts.settledThrough);
       const qualifies = qualification(settled);
       if (qualifies === 'smallGoal') {

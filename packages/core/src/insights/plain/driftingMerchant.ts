@@ -27,6 +27,7 @@ export function driftingMerchant(
   day: Day,
 ): Finding<DriftFacts>[] {
   return merchantDrift(history, day)
+    .filter(({ rows }) => rows.some((row) => categoryOf(row) !== 'cash'))
     .filter((drift) => drift.sustained && !isChangeOfShop(drift, history, day))
     .map(({ merchantKey, merchantName, recent, priorAverage, rows }) => ({
       subject: merchantKey,

@@ -130,6 +130,13 @@ describe('the rules', () => {
     expect(drifts(left)).toEqual([]);
   });
 
+  it('does not take the cash machine for a merchant', () => {
+    const inCash = changed.map((row) =>
+      row.category === 'coffee' ? { ...row, category: 'cash' as const } : row,
+    );
+    expect(driftingMerchant(...on(inCash))).toEqual([]);
+  });
+
   it('finds no win and no move in travel', () => {
     const trips = monthly([6], 900, 'Skyway', 'travel');
     expect(weeklyWin(...on([...ordinary, ...trips.slice(0, -1)]))).toEqual([]);
