@@ -48,7 +48,7 @@ export const statements = {
     badDate: (row: number, value: string) =>
       `Row ${row} has “${value}” where its date should be. Correct it, or download the file again.`,
     noYear: (row: number, value: string) =>
-      `The date “${value}” in row ${row} has no year. Export the file with full dates.`,
+      `The date “${value}” in row ${row} has no year, and no title gives a period that settles it. Export the file with full dates.`,
     badAmount: (row: number, value: string) =>
       `Row ${row} has “${value}” where its amount should be. Correct it, or download the file again.`,
     tooPrecise: (row: number, value: string) =>

@@ -49,7 +49,7 @@ export const statements: typeof english = {
     badDate: (row, value) =>
       `La fila ${row} tiene «${value}» en lugar de la fecha. Corrígela o vuelve a descargar el archivo.`,
     noYear: (row, value) =>
-      `La fecha «${value}» de la fila ${row} no tiene año. Exporta el archivo con fechas completas.`,
+      `La fecha «${value}» de la fila ${row} no tiene año, y ningún título da un periodo que lo aclare. Exporta el archivo con fechas completas.`,
     badAmount: (row, value) =>
       `La fila ${row} tiene «${value}» en lugar del importe. Corrígelo o vuelve a descargar el archivo.`,
     tooPrecise: (row, value) =>

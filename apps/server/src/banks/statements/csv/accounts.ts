@@ -7,7 +7,7 @@ import type { PartOrder } from '../values/dateOrder';
 import { tidy } from '../values/text';
 import { accountTypeOf } from '../words/rows';
 import { readBalance, type NumberStyle } from './amounts';
-import { periodIn, type Asides, type StatedBalance } from './asides';
+import { periodsIn, type Asides, type StatedBalance } from './asides';
 import { balanceSign, followBalance, ROWS_TO_FOLLOW } from './balances';
 import type { Plan } from './columns';
 import type { Dated } from './direction';
@@ -137,7 +137,10 @@ export function accountOf(
   const common = {
     currency: first.currency,
     rows,
-    period: periodIn(asides, order, first.date, last.date),
+    period:
+      periodsIn(asides.dates, order).find(
+        ({ from, to }) => from <= first.date && last.date <= to,
+      ) ?? null,
   };
   if (findings.isOwn) {
     const cells =

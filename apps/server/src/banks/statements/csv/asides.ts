@@ -1,4 +1,4 @@
-import type { Day, DayRange } from '@finance-habit/core/calendar';
+import type { DayRange } from '@finance-habit/core/calendar';
 import { takeAmountApart } from '../values/amount';
 import { currencyOf } from '../values/currency';
 import { isRealDate, readDate, type DateReadings } from '../values/date';
@@ -26,7 +26,7 @@ export interface Asides {
 
 const LINES_AT_EACH_END = 40;
 const DATE_IN_TEXT =
-  /\b(\d{1,4}[-/.]\d\d?[-/.]\d{2,4}|\d\d?[- ]\p{L}{3,9}[- ]\d{4}|\p{L}{3,9} \d\d?, \d{4})\b/gu;
+  /\b(\d{1,4}[-/.]\d\d?[-/.]\d{2,4}|\d\d?(?:st|nd|rd|th|\.| de)?[- ]\p{L}{3,10}(?: de|\.)?[- ]\d{4}|\p{L}{3,9} \d\d?,? \d{4}|\d{4}年\d\d?月\d\d?)\b/gu;
 const ACCOUNT_NUMBER =
   /\b[A-Z]{2}\d\d(?: ?[A-Z\d]{4}){2,7}(?: ?[A-Z\d]{1,3})?\b|[\dxX*][\dxX* -]{3,30}\d{3}/;
 
@@ -34,7 +34,7 @@ function textOf({ cells }: Line): string {
   return tidy(cells.filter(Boolean).join(' | '));
 }
 
-function datesIn(text: string): DateReadings[] {
+export function datesIn(text: string): DateReadings[] {
   return (text.match(DATE_IN_TEXT) ?? [])
     .flatMap((found) => readDate(found) ?? [])
     .filter(isRealDate);
@@ -80,11 +80,18 @@ function balanceOn(
   return { cell: `${cell} ${flag}`, date: datesIn(textOf(line))[0] };
 }
 
+function ends(all: readonly Line[]): readonly Line[] {
+  return all.length > 2 * LINES_AT_EACH_END
+    ? [...all.slice(0, LINES_AT_EACH_END), ...all.slice(-LINES_AT_EACH_END)]
+    : all;
+}
+
+export function textsAround(all: readonly Line[]): string[] {
+  return ends(all).map(textOf);
+}
+
 export function readAsides(all: readonly Line[]): Asides {
-  const lines =
-    all.length > 2 * LINES_AT_EACH_END
-      ? [...all.slice(0, LINES_AT_EACH_END), ...all.slice(-LINES_AT_EACH_END)]
-      : all;
+  const lines = ends(all);
   const texts = lines.map(textOf);
 
   return {
@@ -98,23 +105,20 @@ export function readAsides(all: readonly Line[]): Asides {
   };
 }
 
-/** Two dates on one line, or on lines that follow each other, between which every row falls. */
-export function periodIn(
-  { dates }: Asides,
+function datePairs(dates: readonly DateReadings[][]): DateReadings[][] {
+  return [
+    ...dates,
+    ...dates.slice(1).map((line, at) => [...(dates[at] ?? []), ...line]),
+  ].filter(({ length }) => length === 2);
+}
+
+/** The periods between two dates on one line, or on lines that follow each other. */
+export function periodsIn(
+  dates: readonly DateReadings[][],
   order: PartOrder,
-  first: Day,
-  last: Day,
-): DayRange | null {
-  const pairs = [
-    ...dates.filter(({ length }) => length === 2),
-    ...dates
-      .slice(1)
-      .map((line, at) => [...(dates[at] ?? []), ...line])
-      .filter(({ length }) => length === 2),
-  ];
-  for (const [start, end] of pairs) {
+): DayRange[] {
+  return datePairs(dates).flatMap(([start, end]) => {
     const [from, to] = [start?.[order], end?.[order]];
-    if (from && to && from <= first && last <= to) return { from, to };
-  }
-  return null;
+    return from && to && from <= to ? { from, to } : [];
+  });
 }

@@ -1,6 +1,5 @@
 import type { ColumnChoice, Layout, ReadOptions } from '../reading';
 import { ask, refuse, refuseValue } from '../stop';
-import { readDate } from '../values/date';
 import { bestOf } from '../values/tally';
 import { fold, tidy } from '../values/text';
 import type { Role } from '../words/headings';
@@ -87,7 +86,7 @@ function dateColumns(
     refuse({ cause: 'noTransactions' });
   const { row, value } =
     firstValue(all, table, 'date') ?? refuse({ cause: 'notStatement' });
-  refuseValue(readDate(`${value} 2000`) ? 'noYear' : 'badDate', row, value);
+  refuseValue('badDate', row, value);
 }
 
 function choiceOf({ dates, texts, amounts }: Plan): ColumnChoice {

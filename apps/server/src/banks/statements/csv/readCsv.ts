@@ -25,6 +25,7 @@ import { cellOf, shownRow, type Entry } from './entries';
 import { sortLines } from './sortLines';
 import { splitLines } from './split';
 import { findTable } from './table';
+import { withYears } from './years';
 
 const MONTH_FIRST_CURRENCIES = new Set(['USD', 'CAD', 'PHP']);
 
@@ -73,7 +74,7 @@ export async function readCsv(
   layout: Layout,
 ): Promise<Statement> {
   const { lines, delimiter } = await splitLines(text);
-  const table = findTable(lines, delimiter);
+  const { table, order: fittingOrder } = withYears(findTable(lines, delimiter));
   const isOwn = isOwnHeader(table.header);
   const plan = planColumns(table, options, layout);
   if (isOwn)
@@ -90,7 +91,7 @@ export async function readCsv(
 
   const order = decideDateOrder(
     dateEvidence(entries, plan, asides, style),
-    options,
+    { ...options, dateOrder: fittingOrder ?? options.dateOrder },
     layout,
   );
   const dated = valued.map((row) => {

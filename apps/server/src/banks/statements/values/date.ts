@@ -143,3 +143,10 @@ export function leadingDay(text: string | undefined): Day | null {
     /^(\d{4})-?(\d\d)-?(\d\d)/.exec(text) ?? [];
   return year ? dayOf(year, month, day) : null;
 }
+
+/** Spells a date such as "14/03" or "Mar 14" with a year. Anything else gives text that is no date. */
+export function withYear(cell: string, year: number): string {
+  if (/^\d\d?[月월]/.test(cell)) return `${year}年${cell}`;
+  const separator = /^\d\d?([-/.])\d\d?\.?$/.exec(cell)?.[1] ?? ' ';
+  return `${cell.replace(/\.$/, '')}${separator}${year}`;
+}
