@@ -8,6 +8,7 @@ export interface SignedRow {
   value: number;
   description: string;
   bankType?: string;
+  bankCategory?: string;
 }
 
 export interface SignEvidence<Row extends SignedRow> {
@@ -44,10 +45,11 @@ function infer<Row extends SignedRow>(
     ({ value }) => value !== 0,
   );
   const votes = { negative: 0, positive: 0 };
-  for (const { value, description, bankType } of rows) {
+  for (const { value, description, bankType, bankCategory } of rows) {
     const direction =
       directionOfWording(bankType ?? '', isCard) ??
-      directionOfWording(description, isCard);
+      directionOfWording(description, isCard) ??
+      directionOfWording(bankCategory ?? '', isCard);
     if (direction)
       votes[(direction === 'out') === value < 0 ? 'negative' : 'positive']++;
   }

@@ -61,9 +61,17 @@ export function rowOf(
   outflow: number,
   { plan, isOwn }: Findings,
 ): SourceRow {
-  const { entry, date, fee, bankType } = dated;
-  const payer = outflow < 0 ? cellOf(entry, plan.payer) : '';
-  const description = isBlank(payer) ? dated.description : tidy(payer);
+  const { entry, date, bankType, bankCategory } = dated;
+  const payer = cellOf(entry, plan.payer);
+  // A payment app lists a request that the member paid as going from the other party to them.
+  const namesPayer =
+    outflow < 0 || cellOf(entry, plan.texts[0]) === plan.ownName;
+  const description =
+    namesPayer && !isBlank(payer) && payer !== plan.ownName
+      ? tidy(payer)
+      : dated.description;
+  // Without a balance to show otherwise, money in arrives with its fee already taken.
+  const fee = plan.balance || outflow > 0 ? dated.fee : null;
   const row: SourceRow = {
     date,
     amount: money(outflow + Math.abs(fee ?? 0)),
@@ -73,7 +81,7 @@ export function rowOf(
     memo: memoOf(dated, description, plan),
     pending: entry.pending || SAYS_PENDING.test(description) || undefined,
     bankId: tidy(cellOf(entry, plan.id)) || undefined,
-    bankCategory: tidy(cellOf(entry, plan.category)) || undefined,
+    bankCategory,
     bankType,
   };
   return isOwn ? ownRow(entry.cells, row) : row;
@@ -102,7 +110,11 @@ function runningBalance(
   const sign = shown ?? (isCard ? null : 1);
   if (!sign) return null;
   const { gaps, closing } = followBalance(posted, sign);
-  for (const row of gaps) caution(cautions, 'balanceGap', row);
+  // Some files repeat today's balance on every row.
+  const isRunning = posted.some(
+    ({ balance }) => balance !== posted[0]?.balance,
+  );
+  for (const row of isRunning ? gaps : []) caution(cautions, 'balanceGap', row);
   const date = posted.at(-1)?.date;
   const held = rows.reduce(
     (sum, { pending, amount }, at) =>

@@ -22,7 +22,7 @@ import { remembering, tidy } from '../values/text';
 import type { Direction } from '../words/directions';
 import { isTotalLabel } from '../words/rows';
 import type { Plan } from './columns';
-import { cellOf, firstFilled, shownRow, type Entry } from './entries';
+import { cellOf, descriptionOf, shownRow, type Entry } from './entries';
 import { columnsOf } from './moneyColumns';
 import { isBlank, isNonZero, type Column } from './profile';
 
@@ -38,6 +38,7 @@ export interface Valued {
   currency: string;
   description: string;
   bankType: string | undefined;
+  bankCategory: string | undefined;
 }
 
 export interface NumberStyle {
@@ -193,8 +194,9 @@ export async function readAmounts(
       fee: figureIn(entry, plan.fee, currency),
       balance: figureIn(entry, plan.balance, currency),
       currency,
-      description: tidy(firstFilled(entry, plan.texts)),
+      description: descriptionOf(entry, plan),
       bankType: tidy(cellOf(entry, plan.type)) || undefined,
+      bankCategory: tidy(cellOf(entry, plan.category)) || undefined,
     });
   });
   return withoutTotal(valued);

@@ -1,5 +1,5 @@
 import { currencyOf } from '../values/currency';
-import { bestOf, shareOf } from '../values/tally';
+import { bestOf, commonest, shareOf } from '../values/tally';
 import { hasWords } from '../values/text';
 import { directionOfFlag } from '../words/directions';
 import {
@@ -71,6 +71,17 @@ export function textRank(column: Column): number {
         : 0
       : 4 * spaced + 3 * variety + 2 * filledShare - column.index / 4)
   );
+}
+
+/** A name that pays on some rows and is paid on the others. */
+export function nameOnEveryRow(payer: Column, payee: Column): string | null {
+  const name = commonest([...payer.cells, ...payee.cells].filter(Boolean));
+  if (!name || !payer.values.includes(name) || !payee.values.includes(name))
+    return null;
+  const isOnEveryRow = payer.cells.every(
+    (cell, at) => !cell || cell === name || payee.cells[at] === name,
+  );
+  return isOnEveryRow && payer.cells.length > 2 ? name : null;
 }
 
 export function isFlag({ role, values, cells }: Column): boolean {

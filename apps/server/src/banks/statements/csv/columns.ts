@@ -10,6 +10,7 @@ import {
   distanceFromAmount,
   isFlag,
   isOwnAccount,
+  nameOnEveryRow,
   ranked,
   textRank,
 } from './columnTraits';
@@ -25,6 +26,8 @@ export interface Plan extends MoneyPlan {
   texts: Column[];
   /** Stands in for a payee on money in. */
   payer: Column | null;
+  /** The member, in a file that names both parties. */
+  ownName: string | null;
   flag: Column | null;
   currency: Column | null;
   account: Column | null;
@@ -158,6 +161,10 @@ export function planColumns(
         values.length <= 3 &&
         values.some((cell) => /^(pending|posted)$/i.test(cell))),
   );
+  const payer =
+    description && description !== texts[0]
+      ? null
+      : (withRole('payer')[0] ?? null);
   const plan: Plan = {
     ...money,
     all,
@@ -165,10 +172,8 @@ export function planColumns(
     texts: description
       ? [description, ...texts.filter((column) => column !== description)]
       : texts,
-    payer:
-      description && description !== texts[0]
-        ? null
-        : (withRole('payer')[0] ?? null),
+    payer,
+    ownName: payer && texts[0] ? nameOnEveryRow(payer, texts[0]) : null,
     flag,
     currency,
     // The cards of one family have a number each, and one bill.

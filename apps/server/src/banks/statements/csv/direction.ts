@@ -46,10 +46,14 @@ function marksOf(
   const plusIsIn =
     rows.every(({ value }) => value >= 0) &&
     !(isCard && rows.every(({ hasPlus }) => hasPlus));
+  const isTitled = ['in', 'out'].every((side) =>
+    rows.some(({ entry }) => entry.titledSide === side),
+  );
   return rows.map(
     ({ mark, hasPlus, entry }) =>
       mark ??
       flagIn(cellOf(entry, plan.flag)) ??
+      (isTitled ? entry.titledSide : null) ??
       (hasPlus && plusIsIn ? 'in' : null),
   );
 }

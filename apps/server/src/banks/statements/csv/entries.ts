@@ -1,6 +1,7 @@
 import type { Caution, ShownRow } from '../reading';
 import type { DateReadings } from '../values/date';
 import { tidy } from '../values/text';
+import type { Direction } from '../words/directions';
 import type { Plan } from './columns';
 import { columnsOf } from './moneyColumns';
 import { isBlank, isNonZero, type Column } from './profile';
@@ -13,6 +14,8 @@ export interface Entry extends Line {
   pending: boolean;
   /** Text from the rows below that continue its description. */
   more: string;
+  /** From a title above it, such as "Deposits". */
+  titledSide: Direction | null;
 }
 
 export function cellOf(
@@ -30,13 +33,25 @@ export function firstFilled(line: Line, columns: readonly Column[]): string {
   return '';
 }
 
+const MASKED_CARD = /^\d{4,6}[- ]?[*x]{4}[-*x \d]*\w{0,2}$/i;
+
+/** The first text that may name the other party. */
+export function descriptionOf(line: Line, { texts, ownName }: Plan): string {
+  for (const column of texts) {
+    const cell = cellOf(line, column);
+    if (!isBlank(cell) && cell !== ownName && !MASKED_CARD.test(cell))
+      return tidy(cell);
+  }
+  return tidy(firstFilled(line, texts));
+}
+
 export function shownRow(entry: Entry, plan: Plan): ShownRow {
   const amounts = columnsOf(plan.amounts).map((column) =>
     cellOf(entry, column),
   );
   return {
     date: tidy(entry.writtenDate),
-    description: tidy(firstFilled(entry, plan.texts)),
+    description: descriptionOf(entry, plan),
     amount: tidy(amounts.find(isNonZero) ?? amounts[0] ?? ''),
   };
 }

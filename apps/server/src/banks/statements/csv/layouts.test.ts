@@ -320,6 +320,70 @@ const LAYOUTS: Record<string, string> = {
     40-47-84,11223344,02/03/2026,FERNLEAF,-42.10
     40-47-84,11223344,14/03/2026,BRAMBLE,-1096.00
     40-47-84,11223344,25/03/2026,QUILLON,2800.00`,
+  'an authorisation beside its payment': `
+    Date,Name,Type,Status,Amount,Balance
+    03/02/2026,FERNLEAF,Payment,Completed,-42.10,1957.90
+    03/13/2026,BRAMBLE,General Authorization,Completed,-1096.00,1957.90
+    03/14/2026,BRAMBLE,Payment,Completed,-1096.00,861.90
+    03/25/2026,QUILLON,Payment,Completed,2800.00,3661.90`,
+  'spending positive, as only the categories show': `
+    date,name,amount,category
+    2026-03-02,FERNLEAF,42.1,Groceries
+    2026-03-14,BRAMBLE,1096,Shopping
+    2026-03-25,QUILLON,-2800,Income`,
+  'the member on either side of a payment': `
+    Datetime,Type,From,To,Amount (total)
+    2026-03-02T18:00:00,Payment,Ada Me,FERNLEAF,- $42.10
+    2026-03-14T18:00:00,Charge,BRAMBLE,Ada Me,"- $1,096.00"
+    2026-03-25T18:00:00,Payment,QUILLON,Ada Me,"+ $2,800.00"`,
+  'amounts after fees, between a source and a target': `
+    Direction,Created on,Source fee amount,Source name,Source amount (after fees),Target name
+    OUT,2026-03-02,0.00,Ada Me,42.10,FERNLEAF
+    OUT,2026-03-14,6.00,Ada Me,1090.00,BRAMBLE
+    IN,2026-03-25,1.00,QUILLON,2800.00,Ada Me`,
+  'the purchase date under Time, and placeholders for a description': `
+    Time,Action,Description,Amount,Settled Date
+    2026-03-02T10:00:00+11:00,FERNLEAF,No Description,-42.10,2026-03-03
+    2026-03-14T10:00:00+11:00,BRAMBLE,4835-****-****-1234  Df,-1096.00,2026-03-16
+    2026-03-25T10:00:00+11:00,QUILLON,No Description,2800.00,2026-03-25`,
+  'unsigned amounts under a title for each side': `
+    Deposits and other credits
+    Date,Description,Amount
+    03/25/2026,QUILLON,2800.00
+    Total deposits,,2800.00
+    Withdrawals and other debits
+    Date,Description,Amount
+    03/02/2026,FERNLEAF,42.10
+    03/14/2026,BRAMBLE,1096.00`,
+  'a paragraph of labelled lines for each transaction': `
+    From: 01/03/2026 to 31/03/2026
+
+    Date: 25/03/2026
+    Description: QUILLON
+    Amount: 2800.00
+
+    Date: 14/03/2026
+    Description: BRAMBLE
+    Amount: -1096.00
+
+    Date: 02/03/2026
+    Description: FERNLEAF
+    Amount: -42.10`,
+  'the day, month and year in columns of their own': `
+    Day,Month,Year,Description,Amount
+    2,3,2026,FERNLEAF,-42.10
+    14,Mar,2026,BRAMBLE,-1096.00
+    25,3,2026,QUILLON,2800.00`,
+  'Japanese columns for the parts of a date': `
+    操作日(年),操作日(月),操作日(日),摘要,お支払金額,お預り金額
+    2026,3,2,FERNLEAF,42.10,
+    2026,3,14,BRAMBLE,1096,
+    2026,3,25,QUILLON,,2800`,
+  'Japanese eras, and a date as a browser prints it': `
+    Date,Description,Amount
+    R08.03.02,FERNLEAF,-42.10
+    令和8年3月14日,BRAMBLE,-1096.00
+    Wed Mar 25 2026 10:00:00 GMT+0100 (Central European Standard Time),QUILLON,2800.00`,
   exponents: `
     Date,Description,Amount
     2026-03-02,FERNLEAF,-4.21E+01
@@ -402,4 +466,23 @@ it('reads a column of cents as cents', async () => {
     2026-03-02,FERNLEAF,-450,9550
     2026-03-03,QUILLON,200000,209550`),
   ).toEqual(['2026-03-02 4.50 FERNLEAF', '2026-03-03 -2000.00 QUILLON']);
+});
+
+it('takes long texts under a heading that elsewhere means a kind of row', async () => {
+  const text =
+    'Auftraggeber: FERNLEAF Buchungstext: Einkauf vom 1. März Ref. 12345';
+  expect(
+    await rowsIn(
+      `Buchungstag;Vorgang;Buchungstext;Umsatz in EUR\n02.03.2026;Lastschrift;${text};-4,50`,
+    ),
+  ).toEqual([`2026-03-02 4.50 ${text}`]);
+});
+
+it("sees no jump in today's balance repeated on every row", async () => {
+  expect(
+    await statement(`
+    Date,Description,Amount,Account balance
+    2026-03-02,FERNLEAF,-4.50,90.00
+    2026-03-03,BRAMBLE,-5.50,90.00`),
+  ).toMatchObject({ cautions: [], accounts: [{ balance: { amount: 9000 } }] });
 });

@@ -15,7 +15,7 @@ export type MoneyColumns =
 export interface MoneyPlan {
   amounts: MoneyColumns;
   balance: Column | null;
-  /** Only where the balance shows that it is charged on top of the amount. */
+  /** Only where the balance or a heading shows that it is charged on top of the amount. */
   fee: Column | null;
 }
 

@@ -1,6 +1,7 @@
 import type { ColumnChoice } from '../reading';
 import { takeAmountApart, toMoney } from '../values/amount';
 import { bestOf, shareOf } from '../values/tally';
+import { WITHOUT_FEES } from '../words/headings';
 import { candidatesIn, MOST_CANDIDATES, standsOut } from './moneyCandidates';
 import { columnsOf, type MoneyColumns, type MoneyPlan } from './moneyColumns';
 import type { Column } from './profile';
@@ -87,11 +88,14 @@ export function planMoney(
   if (proven && fitOf(proven, numbers) >= PROVING_FIT) return proven;
   const [amounts] = candidates;
   if (!amounts || !standsOut(candidates)) return null;
+  const leavesFeeOut = columnsOf(amounts).some(({ name }) =>
+    WITHOUT_FEES.test(name),
+  );
   return {
     amounts,
     balance:
       namedBalances.find((column) => !columnsOf(amounts).includes(column)) ??
       null,
-    fee: null,
+    fee: leavesFeeOut ? (fees[1] ?? null) : null,
   };
 }

@@ -25,10 +25,12 @@ export interface Column {
 const RUN_LENGTH = 60;
 const SPREAD_SIZE = 60;
 const VALUES_TO_TEST = 24;
+const LONGEST_TYPE = 50;
 
 export function isBlank(cell: string): boolean {
   return (
     cell === '' ||
+    (cell.length <= 16 && /^\(?no description\)?$/i.test(cell)) ||
     (cell.length <= 4 &&
       /^([-–—*.]+|n\/?a|null|none|nan|\p{Sc} *-?)$/iu.test(cell))
   );
@@ -65,6 +67,17 @@ function sampleOf({ lines, header }: Table): string[][] {
   return dated.length > 0 ? dated : rows;
 }
 
+/** Some headings mean one thing at one bank and another at the next. */
+function roleShown(heading: string, values: readonly string[]): Role | null {
+  const role = roleOf(heading);
+  if (role === 'type' && values.some(({ length }) => length > LONGEST_TYPE))
+    return 'description';
+  const isMoment =
+    /^(time|hora|heure)$/i.test(heading) &&
+    isRealDate(readDate(values[0] ?? ''));
+  return isMoment ? 'date' : role;
+}
+
 export function profileColumns(table: Table): Column[] {
   const rows = sampleOf(table);
   const width = Math.max(
@@ -73,10 +86,10 @@ export function profileColumns(table: Table): Column[] {
   );
   return Array.from({ length: width }, (_, index) => {
     const heading = table.header[index] ?? '';
-    const role = heading ? roleOf(heading) : null;
     const cells = rows.map((row) => row[index] ?? '');
     const values = [...new Set(cells)].filter((cell) => !isBlank(cell));
     const tested = spreadOf(values, VALUES_TO_TEST);
+    const role = heading ? roleShown(heading, values) : null;
     // A heading earns the benefit of the doubt, so that one bad cell is reported and not worked around.
     const enough = role ? 0.5 : 0.75;
     const holdsDates =

@@ -20,6 +20,7 @@ import {
 } from './amounts';
 import { readAsides, type Asides } from './asides';
 import { planColumns, type Plan } from './columns';
+import { withJoinedDates } from './dateParts';
 import { outflowsOf } from './direction';
 import { cellOf, shownRow, type Entry } from './entries';
 import { sortLines } from './sortLines';
@@ -74,7 +75,9 @@ export async function readCsv(
   layout: Layout,
 ): Promise<Statement> {
   const { lines, delimiter } = await splitLines(text);
-  const { table, order: fittingOrder } = withYears(findTable(lines, delimiter));
+  const { table, order: fittingOrder } = withYears(
+    findTable(withJoinedDates(lines), delimiter),
+  );
   const isOwn = isOwnHeader(table.header);
   const plan = planColumns(table, options, layout);
   if (isOwn)

@@ -4,8 +4,10 @@ import { eachInSlices } from '../slices';
 import { refuseValue } from '../stop';
 import { dateReader } from '../values/date';
 import { hasWords, remembering, tidy } from '../values/text';
+import { directionOfTitle } from '../words/headings';
 import {
   balanceRowKind,
+  isReservation,
   isTotalLabel,
   statusOf,
   type Status,
@@ -60,6 +62,29 @@ function refuseWordsForAmount(line: Line, columns: readonly Column[]): void {
   if (word) refuseValue('badAmount', line.row, word);
 }
 
+/** A payment app lists an authorisation beside the payment that follows it. Only the payment moves the balance. */
+function movesNothing(
+  line: Line,
+  neighbours: readonly (Line | undefined)[],
+  plan: Plan,
+): boolean {
+  const balance = cellOf(line, plan.balance);
+  return (
+    balance !== '' &&
+    neighbours.some(
+      (other) => other && cellOf(other, plan.balance) === balance,
+    ) &&
+    [plan.type, plan.flag].some((column) => isReservation(cellOf(line, column)))
+  );
+}
+
+function sideOfTitle(line: Line | undefined): Entry['titledSide'] | undefined {
+  const [title, other] = line?.cells.filter(Boolean) ?? [];
+  return title && !other && !/\d/.test(title)
+    ? directionOfTitle(title)
+    : undefined;
+}
+
 /** Tells transactions from the titles, totals, balances and run-on text around them. */
 export async function sortLines(table: Table, plan: Plan): Promise<Sorted> {
   const sorted: Sorted = {
@@ -84,6 +109,7 @@ export async function sortLines(table: Table, plan: Plan): Promise<Sorted> {
   const lastDated = table.lines.findLast(dateCellOf)?.row ?? 0;
   let section: Status | 'otherTable' = 'posted';
   let carriesDates = false;
+  let titledSide = sideOfTitle(table.preamble.at(-1)) ?? null;
 
   const readUndated = (line: Line, hasAmount: boolean): void => {
     const filled = line.cells.filter(Boolean);
@@ -121,6 +147,8 @@ export async function sortLines(table: Table, plan: Plan): Promise<Sorted> {
       const isSectionTitle =
         filled.length === 1 && /^\D+ transactions$/i.test(label);
       if (isSectionTitle && section !== 'otherTable') section = statusOf(label);
+      const side = sideOfTitle(line);
+      if (side !== undefined) titledSide = side;
       asides.push(line);
       return;
     }
@@ -140,7 +168,9 @@ export async function sortLines(table: Table, plan: Plan): Promise<Sorted> {
     }
   };
 
+  let at = -1;
   await eachInSlices(table.lines, (line) => {
+    at++;
     const writtenDate = dateCellOf(line);
     const readings = writtenDate && dateIn(writtenDate);
     const hasAmount = firstFilled(line, moneyColumns) !== '';
@@ -152,7 +182,11 @@ export async function sortLines(table: Table, plan: Plan): Promise<Sorted> {
     const status =
       section === 'posted' ? statusIn(cellOf(line, plan.status)) : section;
     if (status === 'otherTable') caution(cautions, 'otherTable', line.row);
-    else if (status === 'void') caution(cautions, 'notCompleted', line.row);
+    else if (
+      status === 'void' ||
+      movesNothing(line, [table.lines[at - 1], table.lines[at + 1]], plan)
+    )
+      caution(cautions, 'notCompleted', line.row);
     else if (statesBalance(line, table, plan)) asides.push(line);
     else if (!hasAmount) {
       refuseWordsForAmount(line, moneyColumns);
@@ -160,7 +194,15 @@ export async function sortLines(table: Table, plan: Plan): Promise<Sorted> {
     } else {
       const { row, cells } = line;
       const pending = status === 'pending';
-      entries.push({ row, cells, writtenDate, readings, pending, more: '' });
+      entries.push({
+        row,
+        cells,
+        writtenDate,
+        readings,
+        pending,
+        more: '',
+        titledSide,
+      });
       checkRowCount(entries.length);
     }
   });

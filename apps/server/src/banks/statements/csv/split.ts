@@ -76,6 +76,26 @@ function bestSeparator(text: string): { delimiter: string; fit: number } {
   return bestOf(fits, ({ fit }) => fit) ?? { delimiter: ',', fit: 0 };
 }
 
+const LABELLED_LINE = /^([^:\n]{1,30}):(.*)$/gm;
+
+/** One paragraph for each transaction, with a "Label: value" line for each field. */
+function labelledLinesAsTable(text: string): string {
+  let header = '';
+  return text
+    .split(/\n\s*\n/)
+    .map((paragraph) => {
+      const fields = [...paragraph.matchAll(LABELLED_LINE)];
+      if (fields.length < 3) return paragraph;
+      const [labels = '', values] = [1, 2].map((part) =>
+        fields.map((field) => field[part]?.trim()).join('\t'),
+      );
+      const isFirst = labels !== header;
+      header = labels;
+      return isFirst ? `${labels}\n${values}` : values;
+    })
+    .join('\n');
+}
+
 /** Other shapes that a table comes in, tried only when no separator shows a transaction. */
 const RESHAPINGS: ((text: string) => string)[] = [
   // A spreadsheet that opened the file as one column saves each row as one quoted cell.
@@ -86,6 +106,7 @@ const RESHAPINGS: ((text: string) => string)[] = [
   // Cells in single quotes.
   (text) =>
     text.replaceAll('"', '""').replace(/(?<=^|[,;\t])'|'(?=[,;\t]|$)/gm, '"'),
+  labelledLinesAsTable,
   // Columns lined up with spaces.
   (text) => text.replace(/ {2,}/g, '\t'),
 ];

@@ -15,9 +15,11 @@ export interface DateReadings {
   ymd: Day | null;
 }
 
-const MAX_LENGTH = 60;
+const MAX_LENGTH = 80;
 const CENTURY_PIVOT = 70;
 const BUDDHIST_ERA_OFFSET = 543;
+/** The year before the first of Japan's Reiwa and Heisei eras. */
+const [REIWA, HEISEI] = [2018, 1988];
 const SPREADSHEET_DAYS_BEFORE_1970 = 25_569;
 const SECONDS_PER_DAY = 86_400;
 
@@ -32,6 +34,7 @@ const NUMERIC =
 // A day and a year beside a month's name, or three numbers beside a weekday. Descriptions rarely get past it.
 const WORDED =
   /^(?:[\p{L}-]{2,14}[.,]{0,2} )?(?:\p{L}{3,12}[-./ ]{0,2}\d\d?(?:st|nd|rd|th)?[-,/' ]{1,2}\d{2}(?:\d\d)?|(?:\d\d?|\d{4})(?:st|nd|rd|th|er)?[-./ ]{0,2}(?:\p{L}{2} )?\p{L}{3,14}[-.,/' ]{0,3}(?:del? )?(?:\d\d?|\d{4})|\d{1,4}[-/.] ?\d\d?[-/.] ?\d{1,4})\.?(?: ?[гrр]\.?|,? \p{L}{2,10}| at)?$/iu;
+const ERA_YEAR = /^(R|H|令和|平成) ?(\d\d?)(?=[./年])/;
 const TIMED = /^\d{1,4}[-/.]\d\d?[-/.]\d{1,4}(?=[ T]\d\d?:\d\d)/;
 
 function dayOf(year: string, month: string | number, day: string): Day | null {
@@ -94,7 +97,10 @@ export function readDate(cell: string): DateReadings | null {
     .normalize('NFKC')
     .replace(/\p{Cf}/gu, '')
     .replace(/\p{Pd}/gu, '-')
-    .replace(/ {2,}/g, ' ');
+    .replace(/ {2,}/g, ' ')
+    .replace(ERA_YEAR, (_, era: string, year: string) =>
+      String(Number(year) + (/R|令/.test(era) ? REIWA : HEISEI)),
+    );
   const text = (plain.length > 10 ? plain.replace(TIME, ' ') : plain).trim();
   const [, first, second = '', third = ''] = NUMERIC.exec(text) ?? [];
   if (!first) return fromWords(text);

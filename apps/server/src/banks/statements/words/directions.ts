@@ -27,7 +27,7 @@ export const IN_SIDE = `credit, credits, credited, cr, in, inflow*, incoming*, d
   приход*, поступлени*, зачислени*, пополнени*, кредит, доход*, πιστωση, זכות, دائن, 入金, 收入, 存入, 預入, 預け入, 預り, 預かり, 贷, 입금, 맡기신, ฝาก`;
 
 const OUT_FLAG = exactly(
-  `${OUT_SIDE}, d, s, db, dbit, money out, paid out, sent, д`,
+  `${OUT_SIDE}, d, s, db, dbit, exp, money out, paid out, sent, д`,
 );
 const IN_FLAG = exactly(`${IN_SIDE}, c, h, k, crdt, money in, paid in, к`);
 
@@ -44,14 +44,14 @@ const CARD_PAID =
   pagamento recebido, su pago, pago recibido, paiement (recu|merci), zahlung erhalten`);
 
 const COMES_IN =
-  holding(`payroll, salary, wages?, paycheck, direct dep*, dir dep, deposit, interest (paid|earned|payment|credit), dividends?, refund*, reversal,
+  holding(`payroll, salary, wages?, paychecks?, ^income$, direct dep*, dir dep, deposit, interest (paid|earned|payment|credit), dividends?, refund*, reversal,
   returns?, cashback, reimburs*, transfer (from|in), received, incoming, (bank|direct|ach|giro) credit,
   nomina, salario, sueldo, abono, ingreso, deposito, devolucion, reembolso, estorno, recebid[oa], proventos, salaire, remboursement, recu, stipendio, accredito, rimborso,
   gehalt, lohn, *gutschrift, *erstattung, salaris, lon, lonn, palkka, wynagrodzenie, mzda, зарплата, 給与, 工资, 급여`);
 
 const GOES_OUT =
   holding(`purchases?, sale, pos, atm, withdraw*, debit, fees?, charge, bill pay*, card payment, standing order, transfer (to|out), payment to, sent, outgoing,
-  subscription, grocer*, supermar*, restaurant*, cafe, coffee, pharmacy, fuel, parking,
+  subscription, grocer*, ^shop(s|ping)$, dining, supermar*, restaurant*, cafe, coffee, pharmacy, fuel, parking,
   compra, retiro, saque, tarifa, comision, recibo, achat, prelevement, prlv, retrait, carte, prelievo, addebito,
   *lastschrift*, kartenzahlung, abbuchung, incasso, betaalautomaat, kortkop, varekjop`);
 

@@ -1,6 +1,11 @@
 import { currencyOf } from '../values/currency';
 import { fold } from '../values/text';
-import { IN_SIDE, OUT_SIDE } from './directions';
+import {
+  directionOfWording,
+  IN_SIDE,
+  OUT_SIDE,
+  type Direction,
+} from './directions';
 import { exactly, holding } from './list';
 
 const OUT = holding(OUT_SIDE);
@@ -34,7 +39,7 @@ const ROLES = [
   [
     'fee',
     holding(
-      '(?<!after )fees?, commission*, comision*, gebuhr*, gebuehr*, kosten, frais, poplat*, prowizja, oplata, avgift, gebyr, комиссия, 手数料, 手续费',
+      '(?<!(after|excl|excluding) )fees?, commission*, comision*, gebuhr*, gebuehr*, kosten, frais, poplat*, prowizja, oplata, avgift, gebyr, комиссия, 手数料, 手续费',
     ),
   ],
   [
@@ -84,13 +89,13 @@ const ROLES = [
   [
     'payer',
     exactly(
-      'payer( name)?, sender( name)?, from, debtor( name)?, zahlungspflichtige( r|r)?, auftraggeber, absender, avsandare, avsender, afsender, maksaja, nadawca, ordenante, remitente',
+      'payer( name)?, sender( name)?, source name, from, debtor( name)?, zahlungspflichtige( r|r)?, auftraggeber, absender, avsandare, avsender, afsender, maksaja, nadawca, ordenante, remitente',
     ),
   ],
   [
     'payee',
     holding(
-      `payee, merchant*, vendor, counter ?party, other party, partner*, beneficiar*, recipient, ^to$, ^name$, transaction name, store, *empfanger*, *empfaenger*, *empf.nger*, beg.e?nstigter, name zahlungs*, handler, comercio, establecimiento, estabelecimento, commercant, tiers, esercente, ^naam, handelaar, tegenpartij, mottagare, mottaker, modtager, ^namn$, ^navn$, saaja*, saajan, odbiorca, kontrahent*, n.zev proti*, obchodn*, получатель, контрагент, בית עסק, בית העסק, 店名, 利用先, 交易对方, 商户, 가맹점`,
+      `payee, merchant*, vendor, counter ?party, other party, partner*, beneficiar*, recipient, ^to$, ^name$, (transaction|target) name, ^name of, receiver, store, *empfanger*, *empfaenger*, *empf.nger*, beg.e?nstigter, name zahlungs*, handler, comercio, establecimiento, estabelecimento, commercant, tiers, esercente, ^naam, handelaar, tegenpartij, mottagare, mottaker, modtager, ^namn$, ^navn$, saaja*, saajan, odbiorca, kontrahent*, n.zev proti*, obchodn*, получатель, контрагент, בית עסק, בית העסק, 店名, 利用先, 取引先, 交易对方, 商户, 가맹점`,
     ),
   ],
   [
@@ -147,10 +152,20 @@ export function roleOf(heading: string): Role | null {
   return role ?? (currencyOf(folded) ? 'amount' : null);
 }
 
+/** For the title of a part of a statement, such as "Deposits and other credits". */
+export function directionOfTitle(title: string): Direction | null {
+  const role = roleOf(title);
+  if (role === 'moneyOut' || role === 'moneyIn')
+    return role === 'moneyOut' ? 'out' : 'in';
+  return role === 'flag' ? null : directionOfWording(title, false);
+}
+
 /** An amount or currency before conversion, which is not what left the account. */
 export const FOREIGN = holding(
   'orig*, foreign, local, source, target, instructed, fremd*, ursprung*, extranjer*, etranger*, oorspronkelijk*, p.vodn., oryginaln*, eredeti, 現地, 外貨',
 );
+
+export const WITHOUT_FEES = holding('(after|excl|excluding) fees?');
 
 /** An amount as it reached the account. */
 export const BILLED = holding(

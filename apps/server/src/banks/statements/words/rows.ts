@@ -20,6 +20,13 @@ export function statusOf(cell: string): Status {
   return PENDING.test(folded) ? 'pending' : 'posted';
 }
 
+const RESERVATION = holding('authori[sz]ation, ^memo$, ^order$');
+
+/** For a row's type or flag. */
+export function isReservation(cell: string): boolean {
+  return RESERVATION.test(fold(cell));
+}
+
 // The whole description must match, apart from a date or an amount: "New Balance" and "Total" are shops.
 const DATE_TAIL =
   '(?: (?:as|of|at|on|per|am|vom|au|al|em|a|den|[a-z]{3}|\\d+))*';
