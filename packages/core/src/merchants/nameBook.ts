@@ -1,8 +1,9 @@
-import { entriesOf, wordsOf, type Token } from './words';
+import { entriesOf, isUnspaced, wordsOf, type Token } from './words';
 
 const MAX_NAME_WORDS = 5;
 /** Long enough to be no accident at the start of another word: AMAZONPRIME, TESCOSTORES. */
 const SHORTEST_GLUED_NAME = 7;
+export const SHORTEST_UNSPACED_NAME = 3;
 const SHORTEST_CUT_NAME = 9;
 
 export interface Known<Meaning> {
@@ -66,7 +67,10 @@ export class NameBook<Meaning extends string> {
 
   /** The name that a longer word starts with. */
   gluedInto(word: string): Known<Meaning> | undefined {
-    for (let size = word.length - 1; size >= SHORTEST_GLUED_NAME; size--) {
+    const shortest = isUnspaced(word)
+      ? SHORTEST_UNSPACED_NAME
+      : SHORTEST_GLUED_NAME;
+    for (let size = word.length - 1; size >= shortest; size--) {
       const known = this.bySpelling.get(word.slice(0, size));
       if (known && !known.ambiguous) return known;
     }

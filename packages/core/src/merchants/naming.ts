@@ -75,7 +75,7 @@ function isInDate(token: Token, following: Token | undefined): boolean {
 
 /** A name in the bank's own mixed case stays as it is. */
 function readable(written: string): string {
-  const text = written.replace(/[\s_]+/g, ' ');
+  const text = written.normalize('NFKC').replace(/[\s_]+/g, ' ');
   const lower = text.toLowerCase();
   if (text !== lower && text !== text.toUpperCase()) return capitalised(text);
   return lower.replace(/[^\s./&-]+/g, (word, at: number) => {

@@ -1,8 +1,9 @@
 import type { Category } from '../ledger';
 import extract from './brands.generated.json';
+import { SHORTEST_UNSPACED_NAME } from './nameBook';
 import { endsAt, OWN_BRANDS, type Brand } from './ownBrands';
 import type { Payee } from './payee';
-import { wordsOf } from './words';
+import { isUnspaced, wordsOf } from './words';
 
 /** The letters that a name needs: short ones are too often everyday words or another country's shop. */
 const SHORTEST_NAME = {
@@ -78,6 +79,7 @@ export function openBrand(payee: Payee, currency: string): Brand | undefined {
   if (!found && payee.mayBeCut && letters.length >= SHORTEST_CUT_NAME) {
     found = chainsStarting(letters, offset).find(isHome);
   }
+  if (!found && isUnspaced(payee.letters)) found = runningOn(payee, isHome);
   return (
     found && {
       name: found.name,
@@ -85,6 +87,23 @@ export function openBrand(payee: Payee, currency: string): Brand | undefined {
       meaning: found.category,
     }
   );
+}
+
+/** The longest local name that the payee starts with. A shorter one than usual must be a word of its own. */
+function runningOn(
+  { letters, tokens, from }: Payee,
+  isHome: (chain: Chain) => boolean,
+): Chain | undefined {
+  const shortest = Math.min(
+    SHORTEST_UNSPACED_NAME + 1,
+    tokens[from]?.word.length ?? 0,
+  );
+  for (let size = letters.length; size >= shortest; size--) {
+    const start = letters.slice(0, size);
+    const chain = chainsStarting(`${start}\t`, seek(start)).find(isHome);
+    if (chain) return chain;
+  }
+  return undefined;
 }
 
 function isSure(chain: Chain, atHome: boolean, isAlone: boolean): boolean {

@@ -2,6 +2,7 @@ import {
   JOINERS,
   LEAD_INS,
   NAME_ENDS,
+  NAME_LABELS,
   PERSON_SERVICES,
   PROCESSORS,
   REFERENCE_WORDS,
@@ -20,7 +21,7 @@ const LONGEST_PROCESSOR_CODE = 3;
 const MAX_NAME_WORDS = 8;
 /** The narrowest field that banks cut names to. */
 const SHORTEST_CUT_TEXT = 13;
-const FIELD_BREAK = /[*,#|\\:;·(]|\s\s|\s[-/]|\/\/|\t/;
+const FIELD_BREAK = /[*,#@|\\:;·(]|\s\s|\s[-/]|\/\/|\t/;
 const GLUED_DATE = /^\d\d?[a-z]{3}\d*$|^[a-z]{3}\d\d$/;
 
 /** Endings of web addresses, whole or cut off. */
@@ -42,6 +43,7 @@ export interface Payee {
 
 const leadIns = new PhraseBook({ leadIn: LEAD_INS });
 const joiners = new PhraseBook({ joiner: JOINERS });
+const nameLabels = new PhraseBook({ label: NAME_LABELS });
 const nameEnds = new PhraseBook({ end: NAME_ENDS, reference: REFERENCE_WORDS });
 const carriers = new NameBook({
   processor: PROCESSORS,
@@ -64,15 +66,14 @@ export function announcesReference(
 }
 
 export function findPayee(tokens: readonly Token[]): Payee {
-  let from = 0;
+  let from = labelledStart(tokens);
   let carrier: Payee['carrier'];
   while (from < tokens.length) {
     const service = carrierAt(tokens, from);
     const next = Math.max(service?.next ?? 0, from + noiseAt(tokens, from));
     // "Card Factory" and "7-Eleven" start like noise, and "Google One" like a processor.
-    const brand = next > from && OWN_BRANDS.at(tokens, from);
-    if (next === from || (brand && !brand.ambiguous && brand.next >= next))
-      break;
+    const brand = next > from && brandInNoise(tokens, from);
+    if (next === from || (brand && brand.next >= next)) break;
     if (service?.next === next) carrier ??= service;
     from = next;
   }
@@ -85,6 +86,49 @@ export function findPayee(tokens: readonly Token[]): Payee {
     (tokens[to - 1]?.end ?? 0) >= SHORTEST_CUT_TEXT &&
     !nameEnds.at(tokens, to);
   return { tokens, from, to, letters, mayBeCut, carrier };
+}
+
+/** Where the name starts in a text of labelled fields, such as "Naam: …" or "/NAME/…/". */
+function labelledStart(tokens: readonly Token[]): number {
+  for (let at = 1; at < tokens.length; at++) {
+    const { gap } = tokens[at] as Token;
+    const isLabelEnd =
+      gap[0] === ':' || (gap === '/' && tokens[at - 1]?.gap === '/');
+    const isLabelled =
+      isLabelEnd &&
+      [1, 2].some(
+        (size) => nameLabels.at(tokens, at - size)?.words.length === size,
+      );
+    if (isLabelled) return at;
+  }
+  return 0;
+}
+
+/** In "SHOP NAME-shop.pay@bank", the address that follows the name. */
+function startsAddress(tokens: readonly Token[], at: number): boolean {
+  if (!/^[-/]$/.test(tokens[at]?.gap ?? '')) return false;
+  let next = at + 1;
+  while (/^[._]$/.test(tokens[next]?.gap ?? '')) next++;
+  return tokens[next]?.gap === '@';
+}
+
+/** "En El Corte Inglés" does not start with Enel, nor "11 Mar" with 1&1. */
+function brandInNoise(
+  tokens: readonly Token[],
+  at: number,
+): Named<string> | undefined {
+  const brand = OWN_BRANDS.at(tokens, at);
+  if (!brand || brand.ambiguous) return undefined;
+  const { word, digits } = tokens[at] as Token;
+  const following = OWN_BRANDS.at(tokens, at + 1);
+  // In "DM*Spotify" the first name is a processor's code.
+  const isCarried =
+    following && !following.ambiguous && tokens[at + 1]?.gap.includes('*');
+  if (isCarried && brand.next === at + 1) return undefined;
+  const isChance = joiners.at(tokens, at)
+    ? !brand.key.startsWith(`${word} `)
+    : digits === word.length && brand.next === at + 1;
+  return isChance ? undefined : brand;
 }
 
 function carrierAt(tokens: readonly Token[], at: number): Payee['carrier'] {
@@ -128,6 +172,7 @@ function endOfName(tokens: readonly Token[], from: number): number {
     if (
       startsDate ||
       isCode(token) ||
+      startsAddress(tokens, at) ||
       (token.gap === '.' && DOMAINS.has(token.word)) ||
       (token.gap !== ' ' && FIELD_BREAK.test(token.gap)) ||
       nameEnds.at(tokens, at)

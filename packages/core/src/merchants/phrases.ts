@@ -1,4 +1,4 @@
-import { entriesOf, type Token } from './words';
+import { entriesOf, fold, isUnspaced, type Token } from './words';
 
 const STEM_LETTERS = 5;
 
@@ -11,12 +11,17 @@ export interface Phrase<Meaning> {
 export class PhraseBook<Meaning extends string> {
   private readonly byFirstWord = new Map<string, Phrase<Meaning>[]>();
   private readonly byStem = new Map<string, Phrase<Meaning>[]>();
+  private readonly unspaced: Phrase<Meaning>[] = [];
 
   /** The lists are in plain lower case. A word of five letters or more may end in "*", for any ending. */
   constructor(...books: Partial<Record<Meaning, string>>[]) {
     const lists = books.flatMap((book) => Object.entries(book));
     for (const [meaning, list] of lists as [Meaning, string][]) {
       for (const entry of entriesOf(list)) {
+        if (/[^ -~]/.test(entry)) {
+          this.unspaced.push({ meaning, words: [fold(entry)] });
+          continue;
+        }
         const isStem = entry.endsWith('*');
         const words = entry.replace('*', '').split(' ');
         const index = isStem ? this.byStem : this.byFirstWord;
@@ -33,6 +38,8 @@ export class PhraseBook<Meaning extends string> {
   /** The longest phrase that starts at `tokens[at]`. */
   at(tokens: readonly Token[], at: number): Phrase<Meaning> | undefined {
     const first = tokens[at]?.word ?? '';
+    if (this.unspaced.length > 0 && isUnspaced(first))
+      return this.lastInside(first);
     const phrase = this.byFirstWord
       .get(first)
       ?.find(({ words }) =>
@@ -44,6 +51,15 @@ export class PhraseBook<Meaning extends string> {
     return this.byStem
       .get(first.slice(0, STEM_LETTERS))
       ?.find(({ words }) => first.startsWith(words[0] ?? ''));
+  }
+
+  // The last part of a compound says what it is: a "super hotel" is no supermarket.
+  private lastInside(word: string): Phrase<Meaning> | undefined {
+    const placeOf = ({ words }: Phrase<Meaning>): number =>
+      word.lastIndexOf(words[0] ?? '');
+    return this.unspaced
+      .filter((phrase) => placeOf(phrase) >= 0)
+      .sort((a, b) => placeOf(b) - placeOf(a))[0];
   }
 
   /** What the two-word phrases mean that start with `first` and with `cut`. */

@@ -19,6 +19,63 @@ const read = (
   });
 
 test.each([
+  [
+    'BRL',
+    'Compra com Cartão - 02/03 10:11 POSTO ALAMEDA',
+    'Posto Alameda',
+    'transport',
+  ],
+  [
+    'BRL',
+    'Transferência enviada pelo Pix - MARIA LOPES - NU',
+    'Maria Lopes',
+    'people',
+  ],
+  ['BRL', 'Aplicação RDB', 'Aplicação RDB', 'transfer'],
+  [
+    'EUR',
+    'Pago Movil En El Corte Ingles, Madrid',
+    'El Corte Inglés',
+    'shopping',
+  ],
+  [
+    'EUR',
+    'SEPA Incasso algemeen Incassant: NL12 Naam: Bakkerij Vos Machtiging: 1',
+    'Bakkerij Vos',
+    'groceries',
+  ],
+  [
+    'EUR',
+    '/TRTP/iDEAL/IBAN/NL00TEST01/NAME/Hotel Duin/REMI/123',
+    'Hotel Duin',
+    'travel',
+  ],
+  [
+    'INR',
+    'UPI-RAHUL VERMA-RAHUL.V@OKBANK-TEST0000123-606112345678',
+    'Rahul Verma',
+    'people',
+  ],
+  ['INR', 'UPI/P2M/606112345678/GANESH KIRANA', 'Ganesh Kirana', 'groceries'],
+  ['JPY', 'セブン－イレブン新宿３丁目店', '7-ELEVEN', 'groceries'],
+  ['JPY', 'デビット１ · ｽｰﾊﾟｰﾎﾃﾙ ﾊﾅ', 'スーパーホテル ハナ', 'travel'],
+  ['GBP', 'POS 11 MAR ALDER CAFE', 'Alder Cafe', 'coffee'],
+  ['BRL', 'Dm*Spotify', 'Spotify', 'subscriptions'],
+  ['EUR', 'Exchanged to USD', 'Exchanged to USD', 'transfer'],
+  ['JPY', 'さくら歯科', 'さくら歯科', 'health'],
+  ['JPY', '振込手数料', '振込手数料', 'fees'],
+])('in %s, %s is %s, %s', (currency, description, name, category) => {
+  expect(read(description, { currency })).toMatchObject({ name, category });
+});
+
+test.each(['Top-Up by *1234', 'Add Cash', 'General Card Deposit'])(
+  "“%s” is the member's own money, not income",
+  (description) => {
+    expect(read(description, { inflow: true }).category).toBe('transfer');
+  },
+);
+
+test.each([
   ['POS DEBIT SAFEWAY #1447 PORTLAND OR', 'Safeway', 'groceries'],
   ['AMZN Mktp US*2K4LM8 AMZN.COM/BILL WA', 'Amazon', 'shopping'],
   ['SQ *COPPER KETTLE COFFEE TIGARD OR', 'Copper Kettle Coffee', 'coffee'],

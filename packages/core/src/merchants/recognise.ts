@@ -9,7 +9,7 @@ import { tokensOf } from './words';
 /** No bank's name for a payee runs longer, and a huge cell must not cost more. */
 const MAX_TEXT_LENGTH = 300;
 const LONG_NUMBER = /\d{5,}/g;
-const DAY_AND_MONTH = /\b\d\d[/.-]\d\d\b/g;
+const DATE_OR_TIME = /\b\d\d[/.:-]\d\d\b/g;
 const CASH_MACHINE: Merchant = { name: 'ATM', key: 'atm' };
 
 /** All that recognition may look at. Other rows are not among it, so a replay has no hindsight. */
@@ -45,7 +45,7 @@ export function recogniser(
     };
     // Texts that differ only in a reference or a date are read once, unless the number is part of the name.
     const general = recall(
-      text.replace(LONG_NUMBER, '00000').replace(DAY_AND_MONTH, '00/00'),
+      text.replace(LONG_NUMBER, '00000').replace(DATE_OR_TIME, '00/00'),
     );
     return general.key.includes('00') ? recall(text) : general;
   };
@@ -61,7 +61,11 @@ function recognise(
   const payee = findPayee(tokens);
   const cues = cueBook.meaningsIn(tokens).concat(hints.cues);
   const isTransfer = cues.includes('transfer');
-  const { brand, kind } = identify(payee, currency, isTransfer);
+  const { brand, kind } = identify(
+    payee,
+    currency,
+    isTransfer || cues.includes('instant'),
+  );
   const classify = inflow ? classifyInflow : classifyOutflow;
   const { category, trait } = classify({
     brand,

@@ -15,12 +15,17 @@ const WORD =
   /[A-Za-z]{3,}(?=\d{3})|[\dA-Za-z\u00c0-\u1fff\u3040-\ud7ff\uff10-\uff9f][\dA-Za-z'’`\u00c0-\u1fff\u3040-\ud7ff\uff10-\uff9f]*/g;
 const NEEDS_FOLDING = /[^\x20-\x26\x28-\x5f\x61-\x7e]/;
 
-function fold(text: string): string {
+export function fold(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()
     .replaceAll('ß', 'ss')
     .replace(/[\u0300-\u036f'’`]/g, '');
+}
+
+/** Japanese, Chinese and Korean names run on into their branch, and hold their trade as part of a word. */
+export function isUnspaced(word: string): boolean {
+  return /[\u1100-\u11ff\u3040-\u9fff]/.test(word);
 }
 
 function countDigits(word: string): number {
