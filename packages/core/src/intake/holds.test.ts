@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { editRow, undoUpload } from '.';
 import { dollars } from '../testing';
 import {
@@ -120,5 +120,43 @@ test('undoing the newer file brings back the hold, the coverage and the balance'
     coverage,
     currentBalance: dollars(153.1),
     balanceDate: '2026-08-09',
+  });
+});
+
+describe('a source that does not mark its holds', () => {
+  const before: Line[] = [
+    ['2026-03-01', 'FERNLEAF GROCER', 10],
+    ['2026-03-03', 'RIDGEWAY FUEL', 20],
+  ];
+  const older: Line[] = [...before, ['2026-03-04', 'JUNIPER GRILL', 40]];
+  const after: Line = ['2026-03-09', 'QUAY BOOKS', 5];
+
+  test.each([
+    ['2026-03-05', 40],
+    ['2026-03-04', 48],
+    ['2026-03-07', 48],
+  ])(
+    'counts one purchase when it later shows %s and %d, in any order and again',
+    (day, amount) => {
+      const posted: Line = [day, 'JUNIPER GRILL', amount];
+      const newer = [...before, posted, after];
+      const expected = linesOf(
+        uploadAll([...before, ['2026-03-04', 'JUNIPER GRILL', amount], after]),
+      );
+      for (const files of [
+        [older, newer],
+        [newer, older],
+        [older, newer, older, newer, [posted, after]],
+      ]) {
+        expect(linesOf(uploadAll(...files))).toEqual(expected);
+      }
+    },
+  );
+
+  test('keeps both visits when the next file lists both, or starts after the first', () => {
+    const second: Line = ['2026-03-05', 'JUNIPER GRILL', 40];
+    expect(uploadAll(older, [...older, second]).rows).toHaveLength(4);
+    expect(uploadAll(older, [second, after]).rows).toHaveLength(5);
+    expect(uploadAll(before, [second, after], older).rows).toHaveLength(5);
   });
 });

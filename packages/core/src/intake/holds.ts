@@ -3,13 +3,15 @@ import {
   covers,
   coversDay,
   daysBetween,
+  eachDay,
   laterDay,
+  trailingDays,
   type Day,
   type DayRange,
 } from '../calendar';
 import { groupBy } from '../ledger';
 import { MAX_POSTING_DELAY_DAYS, readAlike } from './duplicates';
-import type { LedgerRow } from './ledger';
+import { bankDate, type LedgerRow } from './ledger';
 import type { Matching } from './matching';
 
 export const POSTS_WITHIN_DAYS = 7;
@@ -83,6 +85,48 @@ export function matchRevised(matching: Matching): void {
       Math.abs(daysBetween(a.date, b.date)) <= MAX_POSTING_DELAY_DAYS &&
       (settles(a, b, MAX_TIP_PERCENT) || settles(b, a, MAX_TIP_PERCENT)),
   });
+}
+
+/**
+ * A source with neither a pending mark nor ids lists a hold as posted, and in its next download
+ * moves its day or adds the tip. Returns the holds: rows that one file lists and the other passes
+ * over, although it agrees on the days just before and has the purchase soon after.
+ */
+export function matchUnmarked(matching: Matching): Set<LedgerRow> {
+  const holds = new Set<LedgerRow>();
+  if (matching.known.length === 0 || matching.arriving.length === 0)
+    return holds;
+  const agreed = groupBy([...matching.pairs].flat(), bankDate);
+  const passesOver = (row: LedgerRow, hold: LedgerRow): boolean =>
+    eachDay(trailingDays(addDays(hold.date, -1), POSTS_WITHIN_DAYS)).some(
+      (day) =>
+        agreed
+          .get(day)
+          ?.some(({ uploads }) =>
+            uploads.some((id) => row.uploads.includes(id)),
+          ),
+    );
+  const replaces = (row: LedgerRow, hold: LedgerRow): boolean => {
+    const isSame =
+      neverHeld(hold) &&
+      !(row.bankId && hold.bankId) &&
+      settles(row, hold, MAX_TIP_PERCENT) &&
+      passesOver(row, hold);
+    if (isSame) holds.add(hold);
+    return isSame;
+  };
+  for (const later of [1, -1]) {
+    matching.apply({
+      known: (row) => !row.pending,
+      arriving: (row) => !row.pending,
+      keyOf: bankDate,
+      attempts: MAX_POSTING_DELAY_DAYS + 1,
+      lookUp: (row, days) => addDays(row.date, -later * days),
+      accepts: (known, row) =>
+        later > 0 ? replaces(row, known) : replaces(known, row),
+    });
+  }
+  return holds;
 }
 
 function settles(row: LedgerRow, hold: LedgerRow, tipPercent: number): boolean {

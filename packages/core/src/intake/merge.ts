@@ -13,6 +13,7 @@ import {
   isWithdrawn,
   matchHolds,
   matchRevised,
+  matchUnmarked,
   POSTS_WITHIN_DAYS,
   settleHold,
 } from './holds';
@@ -67,6 +68,7 @@ export function mergeRows(
   });
   matchHolds(matching, settledIds);
   matchRevised(matching);
+  const unmarked = matchUnmarked(matching);
 
   const coverage = coverageOf([...account.coverage, ...covered]);
   const lastRow = laterDay(lastKnown, span.to);
@@ -83,7 +85,7 @@ export function mergeRows(
   let posted = 0;
   for (const row of known) {
     const twin = matching.pairs.get(row);
-    if (twin) kept.push(seenAgain(row, twin, uploadId, span.to));
+    if (twin) kept.push(seenAgain(row, twin, uploadId, span.to, unmarked));
     else if (!row.pending || !isGone(row)) kept.push(row);
     if (twin && row.pending && !twin.pending) posted++;
   }
@@ -107,9 +109,11 @@ function seenAgain(
   twin: LedgerRow,
   uploadId: string,
   lastRow: Day,
+  unmarked: ReadonlySet<LedgerRow>,
 ): LedgerRow {
-  if (isHoldOf(row, twin)) return settleHold(row, twin, row);
-  if (isHoldOf(twin, row)) {
+  if (unmarked.has(row) || isHoldOf(row, twin))
+    return settleHold(row, twin, row);
+  if (unmarked.has(twin) || isHoldOf(twin, row)) {
     if (!row.hold) return settleHold(twin, row, row);
     const hold = withUpload(row.hold, uploadId);
     return hold === row.hold ? row : { ...row, hold };

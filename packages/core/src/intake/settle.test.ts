@@ -249,3 +249,15 @@ test.each([
   });
   expect(flowsOf(rows)).toMatchObject({ spend: 0, income: 0 });
 });
+
+test.each([
+  ['TARGET CARD SRVC PAYMENT', true],
+  ['TARGET 00012345', false],
+  ['CARD PAYMENT TO TARGET', false],
+])(
+  "“%s” for the amount that a shop's card received is a transfer: %s",
+  (text, isTransfer) => {
+    const ledger = linked({ checking: [['2026-03-20', text, 135.5]], card });
+    expect(find(ledger, 'TARGET').isTransfer).toBe(isTransfer);
+  },
+);

@@ -5,6 +5,8 @@ import type { Ledger, LedgerRow } from './ledger';
 import { Matching, nearestOffset } from './matching';
 
 const PAIR_WITHIN_DAYS = 4;
+const PAYS_BILL =
+  /(?<!card )\b(e?payment|paymnt|pymt|pmt|autopay|direct debit)\b/i;
 
 /** From each leg of a move between two linked accounts to its other leg. */
 export function pairTransfers(
@@ -26,12 +28,21 @@ export function pairTransfers(
       (row.found === 'other' || row.found === 'people') &&
       !(row.amount > 0 && cardIds.has(row.accountId)));
 
+  // A shop's own card is paid under the shop's name.
+  const mayPayCard = (row: LedgerRow): boolean =>
+    !cardIds.has(row.accountId) &&
+    chosenAsTransfer(row, merchantRules) === null &&
+    (row.found === 'shopping' || row.found === 'groceries') &&
+    PAYS_BILL.test(row.description);
+
   const inflows = groupBy(
     rows.filter((row) => row.amount < 0 && mayBeLeg(row)),
     (row): number => -row.amount,
   );
   const outflows = groupBy(
-    rows.filter((row) => inflows.has(row.amount) && mayBeLeg(row)),
+    rows.filter(
+      (row) => inflows.has(row.amount) && (mayBeLeg(row) || mayPayCard(row)),
+    ),
     (row): number => row.amount,
   );
   for (const [amount, sent] of outflows) {
@@ -50,7 +61,13 @@ export function pairTransfers(
     });
     matching.apply({
       ...nearby,
+      arriving: mayBeLeg,
       accepts: (a, b) => crossesAccounts(a, b) && (isWorded(a) || isWorded(b)),
+    });
+    matching.apply({
+      ...nearby,
+      known: (row) => row.trait === 'cardPayment',
+      accepts: crossesAccounts,
     });
     for (const [a, b] of matching.pairs) pairs.set(a, b).set(b, a);
   }

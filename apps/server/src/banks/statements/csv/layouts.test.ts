@@ -486,3 +486,14 @@ it("sees no jump in today's balance repeated on every row", async () => {
     2026-03-03,BRAMBLE,-5.50,90.00`),
   ).toMatchObject({ cautions: [], accounts: [{ balance: { amount: 9000 } }] });
 });
+
+it('takes a direct debit on a card for its repayment', async () => {
+  const file = `
+    Date,Description,Amount
+    2026-03-02,FERNLEAF,-4.50
+    2026-03-03,BRAMBLE,-5.50
+    2026-03-25,DIRECT DEBIT PAYMENT,10.00`;
+  expect((await rowsIn(file, { accountType: 'credit' }))[0]).toBe(
+    '2026-03-02 4.50 FERNLEAF',
+  );
+});

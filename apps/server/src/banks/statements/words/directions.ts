@@ -68,7 +68,9 @@ export function directionOfWording(
   if (isCardRepayment(folded) || COMES_IN.test(folded)) return 'in';
   if (
     isCard &&
-    /^(\w+ )?(payment|pymt|autopay|pago|pagamento)( |$)/.test(folded)
+    /^(\w+ )?(payment|pymt|autopay|direct debit|pago|pagamento)( |$)/.test(
+      folded,
+    )
   )
     return 'in';
   return GOES_OUT.test(folded) ? 'out' : null;
