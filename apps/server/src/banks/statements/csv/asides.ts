@@ -26,7 +26,7 @@ export interface Asides {
 
 const LINES_AT_EACH_END = 40;
 const DATE_IN_TEXT =
-  /\b(\d{1,4}[-/.]\d\d?[-/.]\d{2,4}|\d\d?(?:st|nd|rd|th|\.| de)?[- ]\p{L}{3,10}(?: de|\.)?[- ]\d{4}|\p{L}{3,9} \d\d?,? \d{4}|\d{4}年\d\d?月\d\d?)\b/gu;
+  /\b(\d{1,4}[-/.]\d\d?[-/.]\d{2,4}|\d\d?(?:st|nd|rd|th|\.| de)?[- ]\p{L}{3,10}(?: de|\.)?[- ]\d{4}|\d\d?-\p{L}{3}-\d\d|\p{L}{3,9} \d\d?,? \d{4}|\d{4}年\d\d?月\d\d?)\b/gu;
 const ACCOUNT_NUMBER =
   /\b[A-Z]{2}\d\d(?: ?[A-Z\d]{4}){2,7}(?: ?[A-Z\d]{1,3})?\b|[\dxX*][\dxX* -]{3,30}\d{3}/;
 

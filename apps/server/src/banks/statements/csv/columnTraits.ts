@@ -3,6 +3,7 @@ import { bestOf, commonest, shareOf } from '../values/tally';
 import { hasWords } from '../values/text';
 import { directionOfFlag } from '../words/directions';
 import {
+  CREATED,
   FOREIGN,
   PURCHASE_DATE,
   VALUE_DATE,
@@ -40,7 +41,8 @@ export function dateRank(column: Column): number {
   return (
     (filledShare >= 0.5 ? 16 : 0) +
     (role === 'date' ? 8 : role ? 0 : 4) +
-    (PURCHASE_DATE.test(name) ? 2 : 0) -
+    (PURCHASE_DATE.test(name) ? 2 : 0) +
+    (name === 'date' ? 1 : CREATED.test(name) ? 0.5 : 0) -
     (VALUE_DATE.test(name) ? 3 : 0) -
     (isConstant(column) ? 3 : 0)
   );

@@ -384,6 +384,22 @@ const LAYOUTS: Record<string, string> = {
     R08.03.02,FERNLEAF,-42.10
     令和8年3月14日,BRAMBLE,-1096.00
     Wed Mar 25 2026 10:00:00 GMT+0100 (Central European Standard Time),QUILLON,2800.00`,
+  'a sign column that marks only money in': `
+    Date,Transaction Details,Amount(in Rs),BillingAmountSign
+    02/03/2026,FERNLEAF,42.10,
+    14/03/2026,BRAMBLE,1096.00,
+    25/03/2026,QUILLON,2800.00,CR`,
+  'the day that each record was made, before its date': `
+    created_at,date,description,amount
+    2026-04-01,2026-03-02,FERNLEAF,-42.10
+    2026-04-02,2026-03-14,BRAMBLE,-1096.00
+    2026-04-03,2026-03-25,QUILLON,2800.00`,
+  'a shortened balance label, and pre-authorised debits under one balance': `
+    Date;Description;Type;Amount;Balance
+    02/03/2026;FERNLEAF;Pre-authorization;-42,10;3661,90
+    02/03/2026;SDO CTA/APL AUTOMATICAS;;1957,90;3661,90
+    14/03/2026;BRAMBLE;Order;-1096,00;3661,90
+    25/03/2026;QUILLON;;2800,00;3661,90`,
   exponents: `
     Date,Description,Amount
     2026-03-02,FERNLEAF,-4.21E+01

@@ -17,6 +17,8 @@ const LONGEST_CYCLE_DAYS = 35;
 // "15 Dec" in "15 Dec - 14 Jan 2027", where only the end has a year.
 const START_WITHOUT_YEAR =
   /\b(\d\d? \p{L}{3,9}|\p{L}{3,9} \d\d?|\d\d?[/.]\d\d?\.?)(?: ?[-–—] ?| (?:to|through|bis|au|al?) )/u;
+// "March 1 - 31, 2026", where only the start has a month.
+const END_WITHOUT_MONTH = /(\p{L}{3,9}) (\d\d?) ?[-–—] ?(\d\d?,? \d{4})/u;
 const MONTH_AND_YEAR =
   /(?<![\d/.-] ?|\p{L}|\d de )(?:\p{L}{3,10}(?: de|,)?[ /-]\d{4}|\d\d?[/.-]\d{4}|\d{4}(?:年 ?\d\d?月|[/-]\d\d))(?![\d/-]|\.\d)/gu;
 
@@ -54,6 +56,8 @@ export function titledPeriods(
   const dates = texts.map(datesIn).filter(({ length }) => length > 0);
   return [
     ...periodsIn(dates, order),
-    ...texts.flatMap((text) => periodsOn(text, order)),
+    ...texts.flatMap((text) =>
+      periodsOn(text.replace(END_WITHOUT_MONTH, '$1 $2 - $1 $3'), order),
+    ),
   ];
 }

@@ -36,8 +36,16 @@ test.each([
   ['Extrato de março de 2026', '06/03'],
   ['Kontoauszug 03/2026', '06.03.'],
   ['2026年3月', '3/6'],
+  ['March 1 - 31, 2026', '3/6'],
+  ['01-Mar-26 to 31-Mar-26', '06MAR'],
 ])('“%s” settles the year and the order of %s', async (title, date) => {
   expect(await daysIn(file(title, [date]))).toEqual(['2026-03-06']);
+});
+
+test('a file without a header takes its years too', async () => {
+  expect(
+    await daysIn('March 2026\n06/03,FERNLEAF,-4.50\n07/03,BRAMBLE,-1.00'),
+  ).toEqual(['2026-03-06', '2026-03-07']);
 });
 
 test('a period that fits both orders leaves the question', async () => {
@@ -56,5 +64,14 @@ test.each([
 ])('a title with %s is no ground for a year', async (_, title) => {
   expect(await reading(file(title, ['14 Mar']))).toMatchObject({
     refusal: { cause: 'noYear', row: 3, value: '14 Mar' },
+  });
+});
+
+test("without a period, a full date beside it is used unless it is the statement's", async () => {
+  const text = (heading) =>
+    `Date,${heading},Description,Amount\n14 Mar,2026-03-16,FERNLEAF,-4.50`;
+  expect(await daysIn(text('Posted'))).toEqual(['2026-03-16']);
+  expect(await reading(text('Statement date'))).toMatchObject({
+    refusal: { cause: 'noYear' },
   });
 });

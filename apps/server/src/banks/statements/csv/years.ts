@@ -2,6 +2,7 @@ import { addDays, type DayRange } from '@finance-habit/core/calendar';
 import { isDeepStrictEqual } from 'node:util';
 import type { DateOrder } from '../reading';
 import { refuseValue } from '../stop';
+import { takeAmountApart } from '../values/amount';
 import { isRealDate, readDate, withYear } from '../values/date';
 import { shareOf } from '../values/tally';
 import { remembering } from '../values/text';
@@ -54,6 +55,16 @@ function yearsOf(
   return years;
 }
 
+/** The statement's own date, repeated on every row, is no row's date. */
+function holdsFullDate(
+  cells: readonly string[],
+  header: readonly string[],
+): boolean {
+  return cells.some(
+    (cell, at) => readDate(cell) && !/statement|due/i.test(header[at] ?? ''),
+  );
+}
+
 /**
  * Gives dates such as "14 Mar" their year, from the period in a title or footer, and refuses the
  * file when that leaves any doubt. `order` is the only one that puts every date in the period.
@@ -64,9 +75,15 @@ export function withYears(table: Table): { table: Table; order?: DateOrder } {
       !readDate(cell) && isRealDate(readDate(withYear(cell, LEAP_YEAR))),
   );
   const sample = table.lines.slice(0, LINES_TO_SAMPLE);
-  const dateColumns = table.header.flatMap((heading, at) =>
-    roleOf(heading) === 'date' ? at : [],
-  );
+  const dateColumns =
+    table.header.length > 0
+      ? table.header.flatMap((heading, at) =>
+          roleOf(heading) === 'date' ? at : [],
+        )
+      : // Without a header only the first column is tried, and only when it can't be the amounts.
+        [0].filter(
+          () => !sample.some(({ cells }) => takeAmountApart(cells[0] ?? '')),
+        );
   const columns = dateColumns.filter((at) => {
     const cells = sample
       .map((line) => line.cells[at] ?? '')
@@ -92,15 +109,11 @@ export function withYears(table: Table): { table: Table; order?: DateOrder } {
     isDeepStrictEqual(years, reading?.years),
   );
   if (!reading || !isAgreed) {
-    // Another column may hold the dates in full.
-    if (
-      sample.some(
-        ({ cells }) =>
-          datesOn(cells).length > 0 &&
-          dateColumns.some((at) => readDate(cells[at] ?? '')),
-      )
-    )
-      return { table };
+    const isDatedTwice = sample.some(
+      ({ cells }) =>
+        datesOn(cells).length > 0 && holdsFullDate(cells, table.header),
+    );
+    if (isDatedTwice) return { table };
     const line = table.lines.find(({ cells }) => lacksYear(cells[first] ?? ''));
     refuseValue('noYear', line?.row ?? 0, line?.cells[first] ?? '');
   }

@@ -24,7 +24,7 @@ export const IN_SIDE = `credit, credits, credited, cr, in, inflow*, incoming*, d
   credito*, haber, abono*, ingreso*, entrada*, receita*, accredit*, entrat*, avere, recette*, entree*, depots?,
   haben, gutschrift*, eingang, einnahmen?, einzahlung*, bij, kredit, insattning*, inn, ind, innskudd, indsat, inntekt*, pano, tulot,
   uznani*, wp.yw*, wp.at*, p..jem, p..jmy, p..choz., uplat*, potra.uje, dobro, jovairas, bevetel, alacak, giren, giri(s|th), masuk, ghi co,
-  приход*, поступлени*, зачислени*, пополнени*, кредит, доход*, πιστωση, זכות, دائن, 入金, 收入, 存入, 預入, 預け入, 預り, 預かり, 贷, 입금, 맡기신, ฝาก`;
+  приход*, поступлени*, зачислени*, пополнени*, кредит, доход*, πιστωση, זכות, دائن, 入金, 收入, 収入, 存入, 預入, 預け入, 預り, 預かり, 贷, 입금, 맡기신, ฝาก`;
 
 const OUT_FLAG = exactly(
   `${OUT_SIDE}, d, s, db, dbit, exp, money out, paid out, sent, д`,

@@ -95,13 +95,13 @@ const ROLES = [
   [
     'payee',
     holding(
-      `payee, merchant*, vendor, counter ?party, other party, partner*, beneficiar*, recipient, ^to$, ^name$, (transaction|target) name, ^name of, receiver, store, *empfanger*, *empfaenger*, *empf.nger*, beg.e?nstigter, name zahlungs*, handler, comercio, establecimiento, estabelecimento, commercant, tiers, esercente, ^naam, handelaar, tegenpartij, mottagare, mottaker, modtager, ^namn$, ^navn$, saaja*, saajan, odbiorca, kontrahent*, n.zev proti*, obchodn*, получатель, контрагент, בית עסק, בית העסק, 店名, 利用先, 取引先, 交易对方, 商户, 가맹점`,
+      `payee, merchant*, vendor, counter ?party, other party, partner*, beneficiar*, recipient, ^to$, ^name$, (transaction|target) name, ^name of, receiver, store, *empfanger*, *empfaenger*, *empf.nger*, beg.e?nstigter, name zahlungs*, handler, comercio, establecimiento, estabelecimento, commercant, tiers, esercente, ^naam, handelaar, tegenpartij, mottagare, mottaker, modtager, ^namn$, ^navn$, saaja*, saajan, odbiorca, kontrahent*, n.zev proti*, obchodn*, получатель, контрагент, בית עסק, בית העסק, 店名, 利用先, 取引先, お店, 交易对方, 商户, 가맹점`,
     ),
   ],
   [
     'description',
     holding(
-      `desc*, *description*, narrat*, particulars, details?, title, text, ^transactions?$, item, *beschreibung, verwendungszweck, *text, buchungsdetails, concepto, concepte, detalle*, movimiento, glosa, hist.rico, lancamento*, libell*, intitule, label, ^operation$, nature, causale, dettagli, operazione, omschrijving*, beskrivning, beskrivelse, tekst, rubrik, forklaring, selite, selgitus, opis, tytul*, popis, leiras, ac.klama, keterangan, detalii, noi dung, описание, назначение, опис, περιγραφη, ת.אור, פרטים, *بيان, *وصف, 摘要, 内容, 說明, 说明, 商品, 적요, 내용, รายการ`,
+      `desc*, *description*, narrat*, particulars, details?, title, text, ^transactions?$, item, *beschreibung, verwendungszweck, *text, buchungsdetails, concepto, concepte, detalle*, detalhe*, movimiento, glosa, hist.rico, lancamento*, libell*, intitule, label, ^operation$, nature, causale, dettagli, operazione, omschrijving*, beskrivning, beskrivelse, tekst, rubrik, forklaring, selite, selgitus, opis, tytul*, popis, leiras, ac.klama, keterangan, detalii, noi dung, описание, назначение, опис, περιγραφη, ת.אור, פרטים, *بيان, *وصف, 摘要, 内容, 說明, 说明, 商品, 적요, 내용, รายการ`,
     ),
   ],
   // What members write themselves, and may change between two exports.
@@ -128,7 +128,7 @@ const ROLES = [
 export type Role = (typeof ROLES)[number][0] | 'moneyOut' | 'moneyIn' | 'flag';
 
 const FLAG = exactly(
-  'd c, c d, s h, cd, dc, drcr, crdr, cdtdbtind, direction, sign, sens, signo, 收 支, 借贷, 入出金, 입출금',
+  'd c, c d, s h, cd, dc, drcr, crdr, cdtdbtind, direction, (.+ )?sign, sens, signo, 收 支, 借贷, 入出金, 입출금',
 );
 const NAMES_A_CARD = holding(
   '(credit|debit) card, card, tarjeta, cartao, kredietkaart',
@@ -169,13 +169,15 @@ export const WITHOUT_FEES = holding('(after|excl|excluding) fees?');
 
 /** An amount as it reached the account. */
 export const BILLED = holding(
-  'bill*, net, netto, account, settle*, charged, booked, za..tovan., rachunku, платежа, счета, חיוב',
+  'bill*, net, netto, account, settle*, charged, booked, ^native amount$, za..tovan., rachunku, платежа, счета, חיוב',
 );
 
 /** The day of the purchase, which the member remembers, and days that only the bank's books care about. */
 export const PURCHASE_DATE = holding(
-  'trans*, txn, purchase*, started, created, operation, operacion, operazione, operacji, compra, achat, verrichting, beleg*, tranzakcio*, proveden*, операции',
+  'trans*, txn, purchase*, started, operation, operacion, operazione, operacji, compra, achat, verrichting, beleg*, tranzakcio*, proveden*, операции',
 );
+/** The day of the purchase in a payment app, but of the record in a budgeting app that also has a plain date. */
+export const CREATED = holding('created');
 export const VALUE_DATE = holding(
   'value, valuta*, valor, valeur, wert*, rente*, interest, settle*, clear*, effective, statement, due, balance*, arvo*, waluty, erteknap, process*',
 );

@@ -20,7 +20,7 @@ export function statusOf(cell: string): Status {
   return PENDING.test(folded) ? 'pending' : 'posted';
 }
 
-const RESERVATION = holding('authori[sz]ation, ^memo$, ^order$');
+const RESERVATION = holding('(?<!pre )authori[sz]ation$, ^memo$');
 
 /** For a row's type or flag. */
 export function isReservation(cell: string): boolean {
@@ -41,7 +41,7 @@ const OPENING = exactly(
 
 const CLOSING = exactly(
   `(closing|ending|end|final|daily|current|available|ledger|statement|end of day)( ledger| statement| account)? bal(ance)?, balance, (balance )?carried forward, balance (c f|c fwd), c f,
-  s ?a ?l ?d ?o, saldo (final|finale|actual|atual|do dia|del dia|total|total disponivel dia|disponivel|disponible|contabile|ko.cowe|akhir), (nouveau solde|solde( final| de cloture)?),
+  s ?a ?l ?d ?o, sdo( [a-z]+)+, saldo (final|finale|actual|atual|do dia|del dia|total|total disponivel dia|disponivel|disponible|contabile|ko.cowe|akhir), (nouveau solde|solde( final| de cloture)?),
   endsaldo, schlusssaldo, endbestand, (neuer )?kontostand, neuer saldo, tagessaldo, eindsaldo, utgaende (saldo|balans), loppu?saldo, beigu atlikums, likutis pabaigai, kone.n. z.statek, zaro egyenleg, исходящии остаток, 期末余额`,
   DATE_TAIL,
 );
@@ -53,7 +53,7 @@ const TURNOVER = exactly(
 const LONGEST_BALANCE_LABEL = 60;
 // Every row is tested, and nearly all fail this far cheaper pattern first.
 const MAY_BE_BALANCE =
-  /bal|s ?[ao] ?l ?d|forward|stand|^[bc]\W?f|devir|bakiye|egyenleg|statek|atlikums|likutis|total |turnover|k.ive|apgroz|apyvarta|остаток|繰越|余额/i;
+  /bal|s ?[ao] ?l ?d|^sdo |forward|stand|^[bc]\W?f|devir|bakiye|egyenleg|statek|atlikums|likutis|total |turnover|k.ive|apgroz|apyvarta|остаток|繰越|余额/i;
 
 /** For a row that states a balance or a period's turnover, and moves no money. */
 export function balanceRowKind(
