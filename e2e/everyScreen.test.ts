@@ -5,6 +5,7 @@ import { en } from '../apps/mobile/src/i18n/en';
 import { es } from '../apps/mobile/src/i18n/es';
 import { PHONE, startJourney, tap } from './support';
 import { accessFaults, cutText, smallTargets } from './support/audit';
+import { enlargeText } from './support/largeText';
 import { goTo, registeredScreens, settled } from './support/navigation';
 import { FIRST_DAY, seasonedMember } from './support/seasonedMember';
 import { stopsFor } from './support/stops';
@@ -14,13 +15,19 @@ const SMALL_PHONE = { width: 320, height: 640 };
 type Check = (page: Page, ownNames: string[]) => Promise<string[]>;
 
 /** Runs `check` on every screen, the main sheets and the linking page. */
-async function tour(language: 'en' | 'es', viewport: object, check: Check) {
+async function tour(
+  language: 'en' | 'es',
+  viewport: object,
+  check: Check,
+  { largeText = false } = {},
+) {
   const text = { en, es }[language];
   const { server, context, page } = await startJourney(
     { now: FIRST_DAY },
     { viewport, locale: language, reducedMotion: 'reduce' },
     { celebrations: true },
   );
+  if (largeText) await enlargeText(context);
   const hosts = new Set<string>();
   context.on('request', (request) => hosts.add(new URL(request.url()).origin));
   const member = await seasonedMember(server, language);
@@ -109,3 +116,6 @@ test('in Spanish on a small phone, no text is cut and every control fits a thumb
     ...(await cutText(page, ownNames)),
     ...(await smallTargets(page)),
   ]));
+
+test('at 200% text, no text is cut', () =>
+  tour('es', PHONE, cutText, { largeText: true }));

@@ -23,3 +23,25 @@ test.each([
   await goTo(route);
   expect(await screen.findByText(text)).toBeOnTheScreen();
 });
+
+test('when the first sync fails, every screen that waits for it says so', async () => {
+  const server = await startServer();
+  const member = await server.signUp();
+  server.inject({ route: 'GET /sync', drop: 'request', times: Infinity });
+  await openApp(member);
+  for (const route of [
+    'Compass',
+    'Achievements',
+    'Habits',
+    'Score',
+    'LinkAccounts',
+    'Notifications',
+    'Lessons',
+  ] as const) {
+    await goTo(route);
+    expect([route, screen.queryAllByText('Try again').length]).toEqual([
+      route,
+      1,
+    ]);
+  }
+});

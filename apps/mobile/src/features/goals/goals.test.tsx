@@ -10,6 +10,7 @@ import {
   tap,
   type,
 } from '../../../test/harness';
+import { openWithSmallLedger } from '../../../test/harness/smallLedger';
 
 async function linkedMember() {
   const server = await startServer({ now: '2026-06-15T12:00:00Z' });
@@ -124,4 +125,22 @@ test('an overdue goal offers to extend or close, and can be deleted', async () =
   await tap('Delete goal');
   await tap('Delete');
   await waitFor(async () => expect((await member.sync()).goals).toEqual([]));
+});
+
+test('a goal whose data stops before its date asks for the rest', async () => {
+  const { server, member } = await openWithSmallLedger();
+  const { id } = await member.call('POST /goals', {
+    body: {
+      name: 'Lisbon',
+      type: 'save',
+      targetAmount: '900',
+      targetDate: '2026-08-31',
+    },
+  });
+  server.setNow('2026-09-02T12:00:00Z');
+  await settle();
+  await goTo('Goal', { id });
+  await screen.findAllByText(/your data ends on June 14/);
+  await tap(/^Update/);
+  expect(currentScreen()).toBe('LinkAccounts');
 });

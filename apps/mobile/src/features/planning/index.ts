@@ -1,6 +1,8 @@
 import type { ScreenTable } from '@/shared/routes';
 import { PlanningScreen } from './screens/PlanningScreen';
 
+export { AddToPlan } from './components/AddToPlan';
+
 export const planningScreens: ScreenTable = {
   Planning: {
     component: PlanningScreen,

@@ -1,5 +1,14 @@
 import type { SeriesRecord } from '@finance-habit/contract';
 
+const cadences = {
+  weekly: 'Every week',
+  fortnightly: 'Every two weeks',
+  twiceMonthly: 'Twice a month',
+  monthly: 'Every month',
+  quarterly: 'Every three months',
+  yearly: 'Every year',
+};
+
 export const planning = {
   title: 'Planning',
   total: 'Due in the next 30 days',
@@ -16,17 +25,22 @@ export const planning = {
     ignored: 'Ignored',
   },
   cadence: ({ cadence, cadenceDays }: SeriesRecord): string =>
-    ({
-      weekly: 'Every week',
-      fortnightly: 'Every two weeks',
-      twiceMonthly: 'Twice a month',
-      monthly: 'Every month',
-      quarterly: 'Every three months',
-      yearly: 'Every year',
-      other: `Every ${cadenceDays} days`,
-    })[cadence],
+    cadence === 'other' ? `Every ${cadenceDays} days` : cadences[cadence],
+  cadences,
+  add: {
+    title: 'Add to Planning',
+    hint: 'For a bill that comes back',
+    question: 'How often do you pay it?',
+    done: (name: string) => `${name} is in your plan`,
+    see: 'See it in Planning',
+    meaning:
+      'You added this payment. It is in your plan and your bill notices.',
+    remove: 'Remove',
+    removed: (name: string) => `${name} removed from your plan`,
+  },
   next: 'Next payment',
-  charges: (count: number) => `See the last ${count} charges`,
+  charges: (count: number) =>
+    count === 1 ? 'See the last charge' : `See the last ${count} charges`,
   meaning: {
     detected:
       'Found in your transactions. Ignore it if it isn’t a bill, or you have cancelled it.',

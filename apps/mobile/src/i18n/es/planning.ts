@@ -1,5 +1,14 @@
 import type { planning as source } from '../en/planning';
 
+const cadences = {
+  weekly: 'Cada semana',
+  fortnightly: 'Cada dos semanas',
+  twiceMonthly: 'Dos veces al mes',
+  monthly: 'Cada mes',
+  quarterly: 'Cada tres meses',
+  yearly: 'Cada año',
+};
+
 export const planning: typeof source = {
   title: 'Planificación',
   total: 'Próximos 30 días',
@@ -16,17 +25,21 @@ export const planning: typeof source = {
     ignored: 'Ignorado',
   },
   cadence: ({ cadence, cadenceDays }) =>
-    ({
-      weekly: 'Cada semana',
-      fortnightly: 'Cada dos semanas',
-      twiceMonthly: 'Dos veces al mes',
-      monthly: 'Cada mes',
-      quarterly: 'Cada tres meses',
-      yearly: 'Cada año',
-      other: `Cada ${cadenceDays} días`,
-    })[cadence],
+    cadence === 'other' ? `Cada ${cadenceDays} días` : cadences[cadence],
+  cadences,
+  add: {
+    title: 'Añadir a Planificación',
+    hint: 'Para un recibo que se repite',
+    question: '¿Cada cuánto lo pagas?',
+    done: (name) => `${name} está en tu plan`,
+    see: 'Verlo en Planificación',
+    meaning: 'Añadiste este pago. Está en tu plan y en los avisos de recibos.',
+    remove: 'Quitar',
+    removed: (name) => `Has quitado ${name} de tu plan`,
+  },
   next: 'Próximo pago',
-  charges: (count) => `Ver los últimos ${count} cobros`,
+  charges: (count) =>
+    count === 1 ? 'Ver el último cobro' : `Ver los últimos ${count} cobros`,
   meaning: {
     detected:
       'Aparece en tus movimientos. Ignóralo si no es un recibo o si ya lo has cancelado.',

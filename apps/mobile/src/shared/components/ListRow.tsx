@@ -4,6 +4,7 @@ import {
   pickStyles,
   RADIUS,
   SPACE,
+  useIsCramped,
   usePalette,
   type IconName,
   type Tone,
@@ -30,7 +31,8 @@ function Content({
   icon,
   tone,
   children,
-}: RowContent & { children?: ReactNode }): ReactNode {
+  below,
+}: RowContent & { children?: ReactNode; below?: ReactNode }): ReactNode {
   return (
     <>
       {icon && <RowIcon icon={icon} tone={tone} />}
@@ -41,6 +43,7 @@ function Content({
           <AppText variant="subheading">{title}</AppText>
         )}
         {!!description && <AppText variant="small">{description}</AppText>}
+        {below}
       </Stack>
     </>
   );
@@ -64,10 +67,11 @@ export function ListRow({
   onPress,
   ...row
 }: ListRowProps): ReactNode {
+  const isCramped = useIsCramped();
   const style = pickStyles(styles, { row: true, padded: !row.bare });
   const content = (
     <>
-      <Content {...row}>
+      <Content {...row} below={isCramped && trailing}>
         {!!value && (
           <AppText
             variant={amountColor ? 'amount' : 'label'}
@@ -78,7 +82,7 @@ export function ListRow({
           </AppText>
         )}
       </Content>
-      {trailing}
+      {!isCramped && trailing}
     </>
   );
   if (!onPress) return <View style={style}>{content}</View>;

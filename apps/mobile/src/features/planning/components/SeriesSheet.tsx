@@ -51,19 +51,33 @@ export function SeriesSheet({
     });
   }
 
+  function remove(): void {
+    queueEdit('DELETE /series/:id', { params: { id } }, [
+      { remove: 'series', where: { id } },
+    ]);
+    onClose();
+    showToast(text.add.removed(title));
+  }
+
   return (
     <Sheet
       {...{ visible, title, onClose }}
-      footer={CHOICES[status].map((choice) => (
-        <Button
-          key={choice}
-          kind={choice === 'ignored' ? 'outline' : 'primary'}
-          label={text.decide[choice]}
-          onPress={() => decide(choice)}
-        />
-      ))}
+      footer={
+        series.added ? (
+          <Button kind="outline" label={text.add.remove} onPress={remove} />
+        ) : (
+          CHOICES[status].map((choice) => (
+            <Button
+              key={choice}
+              kind={choice === 'ignored' ? 'outline' : 'primary'}
+              label={text.decide[choice]}
+              onPress={() => decide(choice)}
+            />
+          ))
+        )
+      }
     >
-      <RowGroup footer={text.meaning[status]}>
+      <RowGroup footer={series.added ? text.add.meaning : text.meaning[status]}>
         <ListRow
           title={text.cadence(series)}
           trailing={

@@ -1,5 +1,6 @@
 import { nameOf } from '@finance-habit/core/ledger';
 import type { ReactNode } from 'react';
+import { AddToPlan } from '@/features/planning';
 import { useText } from '@/i18n';
 import {
   Banner,
@@ -71,6 +72,7 @@ export function TransactionScreen({
       </RowGroup>
       <RefundPair row={row} />
       <OtherLeg row={row} />
+      <AddToPlan row={row} />
       <RowGroup>
         {account && (
           <ListRow title={detail.account} description={accountName(account)} />
