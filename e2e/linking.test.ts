@@ -121,7 +121,7 @@ test('a file that names no currency is offered that of the browser’s region', 
     .getByLabel('Upload a statement')
     .setInputFiles(csvFile('a.csv', rows));
   await see(sheet, '£4.50');
-  await tap(sheet, 'GBP · British Pound');
+  await tap(sheet, 'Use GBP · British Pound');
   await finish(sheet, 'Save 1 transaction');
 });
 
@@ -137,7 +137,7 @@ test('the page asks about an unclear date, and shows markup as text', async () =
     .setInputFiles(csvFile('a.csv', rows));
   await see(sheet, '<b>ALDER</b> BAKERY');
   await tap(sheet, /^3 April 2026/);
-  await tap(sheet, 'USD · US Dollar');
+  await tap(sheet, 'Use USD · US Dollar');
   await see(sheet, 'Save 1 transaction');
   await sheet.getByRole('textbox', { name: 'Name' }).fill('Everyday');
   await finish(sheet, 'Save 1 transaction');

@@ -79,6 +79,7 @@ export const links = {
     name: 'Name',
     currency: 'Currency',
     whichCurrency: 'The file names no currency. Which one is the account in?',
+    useCurrency: (name: string): string => `Use ${name}`,
     otherCurrency: 'Or another currency',
     choose: 'Choose',
     correct: 'Something looks wrong?',

@@ -81,6 +81,7 @@ export const links: typeof en.links = {
     name: 'Nombre',
     currency: 'Moneda',
     whichCurrency: 'El archivo no indica la moneda. ¿En cuál está la cuenta?',
+    useCurrency: (name) => `Usar ${name}`,
     otherCurrency: 'U otra moneda',
     choose: 'Elegir',
     correct: '¿Algo no cuadra?',

@@ -52,10 +52,10 @@ export function CurrencyChoice(props: {
       <h3>{preview.whichCurrency}</h3>
       <Button
         action="preview"
-        look="option"
+
         sets={{ path, value: read.currency }}
       >
-        {labelOf(read.currency)}
+        {preview.useCurrency(labelOf(read.currency))}
       </Button>
       <Select<string | null>
         label={preview.otherCurrency}
