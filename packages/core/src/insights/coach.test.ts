@@ -160,10 +160,10 @@ describe('repetition', () => {
     expect(told.map((day) => day >= '2026-08-05')).toEqual([false, true]);
   });
 
-  test('a gap that has tripled is news again', () => {
+  test('a gap is news again when it has tripled, or opens anew after four weeks', () => {
     const facts = (gap) => ({ rule: 'slipping', gap });
     const told = { ...first(), date: '2026-05-01', facts: facts(100) };
-    const isDueAt = (gap) =>
+    const isDueAt = (gap, behindSince = '2026-04-20') =>
       isDue(
         {
           topic: told.topic,
@@ -171,7 +171,7 @@ describe('repetition', () => {
           finding: {
             facts: facts(gap),
             subject: null,
-            behindSince: '2026-04-20',
+            behindSince,
           },
         },
         14,
@@ -179,6 +179,9 @@ describe('repetition', () => {
         '2026-07-10',
       );
     expect([isDueAt(299), isDueAt(300)]).toEqual([false, true]);
+    expect(
+      ['2026-05-29', '2026-05-30'].map((day) => isDueAt(100, day)),
+    ).toEqual([false, true]);
   });
 
   test('one drop in spending is reported as moved once', () => {

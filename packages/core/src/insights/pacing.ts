@@ -13,6 +13,8 @@ const ONE_OFF_DAYS = 2 * BLOCK_DAYS;
 const FATIGUE_WINDOW_DAYS = 365;
 const LONGEST_FATIGUE_DAYS = 84;
 const RETOLD_TIMES_GAP = 3;
+/** A goal that catches up on each transfer and slips again has not fallen behind anew. */
+const SAME_SPELL_DAYS = 28;
 
 /** One card a day and three a week, whatever the goal. */
 export function hasRoom(cards: readonly GoalCard[], today: Day): boolean {
@@ -71,7 +73,7 @@ function isOldNews(
   if (facts.rule !== 'slipping' || last.facts.rule !== 'slipping') return false;
   return (
     behindSince !== undefined &&
-    behindSince <= last.date &&
+    daysBetween(last.date, behindSince) <= SAME_SPELL_DAYS &&
     facts.gap < last.facts.gap * RETOLD_TIMES_GAP
   );
 }

@@ -108,6 +108,13 @@ describe('slipping', () => {
     ]);
   });
 
+  test('offers no date years off on a young goal’s first transfers', () => {
+    const rows = [...PAY, ...RENT, ...monthly('26', (day) => saved(day, 100))];
+    const weekly = (day) => only('slipping', day, rows).facts.laterWeekly;
+    expect(weekly('2026-06-05')).toBe(dollars(57.53));
+    expect(weekly('2026-07-05')).toBe(dollars(23.08));
+  });
+
   test('asks no absurd weekly sum of a goal that is out of reach', () => {
     const { facts, action } = only('slipping', '2027-03-10', USUAL, [
       { target: 12_000 },

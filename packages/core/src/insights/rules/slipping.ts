@@ -21,6 +21,7 @@ import { weeklyCap } from '../weeklyCap';
 
 const DAYS_BEHIND = 7;
 const FIRST_MONTH_DAYS = 31;
+const STEADY_DAYS = 84;
 /** A lever is offered only when it would supply this much of what is missing. Otherwise a later date is. */
 const LEVER_SHARE = 0.25;
 const REACHABLE_TIMES_PACE = 2;
@@ -73,10 +74,12 @@ function savingSlips(scene: Scene): Finding<'slipping'>[] {
           perWeek(effect.amount) >= (weeklyNeed - pace) * LEVER_SHARE,
       );
   // A date that the member's real rate meets, or they would be behind again next month.
-  // Transfers to savings are steady enough to trust even with a distant date. What is left over is not.
+  // Twelve weeks of transfers to savings are steady enough to trust even with a distant date. What is left over is not.
   const isTrusted =
     isArriving(standing) ||
-    (goal.method === 'savings' && standing.arrival !== null);
+    (goal.method === 'savings' &&
+      standing.arrival !== null &&
+      standing.timeline.length >= STEADY_DAYS);
   const isOwnRate =
     !isOutOfReach && isTrusted && standing.dailyRate < plannedDaily;
   const targetDate = isOwnRate
