@@ -1,6 +1,8 @@
+import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { editRow, undoUpload } from '.';
-import { dollars } from '../testing';
+import { addDays } from '../calendar';
+import { dollars, SEEDED } from '../testing';
 import {
   aLedger,
   linesOf,
@@ -125,7 +127,7 @@ test('undoing the newer file brings back the hold, the coverage and the balance'
 
 describe('a source that does not mark its holds', () => {
   const before: Line[] = [
-    ['2026-03-01', 'FERNLEAF GROCER', 10],
+    ['2026-02-23', 'FERNLEAF GROCER', 10],
     ['2026-03-03', 'RIDGEWAY FUEL', 20],
   ];
   const older: Line[] = [...before, ['2026-03-04', 'JUNIPER GRILL', 40]];
@@ -152,6 +154,51 @@ describe('a source that does not mark its holds', () => {
       }
     },
   );
+
+  test('keeps every purchase of files that are cut by posting date', () => {
+    const lag = fc.integer({ min: 0, max: 5 });
+    const days = fc.array(
+      fc.record({ lag, shopLag: lag, price: fc.constantFrom(4, 4, 5) }),
+      { minLength: 60, maxLength: 60 },
+    );
+    const cuts = fc.tuple(
+      fc.integer({ min: 10, max: 30 }),
+      fc.integer({ min: 31, max: 55 }),
+    );
+    const overlap = fc.integer({ min: 0, max: 20 });
+    const order = fc.shuffledSubarray([0, 1, 2], { minLength: 3 });
+    fc.assert(
+      fc.property(
+        days,
+        cuts,
+        overlap,
+        overlap,
+        order,
+        (habits, [first, second], early, late, turns) => {
+          const purchases = habits.flatMap(({ lag, shopLag, price }, at) => {
+            const day = addDays('2026-01-01', at);
+            return [
+              { posted: at + lag, line: [day, 'COPPER KETTLE', price] },
+              { posted: at + shopLag, line: [day, 'FERNLEAF GROCER', 20 + at] },
+            ];
+          });
+          const postedIn = (from, to) =>
+            purchases
+              .filter(({ posted }) => posted >= from && posted < to)
+              .map(({ line }) => line);
+          const files = [
+            postedIn(0, first),
+            postedIn(first - early, second),
+            postedIn(second - late, Infinity),
+          ];
+          expect(linesOf(uploadAll(...turns.map((at) => files[at])))).toEqual(
+            linesOf(uploadAll(postedIn(0, Infinity))),
+          );
+        },
+      ),
+      { ...SEEDED, numRuns: 200 },
+    );
+  });
 
   test('keeps both visits when the next file lists both, or starts after the first', () => {
     const second: Line = ['2026-03-05', 'JUNIPER GRILL', 40];

@@ -16,6 +16,7 @@ import type { Matching } from './matching';
 
 export const POSTS_WITHIN_DAYS = 7;
 const MAX_TIP_PERCENT = 30;
+const AGREEMENT_DAYS = 14;
 
 const isPending = (row: LedgerRow): boolean => row.pending;
 /** Some banks number each file's rows from 1. */
@@ -90,28 +91,34 @@ export function matchRevised(matching: Matching): void {
 /**
  * A source with neither a pending mark nor ids lists a hold as posted, and in its next download
  * moves its day or adds the tip. Returns the holds: rows that one file lists and the other passes
- * over, although it agrees on the days just before and has the purchase soon after.
+ * over, although it agrees on a row from a week or more before and has the purchase soon after.
  */
 export function matchUnmarked(matching: Matching): Set<LedgerRow> {
   const holds = new Set<LedgerRow>();
   if (matching.known.length === 0 || matching.arriving.length === 0)
     return holds;
-  const agreed = groupBy([...matching.pairs].flat(), bankDate);
-  const passesOver = (row: LedgerRow, hold: LedgerRow): boolean =>
-    eachDay(trailingDays(addDays(hold.date, -1), POSTS_WITHIN_DAYS)).some(
-      (day) =>
-        agreed
-          .get(day)
-          ?.some(({ uploads }) =>
-            uploads.some((id) => row.uploads.includes(id)),
-          ),
+  const agreed = groupBy([...matching.pairs.keys()], bankDate);
+  // Card files are cut by posting date, so only a row that had surely posted shows that both files had begun.
+  const bothHadBegun = (known: LedgerRow, hold: LedgerRow): boolean =>
+    eachDay(
+      trailingDays(addDays(hold.date, -POSTS_WITHIN_DAYS), AGREEMENT_DAYS),
+    ).some((day) =>
+      agreed
+        .get(day)
+        ?.some(({ uploads }) =>
+          uploads.some((id) => known.uploads.includes(id)),
+        ),
     );
-  const replaces = (row: LedgerRow, hold: LedgerRow): boolean => {
+  const replaces = (
+    row: LedgerRow,
+    hold: LedgerRow,
+    known: LedgerRow,
+  ): boolean => {
     const isSame =
       neverHeld(hold) &&
       !(row.bankId && hold.bankId) &&
       settles(row, hold, MAX_TIP_PERCENT) &&
-      passesOver(row, hold);
+      bothHadBegun(known, hold);
     if (isSame) holds.add(hold);
     return isSame;
   };
@@ -123,7 +130,7 @@ export function matchUnmarked(matching: Matching): Set<LedgerRow> {
       attempts: MAX_POSTING_DELAY_DAYS + 1,
       lookUp: (row, days) => addDays(row.date, -later * days),
       accepts: (known, row) =>
-        later > 0 ? replaces(row, known) : replaces(known, row),
+        later > 0 ? replaces(row, known, known) : replaces(known, row, known),
     });
   }
   return holds;

@@ -115,14 +115,27 @@ describe('stray dates and holes', () => {
 
   test('a holiday, a quarterly rhythm and a silence that the bank vouches for stay covered', () => {
     const whole = range('01-01', '09-30');
-    const quarterly = ['01-01', '03-31', '04-02', '06-30', '09-30'];
+    const quarterly = Array.from({ length: 24 }, (_, at) =>
+      addDays('2020-01-01', 91 * at),
+    );
     expect(
       covered([...busy('01-01', '07-15'), ...busy('08-14', '09-30')]),
     ).toEqual([whole]);
-    expect(covered(quarterly.map((day) => `2026-${day}`))).toEqual([whole]);
+    expect(covered(quarterly)).toEqual([
+      { from: quarterly[0], to: quarterly[23] },
+    ]);
     expect(
       covered([...busy('01-01', '01-31'), ...busy('09-01', '09-30')], whole),
     ).toEqual([whole]);
+  });
+
+  test('a short file shows no rhythm to break, so it covers its first row to its last', () => {
+    expect(covered(['2026-01-31', '2026-02-01', '2026-03-15'])).toEqual([
+      range('01-31', '03-15'),
+    ]);
+    expect(covered([...busy('01-10', '01-27'), '2026-06-15'])).toEqual([
+      range('01-10', '06-15'),
+    ]);
   });
 
   test('a stated period does not vouch for decades', () => {

@@ -16,6 +16,8 @@ const MAX_SILENCE_DAYS = 366;
 /** Nine in ten of a file's steps from one day with rows to the next are usual for it. */
 const USUAL_STEP_SHARE = 0.9;
 const UNUSUAL_STEP_FACTOR = 3;
+/** With fewer days, a file shows no rhythm that a silence could break. */
+const DAYS_TO_SHOW_RHYTHM = 20;
 
 /** Days with rows that follow each other without a hole. */
 export interface Run extends DayRange {
@@ -48,6 +50,7 @@ export function runsOf(days: readonly Day[], stated: DayRange | null): Run[] {
 }
 
 function usualStepOf(days: readonly Day[]): number {
+  if (days.length < DAYS_TO_SHOW_RHYTHM) return Infinity;
   const steps = days
     .slice(1)
     .map((day, at) => daysBetween(days[at] as Day, day))
