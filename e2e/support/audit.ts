@@ -23,17 +23,26 @@ export function smallTargets(page: Page) {
     const controls = document.querySelectorAll(
       `a[href], button, input, select, summary, ${roles.map((role) => `[role=${role}]`)}`,
     );
-    return [...controls]
-      .filter((control) => control.checkVisibility())
-      .filter((control) => !control.closest('[aria-hidden=true]'))
-      .flatMap((control) => {
-        const target = control.closest('label') ?? control;
-        const { width, height } = target.getBoundingClientRect();
-        const name = control.ariaLabel ?? target.textContent;
-        return Math.round(Math.min(width, height)) < least
-          ? [`${Math.round(width)}×${Math.round(height)} target: ${name}`]
-          : [];
-      });
+    return (
+      [...controls]
+        .filter((control) => control.checkVisibility())
+        .filter((control) => !control.closest('[aria-hidden=true]'))
+        // The calendar library makes each month's title a 40-point button, which is never enabled.
+        .filter(
+          (control) =>
+            !control.matches(
+              '[data-testid=day-scroller] [aria-disabled=true][aria-label]',
+            ),
+        )
+        .flatMap((control) => {
+          const target = control.closest('label') ?? control;
+          const { width, height } = target.getBoundingClientRect();
+          const name = control.ariaLabel ?? target.textContent;
+          return Math.round(Math.min(width, height)) < least
+            ? [`${Math.round(width)}×${Math.round(height)} target: ${name}`]
+            : [];
+        })
+    );
   }, LEAST_TARGET);
 }
 

@@ -2,7 +2,14 @@ import { SPENDING_CATEGORIES, type Category } from '@finance-habit/core/ledger';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useText } from '@/i18n';
-import { CATEGORY_LOOK, RADIUS, SPACE, tinted, usePalette } from '@/theme';
+import {
+  CATEGORY_LOOK,
+  RADIUS,
+  SPACE,
+  tinted,
+  useIsLargeText,
+  usePalette,
+} from '@/theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { IconTile } from './Icon';
@@ -31,6 +38,7 @@ export function CategoryPicker({
 }: CategoryPickerProps): ReactNode {
   const text = useText();
   const { green } = usePalette().tones;
+  const isLargeText = useIsLargeText();
   const chosen = [selected].flat();
   return (
     <Sheet
@@ -53,6 +61,7 @@ export function CategoryPicker({
             }}
             style={[
               styles.cell,
+              { width: isLargeText ? '50%' : '33.33%' },
               chosen.includes(category) && [
                 tinted(green),
                 { borderColor: green.mark },
@@ -60,7 +69,7 @@ export function CategoryPicker({
             ]}
           >
             <IconTile {...CATEGORY_LOOK[category]} />
-            <AppText variant="tag" centered>
+            <AppText variant="tag" centered maxFontSizeMultiplier={1.7}>
               {text.categories[category]}
             </AppText>
           </Tappable>
@@ -72,7 +81,6 @@ export function CategoryPicker({
 
 const styles = StyleSheet.create({
   cell: {
-    width: '33.33%',
     alignItems: 'center',
     justifyContent: 'flex-start',
     gap: 6,

@@ -29,6 +29,8 @@ interface SheetParts {
   header?: ReactNode;
   /** Stays below it. */
   footer?: ReactNode;
+  /** False when the body scrolls by itself. It then has no padding, and shrinks to fit. */
+  scroll?: boolean;
 }
 
 /** Toasts sit under an open sheet, so show its errors inside it. */
@@ -40,6 +42,7 @@ export function Sheet({
   children,
   header,
   footer,
+  scroll = true,
 }: SheetProps & SheetParts): ReactNode {
   const { card, border, backdrop, isDark } = usePalette();
   const { common } = useText();
@@ -86,12 +89,16 @@ export function Sheet({
             <IconButton icon="close" label={common.close} onPress={onClose} />
           </Row>
           {header && <View style={styles.header}>{header}</View>}
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.body}
-          >
-            {children}
-          </ScrollView>
+          {scroll ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.body}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            children
+          )}
           {footer && (
             <>
               <Divider />

@@ -22,7 +22,6 @@ export * from './HeaderAction';
 export * from './Icon';
 export * from './Layout';
 export * from './ListRow';
-export * from './MonthGrid';
 export * from './OptionSheet';
 export * from './Pill';
 export * from './ProgressBar';

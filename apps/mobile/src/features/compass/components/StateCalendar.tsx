@@ -8,8 +8,6 @@ import {
   AppText,
   Card,
   Icon,
-  MonthGrid,
-  MonthPager,
   Pill,
   Row,
   SectionTitle,
@@ -19,6 +17,7 @@ import { useNavigator } from '@/shared/routes';
 import { useList } from '@/store';
 import { pickStyles, RADIUS, SPACE, usePalette } from '@/theme';
 import { CALM_LOOK, lookOf, spokenRating, STATE_LOOK } from '../look';
+import { MonthGrid, MonthPager } from './MonthGrid';
 
 /** On a narrower phone, seven thumb-sized days need the gutters too. */
 const WEEK_FITS_FROM = 360;

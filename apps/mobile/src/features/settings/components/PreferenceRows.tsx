@@ -57,7 +57,8 @@ export function PreferenceRows({ user }: { user: User }): ReactNode {
         options={[...timezones].map((value) => ({
           value,
           label: cityOf(value),
-          description: value === here ? settings.thisDevice : value,
+          description:
+            value === here ? settings.thisDevice : value.replaceAll('_', ' '),
         }))}
         value={user.timezone}
         onChange={(timezone) => changeProfile({ timezone })}

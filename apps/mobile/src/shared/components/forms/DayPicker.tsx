@@ -6,10 +6,9 @@ import {
 } from '@finance-habit/core/calendar';
 import { useState, type ReactNode } from 'react';
 import { useFormat, useText } from '@/i18n';
-import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Sheet, type SheetProps } from '../Sheet';
-import { Calendar } from './Calendar';
+import { DayScroller } from './DayScroller';
 
 interface PickerProps<Value> extends SheetProps {
   value: Value | null | undefined;
@@ -22,12 +21,14 @@ export function DayPicker({
   onSelect,
   ...sheet
 }: PickerProps<Day> & { earliest?: Day }): ReactNode {
+  const { choose } = useText().common;
+  const format = useFormat();
   return (
-    <Sheet {...sheet}>
-      <Calendar
-        role="radio"
+    <Sheet {...sheet} scroll={false}>
+      <DayScroller
         chosen={value ? { from: value, to: value } : null}
         earliest={earliest}
+        summary={value ? format.day(value, 'long') : choose}
         onPress={(day) => {
           onSelect(day);
           sheet.onClose();
@@ -64,13 +65,11 @@ export function DayRangePicker({
           />
         )
       }
+      scroll={false}
     >
-      <AppText variant="small" aria-live="polite">
-        {isHalfChosen ? calendar.chooseLast : calendar.chooseFirst}
-      </AppText>
-      <Calendar
-        role="checkbox"
+      <DayScroller
         chosen={range}
+        summary={isHalfChosen ? calendar.chooseLast : calendar.chooseFirst}
         onPress={(day) => setTapped(isHalfChosen ? [...tapped, day] : [day])}
       />
     </Sheet>

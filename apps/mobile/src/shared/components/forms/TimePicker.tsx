@@ -5,18 +5,15 @@ import {
 } from '@finance-habit/core/notices';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { TimePicker as Clock } from 'react-native-paper-dates';
 import { useFormat, useText } from '@/i18n';
 import { AppText } from '../AppText';
 import { Button, IconButton } from '../Button';
 import { Row } from '../Layout';
-import { Segmented } from '../Segmented';
 import { Sheet, type SheetProps } from '../Sheet';
+import { usePickerLocale } from './pickerLanguage';
 
 const HOURS_A_DAY = 24;
-const QUARTERS = [0, 15, 30, 45].map((value) => ({
-  value,
-  label: timeOfDay(0, value).slice(2),
-}));
 
 interface TimePickerProps extends SheetProps {
   value: TimeOfDay;
@@ -31,6 +28,8 @@ export function TimePicker({
   const { calendar, save } = useText().common;
   const format = useFormat();
   const [tapped, setTapped] = useState<TimeOfDay | null>(null);
+  const locale = usePickerLocale();
+  const [focused, setFocused] = useState<'hours' | 'minutes'>('hours');
   const time = tapped ?? value;
   const { hours, minutes } = clockOf(time);
   const shift = (by: number): void =>
@@ -38,7 +37,10 @@ export function TimePicker({
   return (
     <Sheet
       {...sheet}
-      onClosed={() => setTapped(null)}
+      onClosed={() => {
+        setTapped(null);
+        setFocused('hours');
+      }}
       footer={
         <Button
           label={save}
@@ -49,6 +51,7 @@ export function TimePicker({
         />
       }
     >
+      {/* The clock can't be worked by a screen reader, and its AM and PM are small. */}
       <Row gap={0}>
         <IconButton
           icon="remove-circle-outline"
@@ -57,7 +60,7 @@ export function TimePicker({
           onPress={() => shift(-1)}
         />
         <AppText
-          variant="display"
+          variant="title"
           centered
           aria-live="polite"
           style={styles.time}
@@ -71,13 +74,26 @@ export function TimePicker({
           onPress={() => shift(1)}
         />
       </Row>
-      <Segmented
-        options={QUARTERS}
-        value={minutes}
-        onChange={(chosen) => setTapped(timeOfDay(hours, chosen))}
-      />
+      <Row style={styles.clock}>
+        <Clock
+          // It reads AM or PM only as it mounts.
+          key={String(hours < HOURS_A_DAY / 2)}
+          locale={locale}
+          inputType="picker"
+          use24HourClock={format.time('13:00').includes('13')}
+          {...{ hours, minutes, focused }}
+          onFocusInput={setFocused}
+          onChange={(clock) => {
+            setTapped(timeOfDay(clock.hours % HOURS_A_DAY, clock.minutes));
+            if (clock.focused) setFocused(clock.focused);
+          }}
+        />
+      </Row>
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({ time: { flex: 1 } });
+const styles = StyleSheet.create({
+  time: { flex: 1 },
+  clock: { justifyContent: 'center' },
+});

@@ -9,9 +9,7 @@ import {
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useFormat, useText } from '@/i18n';
-import { AppText } from './AppText';
-import { IconButton } from './Button';
-import { Row } from './Layout';
+import { AppText, IconButton, Row } from '@/shared/components';
 
 const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 
