@@ -55,6 +55,7 @@ export async function settled(page: Page) {
         .join();
     const isBusy = () =>
       document.fonts.status === 'loading' ||
+      document.getAnimations().some((one) => one instanceof CSSTransition) ||
       [...document.querySelectorAll('[aria-busy="true"]')].some((element) =>
         element.checkVisibility(),
       );

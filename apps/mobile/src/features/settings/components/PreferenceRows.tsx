@@ -58,7 +58,9 @@ export function PreferenceRows({ user }: { user: User }): ReactNode {
           value,
           label: cityOf(value),
           description:
-            value === here ? settings.thisDevice : value.replaceAll('_', ' '),
+            value === here
+              ? settings.thisDevice
+              : value.replaceAll('_', ' ').replaceAll('/', ' / '),
         }))}
         value={user.timezone}
         onChange={(timezone) => changeProfile({ timezone })}
