@@ -1,4 +1,4 @@
-import { linkSandbox } from '@finance-habit/server/testing';
+import { linkSandbox, skipCelebration } from '@finance-habit/server/testing';
 import { expect, test } from 'vitest';
 import { see, signIn, startJourney, tap } from './support';
 
@@ -6,9 +6,7 @@ test('a drifting member reads why, scrubs the month and looks back at a day', as
   const { page, server } = await startJourney({ now: '2026-06-12T12:00:00Z' });
   const member = await server.signUp();
   await linkSandbox(member, 'drifting');
-  await member.call('POST /achievements/celebrated', {
-    body: { codes: (await member.sync()).achievements.map(({ code }) => code) },
-  });
+  await skipCelebration(member);
   await signIn(page, member);
 
   await tap(page, /^Spending compass\. .* dining /);

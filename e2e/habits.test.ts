@@ -1,4 +1,4 @@
-import { linkSandbox } from '@finance-habit/server/testing';
+import { linkSandbox, skipCelebration } from '@finance-habit/server/testing';
 import { it } from 'vitest';
 import { see, signIn, startJourney, tap } from './support';
 
@@ -9,8 +9,7 @@ it('keeps a streak as days close, and opens the signals of the new week', async 
   );
   const member = await server.signUp();
   await linkSandbox(member, 'drifting');
-  const codes = (await member.sync()).achievements.map(({ code }) => code);
-  await member.call('POST /achievements/celebrated', { body: { codes } });
+  await skipCelebration(member);
   await signIn(page, member);
 
   await tap(page, /Start a habit/);

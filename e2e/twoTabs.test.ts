@@ -1,9 +1,8 @@
-import { linkSandbox } from '@finance-habit/server/testing';
+import { linkSandbox, skipCelebration } from '@finance-habit/server/testing';
 import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 import { openTab, see, signIn, startJourney, tap } from './support';
 import { goTo, settled } from './support/navigation';
-import { skipCelebration } from './support/seasonedMember';
 
 const PATCH = 'PATCH /transactions/:id';
 

@@ -1,9 +1,12 @@
 // Draws docs/pictures from the sandbox's sample members: node scripts/pictures.js
-import { linkSandbox, startStandIn } from '@finance-habit/server/testing';
+import {
+  linkSandbox,
+  skipCelebration,
+  startStandIn,
+} from '@finance-habit/server/testing';
 import type { Page } from 'playwright-core';
 import { DEVICE, launchChromium, PHONE, signIn } from './browser';
 import { goTo, settled } from './navigation';
-import { skipCelebration } from './seasonedMember';
 
 const SCHEMES = { light: '#E2E8F0', dark: '#16211D' };
 const GAP = 20;

@@ -1,5 +1,6 @@
 import {
   linkSandbox,
+  skipCelebration,
   type StandIn,
   type TestMember,
 } from '@finance-habit/server/testing';
@@ -48,11 +49,6 @@ async function befriend(server: StandIn, member: TestMember) {
     body: { status: 'accepted' },
   });
   await asker.call('POST /friends', { body });
-}
-
-export async function skipCelebration(member: TestMember) {
-  const codes = (await member.sync()).achievements.map(({ code }) => code);
-  await member.call('POST /achievements/celebrated', { body: { codes } });
 }
 
 /** A member who joins on `FIRST_DAY` and uses every feature. It moves the server's clock five weeks on. */

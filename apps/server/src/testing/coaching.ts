@@ -24,3 +24,9 @@ export async function startCoaching(member: TestMember): Promise<void> {
     },
   });
 }
+
+/** Marks every badge as seen, so that no celebration covers Home. */
+export async function skipCelebration(member: TestMember): Promise<void> {
+  const codes = (await member.sync()).achievements.map(({ code }) => code);
+  await member.call('POST /achievements/celebrated', { body: { codes } });
+}

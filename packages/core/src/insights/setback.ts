@@ -37,7 +37,8 @@ export function causeOf(
   const rows = within(evidence, cycle).filter(
     (row) => !BLAMELESS.includes(categoryOf(row)),
   );
-  const largest = rows.find((row) => row.amount === largestOf(rows));
+  const most = largestOf(rows);
+  const largest = rows.find((row) => row.amount === most);
   // A bill that comes every month is part of the plan, not a cause.
   const isUsual = (row: Transaction): boolean =>
     within(

@@ -63,7 +63,9 @@ export function categoryOf(row: Transaction): Category {
   return row.userCategory ?? row.category;
 }
 
-export function isCounted(row: Countable): boolean {
+export function isCounted(
+  row: Pick<Countable, 'isTransfer' | 'excluded'>,
+): boolean {
   return !row.isTransfer && !row.excluded;
 }
 

@@ -1,6 +1,6 @@
 import { addDays } from '../calendar';
 import { within, type History, type Transaction } from '../ledger';
-import { cadenceOf, scheduleOf, type Cadence } from './cadence';
+import { EVEN_CADENCES, scheduleOf, type Cadence } from './cadence';
 import { latestOf } from './charges';
 import { MAX_PRICE_CHANGE } from './runs';
 import { findSeries, seriesOf, type Series } from './series';
@@ -15,13 +15,6 @@ export const ADDED_CADENCES = [
 
 export type AddedCadence = (typeof ADDED_CADENCES)[number];
 
-const GAP_DAYS: Record<AddedCadence, number> = {
-  weekly: 7,
-  fortnightly: 14,
-  monthly: 30,
-  quarterly: 91,
-  yearly: 365,
-};
 /** A bill that detection missed is a loose one, so it may fall this share of its cadence from its day. */
 const DATE_SLACK_SHARE = 0.25;
 const MOST_DATE_SLACK_DAYS = 14;
@@ -41,7 +34,7 @@ export function addedSeries(
 ): Series | null {
   const first = history.spending.find(({ id }) => id === added.id);
   if (!first || first.pending || !history.asOf) return null;
-  const cadence = cadenceOf([first], GAP_DAYS[added.cadence]);
+  const cadence = EVEN_CADENCES[added.cadence];
   const charges = [first];
   for (let next; (next = chargeAfter(charges, cadence, history));) {
     charges.push(next);

@@ -38,17 +38,25 @@ export interface Cadence {
   monthDays?: MonthDays;
 }
 
-export const MONTHLY: Cadence = { name: 'monthly', days: 30, months: 1 };
+export const EVEN_CADENCES = {
+  weekly: { name: 'weekly', days: 7, months: 0 },
+  fortnightly: { name: 'fortnightly', days: 14, months: 0 },
+  monthly: { name: 'monthly', days: 30, months: 1 },
+  quarterly: { name: 'quarterly', days: 91, months: 3 },
+  yearly: { name: 'yearly', days: 365, months: 12 },
+} satisfies Record<string, Cadence>;
+
+export const MONTHLY: Cadence = EVEN_CADENCES.monthly;
 
 // Exactly 28 days is a four-weekly charge, which moves through the month.
 const NAMED_CADENCES: readonly [from: number, to: number, Cadence][] = [
-  [6, 8, { name: 'weekly', days: 7, months: 0 }],
-  [13, 16, { name: 'fortnightly', days: 14, months: 0 }],
+  [6, 8, EVEN_CADENCES.weekly],
+  [13, 16, EVEN_CADENCES.fortnightly],
   [28.5, 33, MONTHLY],
   [59, 62, { name: 'other', days: 61, months: 2 }],
-  [88, 94, { name: 'quarterly', days: 91, months: 3 }],
+  [88, 94, EVEN_CADENCES.quarterly],
   [180, 185, { name: 'other', days: 183, months: 6 }],
-  [362, 368, { name: 'yearly', days: 365, months: 12 }],
+  [362, 368, EVEN_CADENCES.yearly],
 ];
 
 function snapCadence(gap: number): Cadence {

@@ -24,7 +24,11 @@ function useIsSyncSlow(): boolean {
   return isSlow;
 }
 
-function StaleNotice({ title }: { title: string }): ReactNode {
+function StaleNotice({
+  cause,
+}: {
+  cause: 'offline' | 'failed' | 'slow';
+}): ReactNode {
   const {
     common: { sync },
     home,
@@ -34,7 +38,7 @@ function StaleNotice({ title }: { title: string }): ReactNode {
   const unsent = useUnsentCount();
   if (!updatedAt) {
     return (
-      title === sync.slow && (
+      cause === 'slow' && (
         <Banner tone="green" icon="sync-outline" title={home.syncing} />
       )
     );
@@ -44,8 +48,8 @@ function StaleNotice({ title }: { title: string }): ReactNode {
   return (
     <Banner
       tone="neutral"
-      icon={title === sync.slow ? 'sync-outline' : 'cloud-offline-outline'}
-      title={title}
+      icon={cause === 'slow' ? 'sync-outline' : 'cloud-offline-outline'}
+      title={sync[cause]}
       body={facts.join(' · ')}
     />
   );
@@ -60,13 +64,11 @@ export function SyncStatus(): ReactNode {
   const isOutboxAtRisk = useStore((state) => state.isOutboxAtRisk);
   const refusals = useStore((state) => state.refusals);
   const staleBecause =
-    (isOffline && sync.offline) ||
-    (hasFailed && sync.failed) ||
-    (isSlow && sync.slow);
+    (isOffline && 'offline') || (hasFailed && 'failed') || (isSlow && 'slow');
   const reasons = new Set(refusals.map(({ error }) => errorText(error)));
   return (
     <>
-      {staleBecause && <StaleNotice title={staleBecause} />}
+      {staleBecause && <StaleNotice cause={staleBecause} />}
       {isOutboxAtRisk && (
         <Banner
           tone="amber"

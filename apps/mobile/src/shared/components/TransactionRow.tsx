@@ -1,5 +1,5 @@
 import type { TransactionRecord } from '@finance-habit/contract';
-import { nameOf } from '@finance-habit/core/ledger';
+import { isCounted, nameOf } from '@finance-habit/core/ledger';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useFormat, useText } from '@/i18n';
@@ -33,7 +33,6 @@ export function TransactionRow({
   const isLargeText = useIsLargeText();
   const category = shownCategory(row);
   const amount = rowAmount(row, format);
-  const isCounted = !row.excluded && !row.isTransfer;
   const ink = isInflow(row) ? 'green' : 'text';
   const details = dotted(
     categories[category],
@@ -41,11 +40,11 @@ export function TransactionRow({
     row.pending && common.row.pending,
     row.excluded && common.row.excluded,
   );
-  const isUnusual = !!row.unusual && isCounted;
+  const isUnusual = !!row.unusual && isCounted(row);
   const figure = (
     <AppText
       variant="amount"
-      color={isCounted ? ink : 'hint'}
+      color={isCounted(row) ? ink : 'hint'}
       style={pickStyles(styles, { struck: row.excluded })}
     >
       {amount}

@@ -1,6 +1,6 @@
 export { decode } from './decode';
 export { MAX_BYTES, MAX_MEGABYTES, MAX_ROWS } from './limits';
-export type * from './reading';
+export * from './reading';
 export { readStatement } from './readStatement';
 export * from './wording';
 export { writeOwnFile } from './ownFile';

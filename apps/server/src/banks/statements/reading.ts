@@ -2,7 +2,9 @@ import type { Day } from '@finance-habit/core/calendar';
 import type { SourceAccount } from '@finance-habit/core/intake';
 import type { AccountType } from '@finance-habit/core/ledger';
 
-export type DateOrder = 'dmy' | 'mdy';
+export const DATE_ORDERS = ['dmy', 'mdy'] as const;
+
+export type DateOrder = (typeof DATE_ORDERS)[number];
 
 /** The sign that a file gives to money out. */
 export type Outflow = 'negative' | 'positive';

@@ -7,12 +7,13 @@ import {
   wordCaution,
   wordQuestion,
   wordRefusal,
+  type DateOrder,
 } from '../../banks/statements';
 import { OperatorError } from '../../db/operatorError';
 
 export interface FileOptions {
   currency: string;
-  dateOrder?: 'dmy' | 'mdy';
+  dateOrder?: DateOrder;
   outflow?: 'negative' | 'positive';
 }
 

@@ -8,6 +8,7 @@ export function deriveSignals(derivation: Derivation): void {
   const { draft, history, today, hour, now, changedFrom } = derivation;
   if (changedFrom) flagUnusualRows(draft, changedFrom);
 
+  const advice = goalCards(draft);
   const before = plainCards(draft);
   const after = updatePlainCards(before, {
     history,
@@ -15,9 +16,8 @@ export function deriveSignals(derivation: Derivation): void {
     hour,
     now: now.toISOString(),
     changedFrom,
-    essentials: essentialCategories(goalCards(draft)),
-    goalCardsToday: goalCards(draft).filter(({ date }) => date === today)
-      .length,
+    essentials: essentialCategories(advice),
+    goalCardsToday: advice.filter(({ date }) => date === today).length,
   });
   const kept = new Set(after.map((card) => card.id));
   for (const { id } of before) if (!kept.has(id)) draft.remove(insights, id);

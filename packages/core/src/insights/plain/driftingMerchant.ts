@@ -1,8 +1,12 @@
-import { DRIFT_DAYS, merchantDrift, type MerchantDrift } from '../../analysis';
+import {
+  DRIFT_DAYS,
+  DRIFT_PRIOR_DAYS,
+  merchantDrift,
+  type MerchantDrift,
+} from '../../analysis';
 import {
   addDays,
-  countDays,
-  overlapOf,
+  daysCovered,
   trailingDays,
   type Day,
   type DayRange,
@@ -11,7 +15,6 @@ import { categoryOf, within, type History } from '../../ledger';
 import { total, type Money } from '../../money';
 import type { Finding } from './finding';
 
-const PRIOR_DAYS = 3 * DRIFT_DAYS;
 const LEAST_SHARE_OF_RISE = 0.5;
 
 export interface DriftFacts {
@@ -56,8 +59,8 @@ function isChangeOfShop(
         (row) => categoryOf(row) === category,
       ),
     );
-  const prior = trailingDays(addDays(day, -DRIFT_DAYS), PRIOR_DAYS);
-  const months = countDays(overlapOf(history.covered, [prior])) / DRIFT_DAYS;
+  const prior = trailingDays(addDays(day, -DRIFT_DAYS), DRIFT_PRIOR_DAYS);
+  const months = daysCovered(history.covered, prior) / DRIFT_DAYS;
   const categoryRise =
     spentIn(trailingDays(day, DRIFT_DAYS)) - spentIn(prior) / months;
   return categoryRise < rise * LEAST_SHARE_OF_RISE;

@@ -1,4 +1,5 @@
 import type { TransactionRecord } from '@finance-habit/contract';
+import { isCounted } from '@finance-habit/core/ledger';
 import { ADDED_CADENCES } from '@finance-habit/core/recurring';
 import { useState, type ReactNode } from 'react';
 import { errorText, useText } from '@/i18n';
@@ -30,7 +31,7 @@ export function AddToPlan({ row }: { row: TransactionRecord }): ReactNode {
     transactionIds.includes(row.id),
   );
   const [isChoosing, setIsChoosing] = useState(false);
-  const isSpending = !isInflow(row) && !row.isTransfer && !row.excluded;
+  const isSpending = !isInflow(row) && isCounted(row);
   if (!isPremium || !isSpending || row.pending || row.currency !== currency)
     return null;
 

@@ -1,6 +1,6 @@
 import { addDays, type DayRange } from '@finance-habit/core/calendar';
 import { isDeepStrictEqual } from 'node:util';
-import type { DateOrder } from '../reading';
+import { DATE_ORDERS, type DateOrder } from '../reading';
 import { refuseValue } from '../stop';
 import { takeAmountApart } from '../values/amount';
 import { isRealDate, readDate, withYear } from '../values/date';
@@ -11,7 +11,6 @@ import { textsAround } from './asides';
 import type { Table } from './table';
 import { titledPeriods } from './titledPeriods';
 
-const ORDERS = ['dmy', 'mdy'] as const;
 const LINES_TO_SAMPLE = 60;
 /** A card statement lists purchases made some days before it opens. */
 const DAYS_BEFORE_PERIOD = 31;
@@ -98,7 +97,7 @@ export function withYears(table: Table): { table: Table; order?: DateOrder } {
   const dates = new Set(table.lines.flatMap(({ cells }) => datesOn(cells)));
   const others = table.lines.filter(({ cells }) => datesOn(cells).length === 0);
   const texts = textsAround([...table.preamble, ...others]);
-  const readings = ORDERS.flatMap((order) =>
+  const readings = DATE_ORDERS.flatMap((order) =>
     titledPeriods(texts, order).flatMap((period) => {
       const years = yearsOf(dates, period, order);
       return years ? { order, years } : [];

@@ -1,6 +1,12 @@
 import { dayNumber, type Day } from '@finance-habit/core/calendar';
 import { isFarAhead } from '@finance-habit/core/intake';
-import type { DateOrder, Layout, ReadOptions, ShownRow } from '../reading';
+import {
+  DATE_ORDERS,
+  type DateOrder,
+  type Layout,
+  type ReadOptions,
+  type ShownRow,
+} from '../reading';
 import { ask, ROWS_TO_SHOW } from '../stop';
 import type { DateReadings } from './date';
 import { countOf } from './tally';
@@ -60,7 +66,7 @@ function theMoreReadable(dates: readonly DateReadings[]): DateOrder | null {
 
 function isYearFirst(dates: readonly DateReadings[]): boolean {
   if (!dates.every(({ ymd }) => ymd)) return false;
-  const rivals = (['dmy', 'mdy'] as const).filter((order) =>
+  const rivals = DATE_ORDERS.filter((order) =>
     dates.every((date) => date[order]),
   );
   const span = spanOf(daysIn(dates, 'ymd'));

@@ -1,6 +1,7 @@
 import { fields } from '@finance-habit/contract';
 import { ACCOUNT_TYPES } from '@finance-habit/core/ledger';
 import { z } from 'zod';
+import { DATE_ORDERS } from '../../../banks/statements';
 
 export const NEW_ACCOUNT = 'new';
 
@@ -9,7 +10,7 @@ const column = z.number().int().min(0).nullable();
 
 const answers = z
   .object({
-    dateOrder: z.enum(['dmy', 'mdy']),
+    dateOrder: z.enum(DATE_ORDERS),
     outflow: z.enum(['negative', 'positive']),
     decimalMark: z.enum(['.', ',']),
     columns: z

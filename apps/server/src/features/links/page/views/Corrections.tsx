@@ -1,13 +1,16 @@
 import type { Day } from '@finance-habit/core/calendar';
 import type { VNode } from 'preact';
-import type { ColumnChoice, Layout } from '../../../../banks/statements';
+import {
+  DATE_ORDERS,
+  type ColumnChoice,
+  type Layout,
+} from '../../../../banks/statements';
 import type { ReadFile } from '../../upload/readFile';
 import type { FileReport } from '../../upload/takeFiles';
 import { Checkbox, Field, Select } from './controls';
 import { useWording } from './parts';
 import { RawTable } from './RawTable';
 
-const DATE_ORDERS = ['dmy', 'mdy'] as const;
 const ROLES: readonly (keyof ColumnChoice)[] = [
   'date',
   'description',
