@@ -26,6 +26,7 @@ function checked(
 
 const isPort = (text: string): boolean =>
   /^\d+$/.test(text) && Number(text) < 65_536;
+const isCount = (text: string): boolean => /^[1-9]\d*$/.test(text);
 const isCurrency = (text: string): boolean => /^[A-Z]{3}$/.test(text);
 
 // Each command is imported when it runs, so that `inspect` does not pay for loading the server.
@@ -87,6 +88,11 @@ program
     (json, goals: string[] = []) => [...goals, json],
   )
   .option('--days', 'also replay every day with only what was known then')
+  .option(
+    '--every <days>',
+    'with --days: rows arrive this many days apart, as uploads do',
+    (text) => Number(checked(isCount, 'Use a whole number above 0.')(text)),
+  )
   .action(async (files: string[], options: InspectOptions) => {
     const { inspect } = await import('./inspect');
     const { OpenQuestion } = await import('./inspect/files');

@@ -1,7 +1,12 @@
 import { dayOfMonth, monthOf, type Day } from '../calendar';
 import { isFresh } from '../ledger';
-import type { Money } from '../money';
-import { DRIFTING_PERCENT, isWithinPercent } from './pace';
+import { money, type Money } from '../money';
+import {
+  DRIFTING_PERCENT,
+  isWithinPercent,
+  limitOf,
+  ON_TRACK_PERCENT,
+} from './pace';
 import { isRated, type Reading } from './reading';
 import { reasonOf, roughly, type Reason } from './reason';
 import { snapshotOf, type Snapshot } from './snapshot';
@@ -13,6 +18,8 @@ const LAST_NOTICE_DAY = 25;
 export interface CurrentCompass extends Snapshot {
   reason: Reason;
   expected: Money | null;
+  /** What can still be spent this month, bills aside, and stay on track. */
+  left: Money | null;
   roughForecast: Money | null;
   /** The ratio that the month would end on, by the forecast. */
   outlookRatio: number | null;
@@ -31,6 +38,13 @@ export function currentCompass(reading: Reading, today: Day): CurrentCompass {
     ...snapshotOf(reading),
     reason: reasonOf(reading),
     expected: rated && rated.pace.expected,
+    left:
+      rated &&
+      money(
+        limitOf(rated.usual, ON_TRACK_PERCENT) -
+          rated.spent -
+          rated.outlook.billsDue,
+      ),
     roughForecast: rated && roughly(rated.outlook.forecast, rated.spent),
     outlookRatio:
       rated &&

@@ -7,6 +7,7 @@ import type { Inspected } from './section';
 /** The `compass` key. With `--days` it is also called at the end of each day, for `days`. */
 export function inspectCompass({
   member,
+  today,
   wording,
   decimal,
 }: Inspected): object | null {
@@ -15,7 +16,8 @@ export function inspectCompass({
   const known = (amount: Money | null): Decimal | null =>
     amount === null ? null : decimal(amount);
   return {
-    date: current.date,
+    date: today,
+    asOf: current.date,
     state: current.state,
     ratio: current.ratio,
     spent: decimal(current.spent),
@@ -23,6 +25,7 @@ export function inspectCompass({
     forecast: known(current.forecast),
     low: known(current.low),
     high: known(current.high),
+    left: known(current.left),
     calm: current.calm,
     reason: compassReason(current, wording),
   };

@@ -1,4 +1,4 @@
-import { eachDay, type Day } from '@finance-habit/core/calendar';
+import { addDays, eachDay, type Day } from '@finance-habit/core/calendar';
 import { categoryOf, flowsOf } from '@finance-habit/core/ledger';
 import { toDecimal } from '@finance-habit/core/money';
 import { Draft } from '../../db/draft';
@@ -19,6 +19,7 @@ export interface InspectOptions extends FileOptions {
   today?: Day;
   goal?: string[];
   days?: boolean;
+  every?: number;
 }
 
 const NOBODY = {
@@ -49,15 +50,19 @@ export async function inspect(
   const cards = new Map<string, object>();
   const seen = new Set<string>();
   const days: unknown[] = [];
-  for (const day of stops) {
+  let awaited = span.from;
+  for (const [index, day] of stops.entries()) {
+    // The last day brings what is left, so that the totals hold every row.
+    const arrives = index % (options.every ?? 1) === 0 || day === stops.at(-1);
     const now = noonOn(day);
     const next = new Draft(member);
     await applyEdit(next, now, () => {
-      feed?.deliver(next, { from: options.days ? day : span.from, to: day });
+      if (arrives) feed?.deliver(next, { from: awaited, to: day });
       for (const goal of planned) {
         if (goal.createdAt <= day) goal.create(next, now);
       }
     });
+    if (arrives) awaited = addDays(day, 1);
     planned = planned.filter((goal) => goal.createdAt > day);
     member = settled(next);
     const view = inspected(member);
