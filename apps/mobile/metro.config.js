@@ -16,4 +16,9 @@ function replacementFor(name, platform) {
 config.resolver.resolveRequest = (context, name, platform) =>
   context.resolveRequest(context, replacementFor(name, platform), platform);
 
+// A module runs when one of its exports is first used, so a start runs only what Home needs.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 module.exports = config;

@@ -59,11 +59,11 @@ export function RootStack({ isSignedIn }: { isSignedIn: boolean }): ReactNode {
         options={{ headerShown: false }}
       />
       {ENTRIES.filter(([, entry]) => !entry.signedOut === isSignedIn).map(
-        ([name, { component, title, modal, premium }]) => (
+        ([name, { getComponent, title, modal, premium }]) => (
           <Stack.Screen
             key={name}
             name={name}
-            component={component}
+            getComponent={getComponent}
             layout={
               premium
                 ? ({ children }) => <PremiumGate>{children}</PremiumGate>

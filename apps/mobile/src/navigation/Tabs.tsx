@@ -16,13 +16,22 @@ const Tab = createBottomTabNavigator<Record<TabName, undefined>>();
 const BAR_HEIGHT = 58;
 const NARROW_BELOW = 375;
 
-export const TABS: { name: TabName; icon: IconName; screen: ComponentType }[] =
-  [
-    { name: 'Home', icon: 'home', screen: HomeScreen },
-    { name: 'Transactions', icon: 'list', screen: TransactionsScreen },
-    { name: 'Insights', icon: 'bulb', screen: InsightsScreen },
-    { name: 'Settings', icon: 'settings', screen: SettingsScreen },
-  ];
+interface TabEntry {
+  name: TabName;
+  icon: IconName;
+  getComponent: () => ComponentType;
+}
+
+export const TABS: TabEntry[] = [
+  { name: 'Home', icon: 'home', getComponent: () => HomeScreen },
+  {
+    name: 'Transactions',
+    icon: 'list',
+    getComponent: () => TransactionsScreen,
+  },
+  { name: 'Insights', icon: 'bulb', getComponent: () => InsightsScreen },
+  { name: 'Settings', icon: 'settings', getComponent: () => SettingsScreen },
+];
 
 export function Tabs(): ReactNode {
   const { tabs } = useText().common;
@@ -52,11 +61,11 @@ export function Tabs(): ReactNode {
         tabBarStyle: { height: BAR_HEIGHT + bottom, elevation: 0 },
       }}
     >
-      {TABS.map(({ name, icon, screen }) => (
+      {TABS.map(({ name, icon, getComponent }) => (
         <Tab.Screen
           key={name}
           name={name}
-          component={screen}
+          getComponent={getComponent}
           options={{
             title: tabs[name],
             tabBarAccessibilityLabel: tabs[name],

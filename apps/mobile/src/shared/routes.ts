@@ -74,7 +74,8 @@ export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<
 >;
 
 export interface ScreenEntry<Name extends RouteName> {
-  component: ComponentType<ScreenProps<Name>>;
+  /** A function, so that the screen's code is loaded only when it opens: see metro.config.js. */
+  getComponent: () => ComponentType<ScreenProps<Name>>;
   title: (text: Catalogue, params: RouteParams[Name]) => string;
   /** An editor: it slides up, and closes with a cross. */
   modal?: boolean;

@@ -20,22 +20,22 @@ onSignOut(eraseSavedFiles);
 
 export const accountScreens: ScreenTable = {
   Recover: {
-    component: RecoverScreen,
+    getComponent: () => RecoverScreen,
     title: (text) => text.account.recover.title,
     signedOut: true,
   },
   ChangePassword: {
-    component: ChangePasswordScreen,
+    getComponent: () => ChangePasswordScreen,
     title: (text) => text.account.password.title,
     modal: true,
   },
   DeleteAccount: {
-    component: DeleteAccountScreen,
+    getComponent: () => DeleteAccountScreen,
     title: (text) => text.account.deletion.title,
     modal: true,
   },
   Privacy: {
-    component: PrivacyScreen,
+    getComponent: () => PrivacyScreen,
     title: (text) => text.account.privacy.title,
   },
 };

@@ -13,11 +13,11 @@ declare module '@/shared/routes' {
 
 export const achievementsScreens: ScreenTable = {
   Achievements: {
-    component: AchievementsScreen,
+    getComponent: () => AchievementsScreen,
     title: (text) => text.achievements.title,
   },
   Achievement: {
-    component: AchievementScreen,
+    getComponent: () => AchievementScreen,
     title: (text) => text.achievements.badge,
   },
 };

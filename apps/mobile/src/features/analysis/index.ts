@@ -3,7 +3,7 @@ import { AnalysisScreen } from './screens/AnalysisScreen';
 
 export const analysisScreens: ScreenTable = {
   Analysis: {
-    component: AnalysisScreen,
+    getComponent: () => AnalysisScreen,
     title: (text) => text.analysis.title,
     premium: true,
   },

@@ -2,5 +2,8 @@ import type { ScreenTable } from '@/shared/routes';
 import { CashFlowScreen } from './screens/CashFlowScreen';
 
 export const cashflowScreens: ScreenTable = {
-  CashFlow: { component: CashFlowScreen, title: (text) => text.cashflow.title },
+  CashFlow: {
+    getComponent: () => CashFlowScreen,
+    title: (text) => text.cashflow.title,
+  },
 };

@@ -14,12 +14,12 @@ declare module '@/shared/routes' {
 
 export const compassScreens: ScreenTable = {
   Compass: {
-    component: CompassScreen,
+    getComponent: () => CompassScreen,
     title: (text) => text.compass.title,
     wide: true,
   },
   CompassDay: {
-    component: CompassDayScreen,
+    getComponent: () => CompassDayScreen,
     title: (_, { day }) => currentFormat().day(day, 'long'),
     wide: true,
   },

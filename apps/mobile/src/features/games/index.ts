@@ -10,6 +10,9 @@ declare module '@/shared/routes' {
 }
 
 export const gamesScreens: ScreenTable = {
-  Games: { component: GamesScreen, title: (text) => text.games.title },
-  Lesson: { component: LessonScreen, title: (_text, { title }) => title },
+  Games: { getComponent: () => GamesScreen, title: (text) => text.games.title },
+  Lesson: {
+    getComponent: () => LessonScreen,
+    title: (_text, { title }) => title,
+  },
 };

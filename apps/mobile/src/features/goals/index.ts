@@ -13,13 +13,13 @@ declare module '@/shared/routes' {
 
 export const goalsScreens: ScreenTable = {
   FirstGoal: {
-    component: FirstGoalScreen,
+    getComponent: () => FirstGoalScreen,
     title: (text) => text.goals.first.title,
   },
-  Goals: { component: GoalsScreen, title: (text) => text.goals.title },
-  Goal: { component: GoalScreen, title: (text) => text.goals.detail },
+  Goals: { getComponent: () => GoalsScreen, title: (text) => text.goals.title },
+  Goal: { getComponent: () => GoalScreen, title: (text) => text.goals.detail },
   GoalEditor: {
-    component: GoalEditorScreen,
+    getComponent: () => GoalEditorScreen,
     title: ({ goals }, { id }) => (id ? goals.edit : goals.add),
     modal: true,
   },

@@ -12,9 +12,12 @@ declare module '@/shared/routes' {
 }
 
 export const habitsScreens: ScreenTable = {
-  Habits: { component: HabitsScreen, title: (text) => text.habits.title },
+  Habits: {
+    getComponent: () => HabitsScreen,
+    title: (text) => text.habits.title,
+  },
   HabitForm: {
-    component: HabitFormScreen,
+    getComponent: () => HabitFormScreen,
     title: ({ habits }, params) => (params?.id ? habits.edit : habits.create),
     modal: true,
   },

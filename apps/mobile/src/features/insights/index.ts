@@ -10,9 +10,12 @@ declare module '@/shared/routes' {
 }
 
 export const insightsScreens: ScreenTable = {
-  Insight: { component: InsightScreen, title: (text) => text.insights.card },
+  Insight: {
+    getComponent: () => InsightScreen,
+    title: (text) => text.insights.card,
+  },
   Lessons: {
-    component: LessonsScreen,
+    getComponent: () => LessonsScreen,
     title: (text) => text.insights.lessons.title,
   },
 };

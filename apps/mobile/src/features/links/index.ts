@@ -14,17 +14,17 @@ declare module '@/shared/routes' {
 
 export const linksScreens: ScreenTable = {
   LinkAccounts: {
-    component: LinkAccountsScreen,
+    getComponent: () => LinkAccountsScreen,
     title: ({ links }, params) =>
       params?.onboarding ? links.onboardingTitle : links.title,
   },
   LinkedAccount: {
-    component: LinkedAccountScreen,
+    getComponent: () => LinkedAccountScreen,
     title: ({ links }) => links.account.title,
     modal: true,
   },
   Uploads: {
-    component: UploadsScreen,
+    getComponent: () => UploadsScreen,
     title: ({ links }) => links.uploads.title,
   },
 };

@@ -20,7 +20,7 @@ declare module '@/shared/routes' {
 
 export const noticesScreens: ScreenTable = {
   Notifications: {
-    component: NotificationsScreen,
+    getComponent: () => NotificationsScreen,
     title: (text) => text.notices.title,
   },
 };

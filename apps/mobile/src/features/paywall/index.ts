@@ -5,7 +5,7 @@ export { PremiumOffer } from './components/PremiumOffer';
 
 export const paywallScreens: ScreenTable = {
   Paywall: {
-    component: PaywallScreen,
+    getComponent: () => PaywallScreen,
     title: (text) => text.common.premium,
     modal: true,
   },

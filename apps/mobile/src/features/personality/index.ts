@@ -13,21 +13,21 @@ declare module '@/shared/routes' {
 
 export const personalityScreens: ScreenTable = {
   Personality: {
-    component: PersonalityScreen,
+    getComponent: () => PersonalityScreen,
     title: (text) => text.personality.title,
     premium: true,
   },
   Friends: {
-    component: FriendsScreen,
+    getComponent: () => FriendsScreen,
     title: (text) => text.personality.friends.title,
   },
   AddFriend: {
-    component: AddFriendScreen,
+    getComponent: () => AddFriendScreen,
     title: (text) => text.personality.add.title,
     modal: true,
   },
   Compare: {
-    component: CompareScreen,
+    getComponent: () => CompareScreen,
     title: (text) => text.personality.compare.title,
     premium: true,
   },

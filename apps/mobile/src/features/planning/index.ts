@@ -5,7 +5,7 @@ export { AddToPlan } from './components/AddToPlan';
 
 export const planningScreens: ScreenTable = {
   Planning: {
-    component: PlanningScreen,
+    getComponent: () => PlanningScreen,
     title: (text) => text.planning.title,
     premium: true,
   },

@@ -4,5 +4,8 @@ import { HabitScoreScreen } from './screens/HabitScoreScreen';
 export { HabitScoreTile } from './components/HabitScoreTile';
 
 export const scoreScreens: ScreenTable = {
-  Score: { component: HabitScoreScreen, title: (text) => text.score.title },
+  Score: {
+    getComponent: () => HabitScoreScreen,
+    title: (text) => text.score.title,
+  },
 };

@@ -11,7 +11,7 @@ declare module '@/shared/routes' {
 
 export const settingsScreens: ScreenTable = {
   DisplayName: {
-    component: DisplayNameScreen,
+    getComponent: () => DisplayNameScreen,
     title: (text) => text.settings.name.title,
     modal: true,
   },

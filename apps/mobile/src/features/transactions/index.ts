@@ -12,13 +12,16 @@ declare module '@/shared/routes' {
 }
 
 export const transactionsScreens: ScreenTable = {
-  Evidence: { component: EvidenceScreen, title: (_, params) => params.title },
+  Evidence: {
+    getComponent: () => EvidenceScreen,
+    title: (_, params) => params.title,
+  },
   Transaction: {
-    component: TransactionScreen,
+    getComponent: () => TransactionScreen,
     title: (text) => text.transactions.detail.title,
   },
   ReviewMerchants: {
-    component: ReviewScreen,
+    getComponent: () => ReviewScreen,
     title: (text) => text.transactions.review.title,
   },
 };

@@ -3,7 +3,7 @@ import { WhatIfScreen } from './screens/WhatIfScreen';
 
 export const whatifScreens: ScreenTable = {
   WhatIf: {
-    component: WhatIfScreen,
+    getComponent: () => WhatIfScreen,
     title: (text) => text.whatif.title,
     premium: true,
   },
