@@ -93,6 +93,7 @@ program
     'with --days: rows arrive this many days apart, as uploads do',
     (text) => Number(checked(isCount, 'Use a whole number above 0.')(text)),
   )
+  .option('--accept', 'with --days, take each step that a card offers')
   .action(async (files: string[], options: InspectOptions) => {
     const { inspect } = await import('./inspect');
     const { OpenQuestion } = await import('./inspect/files');

@@ -12,7 +12,7 @@ import { inspectCompass, inspectRecurring } from './compass';
 import { feedOf } from './feed';
 import { readFileArgument, type FileOptions, type ReadFile } from './files';
 import { readGoalOption } from './goals';
-import { inspectInsights } from './insights';
+import { inspectInsights, inspectNotices, takeSteps } from './insights';
 import type { Inspected } from './section';
 
 export interface InspectOptions extends FileOptions {
@@ -20,6 +20,7 @@ export interface InspectOptions extends FileOptions {
   goal?: string[];
   days?: boolean;
   every?: number;
+  accept?: boolean;
 }
 
 const NOBODY = {
@@ -49,6 +50,7 @@ export async function inspect(
   let member = settled(draft);
   const cards = new Map<string, object>();
   const seen = new Set<string>();
+  const notices = new Map<string, object>();
   const days: unknown[] = [];
   let awaited = span.from;
   for (const [index, day] of stops.entries()) {
@@ -70,7 +72,14 @@ export async function inspect(
       if (!seen.has(id)) cards.set(id, card);
       seen.add(id);
     }
+    for (const [id, notice] of inspectNotices(view)) notices.set(id, notice);
     if (options.days) days.push(inspectCompass(view));
+    const step = options.accept && takeSteps(view, now);
+    if (step) {
+      const taken = new Draft(member);
+      await applyEdit(taken, now, step);
+      member = settled(taken);
+    }
   }
 
   const view = inspected(member);
@@ -93,6 +102,7 @@ export async function inspect(
     days: options.days ? days.filter((day) => day !== null) : undefined,
     recurring: inspectRecurring(view),
     insights: [...cards.values()],
+    notices: options.days ? [...notices.values()] : undefined,
     achievements: inspectAchievements(view),
   };
 }

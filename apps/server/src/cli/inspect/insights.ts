@@ -1,7 +1,10 @@
 import { isGoalCard } from '@finance-habit/core/insights';
 import { byDate } from '@finance-habit/core/ledger';
-import { insights } from '../../db/collections/insights';
+import { goalCards, insights } from '../../db/collections/insights';
+import { notices } from '../../db/collections/notices';
+import { accept } from '../../features/insights';
 import { presentCard } from '../../features/insights/present';
+import type { Edit } from '../../pipeline/applyEdit';
 import type { Inspected } from './section';
 
 /**
@@ -36,4 +39,35 @@ export function inspectInsights(
       ];
     }),
   );
+}
+
+/** The notices that show today, by id. */
+export function inspectNotices({
+  member,
+  today,
+  wording,
+}: Inspected): [string, object][] {
+  return member
+    .all(notices)
+    .filter(({ day }) => day === today)
+    .map(({ id, type, facts }) => [
+      id,
+      { date: today, type, ...wording.texts.notices.notice(facts, wording) },
+    ]);
+}
+
+/** The edit that takes what today's cards offer, short of changing the member's goals. Null when there is nothing to take. */
+export function takeSteps(
+  { member, today, wording }: Inspected,
+  now: Date,
+): Edit | null {
+  const offers = goalCards(member).filter(
+    ({ date, action }) =>
+      date === today &&
+      (action?.type === 'habit' || action?.type === 'reminder'),
+  );
+  if (offers.length === 0) return null;
+  return (draft) => {
+    for (const card of offers) accept(draft, card, { today, now, wording });
+  };
 }
