@@ -1,11 +1,6 @@
 import type { AccountRecord, TransactionRecord } from '@finance-habit/contract';
-import { ACCOUNT_TYPES, type Category } from '@finance-habit/core/ledger';
+import { ACCOUNT_TYPES } from '@finance-habit/core/ledger';
 import type { Format } from '@/i18n';
-
-/** The category that a row shows and is filtered by. */
-export function shownCategory(row: TransactionRecord): Category {
-  return row.isTransfer ? 'transfer' : (row.userCategory ?? row.category);
-}
 
 export function isInflow(row: Pick<TransactionRecord, 'amount'>): boolean {
   return row.amount.startsWith('-');

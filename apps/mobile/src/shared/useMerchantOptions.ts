@@ -1,10 +1,10 @@
 import type { TransactionRecord } from '@finance-habit/contract';
-import { groupBy, nameOf } from '@finance-habit/core/ledger';
+import { categoryOf, groupBy, nameOf } from '@finance-habit/core/ledger';
 import { useMemo } from 'react';
 import { useCurrency, useList } from '@/store';
 import { CATEGORY_LOOK } from '@/theme';
 import type { Option } from './components';
-import { isInflow, shownCategory } from './transactions';
+import { isInflow } from './transactions';
 
 /** The merchants paid in the main currency, by `merchantKey`, the most often paid first. */
 export function useMerchantOptions(): Option<string>[] {
@@ -22,7 +22,7 @@ export function useMerchantOptions(): Option<string>[] {
       .sort(([, a], [, b]) => b.length - a.length)
       .map(([value, own]) => {
         const latest = own[0] as TransactionRecord;
-        const look = CATEGORY_LOOK[shownCategory(latest)];
+        const look = CATEGORY_LOOK[categoryOf(latest)];
         return { value, label: nameOf(latest), ...look };
       });
   }, [rows, currency]);

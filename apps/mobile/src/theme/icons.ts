@@ -39,6 +39,7 @@ export const CATEGORY_LOOK: Record<Category, Look> = {
   income: { icon: 'mc:cash-plus', tone: 'green' },
   refund: { icon: 'mc:cash-refund', tone: 'green' },
   transfer: { icon: 'mc:swap-horizontal', tone: 'blue' },
+  investing: { icon: 'mc:chart-line', tone: 'green' },
   other: { icon: 'mc:shape-outline', tone: 'neutral' },
 };
 

@@ -72,7 +72,7 @@ export class Draft extends Member {
       const rules = [...ledger.merchantRules];
       this.replaceAll(
         merchantRules,
-        rules.map(([id, category]) => ({ id, category })),
+        rules.map(([id, rule]) => ({ id, ...rule })),
       );
     }
     this.knownLedger = ledger;

@@ -30,7 +30,7 @@ export class Member {
       accounts: this.all(accounts),
       rows: ledgerRowsOf(this.snapshot),
       merchantRules: new Map(
-        this.all(merchantRules).map(({ id, category }) => [id, category]),
+        this.all(merchantRules).map(({ id, ...rule }) => [id, rule]),
       ),
     });
   }

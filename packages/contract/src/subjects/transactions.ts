@@ -1,4 +1,4 @@
-import { TRAITS } from '@finance-habit/core/ledger';
+import { ASIDE_REASONS, TRAITS } from '@finance-habit/core/ledger';
 import { z } from 'zod';
 import { amount, category, currency, day, id, sentCategory } from '../fields';
 import type { Subject } from '../subject';
@@ -18,6 +18,7 @@ const transaction = z.object({
   trait: z.enum(TRAITS).nullable(),
   pending: z.boolean(),
   excluded: z.boolean(),
+  excludedAs: z.enum(ASIDE_REASONS).optional(),
   isTransfer: z.boolean(),
   transferPairId: id.nullable(),
   refundOfId: id.nullable(),

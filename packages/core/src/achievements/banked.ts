@@ -1,5 +1,6 @@
 import { daysBetween, type Day, type DayRange } from '../calendar';
 import type { Ledger, LedgerRow } from '../intake';
+import { NO_CHOICES, ruleFor } from '../intake/choices';
 import { settle } from '../intake/settle';
 import {
   categoryOf,
@@ -79,10 +80,10 @@ function withBankedRows(
 
 function isEdited(row: Transaction, { merchantRules }: Ledger): boolean {
   return (
-    row.excluded ||
+    (row.excluded && row.excludedAs !== 'returned') ||
     row.userCategory !== null ||
     row.userTransfer !== null ||
-    (merchantRules.size > 0 && merchantRules.has(row.merchantKey))
+    (merchantRules.size > 0 && ruleFor(row, merchantRules) !== null)
   );
 }
 
@@ -100,12 +101,9 @@ function withoutEdits(ledger: Ledger): Map<Transaction, Transaction> {
     (row) => isEdited(row, ledger) && !(row.isTransfer && row.transferPairId),
   );
   if (edited.length === 0) return new Map();
-  const hasExclusions = edited.some((row) => row.excluded);
-  const refunded = refundedAmounts(hasExclusions ? ledger.rows : []);
-  const plain = edited.map((row) => {
-    const known = row.excluded ? undefined : lastFound.get(row);
-    return known ?? undone(row, refunded);
-  });
+  const plain = edited.map(
+    (row) => lastFound.get(row) ?? { ...row, ...NO_CHOICES },
+  );
   const { rows } = settle({ accounts, rows: plain, merchantRules: new Map() });
   const unedited = new Map<Transaction, Transaction>();
   const named: LedgerRow[] = [];
@@ -114,7 +112,10 @@ function withoutEdits(ledger: Ledger): Map<Transaction, Transaction> {
     lastFound.set(row, found);
     // Only the whole ledger shows which purchase a refund returns.
     const isRefund = row.refundOfId !== null;
-    unedited.set(row, isRefund ? { ...found, category: row.category } : found);
+    const category = isRefund ? row.category : found.category;
+    const excluded = row.excludedAs === 'returned';
+    const isSame = category === found.category && excluded === found.excluded;
+    unedited.set(row, isSame ? found : { ...found, category, excluded });
     if (namesUnknown(row, found, ledger)) named.push(row);
   });
   // One unknown payment could be anything, and would be an easy baseline to beat.
@@ -136,25 +137,6 @@ function namesUnknown(
     found.trait === null &&
     isSpending(row) &&
     isFlexible(row) &&
-    merchantRules.get(row.merchantKey) === categoryOf(row)
+    ruleFor(row, merchantRules) === categoryOf(row)
   );
-}
-
-/** Excluding a purchase that was refunded in full needs no doubt either. */
-function undone(
-  row: LedgerRow,
-  refunded: ReadonlyMap<string, number>,
-): LedgerRow {
-  const excluded =
-    row.excluded && row.amount > 0 && (refunded.get(row.id) ?? 0) >= row.amount;
-  return { ...row, excluded, userCategory: null, userTransfer: null };
-}
-
-function refundedAmounts(rows: readonly Transaction[]): Map<string, number> {
-  const amounts = new Map<string, number>();
-  for (const { refundOfId, amount, pending } of rows) {
-    if (refundOfId === null || pending) continue;
-    amounts.set(refundOfId, (amounts.get(refundOfId) ?? 0) - amount);
-  }
-  return amounts;
 }

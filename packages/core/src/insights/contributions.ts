@@ -1,6 +1,6 @@
 import type { DayRange } from '../calendar';
 import type { Books } from '../goals';
-import { within, type Transaction } from '../ledger';
+import { isUnlinkedSaving, within, type Transaction } from '../ledger';
 
 /** Moves into savings and back out of them: a linked savings account's own leg, or else the leg that we can see. */
 export function savingsMoves(books: Books, range: DayRange): Transaction[] {
@@ -9,7 +9,7 @@ export function savingsMoves(books: Books, range: DayRange): Transaction[] {
   return within(books.history.transactions, range).filter((row) => {
     if (!row.isTransfer || row.excluded) return false;
     if (linked.has(row)) return !linkedIds.has(row.transferPairId ?? '');
-    return row.trait === 'savings' && row.transferPairId === null;
+    return isUnlinkedSaving(row);
   });
 }
 

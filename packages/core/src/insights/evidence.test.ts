@@ -9,7 +9,13 @@ import {
   weekOf,
 } from '../calendar';
 import { standingsOf } from '../goals';
-import { categoryOf, flowsOf, groupBy, isFlexible } from '../ledger';
+import {
+  categoryOf,
+  FLEXIBLE_CATEGORIES,
+  flowsOf,
+  groupBy,
+  isFlexible,
+} from '../ledger';
 import { median, total } from '../money';
 import { aRow, SEEDED } from '../testing';
 import { coach } from '.';
@@ -223,9 +229,9 @@ test('every finding follows from its evidence, and cuts only flexible spending',
             ),
           ).not.toContain('NaN');
           if (action.type === 'habit')
-            expect(
-              isFlexible({ ...evidence[0], category: action.subject.category }),
-            ).toBe(true);
+            expect(FLEXIBLE_CATEGORIES.includes(action.subject.category)).toBe(
+              true,
+            );
           FOLLOWS[facts.rule](facts, evidence, action);
         }
       }

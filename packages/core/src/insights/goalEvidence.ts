@@ -1,25 +1,21 @@
 import { laterDay, trailingDays } from '../calendar';
 import { rateWindow, REDUCE_WINDOW_DAYS, savingRows } from '../goals';
-import { isIncome, within, type Category, type Transaction } from '../ledger';
+import {
+  categoryIs,
+  isIncome,
+  within,
+  type Category,
+  type Transaction,
+} from '../ledger';
 import { isEssential, type Scene } from './scene';
 import { categorySubject } from './subject';
 
 /** Whatever a goal says, no card urges cutting these. An uncategorised payment may be a mortgage. */
-const NEVER_CUT: readonly Category[] = [
-  'housing',
-  'debt',
-  'taxes',
-  'health',
-  'insurance',
-  'childcare',
-  'education',
-  'other',
-];
 
 /** A reduce goal's category, when cards may speak about spending less on it. */
 export function coachedCategory(scene: Scene): Category | null {
   const { category } = scene.standing.goal;
-  if (!category || NEVER_CUT.includes(category)) return null;
+  if (!category || categoryIs(category, 'neverCut')) return null;
   return isEssential(scene, categorySubject(category)) ? null : category;
 }
 

@@ -6,16 +6,14 @@ import {
   type Standing,
 } from '../goals';
 import {
+  categoryIs,
   categoryOf,
   nameOf,
   within,
-  type Category,
   type Transaction,
 } from '../ledger';
 import { largestOf, type Money } from '../money';
 import type { Scene } from './scene';
-
-const BLAMELESS: readonly Category[] = ['housing', 'debt', 'taxes', 'health'];
 
 /** How much the gap has grown since the line last stood lower. */
 export function latestSetback(standing: Standing): number {
@@ -35,7 +33,7 @@ export function causeOf(
   if (!cycle || setback <= 0 || standing.goal.method !== 'leftOver')
     return null;
   const rows = within(evidence, cycle).filter(
-    (row) => !BLAMELESS.includes(categoryOf(row)),
+    (row) => !categoryIs(categoryOf(row), 'blameless'),
   );
   const most = largestOf(rows);
   const largest = rows.find((row) => row.amount === most);

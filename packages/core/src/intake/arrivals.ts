@@ -30,7 +30,7 @@ export function arrivingRow(
     userCategory: source.userCategory ?? null,
     trait,
     pending: source.pending ?? false,
-    excluded: source.excluded ?? false,
+    excluded: false,
     isTransfer: false,
     userTransfer: source.isTransfer ?? null,
     transferPairId: null,
@@ -38,6 +38,7 @@ export function arrivingRow(
     found: category,
     uploads,
   };
+  if (source.excluded) row.userAside = 'excluded';
   if (source.bankId) row.bankId = source.bankId;
   return row;
 }

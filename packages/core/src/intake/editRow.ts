@@ -1,5 +1,6 @@
-import type { Category } from '../ledger';
-import { chosenAsTransfer } from './choices';
+import { categoryIs, type Category } from '../ledger';
+import { directionOf, ruleFor, ruleOf } from './choices';
+import { editMerchant, type MerchantEdit } from './editMerchant';
 import type { Ledger, LedgerRow } from './ledger';
 import { settleAround } from './settle';
 
@@ -9,7 +10,10 @@ export interface RowEdit {
   /** With `userCategory`: the same for this merchant's other and future rows. */
   alwaysForMerchant?: boolean;
   excluded?: boolean;
+  oneOff?: boolean;
   isTransfer?: boolean;
+  /** Empty removes it. */
+  note?: string;
 }
 
 /** Null when the ledger has no such row. */
@@ -21,22 +25,25 @@ export function editRow(
   const index = lastIndexOfId(ledger.rows, id);
   const before = ledger.rows[index];
   if (!before) return null;
-  const row = edited(before, edit);
-  const rows = ledger.rows.slice();
-  rows[index] = row;
-  const next = { ...ledger, rows };
-
   const { userCategory, alwaysForMerchant } = edit;
-  if (alwaysForMerchant && userCategory !== undefined && row.merchantKey) {
-    const merchant = rows.filter((one) => one.merchantKey === row.merchantKey);
-    return settleAround(withRule(next, row, userCategory), merchant);
-  }
-  // Most edits leave every transfer as it was, and need not look at another row.
-  const was = chosenAsTransfer(before, ledger.merchantRules);
-  const is = chosenAsTransfer(row, ledger.merchantRules);
-  return was === is || (is === false && !row.isTransfer)
-    ? next
-    : settleAround(next, [row]);
+  const ruled =
+    alwaysForMerchant && userCategory !== undefined
+      ? editMerchant(
+          ledger,
+          before.merchantKey,
+          ruleChange(before, userCategory, ledger),
+        )
+      : null;
+  const next = ruled ?? ledger;
+  const rows = next.rows.slice();
+  const row = {
+    ...(rows[index] as LedgerRow),
+    ...categoryChoices(before, edit),
+    userAside: asideChoice(before, edit, rows),
+    note: (edit.note ?? before.note)?.trim() || undefined,
+  };
+  rows[index] = row;
+  return settleAround({ ...next, rows }, [row]);
 }
 
 // Members mostly edit recent rows.
@@ -46,39 +53,52 @@ function lastIndexOfId(rows: readonly LedgerRow[], id: string): number {
   return index;
 }
 
-function edited(row: LedgerRow, edit: RowEdit): LedgerRow {
-  let { userCategory, userTransfer } = row;
+function categoryChoices(
+  { userCategory, userTransfer }: LedgerRow,
+  edit: RowEdit,
+): Pick<LedgerRow, 'userCategory' | 'userTransfer'> {
   if (edit.userCategory !== undefined) {
     // A category carries the answer to "is it a transfer?", and takes it away again when cleared.
-    if (edit.userCategory === 'transfer') userTransfer = true;
-    else if (edit.userCategory || userCategory) userTransfer = null;
+    if (edit.userCategory || userCategory) userTransfer = null;
     userCategory = edit.userCategory;
   }
   if (edit.isTransfer !== undefined) {
     userTransfer = edit.isTransfer;
-    if (userTransfer !== (userCategory === 'transfer')) userCategory = null;
+    if (userCategory && userTransfer !== categoryIs(userCategory, 'move')) {
+      userCategory = null;
+    }
   }
-  const excluded = edit.excluded ?? row.excluded;
-  return { ...row, userCategory, userTransfer, excluded };
+  return { userCategory, userTransfer };
 }
 
-function withRule(
-  ledger: Ledger,
-  source: LedgerRow,
+function asideChoice(
+  row: LedgerRow,
+  { excluded, oneOff }: RowEdit,
+  rows: readonly LedgerRow[],
+): LedgerRow['userAside'] {
+  if (oneOff) return 'oneOff';
+  if (excluded) return 'excluded';
+  if (excluded === false) {
+    const isReturned =
+      row.refundOfId !== null || rows.some((one) => one.refundOfId === row.id);
+    return isReturned ? 'counted' : undefined;
+  }
+  return oneOff === false && row.userAside === 'oneOff'
+    ? undefined
+    : row.userAside;
+}
+
+/** The other direction follows when both had one answer or had none. A rule of its own stays. */
+function ruleChange(
+  row: LedgerRow,
   category: Category | null,
-): Ledger {
-  const { merchantKey } = source;
-  const previous = ledger.merchantRules.get(merchantKey);
-  const merchantRules = new Map(ledger.merchantRules);
-  if (category) merchantRules.set(merchantKey, category);
-  else merchantRules.delete(merchantKey);
-  // The row that set the previous rule follows the new one. Rows given another category keep it.
-  const rows = ledger.rows.map((row) =>
-    row.userCategory === previous &&
-    row.merchantKey === merchantKey &&
-    row !== source
-      ? edited(row, { userCategory: null })
-      : row,
-  );
-  return { ...ledger, rows, merchantRules };
+  { merchantRules }: Ledger,
+): MerchantEdit {
+  const own = directionOf(row);
+  const other = own === 'in' ? 'out' : 'in';
+  const previous = ruleFor(row, merchantRules);
+  const opposite = merchantRules.get(row.merchantKey)?.[other];
+  if (opposite && opposite !== previous) return { [own]: category };
+  const rule = category ? ruleOf(category) : {};
+  return { [own]: category, [other]: rule.in && rule.out ? category : null };
 }

@@ -1,4 +1,6 @@
+export * from './choices';
 export * from './editAccount';
+export * from './editMerchant';
 export * from './editRow';
 export * from './ledger';
 export * from './period';

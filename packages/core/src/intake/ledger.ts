@@ -13,6 +13,10 @@ export interface Hold {
 export interface LedgerRow extends Transaction {
   /** What the row's own text and file say, before rules, pairs and earlier purchases. */
   found: Category;
+  /** The name that was found, on a row whose merchant the member has renamed. */
+  foundName?: string;
+  /** "Counted" keeps a purchase in the totals although it was refunded in full. */
+  userAside?: 'excluded' | 'oneOff' | 'counted';
   /** Every upload that delivered it. */
   uploads: readonly string[];
   bankId?: string;
@@ -25,8 +29,16 @@ export interface LedgerRow extends Transaction {
   unusual?: 'large' | 'newMerchant';
 }
 
-/** The categories that a member chose for whole merchants, by `merchantKey`. */
-export type MerchantRules = ReadonlyMap<string, Category>;
+/** What the member has said about a merchant's past and future rows. */
+export interface MerchantRule {
+  /** The category of money in. */
+  in?: Category;
+  out?: Category;
+  name?: string;
+}
+
+/** By `merchantKey`. */
+export type MerchantRules = ReadonlyMap<string, MerchantRule>;
 
 /** Intake never mutates a ledger, and a row that did not change keeps its identity. */
 export interface Ledger {

@@ -1,10 +1,9 @@
 import { daysBetween } from '../calendar';
-import type { Category } from '../ledger';
+import { categoryIs, isRefund } from '../ledger';
 import type { LedgerRow } from './ledger';
 
 const RETURN_WITHIN_DAYS = 180;
 const PURCHASES_CONSIDERED = 60;
-const NOT_PURCHASES: readonly Category[] = ['people', 'cash', 'transfer'];
 
 /** From each inflow that gives money back to the purchase that it returns in full, or to null. */
 export function findRefunds(
@@ -42,6 +41,28 @@ export function findRefunds(
   return refunds;
 }
 
+/** The purchases that were refunded in full, with their refunds, unless the member counts either. */
+export function returnedInFull(rows: readonly LedgerRow[]): Set<LedgerRow> {
+  const refunds = new Map<string, LedgerRow>();
+  for (const row of rows) {
+    if (row.refundOfId && !row.pending) refunds.set(row.refundOfId, row);
+  }
+  const returned = new Set<LedgerRow>();
+  for (const purchase of refunds.size > 0 ? rows : []) {
+    const refund = refunds.get(purchase.id);
+    if (
+      refund &&
+      isRefund({ ...refund, excluded: false }) &&
+      !purchase.isTransfer &&
+      purchase.userAside !== 'counted' &&
+      refund.userAside !== 'counted'
+    ) {
+      returned.add(purchase).add(refund);
+    }
+  }
+  return returned;
+}
+
 function mayBeRefund(row: LedgerRow): boolean {
   if (row.amount >= 0 || row.merchantKey === '') return false;
   return row.found === 'refund' || (row.found === 'other' && !row.trait);
@@ -51,7 +72,9 @@ function isPurchase(row: LedgerRow): boolean {
   return (
     row.amount > 0 &&
     row.trait !== 'transferWording' &&
-    !NOT_PURCHASES.includes(row.found)
+    row.found !== 'people' &&
+    row.found !== 'cash' &&
+    !categoryIs(row.found, 'move')
   );
 }
 

@@ -83,7 +83,7 @@ test('legs pair one to one, nearest first', () => {
   expect(ledger.rows.map((row) => row.isTransfer)).toEqual([false, true, true]);
 });
 
-test('a refund is no income, and points at a purchase returned in full', () => {
+test('a refund is no income, and is set aside with a purchase that it returns in full', () => {
   const ledger = uploadAll([
     ['2026-09-01', 'BRAMBLE OUTFITTERS', 96],
     ['2026-09-02', 'BRAMBLE OUTFITTERS', 20],
@@ -95,7 +95,8 @@ test('a refund is no income, and points at a purchase returned in full', () => {
   ]);
   expect(flowsOf(ledger.rows)).toMatchObject({
     income: dollars(100),
-    refunds: dollars(56),
+    refunds: dollars(36),
+    spend: dollars(156),
   });
   expect(ledger.rows.slice(2, 4).map((row) => row.refundOfId)).toEqual([
     null,

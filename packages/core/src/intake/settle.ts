@@ -1,8 +1,8 @@
-import type { Category } from '../ledger';
+import { categoryIs, categoryOf, type Category } from '../ledger';
 import { linkedCardTest } from './cardPayments';
 import { chosenAsTransfer, ruleFor } from './choices';
 import type { Ledger, LedgerRow } from './ledger';
-import { findRefunds } from './refunds';
+import { findRefunds, returnedInFull } from './refunds';
 import { pairTransfers } from './transferPairs';
 
 /**
@@ -17,23 +17,23 @@ export function settle(ledger: Ledger): Ledger {
   const refunds = findRefunds(ledger.rows);
   const paysLinkedCard = linkedCardTest(cards);
 
-  const rows = ledger.rows.map((row) => {
+  const sorted = ledger.rows.map((row) => {
     const otherLeg = pairs.get(row);
     const paysCard = row.trait === 'cardPayment' && row.amount > 0;
     const looksLikeTransfer =
       (paysCard && paysLinkedCard(row, otherLeg)) ||
       otherLeg !== undefined ||
-      row.found === 'transfer';
+      categoryIs(row.found, 'move');
     const isTransfer =
       chosenAsTransfer(row, merchantRules) ?? looksLikeTransfer;
     const givesBack =
       row.amount < 0 && (refunds.has(row) || cardIds.has(row.accountId));
-    const rule = ruleFor(row, merchantRules);
-    const category = isTransfer
-      ? 'transfer'
-      : rule && rule !== 'transfer'
-        ? rule
-        : ownCategory(row, givesBack);
+    const known = ruleFor(row, merchantRules) ?? row.found;
+    const category = categoryOf({
+      isTransfer,
+      userCategory: null,
+      category: isTransfer ? known : ownCategory(row, known, givesBack),
+    });
     const transferPairId = otherLeg?.id ?? null;
     const refundOfId =
       category === 'refund' ? (refunds.get(row)?.id ?? null) : null;
@@ -44,6 +44,13 @@ export function settle(ledger: Ledger): Ledger {
       ? row
       : { ...row, isTransfer, category, transferPairId, refundOfId };
   });
+  const returned = returnedInFull(sorted);
+  const rows = sorted.map((row) =>
+    named(
+      setAside(row, returned.has(row)),
+      merchantRules.get(row.merchantKey)?.name,
+    ),
+  );
   return { ...ledger, rows };
 }
 
@@ -79,8 +86,39 @@ export function settleAround(
   return { ...ledger, rows };
 }
 
-function ownCategory(row: LedgerRow, givesBack: boolean): Category {
-  if (row.found !== 'transfer' && row.found !== 'other') return row.found;
+/** For a row that is no transfer, whatever its wording or its merchant's rule says. */
+function ownCategory(
+  row: LedgerRow,
+  known: Category,
+  givesBack: boolean,
+): Category {
+  const category = categoryIs(known, 'move') ? row.found : known;
+  if (!categoryIs(category, 'move') && category !== 'other') return category;
   if (row.amount >= 0) return 'other';
   return givesBack ? 'refund' : 'income';
+}
+
+function setAside(row: LedgerRow, isReturned: boolean): LedgerRow {
+  const isOneOff = row.userAside === 'oneOff' && !row.isTransfer;
+  const excludedAs = isReturned ? 'returned' : isOneOff ? 'oneOff' : undefined;
+  const excluded = row.userAside === 'excluded' || excludedAs !== undefined;
+  return row.excluded === excluded && row.excludedAs === excludedAs
+    ? row
+    : { ...row, excluded, excludedAs };
+}
+
+function named(row: LedgerRow, name: string | undefined): LedgerRow {
+  const { foundName, merchantName } = row;
+  if (name === undefined) {
+    return foundName === undefined
+      ? row
+      : { ...row, merchantName: foundName, foundName: undefined };
+  }
+  return name === merchantName
+    ? row
+    : {
+        ...row,
+        merchantName: name,
+        foundName: foundName ?? merchantName ?? '',
+      };
 }

@@ -1,5 +1,5 @@
 import { dayNumber } from '../calendar';
-import { groupBy } from '../ledger';
+import { categoryIs, groupBy } from '../ledger';
 import { chosenAsTransfer } from './choices';
 import type { Ledger, LedgerRow } from './ledger';
 import { Matching, nearestOffset } from './matching';
@@ -18,7 +18,7 @@ export function pairTransfers(
 
   const isWorded = (row: LedgerRow): boolean =>
     chosenAsTransfer(row, merchantRules) ??
-    (row.found === 'transfer' ||
+    (categoryIs(row.found, 'move') ||
       row.trait === 'cardPayment' ||
       row.trait === 'transferWording');
   // A purchase or a wage that happens to have the same amount is no leg.

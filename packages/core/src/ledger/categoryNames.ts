@@ -28,6 +28,7 @@ export const CATEGORY_NAMES: Record<Language, Record<Category, string>> = {
     income: 'Income',
     refund: 'Refund',
     transfer: 'Transfer',
+    investing: 'Investing',
     other: 'Other',
   },
   es: {
@@ -55,6 +56,7 @@ export const CATEGORY_NAMES: Record<Language, Record<Category, string>> = {
     income: 'Ingresos',
     refund: 'Reembolso',
     transfer: 'Traspaso',
+    investing: 'Inversión',
     other: 'Otros',
   },
 };

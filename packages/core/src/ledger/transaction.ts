@@ -1,6 +1,6 @@
 import type { Day } from '../calendar';
 import type { Money } from '../money';
-import { FLEXIBLE_CATEGORIES, type Category } from './category';
+import { categoryIs, type Category } from './category';
 
 /** What a row's own text says about it, beyond its category. */
 export const TRAITS = [
@@ -17,6 +17,14 @@ export const TRAITS = [
 ] as const;
 
 export type Trait = (typeof TRAITS)[number];
+
+/** Why a row is set aside, when the member has not simply excluded it. */
+export const ASIDE_REASONS = [
+  /** Out of the usual month, the dial and advice. Cash flow, balances and save goals count it. */
+  'oneOff',
+  /** A purchase that was refunded in full, or its refund. */
+  'returned',
+] as const;
 
 export interface Transaction {
   id: string;
@@ -36,7 +44,9 @@ export interface Transaction {
   userCategory: Category | null;
   trait: Trait | null;
   pending: boolean;
+  /** Set aside, for whatever reason: neither spending nor income. */
   excluded: boolean;
+  excludedAs?: (typeof ASIDE_REASONS)[number];
   /** With `userTransfer` already applied. */
   isTransfer: boolean;
   userTransfer: boolean | null;
@@ -44,6 +54,7 @@ export interface Transaction {
   transferPairId: string | null;
   /** On a refund, the purchase that it returns. */
   refundOfId: string | null;
+  note?: string;
 }
 
 /** What decides whether a row is spending, income or a refund. */
@@ -52,15 +63,12 @@ export type Countable = Pick<
   'amount' | 'category' | 'userCategory' | 'trait' | 'excluded' | 'isTransfer'
 >;
 
-const MAY_BE_INCOME: readonly Category[] = [
-  'income',
-  'people',
-  'cash',
-  'other',
-];
-
-export function categoryOf(row: Transaction): Category {
-  return row.userCategory ?? row.category;
+/** The one definition of a row's category: what it shows, and is filtered and summed by. */
+export function categoryOf(
+  row: Pick<Transaction, 'category' | 'userCategory' | 'isTransfer'>,
+): Category {
+  const category = row.userCategory ?? row.category;
+  return row.isTransfer && category !== 'investing' ? 'transfer' : category;
 }
 
 export function isCounted(
@@ -76,8 +84,9 @@ export function isSpending(row: Countable): boolean {
 /** Money in that the member filed under a kind of purchase is a refund of one too. */
 export function isRefund(row: Countable): boolean {
   if (row.amount >= 0 || !isCounted(row)) return false;
-  if (row.userCategory === null) return row.category === 'refund';
-  return !MAY_BE_INCOME.includes(row.userCategory);
+  const category = categoryOf(row);
+  if (row.trait === 'loan' && category === 'debt') return false;
+  return !categoryIs(category, 'mayBeIncome');
 }
 
 export function isIncome(row: Countable): boolean {
@@ -85,10 +94,30 @@ export function isIncome(row: Countable): boolean {
   return row.trait !== 'loan' || row.userCategory === 'income';
 }
 
+export function isOneOff(row: Pick<Transaction, 'excludedAs'>): boolean {
+  return row.excludedAs === 'oneOff';
+}
+
+/** Counted, or a one-off: the member's money really rose or fell by it, so cash flow and save goals include it. */
+export function changesWealth(
+  row: Pick<Transaction, 'isTransfer' | 'excluded' | 'excludedAs'>,
+): boolean {
+  return !row.isTransfer && (!row.excluded || isOneOff(row));
+}
+
+/** A move to savings or investments that no linked account shows, or back from them when negative. */
+export function isUnlinkedSaving(row: Transaction): boolean {
+  return (
+    row.isTransfer &&
+    row.transferPairId === null &&
+    (row.trait === 'savings' || categoryOf(row) === 'investing')
+  );
+}
+
 export function isFlexible(row: Transaction): boolean {
   const category = categoryOf(row);
   return (
-    FLEXIBLE_CATEGORIES.includes(category) ||
+    categoryIs(category, 'flexible') ||
     (category === 'transport' && row.trait === 'taxi')
   );
 }

@@ -1,5 +1,5 @@
 import { daysBetween, type Day } from '../calendar';
-import { categoryOf, type Category, type Transaction } from '../ledger';
+import { categoryIs, categoryOf, type Transaction } from '../ledger';
 import { cadenceOf, MONTHLY, SLACK_DAYS, type Cadence } from './cadence';
 import { haveOnePrice } from './charges';
 import { MIN_CADENCE_DAYS } from './runs';
@@ -8,14 +8,6 @@ const MIN_GAP_DAYS = 24;
 const MAX_GAP_DAYS = 38;
 /** Leaves room for interest and exchange rates. */
 const SAME_PRICE_SHARE = 0.02;
-const BILL_CATEGORIES: readonly Category[] = [
-  'housing',
-  'utilities',
-  'insurance',
-  'childcare',
-  'debt',
-  'subscriptions',
-];
 
 export interface RhythmContext {
   /** The first day of the member's history. */
@@ -56,7 +48,7 @@ export function billCadence(
 }
 
 export function hasBillCategory(row: Transaction): boolean {
-  return BILL_CATEGORIES.includes(categoryOf(row));
+  return categoryIs(categoryOf(row), 'bill');
 }
 
 function isSamePrice(a: Transaction, b: Transaction): boolean {

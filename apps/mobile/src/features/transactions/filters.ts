@@ -9,6 +9,7 @@ import {
   type DayRange,
 } from '@finance-habit/core/calendar';
 import {
+  categoryOf,
   CATEGORIES,
   isIncome,
   isRefund,
@@ -23,7 +24,6 @@ import type {
   EvidenceParams,
   GrossFlow,
 } from '@/shared/routes';
-import { shownCategory } from '@/shared/transactions';
 import { ledgerRow } from './ledgerRows';
 
 type RowTest = (row: TransactionRecord) => boolean;
@@ -83,7 +83,7 @@ export function searchTest(
     : null;
   return (row) =>
     holdsWords(row) ||
-    named.includes(shownCategory(row)) ||
+    named.includes(categoryOf(row)) ||
     (digits !== null && row.amount.replace('-', '').startsWith(digits));
 }
 
@@ -115,7 +115,7 @@ function filterTest(filter: EvidenceFilter): RowTest {
     (!from || row.date >= from) &&
     (!to || row.date <= to) &&
     (!filter.ranges || coversDay(filter.ranges, row.date)) &&
-    (!categories || categories.includes(shownCategory(row))) &&
+    (!categories || categories.includes(categoryOf(row))) &&
     (merchantKey === undefined || row.merchantKey === merchantKey) &&
     (!accountId || row.accountId === accountId) &&
     (!currency || row.currency === currency) &&

@@ -1,6 +1,7 @@
 import type { TransactionRecord } from '@finance-habit/contract';
 import { grossOf } from '@finance-habit/core/cashflow';
 import {
+  categoryOf,
   flowsOf,
   groupBy,
   isSpending,
@@ -8,7 +9,6 @@ import {
   nameOf,
 } from '@finance-habit/core/ledger';
 import { fromDecimal, total, type Money } from '@finance-habit/core/money';
-import { shownCategory } from '@/shared/transactions';
 
 /** The row as core's rules read it, so that a list adds up exactly as the server's figure does. */
 export function ledgerRow(record: TransactionRecord): Countable {
@@ -40,7 +40,7 @@ export function totalsOf(
 
 export function isUnsorted(record: TransactionRecord): boolean {
   return (
-    shownCategory(record) === 'other' &&
+    categoryOf(record) === 'other' &&
     record.userCategory === null &&
     record.merchantKey !== '' &&
     isSpending(ledgerRow(record))

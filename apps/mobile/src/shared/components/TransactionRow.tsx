@@ -1,11 +1,11 @@
 import type { TransactionRecord } from '@finance-habit/contract';
-import { isCounted, nameOf } from '@finance-habit/core/ledger';
+import { categoryOf, isCounted, nameOf } from '@finance-habit/core/ledger';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useFormat, useText } from '@/i18n';
 import { CATEGORY_LOOK, pickStyles, SPACE, useIsLargeText } from '@/theme';
 import { useNavigator } from '../routes';
-import { isInflow, rowAmount, shownCategory } from '../transactions';
+import { isInflow, rowAmount } from '../transactions';
 import { AppText } from './AppText';
 import { RowIcon } from './Icon';
 import { NameAndFigure, Row, Stack } from './Layout';
@@ -31,7 +31,7 @@ export function TransactionRow({
   const format = useFormat();
   const navigator = useNavigator();
   const isLargeText = useIsLargeText();
-  const category = shownCategory(row);
+  const category = categoryOf(row);
   const amount = rowAmount(row, format);
   const ink = isInflow(row) ? 'green' : 'text';
   const details = dotted(

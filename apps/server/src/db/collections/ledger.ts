@@ -1,8 +1,9 @@
-import type { Account, Category } from '@finance-habit/core/ledger';
+import type { MerchantRule } from '@finance-habit/core/intake';
+import type { Account } from '@finance-habit/core/ledger';
 import { collection } from '../collection';
 
 // Written only through `Draft.setLedger`.
 export const accounts = collection<Account>('accounts');
-export const merchantRules = collection<{ id: string; category: Category }>(
+export const merchantRules = collection<{ id: string } & MerchantRule>(
   'merchantRules',
 );

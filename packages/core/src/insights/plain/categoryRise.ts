@@ -1,8 +1,8 @@
 import { historicalAverage } from '../../analysis';
 import { dayOfMonth, monthToDate, type Day } from '../../calendar';
 import {
+  categoryIs,
   categoryOf,
-  FLEXIBLE_CATEGORIES,
   within,
   type Category,
   type History,
@@ -10,12 +10,6 @@ import {
 import { largestOf, sumMoney, type Money } from '../../money';
 import type { Finding } from './finding';
 
-/** Bills are left out: a few days' difference in when they leave is no change. */
-const EVERYDAY_CATEGORIES: readonly Category[] = [
-  ...FLEXIBLE_CATEGORIES,
-  'transport',
-  'cash',
-];
 const FIRST_DAY = 7;
 const RISE = 1.3;
 const LEAST_SHARE_OF_MONTH = 0.03;
@@ -44,7 +38,8 @@ export function categoryRise(
   return categories
     .filter(
       ({ category, spent, averageToDate }) =>
-        EVERYDAY_CATEGORIES.includes(category) &&
+        // Bills are left out: a few days' difference in when they leave is no change.
+        categoryIs(category, 'everyday') &&
         spent >= averageToDate * RISE &&
         spent - averageToDate >= leastRise,
     )

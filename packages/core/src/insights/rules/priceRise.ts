@@ -1,6 +1,6 @@
 import { addDays, DAYS_PER_MONTH } from '../../calendar';
 import { daysLeft } from '../../goals';
-import type { Category } from '../../ledger';
+import { categoryIs } from '../../ledger';
 import { money, roundMoney } from '../../money';
 import { chargesPerMonth, findSeries, type Series } from '../../recurring';
 import { remind } from '../action';
@@ -14,13 +14,6 @@ const NEWS_DAYS = 21;
 const REVIEW_IN_DAYS = 3;
 
 /** Bills with another plan or provider to move to. Rent, debt, tax and medicine are not among them. */
-const REVIEWABLE: readonly Category[] = [
-  'subscriptions',
-  'utilities',
-  'insurance',
-  'entertainment',
-  'personal_care',
-];
 
 /** A bill that held one price for three charges has gone up. */
 export const priceRise: GoalRule<'priceRise'> = {
@@ -33,7 +26,7 @@ export const priceRise: GoalRule<'priceRise'> = {
     findSeries(scene.history)
       .filter(
         ({ category }) =>
-          REVIEWABLE.includes(category) && isOwnCategory(scene, category),
+          categoryIs(category, 'reviewable') && isOwnCategory(scene, category),
       )
       .flatMap((series) => riseIn(scene, series)),
 };

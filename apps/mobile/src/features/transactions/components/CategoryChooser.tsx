@@ -1,5 +1,6 @@
 import type { TransactionRecord } from '@finance-habit/contract';
 import {
+  categoryOf,
   SPENDING_CATEGORIES,
   type Category,
   nameOf,
@@ -12,7 +13,7 @@ import {
   ListRow,
   SwitchRow,
 } from '@/shared/components';
-import { isInflow, shownCategory } from '@/shared/transactions';
+import { isInflow } from '@/shared/transactions';
 import { CATEGORY_LOOK } from '@/theme';
 import { recategorise } from '../edits';
 
@@ -31,7 +32,7 @@ export function CategoryChooser({
   const { detail } = transactions;
   const [isOpen, setIsOpen] = useState(false);
   const [isAlways, setIsAlways] = useState(false);
-  const category = shownCategory(row);
+  const category = categoryOf(row);
 
   function choose(chosen: Category | null): void {
     recategorise(row, chosen, isAlways);

@@ -1,9 +1,9 @@
 import type { TransactionRecord } from '@finance-habit/contract';
-import { nameOf } from '@finance-habit/core/ledger';
+import { categoryOf, nameOf } from '@finance-habit/core/ledger';
 import type { ReactNode } from 'react';
 import { useFormat, useText } from '@/i18n';
 import { AppText, IconTile, Pill, Stack } from '@/shared/components';
-import { isInflow, rowAmount, shownCategory } from '@/shared/transactions';
+import { isInflow, rowAmount } from '@/shared/transactions';
 import { CATEGORY_LOOK, SPACE } from '@/theme';
 
 export function RowSummary({ row }: { row: TransactionRecord }): ReactNode {
@@ -11,7 +11,7 @@ export function RowSummary({ row }: { row: TransactionRecord }): ReactNode {
   const format = useFormat();
   return (
     <Stack align="center" gap={SPACE.xs} style={{ marginVertical: SPACE.sm }}>
-      <IconTile {...CATEGORY_LOOK[shownCategory(row)]} size={64} />
+      <IconTile {...CATEGORY_LOOK[categoryOf(row)]} size={64} />
       <AppText variant="title" centered style={{ marginTop: SPACE.sm }}>
         {nameOf(row)}
       </AppText>
