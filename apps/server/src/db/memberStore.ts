@@ -7,6 +7,7 @@ import type { Database, Tables } from './schema';
 import { sealEntry, unsealEntry } from './sealedRecords';
 import { newKey, seal, unseal } from './sealing';
 import { advance, emptySnapshot, type Entry } from './snapshot';
+import { RECORD_FORMAT, upgraded } from './upgrades';
 import type { Vault } from './vault';
 
 export type Credentials = Pick<
@@ -72,19 +73,7 @@ export class MemberStore {
     if (!opened) return null;
     const changes = draft.changes();
     if (changes.length === 0) return opened.member;
-    // This one statement is both the member's lock and the sync cursor.
-    return this.save(draft, opened.key, changes, (db) =>
-      db
-        .updateTable('users')
-        .set((eb) => ({
-          version: eb('version', '+', 1),
-          due_at: draft.profile.dueAt,
-        }))
-        .where('id', '=', draft.id)
-        .where('version', '=', draft.snapshot.version)
-        .returning('version')
-        .executeTakeFirst(),
-    );
+    return this.update(draft, opened.key, changes);
   }
 
   async delete(id: string): Promise<void> {
@@ -117,14 +106,48 @@ export class MemberStore {
     }
 
     const key = unseal(this.vault.serverKey, user.wrapped_key, id);
-    const breathe = breather();
     const entries: Entry[] = [];
+    let format = RECORD_FORMAT;
     for (const { slot, version, sealed } of rows) {
       if (slot === null || version === null || sealed === null) continue;
-      entries.push(unsealEntry(key, { slot, version, sealed }));
-      await breathe();
+      const record = unsealEntry(key, { slot, version, sealed });
+      entries.push(record.entry);
+      format = Math.min(format, record.format);
     }
-    return this.remember(new Member(advance(known, user.latest, entries)), key);
+    const member = new Member(advance(known, user.latest, entries));
+    if (format === RECORD_FORMAT) return this.remember(member, key);
+
+    // Every record is sealed again, so that a member's records always share one format.
+    const draft = upgraded(member, format);
+    const version = user.latest + 1;
+    const all = [...entries, ...draft.changes()].map(
+      (entry): [string, Entry] => [
+        `${entry.collection} ${entry.id}`,
+        { ...entry, version },
+      ],
+    );
+    await this.update(draft, key, [...new Map(all).values()]);
+    return this.open(id);
+  }
+
+  private update(
+    draft: Draft,
+    key: Buffer,
+    changes: Entry[],
+  ): Promise<Member | null> {
+    // This one statement is both the member's lock and the sync cursor.
+    return this.save(draft, key, changes, (db) =>
+      db
+        .updateTable('users')
+        .set((eb) => ({
+          version: eb('version', '+', 1),
+          due_at: draft.profile.dueAt,
+        }))
+        .where('id', '=', draft.id)
+        .where('version', '=', draft.snapshot.version)
+        .returning('version')
+        .executeTakeFirst(),
+    );
   }
 
   private async save(

@@ -5,6 +5,7 @@ import { firstChangedDay, firstDayOf } from './changedFrom';
 import { derive } from './derive';
 import { localTime, nextDueAt } from './localTime';
 import { refreshFeeds } from './refreshFeeds';
+import { isOutdated, RULES_VERSION } from './rulesVersion';
 
 /** Changes facts. It runs again when another process wrote first, so it must touch only the draft. */
 export type Edit = (draft: Draft) => void | Promise<void>;
@@ -29,10 +30,11 @@ export async function applyEdit(
     now,
     hour,
     changedFrom:
-      draft.currency === profile.currency
+      draft.currency === profile.currency && !isOutdated(draft)
         ? firstChangedDay(ledger, draft.ledger)
         : firstDayOf(draft.ledger),
   });
+  draft.updateProfile({ rulesVersion: RULES_VERSION });
 }
 
 /** Returns the hour. After travelling west a closed day stays closed, and today waits at its first hour. */

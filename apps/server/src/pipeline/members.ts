@@ -3,6 +3,7 @@ import { Draft } from '../db/draft';
 import type { Member } from '../db/member';
 import type { MemberStore } from '../db/memberStore';
 import { applyEdit, type Edit } from './applyEdit';
+import { isOutdated } from './rulesVersion';
 
 export type Clock = () => Date;
 
@@ -24,7 +25,8 @@ export class Members {
   /** Catches up a day close that the scheduler has not reached yet. */
   async read(id: string): Promise<Member> {
     const member = await this.load(id);
-    const isDue = member.profile.dueAt <= this.clock().getTime();
+    const isDue =
+      member.profile.dueAt <= this.clock().getTime() || isOutdated(member);
     return isDue ? this.write(id, () => undefined) : member;
   }
 

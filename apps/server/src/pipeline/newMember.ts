@@ -9,6 +9,7 @@ import { newId } from '../db/ids';
 import { Member } from '../db/member';
 import { emptySnapshot } from '../db/snapshot';
 import { localTime, nextDueAt } from './localTime';
+import { RULES_VERSION } from './rulesVersion';
 
 export interface Newcomer {
   email: string;
@@ -40,6 +41,7 @@ export function newMemberDraft(newcomer: Newcomer, now: Date): Draft {
     friendCode: readableCode(FRIEND_CODE_LENGTH),
     currency: CURRENCY_BEFORE_ANY_DATA,
     hasChosenCurrency: false,
+    rulesVersion: RULES_VERSION,
     today,
     dueAt: nextDueAt(today, newcomer.timezone, now),
   });

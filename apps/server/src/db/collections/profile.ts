@@ -19,6 +19,8 @@ export interface Profile extends Subscription {
   today: Day;
   /** When time alone next changes something, in milliseconds since 1970. */
   dueAt: number;
+  /** The `RULES_VERSION` that the derived records were made under. */
+  rulesVersion: number;
 }
 
 export interface StoredMonthSummary extends Flows {
