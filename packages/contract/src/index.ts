@@ -23,3 +23,4 @@ export * from './subjects/scenarios';
 export * from './subjects/score';
 export * from './subjects/series';
 export * from './subjects/transactions';
+export * from './subjects/uploadKeys';

@@ -16,6 +16,7 @@ import { scenariosApi } from './subjects/scenarios';
 import { scoreApi } from './subjects/score';
 import { seriesApi } from './subjects/series';
 import { transactionsApi } from './subjects/transactions';
+import { uploadKeysApi } from './subjects/uploadKeys';
 
 type Everything<Union> = (
   Union extends unknown ? (part: Union) => void : never
@@ -42,6 +43,7 @@ const SUBJECTS = [
   scoreApi,
   seriesApi,
   transactionsApi,
+  uploadKeysApi,
 ] as const;
 
 type AnySubject = (typeof SUBJECTS)[number];

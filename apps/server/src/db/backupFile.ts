@@ -16,6 +16,7 @@ export const BACKED_UP_TABLES = {
   sessions: ['id'],
   friendships: ['id'],
   records: ['user_id', 'slot'],
+  waiting_files: ['user_id', 'id'],
 } as const;
 
 export type BackedUpTable = keyof typeof BACKED_UP_TABLES;

@@ -39,6 +39,20 @@ export interface Tables {
     status: 'pending' | 'accepted' | 'removed';
     created_at: number;
   };
+  upload_keys: {
+    id: string;
+    user_id: string;
+    key_hash: string;
+    ending: string;
+    created_at: number;
+    last_used_at: number | null;
+  };
+  waiting_files: {
+    user_id: string;
+    id: string;
+    sealed: Buffer;
+    expires_at: number;
+  };
   throttles: { key: string; attempts: number; resets_at: number };
 }
 

@@ -18,6 +18,7 @@ import { scoreFeature } from './score';
 import { seriesFeature } from './series';
 import { syncFeature } from './sync';
 import { transactionsFeature } from './transactions';
+import { uploadKeysFeature } from './uploadKeys';
 
 const SUBJECTS: readonly AnyFeature[] = [
   achievementsFeature,
@@ -38,6 +39,7 @@ const SUBJECTS: readonly AnyFeature[] = [
   scoreFeature,
   seriesFeature,
   transactionsFeature,
+  uploadKeysFeature,
 ];
 
 export const features: readonly AnyFeature[] = [

@@ -41,6 +41,7 @@ export async function runDueMembers(
 
 export async function forgetExpired(db: Database, now: number): Promise<void> {
   await db.deleteFrom('sessions').where('expires_at', '<=', now).execute();
+  await db.deleteFrom('waiting_files').where('expires_at', '<=', now).execute();
   await db.deleteFrom('throttles').where('resets_at', '<=', now).execute();
 }
 

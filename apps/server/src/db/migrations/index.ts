@@ -2,10 +2,12 @@ import { Migrator, type Migration } from 'kysely';
 import { OperatorError } from '../operatorError';
 import type { Database } from '../schema';
 import * as firstTables from './firstTables';
+import * as statementTables from './statementTables';
 
 /** Run in order of name. A released one is never edited. */
 const MIGRATIONS: Record<string, Migration> = {
   '001-first-tables': firstTables,
+  '002-statement-tables': statementTables,
 };
 
 /** The migrations that have run, read without changing anything. Refuses a later release's database. */

@@ -1,5 +1,6 @@
 import type { RouteKey } from '@finance-habit/contract';
 import { forgetAttempts } from '../../db/throttles';
+import { revokeUploadKeys } from '../../db/uploadKeys';
 import type { Handler, MemberCall } from '../../http/feature';
 import { invalidFields, refusal } from '../../http/refusal';
 import { startSession } from '../../http/sessions';
@@ -40,6 +41,7 @@ export const recover: Handler<'POST /auth/recover'> = async (call) => {
         throw refusal(401, 'recovery_failed', (t) => t.auth.recoveryFailed);
       }
       await db.deleteFrom('sessions').where('user_id', '=', user.id).execute();
+      await revokeUploadKeys(db, user.id);
       return user.id;
     });
   const memberId = await limitFailures(
@@ -68,6 +70,7 @@ export const changePassword: Handler<'PUT /me/password'> = async (call) => {
       .where('user_id', '=', member.id)
       .where('id', '!=', sessionId)
       .execute();
+    await revokeUploadKeys(db, member.id);
   });
   return {};
 };

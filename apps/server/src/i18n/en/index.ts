@@ -13,6 +13,7 @@ import { notices } from './notices';
 import { scenarios } from './scenarios';
 import { series } from './series';
 import { signals } from './signals';
+import { updates } from './updates';
 import { refusals } from './common';
 
 export const en = {
@@ -32,6 +33,7 @@ export const en = {
   scenarios,
   series,
   signals,
+  updates,
 };
 
 export type Texts = typeof en;

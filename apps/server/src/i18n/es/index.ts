@@ -13,6 +13,7 @@ import { notices } from './notices';
 import { scenarios } from './scenarios';
 import { series } from './series';
 import { signals } from './signals';
+import { updates } from './updates';
 import { refusals } from './common';
 import type { Texts } from '../en';
 
@@ -33,4 +34,5 @@ export const es: Texts = {
   scenarios,
   series,
   signals,
+  updates,
 };
