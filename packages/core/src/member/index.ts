@@ -1,3 +1,4 @@
 export * from './credentials';
+export * from './privateHost';
 export * from './problems';
 export * from './profile';
