@@ -4,8 +4,10 @@ export type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 
 export interface Route {
   summary: string;
-  /** `member` needs an access token, and `premium` also needs a trial or a purchase. */
-  access: 'public' | 'member' | 'premium';
+  /** `member` needs an access token, and `premium` also needs a trial or a purchase. `uploader` takes an upload key too. */
+  access: 'public' | 'uploader' | 'member' | 'premium';
+  /** The body is multipart, with each file in a part named `file`. */
+  takesFiles?: true;
   query?: z.ZodType;
   body?: z.ZodType;
   output: z.ZodType;

@@ -19,6 +19,7 @@ import type { Member } from '../db/member';
 import type { Wording } from '../i18n';
 import type { Edit } from '../pipeline/applyEdit';
 import type { Services } from '../pipeline/services';
+import type { Form } from './form';
 
 export interface Call<Key extends RouteKey> {
   params: ParamsOf<Key>;
@@ -30,12 +31,17 @@ export interface Call<Key extends RouteKey> {
   ip: string;
   /** Where the caller reaches this server, such as "https://money.example". */
   origin: string;
+  /** Empty unless the route takes files. */
+  files: Form['files'];
+  /** For a success other than 200. */
+  answerWith: (status: number) => void;
 }
 
 export interface MemberCall<Key extends RouteKey> extends Call<Key> {
   /** The caller as stored when the request arrived. */
   member: Member;
-  sessionId: string;
+  /** Null when an upload key made the call. */
+  sessionId: Routes[Key]['access'] extends 'uploader' ? string | null : string;
   today: Day;
   wording: Wording;
   /** True during a trial too. */

@@ -9,12 +9,14 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Member } from '../db/member';
 import { localeIn, wordingFor } from '../i18n';
 import type { Services } from '../pipeline/services';
+import { callerOf, type Caller } from './caller';
 import type { AnyFeature, Call, MemberCall } from './feature';
+import { readForm } from './form';
 import { replyEncoderFor } from './longReply';
 import { premiumRequired } from './refusal';
-import { authenticate } from './sessions';
 
-type Access = Omit<MemberCall<RouteKey>, keyof Call<RouteKey>>;
+type Access = Omit<MemberCall<RouteKey>, keyof Call<RouteKey> | 'sessionId'> &
+  Caller;
 
 const JSON_TYPE = 'application/json; charset=utf-8';
 const IDEMPOTENCY_KEY_MAX_LENGTH = 100;
@@ -41,6 +43,8 @@ export function mountRoutes(
             params: request.params,
             query: route.query?.parse(request.query),
             body: route.body?.parse(request.body ?? {}),
+            files: route.takesFiles ? (await readForm(request)).files : [],
+            answerWith: (status: number) => reply.status(status),
             now,
             services,
             ip: request.ip,
@@ -69,7 +73,11 @@ async function accessTo(
 ): Promise<Access | null> {
   if (route.access === 'public') return null;
   const { authorization, 'idempotency-key': key } = request.headers;
-  const { memberId, sessionId } = await authenticate(services, authorization);
+  const { memberId, sessionId } = await callerOf(
+    services,
+    route,
+    authorization,
+  );
   const member = await services.members.read(memberId);
   const { profile } = member;
   request.language = profile.language;
@@ -77,6 +85,7 @@ async function accessTo(
   if (route.access === 'premium' && !isPremium) throw premiumRequired();
   return {
     member,
+    memberId,
     sessionId,
     today: profile.today,
     wording: wordingFor(

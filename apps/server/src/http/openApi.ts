@@ -48,9 +48,15 @@ function operationOf(path: string, route: Route): object {
     'x-access': route.access,
     security: route.access === 'public' ? [] : [{ accessToken: [] }],
     parameters: parametersOf(path, route),
-    requestBody: route.body && bodyOf(route.body, 'input'),
+    requestBody: route.takesFiles
+      ? bodyOf(
+          z.object({ file: z.array(z.file()) }),
+          'input',
+          'multipart/form-data',
+        )
+      : route.body && bodyOf(route.body, 'input'),
     responses: {
-      200: {
+      [route.takesFiles ? '2XX' : 200]: {
         description: 'Done',
         ...bodyOf(route.output, 'output', route.file?.type),
       },

@@ -1,10 +1,12 @@
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
 import Fastify, { type FastifyInstance } from 'fastify';
 import type { Services } from '../pipeline/services';
 import { sendRefusal } from './errors';
 import type { AnyFeature } from './feature';
+import { MULTIPART_LIMITS } from './form';
 import { readJsonBodies } from './jsonBody';
 import { mountRoutes } from './mountRoutes';
 import { openApiDocument } from './openApi';
@@ -33,6 +35,7 @@ export async function buildServer(
   });
   prepare?.(app);
   readJsonBodies(app);
+  await app.register(multipart, { limits: MULTIPART_LIMITS });
   app.setErrorHandler(sendRefusal);
   app.setNotFoundHandler(({ method }) => {
     const cause = `${method} is not served at this address.`;

@@ -10,7 +10,7 @@ import { signedOut } from './refusal';
 
 type Session = Tables['sessions'];
 
-export interface Caller {
+interface SignedIn {
   memberId: string;
   sessionId: string;
 }
@@ -74,10 +74,9 @@ export async function endSession(
 /** The session is looked up on every call, so signing out or deleting the account ends its tokens at once. */
 export async function authenticate(
   services: Services,
-  authorization: string | undefined,
-): Promise<Caller> {
+  token: string,
+): Promise<SignedIn> {
   const { db } = services.vault;
-  const token = /^Bearer (\S+)$/i.exec(authorization ?? '')?.[1] ?? '';
   const verified = await jwtVerify<{ sid: string; gen: number }>(
     token,
     signingKey(services.vault, 'access'),

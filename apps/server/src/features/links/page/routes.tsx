@@ -1,9 +1,9 @@
-import multipart from '@fastify/multipart';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { VNode } from 'preact';
 import { renderToString } from 'preact-render-to-string';
 import { links } from '../../../db/collections/links';
 import { languageOf, refusalFor, sendRefusal } from '../../../http/errors';
+import { readForm } from '../../../http/form';
 import { wordingFor, type Wording } from '../../../i18n';
 import type { Services } from '../../../pipeline/services';
 import {
@@ -14,7 +14,6 @@ import {
 } from '../session';
 import { ACTIONS, type Visit } from './actions';
 import { CONTENT_POLICY, serveAssets } from './assets';
-import { MULTIPART_LIMITS, readForm } from './form';
 import { Outcome } from './views/Outcome';
 import { WordingContext } from './views/parts';
 import { Reconnect } from './views/Reconnect';
@@ -24,11 +23,7 @@ import { Start } from './views/Start';
 const PAGE = `${PAGE_ROOT}/:token`;
 
 /** The page itself, and the actions that its script posts to, each answered with the next view. */
-export async function linkingPages(
-  app: FastifyInstance,
-  services: Services,
-): Promise<void> {
-  await app.register(multipart, { limits: MULTIPART_LIMITS });
+export function linkingPages(app: FastifyInstance, services: Services): void {
   serveAssets(app);
 
   app.get(PAGE, { errorHandler: showRefusal }, async (request, reply) => {

@@ -1,10 +1,9 @@
 import type { FastifyRequest } from 'fastify';
-import { MAX_BYTES, wordRefusal } from '../../../banks/statements';
-import { languageOf } from '../../../http/errors';
-import { refusal, type Refusal } from '../../../http/refusal';
-import type { UploadedFile } from '../upload/choices';
+import { MAX_BYTES, wordRefusal } from '../banks/statements';
+import { languageOf } from './errors';
+import { refusal, type Refusal } from './refusal';
 
-const MAX_FILES = 36;
+export const MAX_FILES = 36;
 
 const CHOICES_MAX_BYTES = 64 * 1024;
 const FILE_NAME_MAX_LENGTH = 120;
@@ -19,12 +18,13 @@ export const MULTIPART_LIMITS = {
 
 export interface Form {
   choices: unknown;
-  files: UploadedFile[];
+  files: { name: string; bytes: Buffer }[];
 }
 
-/** What the page's script sends: a `choices` field of JSON, and the files. */
+/** The files of a multipart request, and the `choices` field of JSON that the linking page sends with them. */
 export async function readForm(request: FastifyRequest): Promise<Form> {
   const form: Form = { choices: {}, files: [] };
+  if (!request.isMultipart()) return form;
   let size = 0;
   for await (const part of request.parts()) {
     if (part.type === 'field') {
