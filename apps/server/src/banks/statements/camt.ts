@@ -114,10 +114,7 @@ function accountOf(block: Block, fallbackCurrency: string): SourceAccount {
   };
 }
 
-export async function readCamt(
-  text: string,
-  options: ReadOptions,
-): Promise<Statement> {
+export function readCamt(text: string, options: ReadOptions): Statement {
   checkOccurrences(text, '<Ntry>', MAX_ROWS);
   if (!/<\/(\w+:)?BkToCstmr/.test(text)) refuse({ cause: 'cutShort' });
   const blocks: Block[] = [];
@@ -125,7 +122,7 @@ export async function readCamt(
   const places: { fields: Fields | null; path: string }[] = [];
   let count = 0;
 
-  await walkMarkup(text, {
+  walkMarkup(text, {
     open(name, { Ccy: currency }) {
       const { fields = null, path = '' } = places.at(-1) ?? {};
       const isInStatement = path === '' && fields === blocks.at(-1)?.fields;

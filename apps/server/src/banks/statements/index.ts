@@ -1,5 +1,6 @@
 export { decode } from './decode';
 export { MAX_BYTES, MAX_MEGABYTES, MAX_ROWS } from './limits';
+export { looksLikeStatement } from './looksLikeStatement';
 export * from './reading';
 export { readStatement } from './readStatement';
 export * from './wording';

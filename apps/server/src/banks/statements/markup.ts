@@ -1,6 +1,5 @@
 import { Parser } from 'htmlparser2';
 import { checkStretch } from './limits';
-import { pause } from './slices';
 import { refuse } from './stop';
 import { remembering } from './values/text';
 
@@ -17,10 +16,7 @@ const MAX_DEPTH = 1000;
 const STRAY_BRACKET = /<(?![!?]|[^<>]*>)/g;
 
 /** Walks XML or OFX's SGML. Names come in upper case, without a namespace. */
-export async function walkMarkup(
-  markup: string,
-  handler: MarkupHandler,
-): Promise<void> {
+export function walkMarkup(markup: string, handler: MarkupHandler): void {
   let depth = 0;
   let field = '';
   let text = '';
@@ -52,7 +48,6 @@ export async function walkMarkup(
     { xmlMode: true, lowerCaseTags: true },
   );
   for (let start = 0; start < markup.length;) {
-    await pause();
     const nextTag = markup.indexOf('<', start + CHARACTERS_PER_SLICE);
     const end = nextTag < 0 ? markup.length : nextTag;
     checkStretch(end - start);

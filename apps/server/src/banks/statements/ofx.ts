@@ -132,11 +132,11 @@ function accountOf(block: Block, fallbackCurrency: string): SourceAccount {
   };
 }
 
-export async function readOfx(
+export function readOfx(
   text: string,
   options: ReadOptions,
   layout: Layout,
-): Promise<Statement> {
+): Statement {
   checkOccurrences(text, '<STMTTRN>', MAX_ROWS);
   layout.signature =
     /<(?:BANKID|ORG)>([^<]{0,40})/.exec(text)?.[1]?.trim() ?? '';
@@ -170,7 +170,7 @@ export async function readOfx(
   );
   if (!isWhole && /<STMTTRN>/i.test(text)) refuse({ cause: 'cutShort' });
 
-  await walkMarkup(text, {
+  walkMarkup(text, {
     open(name) {
       if (STATEMENTS.has(name)) startBlock(name === 'CCSTMTRS');
       if (name === 'LEDGERBAL') isInLedger = true;

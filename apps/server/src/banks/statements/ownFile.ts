@@ -12,7 +12,6 @@ import {
 } from '@finance-habit/core/ledger';
 import { money, toDecimal } from '@finance-habit/core/money';
 import Papa from 'papaparse';
-import { pause } from './slices';
 import { tidy } from './values/text';
 
 /** The export's columns. Files with these headings exist on members' disks, so the list only grows at its end. */
@@ -103,7 +102,7 @@ function cellsOf(
 }
 
 /** Every transaction, oldest first. The byte-order mark makes spreadsheets read it as UTF-8. */
-export async function writeOwnFile(ledger: Ledger): Promise<string> {
+export function writeOwnFile(ledger: Ledger): string {
   const accounts = new Map(
     distinctlyNamed(ledger.accounts).map((account) => [account.id, account]),
   );
@@ -115,7 +114,6 @@ export async function writeOwnFile(ledger: Ledger): Promise<string> {
       return cellsOf(row, account, lastRows.get(account.id) === row);
     });
     lines.push(Papa.unparse(rows));
-    await pause();
   }
   return `${lines.join('\r\n')}\r\n`;
 }

@@ -11,7 +11,6 @@ import type {
   ShownRow,
   Statement,
 } from './reading';
-import { eachInSlices, pause } from './slices';
 import { refuseValue } from './stop';
 import {
   AMOUNTS_TO_SAMPLE,
@@ -42,7 +41,7 @@ const NOT_TRANSACTIONS =
   /^!type: ?(cat|class|memorized|prices|security|tag|template|invitem|invst|port|budget)/i;
 const LINES_PER_RECORD = 10;
 
-async function recordsIn(text: string): Promise<QifRecord[]> {
+function recordsIn(text: string): QifRecord[] {
   const records: QifRecord[] = [];
   let section: 'transactions' | 'account' | 'other' = 'transactions';
   let account: QifRecord['account'] = { name: null, type: null };
@@ -60,7 +59,7 @@ async function recordsIn(text: string): Promise<QifRecord[]> {
     }
     fields = {};
   };
-  await eachInSlices(text.split(/[\r\n]+/), (untrimmed) => {
+  text.split(/[\r\n]+/).forEach((untrimmed) => {
     const line = untrimmed.trim();
     const letter = line.charAt(0);
     if (
@@ -90,10 +89,10 @@ interface Item extends ShownRow, SignedRow {
   written: WrittenAmount | null;
 }
 
-async function itemsIn(text: string): Promise<Item[]> {
+function itemsIn(text: string): Item[] {
   const dateIn = dateReader();
   const items: Item[] = [];
-  await eachInSlices(await recordsIn(text), (record) => {
+  recordsIn(text).forEach((record) => {
     const { D = '', P, M, L, T, U } = record.fields;
     const description = tidy(P || M || L || '');
     if (balanceRowKind(description)) return;
@@ -135,21 +134,21 @@ function rowOf(item: Item, order: PartOrder, outflow: Outflow): SourceRow {
 }
 
 /** A split counts once, at its total. */
-export async function readQif(
+export function readQif(
   text: string,
   options: ReadOptions,
   layout: Layout,
-): Promise<Statement> {
+): Statement {
   checkOccurrences(text, '\n', LINES_PER_RECORD * MAX_ROWS);
   const { currency } = options;
-  const items = await itemsIn(text);
+  const items = itemsIn(text);
   layout.signature = items[0]?.date.replace(/\d+/g, '0') ?? '';
   const order = decideDateOrder(dateEvidenceOf(items, shown), options, layout);
   const mark = decimalMarkOf(
     spreadOf(items, AMOUNTS_TO_SAMPLE).flatMap(({ written }) => written ?? []),
     currency,
   );
-  await eachInSlices(items, (item) => {
+  items.forEach((item) => {
     item.value = requireMoney(item.written, currency, mark, {
       row: item.record.row,
       cell: item.amount,
@@ -163,7 +162,6 @@ export async function readQif(
     options,
     layout,
   );
-  await pause();
 
   const accounts = groupsOf(
     items,

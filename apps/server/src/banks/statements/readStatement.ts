@@ -16,15 +16,10 @@ import type {
   Reading,
   Statement,
 } from './reading';
-import { pause } from './slices';
 import { refuse, Stop } from './stop';
 
 /** A reader notes in `layout` what it decides, so that a question or refusal can show it too. */
-type Reader = (
-  text: string,
-  options: ReadOptions,
-  layout: Layout,
-) => Promise<Statement>;
+type Reader = (text: string, options: ReadOptions, layout: Layout) => Statement;
 
 const READERS: Record<Format, Reader> = {
   csv: readCsv,
@@ -89,9 +84,8 @@ export async function readStatement(
   let layout: Layout | null = null;
   try {
     const text = textOf(bytes);
-    await pause();
     layout = blankLayout(formatOf(text));
-    const statement = await READERS[layout.format](text, options, layout);
+    const statement = READERS[layout.format](text, options, layout);
     if (statement.accounts.every(({ rows }) => rows.length === 0)) {
       refuse({ cause: 'noTransactions' });
     }

@@ -3,7 +3,7 @@ import { readDate } from '../values/date';
 import { bestOf, commonest, countOf } from '../values/tally';
 import { hasWords } from '../values/text';
 import { roleOf } from '../words/headings';
-import type { Line } from './split';
+import type { Line } from '../table/line';
 
 type Shape = 'date' | 'amount' | 'text' | 'empty';
 

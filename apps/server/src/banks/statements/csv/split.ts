@@ -1,21 +1,12 @@
 import Papa from 'papaparse';
 import { checkOccurrences, checkStretch, MAX_LINES } from '../limits';
-import { pause } from '../slices';
-import { takeAmountApart } from '../values/amount';
-import { isRealDate, readDate } from '../values/date';
+import { looksLikeTransaction, MAX_COLUMNS, type Line } from '../table/line';
 import { bestOf, commonest, countOf } from '../values/tally';
-
-/** A row of the file, numbered as a spreadsheet would. */
-export interface Line {
-  row: number;
-  cells: string[];
-}
 
 const SEPARATORS = ['\t', ';', ',', '|', '~', '^', ':'];
 const SAMPLE_CHARACTERS = 12_000;
 const SAMPLE_ROWS = 80;
 const CHARACTERS_PER_SLICE = 256 * 1024;
-const MAX_COLUMNS = 200;
 
 function parse(text: string, delimiter: string): Papa.ParseResult<string[]> {
   return Papa.parse<string[]>(text, { delimiter, newline: '\n' });
@@ -44,15 +35,6 @@ function rowsIn(text: string, delimiter: string): string[][] {
 function trimmed(cells: readonly string[]): string[] {
   return (cells.length > MAX_COLUMNS ? cells.slice(0, MAX_COLUMNS) : cells).map(
     (cell) => cell.trim(),
-  );
-}
-
-/** True for cells that hold both a date and an amount. */
-export function looksLikeTransaction(cells: readonly string[]): boolean {
-  const at = cells.findIndex((cell) => isRealDate(readDate(cell)));
-  return (
-    at >= 0 &&
-    cells.some((cell, index) => index !== at && takeAmountApart(cell))
   );
 }
 
@@ -140,9 +122,7 @@ function sliceEnd(text: string, start: number, from: number): number {
 }
 
 /** The file's rows that hold anything, with their cells trimmed. */
-export async function splitLines(
-  raw: string,
-): Promise<{ lines: Line[]; delimiter: string }> {
+export function splitLines(raw: string): { lines: Line[]; delimiter: string } {
   const { text, delimiter } = tableText(raw);
   const lines: Line[] = [];
   let row = 0;
@@ -156,7 +136,6 @@ export async function splitLines(
       if (cells.some(Boolean)) lines.push({ row, cells });
     }
     start = end + 1;
-    if (start < text.length) await pause();
   }
   return { lines, delimiter };
 }

@@ -5,7 +5,6 @@ import {
   type Money,
 } from '@finance-habit/core/money';
 import type { DecimalMark, ReadOptions } from '../reading';
-import { eachInSlices } from '../slices';
 import { ask, ROWS_TO_SHOW } from '../stop';
 import {
   AMOUNTS_TO_SAMPLE,
@@ -133,11 +132,11 @@ function inUnitsOf({ name }: Column, currency: string, read: Money): Money {
     : read;
 }
 
-export async function readAmounts(
+export function readAmounts(
   entries: readonly Entry[],
   plan: Plan,
   style: NumberStyle,
-): Promise<Valued[]> {
+): Valued[] {
   const { amounts } = plan;
   const parts = columnsOf(amounts).map((column) => ({
     column,
@@ -161,7 +160,7 @@ export async function readAmounts(
     return read && column ? inUnitsOf(column, currency, read) : read;
   };
   const valued: Valued[] = [];
-  await eachInSlices(entries, (entry) => {
+  entries.forEach((entry) => {
     let currency =
       currencyInCell(cellOf(entry, plan.currency)) ?? style.currency;
     let value = 0;

@@ -3,8 +3,8 @@ import { readDate, readDateOrNumber } from '../values/date';
 import { bestOf, commonest, countOf } from '../values/tally';
 import { fold } from '../values/text';
 import { roleOf, type Role } from '../words/headings';
-import { mendOverflow } from './mend';
-import { looksLikeTransaction, type Line } from './split';
+import { withJoinedDates } from './dateParts';
+import { looksLikeTransaction, type Line } from './line';
 
 export interface Table {
   /** Empty when the file has none. */
@@ -97,7 +97,8 @@ function headerAt(head: readonly Line[]): { at: number; isNamed: boolean } {
   return at < 0 ? { at: first, isNamed: false } : { at, isNamed: true };
 }
 
-export function findTable(lines: readonly Line[], delimiter: string): Table {
+export function findTable(all: Line[]): Table {
+  const lines = withJoinedDates(all);
   const { at, isNamed } = headerAt(lines.slice(0, LINES_TO_SEARCH));
   const header = isNamed ? (lines[at]?.cells ?? []) : [];
   const preamble = lines.slice(0, at);
@@ -113,6 +114,6 @@ export function findTable(lines: readonly Line[], delimiter: string): Table {
         : preamble
             .slice(earlierAt)
             .filter(({ cells }) => looksLikeTransaction(cells)),
-    lines: mendOverflow(lines.slice(isNamed ? at + 1 : at), header, delimiter),
+    lines: lines.slice(isNamed ? at + 1 : at),
   };
 }

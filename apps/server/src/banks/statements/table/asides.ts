@@ -7,7 +7,7 @@ import { tidy } from '../values/text';
 import { directionOfMark } from '../words/directions';
 import { roleOf } from '../words/headings';
 import { balanceRowKind } from '../words/rows';
-import type { Line } from './split';
+import type { Line } from './line';
 
 export interface StatedBalance {
   cell: string;

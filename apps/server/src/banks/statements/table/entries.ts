@@ -5,7 +5,7 @@ import type { Direction } from '../words/directions';
 import type { Plan } from './columns';
 import { columnsOf } from './moneyColumns';
 import { isBlank, isNonZero, type Column } from './profile';
-import type { Line } from './split';
+import type { Line } from './line';
 
 /** A row that is a transaction, with its cells still as written. */
 export interface Entry extends Line {

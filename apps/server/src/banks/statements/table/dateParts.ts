@@ -1,6 +1,6 @@
 import { fold } from '../values/text';
 import { holding } from '../words/list';
-import type { Line } from './split';
+import type { Line } from './line';
 
 const LINES_TO_SEARCH = 50;
 const PARTS = [

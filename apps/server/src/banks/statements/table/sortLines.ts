@@ -1,6 +1,5 @@
 import { checkRowCount } from '../limits';
 import type { Caution } from '../reading';
-import { eachInSlices } from '../slices';
 import { refuseValue } from '../stop';
 import { dateReader } from '../values/date';
 import { hasWords, remembering, tidy } from '../values/text';
@@ -16,7 +15,7 @@ import type { Plan } from './columns';
 import { caution, cellOf, firstFilled, type Entry } from './entries';
 import { columnsOf } from './moneyColumns';
 import type { Column } from './profile';
-import type { Line } from './split';
+import type { Line } from './line';
 import { headerKey, isHeader, type Table } from './table';
 
 export interface Sorted {
@@ -86,7 +85,7 @@ function sideOfTitle(line: Line | undefined): Entry['titledSide'] | undefined {
 }
 
 /** Tells transactions from the titles, totals, balances and run-on text around them. */
-export async function sortLines(table: Table, plan: Plan): Promise<Sorted> {
+export function sortLines(table: Table, plan: Plan): Sorted {
   const sorted: Sorted = {
     entries: [],
     asides: [...table.preamble],
@@ -169,7 +168,7 @@ export async function sortLines(table: Table, plan: Plan): Promise<Sorted> {
   };
 
   let at = -1;
-  await eachInSlices(table.lines, (line) => {
+  table.lines.forEach((line) => {
     at++;
     const writtenDate = dateCellOf(line);
     const readings = writtenDate && dateIn(writtenDate);
