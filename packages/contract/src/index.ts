@@ -9,6 +9,7 @@ export * from './subjects/achievements';
 export * from './subjects/analysis';
 export * from './subjects/auth';
 export * from './subjects/billing';
+export * from './subjects/checkUp';
 export * from './subjects/compass';
 export * from './subjects/exports';
 export * from './subjects/friends';

@@ -2,6 +2,7 @@ import { achievementsApi } from './subjects/achievements';
 import { analysisApi } from './subjects/analysis';
 import { authApi } from './subjects/auth';
 import { billingApi } from './subjects/billing';
+import { checkUpApi } from './subjects/checkUp';
 import { compassApi } from './subjects/compass';
 import { exportsApi } from './subjects/exports';
 import { friendsApi } from './subjects/friends';
@@ -29,6 +30,7 @@ const SUBJECTS = [
   analysisApi,
   authApi,
   billingApi,
+  checkUpApi,
   compassApi,
   exportsApi,
   friendsApi,

@@ -87,6 +87,11 @@ program
     'a goal to coach toward (repeatable)',
     (json, goals: string[] = []) => [...goals, json],
   )
+  .option(
+    '--answer <merchant=answer>',
+    'own, investing, oneOff, income or a category (repeatable)',
+    (text, answers: string[] = []) => [...answers, text],
+  )
   .option('--days', 'also replay every day with only what was known then')
   .option(
     '--every <days>',

@@ -3,6 +3,7 @@ import { achievementsFeature } from './achievements';
 import { analysisFeature } from './analysis';
 import { authFeature } from './auth';
 import { billingFeature } from './billing';
+import { checkUpFeature } from './checkUp';
 import { compassFeature } from './compass';
 import { exportsFeature } from './exports';
 import { friendsFeature } from './friends';
@@ -25,6 +26,7 @@ const SUBJECTS: readonly AnyFeature[] = [
   analysisFeature,
   authFeature,
   billingFeature,
+  checkUpFeature,
   compassFeature,
   exportsFeature,
   friendsFeature,

@@ -1,7 +1,22 @@
-import { ASIDE_REASONS, TRAITS } from '@finance-habit/core/ledger';
+import {
+  ASIDE_REASONS,
+  NOTE_MAX_LENGTH,
+  TRAITS,
+} from '@finance-habit/core/ledger';
 import { z } from 'zod';
-import { amount, category, currency, day, id, sentCategory } from '../fields';
+import {
+  amount,
+  category,
+  currency,
+  day,
+  done,
+  id,
+  name,
+  sentCategory,
+} from '../fields';
 import type { Subject } from '../subject';
+
+const MOST_ROWS_EDITED = 1000;
 
 const transaction = z.object({
   id,
@@ -22,6 +37,12 @@ const transaction = z.object({
   isTransfer: z.boolean(),
   transferPairId: id.nullable(),
   refundOfId: id.nullable(),
+  note: z.string().optional(),
+  /** What its text and file say, and what the member has said: with these the app can apply an edit offline. */
+  found: category,
+  foundName: z.string().optional(),
+  userTransfer: z.boolean().nullable(),
+  userAside: z.enum(['excluded', 'oneOff', 'counted']).optional(),
   /** Why this outflow is unusual, when it is. */
   unusual: z.enum(['large', 'newMerchant']).optional(),
 });
@@ -33,9 +54,21 @@ const transactionEdit = z
     /** With `userCategory`: use it for this merchant's other and future rows too. */
     alwaysForMerchant: z.boolean(),
     excluded: z.boolean(),
+    oneOff: z.boolean(),
     isTransfer: z.boolean(),
+    /** Empty removes it. */
+    note: z.string().max(NOTE_MAX_LENGTH),
   })
   .partial();
+
+/** What the member has said about a merchant's past and future rows. */
+const merchantRule = z.object({
+  /** The rows' `merchantKey`. */
+  id: z.string(),
+  in: category.optional(),
+  out: category.optional(),
+  name: z.string().optional(),
+});
 
 /** The category that was found never changes, so a caller who sends `category` means the member's own. */
 function withUserCategory(sent: unknown): unknown {
@@ -45,6 +78,7 @@ function withUserCategory(sent: unknown): unknown {
 }
 
 export type TransactionRecord = z.infer<typeof transaction>;
+export type MerchantRuleRecord = z.infer<typeof merchantRule>;
 
 export const transactionsApi = {
   routes: {
@@ -63,12 +97,39 @@ export const transactionsApi = {
       }),
     },
     'PATCH /transactions/:id': {
-      summary: 'Recategorise a transaction, exclude it or mark it a transfer',
+      summary:
+        'Recategorise a transaction, set it aside, mark it a transfer or add a note',
       access: 'member',
       body: z.preprocess(withUserCategory, transactionEdit),
       output: transaction,
     },
+    'PATCH /transactions': {
+      summary: 'Make one edit to several transactions',
+      access: 'member',
+      body: z.object({
+        ids: z.array(id).min(1).max(MOST_ROWS_EDITED),
+        edit: transactionEdit.omit({ alwaysForMerchant: true }),
+      }),
+      output: done,
+    },
+    'PATCH /merchants': {
+      summary: 'Rename a merchant, or say what its money in or out is',
+      access: 'member',
+      // The key is in the body, since an address ends up in logs.
+      body: z.object({
+        merchantKey: z.string().min(1),
+        /** Null takes an answer or a name back. */
+        edit: z
+          .object({
+            in: sentCategory.nullable(),
+            out: sentCategory.nullable(),
+            name: name.nullable(),
+          })
+          .partial(),
+      }),
+      output: done,
+    },
   },
-  lists: { transactions: transaction },
+  lists: { transactions: transaction, merchantRules: merchantRule },
   views: {},
 } satisfies Subject;

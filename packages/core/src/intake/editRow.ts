@@ -22,35 +22,42 @@ export function editRow(
   id: string,
   edit: RowEdit,
 ): Ledger | null {
-  const index = lastIndexOfId(ledger.rows, id);
-  const before = ledger.rows[index];
-  if (!before) return null;
   const { userCategory, alwaysForMerchant } = edit;
+  const row = alwaysForMerchant && ledger.rows.find((one) => one.id === id);
   const ruled =
-    alwaysForMerchant && userCategory !== undefined
-      ? editMerchant(
-          ledger,
-          before.merchantKey,
-          ruleChange(before, userCategory, ledger),
-        )
-      : null;
-  const next = ruled ?? ledger;
-  const rows = next.rows.slice();
-  const row = {
-    ...(rows[index] as LedgerRow),
-    ...categoryChoices(before, edit),
-    userAside: asideChoice(before, edit, rows),
-    note: (edit.note ?? before.note)?.trim() || undefined,
-  };
-  rows[index] = row;
-  return settleAround({ ...next, rows }, [row]);
+    row &&
+    userCategory !== undefined &&
+    editMerchant(
+      ledger,
+      row.merchantKey,
+      ruleChange(row, userCategory, ledger),
+    );
+  return editRows(ruled || ledger, [id], edit);
 }
 
-// Members mostly edit recent rows.
-function lastIndexOfId(rows: readonly LedgerRow[], id: string): number {
-  let index = rows.length - 1;
-  while (index >= 0 && rows[index]?.id !== id) index--;
-  return index;
+/** Null when the ledger has none of them. */
+export function editRows(
+  ledger: Ledger,
+  ids: readonly string[],
+  edit: Omit<RowEdit, 'alwaysForMerchant'>,
+): Ledger | null {
+  const wanted = new Set(ids);
+  const rows = ledger.rows.slice();
+  const edited: LedgerRow[] = [];
+  // Members mostly edit recent rows.
+  for (let at = rows.length - 1; at >= 0 && edited.length < wanted.size; at--) {
+    const row = rows[at] as LedgerRow;
+    if (!wanted.has(row.id)) continue;
+    edited.push(
+      (rows[at] = {
+        ...row,
+        ...categoryChoices(row, edit),
+        userAside: asideChoice(row, edit, rows),
+        note: (edit.note ?? row.note)?.trim() || undefined,
+      }),
+    );
+  }
+  return edited.length > 0 ? settleAround({ ...ledger, rows }, edited) : null;
 }
 
 function categoryChoices(

@@ -26,6 +26,8 @@ export const ASIDE_REASONS = [
   'returned',
 ] as const;
 
+export const NOTE_MAX_LENGTH = 500;
+
 export interface Transaction {
   id: string;
   accountId: string;

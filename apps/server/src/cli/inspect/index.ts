@@ -1,6 +1,7 @@
 import { addDays, eachDay, type Day } from '@finance-habit/core/calendar';
 import { categoryOf, flowsOf } from '@finance-habit/core/ledger';
 import { toDecimal } from '@finance-habit/core/money';
+import { checkUp, NOT_DUE } from '../../db/collections/checkUp';
 import { Draft } from '../../db/draft';
 import { Member } from '../../db/member';
 import { advance } from '../../db/snapshot';
@@ -8,6 +9,7 @@ import { wordingFor } from '../../i18n';
 import { applyEdit } from '../../pipeline/applyEdit';
 import { newMemberDraft } from '../../pipeline/newMember';
 import { inspectAchievements } from './achievements';
+import { giveAnswers, inspectQuestions, readAnswerOption } from './answers';
 import { inspectCompass, inspectRecurring } from './compass';
 import { feedOf } from './feed';
 import { readFileArgument, type FileOptions, type ReadFile } from './files';
@@ -18,6 +20,7 @@ import type { Inspected } from './section';
 export interface InspectOptions extends FileOptions {
   today?: Day;
   goal?: string[];
+  answer?: string[];
   days?: boolean;
   every?: number;
   accept?: boolean;
@@ -40,6 +43,7 @@ export async function inspect(
     files.push(await readFileArgument(argument, options));
   }
   let planned = (options.goal ?? []).map(readGoalOption);
+  const answers = (options.answer ?? []).map(readAnswerOption);
   const feed = feedOf(files, options.today);
   const span = feed?.span ?? { from: '', to: options.today ?? '1970-01-01' };
   const stops =
@@ -47,6 +51,7 @@ export async function inspect(
 
   const draft = newMemberDraft(NOBODY, noonOn(stops[0] ?? span.to));
   draft.updateProfile({ tier: 'premium', currency: options.currency });
+  draft.set(checkUp, NOT_DUE);
   let member = settled(draft);
   const cards = new Map<string, object>();
   const seen = new Set<string>();
@@ -60,6 +65,7 @@ export async function inspect(
     const next = new Draft(member);
     await applyEdit(next, now, () => {
       if (arrives) feed?.deliver(next, { from: awaited, to: day });
+      if (arrives) giveAnswers(next, answers);
       for (const goal of planned) {
         if (goal.createdAt <= day) goal.create(next, now);
       }
@@ -93,8 +99,10 @@ export async function inspect(
       merchant: row.merchantName,
       category: categoryOf(row),
       isTransfer: row.isTransfer,
+      excluded: row.excluded,
       pending: row.pending,
     })),
+    questions: inspectQuestions(view),
     cautions: files.flatMap((file) => file.cautions),
     spend: view.decimal(spend),
     income: view.decimal(income),

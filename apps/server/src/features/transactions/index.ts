@@ -1,7 +1,8 @@
 import type { transactionsApi } from '@finance-habit/contract';
-import { editRow } from '@finance-habit/core/intake';
+import { editMerchant, editRow, editRows } from '@finance-habit/core/intake';
 import { LAST_DAY, searchFor, within } from '@finance-habit/core/ledger';
-import type { Feature } from '../../http/feature';
+import { merchantRules } from '../../db/collections/ledger';
+import { synced, type Feature } from '../../http/feature';
 import { found } from '../../http/refusal';
 
 export const transactionsFeature: Feature<typeof transactionsApi> = {
@@ -19,7 +20,19 @@ export const transactionsFeature: Feature<typeof transactionsApi> = {
       );
       return found(saved.ledger.rows.findLast(({ id }) => id === params.id));
     },
+    'PATCH /transactions': async ({ body, write }) => {
+      await write((draft) =>
+        draft.setLedger(found(editRows(draft.ledger, body.ids, body.edit))),
+      );
+      return {};
+    },
+    'PATCH /merchants': async ({ body: { merchantKey, edit }, write }) => {
+      await write((draft) =>
+        draft.setLedger(found(editMerchant(draft.ledger, merchantKey, edit))),
+      );
+      return {};
+    },
   },
-  lists: {},
+  lists: { merchantRules: synced(merchantRules) },
   views: {},
 };

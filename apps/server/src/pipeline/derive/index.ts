@@ -1,6 +1,7 @@
 import { breather } from '../../db/breathe';
 import type { Derivation } from '../derivation';
 import { deriveAchievements } from './achievements';
+import { deriveCheckUp } from './checkUp';
 import { deriveCompass } from './compass';
 import { deriveGoalInsights } from './goalInsights';
 import { deriveGoals } from './goals';
@@ -19,6 +20,7 @@ const STEPS: readonly ((derivation: Derivation) => void | Promise<void>)[] = [
   deriveCompass,
   deriveHabits,
   deriveGoals,
+  deriveCheckUp,
   deriveSignals,
   deriveGoalInsights,
   deriveScore,

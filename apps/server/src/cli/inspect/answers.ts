@@ -1,0 +1,59 @@
+import {
+  ANSWERS,
+  applyAnswer,
+  editFor,
+  type Answer,
+} from '@finance-habit/core/checkUp';
+import { ruleFor, type LedgerRow } from '@finance-habit/core/intake';
+import { nameOf } from '@finance-habit/core/ledger';
+import type { Draft } from '../../db/draft';
+import { OperatorError } from '../../db/operatorError';
+import { openQuestions } from '../../pipeline/derive/checkUp';
+import type { Inspected } from './section';
+
+export interface GivenAnswer {
+  merchant: string;
+  answer: Answer;
+}
+
+export function readAnswerOption(text: string): GivenAnswer {
+  const at = text.lastIndexOf('=');
+  const word = text.slice(at + 1);
+  const answer =
+    word === 'own' ? 'transfer' : ANSWERS.find((one) => one === word);
+  if (at < 1 || !answer) {
+    throw new OperatorError(
+      `--answer "${text}": write MERCHANT=ANSWER, with own, investing, oneOff, income or a category.`,
+    );
+  }
+  return { merchant: text.slice(0, at).toLowerCase(), answer };
+}
+
+/** Answers for the rows that have arrived and that no earlier answer covers. */
+export function giveAnswers(draft: Draft, given: readonly GivenAnswer[]): void {
+  if (given.length === 0) return;
+  const saved = new Set(draft.saved.ledger.rows);
+  const isNew = (row: LedgerRow): boolean =>
+    !saved.has(row) && !ruleFor(row, draft.ledger.merchantRules);
+  const arrived = draft.ledger.rows.filter(isNew);
+  for (const { merchant, answer } of given) {
+    const key = arrived.find(
+      (row) => nameOf(row).toLowerCase() === merchant,
+    )?.merchantKey;
+    const rows = arrived.filter((row) =>
+      key ? row.merchantKey === key : nameOf(row).toLowerCase() === merchant,
+    );
+    const answered =
+      rows.length > 0 && applyAnswer(draft.ledger, editFor(rows, answer));
+    if (answered) draft.setLedger(answered);
+  }
+}
+
+export function inspectQuestions({ member }: Inspected): object[] {
+  const places = new Map(member.ledger.rows.map((row, place) => [row, place]));
+  return openQuestions(member).map(({ name, rows, guess }) => ({
+    merchant: name,
+    guess,
+    evidence: rows.map((row) => places.get(row)),
+  }));
+}

@@ -1,0 +1,68 @@
+import { addDays, daysBetween, type Day } from '@finance-habit/core/calendar';
+import {
+  questionsOf,
+  stakeOf,
+  type GoalMargin,
+  type Question,
+} from '@finance-habit/core/checkUp';
+import {
+  gapOf,
+  REDUCE_WINDOW_DAYS,
+  type Standing,
+} from '@finance-habit/core/goals';
+import { checkUp, NOT_DUE, openQuestion } from '../../db/collections/checkUp';
+import { links } from '../../db/collections/links';
+import type { Member } from '../../db/member';
+import type { Derivation } from '../derivation';
+import { goalStandings } from './goals';
+
+/** A member who only uses the API never sees the check-up, and must not wait for ever. */
+const DUE_FOR_DAYS = 7;
+
+export function deriveCheckUp(derivation: Derivation): void {
+  const { draft, history, today } = derivation;
+  const stored = draft.view(checkUp);
+  const hadRows = draft.saved.ledger.rows.length > 0;
+  // A sample's payees are nobody's, so there is nothing to ask about them.
+  const isSample = draft.all(links).some(({ source }) => source === 'sandbox');
+  if (draft.ledger.rows.length === 0 || isSample) {
+    if (hadRows) draft.set(checkUp, null);
+    return draft.set(openQuestion, null);
+  }
+  if (!stored && !hadRows) draft.set(checkUp, { ...NOT_DUE, dueSince: today });
+  if (stored?.dueSince && daysBetween(stored.dueSince, today) > DUE_FOR_DAYS) {
+    draft.set(checkUp, { ...stored, dueSince: null });
+  }
+
+  const margins = goalStandings(derivation).flatMap((standing) =>
+    marginOf(standing, history.asOf ?? today),
+  );
+  for (const question of openQuestions(draft)) {
+    const { key, rows } = question;
+    const newest = rows.reduce((a, b) => (b.date > a.date ? b : a));
+    if (stored?.passedIds.includes(newest.id)) continue;
+    const stake = stakeOf(question, history, margins);
+    const transactionIds = rows.map(({ id }) => id);
+    if (stake) return draft.set(openQuestion, { key, stake, transactionIds });
+  }
+  draft.set(openQuestion, null);
+}
+
+/** Those worth asking unprompted, in the order asked. */
+export function openQuestions(member: Member): Question[] {
+  const { asOf, currency } = member.history;
+  if (!asOf) return [];
+  const ownName = member.profile.displayName;
+  return questionsOf(member.ledger, { currency, asOf, ownName }).filter(
+    ({ matters }) => matters,
+  );
+}
+
+function marginOf(standing: Standing, asOf: Day): GoalMargin[] {
+  const { goal, status } = standing;
+  if (status !== 'onPace' && status !== 'behind') return [];
+  const since = goal.category
+    ? addDays(asOf, 1 - REDUCE_WINDOW_DAYS)
+    : goal.startDate;
+  return [{ since, gap: gapOf(standing), category: goal.category }];
+}

@@ -1,0 +1,79 @@
+import { ruleOf } from '../intake/choices';
+import { editMerchant, type MerchantEdit } from '../intake/editMerchant';
+import { editRows, type RowEdit } from '../intake/editRow';
+import type { Ledger, LedgerRow } from '../intake/ledger';
+import { CATEGORIES, SPENDING_CATEGORIES, type Category } from '../ledger';
+import type { Guess } from './guess';
+import type { Question } from './questions';
+import { isUnnamed } from './unclear';
+
+/** "My own account" is the category `transfer`. */
+export type Answer = Category | 'oneOff';
+
+export const ANSWERS: readonly Answer[] = ['oneOff', ...CATEGORIES];
+
+const LIKELY_OUT: Partial<Record<Guess, readonly Answer[]>> = {
+  own: ['transfer', 'people', 'investing', 'oneOff'],
+  investing: ['investing', 'transfer', 'debt', 'oneOff'],
+  oneOff: ['oneOff', 'transfer', 'investing', 'housing'],
+  housing: ['housing', 'debt', 'investing', 'transfer'],
+  bill: ['utilities', 'insurance', 'subscriptions', 'investing'],
+  person: ['people', 'transfer', 'housing', 'oneOff'],
+};
+const PURCHASES: readonly Answer[] = ['shopping', 'dining', 'travel', 'oneOff'];
+
+const LIKELY_IN: Partial<Record<Guess, readonly Answer[]>> = {
+  own: ['transfer', 'people', 'income', 'oneOff'],
+  investing: ['investing', 'transfer', 'income', 'oneOff'],
+  passing: ['oneOff', 'transfer', 'investing', 'income'],
+  oneOff: ['oneOff', 'transfer', 'investing', 'income'],
+};
+const RECEIPTS: readonly Answer[] = [
+  'income',
+  'transfer',
+  'investing',
+  'refund',
+];
+
+/** The one-tap answers, likeliest first. */
+export function likelyAnswers({ guess, rows }: Question): readonly Answer[] {
+  const largest = rows[0] as LedgerRow;
+  if (largest.amount < 0) return LIKELY_IN[guess] ?? RECEIPTS;
+  const likely = LIKELY_OUT[guess] ?? PURCHASES;
+  if (isUnnamed(largest)) return likely;
+  // Its name gave a category, which the member must be able to confirm.
+  return [...new Set([likely[0] as Answer, largest.category, ...likely])].slice(
+    0,
+    likely.length,
+  );
+}
+
+/** The edit that an answer comes to. */
+export type AnswerEdit =
+  | { merchantKey: string; edit: MerchantEdit }
+  | { ids: string[]; edit: RowEdit };
+
+/** `rows` are one payee's. A one-off covers them alone, and any other answer its past and future. */
+export function editFor(
+  rows: readonly LedgerRow[],
+  answer: Answer,
+): AnswerEdit {
+  const merchantKey = rows[0]?.merchantKey;
+  if (answer === 'oneOff' || !merchantKey) {
+    const edit =
+      answer === 'oneOff' ? { oneOff: true } : { userCategory: answer };
+    return { ids: rows.map(({ id }) => id), edit };
+  }
+  const givesBack =
+    SPENDING_CATEGORIES.includes(answer) && rows.some((row) => row.amount < 0);
+  return {
+    merchantKey,
+    edit: { ...(givesBack && { in: 'refund' }), ...ruleOf(answer) },
+  };
+}
+
+export function applyAnswer(ledger: Ledger, answer: AnswerEdit): Ledger | null {
+  return 'ids' in answer
+    ? editRows(ledger, answer.ids, answer.edit)
+    : editMerchant(ledger, answer.merchantKey, answer.edit);
+}

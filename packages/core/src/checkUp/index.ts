@@ -1,0 +1,4 @@
+export * from './answer';
+export * from './guess';
+export * from './pressing';
+export * from './questions';

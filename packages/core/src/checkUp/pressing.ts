@@ -1,0 +1,76 @@
+import {
+  coversDay,
+  monthRange,
+  monthToDate,
+  type Day,
+  type DayRange,
+} from '../calendar';
+import { paceOf } from '../compass/pace';
+import { usualMonth } from '../compass/usualMonth';
+import {
+  categoryOf,
+  type Category,
+  type History,
+  type Transaction,
+} from '../ledger';
+import { money, total } from '../money';
+import type { Question } from './questions';
+
+export const STAKES = ['dial', 'goal'] as const;
+
+export type Stake = (typeof STAKES)[number];
+
+/** Of the usual month. Near a boundary any payment changes the state, and a small one must not hush it. */
+const LEAST_SHARE = 0.08;
+
+/** How far a goal is from its line, and which rows brought it there. */
+export interface GoalMargin {
+  since: Day;
+  /** Positive when it is behind. */
+  gap: number;
+  /** On a goal to spend less. */
+  category: Category | null;
+}
+
+/** What would change if the rows asked about proved to be neither spending nor income. */
+export function stakeOf(
+  { rows, guess }: Question,
+  history: History,
+  goals: readonly GoalMargin[],
+): Stake | null {
+  const { asOf } = history;
+  const usual = asOf && usualMonth(history, asOf);
+  // Whatever a regular bill or wage is called, it stays in the totals.
+  if (!usual || ['housing', 'bill', 'pay'].includes(guess)) return null;
+  const least = usual.average * LEAST_SHARE;
+  const paid = rows.filter((row) => row.amount > 0);
+
+  const soFar = monthToDate(asOf);
+  const now = totalIn(paid, [soFar]);
+  const before = totalIn(paid, usual.months.map(monthRange));
+  const spent = history.spentIn(soFar);
+  const without = { ...usual, spent: money(usual.spent - before) };
+  if (
+    Math.max(now, before / usual.over) >= least &&
+    paceOf(spent, usual, asOf)?.state !==
+      paceOf(money(spent - now), without, asOf)?.state
+  ) {
+    return 'dial';
+  }
+
+  const turns = ({ since, gap, category }: GoalMargin): boolean => {
+    const own = category
+      ? paid.filter((row) => categoryOf(row) === category)
+      : rows;
+    const moved = totalIn(own, [{ from: since, to: asOf }]);
+    return Math.abs(moved) >= least && gap > 0 !== gap - moved > 0;
+  };
+  return goals.some(turns) ? 'goal' : null;
+}
+
+function totalIn(
+  rows: readonly Transaction[],
+  ranges: readonly DayRange[],
+): number {
+  return total(rows.filter(({ date }) => coversDay(ranges, date)));
+}
