@@ -21,7 +21,11 @@ await runTogether(
     {
       stdio: ['ignore', 'inherit', 'inherit'],
       env: {
-        DATA_DIR: process.env.DATA_DIR || '.data',
+        // The whole network reaches this server over plain HTTP, so it never opens real data.
+        DATA_DIR: '.data-phone',
+        DATABASE_URL: '',
+        KEY_FILE: '',
+        SERVER_KEY: '',
         ALLOWED_ORIGIN: 'http://localhost:8081',
       },
     },

@@ -1,4 +1,5 @@
 import { setTimeout as pause } from 'node:timers/promises';
+import { eraseDeleted } from '../db/engine';
 import { forgetExpired, runDueMembers } from '../pipeline/dayClose';
 import type { Services } from '../pipeline/services';
 
@@ -14,6 +15,8 @@ export async function runScheduler(
     try {
       await runDueMembers(services, onError, signal);
       await forgetExpired(services.vault.db, services.clock().getTime());
+      // A deletion leaves this to us when a backup is reading.
+      await eraseDeleted(services.vault.db);
     } catch (error) {
       onError(error);
     }

@@ -10,6 +10,7 @@ import { buildServer } from '../http/server';
 import { createServices } from '../pipeline/services';
 import { storageFromEnvironment } from './environment';
 import { runScheduler } from './scheduler';
+import { settingsFromEnvironment } from './settings';
 
 export interface ServeOptions {
   host: string;
@@ -18,15 +19,14 @@ export interface ServeOptions {
 }
 
 export async function serve(options: ServeOptions): Promise<void> {
+  const settings = settingsFromEnvironment();
   const { location, keySource } = storageFromEnvironment();
   const vault = await openVault(location, keySource);
   // The bundle puts this module in dist/chunks.
   const webRoot = fileURLToPath(new URL('../web', import.meta.url));
   const services = createServices(vault, () => new Date(), {
     localBilling: options.localBilling ?? false,
-    publicUrl: process.env.PUBLIC_URL?.replace(/\/+$/, '') || undefined,
-    trustProxy: process.env.TRUST_PROXY || undefined,
-    allowedOrigin: process.env.ALLOWED_ORIGIN || undefined,
+    ...settings,
     webRoot: existsSync(webRoot) ? webRoot : undefined,
     log: process.stderr,
   });

@@ -8,25 +8,25 @@ import {
   writeLine,
   type BackedUpTable,
 } from './backupFile';
+import type { LockedKey } from './keyInBackup';
 import { appliedMigrations } from './migrations';
 import { OperatorError } from './operatorError';
 import { pagesOf } from './pages';
 import type { Database } from './schema';
 
 /** Copies one consistent moment of a database that may be in use. Returns the number of members. */
-export async function backUp(db: Database, file: string): Promise<number> {
+export async function backUp(
+  db: Database,
+  file: string,
+  key?: LockedKey,
+): Promise<number> {
   if (existsSync(file)) {
     throw new OperatorError(`${file} already exists. Choose another name.`);
   }
   const migrations = await appliedMigrations(db);
-  if (migrations.length === 0) {
-    throw new OperatorError(
-      'There is no data here. Check DATA_DIR or DATABASE_URL.',
-    );
-  }
   let members = 0;
   async function* lines(moment: Database): AsyncGenerator<string> {
-    yield writeLine({ backupOf: PRODUCT, migrations });
+    yield writeLine({ backupOf: PRODUCT, migrations, key });
     for (const table of Object.keys(BACKED_UP_TABLES) as BackedUpTable[]) {
       for await (const rows of pagesOf(
         moment,

@@ -1,19 +1,20 @@
+import type { LockedKey } from './keyInBackup';
+
 /**
  * A backup is gzipped JSON lines: a header, every row table by table, and an end mark.
- * Rows stay sealed, and the server key is not in it.
+ * Rows stay sealed, and the server key is in it only under a passphrase.
  */
 export type BackupLine =
-  | { backupOf: typeof PRODUCT; migrations: string[] }
+  | { backupOf: typeof PRODUCT; migrations: string[]; key?: LockedKey }
   | { table: BackedUpTable; row: Record<string, unknown> }
   | { end: true };
 
 export const PRODUCT = 'finance-habit';
 
-/** With their keys, parents before children. Throttles are left out: they last minutes. */
+/** With their keys, parents before children. Throttles last minutes, and a restored sign-in or upload key might be one that was revoked. */
 export const BACKED_UP_TABLES = {
   site: ['id'],
   users: ['id'],
-  sessions: ['id'],
   friendships: ['id'],
   records: ['user_id', 'slot'],
   waiting_files: ['user_id', 'id'],

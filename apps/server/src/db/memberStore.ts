@@ -1,6 +1,6 @@
 import { LRUCache } from 'lru-cache';
-import { breather } from './breathe';
 import type { Draft } from './draft';
+import { eraseDeleted } from './engine';
 import { ledgerMonthsOf } from './ledgerMonths';
 import { Member } from './member';
 import type { Database, Tables } from './schema';
@@ -8,7 +8,7 @@ import { sealEntry, unsealEntry } from './sealedRecords';
 import { newKey, seal, unseal } from './sealing';
 import { advance, emptySnapshot, type Entry } from './snapshot';
 import { RECORD_FORMAT, upgraded } from './upgrades';
-import type { Vault } from './vault';
+import { confirmKeys, type Vault } from './vault';
 
 export type Credentials = Pick<
   Tables['users'],
@@ -32,10 +32,14 @@ const RECORDS_PER_INSERT = 500;
 export class MemberStore {
   private readonly cache = new LRUCache<string, Opened>({
     maxSize: CACHED_ROWS,
+    // Capped, since a member who did not fit would be read whole for every request.
     sizeCalculation: ({ member }) =>
-      ledgerMonthsOf(member.snapshot).reduce(
-        (size, { rows }) => size + rows.length,
-        ROWS_WORTH_OF_OTHER_RECORDS,
+      Math.min(
+        CACHED_ROWS,
+        ledgerMonthsOf(member.snapshot).reduce(
+          (size, { rows }) => size + rows.length,
+          ROWS_WORTH_OF_OTHER_RECORDS,
+        ),
       ),
     ttl: CACHE_IDLE_MS,
     ttlAutopurge: true,
@@ -50,8 +54,9 @@ export class MemberStore {
   /** Null when the address or the friend code is taken. */
   async create(draft: Draft, credentials: Credentials): Promise<Member | null> {
     const key = newKey();
-    return this.save(draft, key, draft.changes(), (db) =>
-      db
+    return this.save(draft, key, draft.changes(), async (db) => {
+      await confirmKeys(db, this.vault);
+      return db
         .insertInto('users')
         .values({
           ...credentials,
@@ -63,8 +68,8 @@ export class MemberStore {
         })
         .onConflict((conflict) => conflict.doNothing())
         .returning('version')
-        .executeTakeFirst(),
-    );
+        .executeTakeFirst();
+    });
   }
 
   /** Null when another process wrote first, or the member is gone. Nothing is saved then. */
@@ -79,6 +84,7 @@ export class MemberStore {
   async delete(id: string): Promise<void> {
     await this.vault.db.deleteFrom('users').where('id', '=', id).execute();
     this.cache.delete(id);
+    await eraseDeleted(this.vault.db);
   }
 
   private async open(id: string): Promise<Opened | null> {
@@ -156,12 +162,7 @@ export class MemberStore {
     changes: Entry[],
     claimVersion: (db: Database) => Promise<{ version: number } | undefined>,
   ): Promise<Member | null> {
-    const breathe = breather();
-    const rows: Tables['records'][] = [];
-    for (const entry of changes) {
-      rows.push(sealEntry(key, draft.id, entry));
-      await breathe();
-    }
+    const rows = changes.map((entry) => sealEntry(key, draft.id, entry));
     const claimed = await this.vault.db.transaction().execute(async (db) => {
       const claim = await claimVersion(db);
       if (claim) await putRecords(db, rows);

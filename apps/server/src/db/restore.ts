@@ -2,18 +2,32 @@ import { createReadStream } from 'node:fs';
 import { createInterface } from 'node:readline';
 import { pipeline } from 'node:stream';
 import { createGunzip } from 'node:zlib';
-import { PRODUCT, readLine, type BackupLine } from './backupFile';
+import {
+  BACKED_UP_TABLES,
+  PRODUCT,
+  readLine,
+  type BackupLine,
+} from './backupFile';
+import { refuseUnlessAlone } from './engine';
 import { newId } from './ids';
+import type { LockedKey } from './keyInBackup';
 import { appliedMigrations, migrate, refuseNewerFormat } from './migrations';
 import { OperatorError } from './operatorError';
+import { rotateKey } from './rotateKey';
 import type { Database } from './schema';
 import { unsealSecret } from './vault';
+
+export interface RestoreKeys {
+  ofBackup: Buffer;
+  /** The key that servers will open this database with. */
+  here: Buffer;
+}
 
 /** Fills an empty database of either engine, wholly or not at all. Returns the number of members. */
 export async function restore(
   db: Database,
   file: string,
-  serverKey: Buffer,
+  findKeys: (carried?: LockedKey) => Promise<RestoreKeys>,
 ): Promise<number> {
   const lines = linesOf(file);
   const header = (await lines.next()).value;
@@ -21,18 +35,26 @@ export async function restore(
     throw new OperatorError(`${file} is not a ${PRODUCT} backup.`);
   }
   refuseNewerFormat(header.migrations, 'backup');
-  await refuseOccupied(db);
+  if ((await appliedMigrations(db)).length > 0) await refuseOccupied(db);
+  await refuseUnlessAlone(db);
+  const { ofBackup, here } = await findKeys(header.key);
   // The rows go in as their own release wrote them, and are migrated afterwards.
   await migrate(db, header.migrations.at(-1));
   const members = await db.transaction().execute(async (empty) => {
     await empty.deleteFrom('site').execute();
+    // Again, now that the site's lock keeps sign-ups out.
+    await refuseOccupied(empty);
     let count = 0;
     for await (const line of lines) {
-      if (!('table' in line)) return count;
+      if (!('table' in line)) {
+        if (!here.equals(ofBackup)) await rotateKey(empty, ofBackup, here);
+        return count;
+      }
       const { table, row } = line;
+      if (!(table in BACKED_UP_TABLES)) continue;
       if (table === 'users') count++;
       if (table === 'site') {
-        unsealSecret(serverKey, row.sealed_secret as Buffer);
+        unsealSecret(ofBackup, row.sealed_secret as Buffer);
         row.epoch = newId();
       }
       await empty.insertInto(table).values(row).execute();
@@ -44,7 +66,6 @@ export async function restore(
 }
 
 async function refuseOccupied(db: Database): Promise<void> {
-  if ((await appliedMigrations(db)).length === 0) return;
   if (await db.selectFrom('users').select('id').limit(1).executeTakeFirst()) {
     throw new OperatorError(
       'This database already has members. Restore into an empty one. Nothing was changed.',

@@ -8,7 +8,11 @@ export interface LocalTime {
   minute: number;
 }
 
+/** What a device set by hand reports, such as "GMT+05:30". `TZDate` reads it, though `Intl` does not. */
+const FIXED_OFFSET = /^(GMT|UTC)?[+-](0\d|1[0-4])(:?[0-5]\d)?$/;
+
 export function isTimeZone(timezone: string): boolean {
+  if (FIXED_OFFSET.test(timezone)) return true;
   try {
     new Intl.DateTimeFormat('en', { timeZone: timezone });
     return true;

@@ -11,6 +11,8 @@ export interface Settings {
   trustProxy?: string;
   /** A web origin, other than the server's own, that may call the API. */
   allowedOrigin?: string;
+  /** For each network address. 0 closes sign-up. */
+  signUpsPerHour?: number;
   /** The folder of the app's web build. Without it only the API is served. */
   webRoot?: string;
   /** Where log lines go. Without it nothing is logged. */

@@ -4,14 +4,16 @@ import { readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 import { expect, onTestFinished, test } from 'vitest';
-import { BACKED_UP_TABLES, readLine } from '../db/backupFile';
+import { readLine } from '../db/backupFile';
 import { connect } from '../db/engine';
-import { newKey } from '../db/sealing';
+import { rotateKey } from '../db/rotateKey';
+import { newKey, seal, unseal } from '../db/sealing';
 import {
   openSite,
   runCommand,
   scratchFile,
   startServerProcess,
+  startStandIn,
   TestMember,
   uploadStatement,
 } from '../testing';
@@ -53,7 +55,9 @@ test('no name, merchant or amount is readable in the tables, a backup or the log
   expect(JSON.stringify(await member.sync())).toMatch(SECRETS);
 
   const db = await connect(site.location);
-  for (const table of [...Object.keys(BACKED_UP_TABLES), 'throttles']) {
+  for (const table of (await db.introspection.getTables()).map(
+    ({ name }) => name,
+  )) {
     const rows = await db.selectFrom(table).selectAll().execute();
     expect(rows.map(readable).join()).not.toMatch(SECRETS);
   }
@@ -77,6 +81,22 @@ test('nor in the SQLite file or its journal', async () => {
   const files = await filesBeside(site.location);
   expect(files.join()).toContain('$argon2id$');
   expect(files.join()).not.toMatch(SECRETS);
+});
+
+test('a deleted account is gone from the SQLite file and its journal', async () => {
+  const { site, member } = await siteWithMember(scratchFile());
+  const { id } = await member.call('GET /me');
+  expect((await filesBeside(site.location)).join()).toContain(id);
+  await member.call('DELETE /me', { body: { password: member.password } });
+  expect((await filesBeside(site.location)).join().includes(id)).toBe(false);
+});
+
+test('an emptied database file is refused by name', async () => {
+  const site = await openSite(scratchFile());
+  onTestFinished(site.close);
+  await writeFile(site.location.file, '');
+  await expect(site.serve()).rejects.toThrow('is empty (0 bytes)');
+  expect((await stat(site.location.file)).size).toBe(0);
 });
 
 test('the first run makes a private key, and without it nothing starts or changes', async () => {
@@ -116,12 +136,43 @@ test("a newer release's database is refused untouched", async () => {
 test('after rotation only the new key opens the data, and nobody is signed out', async () => {
   const { site, server, member } = await siteWithMember();
   const { tokens } = member;
-  await server.stop();
   const keyFile = join(site.folder, 'new.key');
+  expect((await runCommand(site.env, 'rotate-key', keyFile)).stderr).toContain(
+    'Stop every server',
+  );
+  expect(existsSync(keyFile)).toBe(false);
+  await server.stop();
   expect((await runCommand(site.env, 'rotate-key', keyFile)).status).toBe(0);
   await expect(site.serve()).rejects.toThrow('not the one that sealed');
   site.env.SERVER_KEY = await readFile(keyFile, 'utf8');
   member.url = (await site.serve()).url;
   expect((await member.sync()).transactions).toHaveLength(2);
   expect(member.tokens).toBe(tokens);
+});
+
+test('a server that missed a rotation makes no account', async () => {
+  const standIn = await startStandIn({ log: undefined });
+  onTestFinished(standIn.close);
+  const { db, serverKey } = standIn.services.vault;
+  await rotateKey(db, serverKey, newKey());
+  await expect(standIn.signUp()).rejects.toMatchObject({ status: 500 });
+  expect(await db.selectFrom('users').select('id').execute()).toEqual([]);
+});
+
+test('an account left under an earlier key survives a rotation, and returns with that key', async () => {
+  const standIn = await startStandIn();
+  onTestFinished(standIn.close);
+  const { db, serverKey } = standIn.services.vault;
+  await standIn.signUp();
+  const user = () => db.selectFrom('users').selectAll().executeTakeFirst();
+  const { id, wrapped_key } = await user();
+  const own = unseal(serverKey, wrapped_key, id);
+  const [earlier, later] = [newKey(), newKey()];
+  await db
+    .updateTable('users')
+    .set({ wrapped_key: seal(earlier, own, id) })
+    .execute();
+  expect(await rotateKey(db, serverKey, later)).toBe(1);
+  expect(await rotateKey(db, later, earlier)).toBe(0);
+  expect(unseal(earlier, (await user()).wrapped_key, id)).toEqual(own);
 });

@@ -22,6 +22,7 @@ export function environmentFor(
 ): NodeJS.ProcessEnv {
   return {
     PATH: process.env.PATH,
+    SIGN_UPS_PER_HOUR: '1000000',
     SERVER_KEY: serverKey.toString('base64'),
     ...('url' in location
       ? { DATABASE_URL: location.url }

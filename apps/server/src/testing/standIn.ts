@@ -51,6 +51,7 @@ export async function startStandIn(
   const faults = new Faults();
   const settings: Settings = {
     localBilling: true,
+    signUpsPerHour: Infinity,
     webRoot: options.web ? `${process.cwd()}/dist/web` : undefined,
     log: process.stderr,
     ...options,

@@ -53,6 +53,12 @@ export const authApi = {
       body: z.object({ currentPassword: password, password }),
       output: done,
     },
+    'POST /me/recovery-code': {
+      summary: 'Make a new recovery code. The old one stops working',
+      access: 'member',
+      body: z.object({ password }),
+      output: z.object({ recoveryCode: z.string() }),
+    },
     'DELETE /me': {
       summary: 'Delete the account with all its records and links',
       access: 'member',

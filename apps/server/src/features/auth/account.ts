@@ -7,6 +7,7 @@ import { startSession } from '../../http/sessions';
 import { limitFailures } from '../../http/throttle';
 import { CODE_GUESSES_PER_MEMBER } from '../friends';
 import {
+  CONFIRMATIONS_PER_MEMBER,
   emailKey,
   FAILURES_PER_ACCOUNT,
   FAILURES_PER_ADDRESS,
@@ -52,6 +53,10 @@ export const recover: Handler<'POST /auth/recover'> = async (call) => {
     ],
     replaceCredentials,
   );
+  await forgetAttempts(vault, [
+    [FAILURES_PER_ACCOUNT, key],
+    [CONFIRMATIONS_PER_MEMBER, memberId],
+  ]);
   return { ...(await startSession(services, memberId)), recoveryCode };
 };
 
@@ -75,17 +80,32 @@ export const changePassword: Handler<'PUT /me/password'> = async (call) => {
   return {};
 };
 
+export const replaceRecoveryCode: Handler<'POST /me/recovery-code'> = async (
+  call,
+) => {
+  await confirmPassword(call, call.body.password, 'password');
+  const { vault } = call.services;
+  const recoveryCode = newRecoveryCode();
+  await vault.db
+    .updateTable('users')
+    .set({ recovery_hash: recoveryHash(vault, recoveryCode) })
+    .where('id', '=', call.member.id)
+    .execute();
+  return { recoveryCode };
+};
+
 export const deleteAccount: Handler<'DELETE /me'> = async (call) => {
   await confirmPassword(call, call.body.password, 'password');
   const { services, member } = call;
   const key = emailKey(services.vault, member.profile.email);
-  await services.members.store.delete(member.id);
   // Keyed by a hash, so the cascade misses them.
   await forgetAttempts(services.vault, [
     [FAILURES_PER_ACCOUNT, key],
     [RECOVERIES_PER_ACCOUNT, key],
+    [CONFIRMATIONS_PER_MEMBER, member.id],
     [CODE_GUESSES_PER_MEMBER, member.id],
   ]);
+  await services.members.store.delete(member.id);
   return {};
 };
 
@@ -95,10 +115,14 @@ function confirmPassword(
   field: string,
 ): Promise<void> {
   const key = emailKey(services.vault, member.profile.email);
-  return limitFailures(services, [[FAILURES_PER_ACCOUNT, key]], async () => {
-    const user = await findUser(services.vault, key);
-    if (await isPasswordOf(user, password)) return;
-    // Not a 401, which would make the app refresh its token and sign out.
-    throw invalidFields(({ auth }) => ({ [field]: auth.wrongPassword }));
-  });
+  return limitFailures(
+    services,
+    [[CONFIRMATIONS_PER_MEMBER, member.id]],
+    async () => {
+      const user = await findUser(services.vault, key);
+      if (await isPasswordOf(user, password)) return;
+      // Not a 401, which would make the app refresh its token and sign out.
+      throw invalidFields(({ auth }) => ({ [field]: auth.wrongPassword }));
+    },
+  );
 }

@@ -4,6 +4,7 @@ import {
   beforeEach,
   describe,
   expect,
+  onTestFinished,
   test,
 } from 'vitest';
 import { send, startStandIn, TestMember } from '../../testing';
@@ -35,6 +36,12 @@ describe('signing in', () => {
       today: '2027-01-05',
       friendCode: expect.stringMatching(/^\w{8}$/),
     });
+  });
+
+  test('a device may give its zone as an offset', async () => {
+    standIn.setNow('2027-01-06T18:30:00Z');
+    const member = await standIn.signUp({ timezone: 'GMT+05:30' });
+    expect((await member.call('GET /me')).today).toBe('2027-01-07');
   });
 
   test('the address is matched whatever its case and spaces', async () => {
@@ -84,6 +91,33 @@ describe('signing in', () => {
     expect(blocked.headers.get('retry-after')).toBe('900');
     minutesLater(15);
     expect((await signIn({ email, password })).status).toBe(200);
+  });
+});
+
+describe('signing up', () => {
+  async function serverWith(signUpsPerHour, vault) {
+    const now = '2027-01-06T09:00:00Z';
+    const server = await startStandIn({ signUpsPerHour, vault, now });
+    onTestFinished(server.close);
+    return server;
+  }
+
+  test('one network address makes only so many accounts an hour', async () => {
+    const server = await serverWith(2);
+    const [member] = await Promise.all([server.signUp(), server.signUp()]);
+    await expect(server.signUp()).rejects.toMatchObject({ status: 429 });
+    await member.signIn();
+    server.setNow('2027-01-06T10:00:00Z');
+    await server.signUp();
+  });
+
+  test('a closed server still lets its members in', async () => {
+    const { email } = await standIn.signUp();
+    const server = await serverWith(0, standIn.services.vault);
+    await expect(server.signUp()).rejects.toMatchObject({
+      problem: { code: 'sign_up_closed' },
+    });
+    await new TestMember(server.url, email).signIn();
   });
 });
 
@@ -145,6 +179,31 @@ describe('a new password', () => {
     expect(await syncStatus(tokens)).toBe(401);
     expect((await post('recover', body)).status).toBe(401);
     expect((await signIn({ email, password })).status).toBe(200);
+  });
+
+  test("is open to the member while a stranger's guesses lock sign-in, and recovery lifts the lock", async () => {
+    const member = await standIn.signUp();
+    const { email, recoveryCode, password: currentPassword } = member;
+    await Promise.all(
+      Array.from({ length: 10 }, () => signIn({ email, password: 'guess' })),
+    );
+    await member.call('PUT /me/password', {
+      body: { currentPassword, password },
+    });
+    expect((await signIn({ email, password })).status).toBe(429);
+    await post('recover', { email, recoveryCode, password });
+    expect((await signIn({ email, password })).status).toBe(200);
+  });
+
+  test('comes from the newest recovery code, which a member can make with their password', async () => {
+    const member = await standIn.signUp();
+    const make = (body) => member.call('POST /me/recovery-code', { body });
+    const recover = async ({ recoveryCode }) =>
+      (await post('recover', { email: member.email, recoveryCode, password }))
+        .status;
+    await expect(make({ password })).rejects.toMatchObject({ status: 400 });
+    const made = await make({ password: member.password });
+    expect([await recover(member), await recover(made)]).toEqual([401, 200]);
   });
 
   test('recovery guesses are throttled', async () => {

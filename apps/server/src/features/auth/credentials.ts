@@ -19,6 +19,13 @@ export const FAILURES_PER_ACCOUNT: Limit = {
   windowMs: QUARTER_HOUR,
 };
 
+/** Apart from the sign-in limit, which any stranger can use up. */
+export const CONFIRMATIONS_PER_MEMBER: Limit = {
+  name: 'confirmation',
+  attempts: 10,
+  windowMs: QUARTER_HOUR,
+};
+
 export const RECOVERIES_PER_ACCOUNT: Limit = {
   name: 'recovery',
   attempts: 5,

@@ -1,7 +1,12 @@
 import type { authApi } from '@finance-habit/contract';
 import type { Feature } from '../../http/feature';
 import { endSession, refreshSession } from '../../http/sessions';
-import { changePassword, deleteAccount, recover } from './account';
+import {
+  changePassword,
+  deleteAccount,
+  recover,
+  replaceRecoveryCode,
+} from './account';
 import { signIn } from './signIn';
 
 export const authFeature: Feature<typeof authApi> = {
@@ -15,6 +20,7 @@ export const authFeature: Feature<typeof authApi> = {
     },
     'POST /auth/recover': recover,
     'PUT /me/password': changePassword,
+    'POST /me/recovery-code': replaceRecoveryCode,
     'DELETE /me': deleteAccount,
   },
   lists: {},

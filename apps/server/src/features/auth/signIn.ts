@@ -15,6 +15,7 @@ import {
   newRecoveryCode,
   recoveryHash,
 } from './credentials';
+import { countSignUp } from './signUpLimit';
 
 interface Admitted {
   memberId: string;
@@ -53,7 +54,7 @@ async function createAccount(
   call: Call<'POST /auth/signin'>,
   key: string,
 ): Promise<Admitted> {
-  const { services, body, now } = call;
+  const { services, body, now, ip } = call;
   const { email, timezone, language = 'en' } = body;
   if (!isEmail(email)) {
     throw invalidFields(({ auth }) => ({ email: auth.badEmail }));
@@ -64,12 +65,14 @@ async function createAccount(
   const displayName =
     body.displayName ??
     email.slice(0, Math.min(email.indexOf('@'), NAME_MAX_LENGTH));
+  const passwordHash = await hashNewPassword(body.password, email);
+  await countSignUp(services, ip);
   const recoveryCode = newRecoveryCode();
   const member = await services.members.store.create(
     newMemberDraft({ email, displayName, timezone, language }, now),
     {
       email_key: key,
-      password_hash: await hashNewPassword(body.password, email),
+      password_hash: passwordHash,
       recovery_hash: recoveryHash(services.vault, recoveryCode),
     },
   );

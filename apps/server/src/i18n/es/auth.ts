@@ -7,6 +7,9 @@ import type * as en from '../en/auth';
 export const auth: typeof en.auth = {
   signInFailed: 'Ese correo y esa contraseña no coinciden con ninguna cuenta.',
   emailTaken: 'Ese correo ya tiene una cuenta. Revisa la contraseña.',
+  signUpClosed:
+    'Este servidor no admite cuentas nuevas. Pregunta a quien lo administra.',
+  accountDeleted: 'Esta cuenta se eliminó.',
   badEmail: 'Escribe un correo como nombre@example.com.',
   wrongPassword: 'Esa no es tu contraseña actual.',
   recoveryFailed:
