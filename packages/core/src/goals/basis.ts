@@ -1,8 +1,14 @@
 import { monthRange, type Day, type Month } from '../calendar';
 import { AVERAGED_MONTHS } from '../compass';
-import { fullMonthsBefore, type Category, type History } from '../ledger';
+import {
+  flowsOf,
+  fullMonthsBefore,
+  within,
+  type Category,
+  type History,
+} from '../ledger';
 import { mean, roundMoney, total, type Money } from '../money';
-import { booksOf, savedIn } from './books';
+import { booksOf, putAwayIn } from './books';
 import type { Goal, SaveMethod } from './goal';
 
 export const COMPARED_MONTHS = 6;
@@ -27,15 +33,25 @@ export function monthsSpentOn(
   );
 }
 
-/** Income less spending in the latest full months before `day`, oldest first. */
-export function monthsLeftOver(history: History, day: Day): MonthTotal[] {
-  const books = booksOf(history);
+/** What each of the latest full months before `day` put away and left over, oldest first. One-offs are left out. */
+export function monthsSaved(
+  history: History,
+  day: Day,
+): { month: Month; putAway: Money; leftOver: Money }[] {
   return fullMonthsBefore(history.covered, day, COMPARED_MONTHS).map(
     (month) => ({
       month,
-      amount: savedIn(books, 'leftOver', monthRange(month)),
+      putAway: putAwayIn(history, monthRange(month)),
+      leftOver: flowsOf(within(history.transactions, monthRange(month))).net,
     }),
   );
+}
+
+export function monthsLeftOver(history: History, day: Day): MonthTotal[] {
+  return monthsSaved(history, day).map(({ month, leftOver }) => ({
+    month,
+    amount: leftOver,
+  }));
 }
 
 /** The mean of the last three full months. Null without one. */

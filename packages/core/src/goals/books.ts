@@ -3,7 +3,9 @@ import {
   categoryOf,
   flowsOf,
   FRESH_DAYS,
-  isCounted,
+  changesWealth,
+  isOneOff,
+  isUnlinkedSaving,
   within,
   type Category,
   type History,
@@ -20,6 +22,7 @@ export interface Books {
   cycles: () => readonly DayRange[];
   /** Every counted row of the linked savings accounts. */
   savingsRows: () => readonly Transaction[];
+  savingsIds: ReadonlySet<string>;
   spendingOn: (category: Category, range: DayRange) => Transaction[];
 }
 
@@ -40,6 +43,7 @@ function openBooks(history: History): Books {
   return {
     history,
     paydays,
+    savingsIds: new Set(savingsIds),
     cycles: once(() => {
       const from = history.covered[0]?.from;
       const to = history.asOf;
@@ -62,25 +66,58 @@ function once<Value>(compute: () => Value): () => Value {
   return () => (value ??= compute());
 }
 
+/** What a row adds to savings and investments: a linked savings account's own leg, or else the leg that we can see. */
+function putAwayBy({ savingsIds }: Books, row: Transaction): number {
+  if (!savingsIds.has(row.accountId))
+    return isUnlinkedSaving(row) && !row.excluded ? row.amount : 0;
+  const staysSaved = isUnlinkedSaving(row) && categoryOf(row) === 'investing';
+  return staysSaved || (row.excluded && !isOneOff(row)) ? 0 : -row.amount;
+}
+
+/** The rows that put money away or took it back. */
+export function savingsMoves(history: History, range: DayRange): Transaction[] {
+  const books = booksOf(history);
+  return within(history.transactions, range).filter(
+    (row) => putAwayBy(books, row) !== 0,
+  );
+}
+
+/** Negative when more was taken back than put away. */
+export function putAwayIn(history: History, range: DayRange): Money {
+  const books = booksOf(history);
+  return money(
+    within(history.transactions, range).reduce(
+      (sum, row) => sum + putAwayBy(books, row),
+      0,
+    ),
+  );
+}
+
 /** The rows that a save goal's progress over `range` is made of. */
 export function savingRows(
   books: Books,
   method: SaveMethod,
   range: DayRange,
 ): Transaction[] {
-  if (method === 'savings') return within(books.savingsRows(), range);
-  return within(books.history.transactions, range).filter(isCounted);
+  return within(books.history.transactions, range).filter(
+    (row) =>
+      putAwayBy(books, row) !== 0 ||
+      (method === 'leftOver' && changesWealth(row)),
+  );
 }
 
-/** Negative when more was taken out, or spent, than came in. */
+/** Income less spending, with one-offs, since that money did move. */
+export function keptIn(history: History, range: DayRange): Money {
+  const rows = within(history.transactions, range);
+  return money(flowsOf(rows).net - total(rows.filter(isOneOff)));
+}
+
 export function savedIn(
   books: Books,
   method: SaveMethod,
   range: DayRange,
 ): Money {
-  return method === 'savings'
-    ? money(-total(within(books.savingsRows(), range)))
-    : flowsOf(within(books.history.transactions, range)).net;
+  return (method === 'savings' ? putAwayIn : keptIn)(books.history, range);
 }
 
 /** The latest `limit` covered pay cycles that had been completed by `day`, oldest first. */

@@ -8,7 +8,8 @@ import {
 import { clamp, money, roundMoney, type Money } from '../money';
 import { durationOf } from './goal';
 import type { Standing } from './standing';
-import { goalDayOn, neededOn } from './timeline';
+import { neededOn } from './pace';
+import { goalDayOn } from './timeline';
 
 const MOST_POINTS = 90;
 /** How far past the deadline a late arrival is drawn, as a share of the goal's length. */

@@ -1,9 +1,14 @@
-import { isDay, monthRange, shiftMonths, type Day } from '../calendar';
+import { addDays, isDay, monthRange, shiftMonths, type Day } from '../calendar';
 import { SPENDING_CATEGORIES, type Category, type History } from '../ledger';
 import { NAME_MAX_LENGTH } from '../member';
 import type { Money } from '../money';
 import { basisOf } from './basis';
-import { decidingMonth, type Goal, type GoalType } from './goal';
+import {
+  decidingMonth,
+  type ChangeableTerms,
+  type Goal,
+  type GoalType,
+} from './goal';
 
 export const MAX_GOAL_YEARS = 30;
 
@@ -123,30 +128,39 @@ export function startGoal(
     revision: 0,
     revisedOn: today,
     closedOn: null,
+    earlier: [],
   };
 }
 
-export type GoalTarget = Pick<Goal, 'targetAmount' | 'targetDate'>;
-
-export function retarget<Held extends Goal>(
-  goal: Held,
-  { targetAmount, targetDate }: GoalTarget,
-): Held {
-  const highestTarget =
-    targetAmount > goal.highestTarget ? targetAmount : goal.highestTarget;
-  return { ...goal, targetAmount, targetDate, highestTarget };
-}
-
-/** A change that the member makes by hand, which earns a new reality check. */
+/** New terms from `today`. Earlier days keep theirs, so that no other goal's past is rewritten. */
 export function revise<Held extends Goal>(
   goal: Held,
-  target: GoalTarget,
+  changes: Partial<ChangeableTerms>,
   today: Day,
 ): Held {
-  const isSame =
-    target.targetAmount === goal.targetAmount &&
-    target.targetDate === goal.targetDate;
-  if (isSame) return goal;
-  const revision = goal.revision + 1;
-  return { ...retarget(goal, target), revision, revisedOn: today };
+  const { targetAmount, targetDate, closedOn, earlier } = goal;
+  const next = {
+    targetAmount: changes.targetAmount ?? targetAmount,
+    targetDate: changes.targetDate ?? targetDate,
+    closedOn: changes.closedOn === undefined ? closedOn : changes.closedOn,
+  };
+  const isRetargeted =
+    next.targetAmount !== targetAmount || next.targetDate !== targetDate;
+  if (!isRetargeted && next.closedOn === closedOn) return goal;
+  const until = addDays(today, -1);
+  const hasHeldADay =
+    goal.startDate <= until && earlier.at(-1)?.until !== until;
+  return {
+    ...goal,
+    ...next,
+    highestTarget:
+      next.targetAmount > goal.highestTarget
+        ? next.targetAmount
+        : goal.highestTarget,
+    revision: goal.revision + Number(isRetargeted),
+    revisedOn: isRetargeted ? today : goal.revisedOn,
+    earlier: hasHeldADay
+      ? [...earlier, { targetAmount, targetDate, closedOn, until }]
+      : earlier,
+  };
 }

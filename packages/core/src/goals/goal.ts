@@ -42,6 +42,18 @@ export interface Goal {
   revision: number;
   revisedOn: Day;
   closedOn: Day | null;
+  /** Terms that an edit replaced, oldest first, each with its last day in force. */
+  earlier: (ChangeableTerms & { until: Day })[];
+}
+
+export type GoalTarget = Pick<Goal, 'targetAmount' | 'targetDate'>;
+
+export type ChangeableTerms = GoalTarget & Pick<Goal, 'closedOn'>;
+
+/** The goal with the target, date and closing that it had at the end of `day`. */
+export function termsOn(goal: Goal, day: Day): Goal {
+  const terms = goal.earlier.find(({ until }) => day <= until);
+  return terms ? { ...goal, ...terms } : goal;
 }
 
 /** One goal at the end of one day, from what was known that day. */
@@ -49,6 +61,10 @@ export interface GoalDay {
   date: Day;
   /** Save: progress so far, which may be negative. Reduce: the last 30 days' spending. */
   amount: Money;
+  /** Save: the part of `amount` that was moved to savings or investments. */
+  putAway: Money;
+  /** The target in force that day. */
+  target: Money;
   /** What `amount` is held against: the least for a save goal, the most for a reduce goal. */
   needed: Money;
   /** Null when it cannot be judged: too early, uncovered or past the deadline. */

@@ -19,6 +19,8 @@ import {
   savingRealism,
   standingsOf,
   startGoal,
+  termsOn,
+  quartersOf,
 } from '.';
 
 const months = (first, last, rowsOf) => eachMonth(first, last).flatMap(rowsOf);
@@ -147,6 +149,96 @@ describe('a save goal', () => {
     ]).toEqual([0, 0, 600, 1200]);
   });
 
+  const moved = (day, amount, category = 'transfer') =>
+    aRow(day, amount, 'Elsewhere', {
+      isTransfer: true,
+      trait: category === 'transfer' ? 'savings' : null,
+      category,
+    });
+  const heldOn = (day, rows) => {
+    const history = historyTo(day, [...household, ...rows]);
+    return amounts(
+      [goalIn(history, 'trip', '2026-04-25', 6000, '2027-04-25')],
+      history,
+    )[0];
+  };
+
+  test('counts savings and investments on their day, and once', () => {
+    const rows = [
+      moved('2026-04-26', 300),
+      moved('2026-04-28', 100, 'investing'),
+    ];
+    expect(
+      ['2026-04-26', '2026-04-28', '2026-05-25'].map((day) =>
+        heldOn(day, rows),
+      ),
+    ).toEqual([300, 400, 600]);
+  });
+
+  test('keeps what was put away through a dear month', () => {
+    const car = aRow('2026-05-10', 5000, 'Garage', {
+      excluded: true,
+      excludedAs: 'oneOff',
+    });
+    expect(heldOn('2026-05-25', [moved('2026-04-26', 300), car])).toBe(300);
+  });
+
+  test('does not count what was left over again when it is moved', () => {
+    expect(heldOn('2026-06-10', [moved('2026-06-10', 1200)])).toBe(1200);
+  });
+
+  test('stays reached when its money is spent, and dates its quarters', () => {
+    const rows = [
+      saved('2026-04-02', 300),
+      saved('2026-05-02', 300),
+      saved('2026-05-20', -600),
+    ];
+    const history = historyTo('2026-06-01', [...household, ...rows], true);
+    const [standing] = standingsOf(
+      [goalIn(history, 'trip', '2026-04-01', 600, '2026-10-01')],
+      history,
+      '2026-06-01',
+    );
+    expect(standing).toMatchObject({
+      status: 'achieved',
+      reachedOn: '2026-05-02',
+    });
+    expect(quartersOf(standing).map(({ on }) => on)).toEqual([
+      '2026-04-02',
+      '2026-04-02',
+      '2026-05-02',
+      '2026-05-02',
+    ]);
+  });
+
+  test('never shows an arrival that contradicts its status', () => {
+    fc.assert(
+      fc.property(
+        fc.array(fc.tuple(fc.nat(240), fc.integer({ min: -200, max: 1500 })), {
+          maxLength: 12,
+        }),
+        (made) => {
+          const rows = made.map(([day, amount]) =>
+            saved(addDays('2026-01-01', day), amount),
+          );
+          const history = historyTo(
+            '2026-09-01',
+            [...household, ...rows],
+            true,
+          );
+          const [{ status, arrival }] = standingsOf(
+            [goalIn(history, 'trip', '2026-04-01', 6000, '2027-04-01')],
+            history,
+            '2026-09-01',
+          );
+          if (arrival)
+            expect(arrival <= '2027-04-01').toBe(status === 'onPace');
+        },
+      ),
+      SEEDED,
+    );
+  });
+
   test('set in mid-cycle gets its own days of that cycle', () => {
     const history = historyTo('2026-05-25', household);
     expect(
@@ -176,7 +268,7 @@ describe('a save goal', () => {
       history,
       '2026-06-30',
     );
-    // 1,800 over the 92 days to 24 June, with 1,800 to go.
+    // 600 a month from 24 June, with 1,800 to go.
     expect(standing.arrival).toBe('2026-09-24');
     expect(
       sumMoney(progressSources(standing, history).map(({ amount }) => amount)),
@@ -258,7 +350,38 @@ describe('several save goals', () => {
         [bySavings, { ...bySavings, id: 'b', method: 'leftOver' }],
         history,
       ),
-    ).toEqual([200, 400]);
+    ).toEqual([100, 500]);
+  });
+
+  test('keep their past when another is raised, closed or reopened', () => {
+    const history = historyTo(
+      '2026-05-10',
+      [...household, saved('2026-04-02', 600)],
+      true,
+    );
+    const [a, b] = ['a', 'b'].map((id) =>
+      goalIn(history, id, '2026-04-01', 1000, '2026-12-01'),
+    );
+    const raised = revise(b, { targetAmount: dollars(5500) }, '2026-05-10');
+    expect(amounts([a, raised], history)).toEqual([300, 300]);
+    const closed = revise(b, { closedOn: '2026-04-01' }, '2026-04-01');
+    const reopened = revise(closed, { closedOn: null }, '2026-05-10');
+    expect(amounts([a, reopened], history)).toEqual([600, 0]);
+  });
+
+  test('take up what was saved beyond them when they are raised', () => {
+    const history = historyTo(
+      '2026-05-10',
+      [...household, saved('2026-04-02', 600)],
+      true,
+    );
+    const goal = goalIn(history, 'a', '2026-04-01', 400, '2026-12-01');
+    expect(
+      amounts(
+        [revise(goal, { targetAmount: dollars(900) }, '2026-05-12')],
+        history,
+      ),
+    ).toEqual([600]);
   });
 
   test('never hold more than was saved, nor see the future', () => {
@@ -463,23 +586,15 @@ describe('the form', () => {
     );
   });
 
-  test('remembers the highest target', () => {
-    const goal = goalIn(
-      historyTo('2026-05-01', household),
-      'trip',
-      '2026-04-01',
-      900,
-      '2026-12-01',
-    );
-    const lowered = revise(
-      goal,
-      { targetAmount: dollars(10), targetDate: '2026-12-01' },
-      '2026-05-01',
-    );
-    expect(lowered).toMatchObject({
-      highestTarget: dollars(900),
-      revision: 1,
-      revisedOn: '2026-05-01',
-    });
+  test('keeps the terms that each earlier day had', () => {
+    const history = historyTo('2026-05-01', household);
+    const goal = goalIn(history, 'trip', '2026-04-01', 900, '2026-12-01');
+    const lowered = revise(goal, { targetAmount: dollars(10) }, '2026-05-01');
+    const again = revise(lowered, { targetAmount: dollars(20) }, '2026-05-01');
+    expect(
+      ['2026-04-30', '2026-05-01'].map(
+        (day) => termsOn(again, day).targetAmount,
+      ),
+    ).toEqual([dollars(900), dollars(20)]);
   });
 });

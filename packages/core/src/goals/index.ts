@@ -4,6 +4,7 @@ export * from './chart';
 export * from './draft';
 export * from './goal';
 export * from './outlook';
+export * from './pace';
 export * from './pay';
 export * from './rate';
 export * from './realism';

@@ -1,78 +1,142 @@
-import type { Day } from '../calendar';
-import { apportion, money, type Money } from '../money';
-import { daysLeft, isRunning, type Goal } from './goal';
+import { addDays, type Day } from '../calendar';
+import { apportion, money } from '../money';
+import { daysLeft, isRunning, termsOn, type Goal } from './goal';
 
-/** Money shared between the save goals that are measured in the same way. */
+/** Money moved to savings or investments, and what stayed unspent beyond that. Only `leftOver` goals share the second. */
+export type Stream = 'putAway' | 'leftOver';
+
+type Holding = Record<Stream, number>;
+
+interface Saver extends Holding {
+  goal: Goal;
+  /** What it held when it met its target. A reached goal stays reached when its money is spent. */
+  reached: Holding | null;
+}
+
+/** The money that a member's save goals share. */
 export interface Pot {
-  heldBy: (goal: Goal) => Money;
-  /** Shares out a gain or a loss made on `day`. Returns the part that the goals took. */
-  add: (amount: number, day: Day) => number;
+  /** Shares out a gain or a loss made on `day`, by the terms in force that morning. */
+  add: (stream: Stream, amount: number, day: Day) => void;
+  /** What the goal holds at the end of `day`, under `terms`. */
+  settle: (terms: Goal, day: Day) => { amount: number; putAway: number };
+}
+
+/** Overspending wears down what was left over, but never what was put away. */
+const amountOf = ({ putAway, leftOver }: Holding): number =>
+  putAway + Math.max(0, leftOver);
+
+const sumOf = (savers: Saver[], weightOf: (saver: Saver) => number): number =>
+  savers.reduce((sum, saver) => sum + weightOf(saver), 0);
+
+function split(
+  amount: number,
+  among: Saver[],
+  weightOf: (saver: Saver) => number,
+): [Saver, number][] {
+  if (amount === 0 || among.length === 0) return [];
+  const whole = sumOf(among, weightOf);
+  const exact = among.map((saver) => (amount * weightOf(saver)) / whole);
+  const parts = apportion(exact, money(amount));
+  return among.map((saver, index) => [saver, parts[index] ?? 0]);
+}
+
+function roomIn(saver: Saver, stream: Stream, { targetAmount }: Goal): number {
+  const deficit = stream === 'leftOver' ? Math.max(0, -saver.leftOver) : 0;
+  return targetAmount - amountOf(saver) + deficit;
 }
 
 export function createPot(goals: readonly Goal[]): Pot {
-  const held = new Map(goals.map((goal) => [goal, 0]));
-  const heldBy = (goal: Goal): Money => money(held.get(goal) ?? 0);
-  const remaining = (goal: Goal): number => goal.targetAmount - heldBy(goal);
-  const released = new Set<Goal>();
-  // Saved beyond every target, or for a goal that has ended. Losses take it first.
-  let spare = 0;
+  const savers = new Map<string, Saver>(
+    goals.map((goal) => [
+      goal.id,
+      { goal, putAway: 0, leftOver: 0, reached: null },
+    ]),
+  );
+  // Saved while no goal had room. Losses take it first, and a goal that resumes may have it.
+  const spare: Holding = { putAway: 0, leftOver: 0 };
+  const morning = ({ goal }: Saver, day: Day): Goal =>
+    termsOn(goal, addDays(day, -1));
+  const isSaving = (saver: Saver, day: Day): boolean =>
+    !saver.reached && isRunning(morning(saver, day), day);
+  const takes = (goal: Goal, stream: Stream): boolean =>
+    stream === 'putAway' || goal.method === 'leftOver';
 
-  function split(
+  function gain(
+    stream: Stream,
     amount: number,
-    among: readonly Goal[],
-    weightOf: (goal: Goal) => number,
-  ): [Goal, number][] {
-    const whole = among.reduce((sum, goal) => sum + weightOf(goal), 0);
-    const exact = among.map((goal) => (amount * weightOf(goal)) / whole);
-    const parts = apportion(exact, money(amount));
-    return among.map((goal, index) => [goal, parts[index] ?? 0]);
-  }
-
-  function gain(amount: number, running: readonly Goal[], day: Day): void {
-    const open = running.filter((goal) => remaining(goal) > 0);
-    if (open.length === 0) {
-      spare += amount;
-      return;
-    }
-    const dailyNeed = (goal: Goal): number =>
-      remaining(goal) / daysLeft(goal, day);
+    among: Saver[],
+    day: Day,
+  ): void {
+    const room = (one: Saver): number => roomIn(one, stream, morning(one, day));
+    const open = among.filter((saver) => room(saver) > 0);
+    if (open.length === 0) spare[stream] += amount;
+    const need = (one: Saver): number =>
+      room(one) / daysLeft(morning(one, day), day);
     let over = 0;
-    for (const [goal, part] of split(amount, open, dailyNeed)) {
-      const taken = Math.min(part, remaining(goal));
-      held.set(goal, heldBy(goal) + taken);
+    for (const [saver, part] of split(amount, open, need)) {
+      const taken = Math.min(part, room(saver));
+      saver[stream] += taken;
       over += part - taken;
     }
-    if (over > 0) gain(over, open, day);
+    if (over > 0) gain(stream, over, open, day);
   }
 
-  function lose(amount: number, running: readonly Goal[]): void {
-    const fromSpare = Math.min(spare, amount);
-    spare -= fromSpare;
-    const holders = running.filter((goal) => heldBy(goal) > 0);
-    const holdings = holders.reduce((sum, goal) => sum + heldBy(goal), 0);
-    const fromHoldings = Math.min(holdings, amount - fromSpare);
-    const overdrawn = amount - fromSpare - fromHoldings;
-    for (const [goal, part] of [
-      ...split(fromHoldings, holders, heldBy),
-      ...split(overdrawn, running, (goal) => goal.targetAmount),
-    ]) {
-      held.set(goal, heldBy(goal) - part);
+  /** From the spare, then from goals that have ended, then from the rest, in proportion to what they hold. */
+  function lose(
+    stream: Stream,
+    amount: number,
+    among: Saver[],
+    day: Day,
+  ): void {
+    let left = amount - Math.min(spare[stream], amount);
+    spare[stream] -= amount - left;
+    const held = (saver: Saver): number => saver[stream];
+    const ended = [...savers.values()].filter((one) => !among.includes(one));
+    for (const group of [ended, among]) {
+      const holders = group.filter((saver) => held(saver) > 0);
+      const taken = Math.min(left, sumOf(holders, held));
+      for (const [saver, part] of split(taken, holders, held))
+        saver[stream] -= part;
+      left -= taken;
     }
+    const size = (one: Saver): number => morning(one, day).targetAmount;
+    for (const [saver, part] of split(left, among, size)) saver[stream] -= part;
   }
 
-  function add(amount: number, day: Day): number {
-    const running = goals.filter((goal) => isRunning(goal, day));
-    if (amount === 0 || running.length === 0) return 0;
-    for (const goal of goals) {
-      if (goal.startDate > day || running.includes(goal)) continue;
-      if (!released.has(goal)) spare += Math.max(0, heldBy(goal));
-      released.add(goal);
-    }
-    const spareBefore = spare;
-    if (amount > 0) gain(amount, running, day);
-    else lose(-amount, running);
-    return amount - (spare - spareBefore);
-  }
+  return {
+    add(stream, amount, day) {
+      if (amount === 0 || goals.every((goal) => day < goal.startDate)) return;
+      const among = [...savers.values()].filter(
+        (saver) => takes(saver.goal, stream) && isSaving(saver, day),
+      );
+      (amount > 0 ? gain : lose)(stream, Math.abs(amount), among, day);
+    },
 
-  return { heldBy, add };
+    settle(terms, day) {
+      const saver = savers.get(terms.id) as Saver;
+      const { targetAmount, startDate } = terms;
+      // What was saved before a goal began is no progress of its own.
+      if (day === startDate) spare.putAway = spare.leftOver = 0;
+      const resumes = !isSaving(saver, day);
+      if (saver.reached && amountOf(saver.reached) < targetAmount)
+        saver.reached = null;
+      if (!saver.reached && isRunning(terms, day)) {
+        for (const stream of ['putAway', 'leftOver'] as const) {
+          if (
+            !resumes ||
+            !takes(terms, stream) ||
+            amountOf(saver) >= targetAmount
+          )
+            continue;
+          const taken = Math.min(spare[stream], roomIn(saver, stream, terms));
+          saver[stream] += taken;
+          spare[stream] -= taken;
+        }
+        if (amountOf(saver) >= targetAmount)
+          saver.reached = { putAway: saver.putAway, leftOver: saver.leftOver };
+      }
+      const shown = saver.reached ?? saver;
+      return { amount: amountOf(shown), putAway: shown.putAway };
+    },
+  };
 }

@@ -1,12 +1,16 @@
 import {
   addDays,
+  DAYS_PER_MONTH,
   laterDay,
   lengthOf,
   shiftMonths,
   type Day,
   type DayRange,
 } from '../calendar';
-import { cyclesBefore, savedIn, type Books } from './books';
+import type { History } from '../ledger';
+import { mean } from '../money';
+import { monthsSaved } from './basis';
+import { cyclesBefore, type Books } from './books';
 import type { SaveMethod } from './goal';
 
 const RATE_MONTHS = 3;
@@ -49,10 +53,28 @@ function latestCycles(books: Books, day: Day): DayRange | null {
   return window;
 }
 
+/** A usual month: the mean without the best and the worst, so that one lump moves nothing. */
+export function steady(months: readonly number[]): number {
+  if (months.length === 0) return 0;
+  const sorted = [...months].sort((a, b) => a - b);
+  return mean(sorted.length > 2 ? sorted.slice(1, -1) : sorted);
+}
+
+/** What a usual month before `day` puts away, and what it leaves unspent beyond that. */
+export function usualSaving(
+  history: History,
+  day: Day,
+): { putAway: number; unspent: number } {
+  const months = monthsSaved(history, day);
+  const putAway = Math.max(0, steady(months.map((one) => one.putAway)));
+  const leftOver = steady(months.map((one) => one.leftOver));
+  return { putAway, unspent: Math.max(0, leftOver - putAway) };
+}
+
 /** Minor units a day. Zero while it is unknown. */
 export function savingRate(books: Books, method: SaveMethod, day: Day): number {
-  const window = rateWindow(books, method, day);
-  return window ? savedIn(books, method, window) / lengthOf(window) : 0;
+  const { putAway, unspent } = usualSaving(books.history, day);
+  return (putAway + (method === 'leftOver' ? unspent : 0)) / DAYS_PER_MONTH;
 }
 
 /** Null when nothing is being saved, or too little to arrive within ten years. */

@@ -1,5 +1,4 @@
 import {
-  addDays,
   eachMonth,
   earlierDay,
   laterDay,
@@ -8,10 +7,16 @@ import {
   trailingDays,
   type DayRange,
 } from '../calendar';
-import { groupBy, nameOf, type History } from '../ledger';
+import {
+  changesWealth,
+  groupBy,
+  nameOf,
+  within,
+  type History,
+} from '../ledger';
 import { money, total, type Money } from '../money';
-import { booksOf, savingRows } from './books';
-import type { Standing } from './standing';
+import { booksOf, savingsMoves } from './books';
+import { measuredThrough, type Standing } from './standing';
 import { goalDayOn, REDUCE_WINDOW_DAYS } from './timeline';
 
 /** One part of a goal's current figure. The parts add up to it. */
@@ -19,11 +24,13 @@ export interface ProgressSource {
   range: DayRange;
   /** Set for a reduce goal, whose parts are merchants. */
   merchantName: string | null;
+  /** What stayed unspent, as against what was put away. */
+  isLeftOver: boolean;
   amount: Money;
   evidence: string[];
 }
 
-/** Save goals: each pay cycle or month, newest first. Reduce goals: the last 30 days' merchants, largest first. */
+/** Save goals: what was left over, then what each month put away, newest first. Reduce goals: the last 30 days' merchants, largest first. */
 export function progressSources(
   { goal, timeline }: Standing,
   history: History,
@@ -38,33 +45,38 @@ export function progressSources(
       .map(([merchantName, own]) => ({
         range,
         merchantName,
+        isLeftOver: false,
         amount: total(own),
         evidence: own.map(({ id }) => id),
       }))
       .sort((a, b) => b.amount - a.amount);
   }
-  const { method } = goal;
-  if (!method) return [];
-  const periods =
-    method === 'leftOver'
-      ? books.cycles().filter(({ to }) => to >= goal.startDate && to < last)
-      : eachMonth(monthOf(goal.startDate), monthOf(last)).map(monthRange);
-  // A cycle's leftover is credited on the payday after it.
-  const lag = method === 'leftOver' ? 1 : 0;
   let before = 0;
-  return periods
-    .map((period) => {
-      const to = earlierDay(period.to, last);
-      const held = goalDayOn(timeline, addDays(to, lag))?.amount ?? 0;
+  const moves = eachMonth(monthOf(goal.startDate), monthOf(last)).map(
+    (month) => {
+      const { from, to } = monthRange(month);
+      const range = {
+        from: laterDay(from, goal.startDate),
+        to: earlierDay(to, last),
+      };
+      const held = goalDayOn(timeline, range.to)?.putAway ?? 0;
       const amount = money(held - before);
       before = held;
-      const range = {
-        from: lag ? period.from : laterDay(period.from, goal.startDate),
-        to,
-      };
-      const evidence = savingRows(books, method, range).map(({ id }) => id);
-      return { range, merchantName: null, amount, evidence };
-    })
-    .filter(({ amount }) => amount !== 0)
+      const evidence = savingsMoves(history, range).map(({ id }) => id);
+      return { range, merchantName: null, isLeftOver: false, amount, evidence };
+    },
+  );
+  const range = {
+    from: goal.startDate,
+    to: measuredThrough(goal, books, last),
+  };
+  const amount = money((timeline.at(-1)?.amount ?? 0) - before);
+  const rows = amount === 0 ? [] : within(history.transactions, range);
+  const evidence = rows.filter(changesWealth).map(({ id }) => id);
+  return [
+    ...moves,
+    { range, merchantName: null, isLeftOver: true, amount, evidence },
+  ]
+    .filter((source) => source.amount !== 0)
     .reverse();
 }

@@ -45,7 +45,10 @@ export interface Standing {
   share: number;
   /** That part of the recent saving rate, in minor units a day. */
   dailyRate: number;
+  /** At that rate. Null when it would contradict `status`, as just after a lump. */
   arrival: Day | null;
+  /** The day that it met its present target. */
+  reachedOn: Day | null;
 }
 
 export function isOpen({ status }: { status: GoalStatus }): boolean {
@@ -72,14 +75,23 @@ export function standingsOf(
     if (!isSaving(one) || !method || !history.asOf) return one;
     const share = one.monthlyNeed / allNeed;
     const dailyRate = share * savingRate(books, method, history.asOf);
-    const arrival = arrivalAt(dailyRate, one.remaining, one.measuredOn);
-    const soonest = addDays(today, 1);
-    return {
-      ...one,
-      share,
-      dailyRate,
-      arrival: arrival && laterDay(arrival, soonest),
-    };
+    const due = arrivalAt(dailyRate, one.remaining, one.measuredOn);
+    const arrival = due && laterDay(due, addDays(today, 1));
+    const isInTime = arrival !== null && arrival <= one.goal.targetDate;
+    const isAtOdds = one.status === (isInTime ? 'behind' : 'onPace');
+    return { ...one, share, dailyRate, arrival: isAtOdds ? null : arrival };
+  });
+}
+
+/** The first day on which a save goal held each quarter of the target then in force. */
+export function quartersOf({
+  goal,
+  timeline,
+}: Pick<Standing, 'goal' | 'timeline'>): { quarter: number; on: Day }[] {
+  if (goal.type !== 'save') return [];
+  return [1, 2, 3, 4].flatMap((quarter) => {
+    const day = timeline.find((one) => 4 * one.amount >= quarter * one.target);
+    return day ? { quarter, on: day.date } : [];
   });
 }
 
@@ -106,7 +118,11 @@ function standingOf(
   );
   const measuredOn = measuredThrough(goal, books, books.history.asOf ?? today);
   const monthsLeft = Math.max(1, daysLeft(goal, measuredOn) / DAYS_PER_MONTH);
-  const isAchieved = isSave ? remaining === 0 : reducedOn(goal, books) !== null;
+  const reachedOn = isSave
+    ? (timeline.find((day) => day.amount >= Math.max(target, day.target))
+        ?.date ?? null)
+    : reducedOn(goal, books);
+  const isAchieved = isSave ? remaining === 0 : reachedOn !== null;
   const done = isSave ? amount / target : (start - amount) / (remaining || 1);
   return {
     goal,
@@ -123,6 +139,7 @@ function standingOf(
     share: 0,
     dailyRate: 0,
     arrival: null,
+    reachedOn: isAchieved ? reachedOn : null,
   };
 }
 

@@ -1,6 +1,7 @@
 import { profile } from '../collections/profile';
 import { Draft } from '../draft';
 import type { Member } from '../member';
+import { upgradeGoals } from './goals';
 
 /**
  * Brings a member's records to the next format. It reads an old shape through a collection of
@@ -14,7 +15,7 @@ type Step = (draft: Draft) => void;
  */
 const STEPS: readonly (readonly Step[])[] = [
   // From format 1 to 2.
-  [],
+  [upgradeGoals],
 ];
 
 /** The shape of the records that this release reads and writes. */

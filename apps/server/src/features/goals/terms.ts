@@ -56,10 +56,10 @@ export function editedGoal(
   const problems = goalProblems(typed, goal.baseline, today);
   const terms = unlessWrong(typed, changedProblems(problems, typed, goal));
   const isClosed = closed ?? goal.closedOn !== null;
+  const closedOn = isClosed ? (goal.closedOn ?? today) : null;
   return {
-    ...revise(goal, terms, today),
+    ...revise(goal, { ...terms, closedOn }, today),
     name: terms.name.trim(),
-    closedOn: isClosed ? (goal.closedOn ?? today) : null,
   };
 }
 

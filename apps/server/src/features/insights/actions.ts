@@ -1,5 +1,5 @@
 import type { Day } from '@finance-habit/core/calendar';
-import { retarget } from '@finance-habit/core/goals';
+import { revise } from '@finance-habit/core/goals';
 import { startHabit, withRule } from '@finance-habit/core/habits';
 import {
   commitTo,
@@ -92,10 +92,10 @@ function carryOut(
       return {};
     }
     case 'retarget':
-      draft.put(goals, retarget(goal, { targetAmount, targetDate, ...action }));
+      draft.put(goals, revise(goal, action, today));
       return { targetBefore: { targetAmount, targetDate } };
     case 'closeGoal':
-      draft.put(goals, { ...goal, closedOn: today });
+      draft.put(goals, revise(goal, { closedOn: today }, today));
       return {};
   }
 }
@@ -138,7 +138,7 @@ export function undo(draft: Draft, card: GoalCard): void {
   } else if (action.type === 'createGoal') {
     draft.remove(goals, recordId);
   } else if (action.type === 'closeGoal' && goal) {
-    draft.put(goals, { ...goal, closedOn: null });
+    draft.put(goals, revise(goal, { closedOn: null }, draft.profile.today));
   } else if (action.type === 'retarget' && goal && targetBefore) {
     draft.put(goals, {
       ...goal,
