@@ -27,7 +27,7 @@ export type Family = keyof typeof TIERS;
 export const FAMILIES = Object.keys(TIERS) as Family[];
 
 /** Stored with each badge. Raise it when a rule changes. */
-export const RULE_VERSION = 1;
+export const RULE_VERSION = 2;
 
 export interface Badge {
   code: string;
@@ -70,6 +70,7 @@ export type FigureLabel =
   | 'usualMonth'
   | 'lowestBalance'
   | 'goalTarget'
+  | 'goalSaved'
   | 'goalHeld'
   | 'habitDays'
   | 'flexibleBefore'
@@ -100,12 +101,8 @@ export type Hold =
   | 'uncovered'
   | 'stale'
   | 'quiet'
-  | 'edits'
-  | 'pending'
-  | 'circle'
-  | 'accountRemoved'
+  | 'newCurrency'
   | 'accountsDiffer'
-  | 'cashNotUp'
   | 'spendingMoved'
   | 'noBalances'
   | 'otherDebt'
@@ -115,11 +112,13 @@ export type Hold =
 /** What is still missing. */
 export type Step =
   | 'linkAccount'
-  | 'addData'
+  | 'finishCheckUp'
   | 'moreMonths'
   | 'figuresMet'
   | 'roomLeft'
+  | 'goalRoomLeft'
   | 'overBy'
+  | 'nextMonth'
   | 'afterHardMonth'
   | 'afterWarning'
   | 'ahead'
@@ -139,6 +138,7 @@ export type Step =
   | 'moreWeeks'
   | 'spendLess'
   | 'noDebt'
+  | 'addBalance'
   | 'payDown'
   | 'stayBelow'
   | 'noFees'
@@ -161,8 +161,8 @@ export interface Earning {
 }
 
 export interface Standing {
-  /** How far along, in the unit of the family's tiers. */
-  have: number;
+  /** How far along, in the unit of the family's tiers. Null until it can be measured. */
+  have: number | null;
   /** From 0 to 1. Left out when it is simply `have` over the tier. */
   share?: number;
   next: Note<Step>;

@@ -1,6 +1,7 @@
 import { dayNumber, earlierDay, type Day } from '../calendar';
-import type { Account, History } from '../ledger';
-import { yardstickFor, type MonthSummary } from './months';
+import type { Account } from '../ledger';
+import type { Facts } from './facts';
+import { usualFor } from './months';
 import { spanOf } from './outcome';
 import { addAt, type Tally } from './tally';
 
@@ -15,17 +16,22 @@ export interface DailyBalances {
   overdrafts: Float64Array;
   /** Loan money received so far. */
   borrowed: Float64Array;
-  /** Card debt paid so far with money that left no linked account, as by a balance transfer. */
-  paidFromElsewhere: Float64Array;
 }
 
-/** `accounts` are the current accounts, savings and cards. `months` run without a break to the one that holds `asOf`. */
-export function dailyBalances(
-  history: History,
-  accounts: readonly Account[],
-  months: readonly MonthSummary[],
-  asOf: Day,
-): DailyBalances {
+const measured = new WeakMap<Facts, DailyBalances>();
+
+export function dailyBalances(facts: Facts): DailyBalances {
+  const balances = measured.get(facts) ?? measure(facts);
+  measured.set(facts, balances);
+  return balances;
+}
+
+function measure({
+  history,
+  terms,
+  asOf,
+  allMonths: months,
+}: Facts): DailyBalances {
   const start = spanOf(months).from;
   const indexOf = (day: Day): number => dayNumber(day) - dayNumber(start);
   const series = (): Float64Array => new Float64Array(indexOf(asOf) + 1);
@@ -35,7 +41,7 @@ export function dailyBalances(
     part: (tally: Tally) => Float64Array | undefined,
   ): Float64Array {
     const values = series();
-    months.forEach(({ tally }, index) => {
+    months.forEach((tally, index) => {
       const first = firstDays[index] as number;
       const days = part(tally)?.subarray(0, values.length - first);
       if (days) values.set(days, first);
@@ -72,13 +78,17 @@ export function dailyBalances(
     series(),
   ];
   months.forEach((month, index) =>
-    usual.fill(yardstickFor(month), firstDays[index], firstDays[index + 1]),
+    usual.fill(usualFor(month), firstDays[index], firstDays[index + 1]),
   );
-  for (const account of accounts) {
+  for (const account of history.accounts) {
+    const { first, since } = terms.types[account.id] ?? { since: start };
+    const retyped = indexOf(since);
     balancesOf(account).forEach((balance, day) => {
-      if (account.type === 'credit') return addAt(cardDebt, day, -balance);
+      const type = (day < retyped && first) || account.type;
+      if (type === 'other') return;
+      if (type === 'credit') return addAt(cardDebt, day, -balance);
       // Unknown savings can only make the total too low, so they need not hold a badge back.
-      const held = account.type === 'savings' ? balance || 0 : balance;
+      const held = type === 'savings' ? balance || 0 : balance;
       addAt(cash, day, held);
       addAt(overdrafts, day, Math.max(0, -held));
     });
@@ -90,7 +100,6 @@ export function dailyBalances(
     cardDebt,
     overdrafts,
     borrowed: accumulated(joined((tally) => tally.borrowed)),
-    paidFromElsewhere: accumulated(joined((tally) => tally.paidFromElsewhere)),
   };
 }
 

@@ -1,5 +1,7 @@
 export * from './badge';
+export { factsOf, type Facts } from './facts';
 export * from './nearest';
 export * from './proof';
-export { watchAccounts, type SeenAccount } from './removals';
 export * from './review';
+export { followTerms, type Terms } from './terms';
+export * from './tokenGoal';

@@ -1,7 +1,7 @@
 import type { Hold, Judge, Standing, Step } from './badge';
 
 export function shareOf(standing: Standing, tier: number): number {
-  return standing.share ?? standing.have / tier;
+  return standing.share ?? (standing.have ?? 0) / tier;
 }
 
 /** A family that cannot be earned until the member takes a step. */
@@ -20,7 +20,9 @@ export function notStarted(step: Step, hold?: Hold): Judge {
 export function bestOf(judges: readonly Judge[], without: Judge): Judge {
   if (judges.length === 0) return without;
   const isStarted = (standing: Standing): number =>
-    Number(standing.decidedOn !== undefined || standing.have > 0);
+    Number(
+      standing.decidedOn !== undefined || standing.next.name !== undefined,
+    );
   return {
     earning: (tier) =>
       judges

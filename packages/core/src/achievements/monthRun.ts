@@ -7,10 +7,8 @@ import { earningOver, holdOf, monthsStanding, type Outcome } from './outcome';
 /** A rule that must hold for a tier's number of months in a row. */
 export interface RunRule {
   outcome: (month: MonthSummary) => Outcome;
-  /** A further test of the months that would earn the badge. */
-  confirm?: (run: readonly MonthSummary[]) => Outcome;
   figures: (run: readonly MonthSummary[]) => Figure[];
-  isEvidence: (row: Transaction) => boolean;
+  isEvidence: (row: Transaction, month: MonthSummary) => boolean;
   /** How the open month is going. */
   next: Note<Step>;
 }
@@ -22,36 +20,26 @@ export function judgeRun(facts: Facts, rule: RunRule): Judge {
   const lengths = outcomes.map(
     (outcome) => (length = outcome === 'met' ? length + 1 : 0),
   );
-  const runEnding = (index: number, tier: number): MonthSummary[] =>
-    months.slice(index + 1 - tier, index + 1);
-  const confirm = rule.confirm ?? (() => 'met');
   const last = months.length - 1;
 
   return {
     earning(tier) {
-      const end = lengths.findIndex(
-        (run, index) =>
-          run >= tier && confirm(runEnding(index, tier)) === 'met',
-      );
+      const end = lengths.indexOf(tier);
       if (end < 0) return undefined;
-      const run = runEnding(end, tier);
+      const run = months.slice(end + 1 - tier, end + 1);
       return earningOver(run, rule.figures(run), rule.isEvidence);
     },
     standing(tier) {
-      const isLongEnough = length >= tier;
-      const latest = isLongEnough
-        ? confirm(runEnding(last, tier))
-        : outcomes[last];
       const standing = monthsStanding(
         facts,
         tier,
-        Math.min(length, tier - 1),
+        length,
         rule.next,
         rule.outcome(open) === 'met',
       );
       return {
         ...standing,
-        hold: standing.hold ?? holdOf(latest, months[last]),
+        hold: standing.hold ?? holdOf(outcomes[last], months[last]),
       };
     },
   };

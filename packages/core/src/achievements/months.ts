@@ -21,20 +21,17 @@ import {
 } from '../ledger';
 import { mean, total } from '../money';
 import type { Hold } from './badge';
-import type { Banked, Difference } from './banked';
-import { bankedFigures, type Figures } from './figures';
+import type { Figures } from './figures';
 import { tallyOf, type Tally } from './tally';
+import { countsFrom, typeOn, type Terms } from './terms';
 
 /** Late rows arrive for this long, so a period is judged only once these days are covered too. */
 export const SETTLING_DAYS = 3;
 const MIN_TRANSACTIONS = 5;
-const MIN_SHARE_OF_USUAL = 0.25;
-
-/** The member's own figures, or the bank's: see `asBanked`. */
-export type View = 'edited' | 'banked';
+const SUSPECT_SILENCE_DAYS = 14;
 
 /** One calendar month, from what was known on the day it was decided. */
-export interface MonthSummary extends Record<View, Figures> {
+export interface MonthSummary extends Tally {
   month: Month;
   range: DayRange;
   decidedOn: Day;
@@ -44,8 +41,6 @@ export interface MonthSummary extends Record<View, Figures> {
   isFirst: boolean;
   /** Why it can earn nothing. */
   flaw: Hold | null;
-  differences: Difference[];
-  tally: Tally;
   /** Its days that every spending account covers. */
   covered: DayRange[];
   spendingIds: string[];
@@ -57,9 +52,7 @@ export interface MonthSummary extends Record<View, Figures> {
 
 export interface MonthSources {
   history: History;
-  banked: Banked;
-  savingsIds: ReadonlySet<string>;
-  hidden: readonly DayRange[];
+  terms: Terms;
   asOf: Day;
 }
 
@@ -76,8 +69,11 @@ export function summariseMonths(sources: MonthSources): MonthSummary[] {
       .slice(-AVERAGED_MONTHS)
       .filter((earlier) => areComparable(earlier, summary));
     if (summary.flaw === null && summary.isDecided) {
-      if (summary.banked.activity >= MIN_TRANSACTIONS) whole.push(summary);
+      if (summary.activity >= MIN_TRANSACTIONS) whole.push(summary);
       if (isQuiet(summary)) summary.flaw = 'quiet';
+    }
+    if (summary.range.from < countsFrom(sources.terms)) {
+      summary.flaw = 'newCurrency';
     }
     return summary;
   });
@@ -86,26 +82,24 @@ export function summariseMonths(sources: MonthSources): MonthSummary[] {
 function summarise(
   month: Month,
   isFirst: boolean,
-  sources: MonthSources,
+  { history, terms, asOf }: MonthSources,
 ): MonthSummary {
-  const { history, savingsIds, hidden, asOf } = sources;
   const range = monthRange(month);
   const decidedOn = addDays(range.to, SETTLING_DAYS);
   const judged = { from: range.from, to: earlierDay(decidedOn, asOf) };
   const soFar = { from: range.from, to: earlierDay(range.to, asOf) };
   const known = history.on(judged.to);
-  const tally = tallyOf(within(history.transactions, soFar), savingsIds);
-  const differences = within(sources.banked.differences, soFar);
-  const gap = covers(known.covered, judged) ? null : 'uncovered';
+  const savingsIds = history.accounts
+    .map(({ id }) => id)
+    .filter((id) => typeOn(terms, id, range.from) === 'savings');
   return {
+    ...tallyOf(within(history.transactions, soFar), savingsIds),
     month,
     range,
     decidedOn,
     isDecided: decidedOn <= asOf,
     isFirst,
-    flaw: touches(hidden, range) ? 'accountRemoved' : gap,
-    differences,
-    tally,
+    flaw: covers(known.covered, judged) ? null : 'uncovered',
     covered: overlapOf(known.covered, [range]),
     spendingIds: known.activeAccounts
       .filter(({ coverage }) => touches(coverage, range))
@@ -114,8 +108,6 @@ function summarise(
       .filter(({ coverage }) => covers(coverage, soFar))
       .map(({ id }) => id),
     baseline: [],
-    edited: tally.figures,
-    banked: bankedFigures(tally.figures, differences, savingsIds),
   };
 }
 
@@ -129,33 +121,36 @@ export function areComparable(a: MonthSummary, b: MonthSummary): boolean {
 
 // A month this empty more likely means missing data than thrift.
 function isQuiet(summary: MonthSummary): boolean {
-  const { activity, spend } = summary.banked;
-  const least = MIN_SHARE_OF_USUAL * usualFor(summary, 'banked');
-  return activity < MIN_TRANSACTIONS || spend === 0 || spend < least;
+  const { activity, spend, silence, baseline } = summary;
+  const isUnusuallySilent =
+    silence >= SUSPECT_SILENCE_DAYS &&
+    baseline.every((earlier) => silence >= 2 * earlier.silence);
+  return activity < MIN_TRANSACTIONS || spend === 0 || isUnusuallySilent;
 }
 
 /** The average month that `summary` is held against. Zero without one. */
-export function usualFor({ baseline }: MonthSummary, view: View): number {
-  return mean(baseline.map((month) => month[view].spend));
+export function usualFor({ baseline }: MonthSummary): number {
+  return mean(baseline.map((month) => month.spend));
 }
 
 /** Spent so far, as Home counts it. Pending purchases earn nothing, but they do use up a month's room. */
 export function spentSoFar(
-  { tally }: MonthSummary,
+  { rows }: MonthSummary,
   isOwn: (row: Transaction) => boolean = () => true,
 ): number {
-  return total(tally.rows.filter((row) => isSpending(row) && isOwn(row)));
+  return total(rows.filter((row) => isSpending(row) && isOwn(row)));
 }
 
-/** The usual month as a yardstick for balances and targets, which no edit can shrink. */
-export function yardstickFor(summary: MonthSummary): number {
-  return Math.max(usualFor(summary, 'edited'), usualFor(summary, 'banked'));
+export function spentOn(
+  month: Figures,
+  category: keyof Figures['byCategory'],
+): number {
+  return month.byCategory[category] ?? 0;
 }
 
 export function sumOver(
   months: readonly MonthSummary[],
-  view: View,
   key: Exclude<keyof Figures, 'byCategory'>,
 ): number {
-  return months.reduce((sum, month) => sum + month[view][key], 0);
+  return months.reduce((sum, month) => sum + month[key], 0);
 }

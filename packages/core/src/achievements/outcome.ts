@@ -11,24 +11,17 @@ import type { Transaction } from '../ledger';
 import { money } from '../money';
 import type { Earning, Figure, Hold, Note, Standing, Step } from './badge';
 import type { Facts } from './facts';
-import { SETTLING_DAYS, type MonthSummary, type View } from './months';
+import { SETTLING_DAYS, type MonthSummary } from './months';
 
 export type Outcome = 'met' | 'missed' | Hold;
 
-/** `months` meet a rule only when it holds on the member's figures and on the bank's alike. */
+/** A flaw in any of `months` outweighs their figures. */
 export function outcomeOf(
   months: readonly MonthSummary[],
-  meets: (view: View) => boolean,
+  isMet: boolean,
 ): Outcome {
   const flaw = months.find((month) => month.flaw !== null)?.flaw;
-  if (flaw) return flaw;
-  if (!meets('edited')) return 'missed';
-  if (meets('banked')) return 'met';
-  const read = months.flatMap((month) => [month, ...month.baseline]);
-  const causes = read.flatMap(({ differences }) =>
-    differences.map(({ cause }) => cause),
-  );
-  return causes.includes('edits') ? 'edits' : (causes[0] ?? 'edits');
+  return flaw ?? (isMet ? 'met' : 'missed');
 }
 
 export function holdOf(
@@ -47,10 +40,6 @@ export function shortBy(kind: Step, amount: number): Note<Step> {
     : { kind: 'figuresMet' };
 }
 
-export function rowsOf(months: readonly MonthSummary[]): Transaction[] {
-  return months.flatMap((month) => month.tally.rows);
-}
-
 /** `months` must not be empty. */
 export function spanOf(months: readonly MonthSummary[]): DayRange {
   const first = months[0] as MonthSummary;
@@ -61,9 +50,11 @@ export function spanOf(months: readonly MonthSummary[]): DayRange {
 export function earningOver(
   months: readonly MonthSummary[],
   figures: Figure[],
-  isEvidence: (row: Transaction) => boolean,
+  isEvidence: (row: Transaction, month: MonthSummary) => boolean,
 ): Earning {
-  const rows = rowsOf(months).filter(isEvidence);
+  const rows = months.flatMap((month) =>
+    month.rows.filter((row) => isEvidence(row, month)),
+  );
   return { period: spanOf(months), figures, rows };
 }
 
@@ -113,7 +104,7 @@ export function moreMonthsStanding(
   const count = needed - (flawed ? latest.indexOf(flawed) : latest.length);
   if (count === 0) return undefined;
   return {
-    have: 0,
+    have: null,
     next: { kind: 'moreMonths', count },
     hold: holdOf(flawed?.flaw ?? undefined, flawed),
     decidedOn: decisionAfter(facts, count),

@@ -12,7 +12,7 @@ import {
   type Standing,
   type Step,
 } from './badge';
-import { factsOf, type BadgeInputs, type Facts } from './facts';
+import type { Facts } from './facts';
 import { comeback } from './families/comeback';
 import { courseCorrected } from './families/courseCorrected';
 import { cushion } from './families/cushion';
@@ -29,7 +29,7 @@ import { onCourse } from './families/onCourse';
 import { steadySaver } from './families/steadySaver';
 import { streak } from './families/streak';
 import { trimmed } from './families/trimmed';
-import { notStarted, shareOf } from './judges';
+import { shareOf } from './judges';
 import { proofOf, type Proof } from './proof';
 
 const RULES: Record<Family, (facts: Facts) => Judge> = {
@@ -62,7 +62,7 @@ export interface Unlock {
 
 export interface BadgeProgress {
   code: string;
-  have: number;
+  have: number | null;
   share: number;
   next: Note<Step>;
   hold: Note<Hold> | null;
@@ -79,45 +79,59 @@ export interface BadgeReview {
 
 /** Judges the whole history, each period on what was known when it settled. Owned badges are never looked at again. */
 export function reviewBadges(
-  inputs: BadgeInputs,
+  facts: Facts,
   owned: ReadonlySet<string>,
 ): BadgeReview {
-  const { history } = inputs;
-  const facts = history.transactions.length > 0 ? factsOf(inputs) : null;
   const review: BadgeReview = { unlocks: [], progress: [] };
   for (const family of FAMILIES) {
     const locked = BADGES.filter(
       (badge) => badge.family === family && !owned.has(badge.code),
     );
     if (locked.length === 0) continue;
-    const judge = facts ? RULES[family](facts) : notStarted('linkAccount');
+    const judge = RULES[family](facts);
     for (const badge of locked) {
       const earning = judge.earning(badge.tier);
       if (earning) {
         const earnedOn = earning.period.to;
-        const proof = proofOf(earning, history.on(earnedOn).accounts);
+        const proof = proofOf(earning, facts.history.on(earnedOn).accounts);
         review.unlocks.push({ code: badge.code, earnedOn, proof });
       } else {
         const standing = judge.standing(badge.tier);
-        review.progress.push(progressOf(badge, standing, inputs));
+        review.progress.push(progressOf(badge, standing, facts));
       }
     }
   }
   return review;
 }
 
+/** Every badge that is not `owned`, while nothing can be judged until the member takes a step. */
+export function badgesAwaiting(
+  step: Step,
+  owned: ReadonlySet<string>,
+): BadgeProgress[] {
+  return BADGES.filter(({ code }) => !owned.has(code)).map(({ code }) => ({
+    code,
+    have: 0,
+    share: 0,
+    next: { kind: step },
+    hold: null,
+    decidedOn: null,
+    applies: true,
+  }));
+}
+
 function progressOf(
   { code, tier }: Badge,
   standing: Standing,
-  { history: { asOf }, today }: BadgeInputs,
+  { history: { asOf }, today }: Facts,
 ): BadgeProgress {
-  const { decidedOn = null } = standing;
+  const { have, decidedOn = null } = standing;
   const isOverdue = decidedOn !== null && decidedOn < today;
   const isWaiting = asOf !== null && (isOverdue || !isFresh(asOf, today));
-  const isUnderWay = decidedOn !== null || standing.have > 0;
+  const isUnderWay = decidedOn !== null || !!have;
   return {
     code,
-    have: clamp(standing.have, 0, tier),
+    have: have && clamp(have, 0, tier),
     share: Math.floor(100 * clamp(shareOf(standing, tier), 0, MAX_SHARE)) / 100,
     next: standing.next,
     hold:

@@ -1,24 +1,24 @@
-import { dayOfMonth } from '../calendar';
+import { dayOfMonth, daysInMonth, monthOf } from '../calendar';
 import {
   areSameRows,
   categoryOf,
   isSpending,
   type Transaction,
 } from '../ledger';
-import { isUnmatchedTransfer } from './banked';
 import { figuresOf, type Figures } from './figures';
 
 const LONGEST_MONTH = 31;
 
 /** Everything that needs a pass over one month's rows. Arrays hold each day's posted sum, from the 1st. */
-export interface Tally {
+export interface Tally extends Figures {
   rows: readonly Transaction[];
-  figures: Figures;
+  /** The accounts that were savings then. */
+  savingsIds: ReadonlySet<string>;
   /** By account id. */
   outflows: Map<string, Float64Array>;
   borrowed: Float64Array;
-  /** Card payments received, less those sent, whose other leg is in no linked account. */
-  paidFromElsewhere: Float64Array;
+  /** The most days in a row without a transaction. */
+  silence: number;
   subscriptions: Transaction[];
 }
 
@@ -28,21 +28,17 @@ const tallies = new WeakMap<Transaction, { savings: string; tally: Tally }>();
 /** `rows` are all of one month. */
 export function tallyOf(
   rows: readonly Transaction[],
-  savingsIds: ReadonlySet<string>,
+  savingsIds: readonly string[],
 ): Tally {
   const [first] = rows;
-  const savings = [...savingsIds].join();
+  const savings = savingsIds.join();
   const known = first && tallies.get(first);
   if (known?.savings === savings && areSameRows(known.tally.rows, rows)) {
     return known.tally;
   }
-  const tally = count(rows, savingsIds);
+  const tally = count(rows, new Set(savingsIds));
   if (first) tallies.set(first, { savings, tally });
   return tally;
-}
-
-export function isSubscription(row: Transaction): boolean {
-  return categoryOf(row) === 'subscriptions' && isSpending(row);
 }
 
 function count(
@@ -50,18 +46,25 @@ function count(
   savingsIds: ReadonlySet<string>,
 ): Tally {
   const tally: Tally = {
+    ...figuresOf(rows, savingsIds),
     rows,
-    figures: figuresOf(rows, savingsIds),
+    savingsIds,
     outflows: new Map(),
     borrowed: new Float64Array(LONGEST_MONTH),
-    paidFromElsewhere: new Float64Array(LONGEST_MONTH),
-    subscriptions: rows.filter(isSubscription),
+    silence: 0,
+    subscriptions: rows.filter(
+      (row) => categoryOf(row) === 'subscriptions' && isSpending(row),
+    ),
   };
   let date = '';
-  let day = 0;
+  let day = -1;
+  const reach = (next: number): void => {
+    tally.silence = Math.max(tally.silence, next - day - 1);
+    day = next;
+  };
   for (const row of rows) {
     if (row.pending) continue;
-    if (row.date !== date) day = dayOfMonth((date = row.date)) - 1;
+    if (row.date !== date) reach(dayOfMonth((date = row.date)) - 1);
     let own = tally.outflows.get(row.accountId);
     if (!own) {
       own = new Float64Array(LONGEST_MONTH);
@@ -70,10 +73,9 @@ function count(
     addAt(own, day, row.amount);
     if (row.trait === 'loan' && row.amount < 0) {
       addAt(tally.borrowed, day, -row.amount);
-    } else if (row.trait === 'cardPayment' && isUnmatchedTransfer(row)) {
-      addAt(tally.paidFromElsewhere, day, -row.amount);
     }
   }
+  reach(date ? daysInMonth(monthOf(date)) : LONGEST_MONTH);
   return tally;
 }
 

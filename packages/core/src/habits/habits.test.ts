@@ -5,7 +5,7 @@ import { aHistory, anAccount, aRow, dollars, SEEDED } from '../testing';
 import {
   bestDays,
   habitProblems,
-  qualifiesForBadges,
+  firstTestedOn,
   replayHabit,
   startHabit,
   streakOn,
@@ -122,18 +122,20 @@ describe('replayHabit', () => {
   });
 });
 
-describe('qualifiesForBadges', () => {
-  it('needs a breach in four of the eight weeks before', () => {
-    const qualifies = (...offsets: number[]) =>
-      qualifiesForBadges(
-        habit(),
+describe('firstTestedOn', () => {
+  it('needs a period that used over half the limit, from a year before', () => {
+    const isTested = (limit: number, ...offsets: number[]) =>
+      firstTestedOn(
+        { ...habit(), limit },
         aHistory(
           offsets.map((at) => meal(at)),
           through(9),
         ),
-      );
-    expect(qualifies(-1, -8, -15, -56)).toBe(true);
-    expect(qualifies(-1, -2, -8, -15, -57, 0)).toBe(false);
+      ) !== null;
+    expect(isTested(0, -365)).toBe(true);
+    expect(isTested(0, -366)).toBe(false);
+    expect(isTested(2, -1, -2)).toBe(false);
+    expect(isTested(2, 3, 3)).toBe(true);
   });
 });
 

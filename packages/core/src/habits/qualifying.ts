@@ -1,10 +1,10 @@
 import { addDays, trailingDays, weekOf, type Day } from '../calendar';
-import type { History } from '../ledger';
+import { LAST_DAY, type History } from '../ledger';
 import type { Habit, HabitRule } from './habit';
-import { canBeJudged, rowsByPeriod, usedBy } from './replay';
+import { rowsByPeriod, usedBy } from './replay';
 
 export const QUALIFYING_WEEKS = 8;
-export const QUALIFYING_BROKEN_WEEKS = 4;
+const LOOKBACK_DAYS = 365;
 
 /** In how many of the eight whole weeks before `day` the rule would have been broken. */
 export function weeksBrokenBefore(
@@ -20,10 +20,17 @@ export function weeksBrokenBefore(
   return new Set(broken).size;
 }
 
-/** Only a rule that asks for a real change earns the streak badges beyond the first. */
-export function qualifiesForBadges(habit: Habit, history: History): boolean {
-  return (
-    canBeJudged(habit, history) &&
-    weeksBrokenBefore(habit, history, habit.since) >= QUALIFYING_BROKEN_WEEKS
+/**
+ * The first period, from a year before the rule was set, that used more than half of its limit.
+ * Null for a rule that could never be broken, which earns no streak badge beyond the first.
+ */
+export function firstTestedOn(
+  rule: HabitRule & Pick<Habit, 'since'>,
+  history: History,
+): Day | null {
+  const days = { from: addDays(rule.since, -LOOKBACK_DAYS), to: LAST_DAY };
+  const tested = [...rowsByPeriod(rule, history, days)].find(
+    ([, rows]) => 2 * usedBy(rule, rows) > rule.limit,
   );
+  return tested?.[0] ?? null;
 }

@@ -1,7 +1,7 @@
 import { daysBetween, laterDay, type Day, type DayRange } from '../calendar';
 import type { History } from '../ledger';
 import { DAYS_IN_PERIOD, ruleKey, type Habit, type HabitRule } from './habit';
-import { qualifiesForBadges } from './qualifying';
+import { firstTestedOn } from './qualifying';
 import {
   bestDays,
   canBeJudged,
@@ -93,7 +93,7 @@ export function habitStanding(
       previous?.since === habit.since && ruleKey(previous) === ruleKey(habit)
         ? correctionSince(previous, broken, today)
         : null,
-    qualifies: qualifiesForBadges(habit, history),
+    qualifies: firstTestedOn(habit, history) !== null,
   };
 }
 

@@ -81,10 +81,9 @@ export const habits = {
   outlook: {
     broken: (broken: number, weeks: number) =>
       `You went over this in ${broken} of the last ${weeks} weeks`,
-    qualifies:
-      'That is a real change, so it counts towards every streak badge.',
-    tooEasy: (needed: number) =>
-      `It adds to your score and can earn the 7-day badge. The longer badges need a limit you went over in at least ${needed}.`,
+    qualifies: 'It counts towards every streak badge.',
+    tooEasy:
+      'You have not come near this limit in a year. It adds to your score, and earns only the 7-day badge.',
   },
   problems,
   remove: {

@@ -74,10 +74,9 @@ export const habits: typeof source = {
   outlook: {
     broken: (broken, weeks) =>
       `Lo superaste en ${broken} de las últimas ${weeks} semanas`,
-    qualifies:
-      'Es un cambio real, así que cuenta para todas las insignias de racha.',
-    tooEasy: (needed) =>
-      `Suma a tu puntuación y puede ganar la insignia de 7 días. Las más largas piden un límite superado en al menos ${needed}.`,
+    qualifies: 'Cuenta para todas las insignias de racha.',
+    tooEasy:
+      'No te has acercado a este límite en un año. Suma a tu puntuación y solo gana la insignia de 7 días.',
   },
   problems: {
     nameMissing: 'Ponle un nombre al hábito.',

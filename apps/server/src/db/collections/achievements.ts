@@ -1,6 +1,6 @@
 import type {
   BadgeProgress,
-  SeenAccount,
+  Terms,
   Unlock,
 } from '@finance-habit/core/achievements';
 import { collection, single } from '../collection';
@@ -23,8 +23,5 @@ export const achievements = collection<StoredAchievement>('achievements');
 
 export const badgeProgress = single<BadgeProgress[]>('badgeProgress');
 
-export const seenAccounts = single<SeenAccount[]>('seenAccounts');
-
-export const seenSampleAccounts = single<SeenAccount[]>('seenSampleAccounts', {
-  earned: true,
-});
+/** Set from the starting point on: before it, nothing is earned from the history. */
+export const badgeTerms = single<Terms>('badgeTerms', { earned: true });

@@ -1,6 +1,7 @@
 import { profile } from '../collections/profile';
 import { Draft } from '../draft';
 import type { Member } from '../member';
+import { upgradeAchievements } from './achievements';
 import { upgradeGoals } from './goals';
 
 /**
@@ -15,7 +16,7 @@ type Step = (draft: Draft) => void;
  */
 const STEPS: readonly (readonly Step[])[] = [
   // From format 1 to 2.
-  [upgradeGoals],
+  [upgradeGoals, upgradeAchievements],
 ];
 
 /** The shape of the records that this release reads and writes. */

@@ -22,7 +22,7 @@ import type { Worded } from '../../i18n/en/achievements';
 
 const ACTIONS: Partial<Record<Step | Hold, LockedBadgeRecord['action']>> = {
   linkAccount: 'link',
-  addData: 'link',
+  addBalance: 'link',
   stale: 'link',
   uncovered: 'link',
   noBalances: 'link',
@@ -35,6 +35,7 @@ const ACTIONS: Partial<Record<Step | Hold, LockedBadgeRecord['action']>> = {
 /** Their amounts are rounded down and all others up, so that doing what a step says is always enough. */
 const LIMITS: readonly Step[] = [
   'roomLeft',
+  'goalRoomLeft',
   'ahead',
   'savedEnough',
   'payDown',
@@ -100,7 +101,7 @@ export function presentProgress(
   wording: Wording,
   { currency }: Member,
 ): BadgeProgressRecord {
-  const { families, steps, holds } = wording.texts.achievements;
+  const { families, steps, holds, notMeasured } = wording.texts.achievements;
   const unit = wholeUnits(1, currency);
   const wordRounded = (
     round: (units: number) => number,
@@ -116,16 +117,14 @@ export function presentProgress(
     nearest: nearestBadges(progress),
     locked: progress.map(({ code, have, next, hold, ...rest }) => {
       const badge = badgeOf(code);
-      const isUnderWay = have > 0 || rest.decidedOn !== null;
+      const { status } = families[badge.family];
       return {
         ...rest,
         ...describe(badge, wording),
-        status: isUnderWay
-          ? (families[badge.family].status?.(
-              wording.number(have),
-              badge.tier,
-            ) ?? null)
-          : null,
+        status:
+          have === null
+            ? notMeasured
+            : (have > 0 && status?.(wording.number(have), badge.tier)) || null,
         missing: steps[next.kind](
           (LIMITS.includes(next.kind) ? wordLimit : word)(next),
         ),

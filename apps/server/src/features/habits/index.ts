@@ -2,7 +2,7 @@ import type { HabitRecord, habitsApi } from '@finance-habit/contract';
 import {
   limitText,
   MAX_HABITS,
-  QUALIFYING_BROKEN_WEEKS,
+  firstTestedOn,
   startHabit,
   weeksBrokenBefore,
   withRule,
@@ -38,7 +38,8 @@ export const habitsFeature: Feature<typeof habitsApi> = {
     'GET /habits/trial': ({ query, member, today }) => {
       const rule = ruleFrom(query, member);
       const weeksBroken = weeksBrokenBefore(rule, member.history, today);
-      return { weeksBroken, qualifies: weeksBroken >= QUALIFYING_BROKEN_WEEKS };
+      const testedOn = firstTestedOn({ ...rule, since: today }, member.history);
+      return { weeksBroken, qualifies: testedOn !== null };
     },
 
     'POST /habits': async ({ body, write, today }) => {

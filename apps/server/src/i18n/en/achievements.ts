@@ -18,34 +18,36 @@ type Line = (values: Worded) => { label: string; value: string; note?: string };
 
 const steps: Record<Step, Sentence> = {
   linkAccount: () => 'Link an account to get started.',
-  addData: () => 'Update your accounts to see how your goal is going.',
-  figuresMet: () => 'The figures are there.',
+  finishCheckUp: () => 'Finish or skip your check-up to see where you start.',
+  figuresMet: () => 'You are there. It arrives once late payments are in.',
   moreMonths: ({ count }) =>
-    count === 1
-      ? 'Needs one more full month.'
-      : `Needs ${count} more full months.`,
-  roomLeft: ({ month, amount }) =>
-    `${month} counts if it ends with no more than another ${amount} spent.`,
+    `Keep your accounts up to date for ${count === 1 ? 'one more full month' : `${count} more full months`}.`,
+  roomLeft: ({ month, amount }) => `Keep the rest of ${month} under ${amount}.`,
+  goalRoomLeft: ({ month, amount, name }) =>
+    `Keep the rest of ${month} under ${amount} for “${name}”.`,
   overBy: ({ month, amount }) =>
-    `${month} is ${amount} over. Next month is a fresh start.`,
+    `${month} is ${amount} over. Start afresh next month.`,
+  nextMonth: ({ name, amount }) =>
+    `Keep next month within ${amount} for “${name}”.`,
   afterHardMonth: () => 'This one opens after a month that ends off course.',
   afterWarning: () =>
     'This one opens when a month is heading well over your usual.',
-  ahead: ({ month, amount }) => `${month} is ${amount} ahead so far.`,
-  behind: ({ month, amount }) => `${month} is ${amount} behind so far.`,
-  keepMore: ({ amount }) =>
-    `Keep ${amount} more over three months than in the last three.`,
-  holdACushion: () => 'Needs account balances and one full month of spending.',
+  ahead: ({ month, amount }) =>
+    `${month} is ${amount} ahead. Keep it ahead to the end.`,
+  behind: ({ month, amount }) =>
+    `End ${month} with more in than out. It is ${amount} behind so far.`,
+  keepMore: ({ amount }) => `Keep ${amount} more a month, for three months.`,
+  holdACushion: () => 'Keep your accounts up to date for one full month.',
   holdMore: ({ amount, against }) =>
-    `Build up to ${amount} and hold it for 30 days. Your lowest day lately was ${against} short.`,
+    `Add ${against} to reach ${amount}, then hold it for 30 days.`,
   stayAbove: ({ amount, day }) => `Stay above ${amount} through ${day}.`,
   holdLonger: ({ day }) => `Keep it up through ${day}.`,
   savedEnough: ({ month, amount }) =>
-    `${amount} saved in ${month} so far, which is enough.`,
+    `Leave the ${amount} that you put away in ${month} where it is.`,
   saveMore: ({ month, amount }) =>
     `Move ${amount} more into savings in ${month}.`,
   setSaveGoal: () => 'Set a saving goal to begin.',
-  goalMore: ({ name, amount }) => `${amount} more towards ${name}.`,
+  goalMore: ({ name, amount }) => `Put ${amount} more towards “${name}”.`,
   setReduceGoal: () => 'Set a goal to spend less in one category.',
   startHabit: () => 'Start a habit to begin.',
   moreDays: ({ name, count }) =>
@@ -53,14 +55,16 @@ const steps: Record<Step, Sentence> = {
   moreWeeks: ({ name, count }) =>
     `Keep “${name}” for ${count === 1 ? 'one more week' : `${count} more weeks`}.`,
   spendLess: ({ amount }) =>
-    `Spending ${amount} less in the last three months would have earned it.`,
+    `Spend about ${amount} less a month on everyday things.`,
   noDebt: () => 'No card debt has been carried in your linked accounts.',
+  addBalance: () =>
+    'We need a balance for each current account and card. Add a statement that shows one.',
   payDown: ({ amount }) =>
     `Bring card debt down to ${amount} and keep it there.`,
   stayBelow: ({ amount, day }) =>
     `Keep card debt at or below ${amount} through ${day}.`,
   noFees: () => 'Your linked accounts show no run of fees to get rid of.',
-  noFeesYet: ({ month }) => `No fees in ${month} so far.`,
+  noFeesYet: ({ month }) => `Keep ${month} free of fees, as it is so far.`,
   feesCharged: ({ month }) =>
     `There was a fee in ${month}. The count starts again next month.`,
   noSubscriptions: () => 'Your linked accounts show no running subscription.',
@@ -77,18 +81,10 @@ const holds: Record<Hold, Sentence> = {
     `Your data ends on ${day}. Update it and anything you earned since will be dated correctly.`,
   quiet: ({ month }) =>
     `There is too little activity ${month ? `in ${month} ` : ''}to tell thrift from missing data, so it is left out.`,
-  edits: () =>
-    'This depends on transactions that were excluded, recategorised or marked as transfers by hand. Your edits stay; badges go by what the bank reported. Linking the other account lets a transfer count.',
-  pending: () =>
-    'This depends on purchases that are still pending. We will decide once they post.',
-  circle: () =>
-    'Some money came back soon after being transferred out, so it is not counted as income.',
-  accountRemoved: () =>
-    'An account was removed, so counting starts again from the next full month. Linking it again restores the earlier ones.',
+  newCurrency: () =>
+    'Your main currency changed, so only the time since then counts.',
   accountsDiffer: () =>
     'These months were spent from different accounts, so they cannot be compared yet.',
-  cashNotUp: () =>
-    'Money has moved, but what you hold less card debt has not grown by as much yet. It counts when it does.',
   spendingMoved: () =>
     'Spending went down here and up elsewhere. It counts once the total is down too.',
   noBalances: () =>
@@ -96,9 +92,9 @@ const holds: Record<Hold, Sentence> = {
   otherDebt: () =>
     'Card debt is down, but other borrowing went up. It counts once the total is down.',
   smallGoal: () =>
-    'Your goal still counts for your score. Badges ask for more: saving a quarter of a usual month, or a cut of 10% that is worth 1% of one.',
+    'Your goal is too small for a badge. Save a tenth of a usual month, or cut a category by 5%.',
   easyHabit: () =>
-    'Your habit still counts for your score. This badge needs one that you would have broken in four of the eight weeks before starting it.',
+    'You have not come near your habit’s limit in a year. This badge needs one that could be broken.',
 };
 
 const figures: Record<FigureLabel, Line> = {
@@ -153,6 +149,12 @@ const figures: Record<FigureLabel, Line> = {
     value: amount,
     note: 'Target',
   }),
+  goalSaved: ({ amount, day }) => ({
+    label: 'Saved',
+    value: amount,
+    note: `By ${day}`,
+  }),
+  // Only in proofs of rule version 1.
   goalHeld: ({ amount, day }) => ({
     label: 'Held for 7 days',
     value: amount,
@@ -191,4 +193,10 @@ const figures: Record<FigureLabel, Line> = {
   }),
 };
 
-export const achievements = { families: badgeFamilies, steps, holds, figures };
+export const achievements = {
+  families: badgeFamilies,
+  notMeasured: 'Not measured yet',
+  steps,
+  holds,
+  figures,
+};

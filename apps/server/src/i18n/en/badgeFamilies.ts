@@ -39,7 +39,7 @@ export const badgeFamilies: Record<Family, FamilyTexts> = {
     rule: (tier) =>
       tier === 1
         ? 'End a full month on track: at most 5% above your usual month.'
-        : `End ${tier} full months on track, each at most 5% above your usual month. They need not be in a row.`,
+        : `End ${tier} full months on track, in a row or not: each at most 5% above your usual month.`,
     claim: (tier) =>
       `Finished ${tier === 1 ? 'a month' : months(tier)} on track.`,
   },
@@ -80,23 +80,21 @@ export const badgeFamilies: Record<Family, FamilyTexts> = {
     ...inMonths,
     title: 'Steady saver',
     rule: (tier) =>
-      `Add at least 2% of your income to savings, after withdrawals, for ${fullMonths(tier)}.`,
+      `Add at least 2% of your income to savings or investments, after withdrawals, for ${fullMonths(tier)}.`,
     claim: (tier) => `Saved something for ${fullMonths(tier)}.`,
   },
   goal_getter: {
     tierName: percent,
     status: (have) => `${have}% saved`,
     title: 'Goal getter',
-    rule: (tier) =>
-      `Reach ${tier}% of a saving goal and hold it for 7 days. The goal must be 28 days old and at least a quarter of a usual month.`,
+    rule: (tier) => `Reach ${tier}% of a saving goal.`,
     claim: (tier) =>
       tier === 100 ? 'Reached a saving goal.' : `Saved ${tier}% of a goal.`,
   },
   new_normal: {
     ...inMonths,
     title: 'New normal',
-    rule: (tier) =>
-      `Stay within a goal that cuts a category by at least 10% for ${fullMonths(tier)}, without flexible spending rising overall.`,
+    rule: (tier) => `Stay within a goal to spend less for ${fullMonths(tier)}.`,
     claim: (tier) =>
       `Held spending at a new, lower level for ${fullMonths(tier)}.`,
   },
@@ -107,7 +105,7 @@ export const badgeFamilies: Record<Family, FamilyTexts> = {
     rule: (tier) =>
       tier === 7
         ? 'Keep any habit for 7 days in a row.'
-        : `Keep a habit for ${tier} days in a row. It must be one that you would have broken in four of the eight weeks before starting it.`,
+        : `Keep a habit for ${tier} days in a row.`,
     claim: (tier) => `Kept a money habit for ${tier} days in a row.`,
   },
   lighter_living: {
@@ -123,7 +121,7 @@ export const badgeFamilies: Record<Family, FamilyTexts> = {
     status: (have) => `${have}% paid down`,
     title: 'Debt down',
     rule: (tier) =>
-      `${tier === 100 ? 'Owe nothing on your cards' : `Keep card debt at least ${tier}% below the most you carried`} for 30 days, without borrowing elsewhere. You must have carried at least a quarter of a usual month for 30 days.`,
+      `${tier === 100 ? 'Owe nothing on your cards' : `Keep card debt at least ${tier}% below the most you carried`} for 30 days, without borrowing elsewhere.`,
     claim: (tier) =>
       tier === 100
         ? 'Cleared all card debt.'
@@ -145,7 +143,7 @@ export const badgeFamilies: Record<Family, FamilyTexts> = {
   made_it_stick: {
     title: 'Made it stick',
     rule: () =>
-      'With 12 weeks of history, act on a goal insight and show a clear change at two 28-day follow-ups in a row.',
+      'Take a step towards a goal and spend clearly less there for eight weeks.',
     claim: () => 'Made a spending change and kept it for eight weeks.',
   },
 };

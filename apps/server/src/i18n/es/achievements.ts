@@ -3,38 +3,44 @@ import { badgeFamilies } from './badgeFamilies';
 
 export const achievements: typeof en.achievements = {
   families: badgeFamilies,
+  notMeasured: 'Aún sin medir',
   steps: {
     linkAccount: () => 'Vincula una cuenta para empezar.',
-    addData: () => 'Actualiza tus cuentas para ver cómo va tu meta.',
-    figuresMet: () => 'Las cifras ya están.',
+    finishCheckUp: () =>
+      'Termina u omite la revisión para ver tu punto de partida.',
+    figuresMet: () => 'Ya lo tienes. Llegará cuando entren los últimos cargos.',
     moreMonths: ({ count }) =>
-      count === 1
-        ? 'Falta un mes completo.'
-        : `Faltan ${count} meses completos.`,
+      `Mantén tus cuentas al día ${count === 1 ? 'un mes completo más' : `${count} meses completos más`}.`,
     roomLeft: ({ month, amount }) =>
-      `Este mes cuenta si gastas como mucho ${amount} más en ${month}.`,
+      `Gasta menos de ${amount} en lo que queda de ${month}.`,
+    goalRoomLeft: ({ month, amount, name }) =>
+      `Para «${name}», gasta menos de ${amount} en lo que queda de ${month}.`,
     overBy: ({ month, amount }) =>
-      `En ${month} vas ${amount} por encima. El mes que viene empiezas de cero.`,
+      `En ${month} vas ${amount} por encima. Empieza de cero el mes que viene.`,
+    nextMonth: ({ name, amount }) =>
+      `Para «${name}», no pases de ${amount} el mes que viene.`,
     afterHardMonth: () =>
       'Se abre después de un mes que termine fuera de rumbo.',
     afterWarning: () =>
       'Se abre cuando un mes apunta muy por encima de lo habitual.',
-    ahead: ({ month, amount }) => `En ${month} llevas ${amount} a favor.`,
-    behind: ({ month, amount }) => `En ${month} llevas ${amount} en contra.`,
+    ahead: ({ month, amount }) =>
+      `En ${month} llevas ${amount} a favor. Sigue así hasta el final.`,
+    behind: ({ month, amount }) =>
+      `Termina ${month} con más ingresos que gastos. Llevas ${amount} en contra.`,
     keepMore: ({ amount }) =>
-      `Conserva en tres meses ${amount} más que en los tres últimos.`,
-    holdACushion: () => 'Hacen falta los saldos y un mes completo de gastos.',
+      `Conserva ${amount} más al mes durante tres meses.`,
+    holdACushion: () => 'Mantén tus cuentas al día un mes completo.',
     holdMore: ({ amount, against }) =>
-      `Llega a ${amount} y mantenlo 30 días. En tu día más bajo reciente faltaron ${against}.`,
+      `Añade ${against} para llegar a ${amount} y mantenlo 30 días.`,
     stayAbove: ({ amount, day }) =>
       `Mantente por encima de ${amount} hasta el ${day}.`,
     holdLonger: ({ day }) => `Sigue así hasta el ${day}.`,
     savedEnough: ({ month, amount }) =>
-      `Llevas ${amount} ahorrados en ${month}, que es suficiente.`,
+      `No toques los ${amount} que apartaste en ${month}.`,
     saveMore: ({ month, amount }) =>
       `Pasa ${amount} más al ahorro en ${month}.`,
     setSaveGoal: () => 'Crea una meta de ahorro para empezar.',
-    goalMore: ({ name, amount }) => `${amount} más para ${name}.`,
+    goalMore: ({ name, amount }) => `Aparta ${amount} más para «${name}».`,
     setReduceGoal: () => 'Crea una meta para gastar menos en una categoría.',
     startHabit: () => 'Crea un hábito para empezar.',
     moreDays: ({ name, count }) =>
@@ -42,15 +48,18 @@ export const achievements: typeof en.achievements = {
     moreWeeks: ({ name, count }) =>
       `Mantén «${name}» ${count === 1 ? 'una semana más' : `${count} semanas más`}.`,
     spendLess: ({ amount }) =>
-      `En los tres últimos meses faltó recortar ${amount}.`,
+      `Gasta unos ${amount} menos al mes en lo cotidiano.`,
     noDebt: () => 'Tus cuentas vinculadas no arrastran deuda de tarjetas.',
+    addBalance: () =>
+      'Necesitamos el saldo de cada cuenta corriente y tarjeta. Añade un extracto que lo muestre.',
     payDown: ({ amount }) =>
       `Baja la deuda de tarjetas a ${amount} y mantenla ahí.`,
     stayBelow: ({ amount, day }) =>
       `Mantén la deuda de tarjetas en ${amount} o menos hasta el ${day}.`,
     noFees: () =>
       'Tus cuentas vinculadas no muestran comisiones repetidas que evitar.',
-    noFeesYet: ({ month }) => `Sin comisiones en ${month} por ahora.`,
+    noFeesYet: ({ month }) =>
+      `Termina ${month} sin comisiones, como hasta ahora.`,
     feesCharged: ({ month }) =>
       `Hubo comisiones en ${month}. La cuenta empieza de nuevo el mes que viene.`,
     noSubscriptions: () =>
@@ -68,18 +77,10 @@ export const achievements: typeof en.achievements = {
       `Tus datos terminan el ${day}. Actualízalos y lo que hayas ganado desde entonces llevará su fecha real.`,
     quiet: ({ month }) =>
       `Hay muy poca actividad ${month ? `en ${month} ` : ''}para distinguir el ahorro de la falta de datos, así que no cuenta.`,
-    edits: () =>
-      'Depende de movimientos excluidos, recategorizados o marcados como traspaso a mano. Tus cambios se mantienen; las insignias se guían por lo que informó el banco. Si vinculas la otra cuenta, el traspaso cuenta.',
-    pending: () =>
-      'Depende de compras que siguen pendientes. Lo decidiremos cuando se confirmen.',
-    circle: () =>
-      'Parte del dinero volvió poco después de traspasarse, así que no cuenta como ingreso.',
-    accountRemoved: () =>
-      'Se quitó una cuenta, así que se vuelve a contar desde el próximo mes completo. Si la vinculas de nuevo, recuperas los anteriores.',
+    newCurrency: () =>
+      'Tu moneda principal cambió, así que solo cuenta el tiempo desde entonces.',
     accountsDiffer: () =>
       'En estos meses gastaste desde cuentas distintas, así que aún no se pueden comparar.',
-    cashNotUp: () =>
-      'El dinero se ha movido, pero tu saldo menos la deuda de tarjetas aún no ha crecido tanto. Contará cuando lo haga.',
     spendingMoved: () =>
       'El gasto bajó aquí y subió en otro sitio. Contará cuando baje también el total.',
     noBalances: () =>
@@ -87,9 +88,9 @@ export const achievements: typeof en.achievements = {
     otherDebt: () =>
       'La deuda de tarjetas bajó, pero subió otra deuda. Contará cuando baje el total.',
     smallGoal: () =>
-      'Tu meta sigue contando para tu puntuación. Las insignias piden más: ahorrar un cuarto de mes habitual o recortar un 10 % que valga el 1 % de ese mes.',
+      'Tu meta es muy pequeña para una insignia. Ahorra la décima parte de un mes habitual o recorta un 5 % una categoría.',
     easyHabit: () =>
-      'Tu hábito sigue contando para tu puntuación. Esta insignia pide uno que habrías roto en cuatro de las ocho semanas anteriores a empezarlo.',
+      'No te has acercado al límite de tu hábito en un año. Esta insignia pide uno que se pueda romper.',
   },
   figures: {
     transactions: ({ number }) => ({
@@ -142,6 +143,11 @@ export const achievements: typeof en.achievements = {
       label: name,
       value: amount,
       note: 'Objetivo',
+    }),
+    goalSaved: ({ amount, day }) => ({
+      label: 'Ahorrado',
+      value: amount,
+      note: `Hasta el ${day}`,
     }),
     goalHeld: ({ amount, day }) => ({
       label: 'Mantenido 7 días',

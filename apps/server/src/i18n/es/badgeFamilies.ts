@@ -29,7 +29,7 @@ export const badgeFamilies: typeof en.badgeFamilies = {
     rule: (tier) =>
       tier === 1
         ? 'Termina un mes completo con buen rumbo: como mucho un 5 % por encima de tu mes habitual.'
-        : `Termina ${tier} meses completos con buen rumbo, como mucho un 5 % por encima de tu mes habitual. No hace falta que sean seguidos.`,
+        : `Termina ${tier} meses completos con buen rumbo, seguidos o no: como mucho un 5 % por encima de tu mes habitual.`,
     claim: (tier) =>
       tier === 1
         ? 'Un mes terminado con buen rumbo.'
@@ -74,15 +74,14 @@ export const badgeFamilies: typeof en.badgeFamilies = {
     ...inMonths,
     title: 'Ahorro constante',
     rule: (tier) =>
-      `Añade al ahorro al menos el 2 % de tus ingresos, descontadas las retiradas, durante ${fullMonths(tier)}.`,
+      `Ahorra o invierte al menos el 2 % de tus ingresos, descontadas las retiradas, durante ${fullMonths(tier)}.`,
     claim: (tier) => `Algo ahorrado durante ${fullMonths(tier)}.`,
   },
   goal_getter: {
     tierName: percent,
     status: (have) => `${have} % ahorrado`,
     title: 'Hacia la meta',
-    rule: (tier) =>
-      `Alcanza el ${tier} % de una meta de ahorro y mantenlo 7 días. La meta debe tener 28 días y ser de al menos un cuarto de mes habitual.`,
+    rule: (tier) => `Alcanza el ${tier} % de una meta de ahorro.`,
     claim: (tier) =>
       tier === 100
         ? 'Una meta de ahorro cumplida.'
@@ -92,7 +91,7 @@ export const badgeFamilies: typeof en.badgeFamilies = {
     ...inMonths,
     title: 'Nuevo ritmo',
     rule: (tier) =>
-      `Cumple una meta que recorte una categoría al menos un 10 % durante ${fullMonths(tier)}, sin que suba el gasto flexible total.`,
+      `Cumple una meta de gastar menos durante ${fullMonths(tier)}.`,
     claim: (tier) =>
       `El gasto en un nivel nuevo y más bajo durante ${fullMonths(tier)}.`,
   },
@@ -103,7 +102,7 @@ export const badgeFamilies: typeof en.badgeFamilies = {
     rule: (tier) =>
       tier === 7
         ? 'Mantén cualquier hábito 7 días seguidos.'
-        : `Mantén un hábito ${tier} días seguidos. Debe ser uno que habrías roto en cuatro de las ocho semanas anteriores a empezarlo.`,
+        : `Mantén un hábito ${tier} días seguidos.`,
     claim: (tier) => `Un hábito de dinero mantenido ${tier} días seguidos.`,
   },
   lighter_living: {
@@ -120,7 +119,7 @@ export const badgeFamilies: typeof en.badgeFamilies = {
     status: (have) => `${have} % saldado`,
     title: 'Menos deuda',
     rule: (tier) =>
-      `${tier === 100 ? 'No debas nada en tus tarjetas' : `Mantén la deuda de tarjetas al menos un ${tier} % por debajo de la mayor que arrastraste`} durante 30 días, sin endeudarte por otro lado. Debes haber arrastrado al menos un cuarto de mes habitual durante 30 días.`,
+      `${tier === 100 ? 'No debas nada en tus tarjetas' : `Mantén la deuda de tarjetas al menos un ${tier} % por debajo de la mayor que arrastraste`} durante 30 días, sin endeudarte por otro lado.`,
     claim: (tier) =>
       tier === 100
         ? 'Toda la deuda de tarjetas, saldada.'
@@ -142,7 +141,7 @@ export const badgeFamilies: typeof en.badgeFamilies = {
   made_it_stick: {
     title: 'Cambio que dura',
     rule: () =>
-      'Con 12 semanas de historial, sigue un consejo sobre una meta y muestra un cambio claro en dos seguimientos de 28 días seguidos.',
+      'Da un paso hacia una meta y gasta claramente menos en eso durante ocho semanas.',
     claim: () => 'Un cambio de gasto mantenido ocho semanas.',
   },
 };

@@ -1,16 +1,16 @@
 import {
+  badgesAwaiting,
+  factsOf,
+  followTerms,
   reviewBadges,
-  watchAccounts,
   withoutRemovedAccounts,
-  type SeenAccount,
 } from '@finance-habit/core/achievements';
-import { addDays, type Day } from '@finance-habit/core/calendar';
+import { addDays } from '@finance-habit/core/calendar';
 import { FRESH_DAYS } from '@finance-habit/core/ledger';
 import {
   achievements,
   badgeProgress,
-  seenAccounts,
-  seenSampleAccounts,
+  badgeTerms,
 } from '../../db/collections/achievements';
 import { storedSnapshots } from '../../db/collections/compass';
 import { goals } from '../../db/collections/goals';
@@ -27,17 +27,29 @@ export function deriveAchievements(derivation: Derivation): void {
     .some((link) => link.source === 'sandbox' && link.status !== 'removed');
   forgetUnlinked(draft);
   const owned = new Set(draft.all(achievements).map(({ code }) => code));
+  if (history.transactions.length === 0) {
+    draft.set(badgeProgress, badgesAwaiting('linkAccount', owned));
+    return;
+  }
+  const { accounts } = draft.ledger;
+  const { currency } = history;
+  const terms = followTerms(
+    draft.view(badgeTerms),
+    { currency, accounts },
+    today,
+  );
+  draft.set(badgeTerms, terms);
   const { unlocks, progress } = reviewBadges(
-    {
+    factsOf({
       history,
-      ledger: draft.ledger,
+      terms,
+      joinedOn: draft.get(achievements, 'first_link')?.earnedOn ?? today,
       today,
       goals: draft.all(goals),
       habits: draft.all(habits),
       commitments: draft.all(commitments),
       snapshots: storedSnapshots(draft),
-      seenAccounts: watch(draft, isSample, today),
-    },
+    }),
     owned,
   );
   const isFirstLink = !owned.has('first_link');
@@ -68,21 +80,4 @@ function forgetUnlinked(draft: Draft): void {
       draft.put(achievements, { ...badge, proof });
     }
   }
-}
-
-// Sample and real accounts are watched apart, since removing one kind hides nothing about the other.
-function watch(draft: Draft, isSample: boolean, today: Day): SeenAccount[] {
-  const { accounts, rows } = draft.ledger;
-  const real = watchAccounts(
-    draft.view(seenAccounts) ?? [],
-    isSample ? [] : accounts,
-    rows,
-    today,
-  );
-  const sample = isSample
-    ? watchAccounts(draft.view(seenSampleAccounts) ?? [], accounts, rows, today)
-    : null;
-  draft.set(seenAccounts, real);
-  draft.set(seenSampleAccounts, sample);
-  return sample ?? real;
 }

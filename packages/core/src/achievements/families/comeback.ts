@@ -15,14 +15,9 @@ type Pair = [hard: MonthSummary, after: MonthSummary];
 
 // The month after is held against the earlier average, which the hard month has not inflated.
 function recovery([hard, after]: Pair): Outcome {
-  if (endState(hard, 'edited') !== 'off_course') return 'missed';
+  if (endState(hard) !== 'off_course') return 'missed';
   if (!areComparable(hard, after)) return 'accountsDiffer';
-  return outcomeOf(
-    [hard, after],
-    (view) =>
-      endState(hard, view) === 'off_course' &&
-      endState(after, view, hard) === 'on_track',
-  );
+  return outcomeOf([hard, after], endState(after, hard) === 'on_track');
 }
 
 export function comeback({ months, open }: Facts): Judge {
@@ -38,7 +33,7 @@ export function comeback({ months, open }: Facts): Judge {
       const last = months[months.length - 1];
       const latest = pairs[pairs.length - 1];
       const hold = latest && holdOf(recovery(latest), latest[1]);
-      if (!last || last.flaw || endState(last, 'edited') !== 'off_course') {
+      if (!last || last.flaw || endState(last) !== 'off_course') {
         return { have: 0, next: { kind: 'afterHardMonth' }, hold };
       }
       const outcome = recovery([last, open]);

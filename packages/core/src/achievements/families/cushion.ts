@@ -2,21 +2,17 @@ import { addDays, daysBetween, trailingDays } from '../../calendar';
 import { within } from '../../ledger';
 import { money, roundMoney } from '../../money';
 import type { Judge } from '../badge';
+import { dailyBalances } from '../dailyBalances';
 import { lowestOver } from '../dailySeries';
 import type { Facts } from '../facts';
 import { SETTLING_DAYS } from '../months';
 import { holdOf } from '../outcome';
 
 const HELD_DAYS = 30;
-/** Borrowed money is no cushion for this long. */
-const LOAN_DAYS = 365;
 
 export function cushion(facts: Facts): Judge {
-  const { start, usual, cash, cardDebt, borrowed } = facts.balances;
-  const own = cash.map((held, day) => {
-    const loans = (borrowed[day] as number) - (borrowed[day - LOAN_DAYS] ?? 0);
-    return held - (cardDebt[day] as number) - loans;
-  });
+  const { start, usual, cash, cardDebt } = dailyBalances(facts);
+  const own = cash.map((held, day) => held - (cardDebt[day] as number));
   const lowest = lowestOver(own, HELD_DAYS);
 
   return {
@@ -45,8 +41,8 @@ export function cushion(facts: Facts): Judge {
       const month = usual[today] ?? 0;
       const now = own[today] ?? NaN;
       if (month === 0 || Number.isNaN(now)) {
-        const hold = Number.isNaN(now) ? holdOf('noBalances') : undefined;
-        return { have: 0, next: { kind: 'holdACushion' }, hold };
+        const kind = Number.isNaN(now) ? 'addBalance' : 'holdACushion';
+        return { have: null, next: { kind } };
       }
       const needed = Math.ceil(tier * month);
       const recent = own.subarray(
@@ -61,7 +57,7 @@ export function cushion(facts: Facts): Judge {
       };
       const amount = money(needed);
       if (now < needed) {
-        const against = money(needed - low);
+        const against = money(needed - now);
         return { ...standing, next: { kind: 'holdMore', amount, against } };
       }
       let days = 0;

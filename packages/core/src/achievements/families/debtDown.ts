@@ -2,6 +2,7 @@ import { addDays, daysBetween, trailingDays } from '../../calendar';
 import { within } from '../../ledger';
 import { money } from '../../money';
 import type { Judge } from '../badge';
+import { dailyBalances } from '../dailyBalances';
 import { highestOver, lowestOver } from '../dailySeries';
 import type { Facts } from '../facts';
 import { inapplicable } from '../judges';
@@ -12,12 +13,13 @@ const HELD_DAYS = 30;
 const MIN_SHARE_OF_USUAL = 0.25;
 
 export function debtDown(facts: Facts): Judge {
-  const { history, balances } = facts;
+  const { history } = facts;
   const cardIds = history.accounts
     .filter((account) => account.type === 'credit')
     .map((account) => account.id);
   if (cardIds.length === 0) return inapplicable('noDebt');
-  const { start, cardDebt, overdrafts, borrowed, paidFromElsewhere } = balances;
+  const balances = dailyBalances(facts);
+  const { start, cardDebt, overdrafts, borrowed } = balances;
   // The start is debt carried for 30 days, so that paying off one large purchase is not paying down debt.
   const carried = lowestOver(cardDebt, HELD_DAYS);
   const highest = highestOver(cardDebt, HELD_DAYS);
@@ -30,7 +32,10 @@ export function debtDown(facts: Facts): Judge {
     if (isLarge && (peak < 0 || debt > at(carried, peak))) peak = day;
     return peak;
   });
-  if (peak < 0) return inapplicable('noDebt');
+  const today = daysBetween(start, facts.asOf);
+  const owed = at(cardDebt, today);
+  const unknown = inapplicable('addBalance');
+  if (peak < 0) return Number.isNaN(owed) ? unknown : inapplicable('noDebt');
 
   const limitFor = (tier: number, day: number): number =>
     Math.floor((at(carried, at(peaks, day)) * (100 - tier)) / 100);
@@ -41,10 +46,7 @@ export function debtDown(facts: Facts): Judge {
     const from = at(peaks, day);
     const rise = (now: Float64Array, then = now): number =>
       Math.max(0, at(now, day) - at(then, from));
-    const otherDebt =
-      rise(borrowed) +
-      rise(paidFromElsewhere) +
-      rise(highestOverdraft, overdrafts);
+    const otherDebt = rise(borrowed) + rise(highestOverdraft, overdrafts);
     if (Number.isNaN(otherDebt)) return 'noBalances';
     if (at(highest, day) + otherDebt > limit) return 'otherDebt';
     const since = { from: addDays(start, from), to: addDays(start, day) };
@@ -72,15 +74,10 @@ export function debtDown(facts: Facts): Judge {
       };
     },
     standing(tier) {
-      const today = daysBetween(start, facts.asOf);
+      if (Number.isNaN(owed)) return unknown.standing(tier);
       const limit = limitFor(tier, today);
-      const owed = at(cardDebt, today);
       const most = at(highest, today) || owed;
       const amount = money(limit);
-      if (Number.isNaN(owed)) {
-        const next = { kind: 'payDown' as const, amount };
-        return { have: 0, next, hold: holdOf('noBalances') };
-      }
       const have = Math.floor(100 - (100 * most) / at(carried, peak));
       const hold = holdOf(outcome(tier, today, 0));
       if (owed > limit) return { have, next: { kind: 'payDown', amount } };

@@ -1,70 +1,87 @@
 import { addMonths } from '../../calendar';
-import { categoryOf, isSpending } from '../../ledger';
-import { money } from '../../money';
-import type { Figure, Judge } from '../badge';
+import {
+  categoryOf,
+  groupBy,
+  isSpending,
+  within,
+  type Transaction,
+} from '../../ledger';
+import { total } from '../../money';
+import type { Judge } from '../badge';
 import type { Facts } from '../facts';
 import { inapplicable } from '../judges';
 import { judgeRun } from '../monthRun';
-import { areComparable, type MonthSummary, type View } from '../months';
-import { outcomeOf, rowsOf } from '../outcome';
+import { areComparable, spentOn, type MonthSummary } from '../months';
+import { outcomeOf } from '../outcome';
 
 const MONTHS_WITH_FEES = 2;
 const LOOKBACK_MONTHS = 6;
 
-function feesIn(month: MonthSummary, view: View): number {
-  return month[view].byCategory.fees ?? 0;
-}
-
-function feesFigure(summary: MonthSummary): Figure {
-  const amount = money(feesIn(summary, 'edited'));
-  return { label: 'monthFees', month: summary.month, amount };
+/** The month's fees, less those that the bank paid back before it was decided. */
+function feesPaid({ history }: Facts, month: MonthSummary): Transaction[] {
+  if (spentOn(month, 'fees') === 0) return [];
+  const keyOf = (row: Transaction): string =>
+    `${row.accountId} ${Math.abs(row.amount)}`;
+  const settling = { from: month.range.from, to: month.decidedOn };
+  const paidBack = groupBy(
+    within(history.transactions, settling).filter(
+      (row) => row.amount < 0 && !row.isTransfer,
+    ),
+    keyOf,
+  );
+  return month.rows.filter((row) => {
+    if (categoryOf(row) !== 'fees' || !isSpending(row)) return false;
+    const refund = paidBack.get(keyOf(row))?.pop();
+    return !row.pending && !(refund && refund.date >= row.date);
+  });
 }
 
 export function feeFree(facts: Facts): Judge {
   const { months, open } = facts;
-  const charged = months.filter(
-    (month) => feesIn(month, 'edited') > 0 && feesIn(month, 'banked') > 0,
+  const fees = new Map(
+    [...months, open].map((month) => [month, feesPaid(facts, month)]),
   );
+  const feesIn = (month: MonthSummary): Transaction[] => fees.get(month) ?? [];
+  const charged = months.filter((month) => feesIn(month).length > 0);
 
   /** The charged months that led up to the latest fee before `month`. */
   function chargedBefore(month: MonthSummary): MonthSummary[] {
     const earlier = charged.filter((one) => one.month < month.month);
-    const latest = earlier[earlier.length - 1]?.month ?? month.month;
+    const latest = earlier.at(-1)?.month ?? month.month;
     const since = addMonths(latest, -LOOKBACK_MONTHS);
     return earlier.filter((one) => one.month > since);
   }
 
-  function hasFeesToLose(month: MonthSummary): boolean {
-    return chargedBefore(month).length >= MONTHS_WITH_FEES;
-  }
-
   const run = judgeRun(facts, {
     outcome(month) {
-      if (!hasFeesToLose(month)) return 'missed';
-      if (!chargedBefore(month).every((one) => areComparable(one, month))) {
+      const before = chargedBefore(month);
+      if (before.length < MONTHS_WITH_FEES) return 'missed';
+      if (!before.every((one) => areComparable(one, month))) {
         return 'accountsDiffer';
       }
-      return outcomeOf([month], (view) => feesIn(month, view) === 0);
+      return outcomeOf([month], feesIn(month).length === 0);
     },
     figures: (free) =>
-      [...chargedBefore(free[0] as MonthSummary), ...free].map(feesFigure),
+      [...chargedBefore(free[0] as MonthSummary), ...free].map((one) => ({
+        label: 'monthFees',
+        month: one.month,
+        amount: total(feesIn(one)),
+      })),
     isEvidence: () => false,
     next: {
-      kind: feesIn(open, 'edited') > 0 ? 'feesCharged' : 'noFeesYet',
+      kind: feesIn(open).length > 0 ? 'feesCharged' : 'noFeesYet',
       month: open.month,
     },
   });
+  const applies = chargedBefore(open).length >= MONTHS_WITH_FEES;
 
   return {
     earning(tier) {
       const earning = run.earning(tier);
       const first = earning && facts.monthHolding(earning.period.from);
       if (!earning || !first) return undefined;
-      const rows = rowsOf(chargedBefore(first)).filter(
-        (row) => isSpending(row) && categoryOf(row) === 'fees',
-      );
-      return { ...earning, rows };
+      return { ...earning, rows: chargedBefore(first).flatMap(feesIn) };
     },
-    standing: (hasFeesToLose(open) ? run : inapplicable('noFees')).standing,
+    standing: (applies ? run : inapplicable('noFees')).standing,
   };
 }

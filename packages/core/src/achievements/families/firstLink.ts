@@ -2,15 +2,12 @@ import type { Judge } from '../badge';
 import type { Facts } from '../facts';
 import { notStarted } from '../judges';
 
-export function firstLink({ history, today }: Facts): Judge {
-  const count = history.transactions.length;
-  const waiting = notStarted('linkAccount');
-  if (count === 0) return waiting;
+export function firstLink({ history, joinedOn }: Facts): Judge {
   return {
-    ...waiting,
+    ...notStarted('linkAccount'),
     earning: () => ({
-      period: { from: today, to: today },
-      figures: [{ label: 'transactions', count }],
+      period: { from: joinedOn, to: joinedOn },
+      figures: [{ label: 'transactions', count: history.transactions.length }],
       rows: [],
     }),
   };

@@ -8,16 +8,15 @@ import { outcomeOf } from '../outcome';
 
 export function inTheBlack(facts: Facts): Judge {
   const { open } = facts;
-  const leftOver = open.edited.income - spentSoFar(open);
+  const leftOver = open.income - spentSoFar(open);
   return judgeRun(facts, {
-    outcome: (month) =>
-      outcomeOf([month], (view) => month[view].income > month[view].spend),
+    outcome: (month) => outcomeOf([month], month.income > month.spend),
     figures: (run) =>
-      run.map(({ month, edited }) => ({
+      run.map(({ month, income, spend }) => ({
         label: 'monthLeftOver',
         month,
-        amount: money(edited.income),
-        against: money(edited.spend),
+        amount: money(income),
+        against: money(spend),
       })),
     isEvidence: (row) => isIncome(row) || isSpending(row),
     next: {

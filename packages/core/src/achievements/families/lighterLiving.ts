@@ -2,12 +2,7 @@ import { isFlexible, isSpending } from '../../ledger';
 import { money } from '../../money';
 import type { Judge } from '../badge';
 import type { Facts } from '../facts';
-import {
-  areComparable,
-  sumOver,
-  type MonthSummary,
-  type View,
-} from '../months';
+import { areComparable, sumOver, type MonthSummary } from '../months';
 import {
   earningOver,
   holdOf,
@@ -29,29 +24,21 @@ function halve(months: readonly MonthSummary[]): Halves {
   return { before: months.slice(0, MONTHS), after: months.slice(MONTHS) };
 }
 
-function percentCut({ before, after }: Halves, view: View): number {
-  const was = sumOver(before, view, 'flexible');
-  return was > 0 ? (100 * (was - sumOver(after, view, 'flexible'))) / was : 0;
-}
-
-function movable(months: readonly MonthSummary[]): number {
-  return (
-    sumOver(months, 'banked', 'flexible') +
-    sumOver(months, 'banked', 'untraced')
-  );
+function percentCut({ before, after }: Halves): number {
+  const was = sumOver(before, 'flexible');
+  return was > 0 ? (100 * (was - sumOver(after, 'flexible'))) / was : 0;
 }
 
 function cuts(halves: Halves, tier: number): Outcome {
   const { before, after } = halves;
-  const outcome = outcomeOf(
-    [...before, ...after],
-    (view) => percentCut(halves, view) >= tier,
-  );
+  const outcome = outcomeOf([...before, ...after], percentCut(halves) >= tier);
   if (outcome !== 'met') return outcome;
   if (!before.every((a) => after.every((b) => areComparable(a, b)))) {
     return 'accountsDiffer';
   }
-  return movable(after) < movable(before) ? 'met' : 'spendingMoved';
+  return sumOver(after, 'movable') < sumOver(before, 'movable')
+    ? 'met'
+    : 'spendingMoved';
 }
 
 export function lighterLiving(facts: Facts): Judge {
@@ -60,9 +47,9 @@ export function lighterLiving(facts: Facts): Judge {
     earning(tier) {
       const halves = windows.find((window) => cuts(window, tier) === 'met');
       if (!halves) return undefined;
-      const was = money(sumOver(halves.before, 'edited', 'flexible'));
-      const now = money(sumOver(halves.after, 'edited', 'flexible'));
-      const count = Math.floor(percentCut(halves, 'edited'));
+      const was = money(sumOver(halves.before, 'flexible'));
+      const now = money(sumOver(halves.after, 'flexible'));
+      const count = Math.floor(percentCut(halves));
       return earningOver(
         [...halves.before, ...halves.after],
         [
@@ -76,11 +63,11 @@ export function lighterLiving(facts: Facts): Judge {
       const tooFew = moreMonthsStanding(facts, 2 * MONTHS);
       if (tooFew) return tooFew;
       const latest = halve(facts.months.slice(-2 * MONTHS));
-      const was = sumOver(latest.before, 'banked', 'flexible');
-      const now = sumOver(latest.after, 'banked', 'flexible');
+      const was = sumOver(latest.before, 'flexible');
+      const now = sumOver(latest.after, 'flexible');
       return {
-        have: Math.floor(percentCut(latest, 'banked')),
-        next: shortBy('spendLess', now - (was * (100 - tier)) / 100),
+        have: Math.floor(percentCut(latest)),
+        next: shortBy('spendLess', (now - (was * (100 - tier)) / 100) / MONTHS),
         hold: holdOf(cuts(latest, tier)),
         decidedOn: facts.open.decidedOn,
       };

@@ -2,14 +2,12 @@ import { addDays, trailingDays, type DayRange } from '../../calendar';
 import {
   BLOCK_DAYS,
   isAbout,
-  isClearChange,
   MIN_BASELINE_BLOCKS,
   type Commitment,
   type FollowUp,
   type Watch,
 } from '../../insights';
-import { isSpending, within, type Transaction } from '../../ledger';
-import { total } from '../../money';
+import { isSpending, within } from '../../ledger';
 import type { Judge } from '../badge';
 import type { Facts } from '../facts';
 import { bestOf, notStarted } from '../judges';
@@ -17,7 +15,6 @@ import { SETTLING_DAYS } from '../months';
 import { holdOf, type Outcome } from '../outcome';
 
 const FOLLOW_UPS = 2;
-const MIN_PURCHASES = 5;
 
 function blockOf({ date }: FollowUp): DayRange {
   return trailingDays(addDays(date, -1), BLOCK_DAYS);
@@ -26,33 +23,13 @@ function blockOf({ date }: FollowUp): DayRange {
 function adviceJudge(
   facts: Facts,
   { acceptedOn, followUps }: Commitment,
-  { subject, blocks, from }: Extract<Watch, { type: 'spending' }>,
+  { subject }: Extract<Watch, { type: 'spending' }>,
 ): Judge {
-  const ownIn = (
-    rows: readonly Transaction[],
-    range: DayRange,
-  ): Transaction[] =>
-    within(rows, range).filter(
-      (row) => isSpending(row) && isAbout(subject, row),
-    );
-
-  const bankedBlocks = blocks.map((_, index) => {
-    const last = addDays(from, (index + 1) * BLOCK_DAYS - 1);
-    const block = trailingDays(last, BLOCK_DAYS);
-    return total(ownIn(facts.banked.rowsIn(block), block));
-  });
-
   function outcomeOf(followUp: FollowUp): Outcome {
     const { result, amount, expected, elsewhere } = followUp;
     if (result !== 'clearChange') return 'missed';
-    const block = blockOf(followUp);
-    const flaw = facts.flawIn(block);
-    if (flaw) return flaw;
-    const banked = facts.banked.rowsIn(block);
-    if (banked.filter(isSpending).length < MIN_PURCHASES) return 'quiet';
-    if (!isClearChange(total(ownIn(banked, block)), bankedBlocks))
-      return 'edits';
-    return amount + elsewhere <= expected ? 'met' : 'spendingMoved';
+    if (amount + elsewhere > expected) return 'spendingMoved';
+    return facts.flawIn(blockOf(followUp)) ?? 'met';
   }
 
   const [first, second] = followUps;
@@ -69,18 +46,15 @@ function adviceJudge(
           amount: followUp.amount,
           against: followUp.expected,
         })),
-        rows: ownIn(facts.history.transactions, period),
+        rows: within(facts.history.transactions, period).filter(
+          (row) => isSpending(row) && isAbout(subject, row),
+        ),
       };
     },
     standing(tier) {
       const failed = followUps
-        .filter(
-          (one) =>
-            blockOf(one).to <= facts.settledThrough ||
-            one.result !== 'clearChange',
-        )
         .map(outcomeOf)
-        .find((outcome) => outcome !== 'met');
+        .find((outcome) => outcome !== 'met' && outcome !== 'uncovered');
       if (failed) {
         return notStarted('takeAdvice', holdOf(failed)?.kind).standing(tier);
       }

@@ -1,73 +1,39 @@
-import { isRunning, type Goal } from '../../goals';
+import { decidingMonth, isRunning, type Goal } from '../../goals';
 import { categoryOf, isSpending, type Category } from '../../ledger';
-import { mean, money } from '../../money';
+import { money } from '../../money';
 import type { Judge } from '../badge';
 import type { Facts } from '../facts';
 import { bestOf, notStarted } from '../judges';
 import { roomNote } from '../monthEnd';
 import { judgeRun } from '../monthRun';
-import {
-  areComparable,
-  spentSoFar,
-  sumOver,
-  yardstickFor,
-  type MonthSummary,
-  type View,
-} from '../months';
-import { decisionAfter, outcomeOf, type Outcome } from '../outcome';
+import { spentOn, spentSoFar, type MonthSummary } from '../months';
+import { decisionAfter, outcomeOf } from '../outcome';
+import { isTokenGoal } from '../tokenGoal';
 
-const MIN_CUT_PERCENT = 10;
-const MATERIAL_SHARE_OF_USUAL = 0.01;
+/** A month that the goal ran through, or the one that decides it. A target counts from the day it was set. */
+function counts(goal: Goal, { month, range }: MonthSummary): boolean {
+  const isWhole = range.from >= goal.startDate;
+  return (
+    (isWhole || month === decidingMonth(goal.targetDate)) &&
+    range.to >= goal.revisedOn &&
+    isRunning(goal, range.to)
+  );
+}
 
 function goalJudge(facts: Facts, goal: Goal, category: Category): Judge {
-  const start = facts.monthHolding(goal.startDate);
-  if (!start) return notStarted('addData');
-  const { baseline } = start;
-  if (baseline.length === 0)
-    return notStarted('setReduceGoal', 'accountsDiffer');
-  const spentIn = (month: MonthSummary, view: View): number =>
-    month[view].byCategory[category] ?? 0;
-  const isRealCut = (view: View): boolean => {
-    const usual = Math.min(
-      goal.baseline ?? 0,
-      mean(baseline.map((month) => spentIn(month, view))),
-    );
-    const cut = usual - goal.targetAmount;
-    return (
-      100 * cut >= MIN_CUT_PERCENT * usual &&
-      cut >= MATERIAL_SHARE_OF_USUAL * yardstickFor(start)
-    );
-  };
-  if (!isRealCut('banked')) {
-    const hold = isRealCut('edited') ? 'edits' : 'smallGoal';
-    return notStarted('setReduceGoal', hold);
-  }
-  const usualFlexible =
-    sumOver(baseline, 'banked', 'flexible') / baseline.length;
-
-  function outcome(month: MonthSummary): Outcome {
-    const { from, to } = month.range;
-    if (from < goal.startDate || !isRunning(goal, to)) return 'missed';
-    const atTarget = outcomeOf(
-      [month],
-      (view) => spentIn(month, view) <= goal.targetAmount,
-    );
-    if (atTarget !== 'met') return atTarget;
-    if (!baseline.every((one) => areComparable(one, month))) {
-      return 'accountsDiffer';
-    }
-    return month.banked.flexible <= usualFlexible ? 'met' : 'spendingMoved';
-  }
-
+  if (isTokenGoal(goal, 0)) return notStarted('setReduceGoal', 'smallGoal');
   const { open } = facts;
   const judge = judgeRun(facts, {
-    outcome,
+    outcome: (month) =>
+      counts(goal, month)
+        ? outcomeOf([month], spentOn(month, category) <= goal.targetAmount)
+        : 'missed',
     figures: (run) => [
       { label: 'goalTarget', name: goal.name, amount: goal.targetAmount },
       ...run.map((month) => ({
         label: 'monthInCategory' as const,
         month: month.month,
-        amount: money(spentIn(month, 'edited')),
+        amount: money(spentOn(month, category)),
         against: goal.baseline ?? undefined,
       })),
     ],
@@ -76,17 +42,18 @@ function goalJudge(facts: Facts, goal: Goal, category: Category): Judge {
       open,
       goal.targetAmount,
       spentSoFar(open, (row) => categoryOf(row) === category),
+      goal.name,
     ),
   });
-  if (!isRunning(goal, facts.today)) {
+  if (counts(goal, open)) return judge;
+  if (!isRunning(goal, facts.today) || goal.closedOn) {
     return { ...notStarted('setReduceGoal'), earning: judge.earning };
   }
-  if (open.range.from >= goal.startDate) return judge;
   return {
     earning: judge.earning,
     standing: (count) => ({
       have: 0,
-      next: { kind: 'moreMonths', count },
+      next: { kind: 'nextMonth', name: goal.name, amount: goal.targetAmount },
       decidedOn: decisionAfter(facts, count + (open.flaw ? 0 : 1)),
     }),
   };

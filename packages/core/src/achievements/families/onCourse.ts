@@ -27,7 +27,12 @@ export function onCourse(facts: Facts): Judge {
       // The first whole month only sets what is usual.
       const count = tier - have + 1;
       const decidedOn = decisionAfter(facts, count);
-      return { have, hold, next: { kind: 'moreMonths', count }, decidedOn };
+      return {
+        have: have || null,
+        hold,
+        next: { kind: 'moreMonths', count },
+        decidedOn,
+      };
     },
   };
 }

@@ -8,45 +8,30 @@ import { outcomeOf } from '../outcome';
 
 const SAVED_PERCENT = 2;
 
-function isEnough(saved: number, income: number): boolean {
-  return income > 0 && 100 * saved >= SAVED_PERCENT * income;
+function leastFor(income: number): number {
+  return Math.max(1, Math.ceil((income * SAVED_PERCENT) / 100));
 }
 
 export function steadySaver(facts: Facts): Judge {
-  const { open, months, savingsIds } = facts;
+  const { open, months } = facts;
   // Until this month's pay arrives, last month's is the best guess at it.
-  const lastIncome = sumOver(months.slice(-1), 'edited', 'income');
-  const income = Math.max(open.edited.income, lastIncome);
-  const { saved } = open.edited;
-  const short = Math.ceil((income * SAVED_PERCENT) / 100) - saved;
+  const income = Math.max(open.income, sumOver(months.slice(-1), 'income'));
+  const short = leastFor(income) - open.saved;
   return judgeRun(facts, {
     outcome: (month) =>
-      outcomeOf([month], (view) =>
-        isEnough(month[view].saved, month[view].income),
-      ),
-    // Moving money that was already there is not saving.
-    confirm: (run) =>
-      isEnough(
-        sumOver(run, 'banked', 'cashGain'),
-        sumOver(run, 'banked', 'income'),
-      )
-        ? 'met'
-        : 'cashNotUp',
+      outcomeOf([month], month.saved >= leastFor(month.income)),
     figures: (run) =>
-      run.map(({ month, edited }) => ({
+      run.map((month) => ({
         label: 'monthSaved',
-        month,
-        amount: money(edited.saved),
-        against: money(edited.income),
+        month: month.month,
+        amount: money(month.saved),
+        against: money(month.income),
       })),
-    isEvidence: (row) => savedBy(row, savingsIds) !== 0,
-    next:
-      short <= 0 && saved > 0
-        ? { kind: 'savedEnough', month: open.month, amount: money(saved) }
-        : {
-            kind: 'saveMore',
-            month: open.month,
-            amount: money(Math.max(1, short)),
-          },
+    isEvidence: (row, { savingsIds }) => savedBy(row, savingsIds) !== 0,
+    next: {
+      kind: short > 0 ? 'saveMore' : 'savedEnough',
+      month: open.month,
+      amount: money(short > 0 ? short : open.saved),
+    },
   });
 }

@@ -1,11 +1,5 @@
 import { addDays, daysBetween, type Day } from '../../calendar';
-import {
-  buildHistory,
-  byDate,
-  groupBy,
-  within,
-  type Transaction,
-} from '../../ledger';
+import { buildHistory, groupBy, within, type Transaction } from '../../ledger';
 import {
   findSeries,
   SLACK_DAYS,
@@ -17,9 +11,10 @@ import type { Facts } from '../facts';
 import { inapplicable } from '../judges';
 import { SETTLING_DAYS } from '../months';
 import { holdOf, type Outcome } from '../outcome';
-import { isSubscription } from '../tally';
 
 const MIN_CHARGES = 3;
+/** Enough to tell a merchant's rhythm, and it keeps a long run of silences linear. */
+const CHARGES_READ = 12;
 /** A gap this many times the one before may hold two missed charges. */
 const SILENT_GAPS = 1.5;
 
@@ -31,15 +26,7 @@ interface Lapse {
 
 /** Each subscription as it stood when its merchant fell silent, whether or not it came back later. */
 function subscriptionsAtSilences({ history, allMonths }: Facts): Series[] {
-  const charges = allMonths.flatMap(({ tally, differences }) => {
-    const isAsBanked = (row: Transaction): boolean =>
-      differences.every(({ edited }) => edited !== row);
-    return differences
-      .map(({ banked }) => banked)
-      .filter(isSubscription)
-      .concat(tally.subscriptions.filter(isAsBanked))
-      .sort(byDate);
-  });
+  const charges = allMonths.flatMap((month) => month.subscriptions);
   return [...groupBy(charges, (row) => row.merchantKey).values()].flatMap(
     (own) =>
       own.flatMap((charge, index) => {
@@ -48,7 +35,10 @@ function subscriptionsAtSilences({ history, allMonths }: Facts): Series[] {
         const next = own[index + 1]?.date;
         if (next && daysBetween(charge.date, next) <= SILENT_GAPS * before)
           return [];
-        const soFar = own.slice(0, index + 1);
+        const soFar = own.slice(
+          Math.max(0, index + 1 - CHARGES_READ),
+          index + 1,
+        );
         return findSeries(
           buildHistory(history.accounts, soFar, history.currency),
         ).filter(
@@ -63,7 +53,9 @@ function outcomeOf(facts: Facts, { series, last, lapsedOn }: Lapse): Outcome {
   const flaw = facts.flawIn({ from: last.date, to: lapsedOn });
   if (flaw) return flaw;
   const from = addDays(last.date, -2 * series.cadence.days);
-  const history = facts.bankedHistory({ from, to: lapsedOn });
+  const { accounts, transactions, currency } = facts.history;
+  const rows = within(transactions, { from, to: lapsedOn });
+  const history = buildHistory(accounts, rows, currency);
   const since = within(history.spending, {
     from: addDays(last.date, 1),
     to: lapsedOn,

@@ -1,5 +1,4 @@
 import {
-  QUALIFYING_BROKEN_WEEKS,
   QUALIFYING_WEEKS,
   ruleProblems,
   type HabitDraft,
@@ -24,11 +23,7 @@ export function BadgeOutlook({ draft }: { draft: HabitDraft }): ReactNode {
       tone={data.qualifies ? 'green' : 'neutral'}
       icon="ribbon-outline"
       title={outlook.broken(data.weeksBroken, QUALIFYING_WEEKS)}
-      body={
-        data.qualifies
-          ? outlook.qualifies
-          : outlook.tooEasy(QUALIFYING_BROKEN_WEEKS)
-      }
+      body={data.qualifies ? outlook.qualifies : outlook.tooEasy}
     />
   );
 }

@@ -16,6 +16,7 @@ const TYPES: Record<AccountName, AccountType> = {
   second: 'checking',
   savings: 'savings',
   card: 'credit',
+  euros: 'checking',
 };
 
 /** What each account held before the first day. One left out states no balance. */
@@ -72,6 +73,12 @@ export class Household {
     }
   }
 
+  async change(name: AccountName, body: BodyOf<'PATCH /accounts/:id'>) {
+    const { accounts } = await this.member.sync();
+    const id = accounts.find(({ itemId }) => itemId === name)?.id ?? '';
+    await this.member.call('PATCH /accounts/:id', { params: { id }, body });
+  }
+
   async unlink(name: AccountName) {
     this.accounts.delete(name);
     await this.member.call('DELETE /links/:id', { params: { id: name } });
@@ -90,7 +97,7 @@ export class Household {
       key: null,
       name,
       type: TYPES[name],
-      currency: 'USD',
+      currency: name === 'euros' ? 'EUR' : 'USD',
       period: { from, to },
       balance:
         opening === undefined

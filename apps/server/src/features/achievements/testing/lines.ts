@@ -5,7 +5,7 @@ import {
   type Month,
 } from '@finance-habit/core/calendar';
 
-export type AccountName = 'checking' | 'second' | 'savings' | 'card';
+export type AccountName = 'checking' | 'second' | 'savings' | 'card' | 'euros';
 
 /** A bank's row, in dollars. Positive is money out. */
 export interface Line {
