@@ -24,4 +24,5 @@ export * from './subjects/scenarios';
 export * from './subjects/score';
 export * from './subjects/series';
 export * from './subjects/transactions';
+export * from './subjects/updates';
 export * from './subjects/uploadKeys';

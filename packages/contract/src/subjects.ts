@@ -17,6 +17,7 @@ import { scenariosApi } from './subjects/scenarios';
 import { scoreApi } from './subjects/score';
 import { seriesApi } from './subjects/series';
 import { transactionsApi } from './subjects/transactions';
+import { updatesApi } from './subjects/updates';
 import { uploadKeysApi } from './subjects/uploadKeys';
 
 type Everything<Union> = (
@@ -45,6 +46,7 @@ const SUBJECTS = [
   scoreApi,
   seriesApi,
   transactionsApi,
+  updatesApi,
   uploadKeysApi,
 ] as const;
 

@@ -19,6 +19,7 @@ import { scoreFeature } from './score';
 import { seriesFeature } from './series';
 import { syncFeature } from './sync';
 import { transactionsFeature } from './transactions';
+import { updatesFeature } from './updates';
 import { uploadKeysFeature } from './uploadKeys';
 
 const SUBJECTS: readonly AnyFeature[] = [
@@ -41,6 +42,7 @@ const SUBJECTS: readonly AnyFeature[] = [
   scoreFeature,
   seriesFeature,
   transactionsFeature,
+  updatesFeature,
   uploadKeysFeature,
 ];
 

@@ -94,6 +94,31 @@ describe.each(GUARDED)('%s', (key) => {
   });
 });
 
+test('an upload key opens one route, until the password changes or the account goes', async () => {
+  const member = await standIn.signUp();
+  const statusWith = async ({ key }, route = 'POST /statements') => {
+    const headers = { authorization: `Bearer ${key}` };
+    return (await send(standIn.url, route, { ...inputFor(route), headers }))
+      .status;
+  };
+  const first = await member.call('POST /upload-keys');
+  const opened = [];
+  for (const route of GUARDED) {
+    if ((await statusWith(first, route)) !== 401) opened.push(route);
+  }
+  expect(opened).toEqual(['POST /statements']);
+
+  const password = 'a second copper kettle';
+  await member.call('PUT /me/password', {
+    body: { currentPassword: member.password, password },
+  });
+  expect(await statusWith(first)).toBe(401);
+  const second = await member.call('POST /upload-keys');
+  expect(await statusWith(second)).toBe(400);
+  await member.call('DELETE /me', { body: { password } });
+  expect(await statusWith(second)).toBe(401);
+});
+
 test.each(WITH_ID)("%s treats another member's ids as made up", async (key) => {
   const { cursor } = await owner.sync();
   const madeUp = await answerOf(await stranger.request(key, inputFor(key)));

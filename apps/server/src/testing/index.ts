@@ -8,3 +8,4 @@ export * from './seedMembers';
 export * from './serverProcess';
 export * from './site';
 export * from './standIn';
+export * from './continuingStatements';

@@ -29,6 +29,13 @@ export class LinkingPage {
     return new LinkingPage(url);
   }
 
+  /** Its steps then take no files. */
+  static async onWaiting(member: TestMember): Promise<LinkingPage> {
+    const body = { onWaiting: true };
+    const { url } = await member.call('POST /links/session', { body });
+    return new LinkingPage(url);
+  }
+
   async show(): Promise<PageReply> {
     return pageReplyOf(await fetch(this.url));
   }
@@ -54,11 +61,8 @@ export class LinkingPage {
     choices: object,
     files: TestFiles = {},
   ): Promise<PageReply> {
-    const body = new FormData();
+    const body = formOf(files);
     body.append('choices', JSON.stringify(choices));
-    for (const [name, content] of Object.entries(files)) {
-      body.append('file', new Blob([content]), name);
-    }
     const url = `${this.url}/${action}`;
     return pageReplyOf(await fetch(url, { method: 'POST', body }));
   }
@@ -84,6 +88,29 @@ export async function uploadStatement(
   const page = await LinkingPage.open(member, linkId);
   const files = { 0: { currency: 'USD', ...file } };
   mustSave(await page.save({ [fileName]: content }, { files }));
+}
+
+/** `POST /statements`, as a signed-in member or with their upload key. */
+export async function sendStatements(
+  member: TestMember,
+  files: TestFiles,
+  token: string = member.tokens.accessToken,
+): Promise<{ status: number; reply: Record<string, unknown> }> {
+  const response = await fetch(`${member.url}/statements`, {
+    method: 'POST',
+    headers: { authorization: `Bearer ${token}` },
+    body: formOf(files),
+  });
+  const reply = (await response.json()) as Record<string, unknown>;
+  return { status: response.status, reply };
+}
+
+function formOf(files: TestFiles): FormData {
+  const form = new FormData();
+  for (const [name, content] of Object.entries(files)) {
+    form.append('file', new Blob([content]), name);
+  }
+  return form;
 }
 
 function mustSave({ status, text }: PageReply): void {

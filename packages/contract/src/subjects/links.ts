@@ -67,6 +67,8 @@ export const linksApi = {
       body: z.object({
         /** Adds a statement to this link, or signs in to its bank again. */
         linkId: id.optional(),
+        /** Opens the page on the statements that wait for an answer. */
+        onWaiting: z.boolean().optional(),
         /** Where the finished page leads back to, on a phone. */
         returnUrl: appUrl.optional(),
         /** The device's currency, suggested for a first file that names none. */

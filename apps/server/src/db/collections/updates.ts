@@ -1,16 +1,29 @@
-import { collection } from '../collection';
+import type { WaitingStatementRecord } from '@finance-habit/contract';
+import type { Day, Month } from '@finance-habit/core/calendar';
+import type { Money } from '@finance-habit/core/money';
+import { collection, single } from '../collection';
 
-/** A statement that arrived and needs the member's answer. Its bytes are in a table, so that they never fill the cache. */
-export interface WaitingStatement {
-  /** A keyed hash of the bytes, so that the same file waits once. */
-  id: string;
-  fileName: string;
+/** A statement that needs the member's answer. Its bytes are in a table, so that they never fill the cache. */
+export interface WaitingStatement extends WaitingStatementRecord {
   size: number;
-  receivedAt: string;
-  expiresAt: string;
-  /** Seals the bytes, in base64. They are unreadable once this record is gone. */
-  key: string;
 }
 
 export const waitingStatements =
   collection<WaitingStatement>('waitingStatements');
+
+/** What the member last saw, and what has come since. The recap itself is worked out when it is asked for, so that it follows their answers. */
+export interface StoredRecap {
+  /** Its newest upload's. */
+  id: string;
+  isSeen: boolean;
+  uploadIds: string[];
+  rowIds: string[];
+  before: {
+    asOf: Day;
+    lastFullMonth: Month | null;
+    goals: { id: string; amount: Money }[];
+    habits: { id: string; streak: number }[];
+  };
+}
+
+export const recap = single<StoredRecap>('recap');

@@ -7,14 +7,19 @@ import { found } from '../../http/refusal';
 import { linkingPages } from './page/routes';
 import { removeLink, removeUpload } from './removal';
 import { openLinkSession } from './session';
+import { markOfWaiting } from './waitingFiles';
+
+export * from './upload/takeFiles';
 
 export const linksFeature: Feature<typeof linksApi> = {
   handlers: {
     'POST /links/session': async (call) => {
-      const { body, member, services, origin } = call;
+      const { member, services, origin } = call;
+      const { onWaiting, ...body } = call.body;
       if (body.linkId) found(member.get(links, body.linkId));
       const { session, path } = await openLinkSession(services, {
         ...body,
+        waiting: onWaiting ? markOfWaiting(member) : undefined,
         memberId: member.id,
         signInId: call.sessionId,
       });

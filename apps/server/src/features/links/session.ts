@@ -8,10 +8,15 @@ import { signingKey } from '../../db/vault';
 import { refusal, type Refusal } from '../../http/refusal';
 import { isSignedIn } from '../../http/sessions';
 import type { Services } from '../../pipeline/services';
+import type { WaitingMark } from './waitingFiles';
 
 /** One attempt to link. It lives in its signed address alone, so an abandoned one leaves nothing behind. */
-export interface LinkSession extends BodyOf<'POST /links/session'> {
+export interface LinkSession extends Omit<
+  BodyOf<'POST /links/session'>,
+  'onWaiting'
+> {
   id: string;
+  waiting?: WaitingMark;
   memberId: string;
   /** The sign-in that asked for it. */
   signInId: string;

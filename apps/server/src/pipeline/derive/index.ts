@@ -12,6 +12,7 @@ import { derivePersonality } from './personality';
 import { deriveScore } from './score';
 import { deriveSeries } from './series';
 import { deriveSignals } from './signals';
+import { deriveUpdates } from './updates';
 
 /** In order: a step may read what earlier ones wrote. A long one is async, so that it can pause for other requests. */
 const STEPS: readonly ((derivation: Derivation) => void | Promise<void>)[] = [
@@ -26,6 +27,7 @@ const STEPS: readonly ((derivation: Derivation) => void | Promise<void>)[] = [
   deriveScore,
   derivePersonality,
   deriveAchievements,
+  deriveUpdates,
   deriveNotices,
 ];
 

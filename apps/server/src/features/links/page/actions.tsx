@@ -1,7 +1,9 @@
 import type { VNode } from 'preact';
 import { links } from '../../../db/collections/links';
+import { waitingStatements } from '../../../db/collections/updates';
 import { Draft } from '../../../db/draft';
 import type { Member } from '../../../db/member';
+import { eraseFiles } from '../../../db/waitingFiles';
 import type { Form } from '../../../http/form';
 import { found, refusal } from '../../../http/refusal';
 import type { Wording } from '../../../i18n';
@@ -11,6 +13,7 @@ import { linkSandbox, reconnect, sandboxChoices } from '../sandboxLink';
 import { finish, type LinkSession } from '../session';
 import { uploadChoices } from '../upload/choices';
 import { takeFiles, type UploadReport } from '../upload/takeFiles';
+import { markedFiles } from '../waitingFiles';
 import { Done } from './views/Outcome';
 import { Preview } from './views/Preview';
 import { Replace } from './views/Replace';
@@ -27,7 +30,12 @@ interface Step {
   view: VNode;
 }
 
-type Action = (visit: Visit, form: Form) => Promise<Step>;
+interface Submission extends Form {
+  /** Set when the files are statements that were waiting. */
+  waitingIds?: string[];
+}
+
+type Action = (visit: Visit, form: Submission) => Promise<Step>;
 
 /** Thrown inside a write, so that nothing of it is kept and the member is asked first. */
 class AskFirst extends Error {
@@ -60,7 +68,8 @@ export const ACTIONS: Record<string, Action> = {
     return { saved: false, view: previewOf(draft, report) };
   },
 
-  save: (visit, form) => {
+  save: async (visit, form) => {
+    const { waitingIds = [] } = form;
     let report: UploadReport | undefined;
     const edit: Edit = async (draft) => {
       report = await takeForm(visit, draft, form);
@@ -68,10 +77,24 @@ export const ACTIONS: Record<string, Action> = {
       if (!report.isReady || (report.clearsSample && !replace)) {
         throw new AskFirst(previewOf(draft, report));
       }
+      for (const id of waitingIds) draft.remove(waitingStatements, id);
     };
-    return complete(visit, edit, () => report);
+    const step = await complete(visit, edit, () => report);
+    const { services, member } = visit;
+    if (step.saved) await eraseFiles(services.vault, member.id, waitingIds);
+    return step;
   },
 };
+
+/** A page that was opened on waiting statements works on those, until the member chooses other files. */
+export async function withWaitingFiles(
+  { services, session, member }: Visit,
+  form: Form,
+): Promise<Submission> {
+  if (!session.waiting || form.files.length > 0) return form;
+  const files = await markedFiles(services.vault, member, session.waiting);
+  return { ...form, files, waitingIds: files.map(({ id }) => id) };
+}
 
 function previewOf(draft: Draft, report: UploadReport): VNode {
   return <Preview report={report} today={draft.profile.today} />;

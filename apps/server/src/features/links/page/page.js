@@ -77,7 +77,7 @@ function send(action) {
     );
   request.onloadend = () => {
     if (request !== latest) return;
-    main.inert = false;
+    main.inert = main.hidden = false;
     main.removeAttribute('aria-busy');
     if (request.status < 200 || request.status > SAVED) {
       setStatus({ error: messageOf(request) });
@@ -154,3 +154,5 @@ document.addEventListener('drop', (event) => {
     takeFiles([...event.dataTransfer.files]);
   }
 });
+
+if (main.hidden) send('preview');

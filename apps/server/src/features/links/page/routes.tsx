@@ -12,7 +12,7 @@ import {
   readLinkSession,
   sessionOver,
 } from '../session';
-import { ACTIONS, type Visit } from './actions';
+import { ACTIONS, withWaitingFiles, type Visit } from './actions';
 import { CONTENT_POLICY, serveAssets } from './assets';
 import { Outcome } from './views/Outcome';
 import { WordingContext } from './views/parts';
@@ -33,14 +33,20 @@ export function linkingPages(app: FastifyInstance, services: Services): void {
     return send(
       reply,
       wording,
-      <Shell appearance={session.appearance}>{view}</Shell>,
+      <Shell appearance={session.appearance} opensOnPreview={!!session.waiting}>
+        {view}
+      </Shell>,
     );
   });
 
   for (const [name, act] of Object.entries(ACTIONS)) {
     app.post(`${PAGE}/${name}`, async (request, reply) => {
       const visit = await visitOf(services, request);
-      const { saved, view } = await act(visit, await readForm(request));
+      const form = await readForm(request);
+      const { saved, view } = await act(
+        visit,
+        await withWaitingFiles(visit, form),
+      );
       return send(reply.status(saved ? 201 : 200), visit.wording, view);
     });
   }

@@ -27,7 +27,7 @@ export async function readFile(
   member: Member,
   file: UploadedFile,
   choices: FileChoices,
-  { linkId, currency: localCurrency }: LinkSession,
+  { linkId, currency: localCurrency }: Pick<LinkSession, 'linkId' | 'currency'>,
 ): Promise<ReadFile> {
   const { accounts } = member.ledger;
   const firstChoice = choices.accounts?.[0];

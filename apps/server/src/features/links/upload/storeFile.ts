@@ -51,7 +51,7 @@ export function typeFor(
 
 export async function storeFile(
   draft: Draft,
-  session: LinkSession,
+  session: Pick<LinkSession, 'id' | 'linkId' | 'currency'>,
   file: ReadyFile,
   now: Date,
 ): Promise<Stored> {
@@ -103,7 +103,7 @@ export async function storeFile(
 // The ids come from the session, so that a choice made in the preview still names the same account on saving.
 function addAccount(
   draft: Draft,
-  session: LinkSession,
+  session: Pick<LinkSession, 'id' | 'linkId' | 'currency'>,
   file: ReadyFile,
   index: number,
 ): string {

@@ -37,7 +37,7 @@ export interface UploadReport {
 /** Takes the files into `draft`. A preview does the same on a draft that is thrown away, so the two always agree. */
 export async function takeFiles(
   draft: Draft,
-  session: LinkSession,
+  session: Pick<LinkSession, 'id' | 'linkId' | 'currency'>,
   uploaded: readonly UploadedFile[],
   choices: UploadChoices,
   now: Date,

@@ -11,9 +11,12 @@ const DARK_MEDIA = {
 
 export function Shell({
   appearance = 'system',
+  opensOnPreview = false,
   children,
 }: {
   appearance?: keyof typeof DARK_MEDIA;
+  /** The server holds the files already, so the script asks for their preview at once. */
+  opensOnPreview?: boolean;
   children: ComponentChildren;
 }): VNode {
   const { language, texts } = useWording();
@@ -38,7 +41,9 @@ export function Shell({
       </head>
       <body>
         <noscript>{needsScript}</noscript>
-        <main class="stack">{children}</main>
+        <main class="stack" hidden={opensOnPreview}>
+          {children}
+        </main>
         <footer
           class="status tight"
           hidden
