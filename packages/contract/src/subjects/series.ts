@@ -20,8 +20,10 @@ const series = z.object({
   /** Every due date in the next 30 days. Empty for a series that is due later. */
   upcoming: z.array(day),
   status: z.enum(SERIES_STATUSES),
-  /** The member added it, and detection has not found it. The compass's outlook does not count on it. */
+  /** The member added it from one payment. */
   added: z.boolean(),
+  /** The amount changes from one charge to the next, so `avgAmount` is the middle one of the latest three. */
+  varies: z.boolean(),
   /** The latest charges, oldest first. */
   transactionIds: z.array(id),
   premium: z.literal(true),

@@ -8,7 +8,7 @@ import {
   type Category,
   type Transaction,
 } from '../ledger';
-import { apportion, money, sumMoney, total, type Money } from '../money';
+import { apportion, money, total, type Money } from '../money';
 import { monthShare } from './pace';
 import type { RatedReading } from './reading';
 import type { UsualParts } from './usualParts';
@@ -98,9 +98,9 @@ function billCauses(
   const bills = outlook.bills.map((bill) => {
     const rows = paidTo.get(bill) ?? [];
     const due = outlook.due.filter((one) => one.bill === bill);
-    const whole = total(rows) + sumMoney(due.map(() => bill.amount));
+    const whole = total(rows) + total(due);
     return {
-      name: bill.merchantName,
+      name: bill.name,
       rows,
       timing: total(rows) - whole * share,
       billChanges: (whole - (parts.bills.get(bill) ?? 0)) * share,

@@ -6,8 +6,8 @@ import {
   type Day,
   type DayRange,
 } from '../calendar';
-import { fullMonthsBefore, type Transaction } from '../ledger';
-import { billFinder, type Bill, type SeriesDecision } from '../recurring';
+import { areSameRows, fullMonthsBefore, type Transaction } from '../ledger';
+import { isKnownIn, latestOf, type Bill } from '../recurring';
 import { dailySpend, everydaySpend } from './everyday';
 import { HABIT_MONTHS, type PastSpending, type Span } from './remainder';
 
@@ -28,7 +28,7 @@ export type Prepare = (covered: readonly DayRange[], day: Day) => Groundwork;
 /** `spending` may run past the days asked about, which all lie in `range`. */
 export function groundworkOver(
   spending: readonly Transaction[],
-  decisions: readonly SeriesDecision[],
+  everyBill: readonly Bill[],
   range: DayRange,
 ): Prepare {
   const daily = dailySpend(
@@ -36,15 +36,11 @@ export function groundworkOver(
     yearTo(range.from).from,
     yearTo(range.to).to,
   );
-  const findBills = billFinder(
-    spending,
-    spending[0]?.date ?? range.from,
-    decisions,
-  );
   return (coverage, someDay) => {
     const month = monthRange(monthOf(someDay));
     const year = yearTo(someDay);
-    const all = findBills(month);
+    const all = everyBill.filter(
+(bill) => isKnownIn(bill, month) && latestOf(bill.charges).date >= year.from);
     const months = fullMonthsBefore(coverage, someDay, HABIT_MONTHS)
       .map(monthRange)
       .filter(({ from }) => from >= year.from)
@@ -57,8 +53,8 @@ export function groundworkOver(
     return {
       month: spanOf(month),
       on(day) {
-        const bills = all.filter((bill) => bill.knownFrom <= day);
-        if (latest?.bills.length !== bills.length) {
+        const bills = all.filter((bill) => isKnownIn(bill, { from: day, to: day }));
+        if (!latest || !areSameRows(latest.bills, bills)) {
           const everyday = everydaySpend(daily, bills, year);
           latest = { bills, past: { everyday, months, covered } };
         }

@@ -10,9 +10,8 @@ import {
   monthToDate,
   type Day,
 } from '../calendar';
-import { nameOf, through, within } from '../ledger';
+import { nameOf, within } from '../ledger';
 import { mean, roundMoney, type Money } from '../money';
-import { latestOf } from '../recurring';
 import { expectedBy, monthShare } from './pace';
 import { projectionOf } from './projection';
 import { isRated, type RatedReading, type Reading } from './reading';
@@ -85,12 +84,12 @@ export function billMarksOf(
       paid: true,
       transactionId: row.id,
     })),
-    ...outlook.due.map(({ bill, date }) => ({
+    ...outlook.due.map(({ last, date, amount }) => ({
       date: laterDay(date, addDays(day, 1)),
-      name: bill.merchantName,
-      amount: bill.amount,
+      name: nameOf(last),
+      amount,
       paid: false,
-      transactionId: latestOf(through(bill.charges, day)).id,
+      transactionId: last.id,
     })),
   ];
 }

@@ -1,5 +1,5 @@
-import { dayNumber, type Day } from '../calendar';
-import { money, roundMoney, sumMoney, type Money } from '../money';
+import { dayFromNumber, dayNumber, type Day } from '../calendar';
+import { money, roundMoney, total, type Money } from '../money';
 import { stillDue, type Bill, type DueBill } from '../recurring';
 import type { Groundwork } from './groundwork';
 import { remainderAfter } from './remainder';
@@ -28,8 +28,8 @@ export function outlookOn(
 ): Outlook {
   const { bills, past } = groundwork.on(day);
   const daysLeft = groundwork.month.to - dayNumber(day);
-  const due = daysLeft > 0 ? stillDue(bills, day) : [];
-  const billsDue = sumMoney(due.map(({ bill }) => bill.amount));
+  const due = daysLeft > 0 ? stillDue(bills, day, dayFromNumber(groundwork.month.to)) : [];
+  const billsDue = total(due);
   const { likely, low, high } = remainderAfter(
     past,
     groundwork.month,

@@ -20,7 +20,7 @@ export function projectionOf(
   return days.map((date, index) => {
     const share = (index + 1) / days.length;
     const likely = outlook.due.reduce(
-      (sum, due) => (due.date <= date ? sum + due.bill.amount : sum),
+      (sum, due) => (due.date <= date ? sum + due.amount : sum),
       spent + (outlook.everydayLeft - saving) * share,
     );
     const edge = (end: Money): Money =>

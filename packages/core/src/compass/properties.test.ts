@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { addDays, addMonths, dayInMonth } from '../calendar';
 import { total } from '../money';
+import { NO_BILL_CHOICES } from '../recurring';
 import { aHistory, anAccount, aRow, SEEDED } from '../testing';
 import { compassReader, compassReport, snapshotsOver } from '.';
 
@@ -58,7 +59,7 @@ const ledger = fc
 const reportOn = (day, rows, accounts) => {
   const history = aHistory(rows, accounts);
   const ledgerRows = history.transactions;
-  return compassReport({ history, ledgerRows, decisions: [], day, today: day });
+  return compassReport({ history, ledgerRows, choices: NO_BILL_CHOICES, day, today: day });
 };
 const snapshots = (history, range) =>
   snapshotsOver(compassReader(history, range), range);
@@ -83,6 +84,8 @@ test('the breakdown always sums to spent less expected', () => {
 test('a transfer, an excluded row or an inflow never moves the compass', () => {
   const uncounted = fc.tuple(purchase, fc.nat(2)).map(([row, kind]) => ({
     ...row,
+    // At a biller it would pay the bill that is due.
+    merchantKey: 'elsewhere',
     ...[{ isTransfer: true }, { excluded: true }, { amount: -row.amount }][
       kind
     ],

@@ -5,9 +5,9 @@ import {
   type Day,
   type DayRange,
 } from '../calendar';
-import { isSpending, type Account, type History } from '../ledger';
+import { isSpending, type Account, type History, type Transaction } from '../ledger';
 import type { Money } from '../money';
-import type { SeriesDecision } from '../recurring';
+import { billsOf, NO_BILL_CHOICES, type BillChoices } from '../recurring';
 import { groundworkOver, type Groundwork, type Prepare } from './groundwork';
 import { outlookOn, type Outlook } from './outlook';
 import { paceOf, type Pace } from './pace';
@@ -43,7 +43,7 @@ export type CompassReader = (day: Day) => Reading;
 export function compassReader(
   history: History,
   range: DayRange,
-  decisions: readonly SeriesDecision[] = [],
+  choices: BillChoices = NO_BILL_CHOICES,
 ): CompassReader {
   const preparers = new Map<string, Prepare>();
   const months = new Map<string, { usual: UsualMonth; work: Groundwork }>();
@@ -53,13 +53,15 @@ export function compassReader(
     let preparer = preparers.get(key);
     if (!preparer) {
       const omitted = new Set(known.omittedAccounts.map(({ id }) => id));
+      const counts = (row: Transaction): boolean => !omitted.has(row.accountId);
       const spending =
         key === idsOf(history.omittedAccounts)
           ? history.spending
-          : history.transactions.filter(
-              (row) => isSpending(row) && !omitted.has(row.accountId),
-            );
-      preparer = groundworkOver(spending, decisions, range);
+          : history.transactions.filter((row) => isSpending(row) && counts(row));
+      const bills = billsOf(history, choices)
+        .filter(({ charges }) => charges.slice(0, 1).every(counts))
+        .map((bill) => ({ ...bill, charges: bill.charges.filter(counts) }));
+      preparer = groundworkOver(spending, bills, range);
       preparers.set(key, preparer);
     }
     return preparer(known.covered, day);

@@ -1,4 +1,5 @@
 import { countDays } from '../calendar';
+import { nameOf } from '../ledger';
 import { money, roundMoney, type Money } from '../money';
 import { breakdownOf } from './breakdown';
 import { mainCause, type Cause } from './cause';
@@ -47,12 +48,10 @@ export function roughly(estimate: Money, floor: number = 0): Money {
 function whyOnTrack(reading: RatedReading): Reason {
   const { spent, usual, pace, outlook } = reading;
   if (!isWithinPercent(outlook.forecast, usual, ON_TRACK_PERCENT)) {
-    const [bill] = outlook.due
-      .map((due) => due.bill)
-      .sort((a, b) => b.amount - a.amount);
+    const [bill] = [...outlook.due].sort((a, b) => b.amount - a.amount);
     return bill &&
       isWithinPercent(outlook.forecast - bill.amount, usual, ON_TRACK_PERCENT)
-      ? { kind: 'billDue', name: bill.merchantName, amount: bill.amount }
+      ? { kind: 'billDue', name: nameOf(bill.last), amount: bill.amount }
       : { kind: 'spendsMoreLater', forecast: roughly(outlook.forecast, spent) };
   }
   const { oneOffs, perMonth } = usualParts(reading);

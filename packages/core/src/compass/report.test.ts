@@ -24,7 +24,7 @@ function report(day, rows, more = {}) {
   return compassReport({
     history,
     ledgerRows,
-    decisions,
+    choices: { decisions, additions: more.additions ?? [] },
     day,
     today,
     essentials,
@@ -210,15 +210,38 @@ test('the outlook expects a quarterly bill, unless it is ignored', () => {
   expect(due([{ ...decision, status: 'ignored' }])).toBe(0);
 });
 
-test('a weekly charge is a bill once it is confirmed', () => {
-  const cleaner = ['05-11', '05-18', '05-25', '06-01', '06-08'].map((day) =>
-    aRow(`2026-${day}`, 50, 'Cleaner'),
+test('a weekly cleaner is a bill, and a weekly shop only once it is confirmed', () => {
+  const due = (category, decisions) => {
+    const rows = ['05-11', '05-18', '05-25', '06-01', '06-08'].map((day) =>
+      aRow(`2026-${day}`, 50, 'Weekly', { category }),
+    );
+    return usual('2026-06-10', rows, { decisions }).explanation.billsDue;
+  };
+  const confirmed = { merchantKey: 'weekly', amount: dollars(50), status: 'confirmed' };
+  expect(due('housing', [])).toBe(dollars(150));
+  expect(due('groceries', [])).toBe(0);
+  expect(due('groceries', [confirmed])).toBe(dollars(150));
+});
+
+test('the outlook counts on a bill that the member added', () => {
+  const tax = aRow('2026-03-20', 400, 'Borough', { category: 'taxes' });
+  const additions = [{ id: tax.id, cadence: 'quarterly', isIgnored: false }];
+  expect(usual('2026-06-10', [tax], { additions }).explanation.billsDue).toBe(dollars(400));
+});
+
+test('a bill that was paid and then excluded leaves the month, and is back the next', () => {
+  const gym = ['03', '04', '05', '06'].map((m) =>
+    aRow(`2026-${m}-05`, 45, 'Gym', { excluded: m === '06' }),
   );
-  const due = (decisions) =>
-    usual('2026-06-10', cleaner, { decisions }).explanation.billsDue;
-  const decision = { merchantKey: 'cleaner', amount: dollars(50) };
-  expect(due([])).toBe(0);
-  expect(due([{ ...decision, status: 'confirmed' }])).toBe(dollars(150));
+  expect(usual('2026-06-08', gym).explanation.billsDue).toBe(0);
+  expect(usual('2026-07-02', gym).explanation.billsDue).toBe(dollars(45));
+});
+
+test('two meals 35 days apart are no bill, even at one price', () => {
+  const meals = ['04-10', '05-15'].map((day) =>
+    aRow(`2026-${day}`, 42, 'Saffron Room', { category: 'dining' }),
+  );
+  expect(usual('2026-06-10', meals).explanation.billsDue).toBe(0);
 });
 
 test('two policies with one insurer are two bills', () => {

@@ -7,7 +7,7 @@ import {
   type Transaction,
 } from '../ledger';
 import { money, type Money } from '../money';
-import type { SeriesDecision } from '../recurring';
+import type { BillChoices } from '../recurring';
 import { breakdownOf, shorten, type Contribution } from './breakdown';
 import {
   countedAccounts,
@@ -69,7 +69,7 @@ export interface ReportRequest {
   history: History;
   /** In every currency. */
   ledgerRows: readonly Transaction[];
-  decisions: readonly SeriesDecision[];
+  choices: BillChoices;
   day: Day;
   today: Day;
   /** What the member has said never to suggest cutting. */
@@ -80,14 +80,14 @@ export function compassReport(request: ReportRequest): CompassReport {
   const {
     history,
     ledgerRows,
-    decisions,
+    choices,
     day,
     today,
     essentials = [],
   } = request;
   const months = fullMonthsThrough(history.on(day).covered, day, MONTH_ENDS);
   const from = months[0] ? monthRange(months[0]).from : day;
-  const read = compassReader(history, { from, to: day }, decisions);
+  const read = compassReader(history, { from, to: day }, choices);
   const reading = read(day);
   const monthEnds = months.map((month) => monthEndOf(read, month));
   return {

@@ -46,6 +46,17 @@ export const EVEN_CADENCES = {
   yearly: { name: 'yearly', days: 365, months: 12 },
 } satisfies Record<string, Cadence>;
 
+/** Those that a member can give a bill that they add. */
+export const ADDED_CADENCES = [
+  'weekly',
+  'fortnightly',
+  'monthly',
+  'quarterly',
+  'yearly',
+] as const;
+
+export type AddedCadence = (typeof ADDED_CADENCES)[number];
+
 export const MONTHLY: Cadence = EVEN_CADENCES.monthly;
 
 // Exactly 28 days is a four-weekly charge, which moves through the month.

@@ -1,6 +1,7 @@
 import type { Transaction } from '../ledger';
 import type { Money } from '../money';
 import { isNearAmount } from './charges';
+import type { AddedSeries } from './follow';
 
 export const SERIES_STATUSES = ['detected', 'confirmed', 'ignored'] as const;
 
@@ -31,4 +32,21 @@ export function decisionFor<Decision extends SeriesDecision>(
     .filter(({ merchantKey }) => merchantKey === charges[0]?.merchantKey)
     .filter((decision) => distance(decision) < Infinity)
     .sort((a, b) => distance(a) - distance(b))[0];
+}
+
+/** All that a member has said about their bills. */
+export interface BillChoices {
+  decisions: readonly SeriesDecision[];
+  additions: readonly (AddedSeries & { isIgnored: boolean })[];
+}
+
+export const NO_BILL_CHOICES: BillChoices = { decisions: [], additions: [] };
+
+export function statusOf(
+  { charges, isAdded }: { charges: readonly Transaction[]; isAdded: boolean },
+  { decisions, additions }: BillChoices,
+): SeriesStatus {
+  if (!isAdded) return decisionFor(decisions, charges)?.status ?? 'detected';
+  const added = additions.find(({ id }) => id === charges[0]?.id);
+  return added?.isIgnored ? 'ignored' : 'confirmed';
 }

@@ -1,8 +1,8 @@
-export * from './added';
-export * from './bills';
+export { billsOf, isKnownIn, stillDue, type Bill, type DueBill } from './bills';
 export * from './cadence';
-export * from './replacement';
-export * from './series';
+export { hasBillCategory, haveOnePrice, isPayAsYouGo, latestOf } from './charges';
 export * from './decision';
-export { latestOf } from './charges';
-export { hasBillCategory } from './billRhythm';
+export type { AddedSeries } from './follow';
+export * from './replacement';
+export { rhythmOf, slackOf } from './rhythm';
+export * from './series';

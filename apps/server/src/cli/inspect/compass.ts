@@ -1,5 +1,5 @@
 import type { Decimal, Money } from '@finance-habit/core/money';
-import { findSeries } from '@finance-habit/core/recurring';
+import { plannedSeries } from '@finance-habit/core/recurring';
 import { compass } from '../../db/collections/compass';
 import { compassReason } from '../../features/compass';
 import type { Inspected } from './section';
@@ -32,8 +32,7 @@ export function inspectCompass({
 }
 
 export function inspectRecurring({ member, decimal }: Inspected): object[] {
-  return findSeries(member.history)
-    .filter(({ nextDates }) => nextDates.length > 0)
+  return plannedSeries(member.history, [])
     .map(({ merchantName, amount, nextDates }) => ({
       merchant: merchantName,
       amount: decimal(amount),

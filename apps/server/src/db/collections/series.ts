@@ -1,9 +1,11 @@
 import type { InMinorUnits, SeriesRecord } from '@finance-habit/contract';
 import type {
   AddedSeries,
+  BillChoices,
   SeriesDecision,
 } from '@finance-habit/core/recurring';
 import { collection } from '../collection';
+import type { Member } from '../member';
 
 export type StoredSeries = InMinorUnits<SeriesRecord>;
 
@@ -25,3 +27,10 @@ export const seriesDecisions = collection<StoredDecision>('seriesDecisions', {
 export const seriesAdditions = collection<StoredAddition>('seriesAdditions', {
   earned: true,
 });
+
+export function billChoicesOf(member: Member): BillChoices {
+  return {
+    decisions: member.all(seriesDecisions),
+    additions: member.all(seriesAdditions),
+  };
+}

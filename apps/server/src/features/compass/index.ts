@@ -15,7 +15,7 @@ import {
   storedSnapshots,
 } from '../../db/collections/compass';
 import { goalCards } from '../../db/collections/insights';
-import { seriesDecisions } from '../../db/collections/series';
+import { billChoicesOf } from '../../db/collections/series';
 import { synced, type Feature } from '../../http/feature';
 import { refusal } from '../../http/refusal';
 import type { Wording } from '../../i18n';
@@ -50,7 +50,7 @@ export const compassFeature: Feature<typeof compassApi> = {
       const report = compassReport({
         history: member.history,
         ledgerRows: member.ledger.rows,
-        decisions: member.all(seriesDecisions),
+        choices: billChoicesOf(member),
         day,
         today: asked ?? today,
         essentials: essentialCategories(goalCards(member)),

@@ -5,7 +5,7 @@ import { isOpen, standingsOf } from '@finance-habit/core/goals';
 import { isFresh, omittedSpendingIds } from '@finance-habit/core/ledger';
 import { baselineOn } from '@finance-habit/core/scenarios';
 import { goals } from '../../db/collections/goals';
-import { seriesDecisions } from '../../db/collections/series';
+import { billChoicesOf } from '../../db/collections/series';
 import type { Member } from '../../db/member';
 
 /** Null until there is a typical month to change. */
@@ -21,7 +21,7 @@ export function basisOf(
   const reading = compassReader(
     history,
     days,
-    member.all(seriesDecisions),
+    billChoicesOf(member),
   )(day);
   return {
     ...baseline,

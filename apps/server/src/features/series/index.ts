@@ -1,5 +1,5 @@
 import type { SeriesRecord, seriesApi } from '@finance-habit/contract';
-import { decisionFor, findSeries } from '@finance-habit/core/recurring';
+import { decisionFor, latestOf, plannedSeries } from '@finance-habit/core/recurring';
 import {
   series,
   seriesAdditions,
@@ -60,11 +60,12 @@ function decide(
     });
     return;
   }
-  const { merchantKey, amount, charges } = found(
-    findSeries(draft.history).find((one) => one.id === id),
+  const { merchantKey, charges } = found(
+    plannedSeries(draft.history, draft.all(seriesAdditions)).find((one) => one.id === id),
   );
   const earlier = decisionFor(draft.all(seriesDecisions), charges);
   if (earlier) draft.remove(seriesDecisions, earlier.id);
   if (status === 'detected') return;
+  const { amount } = latestOf(charges);
   draft.put(seriesDecisions, { id, merchantKey, amount, status });
 }

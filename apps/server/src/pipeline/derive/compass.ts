@@ -22,7 +22,7 @@ import { byDate, groupBy, LAST_DAY } from '@finance-habit/core/ledger';
 import { isDeepStrictEqual } from 'node:util';
 import { breather } from '../../db/breathe';
 import { compass, compassMonths } from '../../db/collections/compass';
-import { seriesDecisions } from '../../db/collections/series';
+import { billChoicesOf } from '../../db/collections/series';
 import type { Draft } from '../../db/draft';
 import { firstDayOf } from '../changedFrom';
 import type { Derivation } from '../derivation';
@@ -36,11 +36,11 @@ export async function deriveCompass(derivation: Derivation): Promise<void> {
   }
   const to = earlierDay(history.asOf, today);
   const stale = staleDays(derivation, to);
-  const decisions = draft.all(seriesDecisions);
+  const choices = billChoicesOf(draft);
   const breathe = breather();
   const fresh: Snapshot[] = [];
   for (const range of stale) {
-    const read = compassReader(history, range, decisions);
+    const read = compassReader(history, range, choices);
     const months = eachMonth(monthOf(range.from), monthOf(range.to));
     for (const days of overlapOf(months.map(monthRange), [range])) {
       fresh.push(...snapshotsOver(read, days));
@@ -59,11 +59,11 @@ function staleDays(derivation: Derivation, to: Day): DayRange[] {
     to,
   });
   const latest = draft.view(compass)?.date;
-  const decisions = draft.all(seriesDecisions);
+  const choices = billChoicesOf(draft);
   if (
     !latest ||
     draft.saved.currency !== draft.currency ||
-    !isDeepStrictEqual(draft.saved.all(seriesDecisions), decisions)
+    !isDeepStrictEqual(billChoicesOf(draft.saved), choices)
   ) {
     return [since(firstDayOf(draft.ledger))];
   }
@@ -71,7 +71,7 @@ function staleDays(derivation: Derivation, to: Day): DayRange[] {
   if (changedFrom === null) return [missing];
   const edited = editedRows(draft, readsAlike);
   const moved = edited
-    ? movedDays(history, edited, decisions, to)
+    ? movedDays({ before: draft.saved.history, after: history, changed: edited }, choices, to)
     : since(changedFrom);
   return joinRanges(moved ? [moved, missing] : [missing]);
 }

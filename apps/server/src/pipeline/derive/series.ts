@@ -1,16 +1,14 @@
 import { addDays, type Day } from '@finance-habit/core/calendar';
 import {
-  addedSeries,
-  decisionFor,
   dueDates,
-  findSeries,
+  plannedSeries,
   SLACK_DAYS,
+  statusOf,
   type Series,
 } from '@finance-habit/core/recurring';
 import {
+  billChoicesOf,
   series,
-  seriesAdditions,
-  seriesDecisions,
   type StoredSeries,
 } from '../../db/collections/series';
 import type { Derivation } from '../derivation';
@@ -19,25 +17,18 @@ const UPCOMING_DAYS = 30;
 const SHOWN_CHARGES = 12;
 
 export function deriveSeries({ draft, history, today }: Derivation): void {
-  const decisions = draft.all(seriesDecisions);
-  const detected = findSeries(history).map((one) => {
-    const status = decisionFor(decisions, one.charges)?.status ?? 'detected';
-    return recordOf(one, { status, added: false }, today);
-  });
-  const added = draft.all(seriesAdditions).map((addition) => {
-    const one = addedSeries(addition, history);
-    const status = addition.isIgnored ? 'ignored' : 'confirmed';
-    return one && recordOf(one, { status, added: true }, today);
-  });
+  const choices = billChoicesOf(draft);
   draft.replaceAll(
     series,
-    [...detected, ...added].filter((record) => record !== null),
+    plannedSeries(history, choices.additions).flatMap(
+      (one) => recordOf(one, statusOf(one, choices), today) ?? [],
+    ),
   );
 }
 
 function recordOf(
   found: Series,
-  origin: Pick<StoredSeries, 'status' | 'added'>,
+  status: StoredSeries['status'],
   today: Day,
 ): StoredSeries | null {
   const { id, merchantName, category, cadence, charges } = found;
@@ -57,7 +48,9 @@ function recordOf(
     cadenceDays: cadence.days,
     nextDate: dates[0],
     upcoming: dates.filter((date) => date <= horizon),
-    ...origin,
+    status,
+    added: found.isAdded,
+    varies: found.varies,
     transactionIds: charges.slice(-SHOWN_CHARGES).map((charge) => charge.id),
     premium: true,
   };

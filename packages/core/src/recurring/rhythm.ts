@@ -1,0 +1,63 @@
+import { daysBetween, type Day } from '../calendar';
+import { median } from '../money';
+import { cadenceOf, MONTHLY, SLACK_DAYS, type Cadence } from './cadence';
+
+export const MIN_PAYMENTS = 3;
+const MIN_INTERVAL_DAYS = 6;
+const JUDGED_GAPS = 5;
+const MOST_SLACK_DAYS = 14;
+
+interface Dated {
+  date: Day;
+}
+
+/**
+ * The one definition of "regular", for bills, pay and savings alike: how often `payments` come, or null.
+ * They are oldest first, and at least three. Most of the latest gaps must keep one interval, so pay that
+ * comes early for a holiday changes nothing.
+ */
+export function rhythmOf(payments: readonly Dated[]): Cadence | null {
+  const gaps = gapsOf(payments.slice(-JUDGED_GAPS - 1));
+  if (gaps.length < MIN_PAYMENTS - 1) return null;
+  const judged = [gaps, gaps.slice(1 - MIN_PAYMENTS)].find(keepInterval);
+  if (!judged) return null;
+  const interval = median(judged);
+  const isEven = Math.max(...judged) - Math.min(...judged) <= 1;
+  // Four weeks only counts when it is exact: February makes a monthly bill look much the same.
+  return isAboutAMonth(interval) && !isEven
+    ? MONTHLY
+    : cadenceOf(payments, interval);
+}
+
+/** The stricter test of a series: the latest three came within three days of one interval. */
+export function isPunctual(payments: readonly Dated[]): boolean {
+  const [a, b] = gapsOf(payments.slice(-MIN_PAYMENTS));
+  if (a === undefined || b === undefined) return false;
+  return a + b >= 2 * MIN_INTERVAL_DAYS && Math.abs(a - b) <= 2 * SLACK_DAYS;
+}
+
+/** How many days a regular payment may fall from its date: 3 in a week, 5 in a fortnight, 7 in a month. */
+export function slackOf(intervalDays: number): number {
+  return Math.min(MOST_SLACK_DAYS, Math.floor(Math.sqrt(2 * intervalDays)));
+}
+
+export function isAboutAMonth(days: number): boolean {
+  return Math.abs(days - 31) <= slackOf(MONTHLY.days);
+}
+
+function gapsOf(payments: readonly Dated[]): number[] {
+  return payments
+    .slice(1)
+    .map(({ date }, index) =>
+      daysBetween((payments[index] as Dated).date, date),
+    );
+}
+
+function keepInterval(gaps: readonly number[]): boolean {
+  const interval = median(gaps);
+  if (interval < MIN_INTERVAL_DAYS) return false;
+  const slack = slackOf(interval);
+  const misses = gaps.map((gap) => Math.abs(gap - interval));
+  const kept = misses.filter((days) => days <= slack).length;
+  return 2 * kept > gaps.length && (misses.at(-1) as number) <= 2 * slack;
+}
