@@ -40,7 +40,9 @@ export function groundworkOver(
     const month = monthRange(monthOf(someDay));
     const year = yearTo(someDay);
     const all = everyBill.filter(
-(bill) => isKnownIn(bill, month) && latestOf(bill.charges).date >= year.from);
+      (bill) =>
+        isKnownIn(bill, month) && latestOf(bill.charges).date >= year.from,
+    );
     const months = fullMonthsBefore(coverage, someDay, HABIT_MONTHS)
       .map(monthRange)
       .filter(({ from }) => from >= year.from)
@@ -53,7 +55,9 @@ export function groundworkOver(
     return {
       month: spanOf(month),
       on(day) {
-        const bills = all.filter((bill) => isKnownIn(bill, { from: day, to: day }));
+        const bills = all.filter((bill) =>
+          isKnownIn(bill, { from: day, to: day }),
+        );
         if (!latest || !areSameRows(latest.bills, bills)) {
           const everyday = everydaySpend(daily, bills, year);
           latest = { bills, past: { everyday, months, covered } };

@@ -86,10 +86,20 @@ test('an old purchase is forgotten after a year, and its category at once', () =
   const accounts = [anAccount(ALL.from, ALL.to)];
   const moved = (change) => {
     const [was, is] = [rows[2], { ...rows[2], ...change }];
-    const after = aHistory(rows.map((row) => (row === was ? is : row)), accounts);
-    const edit = { before: aHistory(rows, accounts), after, changed: [was, is] };
+    const after = aHistory(
+      rows.map((row) => (row === was ? is : row)),
+      accounts,
+    );
+    const edit = {
+      before: aHistory(rows, accounts),
+      after,
+      changed: [was, is],
+    };
     return movedDays(edit, NO_BILL_CHOICES, ALL.to);
   };
-  expect(moved({ excluded: true })).toEqual({ from: '2022-01-07', to: '2023-02-28' });
+  expect(moved({ excluded: true })).toEqual({
+    from: '2022-01-07',
+    to: '2023-02-28',
+  });
   expect(moved({ userCategory: 'giving' })).toBeNull();
 });

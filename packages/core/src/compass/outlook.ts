@@ -28,7 +28,10 @@ export function outlookOn(
 ): Outlook {
   const { bills, past } = groundwork.on(day);
   const daysLeft = groundwork.month.to - dayNumber(day);
-  const due = daysLeft > 0 ? stillDue(bills, day, dayFromNumber(groundwork.month.to)) : [];
+  const due =
+    daysLeft > 0
+      ? stillDue(bills, day, dayFromNumber(groundwork.month.to))
+      : [];
   const billsDue = total(due);
   const { likely, low, high } = remainderAfter(
     past,

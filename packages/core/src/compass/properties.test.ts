@@ -59,7 +59,13 @@ const ledger = fc
 const reportOn = (day, rows, accounts) => {
   const history = aHistory(rows, accounts);
   const ledgerRows = history.transactions;
-  return compassReport({ history, ledgerRows, choices: NO_BILL_CHOICES, day, today: day });
+  return compassReport({
+    history,
+    ledgerRows,
+    choices: NO_BILL_CHOICES,
+    day,
+    today: day,
+  });
 };
 const snapshots = (history, range) =>
   snapshotsOver(compassReader(history, range), range);

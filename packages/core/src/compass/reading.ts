@@ -5,7 +5,12 @@ import {
   type Day,
   type DayRange,
 } from '../calendar';
-import { isSpending, type Account, type History, type Transaction } from '../ledger';
+import {
+  isSpending,
+  type Account,
+  type History,
+  type Transaction,
+} from '../ledger';
 import type { Money } from '../money';
 import { billsOf, NO_BILL_CHOICES, type BillChoices } from '../recurring';
 import { groundworkOver, type Groundwork, type Prepare } from './groundwork';
@@ -57,7 +62,9 @@ export function compassReader(
       const spending =
         key === idsOf(history.omittedAccounts)
           ? history.spending
-          : history.transactions.filter((row) => isSpending(row) && counts(row));
+          : history.transactions.filter(
+              (row) => isSpending(row) && counts(row),
+            );
       const bills = billsOf(history, choices)
         .filter(({ charges }) => charges.slice(0, 1).every(counts))
         .map((bill) => ({ ...bill, charges: bill.charges.filter(counts) }));

@@ -217,7 +217,11 @@ test('a weekly cleaner is a bill, and a weekly shop only once it is confirmed', 
     );
     return usual('2026-06-10', rows, { decisions }).explanation.billsDue;
   };
-  const confirmed = { merchantKey: 'weekly', amount: dollars(50), status: 'confirmed' };
+  const confirmed = {
+    merchantKey: 'weekly',
+    amount: dollars(50),
+    status: 'confirmed',
+  };
   expect(due('housing', [])).toBe(dollars(150));
   expect(due('groceries', [])).toBe(0);
   expect(due('groceries', [confirmed])).toBe(dollars(150));
@@ -226,7 +230,9 @@ test('a weekly cleaner is a bill, and a weekly shop only once it is confirmed', 
 test('the outlook counts on a bill that the member added', () => {
   const tax = aRow('2026-03-20', 400, 'Borough', { category: 'taxes' });
   const additions = [{ id: tax.id, cadence: 'quarterly', isIgnored: false }];
-  expect(usual('2026-06-10', [tax], { additions }).explanation.billsDue).toBe(dollars(400));
+  expect(usual('2026-06-10', [tax], { additions }).explanation.billsDue).toBe(
+    dollars(400),
+  );
 });
 
 test('a bill that was paid and then excluded leaves the month, and is back the next', () => {

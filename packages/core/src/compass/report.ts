@@ -77,14 +77,7 @@ export interface ReportRequest {
 }
 
 export function compassReport(request: ReportRequest): CompassReport {
-  const {
-    history,
-    ledgerRows,
-    choices,
-    day,
-    today,
-    essentials = [],
-  } = request;
+  const { history, ledgerRows, choices, day, today, essentials = [] } = request;
   const months = fullMonthsThrough(history.on(day).covered, day, MONTH_ENDS);
   const from = months[0] ? monthRange(months[0]).from : day;
   const read = compassReader(history, { from, to: day }, choices);

@@ -72,7 +72,7 @@ export function stillDue(
     const lateBefore = addDays(day, -grace);
     if (terms.due[1] < lateBefore || isSetAside(bill, terms)) continue;
     const { amount, varies } = terms;
-    for (let nth = 1, date = terms.due[0]; date <= last; ) {
+    for (let nth = 1, date = terms.due[0]; date <= last;) {
       if (date >= lateBefore) {
         due.push({ bill, date, amount, varies, last: terms.last });
       }

@@ -1,10 +1,5 @@
 import { addDays, daysBetween, type Day } from '../calendar';
-import {
-  byDate,
-  isSpending,
-  LAST_DAY,
-  type Transaction,
-} from '../ledger';
+import { byDate, isSpending, LAST_DAY, type Transaction } from '../ledger';
 import { EVEN_CADENCES, type AddedCadence } from './cadence';
 import { hasBillCategory, isNearAmount, latestOf } from './charges';
 import { pays } from './claim';
@@ -44,7 +39,13 @@ export function follow(
 
   function open({ charges, cadence }: Opening, isAdded: boolean): void {
     const terms = [termsOf(charges, cadence, isAdded)];
-    const trail = { charges, terms, until: LAST_DAY, isAdded, wasResumed: false };
+    const trail = {
+      charges,
+      terms,
+      until: LAST_DAY,
+      isAdded,
+      wasResumed: false,
+    };
     trails.push(trail);
     standing.push(trail);
     strays = strays.filter((row) => !charges.includes(row));

@@ -57,7 +57,15 @@ function keepInterval(gaps: readonly number[]): boolean {
   const interval = median(gaps);
   if (interval < MIN_INTERVAL_DAYS) return false;
   const slack = slackOf(interval);
-  const misses = gaps.map((gap) => Math.abs(gap - interval));
-  const kept = misses.filter((days) => days <= slack).length;
-  return 2 * kept > gaps.length && (misses.at(-1) as number) <= 2 * slack;
+  const offs = gaps.map((gap) => gap - interval);
+  const isKept = (off: number): boolean => Math.abs(off) <= slack;
+  // One early payment makes a short gap and then a long one, which together keep the rhythm.
+  const kept = offs.filter(
+    (off, index) => isKept(off) || isKept(off + (offs[index - 1] ?? 0)),
+  );
+  return (
+    offs.some(isKept) &&
+    2 * kept.length > gaps.length &&
+    isKept((offs.at(-1) as number) / 2)
+  );
 }

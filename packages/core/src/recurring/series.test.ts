@@ -242,11 +242,19 @@ const planned = (day, rows, added = []) =>
   plannedSeries(until(day, [aRow('2020-01-01', 5), ...rows]), added);
 
 test('an added power bill follows a jump in its amount', () => {
-  const rows = monthly([44.1, 118.3, 124.75]).map((row) => ({ ...row, category: 'other' }));
+  const rows = monthly([44.1, 118.3, 124.75]).map((row) => ({
+    ...row,
+    category: 'other',
+  }));
   const added = [{ id: rows[0].id, cadence: 'monthly' }];
-  const next = (count) => planned(rows[count - 1].date, rows.slice(0, count), added);
-  expect(next(2)).toMatchObject([{ amount: dollars(118.3), nextDates: { 0: '2026-03-08' } }]);
-  expect(next(3)).toMatchObject([{ amount: dollars(118.3), varies: true, charges: rows }]);
+  const next = (count) =>
+    planned(rows[count - 1].date, rows.slice(0, count), added);
+  expect(next(2)).toMatchObject([
+    { amount: dollars(118.3), nextDates: { 0: '2026-03-08' } },
+  ]);
+  expect(next(3)).toMatchObject([
+    { amount: dollars(118.3), varies: true, charges: rows },
+  ]);
 });
 
 test('a bill whose amount varies is planned, marked so, and no series', () => {
@@ -280,13 +288,21 @@ test('two subscriptions at one merchant are two bills', () => {
 
 test('a purchase just before a bill is not its new price', () => {
   const rows = monthly([2.99, 2.99, 2.99, 2.99]);
-  expect(planned('2026-04-20', [...rows, charge('2026-04-06', 9.99)])).toMatchObject([
-    { amount: dollars(2.99), charges: rows },
-  ]);
+  expect(
+    planned('2026-04-20', [...rows, charge('2026-04-06', 9.99)]),
+  ).toMatchObject([{ amount: dollars(2.99), charges: rows }]);
 });
 
 test('pay that comes early for a holiday stays monthly, and two payments are no rhythm', () => {
-  const paid = ['2025-08-29', '2025-09-30', '2025-10-31', '2025-11-28', '2025-12-19', '2026-01-30', '2026-02-27'].map((date) => ({ date }));
+  const paid = [
+    '2025-08-29',
+    '2025-09-30',
+    '2025-10-31',
+    '2025-11-28',
+    '2025-12-19',
+    '2026-01-30',
+    '2026-02-27',
+  ].map((date) => ({ date }));
   for (let count = 3; count <= paid.length; count++) {
     expect(rhythmOf(paid.slice(0, count))).toMatchObject({ name: 'monthly' });
   }

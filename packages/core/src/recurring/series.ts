@@ -21,7 +21,8 @@ const MISSES_TO_LAPSE = 2;
 
 /** A bill as it stands on the history's last day. */
 export interface Series
-  extends Pick<Terms, 'cadence' | 'schedule' | 'amount' | 'varies'>,
+  extends
+    Pick<Terms, 'cadence' | 'schedule' | 'amount' | 'varies'>,
     Pick<Trail, 'isAdded'> {
   /** The id of its first charge. */
   id: string;
@@ -48,7 +49,9 @@ export function findSeries(history: History): readonly Series[] {
     standing(history, [])
       .filter(({ terms }) => latestOf(terms).wasPunctual)
       .map((trail) => seriesOf(trail, history))
-      .filter(({ varies, charges }) => !varies && charges.length >= MIN_PAYMENTS);
+      .filter(
+        ({ varies, charges }) => !varies && charges.length >= MIN_PAYMENTS,
+      );
   found.set(history, series);
   return series;
 }

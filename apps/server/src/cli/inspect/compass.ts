@@ -32,10 +32,11 @@ export function inspectCompass({
 }
 
 export function inspectRecurring({ member, decimal }: Inspected): object[] {
-  return plannedSeries(member.history, [])
-    .map(({ merchantName, amount, nextDates }) => ({
+  return plannedSeries(member.history, []).map(
+    ({ merchantName, amount, nextDates }) => ({
       merchant: merchantName,
       amount: decimal(amount),
       nextDates,
-    }));
+    }),
+  );
 }

@@ -18,11 +18,7 @@ export function basisOf(
   const baseline = day && baselineOn(history, day);
   if (!baseline) return null;
   const days = { from: day, to: day };
-  const reading = compassReader(
-    history,
-    days,
-    billChoicesOf(member),
-  )(day);
+  const reading = compassReader(history, days, billChoicesOf(member))(day);
   return {
     ...baseline,
     currency,

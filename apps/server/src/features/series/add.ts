@@ -14,7 +14,12 @@ const MAX_ADDED = 50;
 export function addSeries(draft: Draft, added: AddedSeries): void {
   const { history, ledger } = draft;
   const row = found(ledger.rows.find(({ id }) => id === added.id));
-  if (row.pending || row.merchantKey === '' || !isSpending(row) || row.currency !== history.currency) {
+  if (
+    row.pending ||
+    row.merchantKey === '' ||
+    !isSpending(row) ||
+    row.currency !== history.currency
+  ) {
     throw refusal(400, 'invalid', (texts) => texts.series.notACharge);
   }
   const others = draft.all(seriesAdditions).filter(({ id }) => id !== added.id);

@@ -1,5 +1,9 @@
 import type { SeriesRecord, seriesApi } from '@finance-habit/contract';
-import { decisionFor, latestOf, plannedSeries } from '@finance-habit/core/recurring';
+import {
+  decisionFor,
+  latestOf,
+  plannedSeries,
+} from '@finance-habit/core/recurring';
 import {
   series,
   seriesAdditions,
@@ -61,7 +65,9 @@ function decide(
     return;
   }
   const { merchantKey, charges } = found(
-    plannedSeries(draft.history, draft.all(seriesAdditions)).find((one) => one.id === id),
+    plannedSeries(draft.history, draft.all(seriesAdditions)).find(
+      (one) => one.id === id,
+    ),
   );
   const earlier = decisionFor(draft.all(seriesDecisions), charges);
   if (earlier) draft.remove(seriesDecisions, earlier.id);

@@ -71,7 +71,11 @@ function staleDays(derivation: Derivation, to: Day): DayRange[] {
   if (changedFrom === null) return [missing];
   const edited = editedRows(draft, readsAlike);
   const moved = edited
-    ? movedDays({ before: draft.saved.history, after: history, changed: edited }, choices, to)
+    ? movedDays(
+        { before: draft.saved.history, after: history, changed: edited },
+        choices,
+        to,
+      )
     : since(changedFrom);
   return joinRanges(moved ? [moved, missing] : [missing]);
 }
