@@ -8,6 +8,10 @@ import { chromium, type Page } from 'playwright-core';
 export const PHONE = { width: 390, height: 844 };
 export const DEVICE = { viewport: PHONE, locale: 'en-US', timezoneId: 'UTC' };
 
+/** Both names lead to loopback, and neither is a secure context. */
+export const HOME_HOST = 'nas.lan';
+export const PUBLIC_HOST = 'money.example';
+
 const BROWSERS = ['chromium', 'chromium-browser', 'google-chrome'];
 
 export function launchChromium() {
@@ -18,7 +22,9 @@ export function launchChromium() {
   if (!executablePath) throw new Error('Install Chromium: it is not on PATH.');
   // Playwright lets every popup through, which no member's browser does.
   const ignoreDefaultArgs = ['--disable-popup-blocking'];
-  return chromium.launch({ executablePath, ignoreDefaultArgs });
+  const rules = [HOME_HOST, PUBLIC_HOST].map((host) => `MAP ${host} 127.0.0.1`);
+  const args = ['--no-proxy-server', `--host-resolver-rules=${rules.join()}`];
+  return chromium.launch({ executablePath, ignoreDefaultArgs, args });
 }
 
 /** Taps the button with this name in the topmost screen or sheet. */

@@ -1,9 +1,9 @@
 import fs from 'node:fs';
 import { join } from 'node:path';
-import { gzipSync } from 'node:zlib';
-import { MOBILE, ROOT, runQuietly } from './run.js';
+import { ROOT } from './run.js';
 import { setUp } from './setUp.js';
 import { stateOf, unlessFresh } from './staleness.js';
+import { exportWeb } from './webBuild.js';
 
 const SHARED_SOURCES = ['package.json', 'package-lock.json', 'packages'];
 const SERVER_SOURCES = [...SHARED_SOURCES, 'apps/server'];
@@ -52,22 +52,6 @@ async function bundleServer() {
     splitting: true,
     chunkNames: 'chunks/[name]-[hash]',
   });
-}
-
-function exportWeb() {
-  const folder = join(ROOT, 'dist/web');
-  fs.rmSync(folder, { recursive: true, force: true });
-  runQuietly('expo', ['export', '--platform', 'web', '--output-dir', 'dist'], {
-    cwd: MOBILE,
-    env: { NODE_ENV: 'production' },
-  });
-  fs.mkdirSync(join(ROOT, 'dist'), { recursive: true });
-  fs.renameSync(join(MOBILE, 'dist'), folder);
-  for (const name of fs.readdirSync(folder, { recursive: true })) {
-    if (!/\.(js|css|ttf)$/.test(name)) continue;
-    const file = join(folder, name);
-    fs.writeFileSync(`${file}.gz`, gzipSync(fs.readFileSync(file)));
-  }
 }
 
 const TARGETS = {

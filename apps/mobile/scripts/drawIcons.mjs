@@ -8,6 +8,7 @@ const { size, strokeWidth, strokes, hub } = JSON.parse(
   readFileSync(here('../src/theme/emblem.json')),
 );
 
+const WEB = 'public/icons';
 const ICONS = [
   { name: 'icon', pixels: 1024, radius: 0 },
   { name: 'splash', pixels: 512, radius: 26 },
@@ -15,6 +16,10 @@ const ICONS = [
   // Android crops this one to its middle two thirds, and supplies the green.
   { name: 'foreground', pixels: 1024, margin: 20 },
   { name: 'notification', pixels: 96, margin: -12 },
+  { name: 'small', pixels: 192, radius: 22, folder: WEB },
+  { name: 'large', pixels: 512, radius: 22, folder: WEB },
+  // The system rounds this one itself.
+  { name: 'full', pixels: 512, radius: 0, folder: WEB },
 ];
 
 function drawing({ radius, margin = 0 }) {
@@ -31,7 +36,7 @@ for (const icon of ICONS) {
   const viewport = { width: icon.pixels, height: icon.pixels };
   const page = await browser.newPage({ viewport });
   await page.setContent(drawing(icon));
-  const path = here(`../assets/${icon.name}.png`);
+  const path = here(`../${icon.folder ?? 'assets'}/${icon.name}.png`);
   await page.screenshot({ path, omitBackground: icon.radius !== 0 });
 }
 await browser.close();

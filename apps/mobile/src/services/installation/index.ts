@@ -1,0 +1,1 @@
+export { keepInstalled } from './keepInstalled';

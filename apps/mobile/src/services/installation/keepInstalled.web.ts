@@ -1,0 +1,24 @@
+import { Workbox } from 'workbox-window';
+
+/**
+ * Keeps the build on the device, so that it opens with no server. A newer one is fetched whole
+ * in the background and offered; left alone, it takes over at the next start.
+ */
+export function keepInstalled(offer: (update: () => void) => void): void {
+  // Browsers give plain HTTP no service worker.
+  if (__DEV__ || !('serviceWorker' in navigator)) return;
+  const worker = new Workbox('/service-worker.js');
+  const update = (): void => worker.messageSkipWaiting();
+  worker.addEventListener('waiting', ({ wasWaitingBeforeRegister }) =>
+    wasWaitingBeforeRegister ? update() : offer(update),
+  );
+  worker.addEventListener('controlling', ({ isUpdate, isExternal }) => {
+    if (isUpdate || isExternal) location.reload();
+  });
+  // Either fails while the server is unreachable, and is tried again at the next visit.
+  worker.register().catch(() => undefined);
+  // An installed app is seldom started, and often brought back.
+  document.addEventListener('visibilitychange', () => {
+    if (!document.hidden) worker.update().catch(() => undefined);
+  });
+}
