@@ -1,19 +1,37 @@
 import { linkSandbox, skipCelebration } from '@finance-habit/server/testing';
-import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import {
+  cpSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { Page } from 'playwright-core';
 import { expect, onTestFinished, test } from 'vitest';
-import { HOME_HOST, PUBLIC_HOST, see, signIn, startJourney, tap } from './support';
+import {
+  HOME_HOST,
+  PUBLIC_HOST,
+  see,
+  signIn,
+  startJourney,
+  tap,
+} from './support';
 
 const NOW = '2026-06-15T12:00:00Z';
 
 const isInstalled = (page: Page) =>
-  page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
+  page.waitForFunction(
+    () => navigator.serviceWorker.controller?.state === 'activated',
+  );
 
 const cachedPaths = (page: Page) =>
   page.evaluate(async () => {
-    const opened = await Promise.all((await caches.keys()).map((name) => caches.open(name)));
+    const opened = await Promise.all(
+      (await caches.keys()).map((name) => caches.open(name)),
+    );
     const requests = await Promise.all(opened.map((cache) => cache.keys()));
     return requests.flat().map(({ url }) => new URL(url).pathname);
   });
@@ -25,14 +43,20 @@ test('the app can be installed, keeps only its own files, and reopens with the s
   await skipCelebration(member);
   await isInstalled(page);
   const devTools = await context.newCDPSession(page);
-  const { installabilityErrors } = await devTools.send('Page.getInstallabilityErrors');
+  const { installabilityErrors } = await devTools.send(
+    'Page.getInstallabilityErrors',
+  );
   // Every journey runs in a private window.
-  expect(installabilityErrors.filter(({ errorId }) => errorId !== 'in-incognito')).toEqual([]);
+  expect(
+    installabilityErrors.filter(({ errorId }) => errorId !== 'in-incognito'),
+  ).toEqual([]);
   expect((await devTools.send('Page.getAppManifest')).errors).toEqual([]);
 
   await signIn(page, member);
   await page.waitForFunction(() => 'member:cache:head' in localStorage);
-  const built = readdirSync('dist/web', { recursive: true }).map((name) => `/${name}`);
+  const built = readdirSync('dist/web', { recursive: true }).map(
+    (name) => `/${name}`,
+  );
   expect(built).toEqual(expect.arrayContaining(await cachedPaths(page)));
 
   await server.close();
@@ -54,11 +78,19 @@ function publish(root: string, build: string) {
     recursive: true,
     filter: (path) => !path.endsWith('.gz') && !path.endsWith(script),
   });
-  writeFileSync(join(root, renamed), `globalThis.build = '${build}';${read(script)}`);
-  writeFileSync(join(root, 'index.html'), read('index.html').replace(script, renamed));
+  writeFileSync(
+    join(root, renamed),
+    `globalThis.build = '${build}';${read(script)}`,
+  );
+  writeFileSync(
+    join(root, 'index.html'),
+    read('index.html').replace(script, renamed),
+  );
   writeFileSync(
     join(root, 'service-worker.js'),
-    read('service-worker.js').replace(script, renamed).replaceAll('revision:"', `revision:"${build}`),
+    read('service-worker.js')
+      .replace(script, renamed)
+      .replaceAll('revision:"', `revision:"${build}`),
   );
 }
 
@@ -67,7 +99,8 @@ test('a new build is offered once it has arrived whole, and replaces the old one
   onTestFinished(() => rmSync(webRoot, { recursive: true }));
   publish(webRoot, 'first');
   const { page } = await startJourney({ webRoot });
-  const running = (build: string) => page.waitForFunction((wanted) => globalThis.build === wanted, build);
+  const running = (build: string) =>
+    page.waitForFunction((wanted) => globalThis.build === wanted, build);
   await isInstalled(page);
 
   publish(webRoot, 'broken');
@@ -113,5 +146,7 @@ test('a goal is saved on a home network’s plain address, which a public name i
   await see(page, /You usually spend/);
   await page.getByLabel('Name').fill('Cook more');
   await tap(page, 'Set goal');
-  await expect.poll(async () => (await member.sync()).goals).toMatchObject([{ name: 'Cook more' }]);
+  await expect
+    .poll(async () => (await member.sync()).goals)
+    .toMatchObject([{ name: 'Cook more' }]);
 });

@@ -1,4 +1,3 @@
-const { AndroidConfig, withAndroidManifest } = require('expo/config-plugins');
 const { version } = require('../../package.json');
 
 const BRAND = '#22C55E';
@@ -29,17 +28,18 @@ if (!variant) {
   );
 }
 
-/** Android's release builds refuse all plain HTTP. The app itself still refuses it to a public host. */
-function withHomeServer(config) {
-  const isPlain = /^http:/.test(process.env.EXPO_PUBLIC_API_URL ?? '');
-  return withAndroidManifest(config, (android) => {
-    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(
-      android.modResults,
-    );
-    application.$['android:usesCleartextTraffic'] = String(isPlain);
-    return android;
-  });
-}
+// iOS refuses plain HTTP to these unless they are named. `isPrivateHost` is the app's own rule for the same hosts.
+const PRIVATE_HOSTS =
+  `localhost lan internal home.arpa 127.0.0.0/8 10.0.0.0/8 172.16.0.0/12
+  192.168.0.0/16 100.64.0.0/10 fc00::/7`.split(/\s+/);
+const PLAIN_HTTP = {
+  NSExceptionAllowsInsecureHTTPLoads: true,
+  NSIncludesSubdomains: true,
+};
+
+const FACE_ID = {
+  faceIDPermission: 'Finance Habit uses Face ID for its app lock.',
+};
 
 module.exports = {
   name: variant.name,
@@ -55,6 +55,9 @@ module.exports = {
       NSAppTransportSecurity: {
         NSAllowsArbitraryLoads: false,
         NSAllowsLocalNetworking: true,
+        NSExceptionDomains: Object.fromEntries(
+          PRIVATE_HOSTS.map((host) => [host, PLAIN_HTTP]),
+        ),
       },
       NSLocalNetworkUsageDescription:
         'Finance Habit connects to your server when it is on this network.',
@@ -69,20 +72,31 @@ module.exports = {
     },
     // The cache holds transactions, which must stay out of cloud backups.
     allowBackup: false,
-    // Expo's template asks for these, and the app uses none.
+    // Expo's template and its screenshot detector ask for these, and the app uses none.
     blockedPermissions: [
       'READ_EXTERNAL_STORAGE',
+      'READ_MEDIA_IMAGES',
       'WRITE_EXTERNAL_STORAGE',
       'SYSTEM_ALERT_WINDOW',
     ].map((name) => `android.permission.${name}`),
   },
-  web: { output: 'single', favicon: './assets/favicon.png', themeColor: BRAND },
+  web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
     'expo-background-task',
+    [
+      'expo-build-properties',
+      {
+        // iOS 27 stops an app at launch unless it has scenes.
+        ios: { enableSceneSupport: true },
+        // Android cannot allow a range of addresses, so the app itself refuses the public ones.
+        android: { usesCleartextTraffic: true },
+      },
+    ],
     'expo-font',
+    ['expo-local-authentication', FACE_ID],
     ['expo-localization', { supportedLocales: ['en', 'es'] }],
     ['expo-notifications', { icon: './assets/notification.png', color: BRAND }],
-    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-secure-store', FACE_ID],
     [
       'expo-splash-screen',
       {
@@ -93,7 +107,6 @@ module.exports = {
       },
     ],
     'expo-web-browser',
-    withHomeServer,
   ],
   experiments: { reactCompiler: true },
 };

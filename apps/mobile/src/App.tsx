@@ -3,20 +3,32 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ComponentProps, type ReactNode } from 'react';
-import { StyleSheet, useColorScheme, View } from 'react-native';
+import { Platform, StyleSheet, useColorScheme, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { useText } from '@/i18n';
+import { currentText, useText } from '@/i18n';
 import { CrashBoundary } from '@/navigation/CrashBoundary';
 import { Navigation } from '@/navigation/Navigation';
-import { addressProblem, API_ADDRESS } from '@/services/api';
-import { EmptyState, PAPER_SETTINGS, ToastHost } from '@/shared/components';
+import { keepInstalled } from '@/services/installation';
+import {
+  BehindLock,
+  EmptyState,
+  PAPER_SETTINGS,
+  showToast,
+  ToastHost,
+} from '@/shared/components';
+import { useAppLock } from '@/shared/lock';
 import { useRunningStore, useStore } from '@/store';
 import { FONT_FILES, PAPER_DARK, PAPER_LIGHT } from '@/theme';
 
 void SplashScreen.preventAutoHideAsync();
 
-const ADDRESS_PROBLEM = addressProblem(API_ADDRESS, !__DEV__);
+function offerUpdate(update: () => void): void {
+  const { ready, action } = currentText().common.newVersion;
+  showToast(ready, { label: action, onPress: update });
+}
+
+keepInstalled(offerUpdate);
 
 function useIsDark(): boolean {
   const system = useColorScheme();
@@ -25,18 +37,18 @@ function useIsDark(): boolean {
 }
 
 export function App(): ReactNode {
-  const { address, otherTab } = useText().common;
+  const { exposed, otherTab } = useText().common;
   const theme = useIsDark() ? PAPER_DARK : PAPER_LIGHT;
   const page = theme.colors.background;
   const [hasFonts, fontError] = useFonts(FONT_FILES);
   const isStarted = useStore((state) => state.isStarted);
-  const { isElsewhere, resume } = useRunningStore(!ADDRESS_PROBLEM);
-  const obstacle: ComponentProps<typeof EmptyState> | false = ADDRESS_PROBLEM
-    ? {
-        icon: 'lock-open-outline',
-        title: address.title,
-        body: address[ADDRESS_PROBLEM],
-      }
+  const { isElsewhere, resume } = useRunningStore();
+  // A page cannot choose another server, as a phone does on Welcome.
+  const isExposed = useStore(
+    (state) => Platform.OS === 'web' && state.isStarted && !state.serverAddress,
+  );
+  const obstacle: ComponentProps<typeof EmptyState> | false = isExposed
+    ? { icon: 'lock-open-outline', ...exposed }
     : isElsewhere && {
         icon: 'browsers-outline',
         title: otherTab.title,
@@ -45,6 +57,7 @@ export function App(): ReactNode {
       };
   const isReady = (hasFonts || !!fontError) && (isStarted || !!obstacle);
 
+  useAppLock();
   useEffect(() => void setBackgroundColorAsync(page), [page]);
   useEffect(() => {
     if (isReady) SplashScreen.hide();
@@ -56,14 +69,16 @@ export function App(): ReactNode {
       <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
         <StatusBar style={theme.dark ? 'light' : 'dark'} />
         <View style={[styles.app, { backgroundColor: page }]}>
-          {obstacle ? (
-            <EmptyState {...obstacle} />
-          ) : (
-            <CrashBoundary>
-              <Navigation />
-            </CrashBoundary>
-          )}
-          <ToastHost />
+          <BehindLock>
+            {obstacle ? (
+              <EmptyState {...obstacle} />
+            ) : (
+              <CrashBoundary>
+                <Navigation />
+              </CrashBoundary>
+            )}
+            <ToastHost />
+          </BehindLock>
         </View>
       </PaperProvider>
     </SafeAreaProvider>
@@ -71,5 +86,5 @@ export function App(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  app: { flex: 1, justifyContent: 'center' },
+  app: { flex: 1 },
 });

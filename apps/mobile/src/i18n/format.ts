@@ -13,6 +13,7 @@ import {
   type Decimal,
   type Money,
 } from '@finance-habit/core/money';
+import { knowsTimezone } from '@/services/device';
 
 export interface MoneyOptions {
   /** The member's main currency unless given. */
@@ -58,7 +59,7 @@ export interface Format {
   weekday: (index: number, style?: 'narrow' | 'short' | 'long') => string;
   /** "HH:MM", as the member's region writes it. */
   time: (time: string) => string;
-  /** An ISO instant, by the device's clock. */
+  /** An ISO instant, in the member's time zone. */
   moment: (instant: string) => string;
 }
 
@@ -71,6 +72,7 @@ export function formatFor(
   locale: string,
   mainCurrency: string,
   today: Day,
+  timeZone?: string,
 ): Format {
   const calendar = (day: Day, options: Intl.DateTimeFormatOptions): string =>
     formatDay(day, locale, options);
@@ -128,6 +130,7 @@ export function formatFor(
         ...DAY_STYLES.short,
         ...yearOf(instant),
         ...CLOCK,
+        ...(timeZone && knowsTimezone(timeZone) && { timeZone }),
       }),
   };
 }

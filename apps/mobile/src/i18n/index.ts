@@ -42,9 +42,13 @@ function formatOf(state: State): Format {
   const language = languageOf(state);
   const currency = currencyOf(state);
   const today = todayOf(state);
-  const key = language + currency + today;
+  const timezone = viewOf(state, 'user')?.timezone;
+  const key = language + currency + today + timezone;
   if (latest?.key !== key) {
-    latest = { key, format: formatFor(localeOf(language), currency, today) };
+    latest = {
+      key,
+      format: formatFor(localeOf(language), currency, today, timezone),
+    };
   }
   return latest.format;
 }

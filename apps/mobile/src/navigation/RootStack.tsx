@@ -52,7 +52,13 @@ function PremiumGate({ children }: { children: ReactNode }): ReactNode {
 export function RootStack({ isSignedIn }: { isSignedIn: boolean }): ReactNode {
   const text = useText();
   return (
-    <Stack.Navigator screenOptions={{ header: stackHeader }}>
+    <Stack.Navigator
+      screenOptions={{
+        header: stackHeader,
+        // From iOS 26 a swipe anywhere goes back, which would cancel a scrub along a chart.
+        fullScreenGestureEnabled: false,
+      }}
+    >
       <Stack.Screen
         name={isSignedIn ? 'Tabs' : 'Welcome'}
         component={isSignedIn ? Tabs : WelcomeScreen}

@@ -1,11 +1,14 @@
 export type { Effect } from './effects';
 export * from './hooks';
 export * from './slices/editsSlice';
+export { openLock, switchLock } from './slices/lockSlice';
 export { dismissRefusals, type EditOutcome } from './slices/outboxSlice';
 export { changePreferences } from './slices/preferencesSlice';
 export {
   beginSession,
+  changeServer,
   dismissRecoveryCode,
+  expireSession,
   forgetMember,
   onSignOut,
   restoreSession,

@@ -1,6 +1,7 @@
 import { AppState } from 'react-native';
 import { apiEvents, releaseTokens } from '@/services/api';
 import { watchConnection } from '@/services/connection';
+import { lockWhenAway } from './slices/lockSlice';
 import { enforceTier } from './slices/recordsSlice';
 import { expireSession, restoreSession } from './slices/sessionSlice';
 import { sync } from './slices/syncSlice';
@@ -28,6 +29,7 @@ export function startStore(): () => void {
   };
 
   const foreground = AppState.addEventListener('change', (state) => {
+    lockWhenAway(state);
     if (state === 'active') catchUp();
   });
   const stops = [

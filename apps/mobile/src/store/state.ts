@@ -67,6 +67,10 @@ export interface MemberState {
 
 export interface State extends MemberState {
   isStarted: boolean;
+  /** Null until there is one that is safe to use. */
+  serverAddress: string | null;
+  /** `covered` while the app is away, and may still return without asking. */
+  lock: 'off' | 'open' | 'covered' | 'locked';
   isOffline: boolean;
   /** The server ended the last sign-in. */
   hasExpired: boolean;
@@ -95,6 +99,8 @@ export const NO_MEMBER: MemberState = {
 export const useStore = create<State>(() => ({
   ...NO_MEMBER,
   isStarted: false,
+  serverAddress: null,
+  lock: 'off',
   isOffline: false,
   hasExpired: false,
   preferences: { appearance: 'system', language: null, hasSignedIn: false },

@@ -8,10 +8,10 @@ interface Running {
   resume: () => void;
 }
 
-export function useRunningStore(isWanted: boolean): Running {
+export function useRunningStore(): Running {
   const [isElsewhere, setIsElsewhere] = useState(false);
   useEffect(() => {
-    if (!isWanted || isElsewhere) return undefined;
+    if (isElsewhere) return undefined;
     const release = claimStorage(() => {
       // At once: a hidden tab may not render for a while.
       stop();
@@ -22,6 +22,6 @@ export function useRunningStore(isWanted: boolean): Running {
       release();
       stop();
     };
-  }, [isWanted, isElsewhere]);
+  }, [isElsewhere]);
   return { isElsewhere, resume: () => setIsElsewhere(false) };
 }

@@ -8,6 +8,7 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
+import { AppState, type AppStateStatus } from 'react-native';
 import { App } from '@/App';
 import { keepTokens } from '@/services/api';
 import { navigationRef, type TabName } from '@/shared/routes';
@@ -19,11 +20,20 @@ declare const outside: { loadServer: () => Promise<typeof Testing> };
 let server: Testing.StandIn | undefined;
 let app: ReturnType<typeof render> | undefined;
 
+const realNow = Date.now.bind(Date);
+const appListeners = new Set<(state: AppStateStatus) => void>();
+
+AppState.addEventListener = (_, hear) => {
+  appListeners.add(hear);
+  return { remove: () => void appListeners.delete(hear) };
+};
+
 afterEach(async () => {
   closeApp();
   await server?.close();
   server = undefined;
   network.isConnected = true;
+  network.others.clear();
   jest.restoreAllMocks();
   await AsyncStorage.clear();
   Reflect.get(SecureStore, 'keychain').clear();
@@ -77,6 +87,17 @@ export async function settle() {
 export function setAirplaneMode(isOn: boolean) {
   network.isConnected = !isOn;
   act(() => network.listeners.forEach((hear) => hear({ isConnected: !isOn })));
+}
+
+/** As the system tells the app that it has left the screen, or returned. */
+export async function setAppState(state: AppStateStatus) {
+  await act(async () => appListeners.forEach((hear) => hear(state)));
+}
+
+/** Sets the phone's clock, which runs on from there. */
+export function setPhoneTime(instant: string | number) {
+  const shift = new Date(instant).getTime() - realNow();
+  jest.spyOn(Date, 'now').mockImplementation(() => realNow() + shift);
 }
 
 function isInSheet(element) {

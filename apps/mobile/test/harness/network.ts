@@ -2,9 +2,13 @@ import axios, { AxiosError, type AxiosAdapter } from 'axios';
 
 declare const outside: { fetch: typeof fetch };
 
+export const BUILT_IN_ADDRESS = 'http://127.0.0.1';
+
 /** The phone's radio, and the server that its calls reach. */
 export const network = {
   url: '',
+  /** Other addresses that answer, each by a server on loopback. Nothing else is ever called. */
+  others: new Map<string, string>(),
   isConnected: true,
   listeners: new Set<(state: { isConnected: boolean }) => void>(),
 };
@@ -13,7 +17,12 @@ export const adapter: AxiosAdapter = async (config) => {
   let response;
   try {
     if (!network.isConnected) throw new Error('Airplane mode');
-    const address = axios.getUri({ ...config, baseURL: network.url });
+    const baseURL =
+      config.baseURL === BUILT_IN_ADDRESS
+        ? network.url
+        : network.others.get(config.baseURL);
+    if (!baseURL) throw new Error('No such host');
+    const address = axios.getUri({ ...config, baseURL });
     const reply = await outside.fetch(address, {
       method: config.method?.toUpperCase(),
       headers: config.headers.toJSON(true),

@@ -1,13 +1,14 @@
 // Stands in for expo-notifications. It follows that library's source, and has never been compared with a phone.
 import { Platform } from 'react-native';
 
-export const AndroidImportance = { DEFAULT: 5 };
+export const AndroidImportance = { DEFAULT: 5, HIGH: 6 };
 export const SchedulableTriggerInputTypes = { DATE: 'date' };
 
 const fresh = () => ({
   permission: 'unasked' as 'unasked' | 'granted' | 'denied',
   /** What the member taps in the system's prompt. */
   answer: 'granted' as 'granted' | 'denied',
+  channels: new Map(),
   queued: new Map(),
   shown: [],
   lastResponse: null,
@@ -60,7 +61,8 @@ export async function scheduleNotificationAsync(request) {
 }
 
 export const setNotificationHandler = () => undefined;
-export const setNotificationChannelAsync = async () => null;
+export const setNotificationChannelAsync = async (id, channel) =>
+  void centre.channels.set(id, channel);
 export const cancelScheduledNotificationAsync = async (id) =>
   void centre.queued.delete(id);
 export const cancelAllScheduledNotificationsAsync = async () =>

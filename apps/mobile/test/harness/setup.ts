@@ -1,8 +1,8 @@
 import { configure } from '@testing-library/react-native';
 import axios from 'axios';
-import { adapter } from './network';
+import { adapter, BUILT_IN_ADDRESS } from './network';
 
-process.env.EXPO_PUBLIC_API_URL = 'http://127.0.0.1';
+process.env.EXPO_PUBLIC_API_URL = BUILT_IN_ADDRESS;
 axios.defaults.adapter = adapter;
 configure({ asyncUtilTimeout: 30_000 });
 
@@ -44,7 +44,9 @@ jest.mock('@react-native-community/netinfo', () => {
 jest.mock('expo-secure-store', () => {
   const keychain = new Map();
   return {
+    __esModule: true,
     keychain,
+    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'this device, after first unlock',
     getItemAsync: async (key) => keychain.get(key) ?? null,
     setItemAsync: async (key, secret) => void keychain.set(key, secret),
     deleteItemAsync: async (key) => void keychain.delete(key),
@@ -52,8 +54,12 @@ jest.mock('expo-secure-store', () => {
 });
 
 jest.mock('expo-crypto', () => ({
-  randomUUID: () => jest.requireActual('node:crypto').randomUUID(),
+  getRandomValues: (bytes) =>
+    jest.requireActual('node:crypto').randomFillSync(bytes),
 }));
+
+jest.mock('expo-local-authentication', () => jest.requireActual('./phoneLock'));
+jest.mock('expo-screen-capture', () => jest.requireActual('./phoneLock'));
 
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageCode: 'en', regionCode: 'US' }],

@@ -11,6 +11,7 @@ import {
   openTab,
   serverTools,
   setAirplaneMode,
+  setPhoneTime,
   startServer,
 } from '../harness';
 import { DATABASE, factsOf, FIXTURES, readRelease, storageAt } from './release';
@@ -87,9 +88,7 @@ describe.each(readdirSync(FIXTURES))('what release %s wrote', (version) => {
     for (const [key, secret] of release.keychain) {
       await SecureStore.setItemAsync(key, secret);
     }
-    const shift = release.phoneTime - Date.now();
-    const now = Date.now.bind(Date);
-    jest.spyOn(Date, 'now').mockImplementation(() => now() + shift);
+    setPhoneTime(release.phoneTime);
     setAirplaneMode(true);
     await openApp();
 

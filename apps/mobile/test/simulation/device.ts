@@ -50,7 +50,8 @@ export class Device {
   }
 
   get nextId() {
-    return `${this.name}-${String(this.ids + 1).padStart(12, '0')}`;
+    const text = this.name.slice(-4) + String(this.ids + 1).padStart(12, '0');
+    return Buffer.from(text).toString('hex');
   }
 
   newId() {
@@ -81,7 +82,9 @@ export class Device {
       '@react-native-async-storage/async-storage': whileAlive(
         this.disk.storage,
       ),
-      'expo-crypto': { randomUUID: () => this.newId() },
+      'expo-crypto': {
+        getRandomValues: () => Buffer.from(this.newId(), 'hex'),
+      },
       'expo-secure-store': whileAlive({
         getItemAsync: async (key) => keychain.get(key) ?? null,
         setItemAsync: async (key, secret) => void keychain.set(key, secret),

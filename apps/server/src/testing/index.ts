@@ -9,3 +9,4 @@ export * from './serverProcess';
 export * from './site';
 export * from './standIn';
 export * from './continuingStatements';
+export { runDueMembers } from '../pipeline/dayClose';

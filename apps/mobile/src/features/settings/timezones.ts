@@ -1,3 +1,6 @@
+import { formatInstant, type Day } from '@finance-habit/core/calendar';
+import { knowsTimezone } from '@/services/device';
+
 const CITIES = {
   Africa: 'Cairo Casablanca Johannesburg Lagos Nairobi',
   America:
@@ -19,4 +22,20 @@ export const COMMON_TIMEZONES: readonly string[] = Object.entries(CITIES)
 
 export function cityOf(timezone: string): string {
   return timezone.replace(/.*\//, '').replace(/_/g, ' ');
+}
+
+/** Null for a zone that this phone doesn't know. */
+export function dayIn(timezone: string, instant: number): Day | null {
+  if (!knowsTimezone(timezone)) return null;
+  const [month, day, year] = formatInstant(
+    new Date(instant).toISOString(),
+    'en-US',
+    {
+      timeZone: timezone,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+    },
+  ).split('/');
+  return `${year}-${month}-${day}`;
 }

@@ -50,6 +50,7 @@ export const common = {
     Home: 'Home',
     Transactions: 'Transactions',
     Insights: 'Insights',
+    Progress: 'Progress',
     Settings: 'Settings',
   },
   sync: {
@@ -85,11 +86,16 @@ export const common = {
     earlierHour: 'An hour earlier',
     laterHour: 'An hour later',
   },
-  address: {
-    title: 'This build has no safe server address',
-    missing: 'Build the app with EXPO_PUBLIC_API_URL set to your server.',
-    insecure:
-      'A server on the internet must use https, so that your data travels encrypted.',
+  exposed: {
+    title: 'This address isn’t safe',
+    body: 'A server on the internet must use https, so that your data travels encrypted.',
+  },
+  newVersion: { ready: 'A new version is ready.', action: 'Restart' },
+  lock: {
+    title: 'Finance Habit is locked',
+    prompt: 'Unlock Finance Habit',
+    unlock: 'Unlock',
+    usePassword: 'Sign in with your password',
   },
   row: {
     pending: 'Pending',

@@ -25,6 +25,24 @@ export const settings = {
   timezone: 'Time zone',
   timezoneNote: 'Your days and weeks end at midnight in this zone.',
   thisDevice: 'This device',
+  /** By the name in the zone's id, where the language has another. */
+  cities: { Calcutta: 'Kolkata', 'St Johns': 'St John’s' } as Record<
+    string,
+    string
+  >,
+  zoneAhead: {
+    title: (day: string, city: string) => `It is already ${day} in ${city}`,
+    body: (today: string) =>
+      `Changing ends ${today} now, for your streaks too. Changing back doesn’t reopen it.`,
+    confirm: 'Change time zone',
+  },
+  lock: {
+    caption: 'This phone',
+    title: 'App lock',
+    description:
+      'Asks for your face, fingerprint or passcode after a minute away, and hides the app in the app switcher.',
+    noPasscode: 'Set a passcode in this phone’s settings first.',
+  },
   signOut: 'Sign out',
   unsent: {
     title: (count: number) =>

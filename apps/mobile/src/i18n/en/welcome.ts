@@ -32,6 +32,22 @@ export const welcome = {
     tooLong: `Use at most ${PASSWORD_MAX_LENGTH} characters.`,
     guessable: 'That is easy to guess. Try a few unrelated words.',
   },
+  server: {
+    current: (address: string) => `Server: ${address}`,
+    label: 'Server address',
+    hint: 'Such as money.example.com, or 192.168.1.20:4310 at home.',
+    warning:
+      'Changing it erases what this phone holds from the last server, including changes that were never sent.',
+    connect: 'Connect',
+    problems: {
+      malformed: 'Enter an address such as money.example.com.',
+      exposed:
+        'A server on the internet must use https, so that your data travels encrypted.',
+      unreachable:
+        'No server answered. Check the address, and that this phone is on the same network.',
+      foreign: 'Something answered there, but it isn’t a Finance Habit server.',
+    },
+  },
   recovery: {
     title: 'Save your recovery code',
     body: 'It is the only way back in if you forget your password, and it is shown only once.',

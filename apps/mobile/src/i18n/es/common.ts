@@ -52,6 +52,7 @@ export const common: typeof source = {
     Home: 'Inicio',
     Transactions: 'Movimientos',
     Insights: 'Consejos',
+    Progress: 'Progreso',
     Settings: 'Ajustes',
   },
   sync: {
@@ -89,11 +90,16 @@ export const common: typeof source = {
     earlierHour: 'Una hora antes',
     laterHour: 'Una hora después',
   },
-  address: {
-    title: 'Esta versión no tiene una dirección de servidor segura',
-    missing: 'Compila la app con EXPO_PUBLIC_API_URL apuntando a tu servidor.',
-    insecure:
-      'Un servidor en internet debe usar https para que tus datos viajen cifrados.',
+  exposed: {
+    title: 'Esta dirección no es segura',
+    body: 'Un servidor en internet debe usar https para que tus datos viajen cifrados.',
+  },
+  newVersion: { ready: 'Hay una versión nueva.', action: 'Reiniciar' },
+  lock: {
+    title: 'Finance Habit está bloqueada',
+    prompt: 'Desbloquear Finance Habit',
+    unlock: 'Desbloquear',
+    usePassword: 'Entrar con tu contraseña',
   },
   row: {
     pending: 'Pendiente',

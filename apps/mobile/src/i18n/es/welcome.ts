@@ -33,6 +33,22 @@ export const welcome: typeof source = {
     tooLong: `Usa como máximo ${PASSWORD_MAX_LENGTH} caracteres.`,
     guessable: 'Es fácil de adivinar. Prueba con palabras sin relación.',
   },
+  server: {
+    current: (address) => `Servidor: ${address}`,
+    label: 'Dirección del servidor',
+    hint: 'Por ejemplo, dinero.example.com, o 192.168.1.20:4310 en casa.',
+    warning:
+      'Al cambiarla se borra lo que este teléfono guarda del servidor anterior, incluidos los cambios sin enviar.',
+    connect: 'Conectar',
+    problems: {
+      malformed: 'Escribe una dirección como dinero.example.com.',
+      exposed:
+        'Un servidor en internet debe usar https para que tus datos viajen cifrados.',
+      unreachable:
+        'No respondió ningún servidor. Revisa la dirección y que el teléfono esté en la misma red.',
+      foreign: 'Algo respondió, pero no es un servidor de Finance Habit.',
+    },
+  },
   recovery: {
     title: 'Guarda tu código de recuperación',
     body: 'Es la única forma de volver a entrar si olvidas tu contraseña, y solo se muestra una vez.',

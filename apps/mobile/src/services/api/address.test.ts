@@ -1,22 +1,26 @@
-import { addressProblem } from './address';
+import { isExposed, parseAddress } from './address';
 
 test.each([
-  ['https://money.example.com', null],
-  ['http://127.0.0.1:8080', null],
-  ['http://localhost:8080', null],
-  ['http://192.168.1.20:8080', null],
-  ['http://172.31.0.2', null],
-  ['http://laptop.local', null],
-  ['http://172.32.0.2', 'insecure'],
-  ['http://money.example.com', 'insecure'],
-  ['http://10.0.0.1.example.com', 'insecure'],
-  ['http://localhost@example.com', 'insecure'],
-  ['money.example.com', 'missing'],
-  ['', 'missing'],
-])('a release build judges "%s" as %s', (address, problem) => {
-  expect(addressProblem(address, true)).toBe(problem);
+  ['money.example.com', 'https://money.example.com'],
+  [' NAS.lan:4310 ', 'http://nas.lan:4310'],
+  ['100.64.0.7:443', 'http://100.64.0.7:443'],
+  ['https://nas.lan/', 'https://nas.lan'],
+  ['http://nas.local:4310/?screen=Home', 'http://nas.local:4310'],
+  ['https://example.com/money/', 'https://example.com/money'],
+  ['http://localhost@example.com', null],
+  ['me@example.com', null],
+  ['ftp://nas.lan', null],
+  ['my server', null],
+  ['', null],
+])('"%s" is read as %s', (typed, address) => {
+  expect(parseAddress(typed)).toBe(address);
 });
 
-test('a development build may use plain HTTP anywhere', () => {
-  expect(addressProblem('http://money.example.com', false)).toBeNull();
+test.each([
+  ['https://money.example.com', false],
+  ['http://money.home.arpa', false],
+  ['http://money.example.com', true],
+  ['http://10.0.0.1.example.com', true],
+])('%s is exposed: %s', (address, expected) => {
+  expect(isExposed(address)).toBe(expected);
 });

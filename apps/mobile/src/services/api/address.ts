@@ -1,21 +1,33 @@
+import { isPrivateHost } from '@finance-habit/core/member';
 import { Platform } from 'react-native';
 
-const PRIVATE_HOST =
-  /^(localhost|\[::1\]|[\w-]+\.local|(127|10)(\.\d+){3}|(192\.168|172\.(1[6-9]|2\d|3[01]))(\.\d+){2})$/;
+/** In a browser the server is the one that served the page. On a phone this is only the first choice. */
+export function builtInAddress(): string {
+  return (
+    process.env.EXPO_PUBLIC_API_URL ||
+    (Platform.OS === 'web' ? window.location.origin : '')
+  );
+}
 
-export type AddressProblem = 'missing' | 'insecure';
+/** An address as a member types or pastes one, tidied. Null when it is none. */
+export function parseAddress(typed: string): string | null {
+  const text = typed.trim();
+  const hasScheme = text.includes('://');
+  try {
+    const url = new URL(hasScheme ? text : `https://${text}`);
+    if (!/^https?:$/.test(url.protocol) || url.username) return null;
+    // A server at home seldom has a certificate.
+    if (!hasScheme && isPrivateHost(url.hostname)) {
+      return parseAddress(`http://${text}`);
+    }
+    return url.origin + url.pathname.replace(/\/+$/, '');
+  } catch {
+    return null;
+  }
+}
 
-export const API_ADDRESS: string =
-  process.env.EXPO_PUBLIC_API_URL ||
-  (Platform.OS === 'web' ? window.location.origin : '');
-
-/** A release build never sends a password or a transaction over the internet in the clear. */
-export function addressProblem(
-  address: string,
-  isRelease: boolean,
-): AddressProblem | null {
-  if (!/^https?:\/\/[^/\s]/.test(address)) return 'missing';
+/** True when passwords and transactions would cross the internet in the clear. */
+export function isExposed(address: string): boolean {
   const { protocol, hostname } = new URL(address);
-  const isExposed = protocol === 'http:' && !PRIVATE_HOST.test(hostname);
-  return isRelease && isExposed ? 'insecure' : null;
+  return protocol === 'http:' && !isPrivateHost(hostname);
 }

@@ -4,7 +4,6 @@ import {
   type AxiosInstance,
   type AxiosResponse,
 } from 'axios';
-import { API_ADDRESS } from './address';
 import { ApiError } from './apiError';
 import { apiEvents } from './events';
 import type { TokenSource } from './tokens';
@@ -22,10 +21,11 @@ declare module 'axios' {
 const TIMEOUT_MS = 30_000;
 
 /** Every failure is an `ApiError`. */
-export const http: AxiosInstance = create({
-  baseURL: API_ADDRESS,
-  timeout: TIMEOUT_MS,
-});
+export const http: AxiosInstance = create({ timeout: TIMEOUT_MS });
+
+export function setApiAddress(address: string): void {
+  http.defaults.baseURL = address;
+}
 
 /** The first words refusals that come before the server knows the member. Their regions decide how it writes dates. */
 export function setApiLocales(locales: readonly string[]): void {

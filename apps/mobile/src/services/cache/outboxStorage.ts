@@ -2,7 +2,8 @@ import { eraseStored, inTurn, readStored, writeStored } from './storage';
 import { eraseAll, evictCachedRows } from './syncCache';
 
 // One for each member, so that edits waiting for someone to sign in again outlive another's visit.
-const keyOf = (memberId: string): string => `outbox:${memberId}`;
+const PREFIX = 'outbox:';
+const keyOf = (memberId: string): string => PREFIX + memberId;
 
 export function readOutbox<Outbox>(memberId: string): Promise<Outbox | null> {
   return readStored<Outbox>(keyOf(memberId));
@@ -27,4 +28,8 @@ export async function writeOutbox(
 
 export function eraseOutbox(memberId: string): Promise<void> {
   return eraseStored((key) => key === keyOf(memberId));
+}
+
+export function eraseEveryOutbox(): Promise<void> {
+  return eraseStored((key) => key.startsWith(PREFIX));
 }

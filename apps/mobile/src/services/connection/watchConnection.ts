@@ -1,9 +1,8 @@
 import NetInfo from '@react-native-community/netinfo';
-import { API_ADDRESS } from '../api';
 
 // Left alone, NetInfo probes a third party's address. Our own calls tell whether the server can be reached.
 NetInfo.configure({
-  reachabilityUrl: API_ADDRESS,
+  reachabilityUrl: '',
   reachabilityShouldRun: () => false,
 });
 

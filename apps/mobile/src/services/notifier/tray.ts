@@ -2,7 +2,8 @@ import Constants from 'expo-constants';
 import * as Notifications from 'expo-notifications';
 import type { Note, Tray } from './types';
 
-const CHANNEL = 'notices';
+// Android never raises a channel's importance, so a change of it needs a new name.
+const CHANNEL = 'banners';
 /** iOS throws on a date that has passed, after rounding it down to the second. Android drops it silently. */
 const LEAST_LEAD_MS = 2000;
 
@@ -21,7 +22,8 @@ Notifications.setNotificationHandler({
 async function openChannel(): Promise<void> {
   await Notifications.setNotificationChannelAsync(CHANNEL, {
     name: Constants.expoConfig?.name ?? CHANNEL,
-    importance: Notifications.AndroidImportance.DEFAULT,
+    // Anything lower shows no banner.
+    importance: Notifications.AndroidImportance.HIGH,
   });
 }
 

@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useText } from '@/i18n';
 import { FADE_MS, RADIUS, SPACE, usePalette, WIDTH } from '@/theme';
 import { AppText } from './AppText';
+import { BehindLock } from './BehindLock';
 import { IconButton } from './Button';
 import { Divider, Row, Stack } from './Layout';
 
@@ -68,45 +69,47 @@ export function Sheet({
       aria-label={title}
       style={styles.modal}
     >
-      {/* The modal's own `avoidKeyboard` leaves Android to resize the window, which an edge-to-edge one never does. */}
-      <KeyboardAvoidingView behavior="padding" style={styles.room}>
-        <View
-          onAccessibilityEscape={onClose}
-          style={[
-            styles.sheet,
-            {
-              backgroundColor: card,
-              borderColor: border,
-              paddingBottom: bottom,
-            },
-          ]}
-        >
-          <View style={[styles.handle, { backgroundColor: border }]} />
-          <Row style={styles.heading}>
-            <AppText variant="title" role="heading" style={styles.title}>
-              {title}
-            </AppText>
-            <IconButton icon="close" label={common.close} onPress={onClose} />
-          </Row>
-          {header && <View style={styles.header}>{header}</View>}
-          {scroll ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.body}
-            >
-              {children}
-            </ScrollView>
-          ) : (
-            children
-          )}
-          {footer && (
-            <>
-              <Divider />
-              <Stack style={styles.footer}>{footer}</Stack>
-            </>
-          )}
-        </View>
-      </KeyboardAvoidingView>
+      <BehindLock>
+        {/* The modal's own `avoidKeyboard` leaves Android to resize the window, which an edge-to-edge one never does. */}
+        <KeyboardAvoidingView behavior="padding" style={styles.room}>
+          <View
+            onAccessibilityEscape={onClose}
+            style={[
+              styles.sheet,
+              {
+                backgroundColor: card,
+                borderColor: border,
+                paddingBottom: bottom,
+              },
+            ]}
+          >
+            <View style={[styles.handle, { backgroundColor: border }]} />
+            <Row style={styles.heading}>
+              <AppText variant="title" role="heading" style={styles.title}>
+                {title}
+              </AppText>
+              <IconButton icon="close" label={common.close} onPress={onClose} />
+            </Row>
+            {header && <View style={styles.header}>{header}</View>}
+            {scroll ? (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.body}
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              children
+            )}
+            {footer && (
+              <>
+                <Divider />
+                <Stack style={styles.footer}>{footer}</Stack>
+              </>
+            )}
+          </View>
+        </KeyboardAvoidingView>
+      </BehindLock>
     </Modal>
   );
 }

@@ -1,5 +1,6 @@
 export * from './AppText';
 export * from './Banner';
+export * from './BehindLock';
 export * from './BelowTheFold';
 export * from './Button';
 export * from './Card';
@@ -35,3 +36,4 @@ export * from './SyncStatus';
 export * from './Tappable';
 export * from './Toast';
 export * from './TransactionRow';
+export * from './useSheet';

@@ -3,10 +3,12 @@ import { call, eraseTokens, keepTokens, savedSignIn } from '@/services/api';
 import { eraseMemberStorage } from '@/services/cache';
 import { vault } from '@/services/vault';
 import { getState, NO_MEMBER, setState, type Session } from '../state';
+import { openLock, restoreLock } from './lockSlice';
 import { erasePending, storedPending } from './outboxSlice';
 import { changePreferences, restorePreferences } from './preferencesSlice';
 import { publish, restoreRecords } from './recordsSlice';
 import { restoreReports } from './reportsSlice';
+import { moveToServer, restoreServer } from './serverSlice';
 import { sync } from './syncSlice';
 
 // Kept until the member has it, since the app may be closed while they open a password manager.
@@ -43,8 +45,10 @@ export async function restoreSession(): Promise<void> {
     savedSignIn().catch(() => null),
     vault.read(RECOVERY_KEY).catch(() => null),
     restorePreferences(),
+    restoreServer(),
+    restoreLock(),
   ]);
-  if (saved)
+  if (saved && getState().serverAddress)
     await open({ memberId: saved.memberId, isNew: false }, recoveryCode);
   setState({ isStarted: true });
 }
@@ -57,6 +61,7 @@ export async function beginSession(
   const memberId = await keepTokens(answer);
   const { recoveryCode = null } = answer;
   if (recoveryCode) await vault.write(RECOVERY_KEY, recoveryCode);
+  openLock();
   await open({ memberId, isNew }, recoveryCode);
   changePreferences({ hasSignedIn: true });
   void sync();
@@ -84,6 +89,12 @@ export async function signOut(): Promise<void> {
   const body = { refreshToken: saved.refreshToken };
   // Offline, the erased token simply runs out.
   await call('POST /auth/signout', { body }).catch(() => undefined);
+}
+
+/** Nothing that came from one server is kept for another. */
+export async function changeServer(address: string): Promise<void> {
+  await signOut();
+  await moveToServer(address);
 }
 
 async function endSession(hasExpired: boolean): Promise<void> {

@@ -1,8 +1,8 @@
 import type { InsightRecord } from '@finance-habit/contract';
 import type { DismissReason } from '@finance-habit/core/insights';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useText } from '@/i18n';
-import { IconButton } from '@/shared/components';
+import { IconButton, useSheet } from '@/shared/components';
 import { useNavigator } from '@/shared/routes';
 import { dismiss } from '../answers';
 import { DismissSheet } from './DismissSheet';
@@ -11,11 +11,10 @@ import { DismissSheet } from './DismissSheet';
 export function DismissButton({ card }: { card: InsightRecord }): ReactNode {
   const { insights, common } = useText();
   const navigator = useNavigator();
-  const [isAsking, setIsAsking] = useState(false);
+  const sheet = useSheet();
   const hasReasons = card.reasons.length > 0 && !card.expired;
 
   function dismissFor(reason?: DismissReason): void {
-    setIsAsking(false);
     dismiss(card, reason);
     if (reason !== 'wrong') return;
     navigator.navigate('Evidence', {
@@ -31,14 +30,13 @@ export function DismissButton({ card }: { card: InsightRecord }): ReactNode {
         icon="close"
         tone="neutral"
         label={`${common.dismiss}: ${card.title}`}
-        onPress={() => (hasReasons ? setIsAsking(true) : dismiss(card))}
+        onPress={() => (hasReasons ? sheet.open() : dismiss(card))}
       />
       {hasReasons && (
         <DismissSheet
-          visible={isAsking}
+          {...sheet.props}
           reasons={card.reasons}
-          onDismiss={dismissFor}
-          onClose={() => setIsAsking(false)}
+          onDismiss={(reason) => sheet.closeThen(() => dismissFor(reason))}
         />
       )}
     </>

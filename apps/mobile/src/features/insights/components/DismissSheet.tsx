@@ -1,7 +1,14 @@
 import type { DismissReason } from '@finance-habit/core/insights';
 import type { ReactNode } from 'react';
 import { useText } from '@/i18n';
-import { AppText, Button, ListRow, RowGroup, Sheet } from '@/shared/components';
+import {
+  AppText,
+  Button,
+  ListRow,
+  RowGroup,
+  Sheet,
+  type SheetProps,
+} from '@/shared/components';
 import type { Look } from '@/theme';
 
 const REASON_LOOK: Record<DismissReason, Look> = {
@@ -11,25 +18,21 @@ const REASON_LOOK: Record<DismissReason, Look> = {
   later: { icon: 'time-outline', tone: 'blue' },
 };
 
-interface DismissSheetProps {
-  visible: boolean;
+interface DismissSheetProps extends Omit<SheetProps, 'title'> {
   reasons: readonly DismissReason[];
   onDismiss: (reason?: DismissReason) => void;
-  onClose: () => void;
 }
 
 export function DismissSheet({
-  visible,
   reasons,
   onDismiss,
-  onClose,
+  ...sheet
 }: DismissSheetProps): ReactNode {
   const { dismiss } = useText().insights;
   return (
     <Sheet
-      visible={visible}
+      {...sheet}
       title={dismiss.title}
-      onClose={onClose}
       footer={
         <Button
           kind="outline"

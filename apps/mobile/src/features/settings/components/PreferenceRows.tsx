@@ -1,25 +1,19 @@
-import type { BodyOf, User } from '@finance-habit/contract';
+import type { User } from '@finance-habit/contract';
 import { LANGUAGES } from '@finance-habit/core/member';
 import type { ReactNode } from 'react';
 import { useText } from '@/i18n';
-import { deviceTimezone } from '@/services/device';
 import { choicesOf, RowGroup } from '@/shared/components';
-import { changePreferences, queueEdit, useList, useStore } from '@/store';
-import { cityOf, COMMON_TIMEZONES } from '../timezones';
+import { changePreferences, useList, useStore } from '@/store';
+import { changeProfile } from '../changeProfile';
 import { ChoiceRow } from './ChoiceRow';
+import { TimezoneRow } from './TimezoneRow';
 
 const APPEARANCES = ['system', 'light', 'dark'] as const;
-
-function changeProfile(body: BodyOf<'PATCH /me'>): void {
-  queueEdit('PATCH /me', { body }, [{ view: 'user', set: body }]);
-}
 
 export function PreferenceRows({ user }: { user: User }): ReactNode {
   const { settings } = useText();
   const appearance = useStore((state) => state.preferences.appearance);
   const held = useList('accounts').map(({ currency }) => currency);
-  const here = deviceTimezone();
-  const timezones = new Set([here, user.timezone, ...COMMON_TIMEZONES]);
   return (
     <RowGroup caption={settings.preferences}>
       <ChoiceRow
@@ -49,22 +43,7 @@ export function PreferenceRows({ user }: { user: User }): ReactNode {
         value={user.currency}
         onChange={(currency) => changeProfile({ currency })}
       />
-      <ChoiceRow
-        icon="globe-outline"
-        tone="indigo"
-        title={settings.timezone}
-        note={settings.timezoneNote}
-        options={[...timezones].map((value) => ({
-          value,
-          label: cityOf(value),
-          description:
-            value === here
-              ? settings.thisDevice
-              : value.replaceAll('_', ' ').replaceAll('/', ' / '),
-        }))}
-        value={user.timezone}
-        onChange={(timezone) => changeProfile({ timezone })}
-      />
+      <TimezoneRow user={user} />
     </RowGroup>
   );
 }

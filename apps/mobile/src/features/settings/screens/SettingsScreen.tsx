@@ -6,6 +6,7 @@ import { useText } from '@/i18n';
 import { AppText, FirstSync, Screen } from '@/shared/components';
 import { useView } from '@/store';
 import { SPACE } from '@/theme';
+import { LockSettings } from '../components/LockSettings';
 import { MemberRows } from '../components/MemberRows';
 import { PreferenceRows } from '../components/PreferenceRows';
 import { SignOutButton } from '../components/SignOutButton';
@@ -20,6 +21,7 @@ export function SettingsScreen(): ReactNode {
           <MemberRows user={user} />
           <PreferenceRows user={user} />
           <NoticeSettings />
+          <LockSettings />
           <AccountSettings />
         </>
       ) : (

@@ -12,7 +12,7 @@ import { Keyboard, StyleSheet } from 'react-native';
 import { useFormat, useText } from '@/i18n';
 import { AppText, TransactionRow, usePullToSync } from '@/shared/components';
 import { useToday } from '@/store';
-import { SPACE, usePalette } from '@/theme';
+import { SPACE } from '@/theme';
 
 type Item = Day | TransactionRecord;
 
@@ -20,37 +20,21 @@ type Item = Day | TransactionRecord;
 const FIRST_ROWS = 200;
 const SCREENS_AHEAD = 8;
 
-function byDay(rows: readonly TransactionRecord[]): {
-  items: Item[];
-  headings: number[];
-} {
-  const items: Item[] = [];
-  const headings: number[] = [];
-  let day = '';
-  for (const row of rows) {
-    if (row.date !== day) {
-      day = row.date;
-      headings.push(items.length);
-      items.push(day);
-    }
-    items.push(row);
-  }
-  return { items, headings };
+// The headings don't stick: FlashList throws from its sticky headers when the rows change during a scroll.
+function byDay(rows: readonly TransactionRecord[]): Item[] {
+  return rows.flatMap((row, index) =>
+    row.date === rows[index - 1]?.date ? [row] : [row.date, row],
+  );
 }
 
 function DayHeading({ day }: { day: Day }): ReactNode {
   const { common } = useText();
   const format = useFormat();
   const today = useToday();
-  const { page } = usePalette();
   const yesterday = addDays(today, -1);
   const near = { [today]: common.today, [yesterday]: common.yesterday };
   return (
-    <AppText
-      variant="caption"
-      role="heading"
-      style={[styles.heading, { backgroundColor: page }]}
-    >
+    <AppText variant="caption" role="heading" style={styles.heading}>
       {near[day] ?? format.day(day, 'weekday')}
     </AppText>
   );
@@ -76,7 +60,7 @@ interface DayListProps {
 
 export function DayList({ rows, header, topKey }: DayListProps): ReactNode {
   const [reach, setReach] = useState(FIRST_ROWS);
-  const { items, headings } = byDay(rows.slice(0, reach));
+  const items = byDay(rows.slice(0, reach));
   const list = useRef<FlashListRef<Item>>(null);
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -89,7 +73,6 @@ export function DayList({ rows, header, topKey }: DayListProps): ReactNode {
       renderItem={renderItem}
       keyExtractor={keyOf}
       getItemType={kindOf}
-      stickyHeaderIndices={headings}
       onEndReached={() => reach < rows.length && setReach(reach * 2)}
       onEndReachedThreshold={SCREENS_AHEAD}
       ListHeaderComponent={header}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 import { useText } from '@/i18n';
 import { AppText, Row, RowIcon, Stack } from '@/shared/components';
-import { usePalette, type Look } from '@/theme';
+import { SPACE, usePalette, type Look } from '@/theme';
 import emblem from '@/theme/emblem.json';
 
 const LOGO_SIZE = 56;
@@ -39,7 +39,7 @@ function Logo(): ReactNode {
 export function Introduction(): ReactNode {
   const { welcome, common } = useText();
   return (
-    <Stack gap={20}>
+    <Stack gap={20} style={{ marginTop: SPACE.lg }}>
       <Row gap={14}>
         <Logo />
         <Stack grow gap={0}>

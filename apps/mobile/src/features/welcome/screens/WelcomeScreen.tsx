@@ -2,8 +2,8 @@ import {
   NAME_MAX_LENGTH,
   PASSWORD_MIN_LENGTH,
 } from '@finance-habit/core/member';
-import { useRef, type ReactNode } from 'react';
-import { StyleSheet, type TextInput } from 'react-native';
+import { useRef, useState, type ReactNode } from 'react';
+import { Platform, StyleSheet, type TextInput } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useText } from '@/i18n';
 import {
@@ -11,13 +11,12 @@ import {
   Button,
   FormFrame,
   Segmented,
-  Stack,
   TextField,
 } from '@/shared/components';
 import { useNavigator } from '@/shared/routes';
 import { useStore } from '@/store';
-import { SPACE } from '@/theme';
 import { Introduction } from '../components/Introduction';
+import { ServerForm } from '../components/ServerForm';
 import {
   UNKNOWN_PAIR,
   useSignInForm,
@@ -28,6 +27,8 @@ export function WelcomeScreen(): ReactNode {
   const { welcome } = useText();
   const navigator = useNavigator();
   const hasExpired = useStore((state) => state.hasExpired);
+  const server = useStore((state) => state.serverAddress);
+  const [isChoosingServer, setIsChoosingServer] = useState(false);
   const form = useSignInForm();
   const emailField = useRef<TextInput>(null);
   const passwordField = useRef<TextInput>(null);
@@ -51,6 +52,13 @@ export function WelcomeScreen(): ReactNode {
     />
   );
 
+  if (!server || isChoosingServer) {
+    return (
+      <SafeAreaView edges={['top']} style={styles.fill}>
+        <ServerForm onDone={() => setIsChoosingServer(false)} />
+      </SafeAreaView>
+    );
+  }
   return (
     <SafeAreaView edges={['top']} style={styles.fill}>
       <FormFrame
@@ -59,9 +67,7 @@ export function WelcomeScreen(): ReactNode {
         saveLabel={isCreating ? welcome.create : welcome.signIn}
         footer={offer}
       >
-        <Stack style={styles.top}>
-          <Introduction />
-        </Stack>
+        <Introduction />
         {hasExpired && <Banner title={welcome.expired} />}
         <Segmented
           value={mode}
@@ -113,6 +119,15 @@ export function WelcomeScreen(): ReactNode {
             onPress={() => navigator.navigate('Recover', { email })}
           />
         )}
+        {Platform.OS !== 'web' && (
+          <Button
+            kind="text"
+            tone="neutral"
+            icon="server-outline"
+            label={welcome.server.current(new URL(server).host)}
+            onPress={() => setIsChoosingServer(true)}
+          />
+        )}
       </FormFrame>
     </SafeAreaView>
   );
@@ -124,5 +139,4 @@ function suggestedName(email: string): string {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  top: { marginTop: SPACE.lg },
 });

@@ -1,0 +1,1 @@
+export { deviceLock } from './deviceLock';
