@@ -13,6 +13,7 @@ import type { Page } from 'playwright-core';
 import { expect, onTestFinished, test } from 'vitest';
 import {
   HOME_HOST,
+  isInstalled,
   PUBLIC_HOST,
   see,
   signIn,
@@ -21,11 +22,6 @@ import {
 } from './support';
 
 const NOW = '2026-06-15T12:00:00Z';
-
-const isInstalled = (page: Page) =>
-  page.waitForFunction(
-    () => navigator.serviceWorker.controller?.state === 'activated',
-  );
 
 const cachedPaths = (page: Page) =>
   page.evaluate(async () => {

@@ -27,6 +27,13 @@ export function launchChromium() {
   return chromium.launch({ executablePath, ignoreDefaultArgs, args });
 }
 
+/** Waits until the service worker holds the whole build. */
+export function isInstalled(page: Page) {
+  return page.waitForFunction(
+    () => navigator.serviceWorker.controller?.state === 'activated',
+  );
+}
+
 /** Taps the button with this name in the topmost screen or sheet. */
 export function tap(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).last().click();
