@@ -48,10 +48,17 @@ async function bundle(entryPoints, outdir, options = {}) {
 
 async function bundleServer() {
   fs.rmSync(join(ROOT, 'dist/chunks'), { recursive: true, force: true });
-  await bundle({ cli: 'apps/server/src/cli/main.ts' }, 'dist', {
-    splitting: true,
-    chunkNames: 'chunks/[name]-[hash]',
-  });
+  await bundle(
+    {
+      cli: 'apps/server/src/cli/main.ts',
+      'chunks/worker': 'apps/server/src/workers/worker.ts',
+    },
+    'dist',
+    {
+      splitting: true,
+      chunkNames: 'chunks/[name]-[hash]',
+    },
+  );
 }
 
 const TARGETS = {

@@ -2,6 +2,7 @@ import ipaddr from 'ipaddr.js';
 import { z } from 'zod';
 import { OperatorError } from '../db/operatorError';
 import type { Settings } from '../pipeline/services';
+import type { PoolSize } from '../workers/pool';
 
 const NAMED_RANGES = ['loopback', 'linklocal', 'uniquelocal'];
 
@@ -31,10 +32,14 @@ const variables = z
         "must list the proxy's addresses or ranges, such as 127.0.0.1 or 10.0.0.0/8: believing every caller would let any of them dodge the limits",
       ),
     SIGN_UPS_PER_HOUR: wholeNumber(0),
+    WORKERS: wholeNumber(2),
+    WORKER_MEGABYTES: wholeNumber(96),
   })
   .partial();
 
-export function settingsFromEnvironment(): Omit<Settings, 'localBilling'> {
+export function settingsFromEnvironment(): Omit<Settings, 'localBilling'> & {
+  pool: PoolSize;
+} {
   const given = Object.entries(process.env).filter(([, value]) => value);
   const { data, error } = variables.safeParse(Object.fromEntries(given));
   if (error) {
@@ -48,5 +53,9 @@ export function settingsFromEnvironment(): Omit<Settings, 'localBilling'> {
     allowedOrigin: data.ALLOWED_ORIGIN,
     trustProxy: data.TRUST_PROXY,
     signUpsPerHour: data.SIGN_UPS_PER_HOUR,
+    pool: {
+      count: data.WORKERS ?? 4,
+      heapMegabytes: data.WORKER_MEGABYTES ?? 512,
+    },
   };
 }

@@ -8,7 +8,7 @@ import {
   startStandIn,
   uploadStatement,
 } from '../testing';
-import { JSON_BODY_LIMIT_BYTES } from './server';
+import { JSON_BODY_LIMIT_BYTES } from './jsonBody';
 
 const NOW = '2027-01-06T09:00:00Z';
 const keysWhere = (holds) =>

@@ -2,7 +2,7 @@ import type { Route } from '@finance-habit/contract';
 import { isUploadKey, presentUploadKey } from '../db/uploadKeys';
 import type { Services } from '../pipeline/services';
 import { refusal } from './refusal';
-import { authenticate } from './sessions';
+import { authenticate, claimsOf } from './sessions';
 
 export interface Caller {
   memberId: string;
@@ -16,7 +16,7 @@ export async function callerOf(
   { access }: Route,
   authorization: string | undefined,
 ): Promise<Caller> {
-  const token = /^Bearer (\S+)$/i.exec(authorization ?? '')?.[1] ?? '';
+  const token = tokenIn(authorization);
   if (access !== 'uploader' || !isUploadKey(token)) {
     return authenticate(services, token);
   }
@@ -24,4 +24,20 @@ export async function callerOf(
   const memberId = await presentUploadKey(services.vault, token, now);
   if (memberId) return { memberId, sessionId: null };
   throw refusal(401, 'key_ended', ({ updates }) => updates.keyEnded);
+}
+
+/** As `callerOf`, but enough only to queue a request: it does not ask whether a sign-in has ended. */
+export async function holderOf(
+  services: Services,
+  route: Route,
+  authorization: string | undefined,
+): Promise<string> {
+  const token = tokenIn(authorization);
+  return isUploadKey(token)
+    ? (await callerOf(services, route, authorization)).memberId
+    : (await claimsOf(services, token)).sub;
+}
+
+function tokenIn(authorization = ''): string {
+  return /^Bearer (\S+)$/i.exec(authorization)?.[1] ?? '';
 }

@@ -4,7 +4,7 @@ import { ZodError } from 'zod';
 import { storageFaultOf } from '../db/engine';
 import { textsFor } from '../i18n';
 import { MemberBusy, MemberGone } from '../pipeline/members';
-import { Refusal, refusal, signedOut } from './refusal';
+import { bodyTooLarge, Refusal, refusal, signedOut } from './refusal';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -37,9 +37,7 @@ export function refusalFor(error: unknown): Refusal {
   const { statusCode = 500, message } = error as Error & {
     statusCode?: number;
   };
-  if (statusCode === 413) {
-    return refusal(413, 'too_large', (t) => t.refusals.tooLarge);
-  }
+  if (statusCode === 413) return bodyTooLarge();
   return statusCode < 500
     ? refusal(statusCode, 'invalid', (t) => t.refusals.invalid(message))
     : refusal(500, 'unexpected', (t) => t.refusals.unexpected);

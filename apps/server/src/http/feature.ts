@@ -13,13 +13,20 @@ import type {
   Views,
 } from '@finance-habit/contract';
 import type { Day } from '@finance-habit/core/calendar';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Collection, Single } from '../db/collection';
 import type { Member } from '../db/member';
 import type { Wording } from '../i18n';
 import type { Edit } from '../pipeline/applyEdit';
 import type { Services } from '../pipeline/services';
 import type { Form } from './form';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    /** Whose request this is. Every route that reads a member has one, and so runs in a worker, in their turn. */
+    memberOf?: (request: FastifyRequest) => Promise<string>;
+  }
+}
 
 export interface Call<Key extends RouteKey> {
   params: ParamsOf<Key>;

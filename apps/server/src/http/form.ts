@@ -39,7 +39,7 @@ export async function readForm(request: FastifyRequest): Promise<Form> {
     const chunks: Buffer[] = [];
     for await (const chunk of part.file as AsyncIterable<Buffer>) {
       size += chunk.length;
-      if (size > MAX_BYTES) throw tooLarge(request);
+      if (size > MAX_BYTES) throw uploadTooLarge(request);
       chunks.push(chunk);
     }
     const name = (part.filename ?? '').slice(-FILE_NAME_MAX_LENGTH);
@@ -58,7 +58,7 @@ function parseChoices(json: string): unknown {
   }
 }
 
-function tooLarge(request: FastifyRequest): Refusal {
+export function uploadTooLarge(request: FastifyRequest): Refusal {
   const message = wordRefusal({ cause: 'tooLarge' }, languageOf(request));
   return refusal(413, 'too_large', () => message);
 }

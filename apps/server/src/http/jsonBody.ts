@@ -2,6 +2,8 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { createHash } from 'node:crypto';
 import { refusal } from './refusal';
 
+export const JSON_BODY_LIMIT_BYTES = 64 * 1024;
+
 // JSON can spell NUL only this way. An even run of backslashes before it escapes nothing.
 const NUL = /(?<!\\)(?:\\\\)*\\u0000/;
 const ID_LENGTH = 16;

@@ -9,11 +9,12 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Member } from '../db/member';
 import { localeIn, wordingFor } from '../i18n';
 import type { Services } from '../pipeline/services';
-import { callerOf, type Caller } from './caller';
+import { callerOf, holderOf, type Caller } from './caller';
 import type { AnyFeature, Call, MemberCall } from './feature';
 import { readForm } from './form';
-import { replyEncoderFor } from './longReply';
 import { premiumRequired } from './refusal';
+import { networkOf } from './throttle';
+import { encoderFor } from './wire';
 
 type Access = Omit<MemberCall<RouteKey>, keyof Call<RouteKey> | 'sessionId'> &
   Caller;
@@ -31,10 +32,17 @@ export function mountRoutes(
     for (const [key, handler] of Object.entries(handlers)) {
       const route: Route = routes[key as RouteKey];
       const [method, url] = key.split(' ') as [Method, string];
-      const encode = replyEncoderFor(route.output);
+      const encode = encoderFor(route.output);
       app.route({
         method,
         url,
+        config:
+          route.access === 'public'
+            ? {}
+            : {
+                memberOf: ({ headers }) =>
+                  holderOf(services, route, headers.authorization),
+              },
         handler: async (request, reply) => {
           const now = services.clock();
           const access = await accessTo(route, services, request, now);
@@ -47,7 +55,7 @@ export function mountRoutes(
             answerWith: (status: number) => reply.status(status),
             now,
             services,
-            ip: request.ip,
+            ip: networkOf(request.ip),
             origin:
               services.settings.publicUrl ??
               `${request.protocol}://${request.host}`,

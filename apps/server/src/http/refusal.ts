@@ -45,6 +45,14 @@ export function premiumRequired(): Refusal {
   return refusal(403, 'premium_required', (t) => t.refusals.premiumRequired);
 }
 
+export function bodyTooLarge(): Refusal {
+  return refusal(413, 'too_large', ({ refusals }) => refusals.tooLarge);
+}
+
+export function serverBusy(): Refusal {
+  return refusal(503, 'busy', ({ refusals }) => refusals.serverBusy);
+}
+
 export function throttled(waitMs: number): Refusal {
   const minutes = Math.ceil(waitMs / 60_000);
   return new Refusal(

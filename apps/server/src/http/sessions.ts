@@ -6,13 +6,19 @@ import type { Tables } from '../db/schema';
 import { fingerprint } from '../db/sealing';
 import { signingKey } from '../db/vault';
 import type { Services } from '../pipeline/services';
-import { signedOut } from './refusal';
+import { refusal, signedOut } from './refusal';
 
 type Session = Tables['sessions'];
 
 interface SignedIn {
   memberId: string;
   sessionId: string;
+}
+
+interface Claims {
+  sub: string;
+  sid: string;
+  gen: number;
 }
 
 const ACCESS_SECONDS = 15 * 60;
@@ -41,6 +47,7 @@ export async function startSession(
 export async function refreshSession(
   services: Services,
   refreshToken: string,
+  memberId?: string,
 ): Promise<Tokens> {
   const { db } = services.vault;
   const claim = readRefreshToken(services, refreshToken);
@@ -58,7 +65,16 @@ export async function refreshSession(
     .executeTakeFirst();
   if (session) return tokensOf(services, session);
   await endSession(services, refreshToken);
-  throw signedOut();
+  const isDeleted =
+    memberId &&
+    !(await db
+      .selectFrom('users')
+      .select('id')
+      .where('id', '=', memberId)
+      .executeTakeFirst());
+  throw isDeleted
+    ? refusal(401, 'account_deleted', ({ auth }) => auth.accountDeleted)
+    : signedOut();
 }
 
 export async function endSession(
@@ -71,19 +87,26 @@ export async function endSession(
   await db.deleteFrom('sessions').where('id', '=', claim.id).execute();
 }
 
+export async function claimsOf(
+  services: Services,
+  token: string,
+): Promise<Claims> {
+  const verified = await jwtVerify<Claims>(
+    token,
+    signingKey(services.vault, 'access'),
+    { algorithms: ['HS256'], currentDate: services.clock() },
+  ).catch(() => null);
+  if (!verified) throw signedOut();
+  return verified.payload;
+}
+
 /** The session is looked up on every call, so signing out or deleting the account ends its tokens at once. */
 export async function authenticate(
   services: Services,
   token: string,
 ): Promise<SignedIn> {
   const { db } = services.vault;
-  const verified = await jwtVerify<{ sid: string; gen: number }>(
-    token,
-    signingKey(services.vault, 'access'),
-    { algorithms: ['HS256'], currentDate: services.clock() },
-  ).catch(() => null);
-  if (!verified) throw signedOut();
-  const { sid, gen } = verified.payload;
+  const { sid, gen } = await claimsOf(services, token);
   const session = await db
     .selectFrom('sessions')
     .select(['user_id', 'confirmed_generation'])

@@ -8,21 +8,30 @@ const AT_ONCE = 4;
 /** How long a claim lasts. If its process dies, another takes the member after this. */
 export const CLAIM_MS = 60_000;
 
-/** Closes the day, or runs Monday 08:00, for every member who is due. Returns how many this process took. */
+/** Closes the day, or runs Monday 08:00. */
+export async function closeDay(
+  { members }: Services,
+  id: string,
+): Promise<void> {
+  await members.read(id).catch((error: unknown) => {
+    if (!(error instanceof MemberGone)) throw error;
+  });
+}
+
+/** Has `close` run for every member who is due. Returns how many this process took. */
 export async function runDueMembers(
   services: Services,
   onError: (error: unknown) => void,
   signal?: AbortSignal,
+  close = (id: string): Promise<void> => closeDay(services, id),
 ): Promise<number> {
-  const { vault, members, clock } = services;
+  const { vault, clock } = services;
   let taken = 0;
   async function work(queue: { id: string; due_at: number }[]): Promise<void> {
     for (let due; !signal?.aborted && (due = queue.pop());) {
       if (!(await claim(vault.db, due, clock().getTime()))) continue;
       taken++;
-      await members.read(due.id).catch((error: unknown) => {
-        if (!(error instanceof MemberGone)) onError(error);
-      });
+      await close(due.id).catch(onError);
     }
   }
   while (!signal?.aborted) {

@@ -41,6 +41,8 @@ test('a full disk gives a clear error, saves nothing, and recovers', async () =>
     { files: { 0: { currency: 'USD' } } },
   );
   expect(refused.status).toBe(507);
+  const ready = async () => (await fetch(`${standIn.url}/health/ready`)).status;
+  expect(await ready()).toBe(507);
   expect(refused.text).toContain('run out of storage');
   expect(await member.sync()).toMatchObject({ transactions: [], links: [] });
   expect(logged.join()).toContain('SQLITE_FULL');
@@ -48,12 +50,13 @@ test('a full disk gives a clear error, saves nothing, and recovers', async () =>
   expect(logged.join()).not.toMatch(/payroll/i);
 
   await sql`pragma max_page_count = 1000000`.execute(db);
+  expect(await ready()).toBe(200);
   await uploadStatement(member, file);
   expect((await member.sync()).transactions).toHaveLength(2000);
 });
 
 test.runIf(POSTGRES_URL)(
-  'a database that goes away gives a clear error, then recovers',
+  'a database that goes away, or silent, gives a clear error, then recovers',
   async () => {
     const { location, drop } = await scratchPostgres(POSTGRES_URL);
     const database = new URL(location.url);
@@ -88,6 +91,12 @@ test.runIf(POSTGRES_URL)(
     await once(cable.listen(port, '127.0.0.1'), 'listening');
     expect((await rename()).displayName).toBe('Renamed');
     expect(await status('/health/ready')).toBe(200);
+
+    // Open connections now carry nothing, and never will again.
+    sockets.forEach((socket) => socket.unpipe());
+    expect(await status('/health/ready')).toBe(503);
+    await vi.waitFor(rename, 60_000);
+    sockets.forEach((socket) => socket.destroy());
   },
 );
 

@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import type { DatabaseLocation } from '../db/engine';
@@ -7,6 +7,8 @@ import { dirname } from 'node:path';
 export interface ServerProcess {
   url: string;
   pid: number;
+  /** Oldest first. */
+  workerPids: () => number[];
   /** Everything that it has printed. */
   output: () => string;
   /** Resolves with the exit code once it has ended. */
@@ -22,6 +24,8 @@ export function environmentFor(
 ): NodeJS.ProcessEnv {
   return {
     PATH: process.env.PATH,
+    // The fewest, which start soonest.
+    WORKERS: '2',
     SIGN_UPS_PER_HOUR: '1000000',
     SERVER_KEY: serverKey.toString('base64'),
     ...('url' in location
@@ -50,12 +54,23 @@ export async function startServerProcess(
     once(createInterface(child.stdout), 'line'),
     ended.then(() => Promise.reject(new Error(output.trim()))),
   ]);
+  const workerPids = (): number[] =>
+    spawnSync('pgrep', ['-P', String(child.pid)], { encoding: 'utf8' })
+      .stdout.split('\n')
+      .filter(Boolean)
+      .map(Number);
   return {
     url: String(line).slice(String(line).indexOf('http')),
     pid: child.pid as number,
+    workerPids,
     output: () => output,
     stop: async (signal = 'SIGTERM') => {
-      child.kill(signal);
+      // As when the machine dies: no worker gets to finish its write.
+      const isKilled =
+        signal === 'SIGKILL' && (child.exitCode ?? child.signalCode) === null;
+      const workers = isKilled ? workerPids().map(String) : [];
+      if (isKilled) spawnSync('kill', ['-KILL', String(child.pid), ...workers]);
+      else child.kill(signal);
       return (await ended)[0];
     },
   };

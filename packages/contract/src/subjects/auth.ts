@@ -29,9 +29,10 @@ export const authApi = {
       output: tokens.extend({ recoveryCode: z.string().optional() }),
     },
     'POST /auth/refresh': {
-      summary: 'Trade a refresh token for a new pair. A refusal answers 401',
+      summary:
+        'Trade a refresh token for a new pair. A refusal answers 401, with `account_deleted` when `memberId` names an account that is gone',
       access: 'public',
-      body: z.object({ refreshToken }),
+      body: z.object({ refreshToken, memberId: z.string().max(64).optional() }),
       output: tokens,
     },
     'POST /auth/signout': {

@@ -13,7 +13,7 @@ export const authFeature: Feature<typeof authApi> = {
   handlers: {
     'POST /auth/signin': signIn,
     'POST /auth/refresh': ({ services, body }) =>
-      refreshSession(services, body.refreshToken),
+      refreshSession(services, body.refreshToken, body.memberId),
     'POST /auth/signout': async ({ services, body }) => {
       await endSession(services, body.refreshToken);
       return {};

@@ -7,6 +7,9 @@ export const refusals = {
   throttled: (minutes: number): string =>
     `Too many attempts. Try again in ${minutes} min.`,
   busy: 'Your account is busy with another change. Try again in a moment.',
+  serverBusy: 'The server is busy. Try again in a moment.',
+  tooHeavy:
+    'That needs more time or memory than the server allows, so nothing was saved. Try a smaller file or a shorter period.',
   storageFull: 'The server has run out of storage. Nothing was saved.',
   storageUnreachable:
     'The server cannot reach its database. Try again in a moment.',

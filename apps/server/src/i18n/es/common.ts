@@ -9,6 +9,9 @@ export const refusals: typeof en.refusals = {
   throttled: (minutes) =>
     `Demasiados intentos. Vuelve a probar en ${minutes} min.`,
   busy: 'Tu cuenta está ocupada con otro cambio. Vuelve a probar en un momento.',
+  serverBusy: 'El servidor está ocupado. Vuelve a probar en un momento.',
+  tooHeavy:
+    'Eso necesita más tiempo o memoria de lo que permite el servidor, así que no se guardó nada. Prueba con un archivo más pequeño o un periodo más corto.',
   storageFull: 'El servidor se ha quedado sin espacio. No se guardó nada.',
   storageUnreachable:
     'El servidor no llega a su base de datos. Vuelve a probar en un momento.',

@@ -11,6 +11,7 @@ import {
   PAGE_ROOT,
   readLinkSession,
   sessionOver,
+  type LinkSession,
 } from '../session';
 import { ACTIONS, withWaitingFiles, type Visit } from './actions';
 import { CONTENT_POLICY, serveAssets } from './assets';
@@ -25,22 +26,37 @@ const PAGE = `${PAGE_ROOT}/:token`;
 /** The page itself, and the actions that its script posts to, each answered with the next view. */
 export function linkingPages(app: FastifyInstance, services: Services): void {
   serveAssets(app);
+  const config = {
+    memberOf: async (request: FastifyRequest): Promise<string> =>
+      (await sessionOf(services, request)).memberId,
+  };
 
-  app.get(PAGE, { errorHandler: showRefusal }, async (request, reply) => {
-    const { member, session, wording } = await visitOf(services, request);
-    const link = member.get(links, session.linkId ?? '');
-    const view = link?.feed ? <Reconnect link={link} /> : <Start link={link} />;
-    return send(
-      reply,
-      wording,
-      <Shell appearance={session.appearance} opensOnPreview={!!session.waiting}>
-        {view}
-      </Shell>,
-    );
-  });
+  app.get(
+    PAGE,
+    { config, errorHandler: showRefusal },
+    async (request, reply) => {
+      const { member, session, wording } = await visitOf(services, request);
+      const link = member.get(links, session.linkId ?? '');
+      const view = link?.feed ? (
+        <Reconnect link={link} />
+      ) : (
+        <Start link={link} />
+      );
+      return send(
+        reply,
+        wording,
+        <Shell
+          appearance={session.appearance}
+          opensOnPreview={!!session.waiting}
+        >
+          {view}
+        </Shell>,
+      );
+    },
+  );
 
   for (const [name, act] of Object.entries(ACTIONS)) {
-    app.post(`${PAGE}/${name}`, async (request, reply) => {
+    app.post(`${PAGE}/${name}`, { config }, async (request, reply) => {
       const visit = await visitOf(services, request);
       const form = await readForm(request);
       const { saved, view } = await act(
@@ -52,12 +68,18 @@ export function linkingPages(app: FastifyInstance, services: Services): void {
   }
 }
 
+function sessionOf(
+  services: Services,
+  { params }: FastifyRequest,
+): Promise<LinkSession> {
+  return readLinkSession(services, (params as { token: string }).token);
+}
+
 async function visitOf(
   services: Services,
   request: FastifyRequest,
 ): Promise<Visit> {
-  const { token } = request.params as { token: string };
-  const session = await readLinkSession(services, token);
+  const session = await sessionOf(services, request);
   const member = await services.members.read(session.memberId);
   request.language = member.profile.language;
   if (isFinished(member, session)) throw sessionOver();
