@@ -1,4 +1,8 @@
-import { BADGES, FAMILIES } from '@finance-habit/core/achievements';
+import {
+  BADGES,
+  FAMILIES,
+  MILESTONE_KINDS,
+} from '@finance-habit/core/achievements';
 import { z } from 'zod';
 import {
   amount,
@@ -79,6 +83,40 @@ const badgeProgress = z.object({
   locked: z.array(lockedBadge),
 });
 
+const milestone = z.object({
+  id,
+  kind: z.enum(MILESTONE_KINDS),
+  date: day,
+  title: z.string(),
+  body: z.string(),
+  /** The one that it is about, if any. */
+  category: category.nullable(),
+  /** False for one from before joining, or one that an insight already tells. */
+  inFeed: z.boolean(),
+  currency,
+  proof,
+});
+
+const stretch = dayRange.extend({ amount }).nullable();
+
+const sinceJoining = z.object({
+  joinedOn: day,
+  currency,
+  /** The usual month on joining, with the months that it averages. */
+  before: stretch,
+  /** Null until a full month has followed. */
+  lately: stretch,
+  /** False when the two were spent from different accounts. */
+  isLikeForLike: z.boolean(),
+  /** Negative when more was taken back out of savings and investments. */
+  putAway: amount,
+  goalsReached: z.array(z.string()),
+  /** The categories whose usual month changed most, either way. */
+  changes: z.array(z.object({ category, before: amount, lately: amount })),
+});
+
+export type MilestoneRecord = z.infer<typeof milestone>;
+export type SinceJoiningRecord = z.infer<typeof sinceJoining>;
 export type BadgeRecord = z.infer<typeof badge>;
 export type AchievementRecord = z.infer<typeof achievement>;
 export type LockedBadgeRecord = z.infer<typeof lockedBadge>;
@@ -93,6 +131,6 @@ export const achievementsApi = {
       output: done,
     },
   },
-  lists: { achievements: achievement },
-  views: { badgeProgress },
+  lists: { achievements: achievement, milestones: milestone },
+  views: { badgeProgress, sinceJoining },
 } satisfies Subject;

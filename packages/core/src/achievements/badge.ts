@@ -1,5 +1,5 @@
 import type { Day, DayRange, Month } from '../calendar';
-import type { Transaction } from '../ledger';
+import type { Category, Transaction } from '../ledger';
 import type { Money } from '../money';
 
 /** Each family's tiers, lowest first, in its own unit: months, days, percent or usual months. */
@@ -63,6 +63,11 @@ export type FigureLabel =
   | 'monthSaved'
   | 'monthInCategory'
   | 'monthFees'
+  | 'monthTotal'
+  | 'monthKept'
+  | 'putAway'
+  | 'oldPace'
+  | 'spentLess'
   | 'income'
   | 'spending'
   | 'kept'
@@ -90,6 +95,7 @@ export interface Values {
   month?: Month;
   day?: Day;
   name?: string;
+  category?: Category;
 }
 
 export interface Figure extends Values {

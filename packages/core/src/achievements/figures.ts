@@ -1,10 +1,10 @@
+import { putAwayBy } from '../goals';
 import {
   categoryIs,
   categoryOf,
   isFlexible,
   isIncome,
   isSpending,
-  isUnlinkedSaving,
   type Category,
   type Transaction,
 } from '../ledger';
@@ -36,11 +36,12 @@ export function figuresOf(
     saved: 0,
     byCategory: {},
   };
+  const accounts = { savingsIds };
   for (const row of rows) {
     if (row.pending) continue;
     const { amount } = row;
     if (!row.isTransfer) sums.activity++;
-    sums.saved += savedBy(row, savingsIds);
+    sums.saved += putAwayBy(accounts, row);
     if (isIncome(row)) sums.income -= amount;
     if (!isSpending(row)) continue;
     const category = categoryOf(row);
@@ -54,12 +55,4 @@ export function figuresOf(
 
 function isUntraced(row: Transaction): boolean {
   return categoryIs(categoryOf(row), 'untraced') || row.trait === 'cardPayment';
-}
-
-export function savedBy(
-  row: Transaction,
-  savingsIds: ReadonlySet<string>,
-): number {
-  if (savingsIds.has(row.accountId)) return -row.amount;
-  return isUnlinkedSaving(row) ? row.amount : 0;
 }

@@ -32,12 +32,16 @@ export interface Proof {
   rowCount: number;
 }
 
-export function proofOf(earning: Earning, accounts: readonly Account[]): Proof {
+export function proofOf(
+  earning: Earning,
+  accounts: readonly Account[],
+  keptRows: number = KEPT_ROWS,
+): Proof {
   const { period, figures } = earning;
   const posted = earning.rows.filter((row) => !row.pending);
   const largest = [...posted]
     .sort((a, b) => Math.abs(b.amount) - Math.abs(a.amount))
-    .slice(0, KEPT_ROWS);
+    .slice(0, keptRows);
   return {
     ruleVersion: RULE_VERSION,
     period,

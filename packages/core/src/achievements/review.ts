@@ -81,9 +81,10 @@ export interface BadgeReview {
 export function reviewBadges(
   facts: Facts,
   owned: ReadonlySet<string>,
+  families: readonly Family[] = FAMILIES,
 ): BadgeReview {
   const review: BadgeReview = { unlocks: [], progress: [] };
-  for (const family of FAMILIES) {
+  for (const family of families) {
     const locked = BADGES.filter(
       (badge) => badge.family === family && !owned.has(badge.code),
     );

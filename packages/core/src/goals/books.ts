@@ -67,7 +67,10 @@ function once<Value>(compute: () => Value): () => Value {
 }
 
 /** What a row adds to savings and investments: a linked savings account's own leg, or else the leg that we can see. */
-function putAwayBy({ savingsIds }: Books, row: Transaction): number {
+export function putAwayBy(
+  { savingsIds }: Pick<Books, 'savingsIds'>,
+  row: Transaction,
+): number {
   if (!savingsIds.has(row.accountId))
     return isUnlinkedSaving(row) && !row.excluded ? row.amount : 0;
   const staysSaved = isUnlinkedSaving(row) && categoryOf(row) === 'investing';

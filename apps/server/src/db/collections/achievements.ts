@@ -1,5 +1,8 @@
 import type {
   BadgeProgress,
+  Milestone,
+  Proof,
+  SinceJoining,
   Terms,
   Unlock,
 } from '@finance-habit/core/achievements';
@@ -20,6 +23,20 @@ export interface StoredAchievement extends Unlock {
 
 // Not declared `earned`: badges from real accounts outlive a try of the sample bank.
 export const achievements = collection<StoredAchievement>('achievements');
+
+export interface StoredMilestone extends Omit<Milestone, 'earning'> {
+  proof: Proof;
+  currency: string;
+  isFromBeforeJoining: boolean;
+}
+
+export const milestones = collection<StoredMilestone>('milestones', {
+  earned: true,
+});
+
+export const joining = single<
+  SinceJoining & { currency: string; goalsReached: string[] }
+>('sinceJoining');
 
 export const badgeProgress = single<BadgeProgress[]>('badgeProgress');
 

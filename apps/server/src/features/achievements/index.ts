@@ -1,7 +1,13 @@
 import type { achievementsApi } from '@finance-habit/contract';
-import { achievements, badgeProgress } from '../../db/collections/achievements';
+import {
+  achievements,
+  badgeProgress,
+  joining,
+  milestones,
+} from '../../db/collections/achievements';
 import { synced, type Feature } from '../../http/feature';
-import { presentAchievement, presentProgress } from './present';
+import { presentProgress } from './presentProgress';
+import { presentAchievement, presentMilestone } from './presentEarned';
 
 export const achievementsFeature: Feature<typeof achievementsApi> = {
   handlers: {
@@ -15,6 +21,14 @@ export const achievementsFeature: Feature<typeof achievementsApi> = {
       return {};
     },
   },
-  lists: { achievements: synced(achievements, presentAchievement) },
-  views: { badgeProgress: synced(badgeProgress, presentProgress) },
+  lists: {
+    achievements: synced(achievements, presentAchievement),
+    milestones: synced(milestones, presentMilestone),
+  },
+  views: {
+    badgeProgress: synced(badgeProgress, presentProgress),
+    sinceJoining: synced(joining),
+  },
 };
+
+export { presentMilestone };

@@ -2,7 +2,7 @@ import { BADGES } from '@finance-habit/core/achievements';
 import { describe, expect, it } from 'vitest';
 import { linkSandbox } from '../../testing';
 import { households } from './testing/household';
-import { months, repeat } from './testing/lines';
+import { line, months, repeat } from './testing/lines';
 
 const { household } = households();
 
@@ -16,6 +16,42 @@ async function badge(home, code) {
     (one) => one.code === code,
   );
 }
+
+describe('the starting point', () => {
+  async function firstUpload(lines) {
+    const home = await household(lines);
+    home.skipsCheckUp = false;
+    return home.reach('2025-04-20');
+  }
+
+  it('waits for the check-up, so a card added a minute later counts too', async () => {
+    const home = await firstUpload(months(...repeat(4, { pay: 2500 })));
+    expect(Object.keys(await home.earned())).toEqual(['first_link']);
+    expect((await home.locked('keeper_5')).missing).toMatch(/check-up/);
+    home.lines.push(
+      ...[1, 2, 3, 4].map((month) =>
+        line(`2025-0${month}-01`, 600 * month, 'LUMEN ELECTRONICS', 'card'),
+      ),
+    );
+    home.accounts.add('card');
+    await home.reach('2025-04-20', '2025-01-01');
+    await home.finishCheckUp();
+    expect(Object.keys(await home.earned())).toEqual(['first_link']);
+  });
+
+  it('gives nothing for a wrong upload that was undone, and all for the right one', async () => {
+    const right = months(...repeat(4, { pay: 2200 }));
+    const home = await firstUpload(months(...repeat(4, { pay: 9000 })));
+    await home.unlink('checking');
+    home.lines = right;
+    home.accounts.add('checking');
+    await home.reach('2025-04-20', '2025-01-01');
+    await home.finishCheckUp();
+    const direct = await (await household(right)).reach('2025-04-20');
+    expect(await home.earned()).toEqual(await direct.earned());
+    expect(await badge(home, 'keeper_5')).toMatchObject({ backfilled: true });
+  });
+});
 
 describe('the ledger of badges', () => {
   it('accounts for all 41, with a rule and a next step on each locked one', async () => {

@@ -1,5 +1,6 @@
 import type { FigureLabel, Hold, Step } from '@finance-habit/core/achievements';
 import { badgeFamilies } from './badgeFamilies';
+import { milestones } from './milestones';
 
 /** A figure's or a note's values, already in the member's language and currency. Empty where it has none. */
 export interface Worded {
@@ -8,6 +9,7 @@ export interface Worded {
   month: string;
   day: string;
   name: string;
+  category: string;
   count: number;
   /** `count`, written out. */
   number: string;
@@ -126,6 +128,23 @@ const figures: Record<FigureLabel, Line> = {
     label: month,
     value: `${amount} in fees`,
   }),
+  monthTotal: ({ month, amount }) => ({ label: month, value: amount }),
+  monthKept: ({ month, amount, against }) => ({
+    label: month,
+    value: amount,
+    note: `Left of ${against} income`,
+  }),
+  putAway: ({ amount, day }) => ({
+    label: 'Put away, after withdrawals',
+    value: amount,
+    note: `Since ${day}`,
+  }),
+  oldPace: ({ amount, against, count }) => ({
+    label: 'At your old pace',
+    value: amount,
+    note: `${count} × ${against}`,
+  }),
+  spentLess: ({ amount }) => ({ label: 'Spent less', value: amount }),
   income: ({ amount }) => ({ label: 'Income', value: amount }),
   spending: ({ amount }) => ({ label: 'Spending', value: amount }),
   kept: ({ amount, count }) => ({
@@ -195,6 +214,7 @@ const figures: Record<FigureLabel, Line> = {
 
 export const achievements = {
   families: badgeFamilies,
+  milestones,
   notMeasured: 'Not measured yet',
   steps,
   holds,

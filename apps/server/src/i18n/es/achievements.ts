@@ -1,8 +1,10 @@
 import type * as en from '../en/achievements';
 import { badgeFamilies } from './badgeFamilies';
+import { milestones } from './milestones';
 
 export const achievements: typeof en.achievements = {
   families: badgeFamilies,
+  milestones,
   notMeasured: 'Aún sin medir',
   steps: {
     linkAccount: () => 'Vincula una cuenta para empezar.',
@@ -121,6 +123,23 @@ export const achievements: typeof en.achievements = {
       label: month,
       value: `${amount} en comisiones`,
     }),
+    monthTotal: ({ month, amount }) => ({ label: month, value: amount }),
+    monthKept: ({ month, amount, against }) => ({
+      label: month,
+      value: amount,
+      note: `Resto de ${against} de ingresos`,
+    }),
+    putAway: ({ amount, day }) => ({
+      label: 'Apartado, menos retiradas',
+      value: amount,
+      note: `Desde el ${day}`,
+    }),
+    oldPace: ({ amount, against, count }) => ({
+      label: 'A tu ritmo anterior',
+      value: amount,
+      note: `${count} × ${against}`,
+    }),
+    spentLess: ({ amount }) => ({ label: 'Gastado de menos', value: amount }),
     income: ({ amount }) => ({ label: 'Ingresos', value: amount }),
     spending: ({ amount }) => ({ label: 'Gastos', value: amount }),
     kept: ({ amount, count }) => ({

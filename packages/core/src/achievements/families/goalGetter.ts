@@ -7,7 +7,7 @@ import {
   type GoalDay,
 } from '../../goals';
 import { through } from '../../ledger';
-import { money } from '../../money';
+import { money, type Money } from '../../money';
 import type { Judge } from '../badge';
 import type { Facts } from '../facts';
 import { bestOf, notStarted } from '../judges';
@@ -17,20 +17,20 @@ import { isTokenGoal } from '../tokenGoal';
 function goalJudge(facts: Facts, goal: Goal, days: readonly GoalDay[]): Judge {
   const { startDate, targetAmount, name, method } = goal;
   const start = facts.monthHolding(startDate) ?? facts.open;
-  if (isTokenGoal(goal, usualFor(start))) {
-    return notStarted('setSaveGoal', 'smallGoal');
-  }
-  const neededFor = (tier: number): number =>
-    Math.ceil((targetAmount * tier) / 100);
+  const isToken = (target: Money): boolean =>
+    isTokenGoal({ ...goal, targetAmount: target }, usualFor(start));
   return {
     earning(tier) {
-      const day = days.find(({ amount }) => amount >= neededFor(tier));
+      const day = days.find(
+        ({ amount, target }) =>
+          100 * amount >= tier * target && !isToken(target),
+      );
       if (!day || !method) return undefined;
       const period = { from: startDate, to: day.date };
       return {
         period,
         figures: [
-          { label: 'goalTarget', name, amount: targetAmount },
+          { label: 'goalTarget', name, amount: day.target },
           { label: 'goalSaved', day: day.date, amount: day.amount },
         ],
         rows: savingRows(booksOf(facts.history), method, period),
@@ -40,8 +40,11 @@ function goalJudge(facts: Facts, goal: Goal, days: readonly GoalDay[]): Judge {
       if (!isRunning(goal, facts.today) || goal.closedOn) {
         return notStarted('setSaveGoal').standing(tier);
       }
+      if (isToken(targetAmount)) {
+        return notStarted('setSaveGoal', 'smallGoal').standing(tier);
+      }
       const saved = days.at(-1)?.amount ?? 0;
-      const amount = money(neededFor(tier) - saved);
+      const amount = money(Math.ceil((targetAmount * tier) / 100) - saved);
       return {
         have: Math.floor((100 * Math.max(0, saved)) / targetAmount),
         next: { kind: 'goalMore', name, amount },
@@ -50,19 +53,25 @@ function goalJudge(facts: Facts, goal: Goal, days: readonly GoalDay[]): Judge {
   };
 }
 
-/** One for each save goal. A tier is any percentage of its target. */
+const judged = new WeakMap<Facts, Map<Goal, Judge>>();
+
+/** One for each save goal. A tier is any percentage of the target in force that day. */
 export function saveGoalJudges(facts: Facts): Map<Goal, Judge> {
+  const known = judged.get(facts);
+  if (known) return known;
   const { history, asOf } = facts;
   const saving = facts.goals.filter(
     (goal) => goal.type === 'save' && goal.currency === history.currency,
   );
   const timelines = goalTimelines(saving, history);
-  return new Map(
+  const judges = new Map(
     saving.map((goal) => [
       goal,
       goalJudge(facts, goal, through(timelines.get(goal.id) ?? [], asOf)),
     ]),
   );
+  judged.set(facts, judges);
+  return judges;
 }
 
 export function goalGetter(facts: Facts): Judge {

@@ -1,4 +1,4 @@
-import { decidingMonth, isRunning, type Goal } from '../../goals';
+import { decidingMonth, isRunning, termsOn, type Goal } from '../../goals';
 import { categoryOf, isSpending, type Category } from '../../ledger';
 import { money } from '../../money';
 import type { Judge } from '../badge';
@@ -7,29 +7,49 @@ import { bestOf, notStarted } from '../judges';
 import { roomNote } from '../monthEnd';
 import { judgeRun } from '../monthRun';
 import { spentOn, spentSoFar, type MonthSummary } from '../months';
-import { decisionAfter, outcomeOf } from '../outcome';
+import { decisionAfter, outcomeOf, spanOf, type Outcome } from '../outcome';
 import { isTokenGoal } from '../tokenGoal';
 
-/** A month that the goal ran through, or the one that decides it. A target counts from the day it was set. */
+/** A month that the goal ran through, or the one that decides it. */
 function counts(goal: Goal, { month, range }: MonthSummary): boolean {
+  const terms = termsOn(goal, range.to);
   const isWhole = range.from >= goal.startDate;
   return (
-    (isWhole || month === decidingMonth(goal.targetDate)) &&
-    range.to >= goal.revisedOn &&
-    isRunning(goal, range.to)
+    (isWhole || month === decidingMonth(terms.targetDate)) &&
+    isRunning(terms, range.to) &&
+    !isTokenGoal(terms, 0)
+  );
+}
+
+/** By the target in force when the month ended. */
+export function isWithinTarget(
+  goal: Goal,
+  category: Category,
+  month: MonthSummary,
+): Outcome {
+  if (!counts(goal, month)) return 'missed';
+  const { targetAmount } = termsOn(goal, month.range.to);
+  return outcomeOf([month], spentOn(month, category) <= targetAmount);
+}
+
+export function reduceGoals({ goals, history }: Facts): [Goal, Category][] {
+  return goals.flatMap((goal) =>
+    goal.category && goal.currency === history.currency
+      ? [[goal, goal.category]]
+      : [],
   );
 }
 
 function goalJudge(facts: Facts, goal: Goal, category: Category): Judge {
-  if (isTokenGoal(goal, 0)) return notStarted('setReduceGoal', 'smallGoal');
   const { open } = facts;
   const judge = judgeRun(facts, {
-    outcome: (month) =>
-      counts(goal, month)
-        ? outcomeOf([month], spentOn(month, category) <= goal.targetAmount)
-        : 'missed',
+    outcome: (month) => isWithinTarget(goal, category, month),
     figures: (run) => [
-      { label: 'goalTarget', name: goal.name, amount: goal.targetAmount },
+      {
+        label: 'goalTarget',
+        name: goal.name,
+        amount: termsOn(goal, spanOf(run).to).targetAmount,
+      },
       ...run.map((month) => ({
         label: 'monthInCategory' as const,
         month: month.month,
@@ -45,10 +65,12 @@ function goalJudge(facts: Facts, goal: Goal, category: Category): Judge {
       goal.name,
     ),
   });
-  if (counts(goal, open)) return judge;
-  if (!isRunning(goal, facts.today) || goal.closedOn) {
-    return { ...notStarted('setReduceGoal'), earning: judge.earning };
+  const isToken = isTokenGoal(goal, 0);
+  if (isToken || goal.closedOn || !isRunning(goal, facts.today)) {
+    const idle = notStarted('setReduceGoal', isToken ? 'smallGoal' : undefined);
+    return { ...idle, earning: judge.earning };
   }
+  if (counts(goal, open)) return judge;
   return {
     earning: judge.earning,
     standing: (count) => ({
@@ -60,10 +82,6 @@ function goalJudge(facts: Facts, goal: Goal, category: Category): Judge {
 }
 
 export function newNormal(facts: Facts): Judge {
-  const judges = facts.goals.flatMap((goal) =>
-    goal.category && goal.currency === facts.history.currency
-      ? goalJudge(facts, goal, goal.category)
-      : [],
-  );
+  const judges = reduceGoals(facts).map((one) => goalJudge(facts, ...one));
   return bestOf(judges, notStarted('setReduceGoal'));
 }

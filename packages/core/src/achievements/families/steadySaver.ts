@@ -1,7 +1,7 @@
+import { putAwayBy } from '../../goals';
 import { money } from '../../money';
 import type { Judge } from '../badge';
 import type { Facts } from '../facts';
-import { savedBy } from '../figures';
 import { judgeRun } from '../monthRun';
 import { sumOver } from '../months';
 import { outcomeOf } from '../outcome';
@@ -27,7 +27,7 @@ export function steadySaver(facts: Facts): Judge {
         amount: money(month.saved),
         against: money(month.income),
       })),
-    isEvidence: (row, { savingsIds }) => savedBy(row, savingsIds) !== 0,
+    isEvidence: (row, month) => putAwayBy(month, row) !== 0,
     next: {
       kind: short > 0 ? 'saveMore' : 'savedEnough',
       month: open.month,

@@ -4,6 +4,7 @@ import type { SourceAccount } from '@finance-habit/core/intake';
 import { byDate, type AccountType } from '@finance-habit/core/ledger';
 import { dollars } from '@finance-habit/core/testing';
 import { afterAll, beforeAll } from 'vitest';
+import { checkUp, NOT_DUE } from '../../../db/collections/checkUp';
 import { links } from '../../../db/collections/links';
 import type { Draft } from '../../../db/draft';
 import { ingest, openAccount } from '../../../pipeline/ingest';
@@ -25,6 +26,7 @@ export type Openings = Partial<Record<AccountName, number>>;
 /** A member of the stand-in whose bank delivers `lines` through the real intake, one link an account. */
 export class Household {
   private delivered = addDays(FIRST_DAY, -1);
+  skipsCheckUp = true;
   readonly accounts: Set<AccountName>;
 
   constructor(
@@ -44,6 +46,7 @@ export class Household {
     this.server.setNow(`${day}T12:00:00Z`);
     await this.write((draft) => {
       for (const name of this.accounts) this.deliver(draft, name, from, day);
+      if (this.skipsCheckUp) draft.set(checkUp, NOT_DUE);
     });
     return this;
   }
@@ -57,6 +60,19 @@ export class Household {
     const { achievements } = await this.member.sync();
     const own = achievements.filter(({ code }) => code.startsWith(family));
     return Object.fromEntries(own.map((one) => [one.code, one.earnedOn]));
+  }
+
+  /** Each milestone of these kinds, oldest first, as its day and title. */
+  async milestones(...kinds: string[]): Promise<string[]> {
+    const { milestones } = await this.member.sync();
+    return milestones
+      .filter(({ kind }) => kinds.includes(kind))
+      .map(({ date, title }) => `${date} ${title}`)
+      .sort();
+  }
+
+  finishCheckUp() {
+    return this.member.call('PATCH /check-up', { body: { isDue: false } });
   }
 
   async locked(code: string): Promise<LockedBadgeRecord | undefined> {

@@ -1,24 +1,20 @@
 import type {
-  AchievementRecord,
   BadgeProgressRecord,
-  BadgeRecord,
-  InMinorUnits,
   LockedBadgeRecord,
 } from '@finance-habit/contract';
 import {
   badgeOf,
   nearestBadges,
-  type Badge,
   type BadgeProgress,
   type Hold,
   type Step,
   type Values,
 } from '@finance-habit/core/achievements';
-import { money, wholeUnits, ZERO } from '@finance-habit/core/money';
-import type { StoredAchievement } from '../../db/collections/achievements';
+import { money, wholeUnits } from '@finance-habit/core/money';
 import type { Member } from '../../db/member';
 import type { Wording } from '../../i18n';
 import type { Worded } from '../../i18n/en/achievements';
+import { describe, wordWith } from './words';
 
 const ACTIONS: Partial<Record<Step | Hold, LockedBadgeRecord['action']>> = {
   linkAccount: 'link',
@@ -41,60 +37,6 @@ const LIMITS: readonly Step[] = [
   'payDown',
   'stayBelow',
 ];
-
-function wordWith({
-  money,
-  month,
-  day,
-  number,
-}: Pick<Wording, 'money' | 'month' | 'day' | 'number'>): (
-  values: Values,
-) => Worded {
-  return (values) => ({
-    amount: money(values.amount ?? ZERO),
-    against: money(values.against ?? ZERO),
-    month: values.month ? month(values.month) : '',
-    day: values.day ? day(values.day) : '',
-    count: values.count ?? 0,
-    number: number(values.count ?? 0),
-    name: values.name ?? '',
-  });
-}
-
-function describe(badge: Badge, { texts }: Wording): BadgeRecord {
-  const { title, tierName, rule } = texts.achievements.families[badge.family];
-  return {
-    ...badge,
-    title,
-    tierName: tierName?.(badge.tier) ?? null,
-    rule: rule(badge.tier),
-  };
-}
-
-export function presentAchievement(
-  stored: StoredAchievement,
-  wording: Wording,
-): InMinorUnits<AchievementRecord> {
-  const { families, figures } = wording.texts.achievements;
-  const badge = badgeOf(stored.code);
-  const word = wordWith({
-    ...wording,
-    money: (amount) => wording.money(amount, stored.currency),
-    month: wording.monthAndYear,
-    day: wording.dayAndYear,
-  });
-  return {
-    ...stored,
-    ...describe(badge, wording),
-    claim: families[badge.family].claim(badge.tier),
-    proof: {
-      ...stored.proof,
-      figures: stored.proof.figures.map((figure) =>
-        figures[figure.label](word(figure)),
-      ),
-    },
-  };
-}
 
 export function presentProgress(
   progress: BadgeProgress[],

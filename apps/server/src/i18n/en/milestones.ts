@@ -1,0 +1,57 @@
+import type { MilestoneKind } from '@finance-habit/core/achievements';
+import type { Worded } from './achievements';
+
+const span = (months: number): string =>
+  months >= 12 ? 'a year' : `${months} months`;
+
+const QUARTERS: Record<number, string> = {
+  25: 'A quarter of the way',
+  50: 'Halfway',
+  75: 'Three quarters of the way',
+  100: 'All the way',
+};
+
+export const milestones: Record<
+  MilestoneKind,
+  (values: Worded) => { title: string; body: string }
+> = {
+  withinTarget: ({ month, name, category, amount, against }) => ({
+    title: `${month} was within “${name}”`,
+    body: `${category} came to ${amount} against a target of ${against}, and your spending as a whole was down too.`,
+  }),
+  lightest: ({ month, category, count, amount, against }) => ({
+    title: `Your lightest month of ${category.toLowerCase() || 'everyday spending'} in ${span(count)}`,
+    body: `${amount} in ${month}, where ${against} had been typical.`,
+  }),
+  mostKept: ({ month, count, amount, against }) => ({
+    title: `The most you have kept in ${span(count)}`,
+    body: `Of ${against} that came in during ${month}, ${amount} was not spent.`,
+  }),
+  spentLess: ({ amount, against, count }) => ({
+    title: `${amount} less spent since you joined`,
+    body: `That is over ${count === 1 ? 'one full month' : `${count} full months`}, against your old pace of ${against} a month.`,
+  }),
+  putAway: ({ amount, against, day, month }) => ({
+    title: `${amount} put away since you joined`,
+    body: `From ${day} to the end of ${month}, ${against} more went into savings and investments than came out.`,
+  }),
+  monthOnTrack: ({ month, count, amount, against }) => ({
+    title:
+      count === 1
+        ? `${month} ended on track`
+        : `${month} made it ${count} months on track in a row`,
+    body: `You spent ${amount}, against a usual month of ${against}.`,
+  }),
+  goalQuarter: ({ name, count, amount, against }) => ({
+    title: `${QUARTERS[count]} to “${name}”`,
+    body: `${amount} of ${against} saved.`,
+  }),
+  longestStreak: ({ name, count }) => ({
+    title: `Your longest streak yet: ${count} days`,
+    body: `You kept “${name}” without a break.`,
+  }),
+  stepHeld: ({ name, category, amount }) => ({
+    title: `Your step on ${name || category.toLowerCase()} held`,
+    body: `Over eight weeks you spent ${amount} less there, after anything that moved elsewhere.`,
+  }),
+};
