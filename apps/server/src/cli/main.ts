@@ -57,7 +57,10 @@ program
 program
   .command('inspect')
   .description('print what statement files would show, storing nothing')
-  .argument('<file...>', 'FILE, FILE@checking, FILE@savings or FILE@credit')
+  .argument(
+    '<file...>',
+    'FILE, FILE@checking, FILE@savings, FILE@credit or FILE@auto',
+  )
   .option(
     '--today <day>',
     'it is that day, and later rows are ignored',

@@ -1,4 +1,4 @@
-import type { Ledger } from '@finance-habit/core/intake';
+import { choicesOf, type Ledger } from '@finance-habit/core/intake';
 import type { History } from '@finance-habit/core/ledger';
 import {
   EARNED_NAMES,
@@ -6,7 +6,7 @@ import {
   type Collection,
   type Single,
 } from './collection';
-import { accounts, merchantRules } from './collections/ledger';
+import { accounts, merchantRules, rowChoices } from './collections/ledger';
 import { profile, type Profile } from './collections/profile';
 import { changedMonths, LEDGER_MONTHS } from './ledgerMonths';
 import { Member } from './member';
@@ -62,18 +62,31 @@ export class Draft extends Member {
     this.set(profile, { ...this.profile, ...changes });
   }
 
+  /** Takes the result of a member's edit: stores what they said apart, and caches the rest. */
   setLedger(ledger: Ledger): void {
     const before = this.ledger;
-    if (ledger === before) return;
-    if (ledger.accounts !== before.accounts) {
-      this.replaceAll(accounts, ledger.accounts);
-    }
+    ledger.rows.forEach((row, place) => {
+      if (row === before.rows[place]) return;
+      const choices = choicesOf(row);
+      if (choices) this.put(rowChoices, { id: row.id, ...choices });
+      else if (this.get(rowChoices, row.id)) this.remove(rowChoices, row.id);
+    });
     if (ledger.merchantRules !== before.merchantRules) {
       const rules = [...ledger.merchantRules];
       this.replaceAll(
         merchantRules,
         rules.map(([id, rule]) => ({ id, ...rule })),
       );
+    }
+    this.cacheLedger(ledger);
+  }
+
+  /** Keeps a ledger that was derived from the stored facts. It changes none of them. */
+  cacheLedger(ledger: Ledger): void {
+    const before = this.ledger;
+    if (ledger === before) return;
+    if (ledger.accounts !== before.accounts) {
+      this.replaceAll(accounts, ledger.accounts);
     }
     this.knownLedger = ledger;
     this.knownHistory = undefined;

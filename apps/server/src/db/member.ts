@@ -29,9 +29,7 @@ export class Member {
     return (this.knownLedger ??= {
       accounts: this.all(accounts),
       rows: ledgerRowsOf(this.snapshot),
-      merchantRules: new Map(
-        this.all(merchantRules).map(({ id, ...rule }) => [id, rule]),
-      ),
+      merchantRules: this.byId(merchantRules),
     });
   }
 
@@ -53,6 +51,12 @@ export class Member {
       .sort()
       .map((id) => this.valueAt(name, id) as Stored | null)
       .filter((record) => record !== null);
+  }
+
+  byId<Stored extends { id: string }>(
+    collection: Collection<Stored>,
+  ): Map<string, Omit<Stored, 'id'>> {
+    return new Map(this.all(collection).map(({ id, ...rest }) => [id, rest]));
   }
 
   get<Stored extends { id: string }>(

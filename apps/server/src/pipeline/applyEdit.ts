@@ -3,6 +3,8 @@ import { commonestCurrency } from '@finance-habit/core/ledger';
 import type { Draft } from '../db/draft';
 import { firstChangedDay, firstDayOf } from './changedFrom';
 import { derive } from './derive';
+import { applyNewRules } from './ledger/newRules';
+import { flagUnusualRows } from './ledger/unusual';
 import { localTime, nextDueAt } from './localTime';
 import { refreshFeeds } from './refreshFeeds';
 import { isOutdated, RULES_VERSION } from './rulesVersion';
@@ -17,22 +19,25 @@ export async function applyEdit(
   edit: Edit,
 ): Promise<void> {
   const { ledger, profile } = draft;
+  if (isOutdated(draft)) applyNewRules(draft);
   keepTime(draft, now);
   if (draft.profile.today > profile.today) refreshFeeds(draft, now);
   await edit(draft);
   // Again, because the edit may have changed the time zone.
   const hour = keepTime(draft, now);
-  if (draft.ledger.rows.length !== ledger.rows.length) followCurrency(draft);
+  if (draft.ledger.accounts !== ledger.accounts) followCurrency(draft);
+  const changedFrom =
+    draft.currency === profile.currency && !isOutdated(draft)
+      ? firstChangedDay(ledger, draft.ledger)
+      : firstDayOf(draft.ledger);
+  if (changedFrom) flagUnusualRows(draft, changedFrom);
   await derive({
     draft,
     history: draft.history,
     today: draft.profile.today,
     now,
     hour,
-    changedFrom:
-      draft.currency === profile.currency && !isOutdated(draft)
-        ? firstChangedDay(ledger, draft.ledger)
-        : firstDayOf(draft.ledger),
+    changedFrom,
   });
   draft.updateProfile({ rulesVersion: RULES_VERSION });
 }
@@ -46,11 +51,16 @@ function keepTime(draft: Draft, now: Date): number {
   return local.day === today ? local.hour : 0;
 }
 
-/** A chosen currency holds for as long as an account uses it. */
+/** The main currency is the first link's, or the member's choice, for as long as an account uses it. */
 function followCurrency(draft: Draft): void {
   const { accounts, rows } = draft.ledger;
   const isHeld = accounts.some(({ currency }) => currency === draft.currency);
-  if (draft.profile.hasChosenCurrency && isHeld) return;
+  const isFixed =
+    draft.profile.hasChosenCurrency ||
+    draft.saved.ledger.accounts.some(({ id }) =>
+      accounts.some((one) => one.id === id),
+    );
+  if (isFixed && isHeld) return;
   const currency = commonestCurrency(rows);
   if (currency) draft.updateProfile({ currency, hasChosenCurrency: false });
 }

@@ -1,14 +1,33 @@
 import {
+  coveredBy,
   takeIn,
-  takeInByStep,
-  type Intake,
+  type AccountSettings,
+  type Counts,
+  type Covering,
   type SourceAccount,
-  type Upload,
 } from '@finance-habit/core/intake';
-import type { Account } from '@finance-habit/core/ledger';
-import { breather } from '../db/breathe';
+import {
+  accountSettings,
+  deliveries,
+  rowChoices,
+  type AccountOrigin,
+} from '../db/collections/ledger';
 import type { Draft } from '../db/draft';
-import { idSequence, newId } from '../db/ids';
+import { deliveryId, newId, sequenceOf } from '../db/ids';
+import { packRows } from '../db/packedRows';
+import { factsOf } from './ledger/facts';
+
+export interface Upload extends Covering {
+  uploadId: string;
+  /** The signature of a file's layout. A feed has none. */
+  layout?: string;
+  deliveries: readonly {
+    /** An account that is open already. */
+    accountId: string;
+    source: SourceAccount;
+    origin?: AccountOrigin;
+  }[];
+}
 
 const MASK_LENGTH = 4;
 
@@ -16,43 +35,53 @@ export function maskOf({ mask, key }: SourceAccount): string {
   return mask ?? (key ?? '').replace(/\D/g, '').slice(-MASK_LENGTH);
 }
 
-/** Adds an account without rows or coverage, for a source to be delivered into. */
+/** Adds an account for a source to be delivered into. */
 export function openAccount(
   draft: Draft,
-  source: SourceAccount,
-  details: Pick<Account, 'itemId' | 'name' | 'type'> & { id?: string },
-): Account {
-  const account: Account = {
+  { currency }: SourceAccount,
+  details: Pick<AccountSettings, 'itemId' | 'name' | 'type'> & { id?: string },
+): AccountSettings {
+  const id = details.id ?? newId();
+  const account = {
     ...details,
-    id: details.id ?? newId(),
-    mask: maskOf(source),
-    currency: source.currency,
-    currentBalance: null,
-    balanceDate: null,
-    coverage: [],
+    id,
+    currency,
     closed: false,
     newlyOpened: false,
   };
-  const { ledger } = draft;
-  draft.setLedger({ ...ledger, accounts: [...ledger.accounts, account] });
+  draft.put(accountSettings, account);
   return account;
 }
 
-export function ingest(draft: Draft, upload: Omit<Upload, 'newId'>): Intake {
-  const intake = takeIn(draft.ledger, { ...upload, newId: idSequence() });
-  draft.setLedger(intake.ledger);
-  return intake;
-}
-
-/** As `ingest`, with pauses for other members' requests: a file may hold years. */
-export async function ingestFile(
-  draft: Draft,
-  upload: Omit<Upload, 'newId'>,
-): Promise<Intake> {
-  const breathe = breather();
-  const steps = takeInByStep(draft.ledger, { ...upload, newId: idSequence() });
-  let step = steps.next();
-  for (; !step.done; step = steps.next()) await breathe();
-  draft.setLedger(step.value.ledger);
-  return step.value;
+/** The one way in for a bank's rows, from a file or a feed: stores them whole, and brings the ledger up to date. */
+export function ingest(draft: Draft, upload: Upload): Counts {
+  const { uploadId, layout = '' } = upload;
+  const facts = factsOf(draft);
+  const last = sequenceOf(facts.deliveries.at(-1)?.id);
+  const covered = coveredBy(upload);
+  const arriving = upload.deliveries.map(({ source, ...placed }, place) => ({
+    rows: source.rows,
+    delivery: {
+      ...placed,
+      id: deliveryId(last + 1 + place),
+      uploadId,
+      layout,
+      covered,
+      mask: maskOf(source),
+      currency: source.currency,
+      balance: source.balance,
+    },
+  }));
+  const { ledger, delivered, choices, ...counts } = takeIn(
+    draft.ledger,
+    facts,
+    arriving,
+  );
+  for (const { delivery, rows } of delivered) {
+    const packedRows = packRows(rows);
+    draft.put(deliveries, { ...delivery, rowCount: rows.length, packedRows });
+  }
+  for (const [id, own] of choices) draft.put(rowChoices, { id, ...own });
+  draft.cacheLedger(ledger);
+  return counts;
 }

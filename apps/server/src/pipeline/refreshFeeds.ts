@@ -1,6 +1,7 @@
 import { addDays } from '@finance-habit/core/calendar';
 import type { SourceAccount } from '@finance-habit/core/intake';
 import { askSandbox, firstSandboxDay } from '../banks/sandbox';
+import { accountSettings } from '../db/collections/ledger';
 import { links, type StoredLink } from '../db/collections/links';
 import type { Draft } from '../db/draft';
 import { ingest, openAccount } from './ingest';
@@ -45,7 +46,7 @@ function accountFor(
   source: SourceAccount,
 ): string {
   const id = `${itemId}.${source.key}`;
-  if (!draft.ledger.accounts.some((account) => account.id === id)) {
+  if (!draft.get(accountSettings, id)) {
     const [name, type] = [source.name ?? '', source.type ?? 'other'];
     openAccount(draft, source, { id, itemId, name, type });
   }

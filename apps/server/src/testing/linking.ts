@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 import type { SandboxProfile } from '../banks/sandbox';
 import type { sandboxChoices } from '../features/links/sandboxLink';
-import type { uploadChoices } from '../features/links/upload/choices';
+import type { uploadChoices } from '../pipeline/imports';
 import type { TestMember } from './client';
 
 export { sampleStatement } from '../banks/sandbox';

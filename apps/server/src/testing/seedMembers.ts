@@ -34,7 +34,7 @@ export async function seedMembers(
 
 function copyOf(template: Member, now: Date): Draft {
   const draft = newMemberDraft(template.profile, now);
-  draft.setLedger(template.ledger);
+  draft.cacheLedger(template.ledger);
   for (const [name, entries] of template.snapshot.entries) {
     if (name === profile.name || name === LEDGER_MONTHS) continue;
     for (const { id, value } of entries.values()) {

@@ -35,8 +35,12 @@ const account = z.object({
 });
 
 const accountEdit = account
-  .pick({ type: true, closed: true, newlyOpened: true })
-  .extend({ name })
+  .pick({ type: true, currency: true, closed: true, newlyOpened: true })
+  .extend({
+    name,
+    /** Days missing between two statements, on which nothing happened. */
+    wasIdle: dayRange,
+  })
   .partial();
 
 const upload = z.object({
@@ -93,7 +97,7 @@ export const linksApi = {
       output: done,
     },
     'PATCH /accounts/:id': {
-      summary: 'Rename or retype an account, or mark it closed or newly opened',
+      summary: 'Correct an account, or say when it was not in use',
       access: 'member',
       body: accountEdit,
       output: account,

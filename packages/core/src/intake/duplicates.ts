@@ -5,6 +5,7 @@ import {
   type Day,
   type DayRange,
 } from '../calendar';
+import { groupBy } from '../ledger';
 import { wordsOf } from '../merchants';
 import { bankDate, type LedgerRow } from './ledger';
 import { Matching, nearestOffset } from './matching';
@@ -14,6 +15,7 @@ const SHORTEST_TELLING_NAME = 4;
 /** This many rows that agree show that two files are layouts of one account. */
 const CONVINCING_ROWS = 3;
 const CONVINCING_SHARE = 0.8;
+const ROWS_TO_SHOW_REPEATS = 50;
 
 /** The days on which each side lists its rows in full. */
 export interface Listed {
@@ -25,6 +27,13 @@ const posted = (row: LedgerRow): boolean => !row.pending;
 const dayAndAmount = (day: Day, row: LedgerRow): string =>
   `${day} ${row.amount}`;
 const bankKey = (row: LedgerRow): string => dayAndAmount(bankDate(row), row);
+
+const ON_A_NEARBY_DAY = {
+  keyOf: bankKey,
+  attempts: 2 * MAX_POSTING_DELAY_DAYS,
+  lookUp: (row: LedgerRow, attempt: number): string =>
+    dayAndAmount(addDays(row.date, nearestOffset(attempt + 1)), row),
+};
 
 /** The same day, amount and text. Each occurrence pairs once, so two identical coffees stay two. */
 export function matchIdentical(matching: Matching): void {
@@ -66,18 +75,40 @@ function matchRedated(
   eligible: (row: LedgerRow) => boolean,
 ): number {
   return matching.apply({
+    ...ON_A_NEARBY_DAY,
     known: eligible,
     arriving: eligible,
-    keyOf: bankKey,
-    attempts: 2 * MAX_POSTING_DELAY_DAYS,
-    lookUp: (row, attempt) =>
-      dayAndAmount(addDays(row.date, nearestOffset(attempt + 1)), row),
     accepts: (known, arriving) =>
       readAlike(known, arriving) &&
       (known.bankId && arriving.bankId
         ? known.bankId === arriving.bankId
         : known.bankId !== arriving.bankId ||
           known.description !== arriving.description),
+  });
+}
+
+/**
+ * Where files in two layouts barely overlap, no other rows show that they date purchases differently.
+ * An amount that its merchant charges only once on each of the `sides` is then one purchase, and a daily fare is not.
+ */
+export function matchAtSeam(
+  matching: Matching,
+  sides: readonly (readonly LedgerRow[])[],
+  isOtherLayout: (known: LedgerRow) => boolean,
+): void {
+  if (!matching.known.some(isOtherLayout)) return;
+  const byAmount = sides.map((rows) => groupBy(rows, (row) => row.amount));
+  const isUnrepeated = (row: LedgerRow): boolean =>
+    byAmount.every((side) => {
+      const equal = side.get(row.amount)?.slice(-ROWS_TO_SHOW_REPEATS) ?? [];
+      return equal.filter((one) => readAlike(one, row)).length <= 1;
+    });
+  matching.apply({
+    ...ON_A_NEARBY_DAY,
+    known: (row) => posted(row) && isOtherLayout(row),
+    arriving: posted,
+    accepts: (known, arriving) =>
+      readAlike(known, arriving) && isUnrepeated(known),
   });
 }
 

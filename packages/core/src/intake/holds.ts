@@ -10,9 +10,10 @@ import {
   type DayRange,
 } from '../calendar';
 import { groupBy } from '../ledger';
+import { choicesOf } from './choices';
 import { MAX_POSTING_DELAY_DAYS, readAlike } from './duplicates';
 import { bankDate, type LedgerRow } from './ledger';
-import type { Matching } from './matching';
+import { Matching } from './matching';
 
 export const POSTS_WITHIN_DAYS = 7;
 const MAX_TIP_PERCENT = 30;
@@ -22,6 +23,23 @@ const isPending = (row: LedgerRow): boolean => row.pending;
 /** Some banks number each file's rows from 1. */
 const ROW_NUMBER = /^0*\d{0,3}$/;
 const neverHeld = (row: LedgerRow): boolean => !row.pending && !row.hold;
+
+/** How a hold may post, and on how many days. Equal amounts go first, so that a tip never claims another visit's charge. */
+const POSTINGS: {
+  attempts: number;
+  isPostingOf: (row: LedgerRow, hold: LedgerRow) => boolean;
+}[] = [
+  {
+    attempts: POSTS_WITHIN_DAYS + 1,
+    isPostingOf: (row, hold) => settles(row, hold, 0),
+  },
+  {
+    attempts: POSTS_WITHIN_DAYS + 1,
+    isPostingOf: (row, hold) => settles(row, hold, MAX_TIP_PERCENT),
+  },
+  // A pump or a hotel holds more than it takes.
+  { attempts: 1, isPostingOf: (row, hold) => settles(hold, row, Infinity) },
+];
 
 /** Pairs pending rows with their posted versions, whichever of the two arrived first. */
 export function matchHolds(
@@ -44,27 +62,40 @@ export function matchHolds(
       row.date >= hold.date &&
       row.date <= addDays(hold.date, POSTS_WITHIN_DAYS),
   });
-  // Equal amounts go first, so that a tip never claims another visit's charge.
-  for (const tipPercent of [0, MAX_TIP_PERCENT]) {
-    const byDay = {
-      keyOf: (row: LedgerRow) => row.date,
-      attempts: POSTS_WITHIN_DAYS + 1,
-    };
+  const byDay = { keyOf: (row: LedgerRow) => row.date };
+  for (const { attempts, isPostingOf } of POSTINGS) {
     matching.apply({
       ...byDay,
+      attempts,
       known: isPending,
       arriving: (row) => !row.pending && !settledIds.has(row),
       lookUp: (row, days) => addDays(row.date, -days),
-      accepts: (hold, row) => settles(row, hold, tipPercent),
+      accepts: (hold, row) => isPostingOf(row, hold),
     });
     matching.apply({
       ...byDay,
+      attempts,
       known: neverHeld,
       arriving: isPending,
       lookUp: (hold, days) => addDays(hold.date, days),
-      accepts: (row, hold) => settles(row, hold, tipPercent),
+      accepts: isPostingOf,
     });
   }
+}
+
+/** Some banks go on listing a hold after its posted row. A feed says which row settles which, so it needs no guess. */
+export function withoutPostedHolds(
+  rows: readonly LedgerRow[],
+  settledIds: ReadonlyMap<LedgerRow, string>,
+): readonly LedgerRow[] {
+  const holds = rows.filter(isPending);
+  if (holds.length === 0) return rows;
+  const matching = new Matching(
+    holds,
+    rows.filter((row) => !row.pending),
+  );
+  matchHolds(matching, settledIds);
+  return rows.filter((row) => !matching.pairs.has(row));
 }
 
 /** A source with no pending mark lists a hold as posted, and later changes its day or adds the tip under the same id. */
@@ -93,22 +124,19 @@ export function matchRevised(matching: Matching): void {
  * moves its day or adds the tip. Returns the holds: rows that one file lists and the other passes
  * over, although it agrees on a row from a week or more before and has the purchase soon after.
  */
-export function matchUnmarked(matching: Matching): Set<LedgerRow> {
+export function matchUnmarked(
+  matching: Matching,
+  listedWith: (known: LedgerRow) => readonly DayRange[],
+): Set<LedgerRow> {
   const holds = new Set<LedgerRow>();
   if (matching.known.length === 0 || matching.arriving.length === 0)
     return holds;
-  const agreed = groupBy([...matching.pairs.keys()], bankDate);
+  const agreed = new Set([...matching.pairs.keys()].map(bankDate));
   // Card files are cut by posting date, so only a row that had surely posted shows that both files had begun.
   const bothHadBegun = (known: LedgerRow, hold: LedgerRow): boolean =>
     eachDay(
       trailingDays(addDays(hold.date, -POSTS_WITHIN_DAYS), AGREEMENT_DAYS),
-    ).some((day) =>
-      agreed
-        .get(day)
-        ?.some(({ uploads }) =>
-          uploads.some((id) => known.uploads.includes(id)),
-        ),
-    );
+    ).some((day) => agreed.has(day) && coversDay(listedWith(known), day));
   const replaces = (
     row: LedgerRow,
     hold: LedgerRow,
@@ -152,18 +180,15 @@ export function settleHold(
   posted: LedgerRow,
   kept: LedgerRow,
 ): LedgerRow {
-  const { amount, description, uploads } = hold;
+  const { amount, description } = hold;
   return {
     ...posted,
     id: kept.id,
-    userCategory: kept.userCategory,
-    userTransfer: kept.userTransfer,
-    userAside: kept.userAside,
-    note: kept.note,
-    ...(kept.unusual && { unusual: kept.unusual }),
+    uploadId: kept.uploadId,
+    ...choicesOf(kept),
     date: hold.date,
     ...(posted.date !== hold.date && { postedOn: posted.date }),
-    hold: { amount, description, uploads },
+    hold: { amount, description },
   };
 }
 

@@ -1,9 +1,10 @@
 export * from './choices';
-export * from './editAccount';
+export { deriveLedger } from './derive';
 export * from './editMerchant';
 export * from './editRow';
+export * from './facts';
+export { firstKeysAfter } from './firstKeys';
 export * from './ledger';
 export * from './period';
-export * from './removal';
 export * from './source';
 export * from './takeIn';

@@ -6,7 +6,6 @@ import type { Money } from '../money';
 export interface Hold {
   amount: Money;
   description: string;
-  uploads: readonly string[];
 }
 
 /** A transaction with what intake needs to recognise it again. */
@@ -17,15 +16,15 @@ export interface LedgerRow extends Transaction {
   foundName?: string;
   /** "Counted" keeps a purchase in the totals although it was refunded in full. */
   userAside?: 'excluded' | 'oneOff' | 'counted';
-  /** Every upload that delivered it. */
-  uploads: readonly string[];
+  /** The upload that first brought it. */
+  uploadId: string;
   bankId?: string;
   /** The bank's date, when it is later than the purchase. */
   postedOn?: Day;
   hold?: Hold;
   /** On a pending row, the last row's date in the newest delivery that listed it. */
   listedThrough?: Day;
-  /** Set by the insights step. Intake only carries it along. */
+  /** Judged last, once the rest of the ledger is settled. */
   unusual?: 'large' | 'newMerchant';
 }
 

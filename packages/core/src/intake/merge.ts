@@ -1,13 +1,15 @@
 import {
   addDays,
   coversDay,
+  joinRanges,
   laterDay,
   overlapOf,
   type Day,
   type DayRange,
 } from '../calendar';
-import { coveredThrough, type Account } from '../ledger';
-import { matchIdentical, matchReworded } from './duplicates';
+import { byDate } from '../ledger';
+import { matchAtSeam, matchIdentical, matchReworded } from './duplicates';
+import type { BankRow, Delivery } from './facts';
 import {
   hasLapsed,
   isWithdrawn,
@@ -16,33 +18,35 @@ import {
   matchUnmarked,
   POSTS_WITHIN_DAYS,
   settleHold,
+  withoutPostedHolds,
 } from './holds';
 import { bankDate, type LedgerRow } from './ledger';
 import { Matching } from './matching';
-import { coverageOf, isFarAhead, spanOf } from './period';
+import { isFarAhead, spanOf } from './period';
 
 export interface Arrival {
-  uploadId: string;
-  /** The days that it lists in full. Never empty. */
-  covered: readonly DayRange[];
+  delivery: Delivery;
+  bankRows: readonly BankRow[];
+  /** One for each of `bankRows`. */
   rows: readonly LedgerRow[];
-  /** For each posted row that says so, the bank's id of the hold that it settles. */
-  settledIds: ReadonlyMap<LedgerRow, string>;
 }
 
 export interface Merged {
-  kept: LedgerRow[];
+  /** Oldest first. */
+  rows: LedgerRow[];
   added: LedgerRow[];
-  /** Pending rows that have now posted. */
-  posted: number;
+  /** From each known row to the arriving row that is the same transaction. */
+  pairs: ReadonlyMap<LedgerRow, LedgerRow>;
 }
 
-/** Joins one delivery to the rows that its account already holds. */
+/** Joins one delivery to the rows that its account holds from the `earlier` ones. */
 export function mergeRows(
-  account: Account,
   known: readonly LedgerRow[],
-  { uploadId, covered, rows, settledIds }: Arrival,
+  earlier: readonly Delivery[],
+  arrival: Arrival,
 ): Merged {
+  const { delivery, rows } = arrival;
+  const { covered, uploadId } = delivery;
   const days = rows.map((row) => row.date);
   const whole = spanOf(
     covered.flatMap(({ from, to }) => [from, to]),
@@ -50,49 +54,107 @@ export function mergeRows(
   // A row with a stray date says nothing about which holds are still open.
   const span =
     spanOf(days.filter((day) => !isFarAhead(day, whole.to))) ?? whole;
-  const knownThrough = coveredThrough(account) ?? whole.to;
+  for (const row of rows) if (row.pending) row.listedThrough = span.to;
+  if (delivery.isMerged) return mergeById(known, arrival, span.to);
+
+  // A hold's fate shows although a few days between two statements are missing.
+  const listed = joinRanges(
+    earlier.flatMap((one) => one.covered),
+    POSTS_WITHIN_DAYS,
+  );
+  const knownThrough = listed.at(-1)?.to ?? whole.to;
   const lastKnown = known
     .map(bankDate)
     .filter((day) => !isFarAhead(day, knownThrough))
     .reduce(laterDay, '');
-  for (const row of rows) if (row.pending) row.listedThrough = span.to;
+  const settledIds = byRow(arrival, 'settlesBankId');
+  const uploads = new Map(earlier.map((one) => [one.uploadId, one]));
+  const sourceOf = (row: LedgerRow): Delivery =>
+    uploads.get(row.uploadId) as Delivery;
 
   const matching = new Matching(
     withinReach(known, spanOf(days) ?? whole),
-    rows,
+    withoutPostedHolds(rows, settledIds),
   );
   matchIdentical(matching);
   matchReworded(matching, {
-    known: overlapOf(account.coverage, [{ from: '', to: lastKnown }]),
+    known: overlapOf(listed, [{ from: '', to: lastKnown }]),
     arriving: overlapOf(covered, [span]),
   });
   matchHolds(matching, settledIds);
   matchRevised(matching);
-  const unmarked = matchUnmarked(matching);
+  const unmarked = matchUnmarked(matching, (row) => sourceOf(row).covered);
+  matchAtSeam(
+    matching,
+    [known, rows],
+    (row) => sourceOf(row).layout !== delivery.layout,
+  );
 
-  const coverage = coverageOf([...account.coverage, ...covered]);
+  const coverage = joinRanges([...listed, ...covered], POSTS_WITHIN_DAYS);
   const lastRow = laterDay(lastKnown, span.to);
   const isGone = (hold: LedgerRow): boolean =>
     isWithdrawn(hold, covered, span.to) ||
     hasLapsed(hold, coverage, lastRow) ||
     // A feed's newest answer is the truth, even when it has no newer rows.
-    (hold.uploads.includes(uploadId) && coversDay(covered, hold.date));
+    (hold.uploadId === uploadId && coversDay(covered, hold.date));
   const isStale = (hold: LedgerRow): boolean =>
-    isWithdrawn(hold, account.coverage, lastKnown) ||
-    hasLapsed(hold, coverage, lastRow);
+    isWithdrawn(hold, listed, lastKnown) || hasLapsed(hold, coverage, lastRow);
 
+  const { pairs } = matching;
   const kept: LedgerRow[] = [];
-  let posted = 0;
   for (const row of known) {
-    const twin = matching.pairs.get(row);
-    if (twin) kept.push(seenAgain(row, twin, uploadId, span.to, unmarked));
+    const twin = pairs.get(row);
+    if (twin) kept.push(seenAgain(row, twin, span.to, unmarked));
     else if (!row.pending || !isGone(row)) kept.push(row);
-    if (twin && row.pending && !twin.pending) posted++;
   }
   const added = matching.arriving.filter(
     (row) => !row.pending || !isStale(row),
   );
-  return { kept, added, posted };
+  return joined(kept, added, pairs, arrival);
+}
+
+function mergeById(
+  known: readonly LedgerRow[],
+  arrival: Arrival,
+  lastRow: Day,
+): Merged {
+  const ids = byRow(arrival, 'knownAs');
+  const matching = new Matching(known, arrival.rows);
+  matching.apply({ keyOf: (row) => ids.get(row) ?? row.id });
+  const kept = known.map((row) => {
+    const twin = matching.pairs.get(row);
+    return twin ? seenAgain(row, twin, lastRow) : row;
+  });
+  return joined(kept, [...matching.arriving], matching.pairs, arrival);
+}
+
+function joined(
+  kept: LedgerRow[],
+  added: LedgerRow[],
+  pairs: Merged['pairs'],
+  arrival: Arrival,
+): Merged {
+  const knownIds = byRow(arrival, 'knownAs');
+  if (knownIds.size > 0) {
+    const taken = new Set(kept.map(({ id }) => id));
+    for (const row of added) {
+      const id = knownIds.get(row);
+      if (id && !taken.has(id)) taken.add((row.id = id));
+    }
+  }
+  return { rows: kept.concat(added).sort(byDate), added, pairs };
+}
+
+function byRow(
+  { bankRows, rows }: Arrival,
+  field: 'knownAs' | 'settlesBankId',
+): Map<LedgerRow, string> {
+  const values = new Map<LedgerRow, string>();
+  rows.forEach((row, place) => {
+    const value = bankRows[place]?.[field];
+    if (value) values.set(row, value);
+  });
+  return values;
 }
 
 // A day's feed must not cost a search of every year before it.
@@ -107,22 +169,18 @@ function withinReach(known: readonly LedgerRow[], span: DayRange): LedgerRow[] {
 function seenAgain(
   row: LedgerRow,
   twin: LedgerRow,
-  uploadId: string,
   lastRow: Day,
-  unmarked: ReadonlySet<LedgerRow>,
+  unmarked?: ReadonlySet<LedgerRow>,
 ): LedgerRow {
-  if (unmarked.has(row) || isHoldOf(row, twin))
+  if (unmarked?.has(row) || isHoldOf(row, twin)) {
     return settleHold(row, twin, row);
-  if (unmarked.has(twin) || isHoldOf(twin, row)) {
-    if (!row.hold) return settleHold(twin, row, row);
-    const hold = withUpload(row.hold, uploadId);
-    return hold === row.hold ? row : { ...row, hold };
   }
-  const listed = row.listedThrough !== undefined && row.listedThrough < lastRow;
-  return withUpload(
-    listed ? { ...row, listedThrough: lastRow } : row,
-    uploadId,
-  );
+  if (unmarked?.has(twin) || isHoldOf(twin, row)) {
+    return row.hold ? row : settleHold(twin, row, row);
+  }
+  const isListedLater =
+    row.listedThrough !== undefined && row.listedThrough < lastRow;
+  return isListedLater ? { ...row, listedThrough: lastRow } : row;
 }
 
 // Of two posted versions, the smaller is the one from before the tip.
@@ -131,13 +189,4 @@ function isHoldOf(row: LedgerRow, other: LedgerRow): boolean {
     !other.pending &&
     (row.pending || Math.abs(row.amount) < Math.abs(other.amount))
   );
-}
-
-function withUpload<Item extends { uploads: readonly string[] }>(
-  item: Item,
-  uploadId: string,
-): Item {
-  return item.uploads.includes(uploadId)
-    ? item
-    : { ...item, uploads: [...item.uploads, uploadId] };
 }

@@ -3,20 +3,25 @@ import {
   dayOfMonth,
   daysBetween,
   earlierDay,
-  joinRanges,
   laterDay,
+  lengthOf,
   monthToDate,
   type Day,
   type DayRange,
 } from '../calendar';
-import { MAX_EMPTY_DAYS, runsOf, type Run } from './runs';
+import {
+  isOrdinarySilence,
+  MAX_EMPTY_DAYS,
+  RHYTHM_DAYS,
+  runsOf,
+  type Run,
+} from './runs';
 import type { SourceAccount } from './source';
 
 const BOOKED_AHEAD_DAYS = 7;
 const MOST_STRAY_DAYS = 2;
 const CURRENT_WITHIN_DAYS = 3;
 const MONTH_START_DAYS = 7;
-const BRIDGED_GAP_DAYS = 7;
 
 /** From the earliest of `days` to the latest. */
 export function spanOf(days: readonly Day[]): DayRange | null {
@@ -43,7 +48,10 @@ export function statementPeriod(
 
   const edge = (row: Day, claim: Day | undefined): Day =>
     claim && Math.abs(daysBetween(row, claim)) <= MAX_EMPTY_DAYS ? claim : row;
-  const from = earlierDay(startFor(rows.from), edge(rows.from, stated?.from));
+  const from = earlierDay(
+    startFor(rows.from, days),
+    edge(rows.from, stated?.from),
+  );
   let to = laterDay(rows.to, edge(rows.to, stated?.to));
   if (daysBetween(rows.to, today) <= CURRENT_WITHIN_DAYS) {
     to = laterDay(to, addDays(today, -1));
@@ -63,7 +71,7 @@ export function gapsIn(
   const runs = runsOf(days, statedPeriod(sources));
   return runs.slice(1).map((run, at) => ({
     from: addDays((runs[at] as Run).to, 1),
-    to: addDays(startFor(run.from), -1),
+    to: addDays(startFor(run.from, days), -1),
   }));
 }
 
@@ -95,10 +103,24 @@ function daysOf(sources: readonly SourceAccount[]): Day[] {
   return sources.flatMap(({ rows }) => rows.map((row) => row.date));
 }
 
-function startFor(firstRow: Day): Day {
-  return dayOfMonth(firstRow) <= MONTH_START_DAYS
-    ? monthToDate(firstRow).from
-    : firstRow;
+/** The days of a month before `first`, when they are so few that a statement may have meant to hold them. */
+export function monthStartBefore(first: Day): DayRange | null {
+  const place = dayOfMonth(first);
+  return place > 1 && place <= MONTH_START_DAYS
+    ? monthToDate(addDays(first, -1))
+    : null;
+}
+
+function startFor(firstRow: Day, days: readonly Day[]): Day {
+  const silence = monthStartBefore(firstRow);
+  if (!silence) return firstRow;
+  const end = addDays(firstRow, RHYTHM_DAYS);
+  const busy = [...new Set(days.filter((day) => day >= firstRow && day < end))];
+  const rhythm = {
+    busyDays: busy.length,
+    days: lengthOf(spanOf(busy) as DayRange),
+  };
+  return isOrdinarySilence(lengthOf(silence), rhythm) ? silence.from : firstRow;
 }
 
 // A mistyped year or a placeholder such as 1970 leaves a row or two far from the others.
@@ -117,9 +139,4 @@ function quietPeriod(stated: DayRange, today: Day): DayRange | null {
   return from <= to && daysBetween(from, to) < MAX_EMPTY_DAYS
     ? { from, to }
     : null;
-}
-
-/** An account's coverage, given the periods of its statements. */
-export function coverageOf(periods: readonly DayRange[]): DayRange[] {
-  return joinRanges(periods, BRIDGED_GAP_DAYS);
 }

@@ -19,6 +19,24 @@ const UNUSUAL_STEP_FACTOR = 3;
 /** With fewer days, a file shows no rhythm that a silence could break. */
 const DAYS_TO_SHOW_RHYTHM = 20;
 
+/** An account's rhythm is judged on this many days beside a silence. */
+export const RHYTHM_DAYS = 90;
+const SHORT_SILENCE_DAYS = 7;
+/** How likely a silence must be. A long one could hide a whole statement, so it must be common. */
+const LEAST_CHANCE = { short: 0.01, long: 0.25 };
+
+/** True when an account with rows on `busyDays` of `days` may well go `silentDays` without one. */
+export function isOrdinarySilence(
+  silentDays: number,
+  { busyDays, days }: { busyDays: number; days: number },
+): boolean {
+  // Laplace's rule, so that a short run of busy days does not rule out a quiet one.
+  const quietShare = Math.max(0, days - busyDays + 1) / (days + 2);
+  const least =
+    LEAST_CHANCE[silentDays > SHORT_SILENCE_DAYS ? 'long' : 'short'];
+  return silentDays <= MAX_EMPTY_DAYS && quietShare ** silentDays >= least;
+}
+
 /** Days with rows that follow each other without a hole. */
 export interface Run extends DayRange {
   daysWithRows: number;

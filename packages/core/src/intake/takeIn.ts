@@ -1,115 +1,84 @@
-import type { DayRange } from '../calendar';
-import { byDate, type Account } from '../ledger';
-import { recogniser } from '../merchants';
-import { arrivingRow } from './arrivals';
+import { rowReader } from './arrivals';
+import { choicesOf, NO_CHOICES, type RowChoices } from './choices';
+import { ledgerOf, rowsByAccount } from './derive';
+import type { BankRow, Delivery, Facts } from './facts';
 import type { Ledger, LedgerRow } from './ledger';
 import { mergeRows } from './merge';
-import { coverageOf, coveredBy, type Covering } from './period';
-import { settle } from './settle';
-import type { SourceAccount } from './source';
+import type { SourceRow } from './source';
 
-export interface Delivery {
-  /** An account that the ledger already has. */
-  accountId: string;
-  source: SourceAccount;
-}
-
-export interface Upload extends Covering {
-  /** New for each file. A feed keeps one for life, and lists every hold still open in `period`. */
-  uploadId: string;
-  deliveries: readonly Delivery[];
-  newId: () => string;
+export interface Delivered<Row = SourceRow> {
+  delivery: Delivery;
+  rows: readonly Row[];
 }
 
 /** The three counts add up to the rows delivered. */
-export interface Intake {
-  ledger: Ledger;
+export interface Counts {
   added: number;
   alreadyThere: number;
   /** Pending rows that this upload replaced with their posted versions. */
   posted: number;
 }
 
-const ROWS_PER_STEP = 500;
-
-/** The one way in for a bank's rows, from a file or a feed. */
-export function takeIn(ledger: Ledger, upload: Upload): Intake {
-  const steps = takeInByStep(ledger, upload);
-  let step = steps.next();
-  while (!step.done) step = steps.next();
-  return step.value;
+export interface Intake extends Counts {
+  ledger: Ledger;
+  /** The new facts to store: the bank's rows, and the edits that our own export brought with them. */
+  delivered: Delivered<BankRow>[];
+  choices: Map<string, RowChoices>;
 }
 
-/** Yields between short steps, so that a caller with a long file can let other work run. */
-export function* takeInByStep(
+/** What `deriveLedger` would give once `arriving` is among the facts, at the cost of those rows alone. */
+export function takeIn(
   ledger: Ledger,
-  { uploadId, period, gaps, deliveries, newId }: Upload,
-): Generator<void, Intake> {
-  const uploads = [uploadId];
-  const covered = coveredBy({ period, gaps });
+  facts: Facts,
+  arriving: readonly Delivered[],
+): Intake {
   const counts = { added: 0, alreadyThere: 0, posted: 0 };
-  let { accounts, rows } = ledger;
+  const held = rowsByAccount(ledger);
+  const deliveries = [...facts.deliveries];
+  const choices = new Map<string, RowChoices>();
 
-  for (const { accountId, source } of deliveries) {
-    const account = accounts.find(({ id }) => id === accountId);
+  const delivered = arriving.map(({ delivery, rows: bankRows }) => {
+    const { accountId } = delivery;
+    const account = facts.accounts.find(({ id }) => id === accountId);
     if (!account) throw new RangeError(`No account has the id ${accountId}`);
-    const recognise = recogniser(account);
-    const settledIds = new Map<LedgerRow, string>();
-    const arriving: LedgerRow[] = [];
-    for (const from of source.rows) {
-      const row = arrivingRow(from, account, uploads, recognise);
-      if (from.settlesBankId) settledIds.set(row, from.settlesBankId);
-      if (arriving.push(row) % ROWS_PER_STEP === 0) yield;
-    }
-    const known = rows.filter((row) => row.accountId === accountId);
-    const { kept, added, posted } = mergeRows(account, known, {
-      uploadId,
-      covered,
-      rows: arriving,
-      settledIds,
-    });
-    for (const row of added) row.id = newId();
-
-    rows = replaced(rows, accountId, kept).concat(added);
-    accounts = accounts.map((one) =>
-      one === account ? brought(account, source, covered) : one,
+    const rows = rowReader(account, facts.firstKeys)(delivery, bankRows);
+    const merged = mergeRows(
+      held.get(accountId) ?? [],
+      deliveries.filter((one) => one.accountId === accountId),
+      { delivery, bankRows, rows },
     );
-    counts.added += added.length;
+    held.set(accountId, merged.rows);
+    deliveries.push(delivery);
+
+    const knownIds = new Map<LedgerRow, string>();
+    let posted = 0;
+    for (const [row, twin] of merged.pairs) {
+      knownIds.set(twin, row.id);
+      if (row.pending && !twin.pending) posted++;
+    }
+    counts.added += merged.added.length;
     counts.posted += posted;
-    counts.alreadyThere += arriving.length - added.length - posted;
-    yield;
-  }
-  const sorted = [...rows].sort(byDate);
-  return { ledger: settle({ ...ledger, accounts, rows: sorted }), ...counts };
+    counts.alreadyThere += rows.length - merged.added.length - posted;
+
+    const stored = bankRows.map((bankRow, place): BankRow => {
+      const row = rows[place] as LedgerRow;
+      const knownAs = knownIds.get(row);
+      if (knownAs) return { ...bankRow, knownAs };
+      const own = choicesIn(bankRow);
+      if (own) choices.set(Object.assign(row, own).id, own);
+      return bankRow;
+    });
+    return { delivery, rows: stored };
+  });
+  const next = ledgerOf({ ...facts, deliveries }, held);
+  return { ledger: next, delivered, choices, ...counts };
 }
 
-// `kept` is in the ledger's order, so every row stays in its place and untouched months need no write.
-function replaced(
-  rows: readonly LedgerRow[],
-  accountId: string,
-  kept: readonly LedgerRow[],
-): LedgerRow[] {
-  const result: LedgerRow[] = [];
-  let next = 0;
-  for (const row of rows) {
-    if (row.accountId !== accountId) result.push(row);
-    else if (kept[next]?.id === row.id) result.push(kept[next++] as LedgerRow);
-  }
-  return result;
-}
-
-function brought(
-  account: Account,
-  { balance }: SourceAccount,
-  covered: readonly DayRange[],
-): Account {
-  const isNewest = balance && balance.date >= (account.balanceDate ?? '');
-  return {
-    ...account,
-    coverage: coverageOf([...account.coverage, ...covered]),
-    ...(isNewest && {
-      currentBalance: balance.amount,
-      balanceDate: balance.date,
-    }),
-  };
+function choicesIn(row: SourceRow): RowChoices | null {
+  return choicesOf({
+    ...NO_CHOICES,
+    userCategory: row.userCategory ?? null,
+    userTransfer: row.isTransfer ?? null,
+    userAside: row.excluded ? 'excluded' : undefined,
+  });
 }

@@ -27,6 +27,14 @@ export function coveredThrough(account: Account): Day | null {
   return account.coverage[account.coverage.length - 1]?.to ?? null;
 }
 
+/** The days between sorted, joined ranges. */
+export function holesIn(coverage: readonly DayRange[]): DayRange[] {
+  return coverage.slice(1).map(({ from }, at) => ({
+    from: addDays((coverage[at] as DayRange).to, 1),
+    to: addDays(from, -1),
+  }));
+}
+
 /** The days covered by every account. A closed or newly opened one is known to be empty outside its own. */
 export function sharedCoverage(accounts: readonly Account[]): DayRange[] {
   if (accounts.length === 1) return (accounts[0] as Account).coverage;

@@ -1,6 +1,6 @@
 import { addDays, eachDay, monthRange } from '@finance-habit/core/calendar';
 import { compassReader, snapshotsOver } from '@finance-habit/core/compass';
-import { takeIn } from '@finance-habit/core/intake';
+import { deriveLedger } from '@finance-habit/core/intake';
 import { buildHistory } from '@finance-habit/core/ledger';
 import { anAccount } from '@finance-habit/core/testing';
 import { expect, test } from 'vitest';
@@ -11,16 +11,22 @@ function snapshots(login, range) {
   const accounts = sources.map(({ type, key }) =>
     anAccount('', '', { id: type, type, mask: key, coverage: [] }),
   );
-  let count = 0;
-  const { ledger } = takeIn(
-    { accounts, rows: [], merchantRules: new Map() },
-    {
+  const ledger = deriveLedger({
+    accounts,
+    deliveries: sources.map(({ type, key, period, ...source }) => ({
+      ...source,
+      id: type,
       uploadId: 'feed',
-      period: sources[0].period,
-      deliveries: sources.map((source) => ({ accountId: source.type, source })),
-      newId: () => String(count++),
-    },
-  );
+      accountId: type,
+      layout: '',
+      mask: key,
+      covered: [period],
+    })),
+    rowsOf: ({ rows }) => rows,
+    choices: new Map(),
+    merchantRules: new Map(),
+    firstKeys: new Map(),
+  });
   const history = buildHistory(ledger.accounts, ledger.rows, 'USD');
   return snapshotsOver(compassReader(history, range), range);
 }

@@ -1,9 +1,9 @@
-import {
-  coverageOf,
-  type SourceAccount,
-  type SourceRow,
-} from '@finance-habit/core/intake';
+import { joinRanges } from '@finance-habit/core/calendar';
+import type { SourceAccount, SourceRow } from '@finance-habit/core/intake';
 import { byDate, groupBy } from '@finance-habit/core/ledger';
+
+/** Banks issue no daily statement for a day without rows. */
+const DAYS_BETWEEN_STATEMENTS = 7;
 
 /** Keeps the order within a day, turning round a list that runs newest first. */
 export function oldestFirst<Row extends { date: string }>(
@@ -36,8 +36,9 @@ function joined(
   blocks: readonly SourceAccount[],
 ): SourceAccount {
   // Statements with one missing between them state no single period.
-  const [period = null, later] = coverageOf(
+  const [period = null, later] = joinRanges(
     blocks.flatMap((block) => block.period ?? []),
+    DAYS_BETWEEN_STATEMENTS,
   );
   const account = {
     ...first,

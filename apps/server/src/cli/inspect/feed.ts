@@ -1,27 +1,24 @@
 import {
-  earlierDay,
   joinRanges,
-  laterDay,
   overlapOf,
   type Day,
   type DayRange,
 } from '@finance-habit/core/calendar';
-import {
-  coveredBy,
-  gapsIn,
-  statementPeriod,
-  type Covering,
-  type SourceAccount,
+import type {
+  BankRow,
+  Delivery,
+  SourceAccount,
 } from '@finance-habit/core/intake';
-import { LAST_DAY, within, type AccountType } from '@finance-habit/core/ledger';
+import { groupBy, holesIn, LAST_DAY, within } from '@finance-habit/core/ledger';
 import { money, total } from '@finance-habit/core/money';
+import { accountSettings } from '../../db/collections/ledger';
 import { links } from '../../db/collections/links';
 import type { Draft } from '../../db/draft';
-import { likenessOf } from '../../features/links/upload/likeness';
-import { ingest, openAccount } from '../../pipeline/ingest';
-import type { ReadFile } from './files';
+import type { Member } from '../../db/member';
+import { ingest } from '../../pipeline/ingest';
+import { factsOf } from '../../pipeline/ledger/facts';
 
-/** The inspected files, ready to be delivered whole or a day at a time. */
+/** What an import stored, ready to arrive again whole or a day at a time. */
 export interface Feed {
   /** From the first covered day to the day that is taken as today. */
   span: DayRange;
@@ -30,127 +27,78 @@ export interface Feed {
   deliver: (draft: Draft, days: DayRange) => void;
 }
 
-const LINK_ID = 'inspect';
+interface Part extends Delivery {
+  rows: readonly BankRow[];
+}
 
 /** Null when no file covers any day up to `today`. */
-export function feedOf(files: ReadFile[], today?: Day): Feed | null {
-  const uploads = files.flatMap((file) => {
-    const covering = coveringOf(file.sources, today);
-    return covering
-      ? [{ ...file, ...covering, covered: coveredBy(covering) }]
-      : [];
-  });
-  if (uploads.length === 0) return null;
-  const accountIds = new Map<string, string>();
-  const bankKeys = new Map<string, string>();
+export function feedOf(imported: Member, today?: Day): Feed | null {
+  const facts = factsOf(imported);
+  const stored = facts.deliveries.map((one) => ({
+    ...one,
+    rows: facts.rowsOf(one),
+  }));
+  const parts = today ? endingOn(today, stored) : stored;
+  const covered = joinRanges(parts.flatMap((part) => part.covered));
+  const span = boundsOf(covered);
+  if (!span) return null;
 
-  function accountFor(
-    draft: Draft,
-    source: SourceAccount,
-    file: ReadFile,
-  ): string {
-    const type = source.type ?? file.type ?? 'checking';
-    const key = [source.key ?? type, source.currency].join(' ');
-    const id =
-      accountIds.get(key) ??
-      (file.sources.length === 1
-        ? sameAccount(draft, source, file.type ?? type)
-        : undefined) ??
-      openAccount(draft, source, {
-        itemId: LINK_ID,
-        name: source.name ?? type,
-        type: file.sources.length === 1 ? (file.type ?? type) : type,
-      }).id;
-    accountIds.set(key, id);
-    if (source.key) bankKeys.set(id, source.key);
-    return id;
-  }
-
-  /** As on the upload page, a file in another layout joins the account whose rows it repeats. */
-  function sameAccount(
-    { ledger }: Draft,
-    source: SourceAccount,
-    type: AccountType,
-  ): string | undefined {
-    return ledger.accounts.find((account) => {
-      if (account.type !== type || account.currency !== source.currency)
-        return false;
-      const key = bankKeys.get(account.id);
-      const origin = { id: account.id, keys: key ? [key] : [], readings: {} };
-      const rows = ledger.rows.filter((row) => row.accountId === account.id);
-      return likenessOf(source, '', { account, origin, rows }) === 'same';
-    })?.id;
-  }
-
-  return {
-    span: {
-      from: uploads.map(({ period }) => period.from).reduce(earlierDay),
-      to: uploads.map(({ period }) => period.to).reduce(laterDay),
-    },
-    covered: joinRanges(uploads.flatMap(({ covered }) => covered)),
-    deliver: (draft, days) => {
-      draft.put(links, {
-        id: LINK_ID,
-        institutionName: 'Statements',
-        source: 'statement',
-        status: 'connected',
-        lastSyncAt: null,
+  function deliver(draft: Draft, days: DayRange): void {
+    for (const part of parts) {
+      const listed = overlapOf(part.covered, [days]);
+      const period = boundsOf(listed);
+      const account = imported.get(accountSettings, part.accountId);
+      const link = imported.get(links, account?.itemId ?? '');
+      if (!period || !account || !link) continue;
+      draft.put(links, { ...link, lastSyncAt: null });
+      draft.put(accountSettings, account);
+      const source = sourceOf(part, period, today);
+      ingest(draft, {
+        ...part,
+        period,
+        gaps: holesIn(listed),
+        deliveries: [{ accountId: account.id, source }],
       });
-      for (const [index, file] of uploads.entries()) {
-        const covered = overlapOf(file.covered, [days]);
-        const [from, to] = [covered[0]?.from, covered.at(-1)?.to];
-        if (!from || !to) continue;
-        // Rows with stray dates arrive with the file's first or last day.
-        const rowDays = {
-          from: from === file.period.from ? '' : from,
-          to: to === file.period.to ? (today ?? LAST_DAY) : to,
-        };
-        ingest(draft, {
-          uploadId: String(index),
-          period: { from, to },
-          gaps: file.gaps.filter((gap) => gap.from > from && gap.to < to),
-          deliveries: file.sources.map((source) => ({
-            accountId: accountFor(draft, source, file),
-            source: partOf(source, rowDays, to),
-          })),
-        });
-      }
-    },
-  };
+    }
+  }
+  return { span, covered, deliver };
 }
 
-/** The whole file decides its start and its gaps, so that a replayed day equals that day's own result. */
-function coveringOf(
-  sources: SourceAccount[],
-  today?: Day,
-): Required<Covering> | null {
-  const lastDay = sources
-    .flatMap(({ rows, period }) => [rows.at(-1)?.date, period?.to])
-    .reduce<Day>((last, day) => laterDay(last, day ?? ''), '');
-  const period = statementPeriod(sources, lastDay);
-  if (!period) return null;
-  const gaps = gapsIn(sources, period);
-  if (!today) return { period, gaps };
-  const hasBegun = sources.some(({ rows }) => rows[0] && rows[0].date <= today);
-  if (period.from > today && !hasBegun) return null;
-  return {
-    period: { from: earlierDay(period.from, today), to: today },
-    gaps: gaps.filter(({ to }) => to < today),
-  };
+function boundsOf(ranges: readonly DayRange[]): DayRange | null {
+  const [first, last] = [ranges[0], ranges.at(-1)];
+  return first && last ? { from: first.from, to: last.to } : null;
 }
 
-/** The rows of those days, with the balance as it stood at the end of `last`. */
-function partOf(
-  source: SourceAccount,
-  days: DayRange,
-  last: Day,
-): SourceAccount {
-  const part = { ...source, rows: within(source.rows, days) };
-  const { balance } = source;
-  if (!balance || balance.date <= last) return part;
-  const later = within(source.rows, { from: last, to: balance.date }).filter(
-    (row) => row.date > last && !row.pending,
+/** Each account's latest statement runs through `today`, and none runs past it. */
+function endingOn(today: Day, parts: readonly Part[]): Part[] {
+  const begun = parts
+    .map((part) => ({
+      ...part,
+      covered: overlapOf(part.covered, [{ from: '', to: today }]),
+    }))
+    .filter(({ covered }) => covered.length > 0);
+  const endOf = ({ covered }: Part): Day => (covered.at(-1) as DayRange).to;
+  for (const own of groupBy(begun, ({ accountId }) => accountId).values()) {
+    const latest = own.reduce((a, b) => (endOf(b) >= endOf(a) ? b : a));
+    (latest.covered.at(-1) as DayRange).to = today;
+  }
+  return begun;
+}
+
+/** The rows of those days, with the balance as it stood at their end. */
+function sourceOf(part: Part, period: DayRange, today?: Day): SourceAccount {
+  const whole = boundsOf(part.covered) as DayRange;
+  // Rows with stray dates arrive with the file's first or last day.
+  const rows = within(part.rows, {
+    from: period.from === whole.from ? '' : period.from,
+    to: period.to === whole.to ? (today ?? LAST_DAY) : period.to,
+  });
+  const source = { ...part, key: null, name: null, type: null, rows, period };
+  const { balance } = part;
+  if (!balance || balance.date <= period.to) return source;
+  const later = within(part.rows, { from: period.to, to: balance.date }).filter(
+    (row) => row.date > period.to && !row.pending,
   );
   const amount = money(balance.amount + total(later));
-  return { ...part, balance: { amount, date: last } };
+  return { ...source, balance: { amount, date: period.to } };
 }

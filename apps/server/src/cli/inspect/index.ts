@@ -12,7 +12,7 @@ import { inspectAchievements } from './achievements';
 import { giveAnswers, inspectQuestions, readAnswerOption } from './answers';
 import { inspectCompass, inspectRecurring } from './compass';
 import { feedOf } from './feed';
-import { readFileArgument, type FileOptions, type ReadFile } from './files';
+import { importArguments, NOBODY, type FileOptions } from './files';
 import { readGoalOption } from './goals';
 import { inspectInsights, inspectNotices, takeSteps } from './insights';
 import type { Inspected } from './section';
@@ -26,25 +26,15 @@ export interface InspectOptions extends FileOptions {
   accept?: boolean;
 }
 
-const NOBODY = {
-  email: '',
-  displayName: '',
-  timezone: 'UTC',
-  language: 'en',
-} as const;
-
-/** What these statements would show: the real ingest and derive, on a member who is never stored. */
+/** What these statements would show: the real import and derive, on a member who is never stored. */
 export async function inspect(
   fileArguments: readonly string[],
   options: InspectOptions,
 ): Promise<Record<string, unknown>> {
-  const files: ReadFile[] = [];
-  for (const argument of fileArguments) {
-    files.push(await readFileArgument(argument, options));
-  }
+  const { imported, cautions } = await importArguments(fileArguments, options);
   let planned = (options.goal ?? []).map(readGoalOption);
   const answers = (options.answer ?? []).map(readAnswerOption);
-  const feed = feedOf(files, options.today);
+  const feed = feedOf(imported, options.today);
   const span = feed?.span ?? { from: '', to: options.today ?? '1970-01-01' };
   const stops =
     options.days && feed ? feed.covered.flatMap(eachDay) : [span.to];
@@ -103,7 +93,7 @@ export async function inspect(
       pending: row.pending,
     })),
     questions: inspectQuestions(view),
-    cautions: files.flatMap((file) => file.cautions),
+    cautions,
     spend: view.decimal(spend),
     income: view.decimal(income),
     compass: inspectCompass(view),

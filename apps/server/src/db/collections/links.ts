@@ -1,9 +1,6 @@
 import type { LinkRecord, UploadRecord } from '@finance-habit/contract';
 import type { Day } from '@finance-habit/core/calendar';
-import type { Covering } from '@finance-habit/core/intake';
-import type { AccountType } from '@finance-habit/core/ledger';
 import type { SandboxLogin, SandboxTrouble } from '../../banks/sandbox';
-import type { Answers } from '../../banks/statements';
 import { collection, single } from '../collection';
 import type { EarnedRecords } from '../draft';
 
@@ -19,25 +16,13 @@ export interface StoredLink extends LinkRecord {
   feed?: Feed;
 }
 
-export type StoredUpload = UploadRecord & Covering;
-
-export interface RememberedReading {
-  answers: Answers;
-  accountType?: AccountType;
-}
-
-/** How to recognise and read an account's next file. `id` is the account's. */
-export interface AccountOrigin {
-  id: string;
-  /** The numbers or names that its files have given it. */
-  keys: string[];
-  /** By the signature of the files' layout. */
-  readings: Record<string, RememberedReading>;
+export interface StoredUpload extends UploadRecord {
+  /** Of the file's bytes. Uploads of format 1 have none. */
+  digest?: string;
 }
 
 export const links = collection<StoredLink>('links');
 export const uploads = collection<StoredUpload>('uploads');
-export const accountOrigins = collection<AccountOrigin>('accountOrigins');
 
 export const finishedSessions = single<{ id: string; expiresAt: number }[]>(
   'finishedLinkSessions',

@@ -12,7 +12,7 @@ export interface Profile extends Subscription {
   friendCode: string;
   timezone: string;
   language: Language;
-  /** The main currency. It follows the transactions until the member chooses one. */
+  /** The main currency. That of the first link, until the member chooses one. */
   currency: string;
   hasChosenCurrency: boolean;
   /** The latest day that the member has reached. Every earlier day is closed. */

@@ -3,6 +3,7 @@ import { Draft } from '../draft';
 import type { Member } from '../member';
 import { upgradeAchievements } from './achievements';
 import { upgradeGoals } from './goals';
+import { splitLedger } from './ledger';
 
 /**
  * Brings a member's records to the next format. It reads an old shape through a collection of
@@ -16,7 +17,7 @@ type Step = (draft: Draft) => void;
  */
 const STEPS: readonly (readonly Step[])[] = [
   // From format 1 to 2.
-  [upgradeGoals, upgradeAchievements],
+  [splitLedger, upgradeGoals, upgradeAchievements],
 ];
 
 /** The shape of the records that this release reads and writes. */

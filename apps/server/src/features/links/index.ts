@@ -1,15 +1,13 @@
 import type { linksApi } from '@finance-habit/contract';
-import { editAccount } from '@finance-habit/core/intake';
 import { accounts } from '../../db/collections/ledger';
 import { finishedSessions, links, uploads } from '../../db/collections/links';
 import { synced, type Feature } from '../../http/feature';
 import { found } from '../../http/refusal';
+import { editAccount } from '../../pipeline/ledger/editAccount';
+import { removeLink, removeUpload } from '../../pipeline/ledger/removal';
 import { linkingPages } from './page/routes';
-import { removeLink, removeUpload } from './removal';
 import { openLinkSession } from './session';
 import { markOfWaiting } from './waitingFiles';
-
-export * from './upload/takeFiles';
 
 export const linksFeature: Feature<typeof linksApi> = {
   handlers: {
@@ -43,7 +41,7 @@ export const linksFeature: Feature<typeof linksApi> = {
 
     'PATCH /accounts/:id': async ({ params, body, write }) => {
       const member = await write((draft) =>
-        draft.setLedger(found(editAccount(draft.ledger, params.id, body))),
+        editAccount(draft, found(draft.get(accounts, params.id)), body),
       );
       return found(member.get(accounts, params.id));
     },

@@ -8,8 +8,8 @@ import {
 } from '../../db/collections/links';
 import type { Draft } from '../../db/draft';
 import { textsFor } from '../../i18n';
+import { removeLink } from '../../pipeline/ledger/removal';
 import { refreshFeed } from '../../pipeline/refreshFeeds';
-import { removeLink } from './removal';
 
 const TROUBLES = {
   relogin: { status: 'reauth_required', afterDays: 0 },

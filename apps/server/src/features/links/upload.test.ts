@@ -100,7 +100,12 @@ describe('finding the account', () => {
         'feb.csv': csv(month(2)),
         'card.csv': csv(month(1, { cents: 35 })),
       },
-      { files: { 0: { currency: 'USD' }, 2: { currency: 'USD' } } },
+      {
+        files: {
+          0: { currency: 'USD' },
+          2: { currency: 'USD', type: 'credit' },
+        },
+      },
     );
     expect(await sizes(member)).toEqual([2, 2, 3, 60]);
   });
@@ -115,7 +120,7 @@ describe('finding the account', () => {
   test('our own export finds the account that it came from', async () => {
     const { member } = await memberWith(ofx('11112222', '20260105'));
     await uploadStatement(member, await member.call('GET /export.csv'));
-    expect(await sizes(member)).toEqual([1, 1, 1, 1]);
+    expect(await sizes(member)).toEqual([1, 1, 2, 1]);
   });
 
   test.each([

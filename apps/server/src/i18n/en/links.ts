@@ -6,6 +6,8 @@ export const links = {
     'This page has expired or was already used. Close it and start again from the app.',
   needsScript: 'Turn on JavaScript to link an account.',
   unreachable: 'The server cannot be reached. Check your connection and retry.',
+  unreadable:
+    'The file could not be opened. Save it to this device and choose it again.',
   sending: 'Sending',
   working: 'Working on it',
   back: 'Back',
@@ -65,7 +67,7 @@ export const links = {
       rows === 1
         ? `“${description}” is dated ${day}, outside this period. It is saved with that date.`
         : `${count(rows)} transactions are dated outside this period, such as “${description}” on ${day}. They are saved with those dates.`,
-    gaps: 'The file has no transactions on these days, so they count as unknown and stay out of your averages:',
+    gaps: 'No statement shows these days, so they count as unknown and stay out of your averages:',
     wasIdle: 'The account was not used then: count them as no spending',
     moneyOut: 'Money out',
     moneyIn: 'Money in',
@@ -76,6 +78,7 @@ export const links = {
     account: 'Add to',
     newAccount: 'A new account',
     type: 'Account type',
+    whichType: 'What kind of account is this?',
     name: 'Name',
     currency: 'Currency',
     whichCurrency: 'The file names no currency. Which one is the account in?',

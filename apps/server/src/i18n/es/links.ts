@@ -8,6 +8,8 @@ export const links: typeof en.links = {
     'Esta página ha caducado o ya se usó. Ciérrala y empieza de nuevo desde la app.',
   needsScript: 'Activa JavaScript para vincular una cuenta.',
   unreachable: 'No se llega al servidor. Revisa tu conexión y vuelve a probar.',
+  unreadable:
+    'No se pudo abrir el archivo. Guárdalo en este dispositivo y elígelo de nuevo.',
   sending: 'Enviando',
   working: 'Procesando',
   back: 'Atrás',
@@ -67,7 +69,7 @@ export const links: typeof en.links = {
       rows === 1
         ? `«${description}» tiene fecha del ${day}, fuera de este periodo. Se guarda con esa fecha.`
         : `${count(rows)} movimientos tienen fecha fuera de este periodo, como «${description}» del ${day}. Se guardan con esas fechas.`,
-    gaps: 'El archivo no tiene movimientos en estos días, así que cuentan como desconocidos y quedan fuera de tus promedios:',
+    gaps: 'Ningún extracto muestra estos días, así que cuentan como desconocidos y quedan fuera de tus promedios:',
     wasIdle: 'No usé la cuenta entonces: contarlos como días sin gastos',
     moneyOut: 'Salidas',
     moneyIn: 'Entradas',
@@ -78,6 +80,7 @@ export const links: typeof en.links = {
     account: 'Añadir a',
     newAccount: 'Una cuenta nueva',
     type: 'Tipo de cuenta',
+    whichType: '¿Qué tipo de cuenta es?',
     name: 'Nombre',
     currency: 'Moneda',
     whichCurrency: 'El archivo no indica la moneda. ¿En cuál está la cuenta?',

@@ -2,11 +2,9 @@ import { essentialCategories } from '@finance-habit/core/insights';
 import { updatePlainCards } from '@finance-habit/core/insights/plain';
 import { goalCards, insights, plainCards } from '../../db/collections/insights';
 import type { Derivation } from '../derivation';
-import { flagUnusualRows } from '../unusualRows';
 
 export function deriveSignals(derivation: Derivation): void {
   const { draft, history, today, hour, now, changedFrom } = derivation;
-  if (changedFrom) flagUnusualRows(draft, changedFrom);
 
   const advice = goalCards(draft);
   const before = plainCards(draft);

@@ -1,5 +1,6 @@
 import type { Day } from '@finance-habit/core/calendar';
 import { fullMonthsThrough } from '@finance-habit/core/ledger';
+import { isDeepStrictEqual } from 'node:util';
 import { goalProgress } from '../../db/collections/goals';
 import { habitStandings } from '../../db/collections/habits';
 import { accounts } from '../../db/collections/ledger';
@@ -13,14 +14,18 @@ import type { Draft } from '../../db/draft';
 import type { Member } from '../../db/member';
 import type { Derivation } from '../derivation';
 
-export function deriveUpdates({ draft, now }: Derivation): void {
+export function deriveUpdates({ draft, now, changedFrom }: Derivation): void {
   for (const { id, expiresAt } of draft.all(waitingStatements)) {
     if (Date.parse(expiresAt) <= now.getTime()) {
       draft.remove(waitingStatements, id);
     }
   }
   forgetUndone(draft);
-  noteArrivals(draft);
+  // An upload that says nothing new is stored too, but leaves nothing to recap.
+  const isNews =
+    changedFrom !== null ||
+    !isDeepStrictEqual(draft.ledger.accounts, draft.saved.ledger.accounts);
+  if (isNews) noteArrivals(draft);
 }
 
 function forgetUndone(draft: Draft): void {

@@ -8,11 +8,16 @@ import type { Form } from '../../../http/form';
 import { found, refusal } from '../../../http/refusal';
 import type { Wording } from '../../../i18n';
 import type { Edit } from '../../../pipeline/applyEdit';
+import {
+  importFiles,
+  importFor,
+  uploadChoices,
+  type ImportReport,
+  type ImportRequest,
+} from '../../../pipeline/imports';
 import type { Services } from '../../../pipeline/services';
 import { linkSandbox, reconnect, sandboxChoices } from '../sandboxLink';
 import { finish, type LinkSession } from '../session';
-import { uploadChoices } from '../upload/choices';
-import { takeFiles, type UploadReport } from '../upload/takeFiles';
 import { markedFiles } from '../waitingFiles';
 import { Done } from './views/Outcome';
 import { Preview } from './views/Preview';
@@ -64,25 +69,25 @@ export const ACTIONS: Record<string, Action> = {
 
   preview: async (visit, form) => {
     const draft = new Draft(visit.member);
-    const report = await takeForm(visit, draft, form);
-    return { saved: false, view: previewOf(draft, report) };
+    return previewOf(visit, await importFiles(draft, requestOf(visit, form)));
   },
 
   save: async (visit, form) => {
+    const { services, session } = visit;
     const { waitingIds = [] } = form;
-    let report: UploadReport | undefined;
-    const edit: Edit = async (draft) => {
-      report = await takeForm(visit, draft, form);
-      const { replace } = uploadChoices.parse(form.choices);
-      if (!report.isReady || (report.clearsSample && !replace)) {
-        throw new AskFirst(previewOf(draft, report));
-      }
-      for (const id of waitingIds) draft.remove(waitingStatements, id);
-    };
-    const step = await complete(visit, edit, () => report);
-    const { services, member } = visit;
-    if (step.saved) await eraseFiles(services.vault, member.id, waitingIds);
-    return step;
+    const request = requestOf(visit, form);
+    const report = await importFor(
+      services.members,
+      session.memberId,
+      request,
+      (draft) => {
+        finish(draft, session, request.now);
+        for (const id of waitingIds) draft.remove(waitingStatements, id);
+      },
+    );
+    if (report.outcome !== 'stored') return previewOf(visit, report);
+    await eraseFiles(services.vault, session.memberId, waitingIds);
+    return done(visit, report);
   },
 };
 
@@ -96,27 +101,28 @@ export async function withWaitingFiles(
   return { ...form, files, waitingIds: files.map(({ id }) => id) };
 }
 
-function previewOf(draft: Draft, report: UploadReport): VNode {
-  return <Preview report={report} today={draft.profile.today} />;
-}
-
-function takeForm(
-  { session, services }: Visit,
-  draft: Draft,
-  { files, choices }: Form,
-): Promise<UploadReport> {
+function requestOf({ session, services }: Visit, form: Form): ImportRequest {
+  const { files } = form;
   if (files.length === 0) {
     throw refusal(400, 'no_files', (texts) => texts.links.preview.noFiles);
   }
-  const parsed = uploadChoices.parse(choices);
-  return takeFiles(draft, session, files, parsed, services.clock());
+  const { id, linkId, currency } = session;
+  const choices = uploadChoices.parse(form.choices);
+  return { id, linkId, currency, files, choices, now: services.clock() };
 }
 
-async function complete(
-  { services, session }: Visit,
-  edit: Edit,
-  report?: () => UploadReport | undefined,
-): Promise<Step> {
+function previewOf({ member }: Visit, report: ImportReport): Step {
+  const view = <Preview report={report} today={member.profile.today} />;
+  return { saved: false, view };
+}
+
+function done({ session }: Visit, report?: ImportReport): Step {
+  const view = <Done report={report} returnUrl={session.returnUrl} />;
+  return { saved: true, view };
+}
+
+async function complete(visit: Visit, edit: Edit): Promise<Step> {
+  const { services, session } = visit;
   try {
     await services.members.write(session.memberId, (draft) => {
       finish(draft, session, services.clock());
@@ -126,6 +132,5 @@ async function complete(
     if (error instanceof AskFirst) return { saved: false, view: error.view };
     throw error;
   }
-  const view = <Done report={report?.()} returnUrl={session.returnUrl} />;
-  return { saved: true, view };
+  return done(visit);
 }

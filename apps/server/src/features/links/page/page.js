@@ -95,12 +95,23 @@ function send(action) {
   request.send(form);
 }
 
-function takeFiles(chosen) {
+// Copied at once: a browser refuses to send a file whose timestamp has moved since it was chosen.
+async function copyOf(file) {
+  return new File([await file.arrayBuffer()], file.name);
+}
+
+async function takeFiles(chosen) {
   const size = chosen.reduce((sum, file) => sum + file.size, 0);
   if (size > Number(words.maxBytes)) {
     setStatus({ error: words.tooLarge });
   } else if (chosen.length > 0) {
-    files = chosen;
+    setStatus({ label: words.working });
+    try {
+      files = await Promise.all(chosen.map(copyOf));
+    } catch {
+      setStatus({ error: words.unreadable });
+      return;
+    }
     choices = {};
     send('preview');
   }

@@ -3,11 +3,12 @@ import type { SourceAccount } from '@finance-habit/core/intake';
 import { ACCOUNT_TYPES, type Account } from '@finance-habit/core/ledger';
 import { money } from '@finance-habit/core/money';
 import type { VNode } from 'preact';
-import { NEW_ACCOUNT } from '../../upload/choices';
-import type { Placement } from '../../upload/placement';
-import { typeFor } from '../../upload/storeFile';
-import type { FileReport } from '../../upload/takeFiles';
-import { Checkbox, Select } from './controls';
+import {
+  NEW_ACCOUNT,
+  type Placement,
+  type FileReport,
+} from '../../../../pipeline/imports';
+import { Button, Checkbox, Select } from './controls';
 import { Note, useWording } from './parts';
 
 const SHOWN_ROWS = 5;
@@ -21,7 +22,7 @@ interface Props {
 
 export function AccountPreview(props: Props): VNode {
   const { file, index, isAlone } = props;
-  const { source, account, doubt } = props.placement;
+  const { source, account, type, doubt } = props.placement;
   const texts = useWording().texts.links;
   const path = `files.${file.index}.accounts.${index}`;
   const targets = file.accounts
@@ -50,14 +51,26 @@ export function AccountPreview(props: Props): VNode {
           />
         </Note>
       )}
-      {!account && (
+      {!account && type && (
         <Select
           label={texts.preview.type}
           path={`${path}.type`}
-          value={typeFor(source, file.choices, index)}
+          value={type}
           options={ACCOUNT_TYPES.map((one) => [one, texts.accountTypes[one]])}
         />
       )}
+      {!type && <h3>{texts.preview.whichType}</h3>}
+      {!type &&
+        ACCOUNT_TYPES.map((value) => (
+          <Button
+            key={value}
+            action="preview"
+            look="option"
+            sets={{ path: `${path}.type`, value }}
+          >
+            {texts.accountTypes[value]}
+          </Button>
+        ))}
       <Rows source={source} />
     </div>
   );

@@ -5,8 +5,7 @@ import {
   type ColumnChoice,
   type Layout,
 } from '../../../../banks/statements';
-import type { ReadFile } from '../../upload/readFile';
-import type { FileReport } from '../../upload/takeFiles';
+import type { ReadFile, FileReport } from '../../../../pipeline/imports';
 import { Checkbox, Field, Select } from './controls';
 import { useWording } from './parts';
 import { RawTable } from './RawTable';

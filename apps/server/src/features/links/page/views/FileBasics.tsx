@@ -1,7 +1,10 @@
 import { NAME_MAX_LENGTH } from '@finance-habit/core/member';
 import type { VNode } from 'preact';
-import type { ReadFile } from '../../upload/readFile';
-import { lacksCurrency, type FileReport } from '../../upload/takeFiles';
+import {
+  type ReadFile,
+  lacksCurrency,
+  type FileReport,
+} from '../../../../pipeline/imports';
 import { Button, Field, Select } from './controls';
 import { useWording } from './parts';
 

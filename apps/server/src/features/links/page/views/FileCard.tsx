@@ -1,8 +1,7 @@
 import type { Day } from '@finance-habit/core/calendar';
 import type { VNode } from 'preact';
 import { wordCaution, wordRefusal } from '../../../../banks/statements';
-import type { ReadFile } from '../../upload/readFile';
-import type { FileReport } from '../../upload/takeFiles';
+import type { ReadFile, FileReport } from '../../../../pipeline/imports';
 import { AccountPreview } from './AccountPreview';
 import { Button } from './controls';
 import { Corrections } from './Corrections';

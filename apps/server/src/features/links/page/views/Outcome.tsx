@@ -2,8 +2,8 @@ import type { ComponentChildren, VNode } from 'preact';
 import {
   changesAnything,
   sumOf,
-  type UploadReport,
-} from '../../upload/takeFiles';
+  type ImportReport,
+} from '../../../../pipeline/imports';
 import { Tile, useWording, type Hue, type IconName } from './parts';
 
 /** A view that says one thing, with its buttons below. */
@@ -25,7 +25,7 @@ export function Outcome(props: {
 }
 
 export function Done(props: {
-  report: UploadReport | undefined;
+  report: ImportReport | undefined;
   returnUrl: string | undefined;
 }): VNode {
   const { report, returnUrl } = props;

@@ -3,13 +3,13 @@ import type { VNode } from 'preact';
 import {
   changesAnything,
   sumOf,
-  type UploadReport,
-} from '../../upload/takeFiles';
+  type ImportReport,
+} from '../../../../pipeline/imports';
 import { BackButton, Button } from './controls';
 import { FileCard } from './FileCard';
 import { Note, Title, useWording } from './parts';
 
-export function Preview(props: { report: UploadReport; today: Day }): VNode {
+export function Preview(props: { report: ImportReport; today: Day }): VNode {
   const { report, today } = props;
   const { preview, replace } = useWording().texts.links;
   const added = sumOf(report, 'added');

@@ -1,7 +1,6 @@
 import type { VNode } from 'preact';
 import { wordQuestion, type Question } from '../../../../banks/statements';
-import { mergeAnswers } from '../../upload/readFile';
-import type { FileReport } from '../../upload/takeFiles';
+import { mergeAnswers, type FileReport } from '../../../../pipeline/imports';
 import { Button } from './controls';
 import { useWording } from './parts';
 import { RawTable } from './RawTable';

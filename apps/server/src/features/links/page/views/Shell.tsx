@@ -20,7 +20,8 @@ export function Shell({
   children: ComponentChildren;
 }): VNode {
   const { language, texts } = useWording();
-  const { start, needsScript, sending, working, unreachable } = texts.links;
+  const { start, needsScript, sending, working, unreachable, unreadable } =
+    texts.links;
   return (
     <html lang={language}>
       <head>
@@ -50,6 +51,7 @@ export function Shell({
           data-sending={sending}
           data-working={working}
           data-unreachable={unreachable}
+          data-unreadable={unreadable}
           data-max-bytes={MAX_BYTES}
           data-too-large={wordRefusal({ cause: 'tooLarge' }, language)}
         >

@@ -1,6 +1,6 @@
 import { isFarAhead, type SourceAccount } from '@finance-habit/core/intake';
 import type { VNode } from 'preact';
-import type { FileReport } from '../../upload/takeFiles';
+import type { FileReport } from '../../../../pipeline/imports';
 import { Checkbox } from './controls';
 import { Note, useWording } from './parts';
 
@@ -12,7 +12,8 @@ export function Uncovered(props: {
   const { file, sources } = props;
   const { texts, dayAndYear } = useWording();
   const { preview } = texts.links;
-  const { period, gaps } = file;
+  const { period } = file;
+  const gaps = file.stored?.gaps ?? [];
   if (!period) return null;
   const outside = sources
     .flatMap(({ rows }) => rows)

@@ -1,5 +1,5 @@
 import { afterAll, expect, test } from 'vitest';
-import { startStandIn, uploadStatement } from '../../../testing';
+import { startStandIn, uploadStatement } from '../../testing';
 
 const server = await startStandIn({ now: '2026-12-20T12:00:00Z' });
 afterAll(() => server.close());

@@ -1,8 +1,8 @@
 import { findUnusual } from '@finance-habit/core/analysis';
 import type { Day } from '@finance-habit/core/calendar';
 import type { LedgerRow } from '@finance-habit/core/intake';
-import type { Draft } from '../db/draft';
-import { editedRows } from './editedRows';
+import type { Draft } from '../../db/draft';
+import { editedRows } from '../editedRows';
 
 const DECIDING_FIELDS = [
   'id',
@@ -13,7 +13,7 @@ const DECIDING_FIELDS = [
   'unusual',
 ] as const;
 
-/** Keeps `unusual` right on the rows dated `from` or later. A row whose flag stays keeps its identity. */
+/** The last part of deriving the ledger: `unusual` on the rows dated `from` or later. A row whose flag stays keeps its identity. */
 export function flagUnusualRows(draft: Draft, from: Day): void {
   const { ledger } = draft;
   const doubtful = rowsInDoubt(draft);
@@ -32,7 +32,7 @@ export function flagUnusualRows(draft: Draft, from: Day): void {
   const rows = ledger.rows.map((row) =>
     outdated.has(row) ? { ...row, unusual: reasons.get(row) } : row,
   );
-  draft.setLedger({ ...ledger, rows });
+  draft.cacheLedger({ ...ledger, rows });
 }
 
 /** A charge is judged against its own merchant's, so an edit puts only that merchant in doubt, and a recategorisation none. */

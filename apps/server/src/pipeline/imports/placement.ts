@@ -1,7 +1,13 @@
 import type { SourceAccount } from '@finance-habit/core/intake';
-import { groupBy, type Account } from '@finance-habit/core/ledger';
-import { accountOrigins } from '../../../db/collections/links';
-import type { Member } from '../../../db/member';
+import {
+  groupBy,
+  type Account,
+  type AccountType,
+} from '@finance-habit/core/ledger';
+import type { Layout } from '../../banks/statements';
+import type { AccountOrigin } from '../../db/collections/ledger';
+import type { Member } from '../../db/member';
+import { likelyType } from './accountType';
 import { NEW_ACCOUNT, type FileChoices } from './choices';
 import { isDoubt, likenessOf, type Doubt, type Likeness } from './likeness';
 
@@ -9,11 +15,14 @@ export interface Placement {
   source: SourceAccount;
   /** The account that it joins. Null makes a new one. */
   account: Account | null;
+  /** Null while the member must say. */
+  type: AccountType | null;
   doubt: Doubt | null;
 }
 
 export interface PlacementHints {
-  layout: string;
+  origins: ReadonlyMap<string, AccountOrigin>;
+  fileName: string;
   /** The link whose "Add statement" opened the page. */
   linkId: string | undefined;
   choices: FileChoices;
@@ -27,22 +36,27 @@ interface Candidate {
 /** Decides which account each of a file's accounts joins. No two of them join the same one unasked. */
 export function placeAccounts(
   member: Member,
-  sources: readonly SourceAccount[],
-  { layout, linkId, choices }: PlacementHints,
+  { accounts: sources, layout }: { accounts: SourceAccount[]; layout: Layout },
+  { origins, fileName, linkId, choices }: PlacementHints,
 ): Placement[] {
   const { accounts, rows } = member.ledger;
   const rowsOf = groupBy(rows, (row) => row.accountId);
   const taken = new Set<Account>();
   return sources.map((source, index) => {
-    const target = choices.accounts?.[index]?.target;
+    const { target, type: chosenType } = choices.accounts?.[index] ?? {};
+    const type = chosenType ?? source.type ?? choices.type;
     const candidates = accounts
       .filter(({ currency }) => currency === source.currency)
-      .filter((account) => account.id === target || !taken.has(account))
+      .filter(
+        (account) =>
+          account.id === target ||
+          (!taken.has(account) && (!choices.type || account.type === type)),
+      )
       .map((account) => ({
         account,
-        likeness: likenessOf(source, layout, {
+        likeness: likenessOf(source, layout.signature, {
           account,
-          origin: member.get(accountOrigins, account.id),
+          origin: origins.get(account.id),
           rows: rowsOf.get(account.id) ?? [],
         }),
       }));
@@ -51,10 +65,19 @@ export function placeAccounts(
         ? undefined
         : (candidates.find(({ account }) => account.id === target) ??
           bestOf(candidates, linkId));
-    if (!chosen) return { source, account: null, doubt: null };
+    if (!chosen) {
+      const clues = { layout, fileName, known: rows };
+      return {
+        source,
+        account: null,
+        type: type ?? likelyType(source, clues),
+        doubt: null,
+      };
+    }
     const { account, likeness } = chosen;
     taken.add(account);
-    return { source, account, doubt: isDoubt(likeness) ? likeness : null };
+    const doubt = isDoubt(likeness) ? likeness : null;
+    return { source, account, type: account.type, doubt };
   });
 }
 

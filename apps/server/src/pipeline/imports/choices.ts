@@ -1,7 +1,7 @@
 import { fields } from '@finance-habit/contract';
 import { ACCOUNT_TYPES } from '@finance-habit/core/ledger';
 import { z } from 'zod';
-import { DATE_ORDERS } from '../../../banks/statements';
+import { DATE_ORDERS } from '../../banks/statements';
 
 export const NEW_ACCOUNT = 'new';
 
@@ -41,6 +41,8 @@ const fileChoices = z
   .object({
     answers,
     currency,
+    /** Of the accounts for which neither the file nor `accounts` gives one. */
+    type: z.enum(ACCOUNT_TYPES),
     name: name.optional().catch(undefined),
     from: day.optional().catch(undefined),
     to: day.optional().catch(undefined),
@@ -66,4 +68,18 @@ export type FileChoices = z.infer<typeof fileChoices>;
 export interface UploadedFile {
   name: string;
   bytes: Buffer;
+}
+
+export interface ImportRequest {
+  /** New for each import. The ids of the links and accounts that it opens start with it. */
+  id: string;
+  now: Date;
+  files: readonly UploadedFile[];
+  choices?: UploadChoices;
+  /** The link that the files are meant for. */
+  linkId?: string;
+  /** Offered for a first file that names no currency. */
+  currency?: string;
+  /** Nobody has seen a preview, so only files that plainly continue known accounts are stored. */
+  isUnattended?: boolean;
 }

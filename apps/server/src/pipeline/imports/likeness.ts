@@ -7,9 +7,9 @@ import {
 } from '@finance-habit/core/intake';
 import { within, type Account } from '@finance-habit/core/ledger';
 import { recogniser } from '@finance-habit/core/merchants';
-import { spreadOf } from '../../../banks/statements/values/tally';
-import type { AccountOrigin } from '../../../db/collections/links';
-import { maskOf } from '../../../pipeline/ingest';
+import { spreadOf } from '../../banks/statements/values/tally';
+import type { AccountOrigin } from '../../db/collections/ledger';
+import { maskOf } from '../ingest';
 
 /** The reasons to doubt that a file belongs to an account. */
 export type Doubt = 'otherNumber' | 'otherRows' | 'otherType' | 'otherShops';
@@ -25,10 +25,10 @@ export interface KnownAccount {
 
 const SAMPLED_ROWS = 300;
 const POSTING_OFFSETS = [0, 1, -1, 2, -2, 3, -3, 4, -4];
-const TELLING_ROWS = 3;
-const ROWS_TO_OVERRULE_A_NUMBER = 10;
+const TELLING_AMOUNTS = 3;
+const AMOUNTS_TO_OVERRULE_A_NUMBER = 10;
 const SAME_ROWS_SHARE = 0.7;
-const OTHER_ROWS_SHARE = 0.3;
+const OTHER_ROWS_SHARE = 0.4;
 const TELLING_SHOP_ROWS = 10;
 const SIMILAR_SHOPS_SHARE = 0.4;
 const OTHER_SHOPS_SHARE = 0.1;
@@ -53,13 +53,16 @@ export function likenessOf(
     keys.length > 0 &&
     (mask ? mask !== account.mask : source.name !== account.name);
 
-  const { shared, agreeing } = compareRows(source.rows, known);
+  const { shared, agreeing, held } = compareAmounts(source.rows, known);
   const needed = isOtherNumber
-    ? ROWS_TO_OVERRULE_A_NUMBER
-    : Math.min(TELLING_ROWS, source.rows.length, known.rows.length);
-  if (agreeing >= Math.max(1, needed, shared * SAME_ROWS_SHARE)) return 'same';
+    ? AMOUNTS_TO_OVERRULE_A_NUMBER
+    : Math.min(TELLING_AMOUNTS, amountsIn(source.rows), amountsIn(known.rows));
+  // A few amounts in common prove little where the account has many more on those days.
+  const compared = agreeing < TELLING_AMOUNTS ? Math.max(shared, held) : shared;
+  if (agreeing >= Math.max(1, needed, compared * SAME_ROWS_SHARE))
+    return 'same';
   if (isOtherNumber) return 'otherNumber';
-  if (shared >= TELLING_ROWS && agreeing < shared * OTHER_ROWS_SHARE) {
+  if (compared >= TELLING_AMOUNTS && agreeing <= compared * OTHER_ROWS_SHARE) {
     return 'otherRows';
   }
   if (source.type && source.type !== account.type) return 'otherType';
@@ -73,11 +76,18 @@ export function likenessOf(
   return isTelling && share < OTHER_SHOPS_SHARE ? 'otherShops' : 'unknown';
 }
 
-/** Of the file's rows on days that the account has too: how many, and how many it already holds. */
-function compareRows(
+function amountsIn(rows: readonly { amount: number }[]): number {
+  return new Set(rows.map(({ amount }) => amount)).size;
+}
+
+/**
+ * On the days that both have: how many amounts the file shows, how many of them the account holds
+ * too, and how many it holds in all. An amount counts once, since two cards may pay the same daily fare.
+ */
+function compareAmounts(
   rows: readonly SourceRow[],
   { account, rows: known }: KnownAccount,
-): { shared: number; agreeing: number } {
+): { shared: number; agreeing: number; held: number } {
   const first = known[0]?.date ?? '';
   const last = known.at(-1)?.date ?? '';
   const overlap = rows.filter(
@@ -85,17 +95,17 @@ function compareRows(
       date >= first && date <= last && coversDay(account.coverage, date),
   );
   const shared = spreadOf(overlap, SAMPLED_ROWS);
-  if (shared.length === 0) return { shared: 0, agreeing: 0 };
+  if (shared.length === 0) return { shared: 0, agreeing: 0, held: 0 };
   const mark = (day: number, amount: number): string => `${day} ${amount}`;
   const held = new Set(
     known.map((row) => mark(dayNumber(bankDate(row)), row.amount)),
   );
-  const agreeingWith = (sign: 1 | -1): number =>
+  const agreeingWith = (sign: 1 | -1): SourceRow[] =>
     shared.filter(({ date, amount }) =>
       POSTING_OFFSETS.some((days) =>
         held.has(mark(dayNumber(date) + days, sign * amount)),
       ),
-    ).length;
+    );
   // A file read the wrong way round mirrors all of its account's rows, and in their words.
   // A savings account mirrors only the transfers to it.
   const beside = within(known, {
@@ -106,11 +116,20 @@ function compareRows(
   const mayBeTurned =
     overlap.length >= beside.length * SAME_ROWS_SHARE &&
     shared.some(({ description }) => texts.has(description));
-  const agreeing = Math.max(
+  const [straight, turned] = [
     agreeingWith(1),
-    mayBeTurned ? agreeingWith(-1) : 0,
-  );
-  return { shared: shared.length, agreeing };
+    mayBeTurned ? agreeingWith(-1) : [],
+  ];
+  const agreeing = turned.length > straight.length ? turned : straight;
+  // The account's last day may have been downloaded before it was over.
+  const isPast = ({ date }: { date: string }): boolean => date < last;
+  return {
+    shared: amountsIn([...shared.filter(isPast), ...agreeing]),
+    agreeing: amountsIn(agreeing),
+    held: amountsIn(
+      beside.filter(({ date }) => date > (overlap[0]?.date ?? '')),
+    ),
+  };
 }
 
 function familiarShare(source: SourceAccount, known: KnownAccount): number {

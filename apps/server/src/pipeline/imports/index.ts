@@ -1,0 +1,5 @@
+export * from './choices';
+export * from './importFiles';
+export * from './report';
+export type { Placement } from './placement';
+export { mergeAnswers, type ReadFile } from './readFile';
