@@ -10,7 +10,7 @@ export interface Stop {
 
 const PLAIN_SCREENS =
   `Home Insights Compass Goals FirstGoal Lessons Achievements Habits Score
-  CashFlow Analysis WhatIf Games Paywall LinkAccounts ReviewMerchants DisplayName
+  CashFlow Analysis WhatIf Games Paywall LinkAccounts ReviewMerchants CheckUp Answers DisplayName
   Personality Friends AddFriend ChangePassword DeleteAccount Privacy`.split(
     /\s+/,
   );
@@ -73,6 +73,11 @@ export async function stopsFor(
       params: { id: purchase.id },
       sheets: [new RegExp(common.category)],
     },
+    { screen: 'TransactionNote', params: { id: purchase.id } },
+    ...['Merchant', 'RenameMerchant'].map((screen) => ({
+      screen,
+      params: { merchantKey: purchase.merchantKey },
+    })),
     { screen: 'LinkedAccount', params: { id: held.accounts[0].id } },
     { screen: 'Uploads', params: { linkId: held.links[0].id } },
     {

@@ -1,4 +1,6 @@
 import type { ListName, Lists, ViewName, Views } from '@finance-habit/contract';
+import type { LedgerEdit } from '@finance-habit/core/checkUp';
+import { withLedgerEdit } from './ledger';
 import type { AnyRecord, AnyRecords, Records } from './records';
 
 type ListEffect<Name extends ListName> =
@@ -8,6 +10,7 @@ type ListEffect<Name extends ListName> =
 
 /** What an edit is expected to do, shown until a sync brings the real result. */
 export type Effect =
+  | { ledger: LedgerEdit }
   | { [Name in ListName]: ListEffect<Name> }[ListName]
   | { [Name in ViewName]: { view: Name; set: Partial<Views[Name]> } }[ViewName];
 
@@ -19,6 +22,9 @@ export function applyEffects(
 }
 
 function applyEffect({ lists, views }: AnyRecords, effect: Effect): AnyRecords {
+  if ('ledger' in effect) {
+    return withLedgerEdit({ lists, views } as Records, effect.ledger);
+  }
   if ('view' in effect) {
     const view = views[effect.view];
     const patched = view && { ...view, ...effect.set };

@@ -1,5 +1,8 @@
 import type { ListName, Lists, ViewName, Views } from '@finance-habit/contract';
 import { dayFromNumber, type Day } from '@finance-habit/core/calendar';
+import type { Ledger } from '@finance-habit/core/checkUp';
+import { useMemo } from 'react';
+import { ledgerOf } from './ledger';
 import { useStore, type State } from './state';
 
 const NOTHING: readonly never[] = [];
@@ -32,6 +35,17 @@ export function useRecord<Name extends ListName>(
 ): Lists[Name] | undefined {
   const list = useList(name);
   return id ? list.find((record) => record.id === id) : undefined;
+}
+
+/** For core's rules, from a day on. */
+export function useLedger(from: Day): Ledger {
+  const accounts = useList('accounts');
+  const transactions = useList('transactions');
+  const merchantRules = useList('merchantRules');
+  return useMemo(
+    () => ledgerOf({ accounts, transactions, merchantRules }, from),
+    [accounts, transactions, merchantRules, from],
+  );
 }
 
 export function useView<Name extends ViewName>(name: Name): Views[Name] | null {

@@ -37,7 +37,7 @@ export const TAPS: Tap[] = [
     const row = someRow(device, dice);
     if (!row) return null;
     const userCategory = dice.pick(CATEGORIES);
-    device.app.rows.recategorise(row, userCategory, false);
+    device.app.rows.markRow(row.id, { userCategory });
     return { list: 'transactions', id: row.id, fields: { userCategory } };
   },
 

@@ -1,7 +1,6 @@
 import { ruleOf } from '../intake/choices';
-import { editMerchant, type MerchantEdit } from '../intake/editMerchant';
-import { editRows, type RowEdit } from '../intake/editRow';
-import type { Ledger, LedgerRow } from '../intake/ledger';
+import type { LedgerRow, MerchantRules } from '../intake/ledger';
+import type { LedgerEdit } from '../intake/ledgerEdit';
 import { CATEGORIES, SPENDING_CATEGORIES, type Category } from '../ledger';
 import type { Guess } from './guess';
 import type { Question } from './questions';
@@ -25,6 +24,7 @@ const PURCHASES: readonly Answer[] = ['shopping', 'dining', 'travel', 'oneOff'];
 const LIKELY_IN: Partial<Record<Guess, readonly Answer[]>> = {
   own: ['transfer', 'people', 'income', 'oneOff'],
   investing: ['investing', 'transfer', 'income', 'oneOff'],
+  payout: ['investing', 'income', 'transfer', 'refund'],
   passing: ['oneOff', 'transfer', 'investing', 'income'],
   oneOff: ['oneOff', 'transfer', 'investing', 'income'],
 };
@@ -48,16 +48,11 @@ export function likelyAnswers({ guess, rows }: Question): readonly Answer[] {
   );
 }
 
-/** The edit that an answer comes to. */
-export type AnswerEdit =
-  | { merchantKey: string; edit: MerchantEdit }
-  | { ids: string[]; edit: RowEdit };
-
 /** `rows` are one payee's. A one-off covers them alone, and any other answer its past and future. */
 export function editFor(
   rows: readonly LedgerRow[],
   answer: Answer,
-): AnswerEdit {
+): LedgerEdit {
   const merchantKey = rows[0]?.merchantKey;
   if (answer === 'oneOff' || !merchantKey) {
     const edit =
@@ -72,8 +67,11 @@ export function editFor(
   };
 }
 
-export function applyAnswer(ledger: Ledger, answer: AnswerEdit): Ledger | null {
-  return 'ids' in answer
-    ? editRows(ledger, answer.ids, answer.edit)
-    : editMerchant(ledger, answer.merchantKey, answer.edit);
+/** Takes an answer back. `rules` are those from before it. */
+export function undoOf(answer: LedgerEdit, rules: MerchantRules): LedgerEdit {
+  if ('merchantKey' in answer) {
+    const rule = rules.get(answer.merchantKey);
+    return { ...answer, edit: { in: rule?.in ?? null, out: rule?.out ?? null } };
+  }
+  return { ...answer, edit: { oneOff: false, userCategory: null } };
 }

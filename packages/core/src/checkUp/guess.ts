@@ -3,13 +3,15 @@ import type { LedgerRow } from '../intake/ledger';
 import { nameOf } from '../ledger';
 import { wordsOf } from '../merchants/words';
 import { total } from '../money';
-import { areChosenSums, isMonthly, isRound } from './behaviour';
+import { areChosenSums, isMonthly, isRound, monthsOf } from './behaviour';
 import { isUnnamed } from './unclear';
 
 /** What a payee's behaviour suggests. It orders the answers, and never changes a figure. */
 export type Guess =
   | 'own'
   | 'investing'
+  /** Odd sums in, for a member who invests. Platforms often pay out under another name. */
+  | 'payout'
   | 'oneOff'
   /** A huge receipt, most of which left again within days. */
   | 'passing'
@@ -25,6 +27,7 @@ export interface Setting {
   rows: readonly LedgerRow[];
   typicalMonth: number;
   ownName: string;
+  invests: boolean;
 }
 
 /** Shares of a typical month. */
@@ -32,6 +35,8 @@ const HOUSING_SHARE = 0.15;
 const LARGE_SUM_SHARE = 0.03;
 const ONE_OFF_SHARE = 0.5;
 const HUGE_SHARE = 3;
+/** In so many months of a year, odd sums are expenses or a second income. */
+const PAY_MONTHS = 6;
 const LEAVES_WITHIN_DAYS = 10;
 
 /** `asked` are the unclear rows of one payee, largest first. */
@@ -58,9 +63,10 @@ export function guessAbout(
   if (!isPerson && areChosenSums(paid)) return 'investing';
   if (largest.amount < 0) {
     if (share >= HUGE_SHARE && leavesAgain(largest, setting)) return 'passing';
-    if (isMonthly(received)) return 'pay';
     if (isPerson && areChosenSums(received)) return 'own';
-    return share >= HUGE_SHARE ? 'oneOff' : 'receipt';
+    if (isMonthly(received) || monthsOf(received) >= PAY_MONTHS) return 'pay';
+    if (share >= HUGE_SHARE) return 'oneOff';
+    return setting.invests && !isPerson ? 'payout' : 'receipt';
   }
   if (share >= ONE_OFF_SHARE || !isUnnamed(largest)) return 'oneOff';
   if (isPerson) return 'person';

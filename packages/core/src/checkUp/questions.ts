@@ -22,8 +22,9 @@ const DOUBT: Record<Guess, number> = {
   own: 1,
   investing: 1,
   passing: 1,
+  payout: 1,
   oneOff: 0.6,
-  receipt: 0.8,
+  receipt: 0.6,
   person: 0.6,
   purchase: 0.4,
   housing: 0.4,
@@ -66,13 +67,15 @@ export function questionsOf(
   const weighed = ({ date, amount }: LedgerRow): number =>
     Math.abs(amount) * (date > asOf ? 1 : (weights.get(monthOf(date)) ?? 0));
 
+  const invests = rows.some((row) => row.category === 'investing');
+
   const ranked: { question: Question; effect: number; size: number }[] = [];
   for (const [key, payee] of groupBy(rows, keyOf)) {
     const asked = unclearRows(payee, merchantRules, typicalMonth).sort(
       (a, b) => Math.abs(b.amount) - Math.abs(a.amount),
     );
     if (!asked[0]) continue;
-    const guess = guessAbout(asked, { rows, typicalMonth, ownName });
+    const guess = guessAbout(asked, { rows, typicalMonth, ownName, invests });
     const effect =
       asked.reduce((sum, row) => sum + weighed(row), 0) *
       DOUBT[guess] *
@@ -89,6 +92,11 @@ export function questionsOf(
   return ranked
     .sort((a, b) => b.effect - a.effect || b.size - a.size)
     .map(({ question }) => question);
+}
+
+/** A question that was passed over is asked again once this changes. */
+export function newestIdOf({ rows }: Question): string {
+  return rows.reduce((a, b) => (`${b.date} ${b.id}` > `${a.date} ${a.id}` ? b : a)).id;
 }
 
 export function firstDayAsked(asOf: Day): Day {

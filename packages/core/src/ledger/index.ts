@@ -4,6 +4,7 @@ export * from './category';
 export * from './categoryNames';
 export * from './coverage';
 export * from './history';
+export * from './monthFlows';
 export * from './omitted';
 export * from './rows';
 export * from './runningTotal';

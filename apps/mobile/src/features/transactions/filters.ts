@@ -10,7 +10,6 @@ import {
 } from '@finance-habit/core/calendar';
 import {
   categoryOf,
-  CATEGORIES,
   isIncome,
   isRefund,
   isSpending,
@@ -68,23 +67,14 @@ export function listTest(filters: ListFilters, today: Day): RowTest {
     (accountIds.length === 0 || accountIds.includes(row.accountId));
 }
 
-/** Finds a merchant, the bank's text, a category's name or the start of an amount. */
 export function searchTest(
   search: string,
   categoryNames: Record<Category, string>,
 ): RowTest {
-  const wanted = search.trim();
-  const holdsWords = searchFor(wanted);
-  const named = CATEGORIES.filter((category) =>
-    holdsWords({ description: categoryNames[category], merchantName: null }),
-  );
-  const digits = /^\d[\d.,]*$/.test(wanted)
-    ? wanted.replace(/[.,](?=\d{3})/g, '').replace(',', '.')
-    : null;
-  return (row) =>
-    holdsWords(row) ||
-    named.includes(categoryOf(row)) ||
-    (digits !== null && row.amount.replace('-', '').startsWith(digits));
+  return searchFor<TransactionRecord>(search, {
+    amountOf: (row) => row.amount,
+    categoryNameOf: (row) => categoryNames[categoryOf(row)],
+  });
 }
 
 type FlowTests<Flow extends string> = Record<Flow, (row: Countable) => boolean>;

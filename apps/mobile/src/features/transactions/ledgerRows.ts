@@ -6,9 +6,8 @@ import {
   groupBy,
   isSpending,
   type Countable,
-  nameOf,
 } from '@finance-habit/core/ledger';
-import { fromDecimal, total, type Money } from '@finance-habit/core/money';
+import { fromDecimal, type Money } from '@finance-habit/core/money';
 
 /** The row as core's rules read it, so that a list adds up exactly as the server's figure does. */
 export function ledgerRow(record: TransactionRecord): Countable {
@@ -42,31 +41,6 @@ export function isUnsorted(record: TransactionRecord): boolean {
   return (
     categoryOf(record) === 'other' &&
     record.userCategory === null &&
-    record.merchantKey !== '' &&
     isSpending(ledgerRow(record))
   );
-}
-
-export interface UnsortedMerchant {
-  name: string;
-  latest: TransactionRecord;
-  count: number;
-  spent: Money;
-}
-
-/** Merchants whose spending found no category, largest first. `records` are newest first. */
-export function unsortedMerchants(
-  records: readonly TransactionRecord[],
-): UnsortedMerchant[] {
-  const unsorted = records.filter(isUnsorted);
-  return [...groupBy(unsorted, (row) => row.merchantKey).values()]
-    .flatMap(([latest, ...earlier]) => {
-      if (!latest) return [];
-      const rows = [latest, ...earlier].filter(
-        ({ currency }) => currency === latest.currency,
-      );
-      const spent = total(rows.map(ledgerRow));
-      return { name: nameOf(latest), latest, count: rows.length, spent };
-    })
-    .sort((a, b) => b.spent - a.spent);
 }

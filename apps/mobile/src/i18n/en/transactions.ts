@@ -37,6 +37,12 @@ export const transactions = {
     always: 'Always for this merchant',
     alwaysHint: (merchant: string) => `Past and future ones at ${merchant}`,
     automatic: 'Use the automatic category',
+    likeTheRest: (category: string) => `Use ${category}, like the others`,
+    oneOff: 'One-off',
+    oneOffHint: 'Out of your usual month and the compass. Cash flow and goals still count it',
+    note: 'Note',
+    addNote: 'Add a note',
+    noteHint: 'Search finds it, and exports include it.',
     transfer: 'Transfer',
     transferHint: 'Between your own accounts, so not spending or income',
     exclude: 'Exclude',
@@ -53,11 +59,9 @@ export const transactions = {
       refund: 'This purchase was refunded',
       purchase: 'The purchase that this refunds',
       counted:
-        'The purchase still counts as spending. Excluding it leaves the refund out too.',
-      partial:
-        'Only part came back. Excluding leaves out the whole purchase and the refund.',
-      excluded: 'The purchase and its refund are left out of your totals.',
-      exclude: 'Exclude this returned purchase',
+        'The purchase counts as spending, and the refund is shown beside it.',
+      excluded: 'The purchase and its refund are set aside, out of your totals.',
+      exclude: 'Set both aside',
       include: 'Count them again',
     },
     gone: {
@@ -65,19 +69,16 @@ export const transactions = {
       body: 'It may have been a hold that the bank released, or its account was removed.',
     },
   },
-  review: {
-    title: 'Sort merchants',
-    prompt: 'Sort merchants',
-    intro: (count: number) =>
-      count === 1
-        ? 'One merchant has no category yet. One tap sorts its past and future payments.'
-        : `${count} merchants have no category yet. The largest come first, and one tap sorts past and future payments.`,
-    more: 'Show more',
-    sorted: (merchant: string, category: string) =>
-      `${merchant} is now ${category}`,
-    finished: {
-      title: 'Everything is sorted',
-      body: 'Any merchant that we cannot place will appear here.',
-    },
+  aside: { oneOff: 'One-off', returned: 'Returned' },
+  merchant: {
+    title: 'Merchant',
+    covers: 'These cover past and future transactions, apart from any that you changed one by one.',
+    out: 'Money out',
+    in: 'Money in',
+    automatic: 'Automatic',
+    rename: 'Rename merchant',
+    name: 'Name',
+    nameHint: (found: string) => `Used everywhere, past and future. Leave it empty to go back to “${found}”.`,
+    renamedFrom: (found: string) => `Renamed from ${found}`,
   },
 };

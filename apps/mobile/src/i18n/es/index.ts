@@ -3,6 +3,7 @@ import { account } from './account';
 import { achievements } from './achievements';
 import { analysis } from './analysis';
 import { cashflow } from './cashflow';
+import { checkUp } from './checkUp';
 import { common } from './common';
 import { compass } from './compass';
 import { games } from './games';
@@ -27,6 +28,7 @@ export const es = {
   analysis,
   cashflow,
   categories: CATEGORY_NAMES.es,
+  checkUp,
   common,
   compass,
   games,

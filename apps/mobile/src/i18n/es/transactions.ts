@@ -39,6 +39,12 @@ export const transactions: typeof source = {
     always: 'Siempre para este comercio',
     alwaysHint: (merchant) => `Los pasados y los futuros en ${merchant}`,
     automatic: 'Usar la categoría automática',
+    likeTheRest: (category) => `Usar ${category}, como los demás`,
+    oneOff: 'Puntual',
+    oneOffHint: 'Fuera de tu mes habitual y de la brújula. El flujo de caja y las metas lo cuentan',
+    note: 'Nota',
+    addNote: 'Añadir una nota',
+    noteHint: 'La búsqueda la encuentra y las exportaciones la incluyen.',
     transfer: 'Traspaso',
     transferHint: 'Entre tus propias cuentas: no es gasto ni ingreso',
     exclude: 'Excluir',
@@ -54,12 +60,9 @@ export const transactions: typeof source = {
     refund: {
       refund: 'Esta compra se reembolsó',
       purchase: 'La compra que se reembolsa',
-      counted:
-        'La compra sigue contando como gasto. Si la excluyes, el reembolso también queda fuera.',
-      partial:
-        'Solo volvió una parte. Al excluir quedan fuera toda la compra y el reembolso.',
-      excluded: 'La compra y su reembolso quedan fuera de tus totales.',
-      exclude: 'Excluir esta compra devuelta',
+      counted: 'La compra cuenta como gasto, y el reembolso se muestra al lado.',
+      excluded: 'La compra y su reembolso quedan aparte, fuera de tus totales.',
+      exclude: 'Dejar ambos aparte',
       include: 'Volver a contarlos',
     },
     gone: {
@@ -67,18 +70,16 @@ export const transactions: typeof source = {
       body: 'Quizá era una retención que el banco liberó, o se quitó su cuenta.',
     },
   },
-  review: {
-    title: 'Clasificar comercios',
-    prompt: 'Clasificar comercios',
-    intro: (count) =>
-      count === 1
-        ? 'Un comercio aún no tiene categoría. Un toque clasifica sus pagos pasados y futuros.'
-        : `${count} comercios aún no tienen categoría. Los mayores van primero, y un toque clasifica los pagos pasados y futuros.`,
-    more: 'Ver más',
-    sorted: (merchant, category) => `${merchant} ahora es ${category}`,
-    finished: {
-      title: 'Todo está clasificado',
-      body: 'Aquí aparecerá cualquier comercio que no sepamos clasificar.',
-    },
+  aside: { oneOff: 'Puntual', returned: 'Devuelto' },
+  merchant: {
+    title: 'Comercio',
+    covers: 'Valen para los movimientos pasados y futuros, salvo los que cambiaste uno a uno.',
+    out: 'Salidas',
+    in: 'Entradas',
+    automatic: 'Automática',
+    rename: 'Cambiar el nombre',
+    name: 'Nombre',
+    nameHint: (found) => `Se usa en todas partes. Déjalo vacío para volver a «${found}».`,
+    renamedFrom: (found) => `Antes ${found}`,
   },
 };

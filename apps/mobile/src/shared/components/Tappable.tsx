@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useId, type ReactNode } from 'react';
 import {
   Platform,
   Pressable,
@@ -9,6 +9,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { pickStyles, TOUCH_TARGET } from '@/theme';
+import { isStrayTap } from './strayTap';
 
 export interface TappableProps extends Omit<PressableProps, 'style'> {
   /** What a screen reader says. Without it, the text inside is read. */
@@ -38,8 +39,10 @@ export function Tappable({
   role = 'button',
   disabled,
   style,
+  onPress,
   ...rest
 }: TappableProps): ReactNode {
+  const id = useId();
   return (
     <Pressable
       role={role}
@@ -50,7 +53,8 @@ export function Tappable({
         style,
         pickStyles(styles, { pressed, disabled }),
       ]}
-      {...(!disabled && spaceKey({ role, onPress: rest.onPress }))}
+      onPress={(event) => !isStrayTap(id, event) && onPress?.(event)}
+      {...(!disabled && spaceKey({ role, onPress }))}
       {...rest}
     />
   );

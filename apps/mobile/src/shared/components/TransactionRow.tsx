@@ -27,7 +27,7 @@ export function TransactionRow({
   row,
   showDate,
 }: TransactionRowProps): ReactNode {
-  const { categories, common } = useText();
+  const { categories, common, transactions } = useText();
   const format = useFormat();
   const navigator = useNavigator();
   const isLargeText = useIsLargeText();
@@ -38,7 +38,9 @@ export function TransactionRow({
     categories[category],
     showDate && format.day(row.date),
     row.pending && common.row.pending,
-    row.excluded && common.row.excluded,
+    row.excluded &&
+ (row.excludedAs ? transactions.aside[row.excludedAs] : common.row.excluded),
+ row.note && transactions.detail.note,
   );
   const isUnusual = !!row.unusual && isCounted(row);
   const figure = (

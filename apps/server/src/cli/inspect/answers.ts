@@ -1,7 +1,7 @@
 import {
   ANSWERS,
-  applyAnswer,
   editFor,
+  withEdit,
   type Answer,
 } from '@finance-habit/core/checkUp';
 import { ruleFor, type LedgerRow } from '@finance-habit/core/intake';
@@ -43,9 +43,8 @@ export function giveAnswers(draft: Draft, given: readonly GivenAnswer[]): void {
     const rows = arrived.filter((row) =>
       key ? row.merchantKey === key : nameOf(row).toLowerCase() === merchant,
     );
-    const answered =
-      rows.length > 0 && applyAnswer(draft.ledger, editFor(rows, answer));
-    if (answered) draft.setLedger(answered);
+    if (rows.length === 0) continue;
+    draft.setLedger(withEdit(draft.ledger, editFor(rows, answer)));
   }
 }
 

@@ -1,6 +1,7 @@
 import type { transactionsApi } from '@finance-habit/contract';
 import { editMerchant, editRow, editRows } from '@finance-habit/core/intake';
-import { LAST_DAY, searchFor, within } from '@finance-habit/core/ledger';
+import { CATEGORY_NAMES, categoryOf, LAST_DAY, searchFor, within } from '@finance-habit/core/ledger';
+import { toDecimal } from '@finance-habit/core/money';
 import { merchantRules } from '../../db/collections/ledger';
 import { synced, type Feature } from '../../http/feature';
 import { found } from '../../http/refusal';
@@ -10,7 +11,15 @@ export const transactionsFeature: Feature<typeof transactionsApi> = {
     'GET /transactions': ({ member, query }) => {
       const { from = '', to = LAST_DAY, search, limit } = query;
       const dated = within(member.ledger.rows, { from, to });
-      const rows = search ? dated.filter(searchFor(search)) : dated;
+      const names = CATEGORY_NAMES[member.profile.language];
+      const rows = search
+        ? dated.filter(
+            searchFor(search, {
+              amountOf: (row) => toDecimal(row.amount, row.currency),
+              categoryNameOf: (row) => names[categoryOf(row)],
+            }),
+          )
+        : dated;
       const newest = limit ? rows.slice(-limit) : rows;
       return { count: rows.length, transactions: newest.reverse() };
     },

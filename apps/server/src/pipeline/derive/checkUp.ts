@@ -1,5 +1,6 @@
 import { addDays, daysBetween, type Day } from '@finance-habit/core/calendar';
 import {
+  newestIdOf,
   questionsOf,
   stakeOf,
   type GoalMargin,
@@ -39,8 +40,7 @@ export function deriveCheckUp(derivation: Derivation): void {
   );
   for (const question of openQuestions(draft)) {
     const { key, rows } = question;
-    const newest = rows.reduce((a, b) => (b.date > a.date ? b : a));
-    if (stored?.passedIds.includes(newest.id)) continue;
+    if (stored?.passedIds.includes(newestIdOf(question))) continue;
     const stake = stakeOf(question, history, margins);
     const transactionIds = rows.map(({ id }) => id);
     if (stake) return draft.set(openQuestion, { key, stake, transactionIds });

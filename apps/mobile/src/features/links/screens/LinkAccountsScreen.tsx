@@ -10,7 +10,7 @@ import {
   Screen,
 } from '@/shared/components';
 import type { ScreenProps } from '@/shared/routes';
-import { useIsLoaded, useIsOffline, useList } from '@/store';
+import { useIsLoaded, useIsOffline, useList, useView } from '@/store';
 import { LinkCard } from '../components/LinkCard';
 import { useLinking } from '../useLinking';
 
@@ -25,10 +25,13 @@ export function LinkAccountsScreen({
   const { button, isSyncing } = useLinking();
   const hasLinks = links.length > 0;
   const isOnboarding = route.params?.onboarding ?? false;
+  const isCheckUpDue = useView('checkUp')?.isDue;
 
   useEffect(() => {
-    if (isOnboarding && hasLinks) navigation.replace('FirstGoal');
-  }, [isOnboarding, hasLinks, navigation]);
+    if (!isOnboarding || !hasLinks) return;
+    if (isCheckUpDue) navigation.replace('CheckUp', { onboarding: true });
+    else navigation.replace('FirstGoal');
+  }, [isOnboarding, hasLinks, isCheckUpDue, navigation]);
 
   const idleLabel = hasLinks ? text.linkAnother : common.linkFirstAccount;
   const footer = (

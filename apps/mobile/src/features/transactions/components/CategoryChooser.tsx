@@ -1,42 +1,33 @@
 import type { TransactionRecord } from '@finance-habit/contract';
-import {
-  categoryOf,
-  SPENDING_CATEGORIES,
-  type Category,
-  nameOf,
-} from '@finance-habit/core/ledger';
+import { categoryOf, nameOf, type Category } from '@finance-habit/core/ledger';
 import { useState, type ReactNode } from 'react';
 import { useText } from '@/i18n';
-import {
-  Button,
-  CategoryPicker,
-  ListRow,
-  SwitchRow,
-} from '@/shared/components';
+import { Button, CategoryPicker, ListRow, SwitchRow } from '@/shared/components';
 import { isInflow } from '@/shared/transactions';
+import { useRecord } from '@/store';
 import { CATEGORY_LOOK } from '@/theme';
-import { recategorise } from '../edits';
+import { CATEGORIES_FOR } from '../categories';
+import { markRow } from '../edits';
 
-const FOR_INFLOWS: readonly Category[] = ['income', 'refund', 'transfer'];
-export const FOR_OUTFLOWS: readonly Category[] = [
-  ...SPENDING_CATEGORIES,
-  'transfer',
-];
-
-export function CategoryChooser({
-  row,
-}: {
-  row: TransactionRecord;
-}): ReactNode {
+export function CategoryChooser({ row }: { row: TransactionRecord }): ReactNode {
   const { transactions, categories, common } = useText();
   const { detail } = transactions;
   const [isOpen, setIsOpen] = useState(false);
-  const [isAlways, setIsAlways] = useState(false);
+  const direction = isInflow(row) ? 'in' : 'out';
+  const rule = useRecord('merchantRules', row.merchantKey)?.[direction];
   const category = categoryOf(row);
+  const isAlways = rule === category;
 
-  function choose(chosen: Category | null): void {
-    recategorise(row, chosen, isAlways);
+  function choose(userCategory: Category | null): void {
+    markRow(row.id, { userCategory, alwaysForMerchant: isAlways });
     setIsOpen(false);
+  }
+
+  function switchAlways(isOn: boolean): void {
+    const userCategory = isOn ? category : null;
+    markRow(row.id, { userCategory, alwaysForMerchant: true });
+    // The rule goes, and this row stays as it is shown.
+    if (!isOn) markRow(row.id, { userCategory: category });
   }
 
   return (
@@ -49,7 +40,7 @@ export function CategoryChooser({
       />
       <CategoryPicker
         visible={isOpen}
-        categories={isInflow(row) ? FOR_INFLOWS : FOR_OUTFLOWS}
+        categories={CATEGORIES_FOR[direction]}
         selected={category}
         onSelect={choose}
         onClose={() => setIsOpen(false)}
@@ -61,13 +52,17 @@ export function CategoryChooser({
                 title={detail.always}
                 description={detail.alwaysHint(nameOf(row))}
                 value={isAlways}
-                onChange={setIsAlways}
+                onChange={switchAlways}
               />
             )}
             {(row.userCategory !== null || isAlways) && (
               <Button
                 kind="text"
-                label={detail.automatic}
+                label={
+                  rule && !isAlways
+                    ? detail.likeTheRest(categories[rule])
+                    : detail.automatic
+                }
                 onPress={() => choose(null)}
               />
             )}

@@ -9,8 +9,7 @@ import {
   TransactionRow,
 } from '@/shared/components';
 import { useList, useRecord } from '@/store';
-import { markRow } from '../edits';
-import { ledgerRow } from '../ledgerRows';
+import { editLedger } from '../edits';
 
 /** A purchase and its refund, seen from either. */
 export function RefundPair({ row }: { row: TransactionRecord }): ReactNode {
@@ -21,7 +20,6 @@ export function RefundPair({ row }: { row: TransactionRecord }): ReactNode {
   );
   if (group.length < 2) return null;
   const isExcluded = group.every(({ excluded }) => excluded);
-  const kept = group.reduce((sum, each) => sum + ledgerRow(each).amount, 0);
   return (
     <Card>
       <SectionTitle title={row.refundOfId ? refund.purchase : refund.refund} />
@@ -31,18 +29,14 @@ export function RefundPair({ row }: { row: TransactionRecord }): ReactNode {
           <TransactionRow key={other.id} row={other} showDate />
         ))}
       <AppText variant="small">
-        {isExcluded
-          ? refund.excluded
-          : kept > 0
-            ? refund.partial
-            : refund.counted}
+{isExcluded ? refund.excluded : refund.counted}
       </AppText>
       <Button
         kind="tinted"
         compact
         label={isExcluded ? refund.include : refund.exclude}
         onPress={() =>
-          group.forEach(({ id }) => markRow(id, { excluded: !isExcluded }))
+          editLedger({ ids: group.map(({ id }) => id), edit: { excluded: !isExcluded } })
         }
       />
     </Card>

@@ -1,3 +1,4 @@
+import { isCounted } from '@finance-habit/core/ledger';
 import type { ReactNode } from 'react';
 import { useFormat, useText } from '@/i18n';
 import {
@@ -13,6 +14,7 @@ import { DayList } from '../components/DayList';
 import { ReviewPrompt } from '../components/ReviewPrompt';
 import { RowTotals } from '../components/RowTotals';
 import { evidenceTest, isGross } from '../filters';
+import { isUnsorted } from '../ledgerRows';
 
 /** The transactions behind a figure. */
 export function EvidenceScreen({
@@ -25,8 +27,8 @@ export function EvidenceScreen({
   const isPartial = useStore((state) => state.missingThrough !== null);
   const filter = 'filter' in params ? params.filter : {};
   const { from, to } = filter;
-  // A figure made of transfers, such as a month's saving, would otherwise total only its interest.
-  const showsTransfers = 'ids' in params && rows.some((row) => row.isTransfer);
+  // A figure made of transfers or of what is set aside would otherwise total nothing.
+  const showsUncounted = 'ids' in params && !rows.every(isCounted);
 
   if (rows.length === 0) {
     const { title, gone, offline } = transactions.noEvidence;
@@ -56,8 +58,8 @@ export function EvidenceScreen({
             {!!from && !!to && (
               <AppText variant="caption">{format.range({ from, to })}</AppText>
             )}
-            <RowTotals rows={rows} gross={isGross(filter) || showsTransfers} />
-            {!filter.merchantKey && <ReviewPrompt rows={rows} />}
+            <RowTotals rows={rows} gross={isGross(filter) || showsUncounted} />
+            {!filter.merchantKey && rows.some(isUnsorted) && <ReviewPrompt />}
           </Stack>
         }
       />

@@ -1,4 +1,4 @@
-import { nameOf } from '@finance-habit/core/ledger';
+import { isOneOff, nameOf } from '@finance-habit/core/ledger';
 import type { ReactNode } from 'react';
 import { AddToPlan } from '@/features/planning';
 import { useText } from '@/i18n';
@@ -61,14 +61,41 @@ export function TransactionScreen({
           value={row.isTransfer}
           onChange={(isTransfer) => markRow(id, { isTransfer })}
         />
+        {!row.isTransfer && row.excludedAs !== 'returned' && (
+          <SwitchRow
+            icon="flash-outline"
+            tone="violet"
+            title={detail.oneOff}
+            description={detail.oneOffHint}
+            value={isOneOff(row)}
+            onChange={(oneOff) => markRow(id, { oneOff })}
+          />
+        )}
         <SwitchRow
           icon="eye-off-outline"
           tone="neutral"
           title={detail.exclude}
           description={detail.excludeHint}
-          value={row.excluded}
+          value={row.excluded && !isOneOff(row)}
           onChange={(excluded) => markRow(id, { excluded })}
         />
+      </RowGroup>
+      <RowGroup>
+        <ListRow
+          icon="create-outline"
+          tone="amber"
+          title={row.note ? detail.note : detail.addNote}
+          description={row.note}
+          onPress={() => navigation.navigate('TransactionNote', { id })}
+        />
+        {merchantKey !== '' && (
+          <ListRow
+            icon="storefront-outline"
+            tone="teal"
+            title={transactions.merchant.rename}
+            onPress={() => navigation.navigate('RenameMerchant', { merchantKey })}
+          />
+        )}
       </RowGroup>
       <RefundPair row={row} />
       <OtherLeg row={row} />

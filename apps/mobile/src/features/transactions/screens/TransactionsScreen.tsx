@@ -29,7 +29,14 @@ export function TransactionsScreen(): ReactNode {
   const { transactions } = useText();
   const isLoaded = useIsLoaded();
   const [search, setSearch] = useState('');
-  const [filters, setFilters] = useState(NO_FILTERS);
+  const [chosen, setFilters] = useState(NO_FILTERS);
+  const accounts = useList('accounts');
+  const filters = {
+    ...chosen,
+    accountIds: chosen.accountIds.filter((id) =>
+      accounts.some((account) => account.id === id),
+    ),
+  };
   // Typing and editing stay instant while the list catches up.
   const rows = useDeferredValue(useList('transactions'));
   const settledSearch = useDeferredValue(search);
@@ -96,7 +103,7 @@ function Results({ rows, search, filters, onClear }: ResultsProps): ReactNode {
     ) : (
       <Row spread wrap>
         <RowCount rows={rows} />
-        <ReviewPrompt rows={rows} />
+        <ReviewPrompt />
       </Row>
     );
   return (

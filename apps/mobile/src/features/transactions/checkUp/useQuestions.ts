@@ -1,0 +1,30 @@
+import type { Day } from '@finance-habit/core/calendar';
+import {
+  firstDayAsked,
+  questionsOf,
+  type Ledger,
+  type Question,
+} from '@finance-habit/core/checkUp';
+import { useMemo } from 'react';
+import { useCurrency, useLedger, useToday, useView } from '@/store';
+
+interface Questions {
+  ledger: Ledger;
+  asOf: Day;
+  questions: Question[];
+}
+
+/** Worked out on the device, so that each answer reorders the rest at once, offline too. */
+export function useQuestions(reach: 'recent' | 'all'): Questions {
+  const today = useToday();
+  const asOf = useView('month')?.asOf ?? today;
+  const ownName = useView('user')?.displayName ?? '';
+  const currency = useCurrency();
+  const from = reach === 'all' ? '' : firstDayAsked(asOf);
+  const ledger = useLedger(from);
+  const questions = useMemo(
+    () => questionsOf(ledger, { currency, asOf, ownName, from }),
+    [ledger, currency, asOf, ownName, from],
+  );
+  return { ledger, asOf, questions };
+}
