@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { openTab, settle, tap, type } from './harness';
+import { openTab, setAirplaneMode, settle, tap, type } from './harness';
 import { openTransaction, openWithSmallLedger } from './harness/smallLedger';
 
 const categoriesOf = (rows) =>
@@ -13,6 +13,7 @@ test('search and filters narrow the list', async () => {
     ['groceries', '1 transaction'],
     ['80.0', '2 transactions'],
     ['2,000', '1 transaction'],
+    ['starbucks -$4.50', '1 transaction'],
   ]) {
     await type(/^Search/, search);
     await screen.findByText(found);
@@ -33,9 +34,8 @@ test("each of Home's figures opens rows that add up to it", async () => {
   await openWithSmallLedger();
   expect(screen.getByLabelText('Net: +$1,769.50')).toBeVisible();
   for (const [label, amount, count] of [
-    ['Spent', '$310.50', '5 transactions'],
+    ['Spent', '$230.50', '4 transactions'],
     ['Income', '$2,000.00', '1 transaction'],
-    ['Refunds', '$80.00', '1 transaction'],
   ]) {
     await tap(`${label}: ${amount}`);
     await screen.findByText(count);
@@ -57,41 +57,83 @@ test.each([
   expect(categoriesOf(await onServer('starbucks'))).toEqual(expected);
 });
 
-test('a transfer and a returned purchase leave the month', async () => {
+test('the "always" switch shows and changes what is saved', async () => {
+  const { onServer } = await openWithSmallLedger();
+  const always = () => screen.getByLabelText('Always for this merchant');
+  await openTransaction('Starbucks, −$4.50');
+  await tap(/^Category/);
+  await tap('Always for this merchant');
+  await waitFor(() => expect(always()).toBeChecked());
+  await tap('Dining');
+  await openTransaction('Starbucks, −$5.00');
+  await tap(/^Category/);
+  expect(always()).toBeChecked();
+
+  await tap('Use the automatic category');
+  await settle();
+  expect(categoriesOf(await onServer('starbucks'))).toEqual(['coffee', 'coffee']);
+});
+
+test("Home's totals follow a transfer, and a returned purchase that is counted again, offline", async () => {
   await openWithSmallLedger();
+  setAirplaneMode(true);
   await openTransaction('Safeway');
   await tap('Transfer');
   await openTransaction('IKEA, −$80.00');
-  await tap('Exclude this returned purchase');
+  await tap('Count them again');
   await openTab('Home');
 
-  await screen.findByLabelText('Spent: $134.50');
+  await screen.findByLabelText('Spent: $214.50');
+  await screen.findByLabelText('Refunds: $80.00');
   await screen.findByLabelText('Net: +$1,865.50');
-  expect(screen.queryByLabelText(/^Refunds:/)).not.toBeOnTheScreen();
 });
 
-test('the review lists the largest unknown merchant first, and one tap sorts it or takes that back', async () => {
+test('Sort merchants asks about the largest first, and an answer can be taken back or changed later', async () => {
   const { onServer } = await openWithSmallLedger();
   await openTab('Transactions');
   await tap('Sort merchants');
-  await screen.findByText(/^2 merchants/);
-  const names = screen.getAllByText(/^(Zorvex|Quillom)/);
-  expect(names.map(({ props }) => props.children[0])).toEqual(['Z', 'Q']);
-
-  await tap('Shopping');
-  await screen.findByText(/^One merchant/);
+  await screen.findByRole('heading', { name: 'Zorvex' });
+  await tap('A one-off');
+  await screen.findByRole('heading', { name: 'Quillom' });
+  await tap('Go back');
+  await screen.findByRole('heading', { name: 'Zorvex' });
+  await tap('Something else');
   await tap('Housing');
-  await screen.findByText('Everything is sorted');
+  await screen.findByRole('heading', { name: 'Quillom' });
+  await tap('Not sure');
+  await screen.findByText('Nothing left to sort');
   await settle();
-  expect(categoriesOf(await onServer('zorvex'))).toEqual([
-    'housing',
-    'housing',
+  expect(await onServer('zorvex')).toMatchObject([
+    { category: 'housing', excluded: false },
+    { category: 'housing', excluded: false },
   ]);
 
-  await tap('Undo');
-  await waitFor(async () =>
-    expect(categoriesOf(await onServer('zorvex'))).toEqual(['other', 'other']),
-  );
+  await tap('Your answers');
+  await tap('Money out: Housing');
+  await tap('Money out');
+  await tap('Use the automatic category');
+  await settle();
+  expect(categoriesOf(await onServer('zorvex'))).toEqual(['other', 'other']);
+});
+
+test('a new name and a note are found by search, here and on the server', async () => {
+  const { onServer } = await openWithSmallLedger();
+  await openTransaction('Zorvex, −$90.00');
+  await tap('Add a note');
+  await type('Note', 'Piano for June');
+  await tap('Save');
+  await tap('Rename merchant');
+  await type('Name', 'Music school');
+  await tap('Save');
+  await openTab('Transactions');
+  await type(/^Search/, 'music piano');
+  await screen.findByText('1 transaction');
+
+  await settle();
+  expect(await onServer('zorvex')).toMatchObject([
+    { merchantName: 'Music school', note: 'Piano for June' },
+    { merchantName: 'Music school' },
+  ]);
 });
 
 test('Settings changes the language and time zone, here and on the server', async () => {

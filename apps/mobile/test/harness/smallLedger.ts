@@ -9,7 +9,7 @@ import {
 
 export const NOW = '2026-06-15T12:00:00Z';
 
-/** In June: income 2,000, spending 310.50 and a refund of 80. */
+/** In June: income 2,000, spending 230.50 and a returned purchase of 80. */
 const STATEMENT = `Date,Description,Amount
 2026-05-02,STARBUCKS STORE 0412,-5.00
 2026-05-20,ZORVEX 7731,-60.00

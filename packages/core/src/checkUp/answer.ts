@@ -49,22 +49,15 @@ export function likelyAnswers({ guess, rows }: Question): readonly Answer[] {
 }
 
 /** `rows` are one payee's. A one-off covers them alone, and any other answer its past and future. */
-export function editFor(
-  rows: readonly LedgerRow[],
-  answer: Answer,
-): LedgerEdit {
-  const merchantKey = rows[0]?.merchantKey;
-  if (answer === 'oneOff' || !merchantKey) {
-    const edit =
-      answer === 'oneOff' ? { oneOff: true } : { userCategory: answer };
-    return { ids: rows.map(({ id }) => id), edit };
-  }
+export function editsFor(rows: readonly LedgerRow[], answer: Answer): LedgerEdit[] {
+  const ids = rows.map(({ id }) => id);
+  if (answer === 'oneOff') return [{ ids, edit: { oneOff: true } }];
+  if (!rows[0]?.merchantKey) return [{ ids, edit: { userCategory: answer } }];
   const givesBack =
     SPENDING_CATEGORIES.includes(answer) && rows.some((row) => row.amount < 0);
-  return {
-    merchantKey,
-    edit: { ...(givesBack && { in: 'refund' }), ...ruleOf(answer) },
-  };
+  const edit = { ...(givesBack && { in: 'refund' as const }), ...ruleOf(answer) };
+  const keys = new Set(rows.map((row) => row.merchantKey));
+  return [...keys].map((merchantKey) => ({ merchantKey, edit }));
 }
 
 /** Takes an answer back. `rules` are those from before it. */

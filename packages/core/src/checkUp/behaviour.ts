@@ -28,9 +28,9 @@ export function areChosenSums(rows: Rows): boolean {
 
 /** About the same amount, about once a month. */
 export function isMonthly(rows: Rows): boolean {
-  if (monthsOf(rows) < Math.max(MONTHLY_MONTHS, rows.length * MONTHLY_SHARE)) {
-    return false;
-  }
+  const isOnePrice = rows.every(({ amount }) => amount === rows[0]?.amount);
+  const least = isOnePrice ? MONTHLY_MONTHS - 1 : MONTHLY_MONTHS;
+  if (monthsOf(rows) < Math.max(least, rows.length * MONTHLY_SHARE)) return false;
   const usual = median(rows.map(({ amount }) => amount));
   return most(
     rows,

@@ -18,6 +18,7 @@ export type Guess =
   | 'housing'
   | 'bill'
   | 'pay'
+  | 'sideIncome'
   | 'person'
   | 'receipt'
   | 'purchase';
@@ -36,7 +37,7 @@ const LARGE_SUM_SHARE = 0.03;
 const ONE_OFF_SHARE = 0.5;
 const HUGE_SHARE = 3;
 /** In so many months of a year, odd sums are expenses or a second income. */
-const PAY_MONTHS = 6;
+const SIDE_INCOME_MONTHS = 6;
 const LEAVES_WITHIN_DAYS = 10;
 
 /** `asked` are the unclear rows of one payee, largest first. */
@@ -52,6 +53,9 @@ export function guessAbout(
   const isPerson = largest.found === 'people';
   if (isOwnName(nameOf(largest), setting.ownName)) return 'own';
   if (largest.amount > 0 && isMonthly(paid) && received.length === 0) {
+    if (isRound(largest.amount) && share < HOUSING_SHARE && share >= LARGE_SUM_SHARE) {
+      return isPerson ? 'own' : 'investing';
+    }
     return share >= HOUSING_SHARE ? 'housing' : 'bill';
   }
   if (share < LARGE_SUM_SHARE) {
@@ -64,15 +68,17 @@ export function guessAbout(
   if (largest.amount < 0) {
     if (share >= HUGE_SHARE && leavesAgain(largest, setting)) return 'passing';
     if (isPerson && areChosenSums(received)) return 'own';
-    if (isMonthly(received) || monthsOf(received) >= PAY_MONTHS) return 'pay';
+    // A round sum each month may be the member's own standing order.
+    if (isMonthly(received)) return isRound(largest.amount) ? 'receipt' : 'pay';
+    if (monthsOf(received) >= SIDE_INCOME_MONTHS) return 'sideIncome';
     if (share >= HUGE_SHARE) return 'oneOff';
     return setting.invests && !isPerson ? 'payout' : 'receipt';
   }
   if (share >= ONE_OFF_SHARE || !isUnnamed(largest)) return 'oneOff';
   if (isPerson) return 'person';
-  return isRound(largest.amount) && paid.every((row) => isRound(row.amount))
-    ? 'investing'
-    : 'purchase';
+  // A cheque has only a number.
+  const isNamed = /\D/.test(nameOf(largest));
+  return isNamed && paid.every((row) => isRound(row.amount)) ? 'investing' : 'purchase';
 }
 
 /** "A Holder", "Holder A" and "Mr Alex Holder" are all Alex Holder. */

@@ -4,6 +4,7 @@ export type { Ledger, LedgerRow } from '../intake/ledger';
 export * from '../intake/ledgerEdit';
 export * from './answer';
 export * from './guess';
+export * from './payees';
 export * from './pressing';
 export * from './questions';
 export * from './setAside';

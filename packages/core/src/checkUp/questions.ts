@@ -4,6 +4,7 @@ import { groupBy, isSpending, LAST_DAY, nameOf, within } from '../ledger';
 import { median, total } from '../money';
 import { monthsOf } from './behaviour';
 import { guessAbout, type Guess } from './guess';
+import { payeesOf } from './payees';
 import { unclearRows } from './unclear';
 
 export const FIRST_QUESTIONS = 5;
@@ -29,7 +30,8 @@ const DOUBT: Record<Guess, number> = {
   purchase: 0.4,
   housing: 0.4,
   bill: 0.3,
-  pay: 0.015,
+  sideIncome: 0.02,
+  pay: 0,
 };
 
 export interface Question {
@@ -70,7 +72,7 @@ export function questionsOf(
   const invests = rows.some((row) => row.category === 'investing');
 
   const ranked: { question: Question; effect: number; size: number }[] = [];
-  for (const [key, payee] of groupBy(rows, keyOf)) {
+  for (const [key, payee] of payeesOf(rows)) {
     const asked = unclearRows(payee, merchantRules, typicalMonth).sort(
       (a, b) => Math.abs(b.amount) - Math.abs(a.amount),
     );
@@ -101,12 +103,6 @@ export function newestIdOf({ rows }: Question): string {
 
 export function firstDayAsked(asOf: Day): Day {
   return `${addMonths(monthOf(asOf), -BEHAVIOUR_MONTHS)}-01`;
-}
-
-export function keyOf(
-  row: Pick<LedgerRow, 'merchantKey' | 'description'>,
-): string {
-  return row.merchantKey || row.description;
 }
 
 /** The median, since the mean is what an unclear payment spoils. */

@@ -4,6 +4,7 @@ import { chosenAsTransfer, ruleFor } from './choices';
 import type { Ledger, LedgerRow } from './ledger';
 import { findRefunds, returnedInFull } from './refunds';
 import { pairTransfers } from './transferPairs';
+import { walletFundings, walletIn } from './wallets';
 
 /**
  * Works out everything about a row that depends on other rows, on coverage or on the member's rules.
@@ -14,11 +15,12 @@ export function settle(ledger: Ledger): Ledger {
   const cards = accounts.filter((account) => account.type === 'credit');
   const cardIds = new Set(cards.map((card) => card.id));
   const pairs = pairTransfers(ledger, cardIds);
-  const refunds = findRefunds(ledger.rows);
+  const fundings = walletFundings(ledger, pairs);
+  const refunds = findRefunds(ledger.rows.filter((row) => !fundings.has(row)));
   const paysLinkedCard = linkedCardTest(cards);
 
   const sorted = ledger.rows.map((row) => {
-    const otherLeg = pairs.get(row);
+    const otherLeg = pairs.get(row) ?? fundings.get(row);
     const paysCard = row.trait === 'cardPayment' && row.amount > 0;
     const looksLikeTransfer =
       (paysCard && paysLinkedCard(row, otherLeg)) ||
@@ -63,9 +65,10 @@ export function settleAround(
   const affected = ledger.rows.filter((row) =>
     amounts.has(Math.abs(row.amount)),
   );
-  // One card payment's pair decides about later payments of any amount.
-  if (affected.some((row) => row.trait === 'cardPayment'))
+  // One card payment's pair decides about later payments of any amount, and a wallet is known by all its rows.
+  if (affected.some((row) => row.trait === 'cardPayment' || walletIn(row))) {
     return settle(ledger);
+  }
 
   // An inflow is told from a refund by its merchant's purchases.
   const payers = new Set(

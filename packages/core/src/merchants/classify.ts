@@ -6,6 +6,8 @@ import type { Payee } from './payee';
 import { wordSet } from './words';
 
 const CARD_WORDS = wordSet('card visa mastercard');
+/** Banks coin their accounts' names from these. */
+const SAVINGS_PRODUCT = /sav(ings|er)$/;
 
 export interface Evidence extends Identity {
   payee: Payee;
@@ -22,12 +24,15 @@ export interface Verdict {
 
 const plain = (category: Category): Verdict => ({ category, trait: null });
 const SAVINGS: Verdict = { category: 'transfer', trait: 'savings' };
+const INVESTING: Verdict = { category: 'investing', trait: 'savings' };
 const CARD_PAID: Verdict = { category: 'transfer', trait: 'cardPayment' };
 /** Spending, until the ledger finds the card among the linked accounts. */
 const PAYS_CARD: Verdict = { category: 'debt', trait: 'cardPayment' };
 
 export function classifyOutflow(evidence: Evidence): Verdict {
   const { cues, filed, kind, brand, payee, accountType } = evidence;
+  const marked = markedMove(filed);
+  if (marked) return marked;
   if (cues.includes('fee') && (!filed || filed === 'fees')) {
     // A landlord's "service charge" and a gym's "monthly fee" are not the bank's.
     const isOwnFee =
@@ -55,6 +60,8 @@ export function classifyInflow(evidence: Evidence): Verdict {
   const { cues, filed, kind, brand, accountType } = evidence;
   const has = (cue: Cue): boolean => cues.includes(cue);
   if (filed === 'income' || filed === 'refund') return plain(filed);
+  const marked = markedMove(filed);
+  if (marked) return marked;
   if (has('pay') && accountType !== 'credit') return plain('income');
   if (has('refund')) return plain('refund');
   if (has('interest')) return plain('income');
@@ -113,17 +120,24 @@ function lastWord({ tokens, from, to }: Payee): string {
   return to > from ? (tokens[to - 1]?.word ?? '') : '';
 }
 
+/** The file is believed, whatever the text suggests: a pot may be called "Holiday" or "Bonus". */
+function markedMove(filed: Kind | undefined): Verdict | null {
+  if (filed === 'savings') return SAVINGS;
+  if (filed === 'investing') return INVESTING;
+  return filed === 'transfer' ? plain('transfer') : null;
+}
+
 function ownMove(evidence: Evidence): Verdict | null {
-  const { cues, filed, kind, payee, accountType } = evidence;
-  if (filed === 'savings' || kind === 'savings') return SAVINGS;
-  if (filed === 'transfer') return plain('transfer');
+  const { cues, kind, payee, accountType } = evidence;
+  if (kind === 'investing') return INVESTING;
   // "Roundup Grill" is a restaurant, and "transfer from checking, rent" is rent.
   if (kind && kind !== 'people') return null;
   const isTransfer = cues.includes('transfer');
   const isAlone = payee.to - payee.from === 1 && !cues.includes('purchase');
   if (
     cues.includes('savings') ||
-    (cues.includes('saving') && (isTransfer || isAlone))
+    (cues.includes('saving') && (isTransfer || isAlone)) ||
+    (isTransfer && payee.tokens.some(({ word }) => SAVINGS_PRODUCT.test(word)))
   ) {
     return SAVINGS;
   }

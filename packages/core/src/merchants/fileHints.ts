@@ -1,7 +1,7 @@
 import { CATEGORIES } from '../ledger';
 import type { Kind } from './kind';
 import { CUES } from './lists/bankWords';
-import { FILE_CATEGORIES, MERCHANT_CODES, ROW_TYPES } from './lists/fileWords';
+import { FILE_CATEGORIES, MERCHANT_CODES, MOVE_TYPES, ROW_TYPES } from './lists/fileWords';
 import { PhraseBook } from './phrases';
 import { statedTrade, suggestedTrade } from './trades';
 import { tokensOf } from './words';
@@ -10,6 +10,7 @@ export type Cue = keyof typeof CUES;
 
 export const cueBook = new PhraseBook<Cue>(CUES);
 const rowTypes = new PhraseBook<Cue>(ROW_TYPES);
+const moveTypes = new PhraseBook<Kind>(MOVE_TYPES);
 const fileCategories = new PhraseBook<Kind>(FILE_CATEGORIES);
 
 /** What a file's own columns say about a row. */
@@ -32,7 +33,21 @@ export function readHints(category: string, type: string): FileHints {
       : cueBook.meaningsIn(tokens);
   // Many banks file payments to other people under "Transfers" too.
   if (/^\W*transfer/i.test(category)) cues.push('transfer');
-  return { kind: kindOfCode(category) ?? kindOfLabel(category), cues };
+  const kind =
+    moveTypes.whole(tokens) ??
+    kindOfAccount(category) ??
+    kindOfCode(category) ??
+    kindOfLabel(category);
+  return { kind, cues };
+}
+
+/** Budgeting programs put the other account in the category's place, in brackets. */
+function kindOfAccount(category: string): Kind | undefined {
+  const name = /^(?:transfer\W*?)?\[(.+)\]/i.exec(category)?.[1];
+  if (!name) return undefined;
+  return /saving/.test(cueBook.meaningsIn(tokensOf(name)).join())
+    ? 'savings'
+    : 'transfer';
 }
 
 function kindOfCode(text: string): Kind | undefined {

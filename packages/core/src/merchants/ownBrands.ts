@@ -34,7 +34,7 @@ export function leadingBrand(payee: Payee): Brand | undefined {
     if (brand && (!brand.ambiguous || endsAt(payee, brand.next))) {
       // A transfer leaves spending, so "Vanguard Plumbing" must not pass for one.
       const isNamesake =
-        brand.meaning === 'savings' &&
+        brand.meaning === 'investing' &&
         statedTrade(tokens, brand.next, payee.to);
       return isNamesake ? undefined : withSideline(brand, tokens, brand.next);
     }

@@ -99,7 +99,6 @@ test.each([
   ['LANTERN GARDEN RESTAU', 'Lantern Garden Restau', 'dining'],
   ['KINGSWAY FILLING S', 'Kingsway Filling S', 'transport'],
   ['UNIVERSITY CATERIN', 'University Caterin', 'dining'],
-  ['MARINE PARADE HOT', 'Marine Parade Hot', 'travel'],
   ['QUILLON GREEN CROSS', 'Quillon Green Cross', 'other'],
   ['THE WHEATSHEAF', 'The Wheatsheaf', 'dining'],
   ['CO-OP ENERGY', 'Co-op Energy', 'utilities'],
@@ -139,7 +138,7 @@ test.each([
 });
 
 test('every listed name and spelling reads as its own kind', () => {
-  const categories = { taxi: 'transport', savings: 'transfer', card: 'debt' };
+  const categories = { taxi: 'transport', card: 'debt' };
   const misread = Object.entries({ ...SHOPS, ...SERVICES }).flatMap(
     ([kind, list]) =>
       entriesOf(list)
@@ -189,7 +188,13 @@ test('payees that differ only by their account stay apart', () => {
 test.each([
   ['LYFT *RIDE', {}, 'transport', 'taxi'],
   ['KEEP THE CHANGE TRANSFER', {}, 'transfer', 'savings'],
-  ['VANGUARD BUY INVESTMENT', {}, 'transfer', 'savings'],
+  ['VANGUARD BUY INVESTMENT', {}, 'investing', 'savings'],
+  ['FLEXISAVER ACCOUNT', { bankType: 'SO' }, 'transfer', 'savings'],
+  ['Holiday', { bankType: 'Pot transfer' }, 'transfer', 'savings'],
+  ['Bonus', { bankType: 'Pot transfer', inflow: true }, 'transfer', 'savings'],
+  ['Rent money', { bankCategory: '[Joint]' }, 'transfer', null],
+  ['Monthly move', { bankCategory: 'Transfer:[Savings]' }, 'transfer', 'savings'],
+  ['J SMITH', { bankCategory: 'Between accounts' }, 'transfer', null],
   ['ONLINE TRANSFER TO SAV 1234', {}, 'transfer', 'savings'],
   ['BARCLAYCARD', {}, 'debt', 'cardPayment'],
   ['VANGUARD PLUMBING', {}, 'housing', null],

@@ -21,6 +21,7 @@ export const checkUp = {
     housing: 'The same large amount every month is often rent or a mortgage.',
     bill: 'About the same amount every month looks like a bill.',
     pay: 'It comes in regularly, so it looks like income.',
+    sideIncome: 'It comes in most months, so it looks like income or expenses.',
     person: 'This looks like a person’s name.',
     receipt: 'We can’t tell where this money came from.',
     purchase: 'We don’t recognise this name.',

@@ -22,6 +22,7 @@ export const checkUp: typeof en = {
     housing: 'Un mismo importe alto cada mes suele ser el alquiler o la hipoteca.',
     bill: 'Un importe parecido cada mes parece un recibo.',
     pay: 'Llega con regularidad, así que parece un ingreso.',
+    sideIncome: 'Llega casi todos los meses: parece un ingreso o gastos que te devuelven.',
     person: 'Parece el nombre de una persona.',
     receipt: 'No sabemos de dónde vino este dinero.',
     purchase: 'No reconocemos este nombre.',

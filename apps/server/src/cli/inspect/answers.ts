@@ -1,6 +1,7 @@
 import {
   ANSWERS,
-  editFor,
+  editsFor,
+  payeesOf,
   withEdit,
   type Answer,
 } from '@finance-habit/core/checkUp';
@@ -33,18 +34,16 @@ export function readAnswerOption(text: string): GivenAnswer {
 export function giveAnswers(draft: Draft, given: readonly GivenAnswer[]): void {
   if (given.length === 0) return;
   const saved = new Set(draft.saved.ledger.rows);
+  const { rows, merchantRules } = draft.ledger;
   const isNew = (row: LedgerRow): boolean =>
-    !saved.has(row) && !ruleFor(row, draft.ledger.merchantRules);
-  const arrived = draft.ledger.rows.filter(isNew);
-  for (const { merchant, answer } of given) {
-    const key = arrived.find(
-      (row) => nameOf(row).toLowerCase() === merchant,
-    )?.merchantKey;
-    const rows = arrived.filter((row) =>
-      key ? row.merchantKey === key : nameOf(row).toLowerCase() === merchant,
-    );
-    if (rows.length === 0) continue;
-    draft.setLedger(withEdit(draft.ledger, editFor(rows, answer)));
+    !saved.has(row) && !ruleFor(row, merchantRules);
+  for (const payee of payeesOf(rows).values()) {
+    const arrived = payee.filter(isNew);
+    if (arrived.length === 0) continue;
+    const names = new Set(payee.map((row) => nameOf(row).toLowerCase()));
+    const answer = given.findLast(({ merchant }) => names.has(merchant))?.answer;
+    if (!answer) continue;
+    draft.setLedger(editsFor(arrived, answer).reduce(withEdit, draft.ledger));
   }
 }
 

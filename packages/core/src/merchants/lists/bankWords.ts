@@ -94,8 +94,7 @@ export const CUES = {
     aplicacao, resgate, tesouro direto, recurring deposit, mutual fund, 定期預金, 積立,
     to pocket, from pocket, pocket withdrawal`,
   /** Savings only beside transfer wording, or alone. */
-  saving: `savings, saving, saver, isa, investment, investments, ahorro, ahorros, epargne, sparen, risparmio, esavings,
-    esaver`,
+  saving: `savings, saving, saver, isa, investment, investments, ahorro, ahorros, epargne, sparen, risparmio`,
   cash: `atm, lnk, cash withdrawal, card withdrawal, credit card withdrawal, cash wdl, withdrawal in cash,
     cash machine, cashpoint, cash advance, cajero, retiro efectivo, retiro de efectivo, retirada efectivo,
     retirada de efectivo, reintegro, retrait, geldautomat, bargeld*, barauszahlung, prelievo, saque, levantamento,
@@ -117,7 +116,7 @@ export const CUES = {
     給料, 給与, 賞与`,
   refund: `refund, refunds, refunded, rfnd, return, returned, reversal, reversed, chargeback, credit voucher,
     statement credit, cashback, cash back, rebate, reimburs*, devolucion, reembolso, remboursement, erstattung,
-    ruckerstattung, rueckerstattung, retoure, storno, rimborso, estorno, terugbetaling, zwrot, waived,
+    ruckerstattung, rueckerstattung, retoure, storno, rimborso, estorno, terugbetaling, zwrot,
     返金, 返品`,
   loan: `loan, loans, drawdown, prestamo, darlehen*, prestito, emprestimo, lening`,
 };

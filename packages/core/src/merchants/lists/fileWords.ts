@@ -21,9 +21,12 @@ export const FILE_CATEGORIES = {
   giving: `gifts donations, charitable giving, donaciones`,
   income: `paycheck, paychecks, salary, wages, payroll, bonus, interest income, dividends, ingresos, nomina, gehalt`,
   refund: `refunds, reimbursement, returned purchase, reembolsos`,
-  savings: `savings, investment, investments, ahorro`,
+  savings: `savings, ahorro`,
+  investing: `investment, investments, inversion, inversiones`,
   card: `credit card payment, credit card payments`,
-  transfer: `internal transfer, internal transfers, account transfer`,
+  transfer: `internal transfer, internal transfers, account transfer, own account, own accounts, own transfer,
+    between accounts, transfer between accounts, transfers between accounts, traspaso, traspasos, umbuchung,
+    virement interne, virements internes, giroconto`,
 };
 
 /** Card networks' merchant category codes, which OFX and some CSV files give. */
@@ -46,6 +49,13 @@ export const MERCHANT_CODES = {
   taxes: '9311',
   cash: '6010-6011',
   giving: '8398 8661',
+};
+
+/** Kinds of row that can only be a move between the member's own pots or accounts, whatever the pot is called. */
+export const MOVE_TYPES = {
+  savings: `pot transfer, vault transfer, space transfer, savings transfer, round up, roundup`,
+  transfer: `${FILE_CATEGORIES.transfer}, own account transfer, exchange, currency exchange, conversion,
+    general currency conversion, general withdrawal, user initiated withdrawal`,
 };
 
 /** Codes for the kind of row, from OFX, ISO 20022 and common bank exports. Spelled-out kinds are read as cues. */

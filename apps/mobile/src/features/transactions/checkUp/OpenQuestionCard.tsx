@@ -1,5 +1,5 @@
 import {
-  editFor,
+  editsFor,
   newestIdOf,
   undoOf,
   type Answer,
@@ -60,11 +60,11 @@ function Asked({ question, stake, ledger }: AskedProps): ReactNode {
   const showRows = useShowRows(question);
 
   function answer(given: Answer): void {
-    const edit = editFor(question.rows, given);
-    editLedger(edit);
+    const edits = editsFor(question.rows, given);
+    edits.forEach(editLedger);
     showToast(`${question.name}: ${answerLabel(given, text)}`, {
       label: common.undo,
-      onPress: () => editLedger(undoOf(edit, ledger.merchantRules)),
+      onPress: () => edits.forEach((edit) => editLedger(undoOf(edit, ledger.merchantRules))),
     });
   }
 

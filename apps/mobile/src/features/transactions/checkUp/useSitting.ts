@@ -1,5 +1,5 @@
 import {
-  editFor,
+  editsFor,
   FIRST_QUESTIONS,
   undoOf,
   usualMonthOf,
@@ -16,8 +16,8 @@ import { useQuestions } from './useQuestions';
 
 interface Taken {
   key: string;
-  /** Null when the question was skipped. */
-  undo: LedgerEdit | null;
+  /** Empty when the question was skipped. */
+  undo: LedgerEdit[];
 }
 
 export interface Change {
@@ -56,18 +56,17 @@ export function useSitting(isFirst: boolean): Sitting {
     left: open.length,
     answer(answer) {
       if (!question) return;
-      const edit = answer && editFor(question.rows, answer);
-      if (edit) editLedger(edit);
-      const undo = edit && undoOf(edit, ledger.merchantRules);
+      const edits = answer ? editsFor(question.rows, answer) : [];
+      edits.forEach(editLedger);
+      const undo = edits.map((edit) => undoOf(edit, ledger.merchantRules));
       setTaken([...taken, { key: question.key, undo }]);
     },
     goBack() {
-      const undo = taken[taken.length - 1]?.undo;
-      if (undo) editLedger(undo);
+      taken[taken.length - 1]?.undo.forEach(editLedger);
       setTaken(taken.slice(0, -1));
     },
     change() {
-      const undos = taken.flatMap(({ undo }) => undo ?? []);
+      const undos = taken.flatMap(({ undo }) => undo);
       return {
         before: usualMonthOf(undos.reduce(withEdit, ledger), currency, asOf),
         after: usualMonthOf(ledger, currency, asOf),
