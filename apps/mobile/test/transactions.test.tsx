@@ -11,7 +11,7 @@ test('search and filters narrow the list', async () => {
   for (const [search, found] of [
     ['starb', '2 transactions'],
     ['groceries', '1 transaction'],
-    ['80.0', '2 transactions'],
+    ['80.0', '1 transaction'],
     ['2,000', '1 transaction'],
     ['starbucks -$4.50', '1 transaction'],
   ]) {
@@ -32,9 +32,10 @@ test('search and filters narrow the list', async () => {
 
 test("each of Home's figures opens rows that add up to it", async () => {
   await openWithSmallLedger();
-  expect(screen.getByLabelText('Net: +$1,769.50')).toBeVisible();
+  expect(screen.getByLabelText('Net: +$1,719.50')).toBeVisible();
   for (const [label, amount, count] of [
-    ['Spent', '$230.50', '4 transactions'],
+    ['Spent', '$310.50', '5 transactions'],
+    ['Refunds', '$30.00', '1 transaction'],
     ['Income', '$2,000.00', '1 transaction'],
   ]) {
     await tap(`${label}: ${amount}`);
@@ -71,21 +72,25 @@ test('the "always" switch shows and changes what is saved', async () => {
 
   await tap('Use the automatic category');
   await settle();
-  expect(categoriesOf(await onServer('starbucks'))).toEqual(['coffee', 'coffee']);
+  expect(categoriesOf(await onServer('starbucks'))).toEqual([
+    'coffee',
+    'coffee',
+  ]);
 });
 
 test("Home's totals follow a transfer, and a returned purchase that is counted again, offline", async () => {
-  await openWithSmallLedger();
+  await openWithSmallLedger('2026-06-14,ZORVEX REFUND,90.00\n');
+  await screen.findByLabelText('Spent: $220.50');
   setAirplaneMode(true);
   await openTransaction('Safeway');
   await tap('Transfer');
-  await openTransaction('IKEA, −$80.00');
+  await openTransaction('Zorvex, −$90.00');
   await tap('Count them again');
   await openTab('Home');
 
   await screen.findByLabelText('Spent: $214.50');
-  await screen.findByLabelText('Refunds: $80.00');
-  await screen.findByLabelText('Net: +$1,865.50');
+  await screen.findByLabelText('Refunds: $120.00');
+  await screen.findByLabelText('Net: +$1,905.50');
 });
 
 test('Sort merchants asks about the largest first, and an answer can be taken back or changed later', async () => {

@@ -38,7 +38,8 @@ export function ledgerOf(
   return {
     accounts: accounts.map(({ currentBalance, ...account }) => ({
       ...account,
-      currentBalance: currentBalance === null ? null : fromDecimal(currentBalance),
+      currentBalance:
+        currentBalance === null ? null : fromDecimal(currentBalance),
     })),
     rows: rows.reverse(),
     merchantRules: new Map(merchantRules.map(({ id, ...rule }) => [id, rule])),
@@ -64,7 +65,10 @@ export function withLedgerEdit(records: Records, edit: LedgerEdit): Records {
       }),
       merchantRules: [...merchantRules].map(([id, rule]) => ({ id, ...rule })),
     },
-    views: { ...views, month: views.month && recounted(views.month, before, after) },
+    views: {
+      ...views,
+      month: views.month && recounted(views.month, before, after),
+    },
   };
 }
 
@@ -79,7 +83,10 @@ function recounted(
     const was = monthFlows(before.rows, month.asOf, currency);
     const is = monthFlows(after.rows, month.asOf, currency);
     const sum = (flow: keyof Flows): string =>
-      toDecimal(money(fromDecimal(totals[flow]) + is[flow] - was[flow]), currency);
+      toDecimal(
+        money(fromDecimal(totals[flow]) + is[flow] - was[flow]),
+        currency,
+      );
     return {
       ...totals,
       income: sum('income'),

@@ -49,13 +49,19 @@ export function likelyAnswers({ guess, rows }: Question): readonly Answer[] {
 }
 
 /** `rows` are one payee's. A one-off covers them alone, and any other answer its past and future. */
-export function editsFor(rows: readonly LedgerRow[], answer: Answer): LedgerEdit[] {
+export function editsFor(
+  rows: readonly LedgerRow[],
+  answer: Answer,
+): LedgerEdit[] {
   const ids = rows.map(({ id }) => id);
   if (answer === 'oneOff') return [{ ids, edit: { oneOff: true } }];
   if (!rows[0]?.merchantKey) return [{ ids, edit: { userCategory: answer } }];
   const givesBack =
     SPENDING_CATEGORIES.includes(answer) && rows.some((row) => row.amount < 0);
-  const edit = { ...(givesBack && { in: 'refund' as const }), ...ruleOf(answer) };
+  const edit = {
+    ...(givesBack && { in: 'refund' as const }),
+    ...ruleOf(answer),
+  };
   const keys = new Set(rows.map((row) => row.merchantKey));
   return [...keys].map((merchantKey) => ({ merchantKey, edit }));
 }
@@ -64,7 +70,10 @@ export function editsFor(rows: readonly LedgerRow[], answer: Answer): LedgerEdit
 export function undoOf(answer: LedgerEdit, rules: MerchantRules): LedgerEdit {
   if ('merchantKey' in answer) {
     const rule = rules.get(answer.merchantKey);
-    return { ...answer, edit: { in: rule?.in ?? null, out: rule?.out ?? null } };
+    return {
+      ...answer,
+      edit: { in: rule?.in ?? null, out: rule?.out ?? null },
+    };
   }
   return { ...answer, edit: { oneOff: false, userCategory: null } };
 }

@@ -30,7 +30,8 @@ export function areChosenSums(rows: Rows): boolean {
 export function isMonthly(rows: Rows): boolean {
   const isOnePrice = rows.every(({ amount }) => amount === rows[0]?.amount);
   const least = isOnePrice ? MONTHLY_MONTHS - 1 : MONTHLY_MONTHS;
-  if (monthsOf(rows) < Math.max(least, rows.length * MONTHLY_SHARE)) return false;
+  if (monthsOf(rows) < Math.max(least, rows.length * MONTHLY_SHARE))
+    return false;
   const usual = median(rows.map(({ amount }) => amount));
   return most(
     rows,

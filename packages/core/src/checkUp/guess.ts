@@ -53,7 +53,11 @@ export function guessAbout(
   const isPerson = largest.found === 'people';
   if (isOwnName(nameOf(largest), setting.ownName)) return 'own';
   if (largest.amount > 0 && isMonthly(paid) && received.length === 0) {
-    if (isRound(largest.amount) && share < HOUSING_SHARE && share >= LARGE_SUM_SHARE) {
+    if (
+      isRound(largest.amount) &&
+      share < HOUSING_SHARE &&
+      share >= LARGE_SUM_SHARE
+    ) {
       return isPerson ? 'own' : 'investing';
     }
     return share >= HOUSING_SHARE ? 'housing' : 'bill';
@@ -78,7 +82,9 @@ export function guessAbout(
   if (isPerson) return 'person';
   // A cheque has only a number.
   const isNamed = /\D/.test(nameOf(largest));
-  return isNamed && paid.every((row) => isRound(row.amount)) ? 'investing' : 'purchase';
+  return isNamed && paid.every((row) => isRound(row.amount))
+    ? 'investing'
+    : 'purchase';
 }
 
 /** "A Holder", "Holder A" and "Mr Alex Holder" are all Alex Holder. */

@@ -13,7 +13,10 @@ const LONGEST_ENDING = 4;
 export function payeesOf(rows: readonly LedgerRow[]): Map<string, LedgerRow[]> {
   const payees = groupBy(rows, (row) => row.merchantKey || row.description);
   const unknown = [...payees]
-    .filter(([key, [row]]) => row?.merchantKey && row.found === 'other' && !/\d/.test(key))
+    .filter(
+      ([key, [row]]) =>
+        row?.merchantKey && row.found === 'other' && !/\d/.test(key),
+    )
     .map(([key]) => ({ key, letters: key.replaceAll(' ', '') }))
     .sort((a, b) => (a.letters < b.letters ? -1 : 1));
   let stem: Spelling | undefined;
@@ -35,7 +38,8 @@ interface Spelling {
 
 function isSpellingOf(stem: Spelling, { key, letters }: Spelling): boolean {
   if (letters === stem.letters) return true;
-  if (stem.letters.length < SHORTEST_STEM || !letters.startsWith(stem.letters)) return false;
+  if (stem.letters.length < SHORTEST_STEM || !letters.startsWith(stem.letters))
+    return false;
   const isCutInWord = key.startsWith(stem.key) && key[stem.key.length] !== ' ';
   return isCutInWord || letters.length - stem.letters.length <= LONGEST_ENDING;
 }

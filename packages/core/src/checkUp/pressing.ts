@@ -41,7 +41,8 @@ export function stakeOf(
   const { asOf } = history;
   const usual = asOf && usualMonth(history, asOf);
   // Whatever a regular bill or wage is called, it stays in the totals.
-  if (!usual || ['housing', 'bill', 'pay', 'sideIncome'].includes(guess)) return null;
+  if (!usual || ['housing', 'bill', 'pay', 'sideIncome'].includes(guess))
+    return null;
   const least = usual.average * LEAST_SHARE;
   const paid = rows.filter((row) => row.amount > 0);
 

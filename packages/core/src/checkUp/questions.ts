@@ -18,6 +18,8 @@ const RETURNING_WEIGHT = 2;
 /** Of a typical month: a smaller effect is not worth a question unasked. */
 const LEAST_EFFECT_SHARE = 0.06;
 
+const FEWEST_ROWS = 20;
+
 /** How likely an answer is to change a total. A mere category counts for less. */
 const DOUBT: Record<Guess, number> = {
   own: 1,
@@ -69,11 +71,13 @@ export function questionsOf(
   const weighed = ({ date, amount }: LedgerRow): number =>
     Math.abs(amount) * (date > asOf ? 1 : (weights.get(monthOf(date)) ?? 0));
 
+  // Among a handful of rows, any one is a large share of the month.
+  const scale = rows.length < FEWEST_ROWS ? Infinity : typicalMonth;
   const invests = rows.some((row) => row.category === 'investing');
 
   const ranked: { question: Question; effect: number; size: number }[] = [];
   for (const [key, payee] of payeesOf(rows)) {
-    const asked = unclearRows(payee, merchantRules, typicalMonth).sort(
+    const asked = unclearRows(payee, merchantRules, scale).sort(
       (a, b) => Math.abs(b.amount) - Math.abs(a.amount),
     );
     if (!asked[0]) continue;
@@ -98,7 +102,9 @@ export function questionsOf(
 
 /** A question that was passed over is asked again once this changes. */
 export function newestIdOf({ rows }: Question): string {
-  return rows.reduce((a, b) => (`${b.date} ${b.id}` > `${a.date} ${a.id}` ? b : a)).id;
+  return rows.reduce((a, b) =>
+    `${b.date} ${b.id}` > `${a.date} ${a.id}` ? b : a,
+  ).id;
 }
 
 export function firstDayAsked(asOf: Day): Day {

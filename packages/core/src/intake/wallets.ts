@@ -38,7 +38,10 @@ export function walletFundings(
         (row) =>
           row.accountId !== id &&
           row.currency === currency &&
-          touches(coverage, { from: addDays(row.date, -MOST_DAYS_LATER), to: row.date }),
+          touches(coverage, {
+            from: addDays(row.date, -MOST_DAYS_LATER),
+            to: row.date,
+          }),
       );
       const matching = new Matching(
         alike.filter((row) => row.accountId === id),

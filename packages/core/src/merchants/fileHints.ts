@@ -1,7 +1,12 @@
 import { CATEGORIES } from '../ledger';
 import type { Kind } from './kind';
 import { CUES } from './lists/bankWords';
-import { FILE_CATEGORIES, MERCHANT_CODES, MOVE_TYPES, ROW_TYPES } from './lists/fileWords';
+import {
+  FILE_CATEGORIES,
+  MERCHANT_CODES,
+  MOVE_TYPES,
+  ROW_TYPES,
+} from './lists/fileWords';
 import { PhraseBook } from './phrases';
 import { statedTrade, suggestedTrade } from './trades';
 import { tokensOf } from './words';

@@ -193,7 +193,12 @@ test.each([
   ['Holiday', { bankType: 'Pot transfer' }, 'transfer', 'savings'],
   ['Bonus', { bankType: 'Pot transfer', inflow: true }, 'transfer', 'savings'],
   ['Rent money', { bankCategory: '[Joint]' }, 'transfer', null],
-  ['Monthly move', { bankCategory: 'Transfer:[Savings]' }, 'transfer', 'savings'],
+  [
+    'Monthly move',
+    { bankCategory: 'Transfer:[Savings]' },
+    'transfer',
+    'savings',
+  ],
   ['J SMITH', { bankCategory: 'Between accounts' }, 'transfer', null],
   ['ONLINE TRANSFER TO SAV 1234', {}, 'transfer', 'savings'],
   ['BARCLAYCARD', {}, 'debt', 'cardPayment'],

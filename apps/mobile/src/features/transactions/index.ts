@@ -37,10 +37,22 @@ export const transactionsScreens: ScreenTable = {
     title: (text) => text.transactions.detail.note,
     modal: true,
   },
-  CheckUp: { getComponent: () => CheckUpScreen, title: (text) => text.checkUp.title },
-  ReviewMerchants: { getComponent: () => SortScreen, title: (text) => text.checkUp.sort },
-  Answers: { getComponent: () => AnswersScreen, title: (text) => text.checkUp.answers.title },
-  Merchant: { getComponent: () => MerchantScreen, title: (text) => text.transactions.merchant.title },
+  CheckUp: {
+    getComponent: () => CheckUpScreen,
+    title: (text) => text.checkUp.title,
+  },
+  ReviewMerchants: {
+    getComponent: () => SortScreen,
+    title: (text) => text.checkUp.sort,
+  },
+  Answers: {
+    getComponent: () => AnswersScreen,
+    title: (text) => text.checkUp.answers.title,
+  },
+  Merchant: {
+    getComponent: () => MerchantScreen,
+    title: (text) => text.transactions.merchant.title,
+  },
   RenameMerchant: {
     getComponent: () => RenameScreen,
     title: (text) => text.transactions.merchant.rename,

@@ -1,7 +1,8 @@
 export const checkUp = {
   title: 'Check-up',
   sort: 'Sort merchants',
-  intro: 'A statement doesn’t say what each payment is. One tap each, and your figures will be right.',
+  intro:
+    'A statement doesn’t say what each payment is. One tap each, and your figures will be right.',
   position: (number: number, of: number) => `Question ${number} of ${of}`,
   left: (count: number, shown: string) =>
     count === 1 ? 'The last one' : `${shown} left, largest first`,
@@ -9,7 +10,8 @@ export const checkUp = {
     count === 1 ? `${amount} out` : `${amount} out in ${count} payments`,
   received: (amount: string, count: number) =>
     count === 1 ? `${amount} in` : `${amount} in from ${count} payments`,
-  seeAll: (count: number) => (count === 1 ? 'See the transaction' : `See all ${count}`),
+  seeAll: (count: number) =>
+    count === 1 ? 'See the transaction' : `See all ${count}`,
   whatIsIt: 'What is this?',
   whatIs: (payee: string) => `What is ${payee}?`,
   guesses: {
@@ -40,7 +42,8 @@ export const checkUp = {
     moved: (is: string, was: string) => `Your usual month is ${is}, not ${was}`,
     same: (is: string) => `Your usual month is ${is}`,
     learning: 'Your usual month shows after 30 days of transactions',
-    answered: 'You can change any answer from Transactions, under Sort merchants.',
+    answered:
+      'You can change any answer from Transactions, under Sort merchants.',
     unanswered: 'If a payment could change the picture, we’ll ask you on Home.',
   },
   others: {

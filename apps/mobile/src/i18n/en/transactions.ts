@@ -39,7 +39,8 @@ export const transactions = {
     automatic: 'Use the automatic category',
     likeTheRest: (category: string) => `Use ${category}, like the others`,
     oneOff: 'One-off',
-    oneOffHint: 'Out of your usual month and the compass. Cash flow and goals still count it',
+    oneOffHint:
+      'Out of your usual month and the compass. Cash flow and goals still count it',
     note: 'Note',
     addNote: 'Add a note',
     noteHint: 'Search finds it, and exports include it.',
@@ -60,7 +61,8 @@ export const transactions = {
       purchase: 'The purchase that this refunds',
       counted:
         'The purchase counts as spending, and the refund is shown beside it.',
-      excluded: 'The purchase and its refund are set aside, out of your totals.',
+      excluded:
+        'The purchase and its refund are set aside, out of your totals.',
       exclude: 'Set both aside',
       include: 'Count them again',
     },
@@ -72,13 +74,15 @@ export const transactions = {
   aside: { oneOff: 'One-off', returned: 'Returned' },
   merchant: {
     title: 'Merchant',
-    covers: 'These cover past and future transactions, apart from any that you changed one by one.',
+    covers:
+      'These cover past and future transactions, apart from any that you changed one by one.',
     out: 'Money out',
     in: 'Money in',
     automatic: 'Automatic',
     rename: 'Rename merchant',
     name: 'Name',
-    nameHint: (found: string) => `Used everywhere, past and future. Leave it empty to go back to “${found}”.`,
+    nameHint: (found: string) =>
+      `Used everywhere, past and future. Leave it empty to go back to “${found}”.`,
     renamedFrom: (found: string) => `Renamed from ${found}`,
   },
 };

@@ -3,7 +3,8 @@ import type { checkUp as en } from '../en/checkUp';
 export const checkUp: typeof en = {
   title: 'Revisión',
   sort: 'Clasificar comercios',
-  intro: 'Un extracto no dice qué es cada pago. Con un toque por pregunta, tus cifras serán correctas.',
+  intro:
+    'Un extracto no dice qué es cada pago. Con un toque por pregunta, tus cifras serán correctas.',
   position: (number, of) => `Pregunta ${number} de ${of}`,
   left: (count, shown) => (count === 1 ? 'El último' : `Quedan ${shown}`),
   paid: (amount, count) =>
@@ -19,10 +20,12 @@ export const checkUp: typeof en = {
     payout: 'Puede ser un ingreso, o dinero que vuelve de una inversión.',
     oneOff: 'Es mucho mayor que tus movimientos habituales.',
     passing: 'Una suma muy grande, y casi toda volvió a salir en pocos días.',
-    housing: 'Un mismo importe alto cada mes suele ser el alquiler o la hipoteca.',
+    housing:
+      'Un mismo importe alto cada mes suele ser el alquiler o la hipoteca.',
     bill: 'Un importe parecido cada mes parece un recibo.',
     pay: 'Llega con regularidad, así que parece un ingreso.',
-    sideIncome: 'Llega casi todos los meses: parece un ingreso o gastos que te devuelven.',
+    sideIncome:
+      'Llega casi todos los meses: parece un ingreso o gastos que te devuelven.',
     person: 'Parece el nombre de una persona.',
     receipt: 'No sabemos de dónde vino este dinero.',
     purchase: 'No reconocemos este nombre.',
@@ -41,8 +44,10 @@ export const checkUp: typeof en = {
     moved: (is, was) => `Tu mes habitual es de ${is}, no de ${was}`,
     same: (is) => `Tu mes habitual es de ${is}`,
     learning: 'Tu mes habitual aparece tras 30 días de movimientos',
-    answered: 'Puedes cambiar cualquier respuesta desde Movimientos, en Clasificar comercios.',
-    unanswered: 'Si un pago puede cambiar el panorama, te preguntaremos en Inicio.',
+    answered:
+      'Puedes cambiar cualquier respuesta desde Movimientos, en Clasificar comercios.',
+    unanswered:
+      'Si un pago puede cambiar el panorama, te preguntaremos en Inicio.',
   },
   others: {
     title: '¿Gastas con otra cuenta o tarjeta?',
@@ -60,7 +65,8 @@ export const checkUp: typeof en = {
     dial: 'Tu respuesta puede cambiar hacia dónde apunta la brújula.',
     goal: 'Tu respuesta puede cambiar si una meta va a buen ritmo.',
   },
-  waiting: 'Respuesta guardada. La brújula se pondrá al día cuando vuelva la conexión.',
+  waiting:
+    'Respuesta guardada. La brújula se pondrá al día cuando vuelva la conexión.',
   aside: {
     title: 'Aparte este mes',
     received: (amount) => `Entraron ${amount}`,

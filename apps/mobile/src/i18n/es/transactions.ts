@@ -41,7 +41,8 @@ export const transactions: typeof source = {
     automatic: 'Usar la categoría automática',
     likeTheRest: (category) => `Usar ${category}, como los demás`,
     oneOff: 'Puntual',
-    oneOffHint: 'Fuera de tu mes habitual y de la brújula. El flujo de caja y las metas lo cuentan',
+    oneOffHint:
+      'Fuera de tu mes habitual y de la brújula. El flujo de caja y las metas lo cuentan',
     note: 'Nota',
     addNote: 'Añadir una nota',
     noteHint: 'La búsqueda la encuentra y las exportaciones la incluyen.',
@@ -60,7 +61,8 @@ export const transactions: typeof source = {
     refund: {
       refund: 'Esta compra se reembolsó',
       purchase: 'La compra que se reembolsa',
-      counted: 'La compra cuenta como gasto, y el reembolso se muestra al lado.',
+      counted:
+        'La compra cuenta como gasto, y el reembolso se muestra al lado.',
       excluded: 'La compra y su reembolso quedan aparte, fuera de tus totales.',
       exclude: 'Dejar ambos aparte',
       include: 'Volver a contarlos',
@@ -73,13 +75,15 @@ export const transactions: typeof source = {
   aside: { oneOff: 'Puntual', returned: 'Devuelto' },
   merchant: {
     title: 'Comercio',
-    covers: 'Valen para los movimientos pasados y futuros, salvo los que cambiaste uno a uno.',
+    covers:
+      'Valen para los movimientos pasados y futuros, salvo los que cambiaste uno a uno.',
     out: 'Salidas',
     in: 'Entradas',
     automatic: 'Automática',
     rename: 'Cambiar el nombre',
     name: 'Nombre',
-    nameHint: (found) => `Se usa en todas partes. Déjalo vacío para volver a «${found}».`,
+    nameHint: (found) =>
+      `Se usa en todas partes. Déjalo vacío para volver a «${found}».`,
     renamedFrom: (found) => `Antes ${found}`,
   },
 };

@@ -39,8 +39,10 @@ export function TransactionRow({
     showDate && format.day(row.date),
     row.pending && common.row.pending,
     row.excluded &&
- (row.excludedAs ? transactions.aside[row.excludedAs] : common.row.excluded),
- row.note && transactions.detail.note,
+      (row.excludedAs
+        ? transactions.aside[row.excludedAs]
+        : common.row.excluded),
+    row.note && transactions.detail.note,
   );
   const isUnusual = !!row.unusual && isCounted(row);
   const figure = (

@@ -18,11 +18,16 @@ let last: Tap | undefined;
  * True for the second half of a double tap, when the first has put another control under the finger:
  * the next question's answer, or the next card's cross. A control that stays, such as a stepper, takes both.
  */
-export function isStrayTap(target: string, event?: GestureResponderEvent): boolean {
+export function isStrayTap(
+  target: string,
+  event?: GestureResponderEvent,
+): boolean {
   const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
   // A keyboard or a screen reader presses without a place.
   if (!x || !y) return false;
-  const screen = navigationRef.isReady() ? navigationRef.getCurrentRoute()?.key : undefined;
+  const screen = navigationRef.isReady()
+    ? navigationRef.getCurrentRoute()?.key
+    : undefined;
   const at = Date.now();
   const isStray =
     last !== undefined &&

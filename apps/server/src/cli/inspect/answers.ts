@@ -41,7 +41,9 @@ export function giveAnswers(draft: Draft, given: readonly GivenAnswer[]): void {
     const arrived = payee.filter(isNew);
     if (arrived.length === 0) continue;
     const names = new Set(payee.map((row) => nameOf(row).toLowerCase()));
-    const answer = given.findLast(({ merchant }) => names.has(merchant))?.answer;
+    const answer = given.findLast(({ merchant }) =>
+      names.has(merchant),
+    )?.answer;
     if (!answer) continue;
     draft.setLedger(editsFor(arrived, answer).reduce(withEdit, draft.ledger));
   }

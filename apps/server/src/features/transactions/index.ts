@@ -1,6 +1,12 @@
 import type { transactionsApi } from '@finance-habit/contract';
 import { editMerchant, editRow, editRows } from '@finance-habit/core/intake';
-import { CATEGORY_NAMES, categoryOf, LAST_DAY, searchFor, within } from '@finance-habit/core/ledger';
+import {
+  CATEGORY_NAMES,
+  categoryOf,
+  LAST_DAY,
+  searchFor,
+  within,
+} from '@finance-habit/core/ledger';
 import { toDecimal } from '@finance-habit/core/money';
 import { merchantRules } from '../../db/collections/ledger';
 import { synced, type Feature } from '../../http/feature';

@@ -23,14 +23,12 @@ const DUE_FOR_DAYS = 7;
 export function deriveCheckUp(derivation: Derivation): void {
   const { draft, history, today } = derivation;
   const stored = draft.view(checkUp);
-  const hadRows = draft.saved.ledger.rows.length > 0;
-  // A sample's payees are nobody's, so there is nothing to ask about them.
-  const isSample = draft.all(links).some(({ source }) => source === 'sandbox');
-  if (draft.ledger.rows.length === 0 || isSample) {
-    if (hadRows) draft.set(checkUp, null);
+  const wasReal = hasRealLink(draft.saved);
+  if (!hasRealLink(draft)) {
+    if (wasReal) draft.set(checkUp, null);
     return draft.set(openQuestion, null);
   }
-  if (!stored && !hadRows) draft.set(checkUp, { ...NOT_DUE, dueSince: today });
+  if (!stored && !wasReal) draft.set(checkUp, { ...NOT_DUE, dueSince: today });
   if (stored?.dueSince && daysBetween(stored.dueSince, today) > DUE_FOR_DAYS) {
     draft.set(checkUp, { ...stored, dueSince: null });
   }
@@ -46,6 +44,11 @@ export function deriveCheckUp(derivation: Derivation): void {
     if (stake) return draft.set(openQuestion, { key, stake, transactionIds });
   }
   draft.set(openQuestion, null);
+}
+
+/** A sample's payees are nobody's, so there is nothing to ask about them. */
+function hasRealLink(member: Member): boolean {
+  return member.all(links).some(({ source }) => source !== 'sandbox');
 }
 
 /** Those worth asking unprompted, in the order asked. */

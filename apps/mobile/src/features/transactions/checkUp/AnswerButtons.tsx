@@ -23,7 +23,10 @@ interface AnswerButtonsProps {
 }
 
 /** The likely answers, two to a line, and a way to every other. */
-export function AnswerButtons({ question, onAnswer }: AnswerButtonsProps): ReactNode {
+export function AnswerButtons({
+  question,
+  onAnswer,
+}: AnswerButtonsProps): ReactNode {
   const text = useText();
   const [isPicking, setIsPicking] = useState(false);
   const isLargeText = useIsLargeText();
@@ -42,7 +45,9 @@ export function AnswerButtons({ question, onAnswer }: AnswerButtonsProps): React
           key={answer}
           compact
           kind={index === 0 ? 'tinted' : 'outline'}
-          icon={answer === 'oneOff' ? 'flash-outline' : CATEGORY_LOOK[answer].icon}
+          icon={
+            answer === 'oneOff' ? 'flash-outline' : CATEGORY_LOOK[answer].icon
+          }
           label={answerLabel(answer, text)}
           onPress={() => onAnswer(answer)}
           style={cell}
@@ -59,13 +64,19 @@ export function AnswerButtons({ question, onAnswer }: AnswerButtonsProps): React
       <CategoryPicker
         visible={isPicking}
         title={question.name}
-        categories={CATEGORIES_FOR[directionOf(question.rows[0] ?? { amount: 0 })]}
+        categories={
+          CATEGORIES_FOR[directionOf(question.rows[0] ?? { amount: 0 })]
+        }
         selected={null}
         onSelect={pick}
         onClose={() => setIsPicking(false)}
         header={
           !likely.includes('oneOff') && (
-            <Button kind="text" label={text.checkUp.labels.oneOff} onPress={() => pick('oneOff')} />
+            <Button
+              kind="text"
+              label={text.checkUp.labels.oneOff}
+              onPress={() => pick('oneOff')}
+            />
           )
         }
       />

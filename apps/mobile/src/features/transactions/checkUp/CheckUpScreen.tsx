@@ -1,7 +1,14 @@
 import { isSpending } from '@finance-habit/core/ledger';
 import type { ReactNode } from 'react';
 import { useText } from '@/i18n';
-import { AppText, Button, ProgressBar, Screen, Skeleton, Stack } from '@/shared/components';
+import {
+  AppText,
+  Button,
+  ProgressBar,
+  Screen,
+  Skeleton,
+  Stack,
+} from '@/shared/components';
 import type { ScreenProps } from '@/shared/routes';
 import { queueEdit, useList, useStore } from '@/store';
 import { ledgerRow } from '../ledgerRows';
@@ -10,7 +17,10 @@ import { useSitting } from './useSitting';
 import { WhatChanged } from './WhatChanged';
 
 /** The few questions after a first link. */
-export function CheckUpScreen({ navigation, route }: ScreenProps<'CheckUp'>): ReactNode {
+export function CheckUpScreen({
+  navigation,
+  route,
+}: ScreenProps<'CheckUp'>): ReactNode {
   const { checkUp } = useText();
   const sitting = useSitting(true);
   const { question, taken, left } = sitting;
@@ -28,7 +38,11 @@ export function CheckUpScreen({ navigation, route }: ScreenProps<'CheckUp'>): Re
   }
 
   if (isLoading && taken === 0) {
-    return <Screen><Skeleton /></Screen>;
+    return (
+      <Screen>
+        <Skeleton />
+      </Screen>
+    );
   }
   if (question) {
     const position = checkUp.position(taken + 1, taken + left);
@@ -54,18 +68,33 @@ export function CheckUpScreen({ navigation, route }: ScreenProps<'CheckUp'>): Re
       refreshable={false}
       footer={
         <>
-          <Button kind="outline" icon="add" label={others.add} onPress={() => navigation.push('LinkAccounts')} />
+          <Button
+            kind="outline"
+            icon="add"
+            label={others.add}
+            onPress={() => navigation.push('LinkAccounts')}
+          />
           <Button label={others.no} onPress={finish} />
         </>
       }
     >
       <WhatChanged {...sitting.change()} />
       {taken > 0 && (
-        <Button kind="text" tone="neutral" icon="arrow-undo-outline" label={checkUp.previous} onPress={sitting.goBack} />
+        <Button
+          kind="text"
+          tone="neutral"
+          icon="arrow-undo-outline"
+          label={checkUp.previous}
+          onPress={sitting.goBack}
+        />
       )}
       <Stack>
-        <AppText variant="title" role="heading">{others.title}</AppText>
-        <AppText color="secondary">{paysOtherCard ? others.card : others.body}</AppText>
+        <AppText variant="title" role="heading">
+          {others.title}
+        </AppText>
+        <AppText color="secondary">
+          {paysOtherCard ? others.card : others.body}
+        </AppText>
       </Stack>
     </Screen>
   );

@@ -9,7 +9,15 @@ import {
 } from '@finance-habit/core/checkUp';
 import type { ReactNode } from 'react';
 import { useText } from '@/i18n';
-import { AppText, Banner, Button, Card, Row, showToast, Stack } from '@/shared/components';
+import {
+  AppText,
+  Banner,
+  Button,
+  Card,
+  Row,
+  showToast,
+  Stack,
+} from '@/shared/components';
 import { useNavigator } from '@/shared/routes';
 import { queueEdit, useIsOffline, useStore, useView } from '@/store';
 import { SPACE } from '@/theme';
@@ -30,11 +38,19 @@ export function OpenQuestionCard(): ReactNode {
         icon="help-circle-outline"
         title={due.title}
         body={due.body}
-        action={{ label: due.start, onPress: () => navigator.navigate('CheckUp') }}
+        action={{
+          label: due.start,
+          onPress: () => navigator.navigate('CheckUp'),
+        }}
       />
     );
   }
-  return open && open.transactionIds.length > 0 && <Open payee={open.key} stake={open.stake} />;
+  return (
+    open &&
+    open.transactionIds.length > 0 && (
+      <Open payee={open.key} stake={open.stake} />
+    )
+  );
 }
 
 function Open({ payee, stake }: { payee: string; stake: Stake }): ReactNode {
@@ -44,8 +60,11 @@ function Open({ payee, stake }: { payee: string; stake: Stake }): ReactNode {
   const isLoading = useStore((state) => state.isLoadingRows);
   const question = questions.find(({ key }) => key === payee);
   if (isLoading) return null;
-  if (!question) return isOffline && <Banner tone="green" title={checkUp.waiting} />;
-  return <Asked key={payee} question={question} stake={stake} ledger={ledger} />;
+  if (!question)
+    return isOffline && <Banner tone="green" title={checkUp.waiting} />;
+  return (
+    <Asked key={payee} question={question} stake={stake} ledger={ledger} />
+  );
 }
 
 interface AskedProps {
@@ -64,7 +83,8 @@ function Asked({ question, stake, ledger }: AskedProps): ReactNode {
     edits.forEach(editLedger);
     showToast(`${question.name}: ${answerLabel(given, text)}`, {
       label: common.undo,
-      onPress: () => edits.forEach((edit) => editLedger(undoOf(edit, ledger.merchantRules))),
+      onPress: () =>
+        edits.forEach((edit) => editLedger(undoOf(edit, ledger.merchantRules))),
     });
   }
 
@@ -77,14 +97,25 @@ function Asked({ question, stake, ledger }: AskedProps): ReactNode {
   return (
     <Card tone="blue">
       <Stack gap={2}>
-        <AppText variant="heading" role="heading">{checkUp.whatIs(question.name)}</AppText>
+        <AppText variant="heading" role="heading">
+          {checkUp.whatIs(question.name)}
+        </AppText>
         <AppText color="secondary">{useSummary(question)}</AppText>
         <AppText variant="small">{checkUp.stakes[stake]}</AppText>
       </Stack>
       <AnswerButtons question={question} onAnswer={answer} />
       <Row spread wrap style={{ marginVertical: -SPACE.sm }}>
-        <Button kind="text" label={checkUp.seeAll(question.rows.length)} onPress={showRows} />
-        <Button kind="text" tone="neutral" label={checkUp.notNow} onPress={pass} />
+        <Button
+          kind="text"
+          label={checkUp.seeAll(question.rows.length)}
+          onPress={showRows}
+        />
+        <Button
+          kind="text"
+          tone="neutral"
+          label={checkUp.notNow}
+          onPress={pass}
+        />
       </Row>
     </Card>
   );

@@ -2,7 +2,14 @@ import type { Question } from '@finance-habit/core/checkUp';
 import { money, total } from '@finance-habit/core/money';
 import type { ReactNode } from 'react';
 import { useFormat, useText } from '@/i18n';
-import { AppText, Button, Card, Divider, Row, Stack } from '@/shared/components';
+import {
+  AppText,
+  Button,
+  Card,
+  Divider,
+  Row,
+  Stack,
+} from '@/shared/components';
 import { useNavigator } from '@/shared/routes';
 import { SPACE } from '@/theme';
 
@@ -15,9 +22,13 @@ export function useSummary({ rows }: Question): string {
   const paid = rows.filter((row) => row.amount > 0);
   const received = rows.filter((row) => row.amount < 0);
   return [
-    paid.length > 0 && checkUp.paid(format.roundedMoney(total(paid)), paid.length),
+    paid.length > 0 &&
+      checkUp.paid(format.roundedMoney(total(paid)), paid.length),
     received.length > 0 &&
-      checkUp.received(format.roundedMoney(money(-total(received))), received.length),
+      checkUp.received(
+        format.roundedMoney(money(-total(received))),
+        received.length,
+      ),
   ]
     .filter(Boolean)
     .join(' · ');
@@ -25,7 +36,8 @@ export function useSummary({ rows }: Question): string {
 
 export function useShowRows({ name, rows }: Question): () => void {
   const navigator = useNavigator();
-  return () => navigator.push('Evidence', { title: name, ids: rows.map(({ id }) => id) });
+  return () =>
+    navigator.push('Evidence', { title: name, ids: rows.map(({ id }) => id) });
 }
 
 /** Who a question is about, what it comes to, and its largest rows. */
@@ -37,7 +49,9 @@ export function Payee({ question }: { question: Question }): ReactNode {
   return (
     <Card>
       <Stack gap={2}>
-        <AppText variant="title" role="heading">{name}</AppText>
+        <AppText variant="title" role="heading">
+          {name}
+        </AppText>
         <AppText color="secondary">{useSummary(question)}</AppText>
       </Stack>
       <Divider />
@@ -53,7 +67,12 @@ export function Payee({ question }: { question: Question }): ReactNode {
         </Row>
       ))}
       {rows.length > ROWS_SHOWN && (
-        <Button kind="text" label={checkUp.seeAll(rows.length)} onPress={showRows} style={{ marginVertical: -SPACE.sm }} />
+        <Button
+          kind="text"
+          label={checkUp.seeAll(rows.length)}
+          onPress={showRows}
+          style={{ marginVertical: -SPACE.sm }}
+        />
       )}
     </Card>
   );

@@ -15,7 +15,12 @@ interface QuestionStepProps {
   leave: ReactNode;
 }
 
-export function QuestionStep({ question, sitting, header, leave }: QuestionStepProps): ReactNode {
+export function QuestionStep({
+  question,
+  sitting,
+  header,
+  leave,
+}: QuestionStepProps): ReactNode {
   const { checkUp } = useText();
   return (
     <Screen
@@ -23,9 +28,20 @@ export function QuestionStep({ question, sitting, header, leave }: QuestionStepP
       footer={
         <Row spread wrap gap={0}>
           {sitting.taken > 0 && (
-            <Button kind="text" tone="neutral" icon="arrow-undo-outline" label={checkUp.previous} onPress={sitting.goBack} />
+            <Button
+              kind="text"
+              tone="neutral"
+              icon="arrow-undo-outline"
+              label={checkUp.previous}
+              onPress={sitting.goBack}
+            />
           )}
-          <Button kind="text" tone="neutral" label={checkUp.notSure} onPress={() => sitting.answer(null)} />
+          <Button
+            kind="text"
+            tone="neutral"
+            label={checkUp.notSure}
+            onPress={() => sitting.answer(null)}
+          />
           {leave}
         </Row>
       }

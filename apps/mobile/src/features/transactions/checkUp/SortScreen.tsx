@@ -7,13 +7,19 @@ import { useSitting } from './useSitting';
 import { WhatChanged } from './WhatChanged';
 
 /** The check-up, continued for as long as the member likes. */
-export function SortScreen({ navigation }: ScreenProps<'ReviewMerchants'>): ReactNode {
+export function SortScreen({
+  navigation,
+}: ScreenProps<'ReviewMerchants'>): ReactNode {
   const { checkUp, common } = useText();
   const format = useFormat();
   const sitting = useSitting(false);
   const { question, taken, left } = sitting;
   const answers = (
-    <Button kind="text" label={checkUp.answers.title} onPress={() => navigation.navigate('Answers')} />
+    <Button
+      kind="text"
+      label={checkUp.answers.title}
+      onPress={() => navigation.navigate('Answers')}
+    />
   );
   if (question) {
     return (
@@ -21,10 +27,14 @@ export function SortScreen({ navigation }: ScreenProps<'ReviewMerchants'>): Reac
         key={question.key}
         question={question}
         sitting={sitting}
-        leave={<Button kind="text" label={common.done} onPress={navigation.goBack} />}
+        leave={
+          <Button kind="text" label={common.done} onPress={navigation.goBack} />
+        }
         header={
           <Row spread wrap>
-            <AppText variant="caption">{checkUp.left(left, format.number(left))}</AppText>
+            <AppText variant="caption">
+              {checkUp.left(left, format.number(left))}
+            </AppText>
             {answers}
           </Row>
         }
@@ -37,7 +47,13 @@ export function SortScreen({ navigation }: ScreenProps<'ReviewMerchants'>): Reac
       {taken > 0 && (
         <>
           <WhatChanged {...sitting.change()} />
-          <Button kind="text" tone="neutral" icon="arrow-undo-outline" label={checkUp.previous} onPress={sitting.goBack} />
+          <Button
+            kind="text"
+            tone="neutral"
+            icon="arrow-undo-outline"
+            label={checkUp.previous}
+            onPress={sitting.goBack}
+          />
         </>
       )}
       {answers}

@@ -14,7 +14,11 @@ export function WhatChanged({ before, after, answered }: Change): ReactNode {
     <Card tone="green">
       <IconTile icon="compass-outline" tone="green" />
       <AppText variant="title" role="heading">
-        {isMoved ? changed.moved(is, was) : is ? changed.same(is) : changed.learning}
+        {isMoved
+          ? changed.moved(is, was)
+          : is
+            ? changed.same(is)
+            : changed.learning}
       </AppText>
       <AppText color="secondary">
         {answered > 0 ? changed.answered : changed.unanswered}

@@ -47,7 +47,9 @@ export function useSitting(isFirst: boolean): Sitting {
     ({ key }) => !taken.some((one) => one.key === key),
   );
   const open = isFirst
-    ? waiting.filter(({ matters }) => matters).slice(0, FIRST_QUESTIONS - taken.length)
+    ? waiting
+        .filter(({ matters }) => matters)
+        .slice(0, FIRST_QUESTIONS - taken.length)
     : waiting;
   const [question] = open;
   return {

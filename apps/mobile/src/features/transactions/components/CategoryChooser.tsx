@@ -2,14 +2,23 @@ import type { TransactionRecord } from '@finance-habit/contract';
 import { categoryOf, nameOf, type Category } from '@finance-habit/core/ledger';
 import { useState, type ReactNode } from 'react';
 import { useText } from '@/i18n';
-import { Button, CategoryPicker, ListRow, SwitchRow } from '@/shared/components';
+import {
+  Button,
+  CategoryPicker,
+  ListRow,
+  SwitchRow,
+} from '@/shared/components';
 import { isInflow } from '@/shared/transactions';
 import { useRecord } from '@/store';
 import { CATEGORY_LOOK } from '@/theme';
 import { CATEGORIES_FOR } from '../categories';
 import { markRow } from '../edits';
 
-export function CategoryChooser({ row }: { row: TransactionRecord }): ReactNode {
+export function CategoryChooser({
+  row,
+}: {
+  row: TransactionRecord;
+}): ReactNode {
   const { transactions, categories, common } = useText();
   const { detail } = transactions;
   const [isOpen, setIsOpen] = useState(false);

@@ -29,14 +29,17 @@ export function RefundPair({ row }: { row: TransactionRecord }): ReactNode {
           <TransactionRow key={other.id} row={other} showDate />
         ))}
       <AppText variant="small">
-{isExcluded ? refund.excluded : refund.counted}
+        {isExcluded ? refund.excluded : refund.counted}
       </AppText>
       <Button
         kind="tinted"
         compact
         label={isExcluded ? refund.include : refund.exclude}
         onPress={() =>
-          editLedger({ ids: group.map(({ id }) => id), edit: { excluded: !isExcluded } })
+          editLedger({
+            ids: group.map(({ id }) => id),
+            edit: { excluded: !isExcluded },
+          })
         }
       />
     </Card>

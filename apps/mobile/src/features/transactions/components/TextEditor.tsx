@@ -32,7 +32,9 @@ export function TextEditor({
         {...field}
         name="text"
         autoFocus
-        onSubmitEditing={field.multiline ? undefined : () => void form.submitForm()}
+        onSubmitEditing={
+          field.multiline ? undefined : () => void form.submitForm()
+        }
       />
     </FormFrame>
   );

@@ -15,11 +15,15 @@ import type { ScreenProps } from '@/shared/routes';
 import { useList } from '@/store';
 import { CATEGORY_LOOK, SPACE } from '@/theme';
 
-export function AnswersScreen({ navigation }: ScreenProps<'Answers'>): ReactNode {
+export function AnswersScreen({
+  navigation,
+}: ScreenProps<'Answers'>): ReactNode {
   const { checkUp, transactions, categories } = useText();
   const { merchant } = transactions;
   const rows = useList('transactions');
-  const latest = new Map([...rows].reverse().map((row) => [row.merchantKey, row]));
+  const latest = new Map(
+    [...rows].reverse().map((row) => [row.merchantKey, row]),
+  );
   const payees = useList('merchantRules')
     .flatMap((rule) => {
       const row = latest.get(rule.id);
@@ -58,7 +62,9 @@ export function AnswersScreen({ navigation }: ScreenProps<'Answers'>): ReactNode
                 {...CATEGORY_LOOK[rule.out ?? rule.in ?? 'other']}
                 title={name}
                 description={said(rule, foundName)}
-                onPress={() => navigation.navigate('Merchant', { merchantKey: rule.id })}
+                onPress={() =>
+                  navigation.navigate('Merchant', { merchantKey: rule.id })
+                }
               />
             ))}
           </RowGroup>

@@ -17,21 +17,32 @@ import { CATEGORIES_FOR } from '../categories';
 import { editLedger } from '../edits';
 
 /** What the member has said about one payee, to change or take back. */
-export function MerchantScreen({ route, navigation }: ScreenProps<'Merchant'>): ReactNode {
+export function MerchantScreen({
+  route,
+  navigation,
+}: ScreenProps<'Merchant'>): ReactNode {
   const { merchant, detail, noEvidence } = useText().transactions;
   const { merchantKey } = route.params;
-  const row = useList('transactions').find((one) => one.merchantKey === merchantKey);
+  const row = useList('transactions').find(
+    (one) => one.merchantKey === merchantKey,
+  );
   if (!row) {
     return (
       <Screen>
-        <GoneState icon="storefront-outline" title={noEvidence.title} body={noEvidence.gone} />
+        <GoneState
+          icon="storefront-outline"
+          title={noEvidence.title}
+          body={noEvidence.gone}
+        />
       </Screen>
     );
   }
   const name = nameOf(row);
   return (
     <Screen>
-      <AppText variant="title" role="heading">{name}</AppText>
+      <AppText variant="title" role="heading">
+        {name}
+      </AppText>
       <AppText color="secondary">{merchant.covers}</AppText>
       <RowGroup>
         <RuleRow merchantKey={merchantKey} direction="out" />
@@ -44,7 +55,12 @@ export function MerchantScreen({ route, navigation }: ScreenProps<'Merchant'>): 
         />
         <ListRow
           title={detail.allAt(name)}
-          onPress={() => navigation.push('Evidence', { title: name, filter: { merchantKey } })}
+          onPress={() =>
+            navigation.push('Evidence', {
+              title: name,
+              filter: { merchantKey },
+            })
+          }
         />
       </RowGroup>
     </Screen>
@@ -81,7 +97,15 @@ function RuleRow({ merchantKey, direction }: RuleRowProps): ReactNode {
         selected={rule}
         onSelect={choose}
         onClose={() => setIsOpen(false)}
-        header={rule && <Button kind="text" label={detail.automatic} onPress={() => choose(null)} />}
+        header={
+          rule && (
+            <Button
+              kind="text"
+              label={detail.automatic}
+              onPress={() => choose(null)}
+            />
+          )
+        }
       />
     </>
   );

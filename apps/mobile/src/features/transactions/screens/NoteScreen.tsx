@@ -6,7 +6,9 @@ import { useRecord } from '@/store';
 import { TextEditor } from '../components/TextEditor';
 import { markRow } from '../edits';
 
-export function NoteScreen({ route }: ScreenProps<'TransactionNote'>): ReactNode {
+export function NoteScreen({
+  route,
+}: ScreenProps<'TransactionNote'>): ReactNode {
   const { detail } = useText().transactions;
   const { id } = route.params;
   return (

@@ -6,10 +6,14 @@ import { useList } from '@/store';
 import { TextEditor } from '../components/TextEditor';
 import { editLedger } from '../edits';
 
-export function RenameScreen({ route }: ScreenProps<'RenameMerchant'>): ReactNode {
+export function RenameScreen({
+  route,
+}: ScreenProps<'RenameMerchant'>): ReactNode {
   const { merchant } = useText().transactions;
   const { merchantKey } = route.params;
-  const row = useList('transactions').find((one) => one.merchantKey === merchantKey);
+  const row = useList('transactions').find(
+    (one) => one.merchantKey === merchantKey,
+  );
   const found = row?.foundName ?? row?.merchantName ?? '';
   return (
     <TextEditor

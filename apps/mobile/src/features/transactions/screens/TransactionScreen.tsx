@@ -93,7 +93,9 @@ export function TransactionScreen({
             icon="storefront-outline"
             tone="teal"
             title={transactions.merchant.rename}
-            onPress={() => navigation.navigate('RenameMerchant', { merchantKey })}
+            onPress={() =>
+              navigation.navigate('RenameMerchant', { merchantKey })
+            }
           />
         )}
       </RowGroup>
