@@ -8,7 +8,7 @@ import { advance } from '../../db/snapshot';
 import { wordingFor } from '../../i18n';
 import { applyEdit } from '../../pipeline/applyEdit';
 import { newMemberDraft } from '../../pipeline/newMember';
-import { inspectAchievements } from './achievements';
+import { inspectAchievements, inspectMilestones } from './achievements';
 import { giveAnswers, inspectQuestions, readAnswerOption } from './answers';
 import { inspectCompass, inspectRecurring } from './compass';
 import { feedOf } from './feed';
@@ -102,6 +102,7 @@ export async function inspect(
     insights: [...cards.values()],
     notices: options.days ? [...notices.values()] : undefined,
     achievements: inspectAchievements(view),
+    milestones: inspectMilestones(view),
   };
 }
 
