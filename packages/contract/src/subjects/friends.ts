@@ -44,6 +44,8 @@ const comparison = z.object({
   personality: sharedPersonality.nullable(),
   /** From 0 to 100. Null until both have a personality. */
   similarity: z.number().nullable(),
+  /** Their personality comes from a sample profile, so they are nobody's twin. */
+  isSample: z.boolean(),
   isTwin: z.boolean(),
 });
 

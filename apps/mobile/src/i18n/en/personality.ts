@@ -119,6 +119,9 @@ export const personality = {
     you: 'You',
     similarity: 'Similarity',
     alike: (percent: string) => `${percent} alike`,
+    sample: 'Uses sample data',
+    sampleBody:
+      'This is not how they really spend, so they can’t be your twin yet.',
     notYet: 'Your similarity appears once you both have a personality.',
     note: 'This compares how you each divide your spending, never how much you spend.',
     gone: 'You are no longer friends here',

@@ -120,6 +120,9 @@ export const personality: typeof source = {
     you: 'Tú',
     similarity: 'Afinidad',
     alike: (percent) => `${percent} de afinidad`,
+    sample: 'Usa datos de ejemplo',
+    sampleBody:
+      'No es su gasto real, así que aún no puede ser tu gemelo financiero.',
     notYet: 'La afinidad aparece cuando ambas personas tienen personalidad.',
     note: 'Compara cómo reparte sus gastos cada persona, nunca cuánto gasta.',
     gone: 'Ya no está entre tus amigos',

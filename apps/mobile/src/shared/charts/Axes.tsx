@@ -47,14 +47,16 @@ export function Axes(props: AxesProps): ReactNode {
         </G>
       ))}
       {labelledIndexes(xLabels.length, fitting).map((index) => {
-        const isAtEdge = x(index) + room / 2 > width + LABEL_GAP;
+        const half = room / 2 - LABEL_GAP;
+        const isAtStart = x(index) - half < 0;
+        const isAtEnd = x(index) + half > width;
         return (
           <Text
             {...type}
             key={index}
-            x={isAtEdge ? width : x(index)}
+            x={isAtEnd ? width : isAtStart ? 0 : x(index)}
             y={height - 4}
-            textAnchor={isAtEdge ? 'end' : 'middle'}
+            textAnchor={isAtEnd ? 'end' : isAtStart ? 'start' : 'middle'}
           >
             {xLabels[index]}
           </Text>

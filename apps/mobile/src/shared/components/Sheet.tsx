@@ -137,7 +137,8 @@ const styles = StyleSheet.create({
     marginTop: SPACE.sm,
   },
   heading: { paddingLeft: PADDING, paddingRight: SPACE.sm },
-  title: { flex: 1, paddingVertical: SPACE.sm },
+  // Without a minimum, a browser lets one long word push the close button off the screen.
+  title: { flex: 1, minWidth: 0, paddingVertical: SPACE.sm },
   header: { paddingHorizontal: PADDING, paddingVertical: SPACE.xs },
   body: { padding: PADDING, paddingTop: SPACE.sm, gap: 10 },
   footer: { paddingHorizontal: PADDING, paddingVertical: SPACE.md },

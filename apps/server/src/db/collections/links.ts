@@ -2,6 +2,7 @@ import type { LinkRecord, UploadRecord } from '@finance-habit/contract';
 import type { Day } from '@finance-habit/core/calendar';
 import type { SandboxLogin, SandboxTrouble } from '../../banks/sandbox';
 import { collection, single } from '../collection';
+import type { Member } from '../member';
 import type { EarnedRecords } from '../draft';
 
 export interface Feed {
@@ -30,3 +31,7 @@ export const finishedSessions = single<{ id: string; expiresAt: number }[]>(
 
 /** What real data had earned before the sample bank was linked, to be put back when it is removed. */
 export const earnedBeforeSample = single<EarnedRecords>('earnedBeforeSample');
+
+export function hasSample(member: Member): boolean {
+  return member.all(links).some(({ source }) => source === 'sandbox');
+}

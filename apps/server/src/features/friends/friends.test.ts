@@ -1,6 +1,6 @@
 import { routes } from '@finance-habit/contract';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { startStandIn, uploadStatement } from '../../testing';
+import { linkSandbox, startStandIn, uploadStatement } from '../../testing';
 import { MAX_FRIENDS } from './requests';
 
 const NOON = Date.parse('2026-03-31T12:00:00Z');
@@ -132,6 +132,16 @@ test('the twin is the most similar friend, and the oldest of equals', async () =
   ]);
 });
 
+test('a friend on a sample profile is marked, and is no twin', async () => {
+  const [ana, ben] = [await join('Ana', COOK), await join('Ben')];
+  await linkSandbox(ben, 'steady');
+  await befriend(ana, ben);
+  expect(await comparisons(ana)).toMatchObject([
+    { similarity: expect.any(Number), isSample: true, isTwin: false },
+  ]);
+  expect(await comparisons(ben)).toMatchObject([{ isTwin: false }]);
+});
+
 test('a bad code is explained, and guesses are throttled', async () => {
   const [ana, ben] = [await join('Ana'), await join('Ben')];
   const refusalOf = (code) =>
@@ -199,7 +209,14 @@ test("no reply to a friend holds the other's amounts, shares or vector", async (
     { friends: [friend] },
     {
       comparisons: [
-        { id, displayName: 'Ben', personality, similarity: 45, isTwin: true },
+        {
+          id,
+          displayName: 'Ben',
+          personality,
+          similarity: 45,
+          isSample: false,
+          isTwin: true,
+        },
       ],
     },
     {},

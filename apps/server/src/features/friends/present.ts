@@ -1,5 +1,6 @@
 import type { FriendComparison, FriendRecord } from '@finance-habit/contract';
 import { similarityOf, twinAmong } from '@finance-habit/core/personality';
+import { hasSample } from '../../db/collections/links';
 import { personality } from '../../db/collections/personality';
 import { friendshipsOf, otherIn, type Friendship } from '../../db/friendships';
 import type { Member } from '../../db/member';
@@ -55,8 +56,10 @@ export async function comparisonsOf(
         displayName: other.profile.displayName,
         personality: theirs && { code: theirs.code, traits: theirs.traits },
         similarity: own && theirs && similarityOf(own.vector, theirs.vector),
+        isSample: hasSample(other),
       };
     });
-  const twin = twinAmong(compared);
+  const real = compared.filter(({ isSample }) => !isSample);
+  const twin = hasSample(member) ? null : twinAmong(real);
   return compared.map((one) => ({ ...one, isTwin: one === twin }));
 }

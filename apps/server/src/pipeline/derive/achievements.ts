@@ -23,7 +23,7 @@ import { storedSnapshots } from '../../db/collections/compass';
 import { goals } from '../../db/collections/goals';
 import { habits } from '../../db/collections/habits';
 import { commitments } from '../../db/collections/insights';
-import { links } from '../../db/collections/links';
+import { hasSample } from '../../db/collections/links';
 import type { Draft } from '../../db/draft';
 import type { Derivation } from '../derivation';
 import { goalStandings } from './goals';
@@ -86,9 +86,6 @@ function award(
   unlocks: readonly Unlock[],
 ): void {
   const isStartingPoint = !draft.view(badgeTerms);
-  const isSample = draft
-    .all(links)
-    .some((link) => link.source === 'sandbox' && link.status !== 'removed');
   for (const unlock of unlocks) {
     const isOld = unlock.earnedOn < addDays(today, -FRESH_DAYS);
     draft.put(achievements, {
@@ -98,7 +95,7 @@ function award(
       discoveredAt: now.toISOString(),
       backfilled: isStartingPoint || isOld,
       celebrated: false,
-      isSample,
+      isSample: hasSample(draft),
       currency: history.currency,
     });
   }

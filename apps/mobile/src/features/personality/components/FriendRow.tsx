@@ -29,11 +29,12 @@ export function FriendRow({
   const isPremium = useIsPremium();
   const [isAsking, setIsAsking] = useState(false);
   const { isBusy, error, run } = useFriendChange();
-  const { personality, similarity = null, isTwin } = comparison ?? {};
+  const { personality, similarity = null, isTwin, isSample } = comparison ?? {};
   const facts = [
     personality && text.kinds[personality.code].name,
     similarity !== null && text.compare.alike(format.percent(similarity / 100)),
     isTwin && text.twin,
+    isSample && text.compare.sample,
     personality === null && text.unknown.name,
     !isPremium && text.friends.premiumCompares,
   ];

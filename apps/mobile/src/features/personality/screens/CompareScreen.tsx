@@ -20,9 +20,17 @@ function SideBySide({ friend }: { friend: FriendComparison }): ReactNode {
   const text = useText().personality;
   const format = useFormat();
   const own = useView('personality');
-  const { displayName, personality, similarity, isTwin } = friend;
+  const { displayName, personality, similarity, isTwin, isSample } = friend;
   return (
     <>
+      {isSample && (
+        <Banner
+          tone="amber"
+          icon="flask-outline"
+          title={text.compare.sample}
+          body={text.compare.sampleBody}
+        />
+      )}
       {similarity === null ? (
         <Banner title={text.compare.notYet} />
       ) : (
