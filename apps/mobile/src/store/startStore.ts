@@ -3,7 +3,11 @@ import { apiEvents, releaseTokens } from '@/services/api';
 import { watchConnection } from '@/services/connection';
 import { lockWhenAway } from './slices/lockSlice';
 import { enforceTier } from './slices/recordsSlice';
-import { expireSession, restoreSession } from './slices/sessionSlice';
+import {
+  expireSession,
+  forgetMember,
+  restoreSession,
+} from './slices/sessionSlice';
 import { sync } from './slices/syncSlice';
 import { getState, setState, useStore } from './state';
 
@@ -45,7 +49,9 @@ export function startStore(): () => void {
       if (isReached) catchUp();
       else scheduleNext(true);
     }),
-    apiEvents.refreshRefused.listen(() => void expireSession()),
+    apiEvents.refreshRefused.listen(
+      ({ isDeleted }) => void (isDeleted ? forgetMember() : expireSession()),
+    ),
     // The radio is only a hint: a server on this machine answers without one.
     watchConnection((isConnected) => {
       if (!isConnected) setState({ isOffline: true });

@@ -87,3 +87,52 @@ test('the recovery code sets a new password, and is replaced', async () => {
   await tap('I’ve saved it');
   await waitFor(() => expect(currentScreen()).toBe('Home'));
 });
+
+test('when the reply to a recovery is lost, the member still gets in and sees a code that works', async () => {
+  const server = await startServer();
+  const member = await server.signUp();
+  await openApp();
+  await tap('I have an account');
+  await type('Email', member.email);
+  await tap('Forgot your password?');
+  await type('Recovery code', member.recoveryCode);
+  await type('New password', NEW_PASSWORD);
+  server.inject({ route: 'POST /auth/recover', drop: 'reply' });
+  await tap('Set new password');
+  await recoverWithShownCode(member);
+});
+
+test('a signed-in member makes a new recovery code', async () => {
+  const server = await startServer();
+  const member = await server.signUp();
+  await openApp(member);
+  await openTab('Settings');
+  await tap('New recovery code');
+  await type('Current password', member.password);
+  await tap('Make a new code');
+  await screen.findByTestId('recovery-code');
+  await recoverWithShownCode(member);
+  await tap('I’ve saved it');
+  await waitFor(() => expect(currentScreen()).toBe('Settings'));
+});
+
+test('when the reply to a deletion is lost, the app finds that the account is gone', async () => {
+  const server = await startServer();
+  const member = await server.signUp();
+  await openApp(member);
+  await openTab('Settings');
+  await tap('Delete account');
+  await type('Enter your password to confirm', member.password);
+  server.inject({ route: 'DELETE /me', drop: 'reply' });
+  await tap('Delete my account');
+  await screen.findByText('Your account has been deleted.');
+  await waitFor(() => expect(currentScreen()).toBe('Welcome'));
+  expect(screen.queryByText(/Sign in again/)).toBeNull();
+});
+
+async function recoverWithShownCode(member) {
+  const [recoveryCode] = (await screen.findByTestId('recovery-code')).children;
+  await member.call('POST /auth/recover', {
+    body: { email: member.email, recoveryCode, password: NEW_PASSWORD },
+  });
+}

@@ -1,8 +1,10 @@
 import { eraseSavedFiles } from '@/services/files';
 import type { ScreenTable } from '@/shared/routes';
 import { onSignOut } from '@/store';
+import { announceLearntDeletions } from './lostReplies';
 import { ChangePasswordScreen } from './screens/ChangePasswordScreen';
 import { DeleteAccountScreen } from './screens/DeleteAccountScreen';
+import { NewRecoveryCodeScreen } from './screens/NewRecoveryCodeScreen';
 import { PrivacyScreen } from './screens/PrivacyScreen';
 import { RecoverScreen } from './screens/RecoverScreen';
 
@@ -12,11 +14,13 @@ declare module '@/shared/routes' {
   interface RouteParams {
     ChangePassword: undefined;
     DeleteAccount: undefined;
+    NewRecoveryCode: undefined;
     Privacy: undefined;
   }
 }
 
 onSignOut(eraseSavedFiles);
+announceLearntDeletions();
 
 export const accountScreens: ScreenTable = {
   Recover: {
@@ -27,6 +31,11 @@ export const accountScreens: ScreenTable = {
   ChangePassword: {
     getComponent: () => ChangePasswordScreen,
     title: (text) => text.account.password.title,
+    modal: true,
+  },
+  NewRecoveryCode: {
+    getComponent: () => NewRecoveryCodeScreen,
+    title: (text) => text.account.newCode.title,
     modal: true,
   },
   DeleteAccount: {

@@ -15,9 +15,14 @@ export const account = {
     next: 'New password',
     changed: 'Your password has been changed.',
   },
+  newCode: {
+    title: 'New recovery code',
+    note: 'Make one if you lost your code, or someone else has seen it. The old code stops working at once.',
+    submit: 'Make a new code',
+  },
   recover: {
     title: 'Reset your password',
-    note: 'Use the recovery code that you saved when you created your account. You will get a new one, and your other devices will be signed out.',
+    note: 'Use the recovery code that you saved. You will get a new one, and your other devices will be signed out.',
     codeHint: 'Five groups of four letters and digits.',
     codeMissing: 'Enter your recovery code.',
     submit: 'Set new password',

@@ -21,9 +21,14 @@ export const account: typeof source = {
     next: 'Contraseña nueva',
     changed: 'Tu contraseña ha cambiado.',
   },
+  newCode: {
+    title: 'Nuevo código de recuperación',
+    note: 'Crea uno si perdiste tu código o si alguien más lo ha visto. El anterior deja de servir al instante.',
+    submit: 'Crear un código nuevo',
+  },
   recover: {
     title: 'Recuperar el acceso',
-    note: 'Usa el código de recuperación que guardaste al crear tu cuenta. Recibirás uno nuevo y se cerrará la sesión en tus otros dispositivos.',
+    note: 'Usa el código de recuperación que guardaste. Recibirás uno nuevo y se cerrará la sesión en tus otros dispositivos.',
     codeHint: 'Cinco grupos de cuatro letras y cifras.',
     codeMissing: 'Escribe tu código de recuperación.',
     submit: 'Guardar contraseña',

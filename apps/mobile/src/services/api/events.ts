@@ -18,6 +18,6 @@ function signal<Value = void>(): Signal<Value> {
 export const apiEvents = {
   /** After every call: whether the server answered. */
   reached: signal<boolean>(),
-  refreshRefused: signal(),
+  refreshRefused: signal<{ isDeleted: boolean }>(),
   premiumRequired: signal(),
 };

@@ -1,7 +1,7 @@
 import type { Tokens } from '@finance-habit/contract';
 import { jwtDecode } from 'jwt-decode';
 import { vault } from '../vault';
-import { ApiError } from './apiError';
+import { ApiError, codeOf } from './apiError';
 import { apiEvents } from './events';
 import { http } from './http';
 
@@ -87,15 +87,16 @@ async function refresh(mine: Held): Promise<string> {
     if (!saved || saved.memberId !== (mine.memberId ?? saved.memberId)) {
       throw new ApiError(401);
     }
-    const { data } = await http.post<Tokens>('/auth/refresh', {
-      refreshToken: saved.refreshToken,
-    });
+    const { data } = await http.post<Tokens>('/auth/refresh', saved);
     if (held !== mine) throw new ApiError(401);
     await keep(mine, data);
     return data.accessToken;
   } catch (error) {
     if (!(error instanceof ApiError)) throw error;
-    if (error.status === 401 && held === mine) apiEvents.refreshRefused.emit();
+    if (error.status === 401 && held === mine) {
+      const isDeleted = codeOf(error) === 'account_deleted';
+      apiEvents.refreshRefused.emit({ isDeleted });
+    }
     // Whatever else stopped the refresh says nothing about the call that waited for it.
     throw error.isPassing ? error : new ApiError(401);
   }

@@ -32,6 +32,13 @@ export function AccountSettings(): ReactNode {
           onPress={() => navigator.navigate('ChangePassword')}
         />
         <ListRow
+          icon="help-buoy-outline"
+          tone="green"
+          title={text.newCode.title}
+          disabled={isOffline}
+          onPress={() => navigator.navigate('NewRecoveryCode')}
+        />
+        <ListRow
           icon="trash-outline"
           tone="red"
           title={text.deletion.title}

@@ -1,16 +1,15 @@
 import { useFormik } from 'formik';
 import type { ReactNode } from 'react';
 import { useText } from '@/i18n';
-import { call } from '@/services/api';
 import {
   AppText,
   Banner,
   FormFrame,
   showFormError,
-  showToast,
   TextField,
 } from '@/shared/components';
-import { forgetMember, useIsOffline } from '@/store';
+import { useIsOffline } from '@/store';
+import { deleteAccount } from '../lostReplies';
 
 export function DeleteAccountScreen(): ReactNode {
   const { account, welcome } = useText();
@@ -22,9 +21,7 @@ export function DeleteAccountScreen(): ReactNode {
       password ? {} : { password: welcome.problems.password },
     async onSubmit(body, helpers) {
       try {
-        await call('DELETE /me', { body });
-        await forgetMember();
-        showToast(text.done);
+        await deleteAccount(body);
       } catch (error) {
         showFormError(helpers, body, error);
       }

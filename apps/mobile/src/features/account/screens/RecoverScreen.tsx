@@ -2,7 +2,6 @@ import { isEmail } from '@finance-habit/core/member';
 import { useFormik } from 'formik';
 import type { ReactNode } from 'react';
 import { useText } from '@/i18n';
-import { call } from '@/services/api';
 import {
   AppText,
   FormFrame,
@@ -15,6 +14,7 @@ import {
   newPasswordErrors,
   NewPasswordField,
 } from '../components/NewPasswordField';
+import { recover } from '../lostReplies';
 
 export function RecoverScreen({ route }: ScreenProps<'Recover'>): ReactNode {
   const { account, welcome } = useText();
@@ -32,7 +32,7 @@ export function RecoverScreen({ route }: ScreenProps<'Recover'>): ReactNode {
     }),
     async onSubmit(body, helpers) {
       try {
-        await beginSession(await call('POST /auth/recover', { body }));
+        await beginSession(await recover(body));
       } catch (error) {
         showFormError(helpers, body, error);
       }
