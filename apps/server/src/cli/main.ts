@@ -3,6 +3,7 @@ import { Command, InvalidArgumentError, Option } from 'commander';
 import { version } from '../../../../package.json';
 import { OperatorError } from '../db/operatorError';
 import type { InspectOptions } from './inspect';
+import type { SendOptions } from './send';
 import type { ServeOptions } from './serve';
 
 const DEFAULT_PORT = 4310;
@@ -113,6 +114,16 @@ program
       process.exitCode = ASKS_A_QUESTION;
     }
   });
+
+program
+  .command('send')
+  .description('send statements to a server, with the key in UPLOAD_KEY')
+  .argument('[file...]')
+  .requiredOption('--server <url>', 'such as https://money.example')
+  .option('--watch <folder>', 'also send each statement that lands there')
+  .action(async (files: string[], options: SendOptions) =>
+    (await import('./send')).send(files, options),
+  );
 
 const maintenance = (): Promise<typeof import('./maintenance')> =>
   import('./maintenance');
