@@ -1,3 +1,4 @@
+const statementTypes = require('./statementTypes');
 const { version } = require('../../package.json');
 
 const BRAND = '#22C55E';
@@ -52,6 +53,7 @@ module.exports = {
     bundleIdentifier: variant.id,
     supportsTablet: true,
     infoPlist: {
+      ...statementTypes.infoPlist,
       NSAppTransportSecurity: {
         NSAllowsArbitraryLoads: false,
         NSAllowsLocalNetworking: true,
@@ -65,6 +67,7 @@ module.exports = {
   },
   android: {
     package: variant.id,
+    intentFilters: statementTypes.intentFilters,
     adaptiveIcon: {
       backgroundColor: BRAND,
       foregroundImage: './assets/foreground.png',
@@ -97,6 +100,7 @@ module.exports = {
     ['expo-localization', { supportedLocales: ['en', 'es'] }],
     ['expo-notifications', { icon: './assets/notification.png', color: BRAND }],
     ['expo-secure-store', FACE_ID],
+    ['expo-sharing', statementTypes.sharing(variant.id)],
     [
       'expo-splash-screen',
       {

@@ -11,7 +11,7 @@ export interface Stop {
 const PLAIN_SCREENS =
   `Home Insights Compass Goals FirstGoal Lessons Achievements Habits Score
   CashFlow Analysis WhatIf Games Paywall LinkAccounts ReviewMerchants CheckUp Answers DisplayName
-  Personality Friends AddFriend ChangePassword NewRecoveryCode DeleteAccount Privacy`.split(
+  Personality Friends AddFriend ChangePassword NewRecoveryCode DeleteAccount Privacy Update Recap UploadKeys`.split(
     /\s+/,
   );
 

@@ -20,6 +20,7 @@ export * from './subjects/insights';
 export * from './subjects/links';
 export * from './subjects/member';
 export * from './subjects/notices';
+export * from './subjects/recap';
 export * from './subjects/scenarios';
 export * from './subjects/score';
 export * from './subjects/series';

@@ -13,6 +13,7 @@ import { insightsApi } from './subjects/insights';
 import { linksApi } from './subjects/links';
 import { memberApi } from './subjects/member';
 import { noticesApi } from './subjects/notices';
+import { recapApi } from './subjects/recap';
 import { scenariosApi } from './subjects/scenarios';
 import { scoreApi } from './subjects/score';
 import { seriesApi } from './subjects/series';
@@ -42,6 +43,7 @@ const SUBJECTS = [
   linksApi,
   memberApi,
   noticesApi,
+  recapApi,
   scenariosApi,
   scoreApi,
   seriesApi,

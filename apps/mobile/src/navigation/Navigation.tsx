@@ -6,6 +6,7 @@ import {
 import { useEffect, type ReactNode } from 'react';
 import { UnlockCelebration } from '@/features/achievements';
 import { useNotices } from '@/features/notices';
+import { useArrivingFiles } from '@/features/updates';
 import { RecoveryCodeScreen } from '@/features/welcome';
 import { useText } from '@/i18n';
 import { apiEvents } from '@/services/api';
@@ -39,6 +40,7 @@ function startOnboarding(): void {
 /** What runs beside every screen while a member is signed in. */
 function MemberServices(): ReactNode {
   useNotices();
+  useArrivingFiles();
   useEffect(
     () =>
       apiEvents.premiumRequired.listen(() => {

@@ -12,9 +12,11 @@ import { noticesScreens } from '@/features/notices';
 import { paywallScreens } from '@/features/paywall';
 import { personalityScreens } from '@/features/personality';
 import { planningScreens } from '@/features/planning';
+import { recapScreens } from '@/features/recap';
 import { scoreScreens } from '@/features/score';
 import { settingsScreens } from '@/features/settings';
 import { transactionsScreens } from '@/features/transactions';
+import { updatesScreens } from '@/features/updates';
 import { whatifScreens } from '@/features/whatif';
 import type { ScreenTable } from '@/shared/routes';
 
@@ -33,8 +35,10 @@ export const SCREENS: ScreenTable = {
   ...paywallScreens,
   ...personalityScreens,
   ...planningScreens,
+  ...recapScreens,
   ...scoreScreens,
   ...settingsScreens,
   ...transactionsScreens,
+  ...updatesScreens,
   ...whatifScreens,
 };

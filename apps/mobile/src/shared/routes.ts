@@ -12,7 +12,8 @@ import type {
 import type { ComponentType } from 'react';
 import type { Catalogue } from '@/i18n';
 
-export type TabName = 'Home' | 'Transactions' | 'Insights' | 'Settings';
+export type TabName =
+  'Home' | 'Transactions' | 'Insights' | 'Settings' | 'Progress';
 
 /** Without transfers and excluded rows. "counted" is the other three together. */
 export type CountedFlow = 'spending' | 'income' | 'refunds' | 'counted';
@@ -46,6 +47,9 @@ export interface RouteParams {
   Evidence: EvidenceParams;
   Transaction: { id: string };
   LinkAccounts: { onboarding?: boolean } | undefined;
+  Update: undefined;
+  Recap: undefined;
+  UploadKeys: undefined;
   FirstGoal: undefined;
   Goals: undefined;
   Compass: undefined;
@@ -95,3 +99,12 @@ export function useNavigator(): Navigator {
 
 /** For code outside a screen. Check `isReady()` first. */
 export const navigationRef = createNavigationContainerRef<Routes>();
+
+/** A notice or a shared file that starts the app comes before its first screen. */
+export function whenNavigable(navigate: () => void): void {
+  if (navigationRef.isReady()) return navigate();
+  const stop = navigationRef.addListener('ready', () => {
+    stop();
+    navigate();
+  });
+}

@@ -16,6 +16,8 @@ module.exports = class AppEnvironment extends ReactNativeEnvironment {
     }
     this.global.outside = {
       fetch,
+      FormData,
+      Blob,
       loadServer: () => import('../../../../dist/testing/standIn.js'),
     };
   }

@@ -1,6 +1,7 @@
 import axios, { AxiosError, type AxiosAdapter } from 'axios';
+import { disk } from './phoneFiles';
 
-declare const outside: { fetch: typeof fetch };
+declare const outside: Pick<typeof globalThis, 'fetch' | 'FormData' | 'Blob'>;
 
 export const BUILT_IN_ADDRESS = 'http://127.0.0.1';
 
@@ -25,8 +26,7 @@ export const adapter: AxiosAdapter = async (config) => {
     const address = axios.getUri({ ...config, baseURL });
     const reply = await outside.fetch(address, {
       method: config.method?.toUpperCase(),
-      headers: config.headers.toJSON(true),
-      body: config.data,
+      ...contentOf(config),
     });
     response = {
       status: reply.status,
@@ -41,3 +41,18 @@ export const adapter: AxiosAdapter = async (config) => {
   if (response.status < 300) return response;
   throw new AxiosError('Refused', undefined, config, null, response);
 };
+
+/** A phone reads a form's files from their addresses, and adds the boundary to its type. */
+function contentOf({ headers, data }) {
+  if (!(data instanceof FormData)) {
+    return { headers: headers.toJSON(true), body: data };
+  }
+  const { 'Content-Type': type, ...others } = headers.toJSON(true);
+  if (type !== 'multipart/form-data') throw new Error(`A form as ${type}`);
+  const body = new outside.FormData();
+  for (const { fieldName, uri, name } of data.getParts()) {
+    if (!disk.has(uri)) throw new Error(`No file at ${uri}`);
+    body.append(fieldName, new outside.Blob([disk.get(uri)]), name);
+  }
+  return { headers: others, body };
+}

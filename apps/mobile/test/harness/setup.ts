@@ -4,6 +4,9 @@ import { adapter, BUILT_IN_ADDRESS } from './network';
 
 process.env.EXPO_PUBLIC_API_URL = BUILT_IN_ADDRESS;
 axios.defaults.adapter = adapter;
+global.FormData = jest.requireActual(
+  'react-native/Libraries/Network/FormData',
+).default;
 configure({ asyncUtilTimeout: 30_000 });
 
 // Answers from a real server arrive between a test's steps, where no act() can wrap them.
@@ -60,6 +63,10 @@ jest.mock('expo-crypto', () => ({
 
 jest.mock('expo-local-authentication', () => jest.requireActual('./phoneLock'));
 jest.mock('expo-screen-capture', () => jest.requireActual('./phoneLock'));
+
+jest.mock('expo-file-system', () => jest.requireActual('./phoneFiles'));
+jest.mock('expo-document-picker', () => jest.requireActual('./phoneFiles'));
+jest.mock('expo-sharing', () => jest.requireActual('./phoneFiles'));
 
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageCode: 'en', regionCode: 'US' }],

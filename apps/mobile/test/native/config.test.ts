@@ -66,3 +66,40 @@ test('the manifest reaches a home server, stays out of backups and asks for litt
     'VIBRATE',
   ]);
 });
+
+test('iOS offers the app for statements, under Open with and Share', () => {
+  const [{ LSItemContentTypes }] = ios.infoPlist.CFBundleDocumentTypes;
+  expect(LSItemContentTypes).toEqual(
+    expect.arrayContaining([
+      'public.comma-separated-values-text',
+      'com.adobe.pdf',
+      'org.openxmlformats.spreadsheetml.sheet',
+      'app.financehabit.statement',
+    ]),
+  );
+  expect(ios.infoPlist.LSSupportsOpeningDocumentsInPlace).toBe(false);
+  const [own] = ios.infoPlist.UTImportedTypeDeclarations;
+  expect(own.UTTypeTagSpecification['public.filename-extension']).toContain(
+    'ofx',
+  );
+  expect(ios.entitlements['com.apple.security.application-groups']).toEqual([
+    'group.app.financehabit',
+  ]);
+});
+
+test.each(['VIEW', 'SEND', 'SEND_MULTIPLE'])(
+  'Android offers the app for statements, on %s',
+  (name) => {
+    const [activity] = android.manifest.manifest.application[0].activity;
+    const types = activity['intent-filter']
+      .filter(({ action }) => action[0].$['android:name'].endsWith(`.${name}`))
+      .flatMap(({ data }) => data.map(({ $ }) => $['android:mimeType']));
+    expect(types).toEqual(
+      expect.arrayContaining([
+        'text/csv',
+        'application/pdf',
+        'application/x-ofx',
+      ]),
+    );
+  },
+);

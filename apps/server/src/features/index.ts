@@ -14,6 +14,7 @@ import { insightsFeature } from './insights';
 import { linksFeature } from './links';
 import { memberFeature } from './member';
 import { noticesFeature } from './notices';
+import { recapFeature } from './recap';
 import { scenariosFeature } from './scenarios';
 import { scoreFeature } from './score';
 import { seriesFeature } from './series';
@@ -38,6 +39,7 @@ const SUBJECTS: readonly AnyFeature[] = [
   linksFeature,
   memberFeature,
   noticesFeature,
+  recapFeature,
   scenariosFeature,
   scoreFeature,
   seriesFeature,

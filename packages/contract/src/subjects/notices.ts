@@ -35,6 +35,7 @@ const notice = z.object({
     'compass',
     'goal',
     'badge',
+    'update',
   ]),
   targetId: z.string().nullable(),
   premium: z.boolean(),

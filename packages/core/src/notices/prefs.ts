@@ -5,6 +5,7 @@ export const NOTICE_TYPES = [
   'bill',
   'compass',
   'goal',
+  'update',
   'weekly',
   'badge',
 ] as const;
@@ -28,6 +29,7 @@ export const DEFAULT_NOTICE_PREFS: NoticePrefs = {
   bill: true,
   compass: true,
   goal: true,
+  update: true,
   weekly: true,
   badge: true,
   quietStart: '22:00',

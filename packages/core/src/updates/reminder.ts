@@ -19,6 +19,8 @@ export interface Update {
 export interface UpdateReminder {
   day: Day;
   account: Account;
+  /** The last day that its statements cover. */
+  through: Day;
 }
 
 /** The usual number of days between updates. Several on one day are one. */
@@ -31,7 +33,7 @@ export function rhythmOf(updateDays: readonly Day[]): number {
 }
 
 /** The open account whose statements end first, which the compass therefore waits for. */
-export function accountBehind(history: History): Account | undefined {
+function accountBehind(history: History): Account | undefined {
   return history.activeAccounts.find(
     (account) => !account.closed && coveredThrough(account) === history.asOf,
   );
@@ -55,5 +57,6 @@ export function updateReminders(
   return RHYTHMS_WAITED.map((waited) => ({
     day: addDays(last, waited * rhythm + 1),
     account,
+    through: history.asOf as Day,
   }));
 }

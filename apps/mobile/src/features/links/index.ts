@@ -3,7 +3,10 @@ import { LinkAccountsScreen } from './screens/LinkAccountsScreen';
 import { LinkedAccountScreen } from './screens/LinkedAccountScreen';
 import { UploadsScreen } from './screens/UploadsScreen';
 
+export { ConfirmedAction } from './components/ConfirmedAction';
 export { LinkBanners } from './components/LinkBanners';
+export { UndoUploads } from './components/UndoUploads';
+export { useLinking } from './useLinking';
 
 declare module '@/shared/routes' {
   interface RouteParams {

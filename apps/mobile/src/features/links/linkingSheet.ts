@@ -17,14 +17,14 @@ const SLOW_POLL_MS = 2_500;
 const SESSION_LIFETIME_MS = 30 * 60_000;
 
 export async function fetchSession(
-  linkId: string | undefined,
+  purpose: { linkId?: string; onWaiting?: boolean },
   isDark: boolean,
 ): Promise<LinkingSession> {
   // Only Android needs a way back: the app closes the sheet on iOS, and the page closes itself on the web.
   const returnUrl = Platform.OS === 'android' ? createURL('linked') : undefined;
   const { id, url } = await call('POST /links/session', {
     body: {
-      linkId,
+      ...purpose,
       returnUrl,
       currency: deviceCurrency(),
       appearance: isDark ? 'dark' : 'light',

@@ -1,7 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 import { errorText } from '@/i18n';
 import { showToast } from '@/shared/components';
-import { sync, useIsOffline } from '@/store';
+import { navigationRef } from '@/shared/routes';
+import { getState, sync, useIsOffline, viewOf } from '@/store';
 import { usePalette } from '@/theme';
 import {
   closeSheet,
@@ -20,8 +21,16 @@ interface Linking {
   isSyncing: boolean;
 }
 
-/** Links a new account, or with `linkId` adds a statement to that link or signs in to it again. */
-export function useLinking(linkId?: string): Linking {
+/** With neither, the page links a new account. */
+interface Purpose {
+  /** Adds a statement to this link, or signs in to it again. */
+  linkId?: string;
+  /** Opens on these statements, which wait for an answer. */
+  waitingIds?: readonly string[];
+}
+
+export function useLinking({ linkId, waitingIds }: Purpose = {}): Linking {
+  const waiting = waitingIds?.join();
   const isOffline = useIsOffline();
   const { isDark } = usePalette();
   const [isSyncing, setIsSyncing] = useState(false);
@@ -30,12 +39,13 @@ export function useLinking(linkId?: string): Linking {
 
   // Fetched ahead, because browsers block a window that opens long after the tap.
   useEffect(() => {
+    ready.current = null;
     if (isOffline || isSyncing) return;
-    fetchSession(linkId, isDark).then(
+    fetchSession({ linkId, onWaiting: !!waiting }, isDark).then(
       (session) => (ready.current = session),
       () => (ready.current = null),
     );
-  }, [linkId, isDark, isOffline, isSyncing]);
+  }, [linkId, waiting, isDark, isOffline, isSyncing]);
   useEffect(() => () => attempt.current?.abort(), []);
 
   async function link(): Promise<void> {
@@ -44,15 +54,20 @@ export function useLinking(linkId?: string): Linking {
     attempt.current = controller;
     const known = ready.current;
     const isUsable = known && Date.now() - known.fetchedAt < USABLE_MS;
-    const session = isUsable ? known : await fetchSession(linkId, isDark);
+    const session = isUsable
+      ? known
+      : await fetchSession({ linkId, onWaiting: !!waiting }, isDark);
     const isFinished = await runSheet(session, controller.signal);
     // A second tap has the sheet now. Otherwise it is done with, or its button is gone.
     if (attempt.current === controller) await closeSheet();
     if (!isFinished) return;
     ready.current = null;
     setIsSyncing(true);
+    const recapBefore = viewOf(getState(), 'recap')?.id;
     await sync();
     setIsSyncing(false);
+    const recap = viewOf(getState(), 'recap');
+    if (recap && recap.id !== recapBefore) navigationRef.navigate('Recap');
   }
 
   const onPress = (): void =>

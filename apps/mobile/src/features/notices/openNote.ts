@@ -1,15 +1,11 @@
 import type { Note } from '@/services/notifier';
-import { navigationRef } from '@/shared/routes';
+import { navigationRef, whenNavigable } from '@/shared/routes';
 
 export function openNote(note: Note): void {
-  // The tap that starts the app can come before its first screen.
-  if (!navigationRef.isReady()) {
-    const stop = navigationRef.addListener('ready', () => {
-      stop();
-      openNote(note);
-    });
-    return;
-  }
+  whenNavigable(() => showTarget(note));
+}
+
+function showTarget(note: Note): void {
   const { navigate } = navigationRef;
   const id = note.targetId ?? '';
   switch (note.target) {
@@ -25,6 +21,8 @@ export function openNote(note: Note): void {
       return navigate('Compass');
     case 'goal':
       return navigate('Goal', { id });
+    case 'update':
+      return navigate('Update');
     case 'badge':
       return navigate('Achievement', { code: id });
   }

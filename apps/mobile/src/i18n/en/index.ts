@@ -16,9 +16,11 @@ import { notices } from './notices';
 import { paywall } from './paywall';
 import { personality } from './personality';
 import { planning } from './planning';
+import { recap } from './recap';
 import { score } from './score';
 import { settings } from './settings';
 import { transactions } from './transactions';
+import { updates } from './updates';
 import { welcome } from './welcome';
 import { whatif } from './whatif';
 
@@ -41,9 +43,11 @@ export const en = {
   paywall,
   personality,
   planning,
+  recap,
   score,
   settings,
   transactions,
+  updates,
   welcome,
   whatif,
 };

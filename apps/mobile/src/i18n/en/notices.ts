@@ -39,6 +39,10 @@ export const notices = {
       title: 'Goals',
       description: 'New insights, and reminders you asked for',
     },
+    update: {
+      title: 'Time to update',
+      description: 'When a statement is later than usual',
+    },
     weekly: { title: 'Win, Watch and Move', description: 'Monday mornings' },
     badge: { title: 'Badges', description: 'When you earn one' },
   },

@@ -41,6 +41,10 @@ export const notices: typeof source = {
       title: 'Metas',
       description: 'Consejos nuevos y recordatorios que pediste',
     },
+    update: {
+      title: 'Toca actualizar',
+      description: 'Cuando un extracto tarda más de lo habitual',
+    },
     weekly: {
       title: 'Acierto, Atención y Acción',
       description: 'Los lunes por la mañana',

@@ -23,6 +23,10 @@ const TIMEOUT_MS = 30_000;
 /** Every failure is an `ApiError`. */
 export const http: AxiosInstance = create({ timeout: TIMEOUT_MS });
 
+export function apiAddress(): string {
+  return http.defaults.baseURL ?? '';
+}
+
 export function setApiAddress(address: string): void {
   http.defaults.baseURL = address;
 }

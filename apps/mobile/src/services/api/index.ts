@@ -3,5 +3,6 @@ export * from './apiError';
 export * from './call';
 export { checkServer } from './checkServer';
 export { apiEvents } from './events';
-export { setApiAddress, setApiLocales } from './http';
+export { apiAddress, setApiAddress, setApiLocales } from './http';
+export { sendStatements } from './sendStatements';
 export { eraseTokens, keepTokens, releaseTokens, savedSignIn } from './tokens';

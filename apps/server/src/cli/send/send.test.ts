@@ -64,7 +64,10 @@ async function household() {
     },
     stopServer: () => server.stop(),
     async startServer() {
-      server = await startServerProcess(serverEnv, ['--port', new URL(url).port]);
+      server = await startServerProcess(serverEnv, [
+        '--port',
+        new URL(url).port,
+      ]);
     },
     revoke: () => member.call('DELETE /upload-keys/:id', { params: { id } }),
     uploads: async () => (await member.call('GET /uploads')).uploads,

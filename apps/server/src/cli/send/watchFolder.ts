@@ -38,12 +38,14 @@ export async function watchFolder(
       }
       // Earlier files may have taken a while.
       if ((await stampOf(path)) !== sighting.stamp) continue;
-      const attempt = await sendStatement(destination, path, sent.digests).catch(
-        (error: Error) => {
-          if (error instanceof OperatorError) throw error;
-          return { outcome: 'skipped', message: error.message } as const;
-        },
-      );
+      const attempt = await sendStatement(
+        destination,
+        path,
+        sent.digests,
+      ).catch((error: Error) => {
+        if (error instanceof OperatorError) throw error;
+        return { outcome: 'skipped', message: error.message } as const;
+      });
       isAway = attempt.outcome === 'away';
       console.log(`${path}: ${attempt.message}${isAway ? '; will retry' : ''}`);
       if (isAway) break;

@@ -16,6 +16,7 @@ export type NoticeFacts =
   | { about: 'compass' }
   | { about: 'advice'; goalName: string | null }
   | { about: 'reminder'; goalName: string; purpose: ReminderPurpose }
+  | { about: 'update'; accountName: string; through: Day }
   | { about: 'weekly' }
   | { about: 'badge'; code: string };
 
@@ -52,5 +53,5 @@ export const noticePrefs = single<NoticePrefs>('noticePrefs');
 export const devices = collection<StoredDevice>('devices');
 
 export function noticePrefsOf(member: Member): NoticePrefs {
-  return member.view(noticePrefs) ?? DEFAULT_NOTICE_PREFS;
+  return { ...DEFAULT_NOTICE_PREFS, ...member.view(noticePrefs) };
 }

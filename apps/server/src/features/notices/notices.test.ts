@@ -21,6 +21,8 @@ const SHOPS = ['ALDER CYCLES', 'BIRCH OPTICS', 'CEDAR AUDIO', 'DAMSON TOOLS'];
 async function start() {
   standIn = await startStandIn({ now: '2026-06-09T10:00:00Z' });
   const member = await standIn.signUp({ timezone: 'Europe/Madrid' });
+  // Reminders to update are planned weeks ahead, and have tests of their own.
+  await member.call('PATCH /notification-prefs', { body: { update: false } });
   const lines = [...HISTORY, '2026-06-08,ELM FURNITURE,-300.00'];
   async function upload(...rows: string[]) {
     lines.push(...rows);

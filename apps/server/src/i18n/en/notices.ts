@@ -41,6 +41,11 @@ function notice(facts: NoticeFacts, say: Wording): CardText {
       };
     case 'reminder':
       return { title: facts.goalName, body: REMINDERS[facts.purpose] };
+    case 'update':
+      return {
+        title: `Time to update ${facts.accountName}`,
+        body: `Its statements end on ${say.day(facts.through)}. Add a newer one to see where you stand.`,
+      };
     case 'weekly':
       return {
         title: 'Your week in review',

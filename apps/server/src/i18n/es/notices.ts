@@ -40,6 +40,11 @@ export const notices: typeof en.notices = {
         };
       case 'reminder':
         return { title: facts.goalName, body: REMINDERS[facts.purpose] };
+      case 'update':
+        return {
+          title: `Toca actualizar ${facts.accountName}`,
+          body: `Sus extractos llegan hasta el ${say.day(facts.through)}. Añade uno más reciente para ver cómo vas.`,
+        };
       case 'weekly':
         return {
           title: 'El resumen de tu semana',

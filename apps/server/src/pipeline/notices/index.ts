@@ -6,6 +6,7 @@ import { adviceNotices, reminderNotices } from './goal';
 import { reloginNotices } from './relogin';
 import type { NoticeSource, RaisedNotice } from './source';
 import { unusualNotices } from './unusual';
+import { updateNotices } from './update';
 import { weeklyNotices } from './weekly';
 
 const SOURCES: readonly NoticeSource[] = [
@@ -15,6 +16,7 @@ const SOURCES: readonly NoticeSource[] = [
   compassNotices,
   reminderNotices,
   adviceNotices,
+  updateNotices,
   weeklyNotices,
   badgeNotices,
 ];

@@ -8,6 +8,7 @@ import { SignalChips, TodayInsightCard } from '@/features/insights';
 import { LinkBanners } from '@/features/links';
 import { NoticeBanner } from '@/features/notices';
 import { HabitScoreTile } from '@/features/score';
+import { UpdateBanners } from '@/features/updates';
 import { useText } from '@/i18n';
 import {
   Banner,
@@ -48,6 +49,7 @@ function Dashboard(): ReactNode {
     return (
       <>
         <LinkBanners />
+        <UpdateBanners />
         {syncing}
         {syncing ? <Skeleton /> : <LinkPrompt />}
         <Explore />
@@ -58,6 +60,7 @@ function Dashboard(): ReactNode {
   return (
     <>
       <LinkBanners />
+      <UpdateBanners />
       {syncing}
       <Columns gap={SPACE.md} align={isWide ? 'flex-start' : undefined}>
         <Stack gap={SPACE.md} grow={isWide}>

@@ -10,6 +10,8 @@ interface ConfirmedActionProps {
   confirmLabel: string;
   doneText: string;
   perform: () => Promise<unknown>;
+  /** Once the sheet has gone. */
+  onDone?: () => void;
 }
 
 /** A button that deletes something on the server, after asking. */
@@ -17,6 +19,7 @@ export function ConfirmedAction({
   label,
   doneText,
   perform,
+  onDone,
   ...words
 }: ConfirmedActionProps): ReactNode {
   const isOffline = useIsOffline();
@@ -59,7 +62,9 @@ export function ConfirmedAction({
         onClose={() => setVisible(false)}
         // The sync takes this component away, which iOS survives only once the sheet has gone.
         onClosed={() => {
-          if (step === 'done') void sync().then(() => showToast(doneText));
+          if (step !== 'done') return;
+          onDone?.();
+          void sync().then(() => showToast(doneText));
         }}
       />
     </>

@@ -52,6 +52,6 @@ export function LinkBanners(): ReactNode {
 
 function LinkBanner({ link, ...words }: Trouble): ReactNode {
   const label = updateLabel(link, useText());
-  const { button } = useLinking(link.id);
+  const { button } = useLinking({ linkId: link.id });
   return <Banner {...words} action={{ ...button, label }} />;
 }

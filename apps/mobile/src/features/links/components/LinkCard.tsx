@@ -86,7 +86,7 @@ export function LinkCard({ link }: { link: LinkRecord }): ReactNode {
 
 function UpdateButton({ link }: { link: LinkRecord }): ReactNode {
   const label = updateLabel(link, useText());
-  const { button, isSyncing } = useLinking(link.id);
+  const { button, isSyncing } = useLinking({ linkId: link.id });
   return (
     <Button
       {...button}

@@ -1,14 +1,12 @@
 import type { ReactNode } from 'react';
 import { useFormat, useText } from '@/i18n';
-import { call } from '@/services/api';
 import { GoneState, ListRow, RowGroup, Screen } from '@/shared/components';
 import type { ScreenProps } from '@/shared/routes';
 import { useList } from '@/store';
-import { ConfirmedAction } from '../components/ConfirmedAction';
+import { UndoUploads } from '../components/UndoUploads';
 
 export function UploadsScreen({ route }: ScreenProps<'Uploads'>): ReactNode {
-  const { links, common } = useText();
-  const text = links.uploads;
+  const text = useText().links.uploads;
   const format = useFormat();
   const ownIds = useList('accounts')
     .filter(({ itemId }) => itemId === route.params.linkId)
@@ -29,18 +27,7 @@ export function UploadsScreen({ route }: ScreenProps<'Uploads'>): ReactNode {
               tone="blue"
               title={fileName}
               description={`${format.range(period)}\n${text.added(format.number(added))} · ${format.moment(uploadedAt)}`}
-              trailing={
-                <ConfirmedAction
-                  label={common.undo}
-                  title={text.undoTitle(fileName)}
-                  body={text.undoBody}
-                  confirmLabel={text.undoConfirm}
-                  doneText={text.undone}
-                  perform={() =>
-                    call('DELETE /uploads/:id', { params: { id } })
-                  }
-                />
-              }
+              trailing={<UndoUploads ids={[id]} />}
             />
           ))}
         </RowGroup>

@@ -18,6 +18,7 @@ const LOOKS: Record<NoticeType, Look> = {
   bill: { icon: 'calendar-outline', tone: 'indigo' },
   compass: { icon: 'compass-outline', tone: 'green' },
   goal: { icon: 'flag-outline', tone: 'teal' },
+  update: { icon: 'cloud-upload-outline', tone: 'blue' },
   weekly: { icon: 'bulb-outline', tone: 'cyan' },
   badge: { icon: 'ribbon-outline', tone: 'violet' },
 };

@@ -6,7 +6,7 @@ import { useNavigator } from '@/shared/routes';
 import { useIsPremium, useList } from '@/store';
 
 export function MemberRows({ user }: { user: User }): ReactNode {
-  const { settings, common } = useText();
+  const { settings, updates, common } = useText();
   const format = useFormat();
   const navigator = useNavigator();
   const accounts = useList('accounts');
@@ -25,6 +25,13 @@ export function MemberRows({ user }: { user: User }): ReactNode {
         title={settings.linkedAccounts}
         description={settings.accountCount(accounts.length)}
         onPress={() => navigator.navigate('LinkAccounts')}
+      />
+      <ListRow
+        icon="cloud-upload-outline"
+        tone="teal"
+        title={updates.keys.title}
+        description={updates.keys.hint}
+        onPress={() => navigator.navigate('UploadKeys')}
       />
       <ListRow
         icon="star-outline"

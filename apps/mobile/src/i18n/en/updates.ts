@@ -1,0 +1,55 @@
+export const updates = {
+  title: 'Update',
+  invitation: {
+    title: 'Bring your month up to date',
+    body: 'Download your latest statement, then choose it here or share it with this app.',
+  },
+  choose: 'Choose a statement',
+  chooseAnother: 'Choose another',
+  ends: 'Known up to',
+  overlap: 'Statements may overlap. Nothing is counted twice.',
+  sending: 'Sending',
+  reading: 'Reading your statement',
+  consent: 'Add this to your accounts?',
+  send: 'Add it',
+  notSent: 'Not sent yet',
+  refused: 'Nothing was added',
+  nothingNew: {
+    title: 'Nothing new',
+    body: 'You already had everything in that statement.',
+  },
+  waiting: {
+    title: (count: number) =>
+      count === 1
+        ? 'A statement needs your answer'
+        : `${count} statements need your answer`,
+    body: 'Nothing from it is counted until you have had a look.',
+    open: 'Open',
+    answer: 'Have a look',
+    keptUntil: (when: string) => `Kept until ${when}`,
+    discard: (name: string) => `Discard ${name}`,
+  },
+  arrived: { title: 'A new statement is in', open: 'See what changed' },
+  keys: {
+    title: 'Upload keys',
+    hint: 'Let statements arrive by themselves',
+    about:
+      'With a key, a shortcut, a mail filter or a folder on your computer can send statements for you. A key can read nothing, and do nothing else.',
+    make: 'Make a key',
+    yours: 'Your new key',
+    shownOnce: 'Copy it now. It is shown only this once.',
+    copyKey: 'Copy key',
+    command: 'To send a file',
+    copyCommand: 'Copy command',
+    saved: 'I’ve copied it',
+    name: (ending: string) => `Key ending ${ending}`,
+    lastUsed: (when: string) => `Last used ${when}`,
+    neverUsed: 'Not used yet',
+    ending: 'Changing your password ends every key.',
+    revoke: 'Revoke',
+    revokeTitle: (ending: string) => `Revoke the key ending ${ending}?`,
+    revokeBody: 'It stops working at once. What it has sent stays.',
+    revokeConfirm: 'Revoke key',
+    revoked: 'Key revoked',
+  },
+};

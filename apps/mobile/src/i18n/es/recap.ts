@@ -1,0 +1,30 @@
+import type * as en from '../en/recap';
+
+export const recap: typeof en.recap = {
+  title: 'Qué cambió',
+  none: 'No hay ninguna actualización',
+  arrived: (count, written) =>
+    count === 0
+      ? 'Sin movimientos nuevos'
+      : `${written} ${count === 1 ? 'movimiento nuevo' : 'movimientos nuevos'}`,
+  onlyQuietDays: 'Ahora constan más días sin gastos.',
+  spent: (amount) => `${amount} de gasto`,
+  received: (amount) => `${amount} de ingresos`,
+  finished: (month) => `Así cerró ${month}`,
+  figures: { spent: 'Gasto', usual: 'Habitual', kept: 'Sobró', short: 'Faltó' },
+  soFar: (month) => `En lo que va de ${month}`,
+  earlier: (amount, day) => `El ${day} eran ${amount}`,
+  movements: 'Metas y rachas',
+  goal: {
+    save: {
+      up: (amount) => `${amount} más cerca`,
+      down: (amount) => `${amount} más lejos`,
+    },
+    reduce: {
+      up: (amount) => `Sube ${amount} al mes`,
+      down: (amount) => `Baja ${amount} al mes`,
+    },
+  },
+  streak: (now, before) => `${now}; antes, ${before}`,
+  unusual: 'Fuera de lo habitual',
+};

@@ -1,0 +1,3 @@
+export * from './pickFiles';
+export * from './receiveFiles';
+export type * from './types';
