@@ -3,6 +3,7 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import { ZodError } from 'zod';
 import { storageFaultOf } from '../db/engine';
 import { textsFor } from '../i18n';
+import { LIMITS, PastLimit } from '../pipeline/imports';
 import { MemberBusy, MemberGone } from '../pipeline/members';
 import { bodyTooLarge, Refusal, refusal, signedOut } from './refusal';
 
@@ -26,6 +27,12 @@ export function refusalFor(error: unknown): Refusal {
   if (error instanceof MemberGone) return signedOut();
   if (error instanceof MemberBusy) {
     return refusal(503, 'busy', (t) => t.refusals.busy);
+  }
+  if (error instanceof PastLimit) {
+    const { code, limit } = error;
+    return refusal(413, code, (t) =>
+      t.refusals.pastLimit[limit](LIMITS[limit]),
+    );
   }
   const fault = storageFaultOf(error);
   if (fault === 'full') {

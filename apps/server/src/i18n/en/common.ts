@@ -10,6 +10,18 @@ export const refusals = {
   serverBusy: 'The server is busy. Try again in a moment.',
   tooHeavy:
     'That needs more time or memory than the server allows, so nothing was saved. Try a smaller file or a shorter period.',
+  pastLimit: {
+    rowsPerUpload: (most: number): string =>
+      `One upload takes at most ${most.toLocaleString('en')} rows. Send fewer files at a time.`,
+    rows: (most: number): string =>
+      `You can keep at most ${most.toLocaleString('en')} transactions. Export a shorter period, or undo an older upload.`,
+    uploadedRows: (most: number): string =>
+      `Your uploads can hold at most ${most.toLocaleString('en')} rows, repeats included. Undo some older uploads that newer ones repeat.`,
+    accounts: (most: number): string =>
+      `You can link at most ${most.toLocaleString('en')} accounts. Export fewer, or remove some that you no longer use.`,
+    years: (most: number): string =>
+      `This has a date more than ${most.toLocaleString('en')} years ago. Check the file's dates and its period.`,
+  },
   storageFull: 'The server has run out of storage. Nothing was saved.',
   storageUnreachable:
     'The server cannot reach its database. Try again in a moment.',

@@ -12,6 +12,18 @@ export const refusals: typeof en.refusals = {
   serverBusy: 'El servidor está ocupado. Vuelve a probar en un momento.',
   tooHeavy:
     'Eso necesita más tiempo o memoria de lo que permite el servidor, así que no se guardó nada. Prueba con un archivo más pequeño o un periodo más corto.',
+  pastLimit: {
+    rowsPerUpload: (most) =>
+      `Cada subida admite como máximo ${most.toLocaleString('es')} filas. Envía menos archivos a la vez.`,
+    rows: (most) =>
+      `Puedes guardar como máximo ${most.toLocaleString('es')} movimientos. Exporta un periodo más corto o deshaz una subida antigua.`,
+    uploadedRows: (most) =>
+      `Tus subidas admiten como máximo ${most.toLocaleString('es')} filas, contando las repetidas. Deshaz subidas antiguas que otras más recientes repitan.`,
+    accounts: (most) =>
+      `Puedes vincular como máximo ${most.toLocaleString('es')} cuentas. Exporta menos o quita las que ya no uses.`,
+    years: (most) =>
+      `Hay una fecha de hace más de ${most.toLocaleString('es')} años. Revisa las fechas del archivo y su periodo.`,
+  },
   storageFull: 'El servidor se ha quedado sin espacio. No se guardó nada.',
   storageUnreachable:
     'El servidor no llega a su base de datos. Vuelve a probar en un momento.',

@@ -1,11 +1,15 @@
 import type { Day, DayRange } from '@finance-habit/core/calendar';
-import { statementPeriod } from '@finance-habit/core/intake';
+import {
+  statementPeriod,
+  type SourceAccount,
+} from '@finance-habit/core/intake';
 import { createHash } from 'node:crypto';
 import { links, uploads } from '../../db/collections/links';
 import type { Draft } from '../../db/draft';
 import { removeLink } from '../ledger/removal';
 import type { Members } from '../members';
 import type { FileChoices, ImportRequest, UploadedFile } from './choices';
+import { checkArrival, checkLimit, rowsIn } from './limits';
 import { readFile, type ReadFile } from './readFile';
 import {
   isPlain,
@@ -47,8 +51,8 @@ export async function importFiles(
   const sample = draft.all(links).find(({ source }) => source === 'sandbox');
   if (sample) removeLink(draft, sample);
   const files: FileReport[] = [];
-  for (const [index, file] of request.files.entries()) {
-    files.push(await importFile(draft, request, file, index));
+  for (const file of request.files) {
+    files.push(await importFile(draft, request, file, files));
   }
   const included = files.filter(({ choices }) => !choices.skipped);
   const isReady = included.length > 0 && included.every(isSettled);
@@ -63,8 +67,9 @@ async function importFile(
   draft: Draft,
   request: ImportRequest,
   file: UploadedFile,
-  index: number,
+  earlier: readonly FileReport[],
 ): Promise<FileReport> {
+  const index = earlier.length;
   const { today } = draft.profile;
   const choices = request.choices?.files[index] ?? {};
   const digest = createHash('sha256').update(file.bytes).digest('base64url');
@@ -75,6 +80,8 @@ async function importFile(
     choices.skipped || isDone
       ? null
       : await readFile(draft, file, choices, request);
+  const reads = [...earlier.map((one) => one.read), read];
+  checkLimit('rowsPerUpload', rowsIn(reads.flatMap(sourcesOf)));
   const period = read && periodOf(read, choices, today);
   const report: FileReport = {
     index,
@@ -88,9 +95,18 @@ async function importFile(
   };
   if (read && period && period.from <= period.to && period.to <= today) {
     const ready = { ...report, read, period, digest, isRepeat };
+    const opened = read.placements.filter(({ account }) => !account).length;
+    // Only growth is refused, so a member who is already past a limit keeps what they have.
+    if (opened > 0) checkLimit('accounts', report.accounts.length + opened);
+    checkArrival(draft, sourcesOf(read), period);
     report.stored = storeFile(draft, request, ready);
+    if (report.stored.added > 0) checkLimit('rows', draft.ledger.rows.length);
   }
   return report;
+}
+
+function sourcesOf(read: ReadFile | null): SourceAccount[] {
+  return (read?.placements ?? []).map(({ source }) => source);
 }
 
 function periodOf(
