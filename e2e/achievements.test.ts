@@ -1,7 +1,7 @@
 import { linkSandbox } from '@finance-habit/server/testing';
 import { readFile } from 'node:fs/promises';
 import { expect, test } from 'vitest';
-import { see, signIn, startJourney, tap } from './support';
+import { openTab, see, signIn, startJourney, tap } from './support';
 
 test('a long history is celebrated once, and each badge shows its proof', async () => {
   const { server, page } = await startJourney(
@@ -14,8 +14,9 @@ test('a long history is celebrated once, and each badge shows its proof', async 
   const { achievements } = await member.sync();
   await signIn(page, member);
 
-  await see(page, `Your history already earned ${achievements.length}`);
-  await tap(page, 'See your badges');
+  await see(page, `${achievements.length} badges already`);
+  await tap(page, 'See your progress');
+  await tap(page, 'See all: Achievements');
   await see(page, 'Within reach');
   await tap(page, /^Keeper · 5%, Earned/);
   await see(page, /% of income$/);
@@ -33,7 +34,8 @@ test('a long history is celebrated once, and each badge shows its proof', async 
   expect(picture.readUInt32BE(16)).toBe(1080);
 
   await page.goto(server.url);
-  await see(page, 'Next badge');
+  await openTab(page, 'Progress');
+  await see(page, 'Since you joined');
   expect(await page.getByTestId('celebration').count()).toBe(0);
 });
 
@@ -43,7 +45,8 @@ test('a locked badge says what is missing and leads there', async () => {
   await linkSandbox(member, 'steady');
   await signIn(page, member);
 
-  await tap(page, 'See all: Next badge');
+  await openTab(page, 'Progress');
+  await tap(page, 'See all: Achievements');
   await tap(page, 'Streak · 7 days, Locked');
   await see(page, 'Keep any habit for 7 days in a row.');
   await see(page, 'Start a habit to begin.');

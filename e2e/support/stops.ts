@@ -8,12 +8,12 @@ export interface Stop {
   sheets?: (string | RegExp)[];
 }
 
-const PLAIN_SCREENS =
-  `Home Insights Compass Goals FirstGoal Lessons Achievements Habits Score
+const PLAIN_SCREENS = `Home Insights Progress Milestones
+  Compass Goals FirstGoal Lessons Achievements Habits Score
   CashFlow Analysis WhatIf Games Paywall LinkAccounts ReviewMerchants CheckUp Answers DisplayName
   Personality Friends AddFriend ChangePassword NewRecoveryCode DeleteAccount Privacy Update Recap UploadKeys`.split(
-    /\s+/,
-  );
+  /\s+/,
+);
 
 const starting = (label: string) => new RegExp(`^${label}`);
 
@@ -63,6 +63,7 @@ export async function stopsFor(
       sheets: [text.achievements.share.open],
     },
     { screen: 'Achievement', params: { code: held.badgeProgress.nearest[0] } },
+    { screen: 'Milestone', params: { id: held.milestones[0].id } },
     { screen: 'HabitForm', params: { id: held.habits[0].id } },
     {
       screen: 'Evidence',

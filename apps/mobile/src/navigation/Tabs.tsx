@@ -4,6 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HomeScreen } from '@/features/home';
 import { InsightsScreen } from '@/features/insights';
+import { ProgressScreen } from '@/features/progress';
 import { SettingsScreen } from '@/features/settings';
 import { TransactionsScreen } from '@/features/transactions';
 import { useText } from '@/i18n';
@@ -31,6 +32,7 @@ export const TABS: TabEntry[] = [
   },
   { name: 'Insights', icon: 'bulb', getComponent: () => InsightsScreen },
   { name: 'Settings', icon: 'settings', getComponent: () => SettingsScreen },
+  { name: 'Progress', icon: 'trophy', getComponent: () => ProgressScreen },
 ];
 
 export function Tabs(): ReactNode {

@@ -1,13 +1,22 @@
 import type { ScreenTable } from '@/shared/routes';
 import { AchievementScreen } from './screens/AchievementScreen';
 import { AchievementsScreen } from './screens/AchievementsScreen';
+import { MilestoneScreen } from './screens/MilestoneScreen';
+import { MilestonesScreen } from './screens/MilestonesScreen';
 
+export { AwaitingCheckUp } from './components/AwaitingCheckUp';
+export { LatestMilestones } from './components/LatestMilestones';
+export { MilestoneCard } from './components/MilestoneCard';
+export { NearestBadges } from './components/NearestBadges';
 export { NextBadgeCard } from './components/NextBadgeCard';
+export { TokenGoalNote } from './components/TokenGoalNote';
 export { UnlockCelebration } from './components/UnlockCelebration';
 
 declare module '@/shared/routes' {
   interface RouteParams {
     Achievement: { code: string };
+    Milestones: undefined;
+    Milestone: { id: string };
   }
 }
 
@@ -19,5 +28,13 @@ export const achievementsScreens: ScreenTable = {
   Achievement: {
     getComponent: () => AchievementScreen,
     title: (text) => text.achievements.badge,
+  },
+  Milestones: {
+    getComponent: () => MilestonesScreen,
+    title: (text) => text.achievements.milestones.title,
+  },
+  Milestone: {
+    getComponent: () => MilestoneScreen,
+    title: (text) => text.achievements.milestones.one,
   },
 };

@@ -26,3 +26,4 @@ export const goalsScreens: ScreenTable = {
 };
 
 export { AttentionGoalCard } from './components/AttentionGoalCard';
+export { GoalTile } from './components/GoalTile';

@@ -4,6 +4,7 @@ export const achievements = {
   earnedOf: (earned: number, total: number) => `${earned} of ${total} earned`,
   promise: 'Each one is earned from your transactions, and is yours for good.',
   nearest: 'Within reach',
+  latest: 'Latest',
   next: 'Next badge',
   grid: 'Badges',
   timeline: 'Timeline',
@@ -16,7 +17,7 @@ export const achievements = {
   waiting: 'Waiting',
   whyWaiting: 'Why this is waiting',
   earnedOn: (day: string) => `Earned ${day}`,
-  decidedOn: (day: string) => `Decided ${day} at the earliest`,
+  couldArrive: (day: string) => `It could be yours on ${day}`,
   progress: 'Progress',
   rule: 'The rule',
   proof: 'The proof',
@@ -38,11 +39,53 @@ export const achievements = {
     title: 'Your history may have earned some already',
     body: 'Link an account and we will look back through it, dating each badge to the day you earned it.',
   },
+  start: {
+    title: 'Where you start',
+    waiting:
+      'Once your check-up is done, we look back through your history for the badges it has earned.',
+    finish: 'Finish the check-up',
+    earned: (count: number) => `${count} badges already`,
+    finest: (name: string, claim: string) =>
+      `The best so far is ${name}. ${claim}`,
+    fromUsual: (amount: string) =>
+      `Your usual month is ${amount}. We measure your progress from here.`,
+    fromHere: 'We measure your progress from here.',
+    see: 'See your progress',
+  },
+  milestones: {
+    title: 'Milestones',
+    one: 'Milestone',
+    none: 'End a month on track, beat a personal best or put money away, and it shows here.',
+    gone: 'Your transactions no longer show this milestone',
+  },
+  since: {
+    title: 'Since you joined',
+    usual: 'Usual month',
+    before: 'A month then',
+    lately: 'A month now',
+    tooSoon: 'After your next full month, this shows what has changed.',
+    otherAccounts:
+      'The two come from different accounts, so they are not like for like.',
+    same: 'You spend about the same as you did.',
+    less: (amount: string) => `You spend ${amount} less a month.`,
+    more: (amount: string) => `You spend ${amount} more a month.`,
+    putAway: (amount: string) => `You have put away ${amount}.`,
+    takenOut: (amount: string) =>
+      `You have taken ${amount} more out of savings than you put in.`,
+    reached: (names: string[]) =>
+      `You reached ${names.map((name) => `“${name}”`).join(', ')}.`,
+    changes: 'What changed most',
+    fromTo: (from: string, to: string) => `From ${from} to ${to} a month`,
+  },
+  tokenGoal: {
+    title: 'Too small for a badge',
+    save: 'It still counts for your score. Badges start at a tenth of your usual month.',
+    reduce: 'It still counts for your score. Badges start at a cut of 5%.',
+  },
   unlock: {
     one: 'Badge unlocked',
     several: (count: number) => `${count} badges unlocked`,
-    history: (count: number) => `Your history already earned ${count}`,
-    historyBody: 'Each is dated to the day you earned it, with the proof.',
+    history: (count: number) => `Your history earned ${count} more`,
     seeProof: 'See the proof',
     seeAll: 'See your badges',
     later: 'Not now',

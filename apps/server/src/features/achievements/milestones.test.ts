@@ -98,6 +98,20 @@ describe('milestones that go on', () => {
     ]);
   });
 
+  it('tell steady saving only in a month with nothing else, and not twice running', async () => {
+    const rising = [1, 2, 3, 4, 5, 6, 7, 8].map((month): Plan => ({
+      pay: 1000,
+      dining: 400 + 200 * month,
+      more: [[3, 20, 'TRANSFER TO SAVINGS']],
+    }));
+    const home = await after('2025-01-10', months(...rising));
+    await home.reach('2025-09-03');
+    expect(await home.milestones('savingRun', 'monthKept')).toEqual([
+      '2025-04-30 4 months in a row of putting money away',
+      '2025-07-31 7 months in a row of putting money away',
+    ]);
+  });
+
   it('total what was spent less, but not against one dear month', async () => {
     const lighter = await joined(...repeat(2, { dining: 100 }));
     await lighter.reach('2025-06-03');

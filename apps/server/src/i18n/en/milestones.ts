@@ -42,6 +42,14 @@ export const milestones: Record<
         : `${month} made it ${count} months on track in a row`,
     body: `You spent ${amount}, against a usual month of ${against}.`,
   }),
+  savingRun: ({ month, count, amount, against }) => ({
+    title: `${count} months in a row of putting money away`,
+    body: `${amount} in ${month}, and ${against} over the run.`,
+  }),
+  monthKept: ({ month, count, amount, against }) => ({
+    title: `You kept ${count}% of ${month}’s income`,
+    body: `Of ${against} that came in, ${amount} was not spent.`,
+  }),
   goalQuarter: ({ name, count, amount, against }) => ({
     title: `${QUARTERS[count]} to “${name}”`,
     body: `${amount} of ${against} saved.`,

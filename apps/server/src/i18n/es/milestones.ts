@@ -38,6 +38,14 @@ export const milestones: typeof en.milestones = {
         : `Con ${month}, ya son ${count} meses seguidos con buen rumbo`,
     body: `Gastaste ${amount}, frente a un mes habitual de ${against}.`,
   }),
+  savingRun: ({ month, count, amount, against }) => ({
+    title: `${count} meses seguidos apartando dinero`,
+    body: `${amount} en ${month}, y ${against} en toda la racha.`,
+  }),
+  monthKept: ({ month, count, amount, against }) => ({
+    title: `Conservaste el ${count} % de los ingresos de ${month}`,
+    body: `De ${against} que entraron, quedaron ${amount} sin gastar.`,
+  }),
   goalQuarter: ({ name, count, amount, against }) => ({
     title: `${QUARTERS[count]} hacia «${name}»`,
     body: `Llevas ${amount} de ${against}.`,

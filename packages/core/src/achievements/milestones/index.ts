@@ -1,13 +1,19 @@
-import { shiftMonths } from '../../calendar';
+import { monthOf, shiftMonths } from '../../calendar';
 import { groupBy } from '../../ledger';
 import { badgeOf } from '../badge';
 import type { Facts } from '../facts';
 import type { Unlock } from '../review';
 import { goalQuarters, longestStreaks } from './goalsAndHabits';
 import { monthsOnTrack, withinTarget } from './goodMonths';
-import { MILESTONE_KINDS, SAID_BY, type Milestone } from './milestone';
+import {
+  LASTING_KINDS,
+  MILESTONE_KINDS,
+  SAID_BY,
+  type Milestone,
+} from './milestone';
 import { lightest, mostKept } from './personalBests';
 import { putAwayTotals, spentLessTotals } from './roundTotals';
+import { steadyMonths } from './steadyMonths';
 
 export * from './milestone';
 
@@ -46,11 +52,17 @@ export function findMilestones(
     .concat(spentLessTotals(facts), putAwayTotals(facts), monthsOnTrack(facts))
     .filter(isNews)
     .sort((a, b) => rank(a) - rank(b));
-  return [...groupBy(monthEnds, ({ date }) => date).values()]
+  const found = [...groupBy(monthEnds, ({ date }) => date).values()]
     .flatMap((month) => month.slice(0, MOST_A_MONTH))
     .concat(
       [...goalQuarters(facts), ...longestStreaks(facts, toldStreaks)].filter(
         isNews,
       ),
     );
+  const lasting = known.filter(({ news }) => LASTING_KINDS.includes(news.kind));
+  const told = [...found, ...lasting]
+    .map(({ date }) => date)
+    .concat(badges.map(({ earnedOn }) => earnedOn));
+  const steady = steadyMonths(facts, new Set(told.map(monthOf)));
+  return [...found, ...steady.filter(isNews)];
 }

@@ -8,6 +8,8 @@ export const MILESTONE_KINDS = [
   'spentLess',
   'putAway',
   'monthOnTrack',
+  'savingRun',
+  'monthKept',
   'goalQuarter',
   'longestStreak',
   'stepHeld',

@@ -13,6 +13,7 @@ import type { Facts } from '../facts';
 import { endState } from '../monthEnd';
 import { areComparable, spentOn, usualFor, type MonthSummary } from '../months';
 import { earningOver } from '../outcome';
+import { isWindfall, keptFigure, keptIn } from './kept';
 import type { Milestone } from './milestone';
 import { evenedOut, ofMonth } from './ofMonth';
 
@@ -21,8 +22,6 @@ const LEAST_MONTHS = 6;
 const MOST_MONTHS = 12;
 const MATERIAL_SHARE_OF_USUAL = 0.01;
 const LEAST_CUT = 0.1;
-/** More income than this many typical months' is a windfall, or two paydays in one month. */
-const WINDFALL = 1.5;
 
 /** Paid as you go: a bill that slips into the next month is no saving. */
 const CATEGORIES = categoriesThatAre('flexible').filter((category) =>
@@ -109,12 +108,11 @@ export function lightest(facts: Facts, month: MonthSummary): Milestone[] {
 }
 
 export function mostKept(facts: Facts, month: MonthSummary): Milestone[] {
-  const keptIn = ({ income, spend }: MonthSummary): number => income - spend;
   const beaten = beatenBy(facts, month, (one) => keptIn(month) > keptIn(one));
   if (
     beaten.length === 0 ||
     keptIn(month) < MATERIAL_SHARE_OF_USUAL * usualFor(month) ||
-    month.income > WINDFALL * median(beaten.map(({ income }) => income)) ||
+    isWindfall(month, beaten) ||
     endState(month) === 'off_course'
   ) {
     return [];
@@ -129,12 +127,7 @@ export function mostKept(facts: Facts, month: MonthSummary): Milestone[] {
     ofMonth(month, news, () =>
       earningOver(
         [month],
-        [month, ...beaten].map((one) => ({
-          label: 'monthKept',
-          month: one.month,
-          amount: money(keptIn(one)),
-          against: money(one.income),
-        })),
+        [month, ...beaten].map(keptFigure),
         (row) => isIncome(row) || isSpending(row),
       ),
     ),

@@ -13,19 +13,16 @@ interface BadgeRowProps {
   bare?: boolean;
 }
 
-/** An earned badge with its day, or a locked one with what is missing. It opens the detail. */
+/** An earned badge with its day, or a locked one with the next thing to do. It opens the detail. */
 export function BadgeRow({ badge, bare }: BadgeRowProps): ReactNode {
   const text = useText().achievements;
   const format = useFormat();
   const navigator = useNavigator();
   const isCramped = useIsCramped();
   const emblem = <Emblem badge={badge} size={56} />;
-  const [summary, when] = isEarned(badge)
+  const [summary, detail] = isEarned(badge)
     ? [badge.claim, text.earnedOn(format.day(badge.earnedOn, 'long'))]
-    : [
-        [badge.status, badge.missing].filter(Boolean).join('. '),
-        badge.decidedOn && text.decidedOn(format.day(badge.decidedOn)),
-      ];
+    : [badge.missing, badge.status];
   return (
     <Tappable
       onPress={() => navigator.navigate('Achievement', { code: badge.code })}
@@ -41,7 +38,7 @@ export function BadgeRow({ badge, bare }: BadgeRowProps): ReactNode {
         {!isEarned(badge) && badge.waiting ? (
           <Pill icon="time-outline" tone="amber" label={text.waiting} />
         ) : (
-          !!when && <AppText variant="small">{when}</AppText>
+          !!detail && <AppText variant="small">{detail}</AppText>
         )}
       </Stack>
       <Icon name="chevron-forward" size={16} />

@@ -35,7 +35,7 @@ export function BadgeStanding({
           <Row gap={6}>
             <Icon name="calendar-outline" size={16} />
             <AppText variant="small" style={{ flexShrink: 1 }}>
-              {text.decidedOn(format.day(badge.decidedOn, 'long'))}
+              {text.couldArrive(format.day(badge.decidedOn, 'long'))}
             </AppText>
           </Row>
         )}

@@ -6,15 +6,15 @@ import {
   useSyncExternalStore,
   type ReactNode,
 } from 'react';
-import { useText } from '@/i18n';
+import { useFormat, useText } from '@/i18n';
 import { AppText, Button, Row, Sheet, Stack } from '@/shared/components';
 import { navigationRef } from '@/shared/routes';
-import { queueEdit } from '@/store';
+import { queueEdit, useView } from '@/store';
 import { fullName, highlightsOf, useBadges } from '../useBadges';
 import { UnlockedEmblem } from './UnlockedEmblem';
 
 /** Anywhere else the member is in the middle of something, so the celebration waits. */
-const RESTING_SCREENS = ['Home', 'Achievements'];
+const RESTING_SCREENS = ['Home', 'Progress', 'Achievements'];
 const MOST_BESIDE = 5;
 
 function useIsResting(): boolean {
@@ -28,9 +28,12 @@ function useIsResting(): boolean {
 
 /** One celebration for everything that was unlocked since the last. */
 export function UnlockCelebration(): ReactNode {
-  const text = useText().achievements.unlock;
+  const { unlock: text, start } = useText().achievements;
+  const format = useFormat();
+  // It arrives with what the history earned, once the first check-up is over.
+  const joining = useView('sinceJoining');
   const fresh = useBadges().earned.filter(({ celebrated }) => !celebrated);
-  const isOpen = useIsResting() && fresh.length > 0;
+  const isOpen = useIsResting() && !!joining && fresh.length > 0;
   // Kept after they are marked, so that the sheet does not empty as it slides away.
   const [dismissed, setDismissed] = useState<AchievementRecord[]>([]);
   const badges = isOpen ? fresh : dismissed;
@@ -46,8 +49,11 @@ export function UnlockCelebration(): ReactNode {
 
   if (!hero) return null;
   const isAlone = badges.length === 1;
-  const isBackfill = !isAlone && badges.some(({ backfilled }) => backfilled);
+  const isStart = badges.some(({ code }) => code === 'first_link');
+  const isBackfill = badges.every(({ backfilled }) => backfilled);
   const several = isBackfill ? text.history : text.several;
+  const title = isAlone ? text.one : several(badges.length);
+  const usual = joining?.before && format.roundedMoney(joining.before.amount);
 
   function close(): void {
     if (!isOpen) return;
@@ -65,19 +71,21 @@ export function UnlockCelebration(): ReactNode {
 
   function look(code: string): void {
     close();
-    if (isAlone) navigationRef.navigate('Achievement', { code });
+    if (isStart)
+      navigationRef.navigate('Tabs', { screen: 'Progress' }, { pop: true });
+    else if (isAlone) navigationRef.navigate('Achievement', { code });
     else navigationRef.navigate('Achievements');
   }
 
   return (
     <Sheet
       visible={isOpen}
-      title={isAlone ? text.one : several(badges.length)}
+      title={isStart ? start.title : title}
       onClose={close}
       footer={
         <>
           <Button
-            label={isAlone ? text.seeProof : text.seeAll}
+            label={isStart ? start.see : isAlone ? text.seeProof : text.seeAll}
             onPress={() => look(hero.code)}
           />
           <Button kind="text" label={text.later} onPress={close} />
@@ -87,10 +95,12 @@ export function UnlockCelebration(): ReactNode {
       <Stack align="center" testID="celebration">
         <UnlockedEmblem badge={hero} size={150} withSparks />
         <AppText variant="headline" centered>
-          {fullName(hero)}
+          {isStart && !isAlone ? start.earned(badges.length) : fullName(hero)}
         </AppText>
         <AppText color="secondary" centered>
-          {hero.claim}
+          {isStart && !isAlone
+            ? start.finest(fullName(hero), hero.claim)
+            : hero.claim}
         </AppText>
         {beside.length > 0 && (
           <Row gap={4}>
@@ -104,9 +114,9 @@ export function UnlockCelebration(): ReactNode {
             ))}
           </Row>
         )}
-        {isBackfill && (
+        {isStart && (
           <AppText variant="small" centered>
-            {text.historyBody}
+            {usual ? start.fromUsual(usual) : start.fromHere}
           </AppText>
         )}
       </Stack>

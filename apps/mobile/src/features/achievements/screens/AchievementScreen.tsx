@@ -13,9 +13,9 @@ import {
 } from '@/shared/components';
 import type { ScreenProps } from '@/shared/routes';
 import { SPACE } from '@/theme';
-import { BadgeProof } from '../components/BadgeProof';
 import { BadgeStanding } from '../components/BadgeStanding';
 import { BadgeTile } from '../components/BadgeTile';
+import { Proof } from '../components/Proof';
 import { ShareSheet } from '../components/ShareSheet';
 import { StandingAction } from '../components/StandingAction';
 import { ARTWORK } from '../emblems/artwork';
@@ -97,7 +97,7 @@ export function AchievementScreen({
       </Card>
       {earned && (
         <>
-          <BadgeProof key={earned.code} badge={earned} />
+          <Proof key={earned.code} title={fullName(earned)} of={earned} />
           <ShareSheet
             badge={earned}
             visible={isSharing}

@@ -15,6 +15,7 @@ import {
 import type { ScreenProps } from '@/shared/routes';
 import { useIsLoaded } from '@/store';
 import { useIsCramped } from '@/theme';
+import { AwaitingCheckUp } from '../components/AwaitingCheckUp';
 import { BadgeGrid } from '../components/BadgeGrid';
 import { BadgeRow } from '../components/BadgeRow';
 import { BadgeTimeline } from '../components/BadgeTimeline';
@@ -71,6 +72,7 @@ export function AchievementsScreen({
         </Row>
         <ProgressBar value={earned.length / total} label={text.title} />
       </Card>
+      <AwaitingCheckUp />
       {nearest.length > 0 && (
         <RowGroup caption={text.nearest}>
           {nearest.map((badge) => (

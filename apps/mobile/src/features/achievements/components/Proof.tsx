@@ -5,21 +5,24 @@ import { Button, ListRow, RowGroup } from '@/shared/components';
 import { useNavigator } from '@/shared/routes';
 import { isInflow, rowAmount } from '@/shared/transactions';
 import { CATEGORY_LOOK } from '@/theme';
-import { fullName } from '../useBadges';
 
 const FIRST_ROWS = 5;
 
+interface ProofProps {
+  title: string;
+  of: Pick<AchievementRecord, 'proof' | 'currency'>;
+}
+
 /** The figures and transactions as they were kept, which later edits do not change. */
-export function BadgeProof({ badge }: { badge: AchievementRecord }): ReactNode {
+export function Proof({ title, of }: ProofProps): ReactNode {
   const { achievements: text, common, categories } = useText();
   const format = useFormat();
   const navigator = useNavigator();
   const [showsAll, setShowsAll] = useState(false);
-  const { proof, currency } = badge;
+  const { proof, currency } = of;
   const { period, accounts, rows, rowCount } = proof;
   const names = accounts.map(({ name }) => name).join(', ');
   const hasMore = !showsAll && rows.length > FIRST_ROWS;
-  const title = fullName(badge);
   return (
     <>
       <RowGroup
