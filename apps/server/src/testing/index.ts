@@ -9,4 +9,5 @@ export * from './serverProcess';
 export * from './site';
 export * from './standIn';
 export * from './continuingStatements';
+export * from './unclearStatement';
 export { runDueMembers } from '../pipeline/dayClose';

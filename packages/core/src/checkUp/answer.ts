@@ -16,6 +16,7 @@ const LIKELY_OUT: Partial<Record<Guess, readonly Answer[]>> = {
   investing: ['investing', 'transfer', 'debt', 'oneOff'],
   oneOff: ['oneOff', 'transfer', 'investing', 'housing'],
   housing: ['housing', 'debt', 'investing', 'transfer'],
+  large: ['housing', 'travel', 'shopping', 'oneOff'],
   bill: ['utilities', 'insurance', 'subscriptions', 'investing'],
   person: ['people', 'transfer', 'housing', 'oneOff'],
 };
@@ -24,6 +25,7 @@ const PURCHASES: readonly Answer[] = ['shopping', 'dining', 'travel', 'oneOff'];
 const LIKELY_IN: Partial<Record<Guess, readonly Answer[]>> = {
   own: ['transfer', 'people', 'income', 'oneOff'],
   investing: ['investing', 'transfer', 'income', 'oneOff'],
+  person: ['people', 'transfer', 'refund', 'oneOff'],
   payout: ['investing', 'income', 'transfer', 'refund'],
   passing: ['oneOff', 'transfer', 'investing', 'income'],
   oneOff: ['oneOff', 'transfer', 'investing', 'income'],

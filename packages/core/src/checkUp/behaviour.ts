@@ -1,6 +1,5 @@
 import { monthOf } from '../calendar';
-import { median } from '../money';
-import type { Transaction } from '../ledger';
+import { byDate, type Transaction } from '../ledger';
 
 const MONTHLY_MONTHS = 3;
 /** Leaves room for a second payment in a few months. */
@@ -21,25 +20,23 @@ export function monthsOf(rows: Rows): number {
 
 /** Most are round sums, and they are not all one price. */
 export function areChosenSums(rows: Rows): boolean {
+  const amounts = rows.map(({ amount }) => amount);
   return (
-    most(rows, isRound) && new Set(rows.map(({ amount }) => amount)).size > 1
+    new Set(amounts).size > 1 &&
+    amounts.filter(isRound).length >= rows.length * MOST
   );
 }
 
-/** About the same amount, about once a month. */
+/** About once a month, at a price that mostly repeats the one before. */
 export function isMonthly(rows: Rows): boolean {
-  const isOnePrice = rows.every(({ amount }) => amount === rows[0]?.amount);
-  const least = isOnePrice ? MONTHLY_MONTHS - 1 : MONTHLY_MONTHS;
+  const amounts = [...rows].sort(byDate).map(({ amount }) => amount);
+  const least =
+    new Set(amounts).size === 1 ? MONTHLY_MONTHS - 1 : MONTHLY_MONTHS;
   if (monthsOf(rows) < Math.max(least, rows.length * MONTHLY_SHARE))
     return false;
-  const usual = median(rows.map(({ amount }) => amount));
-  return most(
-    rows,
-    (amount) => Math.abs(amount / usual - 1) <= SAME_AMOUNT_SHARE,
+  const repeats = amounts.filter(
+    (amount, at) =>
+      Math.abs(amount / (amounts[at - 1] ?? amount) - 1) <= SAME_AMOUNT_SHARE,
   );
-}
-
-function most(rows: Rows, holds: (amount: number) => boolean): boolean {
-  const count = rows.filter(({ amount }) => holds(amount)).length;
-  return count > 0 && count >= rows.length * MOST;
+  return repeats.length >= rows.length * MOST;
 }

@@ -21,6 +21,7 @@ export type Guess =
   | 'sideIncome'
   | 'person'
   | 'receipt'
+  | 'large'
   | 'purchase';
 
 export interface Setting {
@@ -40,51 +41,69 @@ const HUGE_SHARE = 3;
 const SIDE_INCOME_MONTHS = 6;
 const LEAVES_WITHIN_DAYS = 10;
 
-/** `asked` are the unclear rows of one payee, largest first. */
+/** One payee's unclear rows. */
+interface Behaviour {
+  largest: LedgerRow;
+  /** The largest, as a share of a typical month. */
+  share: number;
+  paid: LedgerRow[];
+  received: LedgerRow[];
+  isPerson: boolean;
+}
+
+/** `asked` are largest first. */
 export function guessAbout(
   asked: readonly LedgerRow[],
   setting: Setting,
 ): Guess {
-  const { typicalMonth } = setting;
   const largest = asked[0] as LedgerRow;
-  const share = Math.abs(largest.amount) / typicalMonth;
-  const paid = asked.filter((row) => row.amount > 0);
-  const received = asked.filter((row) => row.amount < 0);
-  const isPerson = largest.found === 'people';
   if (isOwnName(nameOf(largest), setting.ownName)) return 'own';
-  if (largest.amount > 0 && isMonthly(paid) && received.length === 0) {
-    if (
-      isRound(largest.amount) &&
-      share < HOUSING_SHARE &&
-      share >= LARGE_SUM_SHARE
-    ) {
-      return isPerson ? 'own' : 'investing';
-    }
-    return share >= HOUSING_SHARE ? 'housing' : 'bill';
+  const behaviour = {
+    largest,
+    share: Math.abs(largest.amount) / setting.typicalMonth,
+    paid: asked.filter((row) => row.amount > 0),
+    received: asked.filter((row) => row.amount < 0),
+    isPerson: largest.found === 'people',
+  };
+  const { share, paid, received, isPerson } = behaviour;
+  if (share >= LARGE_SUM_SHARE) {
+    const goesBothWays = paid.length > 0 && received.length > 0;
+    if (goesBothWays && (isPerson || areChosenSums(received))) return 'own';
+    if (!isPerson && areChosenSums(paid) && !isMonthly(paid))
+      return 'investing';
   }
-  if (share < LARGE_SUM_SHARE) {
-    return isPerson ? 'person' : largest.amount > 0 ? 'purchase' : 'receipt';
-  }
-  if (paid.length > 0 && received.length > 0) {
-    if (isPerson || areChosenSums(asked)) return 'own';
-  }
-  if (!isPerson && areChosenSums(paid)) return 'investing';
-  if (largest.amount < 0) {
-    if (share >= HUGE_SHARE && leavesAgain(largest, setting)) return 'passing';
-    if (isPerson && areChosenSums(received)) return 'own';
-    // A round sum each month may be the member's own standing order.
-    if (isMonthly(received)) return isRound(largest.amount) ? 'receipt' : 'pay';
-    if (monthsOf(received) >= SIDE_INCOME_MONTHS) return 'sideIncome';
-    if (share >= HUGE_SHARE) return 'oneOff';
-    return setting.invests && !isPerson ? 'payout' : 'receipt';
+  return largest.amount > 0
+    ? guessPayment(behaviour)
+    : guessReceipt(behaviour, setting);
+}
+
+function guessPayment({ largest, share, paid, isPerson }: Behaviour): Guess {
+  const isChosen =
+    share >= LARGE_SUM_SHARE && paid.every((row) => isRound(row.amount));
+  if (isMonthly(paid)) {
+    if (share >= HOUSING_SHARE) return 'housing';
+    if (!isChosen) return 'bill';
+    return isPerson ? 'own' : 'investing';
   }
   if (share >= ONE_OFF_SHARE || !isUnnamed(largest)) return 'oneOff';
   if (isPerson) return 'person';
   // A cheque has only a number.
-  const isNamed = /\D/.test(nameOf(largest));
-  return isNamed && paid.every((row) => isRound(row.amount))
-    ? 'investing'
-    : 'purchase';
+  if (isChosen && /\D/.test(nameOf(largest))) return 'investing';
+  return share >= HOUSING_SHARE ? 'large' : 'purchase';
+}
+
+function guessReceipt(
+  { largest, share, received, isPerson }: Behaviour,
+  setting: Setting,
+): Guess {
+  if (share < LARGE_SUM_SHARE) return isPerson ? 'person' : 'receipt';
+  if (share >= HUGE_SHARE && leavesAgain(largest, setting)) return 'passing';
+  if (isPerson && areChosenSums(received)) return 'own';
+  // A round sum each month may be the member's own standing order.
+  if (isMonthly(received)) return isRound(largest.amount) ? 'receipt' : 'pay';
+  if (share >= HUGE_SHARE) return 'oneOff';
+  if (monthsOf(received) >= SIDE_INCOME_MONTHS) return 'sideIncome';
+  return setting.invests && !isPerson ? 'payout' : 'receipt';
 }
 
 /** "A Holder", "Holder A" and "Mr Alex Holder" are all Alex Holder. */

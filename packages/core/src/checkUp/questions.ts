@@ -29,10 +29,11 @@ const DOUBT: Record<Guess, number> = {
   oneOff: 0.6,
   receipt: 0.6,
   person: 0.6,
+  large: 0.4,
   purchase: 0.4,
   housing: 0.4,
   bill: 0.3,
-  sideIncome: 0.02,
+  sideIncome: 0.01,
   pay: 0,
 };
 

@@ -200,7 +200,15 @@ const files = fc.record({ checking: lines, savings: lines, card: lines });
 test('quick edits leave the ledger as settling it afresh would', () => {
   const change = fc.record(
     {
-      userCategory: fc.constantFrom(null, 'transfer', 'dining', 'income'),
+      userCategory: fc.constantFrom(
+        null,
+        'transfer',
+        'investing',
+        'dining',
+        'income',
+      ),
+      excluded: fc.boolean(),
+      oneOff: fc.boolean(),
       alwaysForMerchant: fc.boolean(),
       isTransfer: fc.boolean(),
     },

@@ -26,6 +26,7 @@ export const checkUp = {
     sideIncome: 'It comes in most months, so it looks like income or expenses.',
     person: 'This looks like a person’s name.',
     receipt: 'We can’t tell where this money came from.',
+    large: 'A large payment to a name that we don’t recognise.',
     purchase: 'We don’t recognise this name.',
   },
   labels: {

@@ -28,6 +28,7 @@ export const checkUp: typeof en = {
       'Llega casi todos los meses: parece un ingreso o gastos que te devuelven.',
     person: 'Parece el nombre de una persona.',
     receipt: 'No sabemos de dónde vino este dinero.',
+    large: 'Un pago grande a un nombre que no reconocemos.',
     purchase: 'No reconocemos este nombre.',
   },
   labels: {

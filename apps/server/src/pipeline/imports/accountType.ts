@@ -73,6 +73,8 @@ export function likelyType(
     read(asChecking, row, true).category === 'transfer' ||
     read(recogniser({ type: 'savings', currency }), row, true).trait ===
       'savings';
+  // A wallet calls every row a payment, whichever way it goes.
+  if (debits.filter(isPayment).length * 2 > debits.length) return 'checking';
   if (credits.some((row) => isPayment(row) && !isTransfer(row)))
     return 'credit';
   const mayBeCard =
