@@ -36,6 +36,8 @@ export interface SourceAccount {
   currency: string;
   /** Oldest first. */
   rows: SourceRow[];
+  /** The `bankId`s of earlier rows that the bank has since replaced or deleted. */
+  withdrawnIds?: string[];
   /** The period that the source says it covers. */
   period: DayRange | null;
   /** Posted money held at the end of that day. Card debt is negative. */

@@ -9,7 +9,13 @@ const DAYS_BETWEEN_STATEMENTS = 7;
 export function oldestFirst<Row extends { date: string }>(
   rows: readonly Row[],
 ): Row[] {
-  const isNewestFirst = (rows[0]?.date ?? '') > (rows.at(-1)?.date ?? '');
+  // A list in sections may end earlier than it starts and still run forwards.
+  let backwards = 0;
+  rows.forEach(({ date }, at) => {
+    const above = rows[at - 1]?.date ?? date;
+    if (date !== above) backwards += date < above ? 1 : -1;
+  });
+  const isNewestFirst = backwards > 0;
   return (isNewestFirst ? rows.toReversed() : [...rows]).sort(byDate);
 }
 
@@ -40,9 +46,11 @@ function joined(
     blocks.flatMap((block) => block.period ?? []),
     DAYS_BETWEEN_STATEMENTS,
   );
+  const withdrawn = new Set(blocks.flatMap((block) => block.withdrawnIds ?? []));
   const account = {
     ...first,
-    rows: oldestFirst(rowsOf(blocks)),
+    rows: oldestFirst(rowsOf(blocks)).filter(({ bankId }) => !bankId || !withdrawn.has(bankId)),
+    withdrawnIds: withdrawn.size > 0 ? [...withdrawn] : undefined,
     period: later ? null : period,
   };
   for (const { balance } of blocks) {

@@ -48,10 +48,15 @@ function rowOf(
   const size = Math.abs(
     requireFormatAmount(entry.get('AMT') ?? '', currency, row),
   );
-  const party = `${DETAILS}/RLTDPTIES/${isOut === (entry.get('RVSLIND') === 'true') ? 'DBTR' : 'CDTR'}`;
+  const party = isOut === (entry.get('RVSLIND') === 'true') ? 'DBTR' : 'CDTR';
+  // A shop is often the ultimate party behind the bank or processor that collects for it.
+  const names = [`ULTMT${party}`, party].flatMap((role) => [
+    `${DETAILS}/RLTDPTIES/${role}/NM`,
+    `${DETAILS}/RLTDPTIES/${role}/PTY/NM`,
+  ]);
   const name = entry.has('batch')
     ? undefined
-    : firstOf(entry, `${party}/NM`, `${party}/PTY/NM`);
+    : firstOf(entry, ...names);
   const note = firstOf(
     entry,
     ...(entry.has('batch') ? ['ADDTLNTRYINF'] : []),

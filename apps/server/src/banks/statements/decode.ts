@@ -2,15 +2,50 @@ import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
 import { MAX_BYTES } from './limits';
 
-// The Central European, Baltic, Arabic, Thai and Big5 pages are left out: a statement has so few
-// words that each of them was chosen for Western files too.
-const ENCODINGS = `ascii utf-8 utf-16 utf-16-le utf-16-be
-  windows-1252 windows-1251 windows-1253 windows-1254 windows-1255 cp932 cp949 gb18030`;
+/** What the preview offers. */
+export const CODE_PAGES = [
+  'windows-1252', 'windows-1250', 'iso-8859-2', 'windows-1257', 'windows-1254', 'windows-1251', 'koi8-r', 'windows-1253',
+  'windows-1255', 'windows-1256', 'windows-874', 'windows-1258', 'cp932', 'cp949', 'gb18030', 'big5', 'cp850', 'macintosh',
+] as const;
+
+// The other pages are never guessed: a statement has so few words that they were chosen for Western files too.
+const GUESSED = `ascii utf-8 utf-16 utf-16-le utf-16-be
+  windows-1252 windows-1251 windows-1253 windows-1254 windows-1255 cp932 cp949 gb18030`.split(/\s+/);
+
+/** In an XML declaration, an HTML meta tag or an OFX header. */
+const DECLARATION = /(?:<\?xml[^>]*\bencoding=|<meta[^>]*\bcharset=|\bCHARSET:)["' ]?([\w-]+)/i;
+const HEAD_LENGTH = 2048;
+
+export function isEncoding(name: string): boolean {
+  return iconv.encodingExists(name) && !/^(hex|base64|binary)$/i.test(name);
+}
+
+function isUnicode(name: string): boolean {
+  return /^(utf|(us-?)?ascii)/i.test(name);
+}
+
+export interface Decoded {
+  text: string;
+  /** Null for Unicode. */
+  codePage: string | null;
+  /** A part of the text as it reads when no code page is chosen. */
+  asUnchosen: (part: string) => string;
+}
+
+/** Unicode proves itself, and many files that hold it declare something else. A choice outranks a declaration. */
+export function decodeText(bytes: Buffer, chosen?: string): Decoded {
+  const guessed = chardet.detect(bytes, { includeEncodings: GUESSED, maxBytes: MAX_BYTES }).encoding ?? 'utf-8';
+  const declared = DECLARATION.exec(bytes.toString('latin1', 0, HEAD_LENGTH))?.[1] ?? '';
+  if (isUnicode(guessed)) return { text: iconv.decode(bytes, guessed), codePage: null, asUnchosen: (part) => part };
+  const unchosen = isEncoding(declared) && !isUnicode(declared) ? declared : guessed;
+  const codePage = chosen ?? unchosen;
+  return {
+    text: iconv.decode(bytes, codePage),
+    codePage: codePage.toLowerCase().replace(/^(?=125\d$)/, 'windows-'),
+    asUnchosen: (part) => iconv.decode(iconv.encode(part, codePage), unchosen),
+  };
+}
 
 export function decode(bytes: Buffer): string {
-  const { encoding } = chardet.detect(bytes, {
-    includeEncodings: ENCODINGS.split(/\s+/),
-    maxBytes: MAX_BYTES,
-  });
-  return iconv.decode(bytes, encoding ?? 'utf-8');
+  return decodeText(bytes).text;
 }

@@ -1,8 +1,10 @@
 import type { SourceAccount } from '@finance-habit/core/intake';
+import type { Limit } from './reading';
 import { refuse } from './stop';
 
 export const MAX_MEGABYTES = 50;
-export const MAX_BYTES = MAX_MEGABYTES * 1024 * 1024;
+const MEGABYTE = 1024 * 1024;
+export const MAX_BYTES = MAX_MEGABYTES * MEGABYTE;
 export const MAX_ROWS = 200_000;
 
 /** Room for titles, empty rows and descriptions that run over several lines. */
@@ -11,11 +13,22 @@ export const MAX_LINES = 3 * MAX_ROWS;
 /** In minor units. Sums and forecasts many times this size are still exact. */
 const MAX_TURNOVER = 1e14;
 
-const LONGEST_STRETCH = 1024 * 1024;
+/** The figure that each refusal names. Sizes are in megabytes. */
+export const LIMITS: Record<Limit, number> = {
+  tooLarge: MAX_MEGABYTES,
+  tooManyRows: MAX_ROWS,
+  tooManyPages: 300,
+  unpacksTooLarge: 100,
+  lineTooLong: 1,
+  // The parser's cost for a tag grows with the depth, which in a statement is a few dozen.
+  tooDeep: 1000,
+};
 
-/** No statement runs this far without a line end or a tag, and a parser could not pause in it. */
+export const MAX_UNPACKED_BYTES = LIMITS.unpacksTooLarge * MEGABYTE;
+
+/** No statement runs this far without a line end or a tag. */
 export function checkStretch(characters: number): void {
-  if (characters > LONGEST_STRETCH) refuse({ cause: 'notStatement' });
+  if (characters > LIMITS.lineTooLong * MEGABYTE) refuse({ cause: 'lineTooLong' });
 }
 
 export function checkRowCount(count: number): void {

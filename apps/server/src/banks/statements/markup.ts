@@ -1,5 +1,5 @@
 import { Parser } from 'htmlparser2';
-import { checkStretch } from './limits';
+import { checkStretch, LIMITS } from './limits';
 import { refuse } from './stop';
 import { remembering } from './values/text';
 
@@ -11,8 +11,6 @@ export interface MarkupHandler {
 }
 
 const CHARACTERS_PER_SLICE = 128 * 1024;
-/** The parser's cost for a tag grows with the depth, which in a statement is a few dozen. */
-const MAX_DEPTH = 1000;
 const STRAY_BRACKET = /<(?![!?]|[^<>]*>)/g;
 
 /** Walks XML or OFX's SGML. Names come in upper case, without a namespace. */
@@ -31,7 +29,7 @@ export function walkMarkup(markup: string, handler: MarkupHandler): void {
   const parser = new Parser(
     {
       onopentag(tag, attributes) {
-        if (++depth > MAX_DEPTH) refuse({ cause: 'notStatement' });
+        if (++depth > LIMITS.tooDeep) refuse({ cause: 'tooDeep' });
         endField();
         field = nameOf(tag);
         handler.open(field, attributes);

@@ -1,6 +1,6 @@
 import type { Day } from '@finance-habit/core/calendar';
 import type { SourceAccount, SourceRow } from '@finance-habit/core/intake';
-import { money, toDecimal } from '@finance-habit/core/money';
+import { decimalsOf, money, toDecimal, type Money } from '@finance-habit/core/money';
 import { joinBlocks } from './blocks';
 import { checkOccurrences, checkRowCount, MAX_ROWS } from './limits';
 import { walkMarkup } from './markup';
@@ -20,6 +20,8 @@ interface Block {
   fields: Fields;
   ledger: Fields;
   rows: SourceRow[];
+  /** The ids of earlier rows that this statement replaces or deletes. */
+  withdrawn: string[];
 }
 
 const STATEMENTS = new Set(['STMTRS', 'CCSTMTRS', 'INVSTMTRS', 'LOANSTMTRS']);
@@ -43,13 +45,25 @@ function currencyOfBlock({ fields }: Block): string | null {
   return currencyOf(fields.get('CURDEF') ?? '');
 }
 
+/** Under CURRENCY an amount has yet to be converted. Under ORIGCURRENCY it has been. */
+function amountOf(fields: Fields, currency: string, row: number): Money {
+  const written = fields.get('TRNAMT') ?? '';
+  const foreign = fields.has('unconverted') && currencyOf(fields.get('CURSYM') ?? '');
+  if (!foreign || foreign === currency) return requireFormatAmount(written, currency, row);
+  const writtenRate = fields.get('CURRATE') ?? '';
+  const rate = Number(writtenRate.replace(',', '.'));
+  const converted = Number(toDecimal(requireFormatAmount(written, foreign, row), foreign)) * rate;
+  if (!(rate > 0)) refuseValue('badAmount', row, `${written} ${foreign} × ${writtenRate}`);
+  return requireFormatAmount(converted.toFixed(decimalsOf(currency) && 6), currency, row);
+}
+
 function rowOf(
   fields: Fields,
   currency: string,
   row: number,
 ): SourceRow | null {
   const [name, memo] = [
-    tidy(fields.get('NAME') ?? ''),
+    tidy(fields.get('EXTDNAME') ?? fields.get('NAME') ?? ''),
     tidy(fields.get('MEMO') ?? ''),
   ];
   const bankType = fields.get('TRNTYPE');
@@ -66,9 +80,7 @@ function rowOf(
     dayIn(written[3]);
   return {
     date: date ?? refuseValue('badDate', row, written[0] ?? ''),
-    amount: money(
-      -requireFormatAmount(fields.get('TRNAMT') ?? '', currency, row),
-    ),
+    amount: money(-amountOf(fields, currency, row)),
     description,
     memo: memo && memo !== description ? memo : undefined,
     pending: fields.has('pending') || bankType === 'HOLD' || undefined,
@@ -127,6 +139,7 @@ function accountOf(block: Block, fallbackCurrency: string): SourceAccount {
     type: block.isCard ? 'credit' : accountTypeOf(fields.get('ACCTTYPE') ?? ''),
     currency,
     rows: block.rows,
+    withdrawnIds: block.withdrawn,
     period: from && to && from <= to ? { from, to } : null,
     balance: amount !== null && date ? { amount, date } : null,
   };
@@ -150,6 +163,7 @@ export function readOfx(
       fields: new Map(),
       ledger: new Map(),
       rows: [],
+      withdrawn: [],
     };
     checkRowCount(blocks.push(block));
     return block;
@@ -158,6 +172,10 @@ export function readOfx(
     if (!transaction?.size) return;
     const block = blocks.at(-1) ?? startBlock(false);
     checkRowCount(++count);
+    const corrected = transaction.get('CORRECTFITID');
+    const action = transaction.get('CORRECTACTION')?.toUpperCase();
+    if (corrected && action) block.withdrawn.push(corrected);
+    if (corrected && action === 'DELETE') return;
     const row = rowOf(
       transaction,
       currencyOfBlock(block) ?? options.currency,
@@ -174,6 +192,7 @@ export function readOfx(
     open(name) {
       if (STATEMENTS.has(name)) startBlock(name === 'CCSTMTRS');
       if (name === 'LEDGERBAL') isInLedger = true;
+      if (name === 'CURRENCY') transaction?.set('unconverted', '');
       if (!TRANSACTIONS.has(name)) return;
       endTransaction();
       transaction = new Map(name === 'STMTTRNP' ? [['pending', '']] : []);

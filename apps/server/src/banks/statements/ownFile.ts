@@ -54,7 +54,6 @@ function unguarded(cell: string): string {
 /** A payee and a memo, joined. */
 const LONGEST_DESCRIPTION = 1100;
 
-const ROWS_PER_SLICE = 1000;
 
 const yesOrNo = (isSo: boolean): string => (isSo ? 'yes' : 'no');
 
@@ -107,15 +106,11 @@ export function writeOwnFile(ledger: Ledger): string {
     distinctlyNamed(ledger.accounts).map((account) => [account.id, account]),
   );
   const lastRows = new Map(ledger.rows.map((row) => [row.accountId, row]));
-  const lines = [`\uFEFF${HEADINGS.join(',')}`];
-  for (let start = 0; start < ledger.rows.length; start += ROWS_PER_SLICE) {
-    const rows = ledger.rows.slice(start, start + ROWS_PER_SLICE).map((row) => {
-      const account = accounts.get(row.accountId) as Account;
-      return cellsOf(row, account, lastRows.get(account.id) === row);
-    });
-    lines.push(Papa.unparse(rows));
-  }
-  return `${lines.join('\r\n')}\r\n`;
+  const lines = ledger.rows.map((row) => {
+    const account = accounts.get(row.accountId) as Account;
+    return cellsOf(row, account, lastRows.get(account.id) === row);
+  });
+  return `\uFEFF${Papa.unparse([[...HEADINGS], ...lines])}\r\n`;
 }
 
 export function isOwnHeader(header: readonly string[]): boolean {

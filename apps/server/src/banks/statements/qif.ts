@@ -5,13 +5,15 @@ import { groupsOf, oldestFirst } from './blocks';
 import { checkOccurrences, checkRowCount, MAX_ROWS } from './limits';
 import { decideOutflow, type SignedRow } from './outflow';
 import type {
+  Caution,
+  DecimalMark,
   Layout,
   Outflow,
   ReadOptions,
   ShownRow,
   Statement,
 } from './reading';
-import { refuseValue } from './stop';
+import { caution, refuseValue } from './stop';
 import {
   AMOUNTS_TO_SAMPLE,
   decimalMarkOf,
@@ -31,33 +33,41 @@ import { accountTypeOf, balanceRowKind } from './words/rows';
 
 interface QifRecord {
   row: number;
-  account: { name: string | null; type: AccountType | null };
+  account: { name: string | null; type: AccountType | null; isCash: boolean };
   /** By the letter that starts the line. */
   fields: Partial<Record<string, string>>;
+  splits: { category: string; amount: string }[];
 }
 
 /** The other sections list categories, memorised payees, prices and share trades. */
 const NOT_TRANSACTIONS =
   /^!type: ?(cat|class|memorized|prices|security|tag|template|invitem|invst|port|budget)/i;
+/** Other assets and liabilities: a house's value and its loan move no money. */
+const NOT_CASH = /^(!type: ?)?oth [al]/i;
 const LINES_PER_RECORD = 10;
 
-function recordsIn(text: string): QifRecord[] {
+/** `loans` gains the names of the file's liability accounts. */
+function recordsIn(text: string, loans: Set<string>): QifRecord[] {
   const records: QifRecord[] = [];
   let section: 'transactions' | 'account' | 'other' = 'transactions';
-  let account: QifRecord['account'] = { name: null, type: null };
+  let account: QifRecord['account'] = { name: null, type: null, isCash: true };
   let fields: QifRecord['fields'] = {};
+  let splits: QifRecord['splits'] = [];
   const endRecord = (): void => {
     const isDated = /^\d/.test(fields.D ?? '') && /\d/.test(fields.T ?? '');
-    if (section === 'account' && !isDated && fields.N)
-      account = { name: tidy(fields.N), type: null };
+    if (section === 'account' && !isDated && fields.N) {
+      account = { name: tidy(fields.N), type: null, isCash: !NOT_CASH.test(fields.T ?? '') };
+ if (/^oth l/i.test(fields.T ?? '')) loans.add(tidy(fields.N));
+}
     if (
       section === 'transactions'
         ? (fields.T ?? fields.U)
         : section === 'account' && isDated
     ) {
-      checkRowCount(records.push({ row: records.length + 1, account, fields }));
+      checkRowCount(records.push({ row: records.length + 1, account, fields, splits }));
     }
     fields = {};
+    splits = [];
   };
   text.split(/[\r\n]+/).forEach((untrimmed) => {
     const line = untrimmed.trim();
@@ -69,6 +79,9 @@ function recordsIn(text: string): QifRecord[] {
     )
       endRecord();
     if (letter >= 'A' && letter <= 'Z') fields[letter] ??= line.slice(1).trim();
+    if (letter === 'S') splits.push({ category: line.slice(1).trim(), amount: '' });
+    const split = splits.at(-1);
+    if (letter === '$' && split) split.amount = line.slice(1).trim();
     if (letter !== '!') return;
     if (/^!account/i.test(line)) section = 'account';
     if (!/^!type/i.test(line)) return;
@@ -76,6 +89,7 @@ function recordsIn(text: string): QifRecord[] {
     account = {
       name: account.name,
       type: accountTypeOf(`${account.name ?? ''} ${line}`),
+      isCash: !NOT_CASH.test(line),
     };
   });
   endRecord();
@@ -89,10 +103,10 @@ interface Item extends ShownRow, SignedRow {
   written: WrittenAmount | null;
 }
 
-function itemsIn(text: string): Item[] {
+function itemsIn(records: readonly QifRecord[]): Item[] {
   const dateIn = dateReader();
   const items: Item[] = [];
-  recordsIn(text).forEach((record) => {
+  records.forEach((record) => {
     const { D = '', P, M, L, T, U } = record.fields;
     const description = tidy(P || M || L || '');
     if (balanceRowKind(description)) return;
@@ -117,23 +131,43 @@ function shown({ date, description, amount }: Item): ShownRow {
   return { date: tidy(date), description, amount: tidy(amount) };
 }
 
-function rowOf(item: Item, order: PartOrder, outflow: Outflow): SourceRow {
-  const { P: payee, M: memo, L: category } = item.record.fields;
-  return {
-    date:
-      item.readings[order] ??
-      refuseValue('badDate', item.record.row, item.date),
-    amount: money(outflow === 'negative' ? -item.value : item.value),
-    description: item.description,
-    memo: payee && memo ? tidy(memo) : undefined,
-    // An account's name in brackets stands in the category's place on a transfer.
-    bankCategory: category?.startsWith('[')
-      ? 'Transfer'
-      : category && tidy(category),
-  };
+interface Style {
+  order: PartOrder;
+  outflow: Outflow;
+  currency: string;
+  mark: DecimalMark | null;
+  loans: ReadonlySet<string>;
 }
 
-/** A split counts once, at its total. */
+/** A split counts once, at its total, apart from the parts that move to another of the member's accounts. */
+function rowsOf(item: Item, { order, outflow, currency, mark, loans }: Style): SourceRow[] {
+  const { row, fields, splits } = item.record;
+  // An account's name in brackets stands in the category's place. Paying off a loan is spending.
+  const accountIn = (category: string): string | undefined => /^\[(.*?)\]/.exec(category)?.[1];
+  const isMove = (category: string): boolean => category.startsWith('[') && !loans.has(accountIn(category) ?? '');
+  const partOf = (value: number, category = ''): SourceRow => ({
+    date: item.readings[order] ?? refuseValue('badDate', row, item.date),
+    amount: money(outflow === 'negative' ? -value : value),
+    description: item.description,
+    memo: fields.P && fields.M ? tidy(fields.M) : undefined,
+    bankCategory: isMove(category) ? 'Transfer' : tidy(accountIn(category) ? 'Loan' : category) || undefined,
+  });
+  const moves = splits
+    .filter(({ category, amount }) => amount && isMove(category))
+    .map(({ category, amount }) => ({
+      category,
+      value: requireMoney(takeAmountApart(amount), currency, mark, { row, cell: amount }),
+    }));
+  // Beside a split, the record's own category only repeats that of the first part.
+  const kept = splits.find(({ category }) => !isMove(category))?.category;
+  if (moves.length === 0) return [partOf(item.value, fields.L ?? kept)];
+  const rest = moves.reduce((left, { value }) => left - value, item.value);
+  return [
+    ...(rest === 0 ? [] : [partOf(rest, kept)]),
+    ...moves.map(({ value, category }) => partOf(value, category)),
+  ];
+}
+
 export function readQif(
   text: string,
   options: ReadOptions,
@@ -141,7 +175,11 @@ export function readQif(
 ): Statement {
   checkOccurrences(text, '\n', LINES_PER_RECORD * MAX_ROWS);
   const { currency } = options;
-  const items = itemsIn(text);
+  const loans = new Set<string>();
+  const records = recordsIn(text, loans);
+  const cautions: Caution[] = [];
+  for (const { row, account } of records) if (!account.isCash) caution(cautions, 'notCash', row);
+  const items = itemsIn(records.filter(({ account }) => account.isCash));
   layout.signature = items[0]?.date.replace(/\d+/g, '0') ?? '';
   const order = decideDateOrder(dateEvidenceOf(items, shown), options, layout);
   const mark = decimalMarkOf(
@@ -174,10 +212,10 @@ export function readQif(
       // Banks head every export "!Type:Bank", cards and savings too.
       type: name || type === 'credit' ? type : null,
       currency,
-      rows: oldestFirst(group.map((item) => rowOf(item, order, outflow))),
+      rows: oldestFirst(group.flatMap((item) => rowsOf(item, { order, outflow, currency, mark, loans }))),
       period: null,
       balance: null,
     };
   });
-  return { accounts, namesCurrency: false, cautions: [] };
+  return { accounts, namesCurrency: false, cautions };
 }

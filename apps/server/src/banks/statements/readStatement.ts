@@ -4,50 +4,55 @@ import { isFarAhead, type SourceAccount } from '@finance-habit/core/intake';
 import { money } from '@finance-habit/core/money';
 import { readCamt } from './camt';
 import { readCsv } from './csv/readCsv';
-import { decode } from './decode';
-import { formatOf, otherKindOf } from './fileKind';
+import { decodeText } from './decode';
+import { binaryKindOf, textKindOf, type DocumentKind, type TextKind } from './fileKind';
 import { checkTurnover, MAX_BYTES } from './limits';
+import { readMt940 } from './mt940/readMt940';
 import { readOfx } from './ofx';
 import { readQif } from './qif';
-import type {
-  Format,
-  Layout,
-  ReadOptions,
-  Reading,
-  Statement,
-} from './reading';
+import { blankLayout, type Format, type Layout, type ReadOptions, type Reading, type Statement } from './reading';
 import { refuse, Stop } from './stop';
+import { fold } from './values/text';
+import { readHtml } from './workbook/readHtml';
 
 /** A reader notes in `layout` what it decides, so that a question or refusal can show it too. */
-type Reader = (text: string, options: ReadOptions, layout: Layout) => Statement;
+type Reader<Content, Result = Statement> = (content: Content, options: ReadOptions, layout: Layout) => Result;
 
-const READERS: Record<Format, Reader> = {
-  csv: readCsv,
-  ofx: readOfx,
-  qif: readQif,
-  camt: readCamt,
+const TEXT_READERS: Record<TextKind, [Format, Reader<string>]> = {
+  csv: ['csv', readCsv],
+  ofx: ['ofx', readOfx],
+  qif: ['qif', readQif],
+  camt: ['camt', readCamt],
+  mt940: ['mt940', readMt940],
+  html: ['workbook', readHtml],
 };
 
-function textOf(bytes: Buffer): string {
-  const otherKind = otherKindOf(bytes);
-  if (otherKind) refuse({ cause: otherKind });
-  if (bytes.length > MAX_BYTES) refuse({ cause: 'tooLarge' });
-  const text = decode(bytes);
+// Their libraries take longer to load than most statements take to read.
+const DOCUMENT_READERS: Record<DocumentKind, () => Promise<Reader<Buffer, Statement | Promise<Statement>>>> = {
+  pdf: async () => (await import('./pdf/readPdf')).readPdf,
+  workbook: async () => (await import('./workbook/readWorkbook')).readWorkbook,
+};
+
+function readText(bytes: Buffer, options: ReadOptions, layout: Layout): Statement {
+  const { text, codePage, asUnchosen } = decodeText(bytes, options.encoding);
   if (!/\S/.test(text)) refuse({ cause: 'empty' });
-  return text;
+  const [format, read] = TEXT_READERS[textKindOf(text)];
+  Object.assign(layout, { format, encoding: codePage });
+  try {
+    return read(text, options, layout);
+  } finally {
+    // The chosen code page is remembered by the signature, so it must not change the signature.
+    if (layout.headers.some(Boolean)) layout.signature = layout.headers.map(asUnchosen).map(fold).join('|');
+  }
 }
 
-function blankLayout(format: Format): Layout {
-  return {
-    format,
-    signature: '',
-    headers: [],
-    sampleRows: [],
-    columns: null,
-    dateOrder: null,
-    provenOrder: null,
-    outflow: null,
-  };
+async function readAny(bytes: Buffer, options: ReadOptions, layout: Layout): Promise<Statement> {
+  const kind = binaryKindOf(bytes);
+  if (kind === 'image' || kind === 'archive') refuse({ cause: kind });
+  if (bytes.length > MAX_BYTES) refuse({ cause: 'tooLarge' });
+  if (!kind) return readText(bytes, options, layout);
+  layout.format = kind;
+  return (await DOCUMENT_READERS[kind]())(bytes, options, layout);
 }
 
 function signed(layout: Layout): Layout {
@@ -81,11 +86,9 @@ export async function readStatement(
   bytes: Buffer,
   options: ReadOptions,
 ): Promise<Reading> {
-  let layout: Layout | null = null;
+  const layout = blankLayout('csv');
   try {
-    const text = textOf(bytes);
-    layout = blankLayout(formatOf(text));
-    const statement = READERS[layout.format](text, options, layout);
+    const statement = await readAny(bytes, options, layout);
     if (statement.accounts.every(({ rows }) => rows.length === 0)) {
       refuse({ cause: 'noTransactions' });
     }
@@ -97,14 +100,8 @@ export async function readStatement(
   } catch (error) {
     if (!(error instanceof Stop)) throw error;
     const { reason } = error;
-    if ('refusal' in reason) {
-      return {
-        outcome: 'refused',
-        ...reason,
-        layout: layout && signed(layout),
-      };
-    }
-    if (!layout) throw error;
-    return { outcome: 'question', ...reason, layout: signed(layout) };
+    return 'refusal' in reason
+      ? { outcome: 'refused', ...reason, layout: signed(layout) }
+      : { outcome: 'question', ...reason, layout: signed(layout) };
   }
 }

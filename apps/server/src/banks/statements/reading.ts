@@ -1,6 +1,7 @@
 import type { Day } from '@finance-habit/core/calendar';
 import type { SourceAccount } from '@finance-habit/core/intake';
 import type { AccountType } from '@finance-habit/core/ledger';
+import type { Money } from '@finance-habit/core/money';
 
 export const DATE_ORDERS = ['dmy', 'mdy'] as const;
 
@@ -30,6 +31,8 @@ export interface Answers {
   columns?: Partial<ColumnChoice>;
   /** Turns every row round, whatever the format says. */
   swapped?: boolean;
+  /** The code page of text that is not Unicode. */
+  encoding?: string;
 }
 
 export interface ReadOptions extends Answers {
@@ -38,18 +41,22 @@ export interface ReadOptions extends Answers {
   accountType?: AccountType | null;
   /** When given, a date order that would put rows in the future is ruled out. */
   today?: Day;
+  /** Opens a locked PDF. Unlike an answer, it is never stored. */
+  password?: string;
+  /** The member has seen that this PDF's rows can't be confirmed, and wants them all the same. */
+  trustsRows?: boolean;
 }
 
-export type Format = 'csv' | 'ofx' | 'qif' | 'camt';
+export type Format = 'csv' | 'ofx' | 'qif' | 'camt' | 'mt940' | 'workbook' | 'pdf';
 
 /** How a file is laid out, and what was decided about it so far. */
 export interface Layout {
   format: Format;
   /** Equal for files that one bank exports in one way. It holds none of the member's data. */
   signature: string;
-  /** One for each column of a CSV file, empty where the file names none. */
+  /** One for each column of a table, empty where the file names none. */
   headers: string[];
-  /** The first few transactions of a CSV file, cell by cell. */
+  /** The first few transactions of a table, cell by cell. */
   sampleRows: string[][];
   /** Null for the formats that have no columns to choose. */
   columns: ColumnChoice | null;
@@ -59,6 +66,12 @@ export interface Layout {
   provenOrder: DateOrder | null;
   /** Null when the file marks every row as money in or out. */
   outflow: Outflow | null;
+  /** The code page that the text was read in. Null when there is none to choose. */
+  encoding: string | null;
+}
+
+export function blankLayout(format: Format): Layout {
+  return { format, signature: '', headers: [], sampleRows: [], columns: null, dateOrder: null, provenOrder: null, outflow: null, encoding: null };
 }
 
 /** A transaction as the file spells it. */
@@ -78,20 +91,33 @@ export type Question =
       candidates: { index: number; header: string; example: string }[];
     };
 
-export type OtherKind = 'pdf' | 'image' | 'workbook' | 'archive' | 'webPage';
+export type Limit = 'tooLarge' | 'tooManyRows' | 'tooManyPages' | 'unpacksTooLarge' | 'lineTooLong' | 'tooDeep';
 
-/** `row` counts from 1: a CSV file's rows as a spreadsheet numbers them, or another format's transactions. */
+/** Why a PDF's rows can't be confirmed. `gap` is how far they are from what it states. */
+export type Doubt =
+  | { cause: 'doesNotAddUp'; gap: Money; currency: string }
+  | { cause: 'unclearRows' };
+
+/** `row` counts from 1: a table's rows as a spreadsheet numbers them, or another format's transactions. */
 export type Refusal =
-  | { cause: OtherKind }
   | {
       cause:
+        | 'image'
+        | 'scan'
+        | 'archive'
+        | 'webPage'
+        | 'needsPassword'
+        | 'wrongPassword'
+        | 'lockedWorkbook'
+        | 'damaged'
         | 'empty'
         | 'notStatement'
         | 'noTransactions'
         | 'cutShort'
         | 'tooMuchMoney';
     }
-  | { cause: 'tooLarge' | 'tooManyRows' }
+  | { cause: Limit }
+  | Doubt
   | {
       cause: 'badDate' | 'noYear' | 'badAmount' | 'tooPrecise';
       row: number;
@@ -100,16 +126,29 @@ export type Refusal =
 
 /** Something that the member should know about a file that was read. `row` is the first of `count`. */
 export interface Caution {
-  about: 'balanceGap' | 'notCompleted' | 'undated' | 'noAmount' | 'otherTable';
+  about:
+    | 'balanceGap'
+    | 'cutAmount'
+    | 'notCompleted'
+    | 'neutral'
+    | 'undated'
+    | 'noAmount'
+    | 'otherTable'
+    | 'unlisted'
+    | 'notCash';
   row: number;
   count: number;
 }
+
+/** What in a PDF bears out its rows. It is a doubt only under `ReadOptions.trustsRows`. */
+export type Proof = 'closingBalance' | 'runningBalance' | 'totals' | 'nothing' | Doubt;
 
 export interface Statement {
   accounts: SourceAccount[];
   /** False when `ReadOptions.currency` had to be used. */
   namesCurrency: boolean;
   cautions: Caution[];
+  proof?: Proof;
 }
 
 export type Reading =

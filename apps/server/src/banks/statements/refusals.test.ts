@@ -11,7 +11,7 @@ const table = (row: string): string =>
 const ofxRow = '<DTPOSTED>20260302<TRNAMT>-1.00';
 
 const REFUSED: [string, () => string | Buffer, Refusal][] = [
-  ['a PDF', () => '%PDF-1.7\n', { cause: 'pdf' }],
+  ['the start of a PDF', () => '%PDF-1.7\n', { cause: 'damaged' }],
   [
     'amounts too large to add up',
     () => table('2026-03-02,QUILLON,-99999999999.99\n'.repeat(11)),
@@ -20,14 +20,14 @@ const REFUSED: [string, () => string | Buffer, Refusal][] = [
   ['a PNG', () => bytes('\x89PNG\r\n'), { cause: 'image' }],
   ['a photo', () => bytes('\0\0\0\x18ftypheic'), { cause: 'image' }],
   [
-    'a workbook',
+    'the start of a workbook',
     () => bytes('PK\x03\x04\x14\0[Content_Types].xml'),
-    { cause: 'workbook' },
+    { cause: 'damaged' },
   ],
   [
-    'an old workbook',
+    'the start of an old workbook',
     () => bytes('\xd0\xcf\x11\xe0\xa1\xb1'),
-    { cause: 'workbook' },
+    { cause: 'damaged' },
   ],
   ['a zip', () => bytes('PK\x03\x04\x14\0march.csv'), { cause: 'archive' }],
   ['a sign-in page', () => '<!DOCTYPE html><html>', { cause: 'webPage' }],
@@ -40,8 +40,9 @@ const REFUSED: [string, () => string | Buffer, Refusal][] = [
   [
     'endless nesting',
     () => `<OFX>${'<A>'.repeat(5000)}`,
-    { cause: 'notStatement' },
+    { cause: 'tooDeep' },
   ],
+  ['an endless line', () => 'a,'.repeat(1_000_000), { cause: 'lineTooLong' }],
   [
     'a header alone',
     () => 'Date,Description,Amount\n',

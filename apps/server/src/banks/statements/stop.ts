@@ -1,4 +1,4 @@
-import type { Question, Refusal } from './reading';
+import type { Caution, Question, Refusal } from './reading';
 
 /** Ends a reading early. Only `readStatement` catches it. */
 export class Stop extends Error {
@@ -25,4 +25,14 @@ export function refuseValue(
 ): never {
   const shown = value.slice(0, SHOWN_LENGTH).replace(/[\s\p{Cc}]+/gu, ' ');
   refuse({ cause, row, value: shown });
+}
+
+export function caution(
+  cautions: Caution[],
+  about: Caution['about'],
+  row: number,
+): void {
+  const known = cautions.find((one) => one.about === about);
+  if (known) known.count++;
+  else cautions.push({ about, row, count: 1 });
 }

@@ -1,9 +1,10 @@
 import type { Day } from '@finance-habit/core/calendar';
 import type { Language } from '@finance-habit/core/member';
+import { formatAmount, toDecimal } from '@finance-habit/core/money';
 import { statements as en } from '../../i18n/en/statements';
 import { statements as es } from '../../i18n/es/statements';
-import { MAX_MEGABYTES, MAX_ROWS } from './limits';
-import type { Answers, Caution, Question, Refusal } from './reading';
+import { LIMITS } from './limits';
+import type { Answers, Caution, Doubt, Limit, Proof, Question, Refusal } from './reading';
 
 export interface WordedQuestion {
   text: string;
@@ -84,14 +85,33 @@ export function wordQuestion(
   }
 }
 
+function wordDoubt(doubt: Doubt, language: Language): string {
+  const words = CATALOGUES[language].doubts;
+  if (doubt.cause === 'unclearRows') return words.unclearRows;
+  const { gap, currency } = doubt;
+  return words.doesNotAddUp(formatAmount(toDecimal(gap, currency), { locale: language, currency }));
+}
+
+/** The member can overrule such a refusal, with `ReadOptions.trustsRows`. */
+export function isDoubt(refusal: Refusal): refusal is Doubt {
+  return refusal.cause in en.doubts;
+}
+
+function isLimit(refusal: Refusal): refusal is { cause: Limit } {
+  return refusal.cause in LIMITS;
+}
+
 /** One line that names the cause and what to do. */
 export function wordRefusal(refusal: Refusal, language: Language): string {
-  const words = CATALOGUES[language].refusals;
-  if ('row' in refusal) return words[refusal.cause](refusal.row, refusal.value);
-  if (refusal.cause === 'tooLarge') return words.tooLarge(MAX_MEGABYTES);
-  if (refusal.cause === 'tooManyRows')
-    return words.tooManyRows(MAX_ROWS.toLocaleString(language));
-  return words[refusal.cause];
+  const { refusals, limits, otherFormat } = CATALOGUES[language];
+  if ('row' in refusal) return refusals[refusal.cause](refusal.row, refusal.value);
+  if (isDoubt(refusal)) return `${wordDoubt(refusal, language)} ${otherFormat}`;
+  if (isLimit(refusal)) return limits[refusal.cause](LIMITS[refusal.cause].toLocaleString(language));
+  return refusals[refusal.cause];
+}
+
+export function wordProof(proof: Proof, language: Language): string {
+  return typeof proof === 'string' ? CATALOGUES[language].proofs[proof] : wordDoubt(proof, language);
 }
 
 export function wordCaution(

@@ -1,5 +1,6 @@
 const INSTEAD =
-  'Download your transactions from your bank as CSV, OFX, QIF or CAMT.053.';
+  'Download your transactions from your bank as CSV, Excel, OFX or PDF.';
+const SHORTER = 'Export shorter periods, and upload them together.';
 
 const rows = (count: number, first: number): string =>
   count === 1
@@ -26,13 +27,15 @@ export const statements = {
       `${heading || `Column ${number}`} (${example})`,
   },
   refusals: {
-    pdf: `This is a PDF, which we can’t read. ${INSTEAD}`,
     image: `This is a picture, which we can’t read. ${INSTEAD}`,
-    workbook:
-      'This is a spreadsheet workbook. Open it, save it as CSV, and upload that.',
+    scan: 'This PDF is a scan or a photo, with no text to read. Download the statement from your bank’s website or app instead.',
+    needsPassword: 'This PDF is locked. Enter the password that your bank gave you for it.',
+    wrongPassword: 'That password doesn’t open this PDF. Your bank’s message usually says what it is made of.',
+    lockedWorkbook: 'This workbook is locked. Open it, save a copy without a password, and upload that.',
+    damaged: 'This file is damaged or incomplete. Download it from your bank again.',
     archive:
       'This is a compressed folder. Unpack it, and upload the statements inside.',
-    webPage: `This is a web page, even if its name says otherwise. ${INSTEAD}`,
+    webPage: `This is a web page without transactions, perhaps a sign-in page. ${INSTEAD}`,
     empty: 'This file is empty. Download it from your bank again.',
     notStatement: `We found no dates with amounts in this file. ${INSTEAD}`,
     noTransactions:
@@ -41,10 +44,6 @@ export const statements = {
       'This file stops partway through. Download it from your bank again.',
     tooMuchMoney:
       'The amounts in this file are too large to add up. Check that the amount column holds no account or reference numbers.',
-    tooLarge: (megabytes: number) =>
-      `This file is over the limit of ${megabytes} MB. Export shorter periods, and upload them together.`,
-    tooManyRows: (most: string) =>
-      `This file is over the limit of ${most} rows. Export shorter periods, and upload them together.`,
     badDate: (row: number, value: string) =>
       `Row ${row} has “${value}” where its date should be. Correct it, or download the file again.`,
     noYear: (row: number, value: string) =>
@@ -54,7 +53,34 @@ export const statements = {
     tooPrecise: (row: number, value: string) =>
       `The amount “${value}” in row ${row} has decimals, and this currency has none. Check the currency.`,
   },
+  limits: {
+    tooLarge: (most: string) => `This file is over the limit of ${most} MB. ${SHORTER}`,
+    tooManyRows: (most: string) => `This file is over the limit of ${most} rows. ${SHORTER}`,
+    tooManyPages: (most: string) => `This PDF is over the limit of ${most} pages. ${SHORTER}`,
+    unpacksTooLarge: (most: string) => `Unpacked, this file is over the limit of ${most} MB. ${SHORTER}`,
+    lineTooLong: (most: string) => `A line in this file is over the limit of ${most} MB. ${INSTEAD}`,
+    tooDeep: (most: string) => `This file’s tags are nested past the limit of ${most} levels. ${INSTEAD}`,
+  },
+  doubts: {
+    doesNotAddUp: (gap: string) =>
+      `The transactions that we read don’t add up to this statement’s own figures: they are ${gap} off.`,
+    unclearRows:
+      'We can’t tell for sure which lines of this PDF are transactions, and found no balances or totals to check them against.',
+  },
+  otherFormat: 'If your bank offers CSV, Excel or OFX, upload that instead.',
+  proofs: {
+    closingBalance: 'Adds up to the statement’s closing balance',
+    runningBalance: 'Adds up to the statement’s running balance',
+    totals: 'Adds up to the statement’s totals',
+    nothing: 'This PDF has no balances or totals to check against. Compare the transactions with it before you save.',
+  },
   cautions: {
+    cutAmount: (_count: number, row: number) =>
+      `The file ends in the amount of row ${row}, which may be cut off. Check it, or download the file again.`,
+    neutral: (count: number, row: number) => `${rows(count, row)} left out as neither money in nor money out.`,
+    unlisted: (count: number, row: number) => `${rows(count, row)} left out for being no part of the statement’s balance.`,
+    notCash: (count: number, row: number) =>
+      `${rows(count, row)} left out as the value of a property or a loan.`,
     balanceGap: (count: number, row: number) =>
       `The balance jumps ${count === 1 ? 'at' : `in ${count} places, first at`} row ${row}, so transactions may be missing. Export again without filters.`,
     notCompleted: (count: number, row: number) =>

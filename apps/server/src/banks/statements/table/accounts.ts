@@ -2,6 +2,7 @@ import type { SourceAccount, SourceRow } from '@finance-habit/core/intake';
 import { money } from '@finance-habit/core/money';
 import { ownAccount, ownCell, ownRow } from '../ownFile';
 import type { Caution } from '../reading';
+import { caution } from '../stop';
 import { readDateOrNumber } from '../values/date';
 import type { PartOrder } from '../values/dateOrder';
 import { tidy } from '../values/text';
@@ -11,7 +12,7 @@ import { periodsIn, type Asides, type StatedBalance } from './asides';
 import { balanceSign, followBalance, ROWS_TO_FOLLOW } from './balances';
 import type { Plan } from './columns';
 import type { Dated } from './direction';
-import { caution, cellOf } from './entries';
+import { cellOf } from './entries';
 import { isBlank } from './profile';
 
 /** A file without a status column may say so in the text. */

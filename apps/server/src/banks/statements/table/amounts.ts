@@ -19,7 +19,7 @@ import { currencyIn, currencyOf } from '../values/currency';
 import { commonest, countOf, spreadOf } from '../values/tally';
 import { remembering, tidy } from '../values/text';
 import type { Direction } from '../words/directions';
-import { isTotalLabel } from '../words/rows';
+import { isTotalLabel } from '../words/figures';
 import type { Plan } from './columns';
 import { cellOf, descriptionOf, shownRow, type Entry } from './entries';
 import { columnsOf } from './moneyColumns';

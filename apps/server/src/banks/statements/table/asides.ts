@@ -24,9 +24,9 @@ export interface Asides {
   closing: StatedBalance | null;
 }
 
-const LINES_AT_EACH_END = 40;
+const LINES_AT_EACH_END = 80;
 const DATE_IN_TEXT =
-  /\b(\d{1,4}[-/.]\d\d?[-/.]\d{2,4}|\d\d?(?:st|nd|rd|th|\.| de)?[- ]\p{L}{3,10}(?: de|\.)?[- ]\d{4}|\d\d?-\p{L}{3}-\d\d|\p{L}{3,9} \d\d?,? \d{4}|\d{4}年\d\d?月\d\d?)\b/gu;
+  /\b(\d{1,4}[-/.]\d\d?[-/.]\d{2,4}|\d\d?(?:st|nd|rd|th|\.| de)?[- ]\p{L}{3,10}(?: de|\.)?[- ]\d{4}|\d\d?[- /]?\p{L}{3}[- /]?(?:\d\d){1,2}(?![.,:]\d)|\p{L}{3,9} \d\d?,? \d{4}|\d{4}年\d\d?月\d\d?)\b/gu;
 const ACCOUNT_NUMBER =
   /\b[A-Z]{2}\d\d(?: ?[A-Z\d]{4}){2,7}(?: ?[A-Z\d]{1,3})?\b|[\dxX*][\dxX* -]{3,30}\d{3}/;
 
@@ -90,13 +90,17 @@ export function textsAround(all: readonly Line[]): string[] {
   return ends(all).map(textOf);
 }
 
+export function accountKeyIn(lines: readonly Line[]): string | null {
+  return lines.map(textOf).map(accountKeyOn).find(Boolean) ?? null;
+}
+
 export function readAsides(all: readonly Line[]): Asides {
   const lines = ends(all);
   const texts = lines.map(textOf);
 
   return {
     currency: texts.map(currencyOn).find(Boolean) ?? null,
-    accountKey: texts.map(accountKeyOn).find(Boolean) ?? null,
+    accountKey: accountKeyIn(lines),
     dates: texts.map(datesIn).filter(({ length }) => length > 0),
     opening:
       lines.map((line) => balanceOn(line, 'opening')).find(Boolean) ?? null,

@@ -13,6 +13,9 @@ import { columnsOf, type MoneyPlan } from './moneyColumns';
 import type { Column } from './profile';
 
 const MOST_ACCOUNTS = 30;
+const MOST_STATES = 3;
+const LONGEST_STATE = 12;
+const LONGEST_ANSWER = 5;
 const TEXT_RANKS: Partial<Record<Role | 'none', number>> = {
   payee: 40,
   description: 30,
@@ -36,14 +39,16 @@ function isConstant({ values, cells, filledShare }: Column): boolean {
   return values.length === 1 && cells.length * filledShare >= 4;
 }
 
+export function headingDateRank(name: string): number {
+  return (PURCHASE_DATE.test(name) ? 2 : 0) + (name === 'date' ? 1 : CREATED.test(name) ? 0.5 : 0) - (VALUE_DATE.test(name) ? 3 : 0);
+}
+
 export function dateRank(column: Column): number {
   const { role, name, filledShare } = column;
   return (
     (filledShare >= 0.5 ? 16 : 0) +
     (role === 'date' ? 8 : role ? 0 : 4) +
-    (PURCHASE_DATE.test(name) ? 2 : 0) +
-    (name === 'date' ? 1 : CREATED.test(name) ? 0.5 : 0) -
-    (VALUE_DATE.test(name) ? 3 : 0) -
+    headingDateRank(name) -
     (isConstant(column) ? 3 : 0)
   );
 }
@@ -51,7 +56,8 @@ export function dateRank(column: Column): number {
 /** Headings outrank content, so that two exports from one bank describe a row alike. */
 export function textRank(column: Column): number {
   const { role, values, cells, filledShare } = column;
-  const rank = TEXT_RANKS[role ?? 'none'];
+  // A heading such as "What the amount is for" names money above words.
+  const rank = TEXT_RANKS[role === 'amount' ? 'none' : (role ?? 'none')];
   const isTelling = role === 'payee' || role === 'description';
   if (!rank || column.holdsDates || (column.holdsAmounts && !isTelling))
     return 0;
@@ -73,6 +79,12 @@ export function textRank(column: Column): number {
         : 0
       : 4 * spaced + 3 * variety + 2 * filledShare - column.index / 4)
   );
+}
+
+/** A column of a few short words, such as "Yes" and "No", describes no row, even one with an empty description. */
+export function isSwitch({ role, values }: Column): boolean {
+  const longest = role === 'status' ? LONGEST_STATE : role === null ? LONGEST_ANSWER : 0;
+  return values.length <= MOST_STATES && values.every((cell) => cell.length <= longest && !cell.includes(' '));
 }
 
 /** A name that pays on some rows and is paid on the others. */

@@ -47,13 +47,13 @@ function marksOf(
     rows.every(({ value }) => value >= 0) &&
     !(isCard && rows.every(({ hasPlus }) => hasPlus));
   const isTitled = ['in', 'out'].every((side) =>
-    rows.some(({ entry }) => entry.titledSide === side),
+    rows.some(({ entry }) => entry.side === side),
   );
   return rows.map(
     ({ mark, hasPlus, entry }) =>
       mark ??
       flagIn(cellOf(entry, plan.flag)) ??
-      (isTitled ? entry.titledSide : null) ??
+      (isTitled ? entry.side : null) ??
       (hasPlus && plusIsIn ? 'in' : null),
   );
 }

@@ -1,7 +1,6 @@
-import type { Caution, ShownRow } from '../reading';
+import type { ShownRow } from '../reading';
 import type { DateReadings } from '../values/date';
 import { tidy } from '../values/text';
-import type { Direction } from '../words/directions';
 import type { Plan } from './columns';
 import { columnsOf } from './moneyColumns';
 import { isBlank, isNonZero, type Column } from './profile';
@@ -14,8 +13,6 @@ export interface Entry extends Line {
   pending: boolean;
   /** Text from the rows below that continue its description. */
   more: string;
-  /** From a title above it, such as "Deposits". */
-  titledSide: Direction | null;
 }
 
 export function cellOf(
@@ -56,12 +53,3 @@ export function shownRow(entry: Entry, plan: Plan): ShownRow {
   };
 }
 
-export function caution(
-  cautions: Caution[],
-  about: Caution['about'],
-  row: number,
-): void {
-  const known = cautions.find((one) => one.about === about);
-  if (known) known.count++;
-  else cautions.push({ about, row, count: 1 });
-}

@@ -1,10 +1,13 @@
 import { takeAmountApart } from '../values/amount';
 import { isRealDate, readDate } from '../values/date';
+import type { Direction } from '../words/directions';
 
 /** A row of the file, numbered as a spreadsheet would. */
 export interface Line {
   row: number;
   cells: string[];
+  /** From a title above it, such as "Deposits". */
+  side?: Direction | null;
 }
 
 export const MAX_COLUMNS = 200;

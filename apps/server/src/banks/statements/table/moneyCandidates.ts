@@ -4,6 +4,7 @@ import { countOf, shareOf } from '../values/tally';
 import { BILLED, FOREIGN } from '../words/headings';
 import { columnsOf, type MoneyColumns } from './moneyColumns';
 import { isNonZero, type Column } from './profile';
+import { isMoneyRole } from './table';
 
 export const MOST_CANDIDATES = 12;
 
@@ -11,12 +12,7 @@ export const MOST_CANDIDATES = 12;
 const ENOUGH_COVERAGE = 0.75;
 
 function isNamed({ role }: Column): boolean {
-  return (
-    role === 'amount' ||
-    role === 'moneyOut' ||
-    role === 'moneyIn' ||
-    role === 'flag'
-  );
+  return isMoneyRole(role);
 }
 
 function hasFractions({ values }: Column): boolean {

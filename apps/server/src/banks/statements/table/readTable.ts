@@ -1,4 +1,3 @@
-import type { SourceAccount, SourceRow } from '@finance-habit/core/intake';
 import { groupsOf, oldestFirst } from '../blocks';
 import { isOwnHeader } from '../ownFile';
 import type { DateOrder, Layout, ReadOptions, Statement } from '../reading';
@@ -19,7 +18,7 @@ import {
 } from './amounts';
 import { readAsides, type Asides } from './asides';
 import { planColumns, type Plan } from './columns';
-import { outflowsOf } from './direction';
+import { outflowsOf, type Dated } from './direction';
 import { cellOf, shownRow, type Entry } from './entries';
 import { sortLines } from './sortLines';
 import type { Table } from './table';
@@ -65,12 +64,27 @@ function dateEvidence(
   };
 }
 
+export interface SignedEntry extends Dated {
+  /** The amount with money out positive. */
+  outflow: number;
+}
+
+export interface ReadRows {
+  rows: SignedEntry[];
+  findings: Findings;
+}
+
+/** Each account's rows, oldest first. */
+function byAccount<Row extends Dated>(rows: readonly Row[], plan: Plan): Row[][] {
+  return groupsOf(rows, ({ entry, currency }) => currency + cellOf(entry, plan.account)).map(oldestFirst);
+}
+
 /** Settles columns, numbers, dates and signs, each once for the whole file. */
-export function readTable(
+export function readRows(
   found: Table,
   options: ReadOptions,
   layout: Layout,
-): Statement {
+): ReadRows {
   const { table, order: fittingOrder } = withYears(found);
   const isOwn = isOwnHeader(table.header);
   const plan = planColumns(table, options, layout);
@@ -92,18 +106,14 @@ export function readTable(
       date: readings[order] ?? refuseValue('badDate', number, writtenDate),
     });
   });
-  const groups = groupsOf(
-    dated,
-    ({ entry, currency }) => currency + cellOf(entry, plan.account),
-  ).map(oldestFirst);
-
+  const ordered = byAccount(dated, plan).flat();
   const isCard = options.accountType === 'credit';
   const opening = readBalance(
     asides.opening?.cell ?? '',
     style.currency,
     style.decimalMark,
   );
-  const outflows = outflowsOf(groups.flat(), {
+  const outflows = outflowsOf(ordered, {
     plan,
     isCard,
     opening,
@@ -119,14 +129,17 @@ export function readTable(
     isOwn,
     cautions,
   };
-  const accounts: SourceAccount[] = [];
-  let at = 0;
-  for (const group of groups) {
-    const rows: SourceRow[] = [];
-    group.forEach((row) =>
-      rows.push(rowOf(row, outflows[at++] ?? 0, findings)),
-    );
-    accounts.push(accountOf(group, rows, groups.length === 1, findings));
-  }
-  return { accounts, namesCurrency: style.isNamed, cautions };
+  const rows = ordered.map((row, at) => Object.assign(row, { outflow: outflows[at] ?? 0 }));
+  return { rows, findings };
+}
+
+export function statementOf({ rows, findings }: ReadRows): Statement {
+  const accounts = byAccount(rows, findings.plan).map((group, _, { length }) =>
+    accountOf(group, group.map((row) => rowOf(row, row.outflow, findings)), length === 1, findings),
+  );
+  return { accounts, namesCurrency: findings.style.isNamed, cautions: findings.cautions };
+}
+
+export function readTable(table: Table, options: ReadOptions, layout: Layout): Statement {
+  return statementOf(readRows(table, options, layout));
 }

@@ -14,16 +14,16 @@ export interface Table {
   /** Those of the titles that are transactions of another table. */
   earlierRows: Line[];
   lines: Line[];
+  /** From a statement's pages, whose every full date is near those of its rows. */
+  isPrinted?: boolean;
 }
 
 const LINES_TO_SEARCH = 200;
 const LONGEST_HEADING = 80;
-const MONEY_ROLES: readonly (Role | null)[] = [
-  'amount',
-  'moneyOut',
-  'moneyIn',
-  'flag',
-];
+
+export function isMoneyRole(role: Role | null): boolean {
+  return role === 'amount' || role === 'moneyOut' || role === 'moneyIn' || role === 'flag';
+}
 
 function holdsOnlyWords(cells: readonly string[]): boolean {
   return !cells.some(
@@ -38,11 +38,11 @@ export function isHeader(cells: readonly string[]): boolean {
     cell && cell.length <= LONGEST_HEADING ? roleOf(cell) : null,
   );
   return (
-    roles.includes('date') && roles.some((role) => MONEY_ROLES.includes(role))
+    roles.includes('date') && roles.some(isMoneyRole)
   );
 }
 
-function describes(header: readonly string[]): boolean {
+export function describes(header: readonly string[]): boolean {
   return header.some((cell) =>
     /^(description|payee)$/.test(roleOf(cell) ?? ''),
   );

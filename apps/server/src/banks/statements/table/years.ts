@@ -1,20 +1,21 @@
 import { addDays, type DayRange } from '@finance-habit/core/calendar';
-import { isDeepStrictEqual } from 'node:util';
+import { groupBy } from '@finance-habit/core/ledger';
 import { DATE_ORDERS, type DateOrder } from '../reading';
 import { refuseValue } from '../stop';
 import { takeAmountApart } from '../values/amount';
-import { isRealDate, readDate, withYear } from '../values/date';
+import { lacksYear, readDate, withYear } from '../values/date';
 import { shareOf } from '../values/tally';
-import { remembering } from '../values/text';
 import { roleOf } from '../words/headings';
-import { textsAround } from './asides';
+import { datesIn, textsAround } from './asides';
 import type { Table } from './table';
 import { titledPeriods } from './titledPeriods';
 
 const LINES_TO_SAMPLE = 60;
 /** A card statement lists purchases made some days before it opens. */
 const DAYS_BEFORE_PERIOD = 31;
-const LEAP_YEAR = 2000;
+// Around the date that a statement bears, its rows are mostly within the first and all within the second.
+const NEAR_DAYS = { before: 100, after: 35 };
+const FAR_DAYS = { before: 270, after: 60 };
 
 type Years = Map<string, number>;
 
@@ -54,6 +55,36 @@ function yearsOf(
   return years;
 }
 
+interface YearReading {
+  order: DateOrder;
+  years: Years;
+}
+
+function readingsBy(periodsIn: (order: DateOrder) => DayRange[], dates: ReadonlySet<string>): YearReading[] {
+  return DATE_ORDERS.flatMap((order) =>
+    periodsIn(order).flatMap((period) => {
+      const years = yearsOf(dates, period, order);
+      return years ? { order, years } : [];
+    }),
+  );
+}
+
+/** The readings that give every date the same year, when they are at least `share` of all. */
+function agreed(readings: readonly YearReading[], share: number): YearReading[] {
+  const groups = groupBy(readings, ({ years }) => [...years.values()].join());
+  return [...groups.values()].find(({ length }) => length >= share * readings.length) ?? [];
+}
+
+/** A period around each full date that most of the rows are near. */
+function periodsAround(texts: readonly string[], dates: ReadonlySet<string>, order: DateOrder): DayRange[] {
+  return texts.flatMap(datesIn).flatMap((date) => {
+    const day = date[order];
+    if (!day) return [];
+    const around = ({ before, after }: typeof NEAR_DAYS): DayRange => ({ from: addDays(day, -before), to: addDays(day, after) });
+    return shareOf([...dates], (cell) => yearIn(cell, around(NEAR_DAYS), order)) >= 0.75 ? around(FAR_DAYS) : [];
+  });
+}
+
 /** The statement's own date, repeated on every row, is no row's date. */
 function holdsFullDate(
   cells: readonly string[],
@@ -69,10 +100,6 @@ function holdsFullDate(
  * file when that leaves any doubt. `order` is the only one that puts every date in the period.
  */
 export function withYears(table: Table): { table: Table; order?: DateOrder } {
-  const lacksYear = remembering(
-    (cell) =>
-      !readDate(cell) && isRealDate(readDate(withYear(cell, LEAP_YEAR))),
-  );
   const sample = table.lines.slice(0, LINES_TO_SAMPLE);
   const dateColumns =
     table.header.length > 0
@@ -87,7 +114,7 @@ export function withYears(table: Table): { table: Table; order?: DateOrder } {
     const cells = sample
       .map((line) => line.cells[at] ?? '')
       .filter((cell) => /\d/.test(cell));
-    return shareOf(cells, lacksYear) >= 0.5;
+    return table.isPrinted ? table.lines.some((line) => lacksYear(line.cells[at] ?? '')) : shareOf(cells, lacksYear) >= 0.5;
   });
   const [first] = columns;
   if (first === undefined) return { table };
@@ -97,17 +124,10 @@ export function withYears(table: Table): { table: Table; order?: DateOrder } {
   const dates = new Set(table.lines.flatMap(({ cells }) => datesOn(cells)));
   const others = table.lines.filter(({ cells }) => datesOn(cells).length === 0);
   const texts = textsAround([...table.preamble, ...others]);
-  const readings = DATE_ORDERS.flatMap((order) =>
-    titledPeriods(texts, order).flatMap((period) => {
-      const years = yearsOf(dates, period, order);
-      return years ? { order, years } : [];
-    }),
-  );
+  const titled = agreed(readingsBy((order) => titledPeriods(texts, order), dates), 1);
+  const readings = titled.length === 0 && table.isPrinted ? agreed(readingsBy((order) => periodsAround(texts, dates, order), dates), 2 / 3) : titled;
   const [reading] = readings;
-  const isAgreed = readings.every(({ years }) =>
-    isDeepStrictEqual(years, reading?.years),
-  );
-  if (!reading || !isAgreed) {
+  if (!reading) {
     const isDatedTwice = sample.some(
       ({ cells }) =>
         datesOn(cells).length > 0 && holdsFullDate(cells, table.header),
@@ -116,9 +136,9 @@ export function withYears(table: Table): { table: Table; order?: DateOrder } {
     const line = table.lines.find(({ cells }) => lacksYear(cells[first] ?? ''));
     refuseValue('noYear', line?.row ?? 0, line?.cells[first] ?? '');
   }
-  const lines = table.lines.map(({ row, cells }) => ({
-    row,
-    cells: cells.map((cell, at) => {
+  const lines = table.lines.map((line) => ({
+    ...line,
+    cells: line.cells.map((cell, at) => {
       const year = columns.includes(at) && reading.years.get(cell);
       return year ? withYear(cell, year) : cell;
     }),

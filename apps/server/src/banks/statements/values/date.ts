@@ -156,3 +156,9 @@ export function withYear(cell: string, year: number): string {
   const separator = /^\d\d?([-/.])\d\d?\.?$/.exec(cell)?.[1] ?? ' ';
   return `${cell.replace(/\.$/, '')}${separator}${year}`;
 }
+
+const LEAP_YEAR = 2000;
+
+export const lacksYear: (cell: string) => boolean = remembering(
+  (cell) => !readDate(cell) && isRealDate(readDate(withYear(cell, LEAP_YEAR))),
+);

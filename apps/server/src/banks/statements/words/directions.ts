@@ -39,6 +39,13 @@ export function directionOfFlag(cell: string): Direction | null {
   return IN_FLAG.test(flag) ? 'in' : null;
 }
 
+const NEUTRAL_FLAG = exactly('neutral, neutro, neutre, 不计收支, 中性');
+
+/** For a flag which says that no money came or went, as on a conversion within a wallet. */
+export function isNeutralFlag(cell: string): boolean {
+  return NEUTRAL_FLAG.test(fold(cell));
+}
+
 const CARD_PAID =
   holding(`payment (received|thank)*, thank ?you, (autopay|automatic|online|mobile|internet|ach) (payment|pymt|pmt) (received|thank)*,
   pagamento recebido, su pago, pago recibido, paiement (recu|merci), zahlung erhalten`);

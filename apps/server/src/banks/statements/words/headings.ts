@@ -174,7 +174,7 @@ export const BILLED = holding(
 
 /** The day of the purchase, which the member remembers, and days that only the bank's books care about. */
 export const PURCHASE_DATE = holding(
-  'trans*, txn, purchase*, started, operation, operacion, operazione, operacji, compra, achat, verrichting, beleg*, tranzakcio*, proveden*, операции',
+  'trans*, tran, txn, trx, sale, purchase*, started, operation, operacion, operazione, operacji, compra, achat, verrichting, beleg*, tranzakcio*, proveden*, операции',
 );
 /** The day of the purchase in a payment app, but of the record in a budgeting app that also has a plain date. */
 export const CREATED = holding('created');

@@ -1,5 +1,6 @@
 import type { AccountType } from '@finance-habit/core/ledger';
 import { fold } from '../values/text';
+import { isEarlierBill } from './figures';
 import { exactly, holding } from './list';
 
 export type Status = 'posted' | 'pending' | 'void';
@@ -53,7 +54,7 @@ const TURNOVER = exactly(
 const LONGEST_BALANCE_LABEL = 60;
 // Every row is tested, and nearly all fail this far cheaper pattern first.
 const MAY_BE_BALANCE =
-  /bal|s ?[ao] ?l ?d|^sdo |forward|stand|^[bc]\W?f|devir|bakiye|egyenleg|statek|atlikums|likutis|total |turnover|k.ive|apgroz|apyvarta|остаток|繰越|余额/i;
+  /bal|fa[ck]?tur|rechnung|previous|上期|s ?[ao] ?l ?d|^sdo |forward|stand|^[bc]\W?f|devir|bakiye|egyenleg|statek|atlikums|likutis|total |turnover|k.ive|apgroz|apyvarta|остаток|繰越|余额/i;
 
 /** For a row that states a balance or a period's turnover, and moves no money. */
 export function balanceRowKind(
@@ -62,17 +63,9 @@ export function balanceRowKind(
   if (text.length > LONGEST_BALANCE_LABEL || !MAY_BE_BALANCE.test(text))
     return null;
   const folded = fold(text);
-  if (OPENING.test(folded)) return 'opening';
+  if (OPENING.test(folded) || isEarlierBill(folded)) return 'opening';
   if (TURNOVER.test(folded)) return 'turnover';
   return CLOSING.test(folded) ? 'closing' : null;
-}
-
-const TOTAL = holding(
-  `(sub ?|grand )?totals?, sum, summary, net, turnover, totale?s?, totaux, totaal, totalt, *summe, gesamt*, summa, suma, razem, celkem, osszesen, yhteensa, i alt, toplam, итого, всего, 合計, 合计, 합계`,
-);
-
-export function isTotalLabel(text: string): boolean {
-  return TOTAL.test(fold(text));
 }
 
 const ACCOUNT_KINDS: [AccountType, RegExp][] = [
