@@ -1,5 +1,5 @@
+import { isUtf8 } from 'node:buffer';
 import iconv from 'iconv-lite';
-import { chardet } from 'jschardet';
 import { MAX_BYTES } from './limits';
 
 /** What the preview offers. */
@@ -32,9 +32,16 @@ export interface Decoded {
   asUnchosen: (part: string) => string;
 }
 
+async function guessedEncoding(bytes: Buffer): Promise<string> {
+  // The detector takes longer to load than most statements take to read. UTF-16 is full of zeros.
+  if (isUtf8(bytes) && !bytes.includes(0)) return 'utf-8';
+  const { chardet } = await import('jschardet');
+  return chardet.detect(bytes, { includeEncodings: GUESSED, maxBytes: MAX_BYTES }).encoding ?? 'utf-8';
+}
+
 /** Unicode proves itself, and many files that hold it declare something else. A choice outranks a declaration. */
-export function decodeText(bytes: Buffer, chosen?: string): Decoded {
-  const guessed = chardet.detect(bytes, { includeEncodings: GUESSED, maxBytes: MAX_BYTES }).encoding ?? 'utf-8';
+export async function decode(bytes: Buffer, chosen?: string): Promise<Decoded> {
+  const guessed = await guessedEncoding(bytes);
   const declared = DECLARATION.exec(bytes.toString('latin1', 0, HEAD_LENGTH))?.[1] ?? '';
   if (isUnicode(guessed)) return { text: iconv.decode(bytes, guessed), codePage: null, asUnchosen: (part) => part };
   const unchosen = isEncoding(declared) && !isUnicode(declared) ? declared : guessed;
@@ -44,8 +51,4 @@ export function decodeText(bytes: Buffer, chosen?: string): Decoded {
     codePage: codePage.toLowerCase().replace(/^(?=125\d$)/, 'windows-'),
     asUnchosen: (part) => iconv.decode(iconv.encode(part, codePage), unchosen),
   };
-}
-
-export function decode(bytes: Buffer): string {
-  return decodeText(bytes).text;
 }

@@ -150,7 +150,7 @@ function rowsOf(item: Item, { order, outflow, currency, mark, loans }: Style): S
     amount: money(outflow === 'negative' ? -value : value),
     description: item.description,
     memo: fields.P && fields.M ? tidy(fields.M) : undefined,
-    bankCategory: isMove(category) ? 'Transfer' : tidy(accountIn(category) ? 'Loan' : category) || undefined,
+    bankCategory: loans.has(accountIn(category) ?? '') ? 'Loan' : tidy(category) || undefined,
   });
   const moves = splits
     .filter(({ category, amount }) => amount && isMove(category))

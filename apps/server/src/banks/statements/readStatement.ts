@@ -4,7 +4,7 @@ import { isFarAhead, type SourceAccount } from '@finance-habit/core/intake';
 import { money } from '@finance-habit/core/money';
 import { readCamt } from './camt';
 import { readCsv } from './csv/readCsv';
-import { decodeText } from './decode';
+import { decode } from './decode';
 import { binaryKindOf, textKindOf, type DocumentKind, type TextKind } from './fileKind';
 import { checkTurnover, MAX_BYTES } from './limits';
 import { readMt940 } from './mt940/readMt940';
@@ -33,8 +33,8 @@ const DOCUMENT_READERS: Record<DocumentKind, () => Promise<Reader<Buffer, Statem
   workbook: async () => (await import('./workbook/readWorkbook')).readWorkbook,
 };
 
-function readText(bytes: Buffer, options: ReadOptions, layout: Layout): Statement {
-  const { text, codePage, asUnchosen } = decodeText(bytes, options.encoding);
+async function readText(bytes: Buffer, options: ReadOptions, layout: Layout): Promise<Statement> {
+  const { text, codePage, asUnchosen } = await decode(bytes, options.encoding);
   if (!/\S/.test(text)) refuse({ cause: 'empty' });
   const [format, read] = TEXT_READERS[textKindOf(text)];
   Object.assign(layout, { format, encoding: codePage });

@@ -28,7 +28,7 @@ const COLUMN_MARGIN = 1.5;
 const roleOfHeading = remembering(roleOf);
 
 function mayHead({ tokens }: PrintedLine): boolean {
-  return tokens.every(({ kind, text }) => kind === 'text' && !/\d{3}/.test(text) && text.split(' ').length <= MOST_HEADING_WORDS);
+  return tokens.every(({ kind, text }) => kind === 'text' && !/\d\d/.test(text) && text.split(' ').length <= MOST_HEADING_WORDS);
 }
 
 /** Null when a cell would lie across two headings, as a title above them does. */

@@ -9,6 +9,8 @@ export interface Sheet {
   lines: Line[];
 }
 
+/** SheetJS would take anything shorter for text. */
+const SMALLEST_WORKBOOK = 64;
 const ZIP = { entry: 'PK\x01\x02', entrySize: 46, startAt: 42, headerSize: 30, lengthsAt: 26 };
 
 function* zippedParts(bytes: Buffer): Generator<Buffer> {
@@ -21,6 +23,7 @@ function* zippedParts(bytes: Buffer): Generator<Buffer> {
 }
 
 function open(bytes: Buffer): WorkBook {
+  if (bytes.length < SMALLEST_WORKBOOK) refuse({ cause: 'damaged' });
   checkUnpackedSize(zippedParts(bytes));
   try {
     // A formula counts as the value that was saved with it.
