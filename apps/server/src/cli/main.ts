@@ -86,6 +86,8 @@ program
       'positive',
     ]),
   )
+  .option('--password <text>', 'for locked PDFs')
+  .option('--encoding <name>', 'the code page of text that is not Unicode')
   .option(
     '--goal <json>',
     'a goal to coach toward (repeatable)',

@@ -70,6 +70,7 @@ export function ingest(draft: Draft, upload: Upload): Counts {
       mask: maskOf(source),
       currency: source.currency,
       balance: source.balance,
+      withdrawnIds: source.withdrawnIds,
     },
   }));
   const { ledger, delivered, choices, ...counts } = takeIn(

@@ -1,5 +1,4 @@
 import workerpool from 'workerpool';
-import { decode } from '../banks/statements';
 import { connect } from '../db/engine';
 import { PATIENCE_MS } from '../db/vault';
 import { features } from '../features';
@@ -24,8 +23,6 @@ const services = createServices(
 );
 const api = await buildApi(services, features);
 await api.ready();
-// The encoding detector unpacks its model on first use.
-decode(Buffer.from('Date'));
 
 const jobs: Jobs = {
   async answer(request) {

@@ -14,7 +14,10 @@ export interface AccountSettings extends Omit<
 }
 
 /** What one file, or one answer of a feed, said about one account. Its rows are fetched apart. */
-export interface Delivery extends Pick<SourceAccount, 'currency' | 'balance'> {
+export interface Delivery extends Pick<
+  SourceAccount,
+  'currency' | 'balance' | 'withdrawnIds'
+> {
   /** Sorts in order of arrival. */
   id: string;
   /** New for each file. A feed keeps one for life, and lists every hold still open in `covered`. */

@@ -8,6 +8,7 @@ import {
   type DayRange,
 } from '../calendar';
 import { byDate } from '../ledger';
+import { withoutCorrected } from './corrections';
 import { matchAtSeam, matchIdentical, matchReworded } from './duplicates';
 import type { BankRow, Delivery } from './facts';
 import {
@@ -41,12 +42,13 @@ export interface Merged {
 
 /** Joins one delivery to the rows that its account holds from the `earlier` ones. */
 export function mergeRows(
-  known: readonly LedgerRow[],
+  held: readonly LedgerRow[],
   earlier: readonly Delivery[],
   arrival: Arrival,
 ): Merged {
   const { delivery, rows } = arrival;
   const { covered, uploadId } = delivery;
+  const known = withoutCorrected(held, [delivery]);
   const days = rows.map((row) => row.date);
   const whole = spanOf(
     covered.flatMap(({ from, to }) => [from, to]),
@@ -74,7 +76,7 @@ export function mergeRows(
 
   const matching = new Matching(
     withinReach(known, spanOf(days) ?? whole),
-    withoutPostedHolds(rows, settledIds),
+    withoutPostedHolds(withoutCorrected(rows, earlier), settledIds),
   );
   matchIdentical(matching);
   matchReworded(matching, {

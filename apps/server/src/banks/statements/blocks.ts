@@ -46,10 +46,14 @@ function joined(
     blocks.flatMap((block) => block.period ?? []),
     DAYS_BETWEEN_STATEMENTS,
   );
-  const withdrawn = new Set(blocks.flatMap((block) => block.withdrawnIds ?? []));
+  const withdrawn = new Set(
+    blocks.flatMap((block) => block.withdrawnIds ?? []),
+  );
   const account = {
     ...first,
-    rows: oldestFirst(rowsOf(blocks)).filter(({ bankId }) => !bankId || !withdrawn.has(bankId)),
+    rows: oldestFirst(rowsOf(blocks)).filter(
+      ({ bankId }) => !bankId || !withdrawn.has(bankId),
+    ),
     withdrawnIds: withdrawn.size > 0 ? [...withdrawn] : undefined,
     period: later ? null : period,
   };

@@ -54,9 +54,7 @@ function rowOf(
     `${DETAILS}/RLTDPTIES/${role}/NM`,
     `${DETAILS}/RLTDPTIES/${role}/PTY/NM`,
   ]);
-  const name = entry.has('batch')
-    ? undefined
-    : firstOf(entry, ...names);
+  const name = entry.has('batch') ? undefined : firstOf(entry, ...names);
   const note = firstOf(
     entry,
     ...(entry.has('batch') ? ['ADDTLNTRYINF'] : []),

@@ -2,18 +2,15 @@ import { isUtf8 } from 'node:buffer';
 import iconv from 'iconv-lite';
 import { MAX_BYTES } from './limits';
 
-/** What the preview offers. */
-export const CODE_PAGES = [
-  'windows-1252', 'windows-1250', 'iso-8859-2', 'windows-1257', 'windows-1254', 'windows-1251', 'koi8-r', 'windows-1253',
-  'windows-1255', 'windows-1256', 'windows-874', 'windows-1258', 'cp932', 'cp949', 'gb18030', 'big5', 'cp850', 'macintosh',
-] as const;
-
 // The other pages are never guessed: a statement has so few words that they were chosen for Western files too.
 const GUESSED = `ascii utf-8 utf-16 utf-16-le utf-16-be
-  windows-1252 windows-1251 windows-1253 windows-1254 windows-1255 cp932 cp949 gb18030`.split(/\s+/);
+  windows-1252 windows-1251 windows-1253 windows-1254 windows-1255 cp932 cp949 gb18030`.split(
+  /\s+/,
+);
 
 /** In an XML declaration, an HTML meta tag or an OFX header. */
-const DECLARATION = /(?:<\?xml[^>]*\bencoding=|<meta[^>]*\bcharset=|\bCHARSET:)["' ]?([\w-]+)/i;
+const DECLARATION =
+  /(?:<\?xml[^>]*\bencoding=|<meta[^>]*\bcharset=|\bCHARSET:)["' ]?([\w-]+)/i;
 const HEAD_LENGTH = 2048;
 
 export function isEncoding(name: string): boolean {
@@ -36,15 +33,25 @@ async function guessedEncoding(bytes: Buffer): Promise<string> {
   // The detector takes longer to load than most statements take to read. UTF-16 is full of zeros.
   if (isUtf8(bytes) && !bytes.includes(0)) return 'utf-8';
   const { chardet } = await import('jschardet');
-  return chardet.detect(bytes, { includeEncodings: GUESSED, maxBytes: MAX_BYTES }).encoding ?? 'utf-8';
+  return (
+    chardet.detect(bytes, { includeEncodings: GUESSED, maxBytes: MAX_BYTES })
+      .encoding ?? 'utf-8'
+  );
 }
 
 /** Unicode proves itself, and many files that hold it declare something else. A choice outranks a declaration. */
 export async function decode(bytes: Buffer, chosen?: string): Promise<Decoded> {
   const guessed = await guessedEncoding(bytes);
-  const declared = DECLARATION.exec(bytes.toString('latin1', 0, HEAD_LENGTH))?.[1] ?? '';
-  if (isUnicode(guessed)) return { text: iconv.decode(bytes, guessed), codePage: null, asUnchosen: (part) => part };
-  const unchosen = isEncoding(declared) && !isUnicode(declared) ? declared : guessed;
+  const declared =
+    DECLARATION.exec(bytes.toString('latin1', 0, HEAD_LENGTH))?.[1] ?? '';
+  if (isUnicode(guessed))
+    return {
+      text: iconv.decode(bytes, guessed),
+      codePage: null,
+      asUnchosen: (part) => part,
+    };
+  const unchosen =
+    isEncoding(declared) && !isUnicode(declared) ? declared : guessed;
   const codePage = chosen ?? unchosen;
   return {
     text: iconv.decode(bytes, codePage),

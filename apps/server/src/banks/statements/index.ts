@@ -1,4 +1,4 @@
-export { CODE_PAGES, isEncoding } from './decode';
+export { isEncoding } from './decode';
 export { MAX_BYTES, MAX_MEGABYTES, MAX_ROWS } from './limits';
 export { looksLikeStatement } from './looksLikeStatement';
 export * from './reading';

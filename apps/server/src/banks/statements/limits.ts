@@ -28,7 +28,8 @@ export const MAX_UNPACKED_BYTES = LIMITS.unpacksTooLarge * MEGABYTE;
 
 /** No statement runs this far without a line end or a tag. */
 export function checkStretch(characters: number): void {
-  if (characters > LIMITS.lineTooLong * MEGABYTE) refuse({ cause: 'lineTooLong' });
+  if (characters > LIMITS.lineTooLong * MEGABYTE)
+    refuse({ cause: 'lineTooLong' });
 }
 
 export function checkRowCount(count: number): void {

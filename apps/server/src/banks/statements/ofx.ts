@@ -1,6 +1,11 @@
 import type { Day } from '@finance-habit/core/calendar';
 import type { SourceAccount, SourceRow } from '@finance-habit/core/intake';
-import { decimalsOf, money, toDecimal, type Money } from '@finance-habit/core/money';
+import {
+  decimalsOf,
+  money,
+  toDecimal,
+  type Money,
+} from '@finance-habit/core/money';
 import { joinBlocks } from './blocks';
 import { checkOccurrences, checkRowCount, MAX_ROWS } from './limits';
 import { walkMarkup } from './markup';
@@ -48,13 +53,22 @@ function currencyOfBlock({ fields }: Block): string | null {
 /** Under CURRENCY an amount has yet to be converted. Under ORIGCURRENCY it has been. */
 function amountOf(fields: Fields, currency: string, row: number): Money {
   const written = fields.get('TRNAMT') ?? '';
-  const foreign = fields.has('unconverted') && currencyOf(fields.get('CURSYM') ?? '');
-  if (!foreign || foreign === currency) return requireFormatAmount(written, currency, row);
+  const foreign =
+    fields.has('unconverted') && currencyOf(fields.get('CURSYM') ?? '');
+  if (!foreign || foreign === currency)
+    return requireFormatAmount(written, currency, row);
   const writtenRate = fields.get('CURRATE') ?? '';
   const rate = Number(writtenRate.replace(',', '.'));
-  const converted = Number(toDecimal(requireFormatAmount(written, foreign, row), foreign)) * rate;
-  if (!(rate > 0)) refuseValue('badAmount', row, `${written} ${foreign} × ${writtenRate}`);
-  return requireFormatAmount(converted.toFixed(decimalsOf(currency) && 6), currency, row);
+  const converted =
+    Number(toDecimal(requireFormatAmount(written, foreign, row), foreign)) *
+    rate;
+  if (!(rate > 0))
+    refuseValue('badAmount', row, `${written} ${foreign} × ${writtenRate}`);
+  return requireFormatAmount(
+    converted.toFixed(decimalsOf(currency) && 6),
+    currency,
+    row,
+  );
 }
 
 function rowOf(
@@ -67,6 +81,7 @@ function rowOf(
     tidy(fields.get('MEMO') ?? ''),
   ];
   const bankType = fields.get('TRNTYPE');
+  const id = fields.get('FITID');
   const isMemoBetter = memo && (!hasWords(name) || memo.startsWith(name));
   const description = (isMemoBetter ? memo : name) || tidy(bankType ?? '');
   if (balanceRowKind(description)) return null;
@@ -84,7 +99,8 @@ function rowOf(
     description,
     memo: memo && memo !== description ? memo : undefined,
     pending: fields.has('pending') || bankType === 'HOLD' || undefined,
-    bankId: fields.get('FITID'),
+    // A replacement may keep the id of the row that it withdraws.
+    bankId: id && id === fields.get('CORRECTFITID') ? `${id} corrected` : id,
     bankType,
   };
 }

@@ -54,7 +54,6 @@ function unguarded(cell: string): string {
 /** A payee and a memo, joined. */
 const LONGEST_DESCRIPTION = 1100;
 
-
 const yesOrNo = (isSo: boolean): string => (isSo ? 'yes' : 'no');
 
 /** Two accounts may share a name, which would make them one when the file is read again. */

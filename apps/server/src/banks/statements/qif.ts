@@ -56,15 +56,21 @@ function recordsIn(text: string, loans: Set<string>): QifRecord[] {
   const endRecord = (): void => {
     const isDated = /^\d/.test(fields.D ?? '') && /\d/.test(fields.T ?? '');
     if (section === 'account' && !isDated && fields.N) {
-      account = { name: tidy(fields.N), type: null, isCash: !NOT_CASH.test(fields.T ?? '') };
- if (/^oth l/i.test(fields.T ?? '')) loans.add(tidy(fields.N));
-}
+      account = {
+        name: tidy(fields.N),
+        type: null,
+        isCash: !NOT_CASH.test(fields.T ?? ''),
+      };
+      if (/^oth l/i.test(fields.T ?? '')) loans.add(tidy(fields.N));
+    }
     if (
       section === 'transactions'
         ? (fields.T ?? fields.U)
         : section === 'account' && isDated
     ) {
-      checkRowCount(records.push({ row: records.length + 1, account, fields, splits }));
+      checkRowCount(
+        records.push({ row: records.length + 1, account, fields, splits }),
+      );
     }
     fields = {};
     splits = [];
@@ -79,7 +85,8 @@ function recordsIn(text: string, loans: Set<string>): QifRecord[] {
     )
       endRecord();
     if (letter >= 'A' && letter <= 'Z') fields[letter] ??= line.slice(1).trim();
-    if (letter === 'S') splits.push({ category: line.slice(1).trim(), amount: '' });
+    if (letter === 'S')
+      splits.push({ category: line.slice(1).trim(), amount: '' });
     const split = splits.at(-1);
     if (letter === '$' && split) split.amount = line.slice(1).trim();
     if (letter !== '!') return;
@@ -140,23 +147,33 @@ interface Style {
 }
 
 /** A split counts once, at its total, apart from the parts that move to another of the member's accounts. */
-function rowsOf(item: Item, { order, outflow, currency, mark, loans }: Style): SourceRow[] {
+function rowsOf(
+  item: Item,
+  { order, outflow, currency, mark, loans }: Style,
+): SourceRow[] {
   const { row, fields, splits } = item.record;
   // An account's name in brackets stands in the category's place. Paying off a loan is spending.
-  const accountIn = (category: string): string | undefined => /^\[(.*?)\]/.exec(category)?.[1];
-  const isMove = (category: string): boolean => category.startsWith('[') && !loans.has(accountIn(category) ?? '');
+  const accountIn = (category: string): string | undefined =>
+    /^\[(.*?)\]/.exec(category)?.[1];
+  const isMove = (category: string): boolean =>
+    category.startsWith('[') && !loans.has(accountIn(category) ?? '');
   const partOf = (value: number, category = ''): SourceRow => ({
     date: item.readings[order] ?? refuseValue('badDate', row, item.date),
     amount: money(outflow === 'negative' ? -value : value),
     description: item.description,
     memo: fields.P && fields.M ? tidy(fields.M) : undefined,
-    bankCategory: loans.has(accountIn(category) ?? '') ? 'Loan' : tidy(category) || undefined,
+    bankCategory: loans.has(accountIn(category) ?? '')
+      ? 'Loan'
+      : tidy(category) || undefined,
   });
   const moves = splits
     .filter(({ category, amount }) => amount && isMove(category))
     .map(({ category, amount }) => ({
       category,
-      value: requireMoney(takeAmountApart(amount), currency, mark, { row, cell: amount }),
+      value: requireMoney(takeAmountApart(amount), currency, mark, {
+        row,
+        cell: amount,
+      }),
     }));
   // Beside a split, the record's own category only repeats that of the first part.
   const kept = splits.find(({ category }) => !isMove(category))?.category;
@@ -178,7 +195,8 @@ export function readQif(
   const loans = new Set<string>();
   const records = recordsIn(text, loans);
   const cautions: Caution[] = [];
-  for (const { row, account } of records) if (!account.isCash) caution(cautions, 'notCash', row);
+  for (const { row, account } of records)
+    if (!account.isCash) caution(cautions, 'notCash', row);
   const items = itemsIn(records.filter(({ account }) => account.isCash));
   layout.signature = items[0]?.date.replace(/\d+/g, '0') ?? '';
   const order = decideDateOrder(dateEvidenceOf(items, shown), options, layout);
@@ -212,7 +230,11 @@ export function readQif(
       // Banks head every export "!Type:Bank", cards and savings too.
       type: name || type === 'credit' ? type : null,
       currency,
-      rows: oldestFirst(group.flatMap((item) => rowsOf(item, { order, outflow, currency, mark, loans }))),
+      rows: oldestFirst(
+        group.flatMap((item) =>
+          rowsOf(item, { order, outflow, currency, mark, loans }),
+        ),
+      ),
       period: null,
       balance: null,
     };

@@ -5,18 +5,34 @@ import { money } from '@finance-habit/core/money';
 import { readCamt } from './camt';
 import { readCsv } from './csv/readCsv';
 import { decode } from './decode';
-import { binaryKindOf, textKindOf, type DocumentKind, type TextKind } from './fileKind';
+import {
+  binaryKindOf,
+  textKindOf,
+  type DocumentKind,
+  type TextKind,
+} from './fileKind';
 import { checkTurnover, MAX_BYTES } from './limits';
 import { readMt940 } from './mt940/readMt940';
 import { readOfx } from './ofx';
 import { readQif } from './qif';
-import { blankLayout, type Format, type Layout, type ReadOptions, type Reading, type Statement } from './reading';
+import {
+  blankLayout,
+  type Format,
+  type Layout,
+  type ReadOptions,
+  type Reading,
+  type Statement,
+} from './reading';
 import { refuse, Stop } from './stop';
 import { fold } from './values/text';
 import { readHtml } from './workbook/readHtml';
 
 /** A reader notes in `layout` what it decides, so that a question or refusal can show it too. */
-type Reader<Content, Result = Statement> = (content: Content, options: ReadOptions, layout: Layout) => Result;
+type Reader<Content, Result = Statement> = (
+  content: Content,
+  options: ReadOptions,
+  layout: Layout,
+) => Result;
 
 const TEXT_READERS: Record<TextKind, [Format, Reader<string>]> = {
   csv: ['csv', readCsv],
@@ -28,12 +44,19 @@ const TEXT_READERS: Record<TextKind, [Format, Reader<string>]> = {
 };
 
 // Their libraries take longer to load than most statements take to read.
-const DOCUMENT_READERS: Record<DocumentKind, () => Promise<Reader<Buffer, Statement | Promise<Statement>>>> = {
+const DOCUMENT_READERS: Record<
+  DocumentKind,
+  () => Promise<Reader<Buffer, Statement | Promise<Statement>>>
+> = {
   pdf: async () => (await import('./pdf/readPdf')).readPdf,
   workbook: async () => (await import('./workbook/readWorkbook')).readWorkbook,
 };
 
-async function readText(bytes: Buffer, options: ReadOptions, layout: Layout): Promise<Statement> {
+async function readText(
+  bytes: Buffer,
+  options: ReadOptions,
+  layout: Layout,
+): Promise<Statement> {
   const { text, codePage, asUnchosen } = await decode(bytes, options.encoding);
   if (!/\S/.test(text)) refuse({ cause: 'empty' });
   const [format, read] = TEXT_READERS[textKindOf(text)];
@@ -42,11 +65,16 @@ async function readText(bytes: Buffer, options: ReadOptions, layout: Layout): Pr
     return read(text, options, layout);
   } finally {
     // The chosen code page is remembered by the signature, so it must not change the signature.
-    if (layout.headers.some(Boolean)) layout.signature = layout.headers.map(asUnchosen).map(fold).join('|');
+    if (layout.headers.some(Boolean))
+      layout.signature = layout.headers.map(asUnchosen).map(fold).join('|');
   }
 }
 
-async function readAny(bytes: Buffer, options: ReadOptions, layout: Layout): Promise<Statement> {
+async function readAny(
+  bytes: Buffer,
+  options: ReadOptions,
+  layout: Layout,
+): Promise<Statement> {
   const kind = binaryKindOf(bytes);
   if (kind === 'image' || kind === 'archive') refuse({ cause: kind });
   if (bytes.length > MAX_BYTES) refuse({ cause: 'tooLarge' });

@@ -47,7 +47,8 @@ export interface ReadOptions extends Answers {
   trustsRows?: boolean;
 }
 
-export type Format = 'csv' | 'ofx' | 'qif' | 'camt' | 'mt940' | 'workbook' | 'pdf';
+export type Format =
+  'csv' | 'ofx' | 'qif' | 'camt' | 'mt940' | 'workbook' | 'pdf';
 
 /** How a file is laid out, and what was decided about it so far. */
 export interface Layout {
@@ -71,7 +72,17 @@ export interface Layout {
 }
 
 export function blankLayout(format: Format): Layout {
-  return { format, signature: '', headers: [], sampleRows: [], columns: null, dateOrder: null, provenOrder: null, outflow: null, encoding: null };
+  return {
+    format,
+    signature: '',
+    headers: [],
+    sampleRows: [],
+    columns: null,
+    dateOrder: null,
+    provenOrder: null,
+    outflow: null,
+    encoding: null,
+  };
 }
 
 /** A transaction as the file spells it. */
@@ -91,7 +102,13 @@ export type Question =
       candidates: { index: number; header: string; example: string }[];
     };
 
-export type Limit = 'tooLarge' | 'tooManyRows' | 'tooManyPages' | 'unpacksTooLarge' | 'lineTooLong' | 'tooDeep';
+export type Limit =
+  | 'tooLarge'
+  | 'tooManyRows'
+  | 'tooManyPages'
+  | 'unpacksTooLarge'
+  | 'lineTooLong'
+  | 'tooDeep';
 
 /** Why a PDF's rows can't be confirmed. `gap` is how far they are from what it states. */
 export type Doubt =
@@ -141,7 +158,8 @@ export interface Caution {
 }
 
 /** What in a PDF bears out its rows. It is a doubt only under `ReadOptions.trustsRows`. */
-export type Proof = 'closingBalance' | 'runningBalance' | 'totals' | 'nothing' | Doubt;
+export type Proof =
+  'closingBalance' | 'runningBalance' | 'totals' | 'nothing' | Doubt;
 
 export interface Statement {
   accounts: SourceAccount[];
@@ -149,6 +167,11 @@ export interface Statement {
   namesCurrency: boolean;
   cautions: Caution[];
   proof?: Proof;
+}
+
+/** True for a PDF whose own figures don't bear out its rows, or that has none. */
+export function isUnproved({ proof }: Statement): boolean {
+  return proof === 'nothing' || typeof proof === 'object';
 }
 
 export type Reading =

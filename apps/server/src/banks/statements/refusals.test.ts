@@ -37,11 +37,7 @@ const REFUSED: [string, () => string | Buffer, Refusal][] = [
     () => 'Dear member,\nyour statement is ready.',
     { cause: 'notStatement' },
   ],
-  [
-    'endless nesting',
-    () => `<OFX>${'<A>'.repeat(5000)}`,
-    { cause: 'tooDeep' },
-  ],
+  ['endless nesting', () => `<OFX>${'<A>'.repeat(5000)}`, { cause: 'tooDeep' }],
   ['an endless line', () => 'a,'.repeat(1_000_000), { cause: 'lineTooLong' }],
   [
     'a header alone',

@@ -4,7 +4,15 @@ import { formatAmount, toDecimal } from '@finance-habit/core/money';
 import { statements as en } from '../../i18n/en/statements';
 import { statements as es } from '../../i18n/es/statements';
 import { LIMITS } from './limits';
-import type { Answers, Caution, Doubt, Limit, Proof, Question, Refusal } from './reading';
+import type {
+  Answers,
+  Caution,
+  Doubt,
+  Limit,
+  Proof,
+  Question,
+  Refusal,
+} from './reading';
 
 export interface WordedQuestion {
   text: string;
@@ -89,7 +97,9 @@ function wordDoubt(doubt: Doubt, language: Language): string {
   const words = CATALOGUES[language].doubts;
   if (doubt.cause === 'unclearRows') return words.unclearRows;
   const { gap, currency } = doubt;
-  return words.doesNotAddUp(formatAmount(toDecimal(gap, currency), { locale: language, currency }));
+  return words.doesNotAddUp(
+    formatAmount(toDecimal(gap, currency), { locale: language, currency }),
+  );
 }
 
 /** The member can overrule such a refusal, with `ReadOptions.trustsRows`. */
@@ -104,14 +114,20 @@ function isLimit(refusal: Refusal): refusal is { cause: Limit } {
 /** One line that names the cause and what to do. */
 export function wordRefusal(refusal: Refusal, language: Language): string {
   const { refusals, limits, otherFormat } = CATALOGUES[language];
-  if ('row' in refusal) return refusals[refusal.cause](refusal.row, refusal.value);
+  if ('row' in refusal)
+    return refusals[refusal.cause](refusal.row, refusal.value);
   if (isDoubt(refusal)) return `${wordDoubt(refusal, language)} ${otherFormat}`;
-  if (isLimit(refusal)) return limits[refusal.cause](LIMITS[refusal.cause].toLocaleString(language));
+  if (isLimit(refusal))
+    return limits[refusal.cause](
+      LIMITS[refusal.cause].toLocaleString(language),
+    );
   return refusals[refusal.cause];
 }
 
 export function wordProof(proof: Proof, language: Language): string {
-  return typeof proof === 'string' ? CATALOGUES[language].proofs[proof] : wordDoubt(proof, language);
+  return typeof proof === 'string'
+    ? CATALOGUES[language].proofs[proof]
+    : wordDoubt(proof, language);
 }
 
 export function wordCaution(
@@ -119,4 +135,15 @@ export function wordCaution(
   language: Language,
 ): string {
   return CATALOGUES[language].cautions[about](count, row);
+}
+
+/** The code pages that a member can choose from, with the one in use. */
+export function wordCodePages(
+  current: string,
+  language: Language,
+): [string, string][] {
+  const names: Record<string, string> = CATALOGUES[language].codePages;
+  return Object.entries({ ...names, [current]: names[current] }).map(
+    ([code, name]) => [code, name ? `${name} (${code})` : code],
+  );
 }

@@ -2,7 +2,9 @@ import { ACCOUNT_TYPES, type AccountType } from '@finance-habit/core/ledger';
 import { readFile } from 'node:fs/promises';
 import { basename } from 'node:path';
 import {
+  isEncoding,
   wordCaution,
+  wordProof,
   wordQuestion,
   wordRefusal,
   type Answers,
@@ -13,8 +15,12 @@ import { textsFor } from '../../i18n';
 import { importFiles, type FileReport } from '../../pipeline/imports';
 import { newMemberDraft } from '../../pipeline/newMember';
 
-export interface FileOptions extends Pick<Answers, 'dateOrder' | 'outflow'> {
+export interface FileOptions extends Pick<
+  Answers,
+  'dateOrder' | 'outflow' | 'encoding'
+> {
   currency: string;
+  password?: string;
 }
 
 /** The file is ambiguous. The message is the question that the upload page would ask. */
@@ -33,12 +39,17 @@ const UPLOADED_AT = new Date('2999-01-01T12:00:00Z');
 /** Uploads the files in order. `cautions` are what the upload page would point out before saving. */
 export async function importArguments(
   fileArguments: readonly string[],
-  { currency, dateOrder, outflow }: FileOptions,
+  { currency, dateOrder, outflow, encoding, password }: FileOptions,
 ): Promise<{ imported: Draft; cautions: string[] }> {
+  if (encoding && !isEncoding(encoding))
+    throw new OperatorError(
+      `No code page is called ${encoding}. Use a name such as windows-1250.`,
+    );
   const imported = newMemberDraft(NOBODY, UPLOADED_AT);
   const answers = {
     ...(dateOrder && { dateOrder }),
     ...(outflow && { outflow }),
+    ...(encoding && { encoding }),
   };
   const cautions: string[] = [];
   const linkIds = new Map<AccountType | undefined, string>();
@@ -52,7 +63,10 @@ export async function importArguments(
       id,
       now: UPLOADED_AT,
       files: [{ name: basename(path), bytes }],
-      choices: { files: { 0: { answers, currency, type } }, replace: false },
+      choices: {
+        files: { 0: { answers, currency, type, password } },
+        replace: false,
+      },
       linkId: linkIds.get(type),
     });
     cautions.push(...cautionsOf(files[0] as FileReport));
@@ -82,12 +96,15 @@ function cautionsOf({ fileName, read, stored }: FileReport): string[] {
   }
   if (reading.outcome === 'refused') {
     const cause = wordRefusal(reading.refusal, 'en');
-    throw new OperatorError(`${fileName}: ${cause}`);
+    throw new OperatorError(
+      `${fileName}: ${cause}${reading.refusal.cause === 'needsPassword' ? ' Give it with --password.' : ''}`,
+    );
   }
   if (placements.some(({ type }) => !type)) {
     throw new OpenQuestion(`${fileName}: ${preview.whichType}`);
   }
   return [
+    ...(reading.proof === 'nothing' ? [wordProof(reading.proof, 'en')] : []),
     ...reading.cautions.map((caution) => wordCaution(caution, 'en')),
     ...(stored?.gaps ?? []).map(
       ({ from, to }) => `${preview.gaps} ${preview.period(from, to)}`,

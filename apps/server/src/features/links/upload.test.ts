@@ -69,6 +69,7 @@ describe('finding the account', () => {
       '2026-03-25,ACME PAYROLL,9000.00',
     );
     await uploadStatement(member, later, covering);
+    await member.call('PATCH /check-up', { body: { isDue: false } });
     const { achievements: before, uploads } = await member.sync();
     const shown = before.flatMap(({ proof }) => proof.rows);
     expect(shown.some(({ date }) => date > '2026-03-01')).toBe(true);
@@ -331,9 +332,11 @@ describe('refusals', () => {
     ).rejects.toThrow('neither may be in the future');
   });
 
-  test('a PDF and an oversized file say what is wrong', async () => {
+  test('a damaged PDF and an oversized file say what is wrong', async () => {
     const page = await LinkingPage.open(await server.signUp());
-    expect((await page.preview({ 'a.pdf': '%PDF-1.7' })).text).toContain('PDF');
+    expect((await page.preview({ 'a.pdf': '%PDF-1.7' })).text).toContain(
+      'damaged',
+    );
     const large = await page.preview({
       'a.csv': new Uint8Array(MAX_BYTES + 9),
     });

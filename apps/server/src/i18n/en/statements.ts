@@ -29,10 +29,14 @@ export const statements = {
   refusals: {
     image: `This is a picture, which we can’t read. ${INSTEAD}`,
     scan: 'This PDF is a scan or a photo, with no text to read. Download the statement from your bank’s website or app instead.',
-    needsPassword: 'This PDF is locked. Enter the password that your bank gave you for it.',
-    wrongPassword: 'That password doesn’t open this PDF. Your bank’s message usually says what it is made of.',
-    lockedWorkbook: 'This workbook is locked. Open it, save a copy without a password, and upload that.',
-    damaged: 'This file is damaged or incomplete. Download it from your bank again.',
+    needsPassword:
+      'This PDF is locked. Enter the password that your bank gave you for it.',
+    wrongPassword:
+      'That password doesn’t open this PDF. Your bank’s message usually says what it is made of.',
+    lockedWorkbook:
+      'This workbook is locked. Open it, save a copy without a password, and upload that.',
+    damaged:
+      'This file is damaged or incomplete. Download it from your bank again.',
     archive:
       'This is a compressed folder. Unpack it, and upload the statements inside.',
     webPage: `This is a web page without transactions, perhaps a sign-in page. ${INSTEAD}`,
@@ -54,12 +58,18 @@ export const statements = {
       `The amount “${value}” in row ${row} has decimals, and this currency has none. Check the currency.`,
   },
   limits: {
-    tooLarge: (most: string) => `This file is over the limit of ${most} MB. ${SHORTER}`,
-    tooManyRows: (most: string) => `This file is over the limit of ${most} rows. ${SHORTER}`,
-    tooManyPages: (most: string) => `This PDF is over the limit of ${most} pages. ${SHORTER}`,
-    unpacksTooLarge: (most: string) => `Unpacked, this file is over the limit of ${most} MB. ${SHORTER}`,
-    lineTooLong: (most: string) => `A line in this file is over the limit of ${most} MB. ${INSTEAD}`,
-    tooDeep: (most: string) => `This file’s tags are nested past the limit of ${most} levels. ${INSTEAD}`,
+    tooLarge: (most: string) =>
+      `This file is over the limit of ${most} MB. ${SHORTER}`,
+    tooManyRows: (most: string) =>
+      `This file is over the limit of ${most} rows. ${SHORTER}`,
+    tooManyPages: (most: string) =>
+      `This PDF is over the limit of ${most} pages. ${SHORTER}`,
+    unpacksTooLarge: (most: string) =>
+      `Unpacked, this file is over the limit of ${most} MB. ${SHORTER}`,
+    lineTooLong: (most: string) =>
+      `A line in this file is over the limit of ${most} MB. ${INSTEAD}`,
+    tooDeep: (most: string) =>
+      `This file’s tags are nested past the limit of ${most} levels. ${INSTEAD}`,
   },
   doubts: {
     doesNotAddUp: (gap: string) =>
@@ -72,13 +82,37 @@ export const statements = {
     closingBalance: 'Adds up to the statement’s closing balance',
     runningBalance: 'Adds up to the statement’s running balance',
     totals: 'Adds up to the statement’s totals',
-    nothing: 'This PDF has no balances or totals to check against. Compare the transactions with it before you save.',
+    nothing:
+      'This PDF has no balances or totals to check against. Compare the transactions with it before you save.',
+  },
+  codePages: {
+    'windows-1252': 'Western European',
+    'windows-1250': 'Central European',
+    'iso-8859-2': 'Central European',
+    cp852: 'Central European',
+    'windows-1257': 'Baltic',
+    'windows-1254': 'Turkish',
+    'windows-1251': 'Cyrillic',
+    'koi8-r': 'Cyrillic',
+    'windows-1253': 'Greek',
+    'windows-1255': 'Hebrew',
+    'windows-1256': 'Arabic',
+    'windows-874': 'Thai',
+    'windows-1258': 'Vietnamese',
+    cp932: 'Japanese',
+    cp949: 'Korean',
+    gb18030: 'Simplified Chinese',
+    big5: 'Traditional Chinese',
+    cp850: 'Western European',
+    macintosh: 'Western European',
   },
   cautions: {
     cutAmount: (_count: number, row: number) =>
       `The file ends in the amount of row ${row}, which may be cut off. Check it, or download the file again.`,
-    neutral: (count: number, row: number) => `${rows(count, row)} left out as neither money in nor money out.`,
-    unlisted: (count: number, row: number) => `${rows(count, row)} left out for being no part of the statement’s balance.`,
+    neutral: (count: number, row: number) =>
+      `${rows(count, row)} left out as neither money in nor money out.`,
+    unlisted: (count: number, row: number) =>
+      `${rows(count, row)} left out for being no part of the statement’s balance.`,
     notCash: (count: number, row: number) =>
       `${rows(count, row)} left out as the value of a property or a loan.`,
     balanceGap: (count: number, row: number) =>

@@ -1,7 +1,6 @@
 import type { statements as english } from '../en/statements';
 
-const INSTEAD =
-  'Descarga tus movimientos del banco en CSV, Excel, OFX o PDF.';
+const INSTEAD = 'Descarga tus movimientos del banco en CSV, Excel, OFX o PDF.';
 const SHORTER = 'Exporta periodos más cortos y súbelos juntos.';
 
 const leftOut = (count: number, first: number): string =>
@@ -31,10 +30,14 @@ export const statements: typeof english = {
   refusals: {
     image: `Es una imagen y no podemos leerla. ${INSTEAD}`,
     scan: 'Este PDF es un escaneo o una foto, sin texto que leer. Descarga el extracto desde la web o la app de tu banco.',
-    needsPassword: 'Este PDF está protegido. Escribe la contraseña que te dio tu banco.',
-    wrongPassword: 'Esa contraseña no abre este PDF. El mensaje de tu banco suele decir cómo se forma.',
-    lockedWorkbook: 'Este libro está protegido. Ábrelo, guarda una copia sin contraseña y sube esa copia.',
-    damaged: 'El archivo está dañado o incompleto. Vuelve a descargarlo del banco.',
+    needsPassword:
+      'Este PDF está protegido. Escribe la contraseña que te dio tu banco.',
+    wrongPassword:
+      'Esa contraseña no abre este PDF. El mensaje de tu banco suele decir cómo se forma.',
+    lockedWorkbook:
+      'Este libro está protegido. Ábrelo, guarda una copia sin contraseña y sube esa copia.',
+    damaged:
+      'El archivo está dañado o incompleto. Vuelve a descargarlo del banco.',
     archive:
       'Es una carpeta comprimida. Descomprímela y sube los extractos que contiene.',
     webPage: `Es una página web sin movimientos, quizá la de inicio de sesión. ${INSTEAD}`,
@@ -56,11 +59,16 @@ export const statements: typeof english = {
   },
   limits: {
     tooLarge: (most) => `El archivo supera el límite de ${most} MB. ${SHORTER}`,
-    tooManyRows: (most) => `El archivo supera el límite de ${most} filas. ${SHORTER}`,
-    tooManyPages: (most) => `El PDF supera el límite de ${most} páginas. ${SHORTER}`,
-    unpacksTooLarge: (most) => `Descomprimido, el archivo supera el límite de ${most} MB. ${SHORTER}`,
-    lineTooLong: (most) => `Una línea del archivo supera el límite de ${most} MB. ${INSTEAD}`,
-    tooDeep: (most) => `Las etiquetas del archivo superan el límite de ${most} niveles. ${INSTEAD}`,
+    tooManyRows: (most) =>
+      `El archivo supera el límite de ${most} filas. ${SHORTER}`,
+    tooManyPages: (most) =>
+      `El PDF supera el límite de ${most} páginas. ${SHORTER}`,
+    unpacksTooLarge: (most) =>
+      `Descomprimido, el archivo supera el límite de ${most} MB. ${SHORTER}`,
+    lineTooLong: (most) =>
+      `Una línea del archivo supera el límite de ${most} MB. ${INSTEAD}`,
+    tooDeep: (most) =>
+      `Las etiquetas del archivo superan el límite de ${most} niveles. ${INSTEAD}`,
   },
   doubts: {
     doesNotAddUp: (gap) =>
@@ -73,14 +81,39 @@ export const statements: typeof english = {
     closingBalance: 'Cuadra con el saldo final del extracto',
     runningBalance: 'Cuadra con el saldo de cada línea del extracto',
     totals: 'Cuadra con los totales del extracto',
-    nothing: 'Este PDF no tiene saldos ni totales con los que comprobarlo. Compara los movimientos antes de guardar.',
+    nothing:
+      'Este PDF no tiene saldos ni totales con los que comprobarlo. Compara los movimientos antes de guardar.',
+  },
+  codePages: {
+    'windows-1252': 'Europeo occidental',
+    'windows-1250': 'Centroeuropeo',
+    'iso-8859-2': 'Centroeuropeo',
+    cp852: 'Centroeuropeo',
+    'windows-1257': 'Báltico',
+    'windows-1254': 'Turco',
+    'windows-1251': 'Cirílico',
+    'koi8-r': 'Cirílico',
+    'windows-1253': 'Griego',
+    'windows-1255': 'Hebreo',
+    'windows-1256': 'Árabe',
+    'windows-874': 'Tailandés',
+    'windows-1258': 'Vietnamita',
+    cp932: 'Japonés',
+    cp949: 'Coreano',
+    gb18030: 'Chino simplificado',
+    big5: 'Chino tradicional',
+    cp850: 'Europeo occidental',
+    macintosh: 'Europeo occidental',
   },
   cautions: {
     cutAmount: (_count, row) =>
       `El archivo termina en el importe de la fila ${row}, que puede estar cortado. Revísalo o vuelve a descargar el archivo.`,
-    neutral: (count, row) => `${leftOut(count, row)} por no ser ni entrada ni salida de dinero.`,
-    unlisted: (count, row) => `${leftOut(count, row)} por no formar parte del saldo del extracto.`,
-    notCash: (count, row) => `${leftOut(count, row)} por ser el valor de un bien o de un préstamo.`,
+    neutral: (count, row) =>
+      `${leftOut(count, row)} por no ser ni entrada ni salida de dinero.`,
+    unlisted: (count, row) =>
+      `${leftOut(count, row)} por no formar parte del saldo del extracto.`,
+    notCash: (count, row) =>
+      `${leftOut(count, row)} por ser el valor de un bien o de un préstamo.`,
     balanceGap: (count, row) =>
       `El saldo da ${count === 1 ? 'un salto' : `${count} saltos, el primero`} en la fila ${row}: puede que falten movimientos. Vuelve a exportar sin filtros.`,
     notCompleted: (count, row) =>

@@ -1,7 +1,7 @@
 import { fields } from '@finance-habit/contract';
 import { ACCOUNT_TYPES } from '@finance-habit/core/ledger';
 import { z } from 'zod';
-import { DATE_ORDERS } from '../../banks/statements';
+import { DATE_ORDERS, isEncoding } from '../../banks/statements';
 
 export const NEW_ACCOUNT = 'new';
 
@@ -23,6 +23,7 @@ const answers = z
       })
       .partial(),
     swapped: z.boolean(),
+    encoding: z.string().refine(isEncoding),
   })
   .partial();
 
@@ -41,6 +42,9 @@ const fileChoices = z
   .object({
     answers,
     currency,
+    /** For a locked PDF. Unlike the answers, these two are never remembered. */
+    password: z.string(),
+    trustsRows: z.boolean(),
     /** Of the accounts for which neither the file nor `accounts` gives one. */
     type: z.enum(ACCOUNT_TYPES),
     name: name.optional().catch(undefined),

@@ -54,7 +54,15 @@ export async function readFile(
     if (known) return { ...known, ...wanted };
     const { answers, currency, accountType } = wanted;
     const { today } = member.profile;
-    const options = { ...answers, currency, accountType, today };
+    const { password, trustsRows } = choices;
+    const options = {
+      ...answers,
+      currency,
+      accountType,
+      today,
+      password,
+      trustsRows,
+    };
     const reading = await readTyped(file.bytes, options);
     const hints = { origins, linkId, choices, fileName: file.name };
     const placements =

@@ -1,6 +1,7 @@
 import type { DayRange } from '@finance-habit/core/calendar';
 import type { Counts } from '@finance-habit/core/intake';
 import type { Account } from '@finance-habit/core/ledger';
+import { isUnproved } from '../../banks/statements';
 import type { FileChoices } from './choices';
 import type { ReadFile } from './readFile';
 
@@ -75,6 +76,7 @@ export function isPlain({ read, stored }: FileReport): boolean {
     !stored.isNews ||
     (read?.reading.outcome === 'read' &&
       read.reading.cautions.length === 0 &&
+      !isUnproved(read.reading) &&
       read.placements.every(({ account, doubt }) => account && !doubt) &&
       stored.gaps.length === 0)
   );

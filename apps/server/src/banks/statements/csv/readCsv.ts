@@ -12,11 +12,24 @@ const WITH_CENTS = /[.,]\d\d(\D|$)/;
 /** The last row, when it ends in an amount without the decimals that every other has. */
 function rowCutOff(lines: readonly Line[], { columns }: Layout): number | null {
   const last = lines.at(-1);
-  const moneyAt = [columns?.amount, columns?.moneyOut, columns?.moneyIn].filter((at) => typeof at === 'number');
+  const moneyAt = [columns?.amount, columns?.moneyOut, columns?.moneyIn].filter(
+    (at) => typeof at === 'number',
+  );
   const end = last?.cells.at(-1) ?? '';
-  if (!last || !moneyAt.includes(last.cells.length - 1) || !/\d/.test(end) || WITH_CENTS.test(end)) return null;
-  const others = lines.slice(0, -1).flatMap(({ cells }) => moneyAt.map((at) => cells[at] ?? '')).filter(isNonZero);
-  return others.length > 0 && others.every((cell) => WITH_CENTS.test(cell)) ? last.row : null;
+  if (
+    !last ||
+    !moneyAt.includes(last.cells.length - 1) ||
+    !/\d/.test(end) ||
+    WITH_CENTS.test(end)
+  )
+    return null;
+  const others = lines
+    .slice(0, -1)
+    .flatMap(({ cells }) => moneyAt.map((at) => cells[at] ?? ''))
+    .filter(isNonZero);
+  return others.length > 0 && others.every((cell) => WITH_CENTS.test(cell))
+    ? last.row
+    : null;
 }
 
 export function readCsv(

@@ -17,7 +17,18 @@ export interface Cells {
   texts: Token[];
 }
 
-const OWN_COLUMN = new Set<Role | null>(['reference', 'id', 'currency', 'account', 'otherAccount', 'category', 'status', 'type', 'flag', 'rate']);
+const OWN_COLUMN = new Set<Role | null>([
+  'reference',
+  'id',
+  'currency',
+  'account',
+  'otherAccount',
+  'category',
+  'status',
+  'type',
+  'flag',
+  'rate',
+]);
 /** How far a sign or a mark such as "CR" may stand from its amount, in ems. */
 const MARK_REACH = 9;
 const TIME = /^\d\d?:\d\d(:\d\d)?( ?[ap]m)?$/i;
@@ -27,39 +38,98 @@ function touches(one: Span, other: Span): boolean {
 }
 
 /** The column of the amount that a lone mark belongs to. A dash in another column only says that it is empty. */
-function ownerOf(mark: Token, amounts: ReadonlyMap<PrintedColumn, Token>, { line }: Cells, grid: Grid, columns: Columns): PrintedColumn | undefined {
+function ownerOf(
+  mark: Token,
+  amounts: ReadonlyMap<PrintedColumn, Token>,
+  { line }: Cells,
+  grid: Grid,
+  columns: Columns,
+): PrintedColumn | undefined {
   const at = line.tokens.indexOf(mark);
   const isLetters = /^\p{L}{1,2}$/u.test(mark.text);
-  const beside = [...amounts].filter(([, token]) => token === line.tokens[at - 1] || (!isLetters && token === line.tokens[at + 1]));
-  const [column, amount] = bestOf(beside, ([, token]) => -distanceBetween(token, mark)) ?? [];
-  if (!column || !amount || distanceBetween(amount, mark) > MARK_REACH * line.size) return undefined;
+  const beside = [...amounts].filter(
+    ([, token]) =>
+      token === line.tokens[at - 1] ||
+      (!isLetters && token === line.tokens[at + 1]),
+  );
+  const [column, amount] =
+    bestOf(beside, ([, token]) => -distanceBetween(token, mark)) ?? [];
+  if (
+    !column ||
+    !amount ||
+    distanceBetween(amount, mark) > MARK_REACH * line.size
+  )
+    return undefined;
   const isElsewhere =
-    columns.money.some((other) => other !== column && distanceBetween(other, mark) < Math.min(3 * line.size, distanceBetween(column, mark))) ||
-    grid.headings.some((heading) => heading.text !== column.heading && heading.role !== 'flag' && !isLetters && distanceBetween(heading, mark) < line.size);
+    columns.money.some(
+      (other) =>
+        other !== column &&
+        distanceBetween(other, mark) <
+          Math.min(3 * line.size, distanceBetween(column, mark)),
+    ) ||
+    grid.headings.some(
+      (heading) =>
+        heading.text !== column.heading &&
+        heading.role !== 'flag' &&
+        !isLetters &&
+        distanceBetween(heading, mark) < line.size,
+    );
   return isElsewhere ? undefined : column;
 }
 
-export function cellsOn(line: PrintedLine, grid: Grid, columns: Columns): Cells {
-  const cells: Cells = { line, date: '', money: new Map(), others: new Map(), texts: [] };
+export function cellsOn(
+  line: PrintedLine,
+  grid: Grid,
+  columns: Columns,
+): Cells {
+  const cells: Cells = {
+    line,
+    date: '',
+    money: new Map(),
+    others: new Map(),
+    texts: [],
+  };
   const amounts = new Map<PrintedColumn, Token>();
-  const dates = columns.dates.map(({ holds }) => line.tokens.find((token) => token.kind === 'date' && holds(token)));
+  const dates = columns.dates.map(({ holds }) =>
+    line.tokens.find((token) => token.kind === 'date' && holds(token)),
+  );
   cells.date = dates.find(Boolean)?.text ?? '';
   for (const column of columns.money) {
-    const token = line.tokens.findLast((one) => isNumeric(one) && column.holds(one) && ![...amounts.values()].includes(one));
+    const token = line.tokens.findLast(
+      (one) =>
+        isNumeric(one) &&
+        column.holds(one) &&
+        ![...amounts.values()].includes(one),
+    );
     if (!token) continue;
     amounts.set(column, token);
     cells.money.set(column, token.text);
   }
   const taken = new Set([...dates, ...amounts.values()]);
-  const described = grid.headings.filter(({ role }) => role === 'description' || role === 'payee');
+  const described = grid.headings.filter(
+    ({ role }) => role === 'description' || role === 'payee',
+  );
   for (const token of line.tokens) {
     if (taken.has(token) || TIME.test(token.text)) continue;
-    const owner = isMark(token.text) ? ownerOf(token, amounts, cells, grid, columns) : undefined;
+    const owner = isMark(token.text)
+      ? ownerOf(token, amounts, cells, grid, columns)
+      : undefined;
     const amount = owner && cells.money.get(owner);
-    const marked = owner && token.left < owner.left ? `${token.text} ${amount}` : `${amount} ${token.text}`;
-    const [heading, second] = grid.headings.filter((one) => touches(one, token));
+    const marked =
+      owner && token.left < owner.left
+        ? `${token.text} ${amount}`
+        : `${amount} ${token.text}`;
+    const [heading, second] = grid.headings.filter((one) =>
+      touches(one, token),
+    );
     if (owner && takeAmountApart(marked)) cells.money.set(owner, marked);
-    else if (heading && !second && described.length > 0 && OWN_COLUMN.has(heading.role)) cells.others.set(heading, token.text);
+    else if (
+      heading &&
+      !second &&
+      described.length > 0 &&
+      OWN_COLUMN.has(heading.role)
+    )
+      cells.others.set(heading, token.text);
     else if (/[\p{L}\d]/u.test(token.text)) cells.texts.push(token);
   }
   return cells;

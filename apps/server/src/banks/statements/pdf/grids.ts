@@ -28,20 +28,43 @@ const COLUMN_MARGIN = 1.5;
 const roleOfHeading = remembering(roleOf);
 
 function mayHead({ tokens }: PrintedLine): boolean {
-  return tokens.every(({ kind, text }) => kind === 'text' && !/\d\d/.test(text) && text.split(' ').length <= MOST_HEADING_WORDS);
+  return tokens.every(
+    ({ kind, text }) =>
+      kind === 'text' &&
+      !/\d\d/.test(text) &&
+      text.split(' ').length <= MOST_HEADING_WORDS,
+  );
 }
 
 /** Null when a cell would lie across two headings, as a title above them does. */
-function stacked(headings: readonly Heading[], { tokens }: PrintedLine): Heading[] | null {
+function stacked(
+  headings: readonly Heading[],
+  { tokens }: PrintedLine,
+): Heading[] | null {
   const all = [...headings];
   for (const token of tokens) {
-    const [above, other] = headings.filter((heading) => distanceBetween(heading, token) === 0);
+    const [above, other] = headings.filter(
+      (heading) => distanceBetween(heading, token) === 0,
+    );
     if (other) return null;
-    const isShared = above && countOf(tokens, (one) => distanceBetween(above, one) === 0) > 1;
-    const text = above && !isShared ? `${above.text} ${token.text}` : token.text;
-    const span = above && !isShared ? { left: Math.min(above.left, token.left), right: Math.max(above.right, token.right) } : token;
+    const isShared =
+      above && countOf(tokens, (one) => distanceBetween(above, one) === 0) > 1;
+    const text =
+      above && !isShared ? `${above.text} ${token.text}` : token.text;
+    const span =
+      above && !isShared
+        ? {
+            left: Math.min(above.left, token.left),
+            right: Math.max(above.right, token.right),
+          }
+        : token;
     if (above && all.includes(above)) all.splice(all.indexOf(above), 1);
-    all.push({ left: span.left, right: span.right, text, role: roleOfHeading(text) });
+    all.push({
+      left: span.left,
+      right: span.right,
+      text,
+      role: roleOfHeading(text),
+    });
   }
   return all.sort((a, b) => a.left - b.left);
 }
@@ -53,18 +76,26 @@ function namesTable(headings: readonly Heading[]): boolean {
     roles.includes('description') || roles.includes('payee'),
     roles.some((role) => isMoneyRole(role) || role === 'balance'),
   ];
-  return countOf(kinds, Boolean) >= 2 && (roles.length > 2 || roles.includes('date'));
+  return (
+    countOf(kinds, Boolean) >= 2 && (roles.length > 2 || roles.includes('date'))
+  );
 }
 
 /** After columns for both sides, a last one headed "Amount" is what is left. */
 function withBalance(headings: Heading[]): Heading[] {
   const [one, other, last] = headings.slice(-3);
-  const followsSides = [one?.role, other?.role].sort().join() === 'moneyIn,moneyOut';
-  return followsSides && last?.role === 'amount' ? headings.with(-1, { ...last, text: 'Balance', role: 'balance' }) : headings;
+  const followsSides =
+    [one?.role, other?.role].sort().join() === 'moneyIn,moneyOut';
+  return followsSides && last?.role === 'amount'
+    ? headings.with(-1, { ...last, text: 'Balance', role: 'balance' })
+    : headings;
 }
 
 /** A header may take several lines, for long headings or for two languages. */
-function headerAt(lines: readonly PrintedLine[], start: number): { headings: Heading[]; end: number } | null {
+function headerAt(
+  lines: readonly PrintedLine[],
+  start: number,
+): { headings: Heading[]; end: number } | null {
   let found = null;
   let headings: Heading[] | null = [];
   for (let at = start; at < start + MOST_HEADER_LINES; at++) {
@@ -73,12 +104,23 @@ function headerAt(lines: readonly PrintedLine[], start: number): { headings: Hea
     if (at > start && above && stepBetween(above, line) > HEADER_STEP) break;
     // A lone cell at the left is a title or a description, unless it is set half a line off.
     const neighbour = at === start ? below : above;
-    const isStaggered = neighbour && Math.abs(neighbour.y - line.y) < STAGGER * line.size;
+    const isStaggered =
+      neighbour && Math.abs(neighbour.y - line.y) < STAGGER * line.size;
     const lone = line.tokens.length === 1 ? line.tokens[0] : undefined;
-    if (lone && !isStaggered && (lone.text.includes(' ') || roleOfHeading(lone.text) === null || (at === start && lone.left <= (below?.tokens[0]?.right ?? 0) && !below?.tokens[0]?.text.match(/^date$/i)))) break;
+    if (
+      lone &&
+      !isStaggered &&
+      (lone.text.includes(' ') ||
+        roleOfHeading(lone.text) === null ||
+        (at === start &&
+          lone.left <= (below?.tokens[0]?.right ?? 0) &&
+          !below?.tokens[0]?.text.match(/^date$/i)))
+    )
+      break;
     headings = stacked(headings, line);
     if (!headings) break;
-    if (namesTable(headings)) found = { headings: withBalance(headings), end: at + 1 };
+    if (namesTable(headings))
+      found = { headings: withBalance(headings), end: at + 1 };
   }
   return found;
 }
@@ -86,13 +128,23 @@ function headerAt(lines: readonly PrintedLine[], start: number): { headings: Hea
 /** A header that repeats across the page heads tables that stand side by side. */
 function sideBySide(headings: Heading[]): Heading[][] {
   const names = headings.map(({ text }) => fold(text));
-  const width = names.findIndex((_, shift) => shift > 1 && names.length % shift === 0 && names.every((name, at) => name === names[at % shift]));
+  const width = names.findIndex(
+    (_, shift) =>
+      shift > 1 &&
+      names.length % shift === 0 &&
+      names.every((name, at) => name === names[at % shift]),
+  );
   if (width < 0) return [headings];
-  return Array.from({ length: names.length / width }, (_, at) => headings.slice(at * width, (at + 1) * width));
+  return Array.from({ length: names.length / width }, (_, at) =>
+    headings.slice(at * width, (at + 1) * width),
+  );
 }
 
 /** Also gives the places of the headers' own lines. */
-export function gridsIn(lines: readonly PrintedLine[], heedsHeaders: boolean): { grids: Grid[]; headerLines: Set<number> } {
+export function gridsIn(
+  lines: readonly PrintedLine[],
+  heedsHeaders: boolean,
+): { grids: Grid[]; headerLines: Set<number> } {
   const headless: Grid = { key: '', headings: [], lines: [] };
   const grids = new Map([['', headless]]);
   const headerLines = new Set<number>();
@@ -107,20 +159,30 @@ export function gridsIn(lines: readonly PrintedLine[], heedsHeaders: boolean): {
   };
   for (const line of lines) {
     if (unconfirmed && line.page > unconfirmed.page) {
- if (unconfirmed.before[0] !== headless) current = unconfirmed.before;
- unconfirmed = null;
- }
+      if (unconfirmed.before[0] !== headless) current = unconfirmed.before;
+      unconfirmed = null;
+    }
     if (line.tokens.some(({ kind }) => kind === 'date')) unconfirmed = null;
-    const header = !heedsHeaders || headerLines.has(line.at) ? null : headerAt(lines, line.at);
+    const header =
+      !heedsHeaders || headerLines.has(line.at)
+        ? null
+        : headerAt(lines, line.at);
     if (header) {
       for (let at = line.at; at < header.end; at++) headerLines.add(at);
       unconfirmed ??= { page: line.page, before: current };
       current = sideBySide(header.headings).map(gridOf);
     }
     if (headerLines.has(line.at)) continue;
-    const starts = current.map(({ headings }, at) => (at === 0 ? -Infinity : (headings[0]?.left ?? 0) - COLUMN_MARGIN * line.size));
+    const starts = current.map(({ headings }, at) =>
+      at === 0
+        ? -Infinity
+        : (headings[0]?.left ?? 0) - COLUMN_MARGIN * line.size,
+    );
     current.forEach((grid, at) => {
-      const tokens = line.tokens.filter(({ left }) => left >= (starts[at] ?? 0) && left < (starts[at + 1] ?? Infinity));
+      const tokens = line.tokens.filter(
+        ({ left }) =>
+          left >= (starts[at] ?? 0) && left < (starts[at + 1] ?? Infinity),
+      );
       if (tokens.length > 0) grid.lines.push({ ...line, tokens });
     });
   }

@@ -29,29 +29,52 @@ export function isNumeric({ kind }: Token): boolean {
 
 /** How far down a line is from the one above, in ems. Infinite across pages. */
 export function stepBetween(above: PrintedLine, below: PrintedLine): number {
-  return above.page === below.page ? (below.y - above.y) / Math.max(above.size, below.size) : Infinity;
+  return above.page === below.page
+    ? (below.y - above.y) / Math.max(above.size, below.size)
+    : Infinity;
 }
 
 function spellingOf(lines: readonly WordLine[]): Spelling {
   const words = lines.flatMap((line) => line.words);
-  const count = (pattern: RegExp): number => countOf(words, ({ text }) => pattern.test(text));
-  const numbers = { groupsWithSpaces: count(/\d[.,]\d{3}[.,]\d\d(\D|$)/) === 0, hasDecimalCommas: 3 * count(/\d,\d\d(\D|$)/) > count(/^\W*[\d,]+\.\d\d[^\d.]*$/) };
+  const count = (pattern: RegExp): number =>
+    countOf(words, ({ text }) => pattern.test(text));
+  const numbers = {
+    groupsWithSpaces: count(/\d[.,]\d{3}[.,]\d\d(\D|$)/) === 0,
+    hasDecimalCommas:
+      3 * count(/\d,\d\d(\D|$)/) > count(/^\W*[\d,]+\.\d\d[^\d.]*$/),
+  };
   const dates = lines.flatMap((line) => {
     const [first] = tokensOf(line.words, { ...numbers, hasShortYears: true });
     return first?.kind === 'date' ? first.text : [];
   });
-  return { ...numbers, hasShortYears: 2 * countOf(dates, lacksYear) < dates.length };
+  return {
+    ...numbers,
+    hasShortYears: 2 * countOf(dates, lacksYear) < dates.length,
+  };
 }
 
 function markFurniture(pages: readonly PrintedLine[][]): void {
   const margins = pages
-    .flatMap((lines) => lines.filter((_, at) => at < MARGIN_LINES || at >= lines.length - MARGIN_LINES))
-    .filter(({ tokens }) => tokens[0]?.kind !== 'date' && !tokens.some(({ kind }) => kind === 'money'));
+    .flatMap((lines) =>
+      lines.filter(
+        (_, at) => at < MARGIN_LINES || at >= lines.length - MARGIN_LINES,
+      ),
+    )
+    .filter(
+      ({ tokens }) =>
+        tokens[0]?.kind !== 'date' &&
+        !tokens.some(({ kind }) => kind === 'money'),
+    );
   // A long number stays, since it may be another account's.
-  const alike = groupBy(margins, (line) => `${Math.round(line.y)} ${textOn(line).replace(/\b\d{1,3}\b/g, '')}`);
+  const alike = groupBy(
+    margins,
+    (line) =>
+      `${Math.round(line.y)} ${textOn(line).replace(/\b\d{1,3}\b/g, '')}`,
+  );
   for (const lines of alike.values()) {
     const count = new Set(lines.map(({ page }) => page)).size;
-    for (const line of lines) line.isFurniture = count >= Math.max(2, pages.length / 2);
+    for (const line of lines)
+      line.isFurniture = count >= Math.max(2, pages.length / 2);
   }
 }
 
@@ -60,7 +83,12 @@ export function printedLines(pages: readonly Piece[][]): PrintedLine[] {
   const spelling = spellingOf(wordLines.flat());
   let at = 0;
   const lines = wordLines.map((page) =>
-    page.map(({ words, ...place }) => ({ ...place, at: at++, tokens: tokensOf(words, spelling), isFurniture: false })),
+    page.map(({ words, ...place }) => ({
+      ...place,
+      at: at++,
+      tokens: tokensOf(words, spelling),
+      isFurniture: false,
+    })),
   );
   markFurniture(lines);
   return lines.flat();

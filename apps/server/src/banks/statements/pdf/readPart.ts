@@ -36,38 +36,87 @@ function isMostlyIn({ rows }: Verdict): boolean {
 /** Turning one section round adds up as well as turning all the others, so the kind of account decides. */
 function oriented(verdict: Attempt, isCard: boolean): Attempt {
   const { match, rows, changes } = verdict;
-  const isBackwards = isCard || !match?.sign ? isMostlyIn(verdict) : match.sign === -1;
-  if (!match || !isBackwards || !changes.some(({ to }) => to === 'turned')) return verdict;
-  return { ...verdict, rows: rows.map((row) => ({ ...row, outflow: -row.outflow })), match: { ...match, sign: match.sign && (match.sign === 1 ? -1 : 1) } };
+  const isBackwards =
+    isCard || !match?.sign ? isMostlyIn(verdict) : match.sign === -1;
+  if (!match || !isBackwards || !changes.some(({ to }) => to === 'turned'))
+    return verdict;
+  return {
+    ...verdict,
+    rows: rows.map((row) => ({ ...row, outflow: -row.outflow })),
+    match: { ...match, sign: match.sign && (match.sign === 1 ? -1 : 1) },
+  };
 }
 
-function attempt(part: Part, rows: readonly PrintedRow[], options: ReadOptions, layout: Layout): Attempt {
+function attempt(
+  part: Part,
+  rows: readonly PrintedRow[],
+  options: ReadOptions,
+  layout: Layout,
+): Attempt {
   const columns = { date: DATE_AT, description: TEXT_AT, ...options.columns };
-  const read = readRows(tableOf(rows, part.sections, part.preamble), { ...options, columns }, layout);
+  const read = readRows(
+    tableOf(rows, part.sections, part.preamble),
+    { ...options, columns },
+    layout,
+  );
   const inOrder = read.rows.toSorted((a, b) => a.entry.row - b.entry.row);
-  const entries = new Map(inOrder.map((row) => [rows[row.entry.row - 1] as PrintedRow, row]));
-  const verdict = judge({ ...part, choices: choicesOf(part.sections), entries, read });
+  const entries = new Map(
+    inOrder.map((row) => [rows[row.entry.row - 1] as PrintedRow, row]),
+  );
+  const verdict = judge({
+    ...part,
+    choices: choicesOf(part.sections),
+    entries,
+    read,
+  });
   return oriented({ ...verdict, read }, options.accountType === 'credit');
 }
 
 /** Where the table alone would raise a question about its amounts, the one answer that adds up is taken. */
-function answered(part: Part, rows: readonly PrintedRow[], options: ReadOptions, layout: Layout): Attempt {
+function answered(
+  part: Part,
+  rows: readonly PrintedRow[],
+  options: ReadOptions,
+  layout: Layout,
+): Attempt {
   try {
     return attempt(part, rows, options, layout);
   } catch (error) {
-    const question = error instanceof Stop && 'question' in error.reason ? error.reason.question : null;
+    const question =
+      error instanceof Stop && 'question' in error.reason
+        ? error.reason.question
+        : null;
     const answers: Partial<ReadOptions>[] =
-      question?.about === 'outflow' ? [{ outflow: 'negative' }, { outflow: 'positive' }]
-      : question?.about === 'amountColumn' && options.columns?.amount === undefined ? question.candidates.map(({ index }) => ({ columns: { ...options.columns, amount: index } }))
-      : [];
+      question?.about === 'outflow'
+        ? [{ outflow: 'negative' }, { outflow: 'positive' }]
+        : question?.about === 'amountColumn' &&
+            options.columns?.amount === undefined
+          ? question.candidates.map(({ index }) => ({
+              columns: { ...options.columns, amount: index },
+            }))
+          : [];
     const proved = answers.flatMap((answer) => {
-      const tried = unlessStopped(() => answered(part, rows, { ...options, ...answer }, { ...layout }));
+      const tried = unlessStopped(() =>
+        answered(part, rows, { ...options, ...answer }, { ...layout }),
+      );
       return tried?.match ? { answer, tried } : [];
     });
     // Both signs add up. A bank account's balance shows which is right, and so does a card's being mostly purchases.
-    const isAgreed = new Set(proved.map(({ tried }) => tried.rows.map(({ outflow }) => outflow).join())).size === 1;
-    const fitting = proved.filter(({ tried }) => isAgreed || (tried.match?.sign === 1 && options.accountType !== 'credit' && !isMostlyIn(tried)));
-    if (!fitting[0] || (question?.about === 'amountColumn' && !isAgreed)) throw error;
+    const isAgreed =
+      new Set(
+        proved.map(({ tried }) =>
+          tried.rows.map(({ outflow }) => outflow).join(),
+        ),
+      ).size === 1;
+    const fitting = proved.filter(
+      ({ tried }) =>
+        isAgreed ||
+        (tried.match?.sign === 1 &&
+          options.accountType !== 'credit' &&
+          !isMostlyIn(tried)),
+    );
+    if (!fitting[0] || (question?.about === 'amountColumn' && !isAgreed))
+      throw error;
     return answered(part, rows, { ...options, ...fitting[0].answer }, layout);
   }
 }
@@ -81,12 +130,24 @@ export function unlessStopped<Result>(work: () => Result): Result | null {
   }
 }
 
-export function readPart(part: Part, options: ReadOptions, layout: Layout): ProvedStatement {
+export function readPart(
+  part: Part,
+  options: ReadOptions,
+  layout: Layout,
+): ProvedStatement {
   const all = part.sections.flatMap(({ rows }) => rows);
   const likely = countedRows(choicesOf(part.sections), []);
   // Lines that are probably no transactions would sway how the others are read, so they join only when needed.
-  const first = answered(part, likely.size > 0 ? all.filter((row) => likely.has(row)) : all, options, layout);
-  const second = !first.match && likely.size < all.length ? unlessStopped(() => answered(part, all, options, { ...layout })) : null;
+  const first = answered(
+    part,
+    likely.size > 0 ? all.filter((row) => likely.has(row)) : all,
+    options,
+    layout,
+  );
+  const second =
+    !first.match && likely.size < all.length
+      ? unlessStopped(() => answered(part, all, options, { ...layout }))
+      : null;
   const { rows, read, match, proof, changes } = second?.match ? second : first;
   const isCard = options.accountType === 'credit';
   if (match?.sign === -1 && !isCard && layout.outflow && !options.outflow) {
@@ -94,14 +155,25 @@ export function readPart(part: Part, options: ReadOptions, layout: Layout): Prov
   }
   const statement = statementOf({ ...read, rows });
   // A misprinted running balance matters little once the whole adds up.
-  const cautions = statement.cautions.filter(({ about }) => about !== 'balanceGap');
+  const cautions = statement.cautions.filter(
+    ({ about }) => about !== 'balanceGap',
+  );
   for (const { choice, to } of changes) {
-    if (to === 'toggled' && choice.isLikely && choice.kind === 'section') choice.rows.forEach((row) => caution(cautions, 'unlisted', all.indexOf(row) + 1));
+    if (to === 'toggled' && choice.isLikely && choice.kind === 'section')
+      choice.rows.forEach((row) =>
+        caution(cautions, 'unlisted', all.indexOf(row) + 1),
+      );
   }
   const accounts = statement.accounts.map((account, _, { length }) => {
     const date = account.period?.to ?? account.rows.at(-1)?.date;
-    const isKnown = length === 1 && match?.sign && match.closing !== null && date;
-    return { ...account, balance: isKnown ? { amount: money(match.sign * (match.closing ?? 0)), date } : null };
+    const isKnown =
+      length === 1 && match?.sign && match.closing !== null && date;
+    return {
+      ...account,
+      balance: isKnown
+        ? { amount: money(match.sign * (match.closing ?? 0)), date }
+        : null,
+    };
   });
   return { ...statement, accounts, cautions, proof };
 }

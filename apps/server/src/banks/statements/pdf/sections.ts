@@ -28,44 +28,81 @@ export interface Outline {
 const TITLES_TO_TRY = 3;
 const MOST_TITLE_WORDS = 8;
 const TITLE_START = 3;
-const NOT_BOOKED = holding('pending, upcoming, scheduled, future, proxim*, vorgemerkt*, a venir, daily');
+const NOT_BOOKED = holding(
+  'pending, upcoming, scheduled, future, proxim*, vorgemerkt*, a venir, daily',
+);
 
 function titlesIn(lead: readonly PrintedLine[]): string[] {
   return lead
     .slice(-TITLES_TO_TRY)
     .reverse()
     .map(({ tokens }) => tokens.find(({ kind }) => kind !== 'date'))
-    .flatMap((first) => (first?.kind === 'text' && first.text.split(' ').length <= MOST_TITLE_WORDS ? first.text : []));
+    .flatMap((first) =>
+      first?.kind === 'text' && first.text.split(' ').length <= MOST_TITLE_WORDS
+        ? first.text
+        : [],
+    );
 }
 
 /** An undated line that sums up or states a balance. */
 function sumsUp(row: PrintedRow): boolean {
   const kind = figureKindOf(labelOf(row.cells));
-  return !row.cells.date && (kind ? kind !== 'total' || !row.hasOwnDate : row.parts.every(({ texts }) => texts.length === 0) && !row.hasOwnDate);
+  return (
+    !row.cells.date &&
+    (kind
+      ? kind !== 'total' || !row.hasOwnDate
+      : row.parts.every(({ texts }) => texts.length === 0) && !row.hasOwnDate)
+  );
 }
 
 /** A cheque has only its number. */
 function isDescribed({ parts, grid }: PrintedRow): boolean {
-  return parts.some((part) => hasWords(labelOf(part)) || part.others.size > 0) || grid.headings.some(({ role }) => role === 'reference');
+  return (
+    parts.some((part) => hasWords(labelOf(part)) || part.others.size > 0) ||
+    grid.headings.some(({ role }) => role === 'reference')
+  );
 }
 
 export function mainKeyOf(rows: readonly PrintedRow[]): string {
-  const weightOf = (row: PrintedRow): number => (row.hasOwnDate ? 1 : 0.1) * (isDescribed(row) ? 1 : 0.1);
-  return bestOf(groupBy(rows, ({ grid }) => grid.key), ([, own]) => own.reduce((sum, row) => sum + weightOf(row), 0))?.[0] ?? '';
+  const weightOf = (row: PrintedRow): number =>
+    (row.hasOwnDate ? 1 : 0.1) * (isDescribed(row) ? 1 : 0.1);
+  return (
+    bestOf(
+      groupBy(rows, ({ grid }) => grid.key),
+      ([, own]) => own.reduce((sum, row) => sum + weightOf(row), 0),
+    )?.[0] ?? ''
+  );
 }
 
-export function outlineOf(lines: readonly PrintedLine[], heedsHeaders: boolean = true): Outline {
+export function outlineOf(
+  lines: readonly PrintedLine[],
+  heedsHeaders: boolean = true,
+): Outline {
   const { grids, headerLines } = gridsIn(lines, heedsHeaders);
-  const rows = grids.flatMap(rowsIn).filter((row) => !sumsUp(row)).sort((a, b) => a.cells.line.at - b.cells.line.at);
-  const used = new Set(rows.flatMap(({ parts }) => parts.map(({ line }) => line.at)));
-  const isAside = ({ at }: PrintedLine): boolean => !used.has(at) && !headerLines.has(at);
+  const rows = grids
+    .flatMap(rowsIn)
+    .filter((row) => !sumsUp(row))
+    .sort((a, b) => a.cells.line.at - b.cells.line.at);
+  const used = new Set(
+    rows.flatMap(({ parts }) => parts.map(({ line }) => line.at)),
+  );
+  const isAside = ({ at }: PrintedLine): boolean =>
+    !used.has(at) && !headerLines.has(at);
   const mainKey = mainKeyOf(rows);
   const sections: Section[] = [];
   for (const row of rows) {
     const last = sections.at(-1);
     const above = last?.rows.at(-1);
-    const lead = lines.slice((above?.cells.line.at ?? -1) + 1, row.cells.line.at).filter(isAside);
-    const breaks = lead.filter((line) => !line.isFurniture && (line.tokens[0]?.kind !== 'date' || figureKindOf(textOn(line)) === 'total') && figureKindOf(textOn(line)) !== 'carried');
+    const lead = lines
+      .slice((above?.cells.line.at ?? -1) + 1, row.cells.line.at)
+      .filter(isAside);
+    const breaks = lead.filter(
+      (line) =>
+        !line.isFurniture &&
+        (line.tokens[0]?.kind !== 'date' ||
+          figureKindOf(textOn(line)) === 'total') &&
+        figureKindOf(textOn(line)) !== 'carried',
+    );
     const isAlike = above?.grid.key === row.grid.key;
     if (last && isAlike && breaks.length === 0) {
       last.rows.push(row);
@@ -73,13 +110,29 @@ export function outlineOf(lines: readonly PrintedLine[], heedsHeaders: boolean =
     }
     // A total closes the section before, unless it stands right above the rows.
     const isAbove = breaks.at(-1)?.at === (row.parts[0]?.line.at ?? 0) - 1;
-    const titles = titlesIn(breaks).filter((title, at) => figureKindOf(title) !== 'total' || (at === 0 && isAbove));
+    const titles = titlesIn(breaks).filter(
+      (title, at) => figureKindOf(title) !== 'total' || (at === 0 && isAbove),
+    );
     const titled = titles.map(directionOfTitle).find(Boolean);
     const runsOn = isAlike && above.cells.line.page < row.cells.line.page;
-    const isOther = NOT_BOOKED.test(fold(breaks.at(-1)?.tokens[0]?.text ?? '').split(' ', TITLE_START).join(' ')) || (row.grid.key === '' && mainKey !== '');
-    sections.push({ rows: [row], lead, side: titled ?? (runsOn ? (last?.side ?? null) : null), isLikely: !isOther });
+    const isOther =
+      NOT_BOOKED.test(
+        fold(breaks.at(-1)?.tokens[0]?.text ?? '')
+          .split(' ', TITLE_START)
+          .join(' '),
+      ) ||
+      (row.grid.key === '' && mainKey !== '');
+    sections.push({
+      rows: [row],
+      lead,
+      side: titled ?? (runsOn ? (last?.side ?? null) : null),
+      isLikely: !isOther,
+    });
   }
-  for (const section of sections) section.isLikely &&= section.rows[0]?.grid.key === mainKey || section.rows.some(isDescribed);
-  for (const { rows: own, isLikely } of sections) if (!isLikely) for (const { cells } of own) used.delete(cells.line.at);
+  for (const section of sections)
+    section.isLikely &&=
+      section.rows[0]?.grid.key === mainKey || section.rows.some(isDescribed);
+  for (const { rows: own, isLikely } of sections)
+    if (!isLikely) for (const { cells } of own) used.delete(cells.line.at);
   return { sections, asides: lines.filter(isAside) };
 }

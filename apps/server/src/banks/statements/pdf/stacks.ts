@@ -25,21 +25,37 @@ export function stacksOf(all: readonly Token[]): Stack[] {
   let tokens = all;
   while (tokens.length > 0 && stacks.length < MOST_STACKS) {
     const counts = new Map<number, number>();
-    const covers = ({ left, right }: Token, x: number): boolean => Math.floor(left) <= x && x <= Math.ceil(right);
+    const covers = ({ left, right }: Token, x: number): boolean =>
+      Math.floor(left) <= x && x <= Math.ceil(right);
     for (const token of tokens) {
-      for (let x = Math.floor(token.left); covers(token, x) && x < token.left + 200; x++) counts.set(x, (counts.get(x) ?? 0) + 1);
+      for (
+        let x = Math.floor(token.left);
+        covers(token, x) && x < token.left + 200;
+        x++
+      )
+        counts.set(x, (counts.get(x) ?? 0) + 1);
     }
     const [x = 0] = bestOf(counts, ([, count]) => count) ?? [];
     const own = tokens.filter((token) => covers(token, x));
     if (own.length === 0) break;
-    stacks.push({ x, tokens: own, left: middleOf(own.map(({ left }) => left)), right: middleOf(own.map(({ right }) => right)) });
+    stacks.push({
+      x,
+      tokens: own,
+      left: middleOf(own.map(({ left }) => left)),
+      right: middleOf(own.map(({ right }) => right)),
+    });
     tokens = tokens.filter((token) => !covers(token, x));
   }
   return stacks.sort((a, b) => a.x - b.x);
 }
 
 /** Pairs stacks with headings in their order across the page, so that the most tokens are near their heading. */
-export function pairedWith(stacks: readonly Stack[], headings: readonly Heading[], fitOf: (stack: Stack, heading: Heading) => boolean, size: number): Map<Stack, Heading> {
+export function pairedWith(
+  stacks: readonly Stack[],
+  headings: readonly Heading[],
+  fitOf: (stack: Stack, heading: Heading) => boolean,
+  size: number,
+): Map<Stack, Heading> {
   interface Pairing {
     score: number;
     pairs: [Stack, Heading][];
@@ -53,7 +69,9 @@ export function pairedWith(stacks: readonly Stack[], headings: readonly Heading[
       const before = above[at - 1] ?? none;
       const options = [above[at] ?? none, row[at - 1] ?? none];
       if (distance <= HEADING_REACH && fitOf(stack, heading)) {
-        const score = before.score + Math.sqrt(stack.tokens.length) / (1 + distance / HALF_FIT);
+        const score =
+          before.score +
+          Math.sqrt(stack.tokens.length) / (1 + distance / HALF_FIT);
         options.push({ score, pairs: [...before.pairs, [stack, heading]] });
       }
       row.push(bestOf(options, ({ score }) => score) ?? none);

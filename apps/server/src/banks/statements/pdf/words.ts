@@ -37,7 +37,13 @@ export function distanceBetween(one: Span, other: Span): number {
 /** A piece gives only its ends, so its words are placed by their letters' usual widths. */
 function widthOf(text: string): number {
   let width = 0;
-  for (const letter of text) width += letter > '\u2e7f' ? 2 : ' .,:;/il1I-'.includes(letter) && letter !== '1' ? 0.55 : 1.1;
+  for (const letter of text)
+    width +=
+      letter > '\u2e7f'
+        ? 2
+        : ' .,:;/il1I-'.includes(letter) && letter !== '1'
+          ? 0.55
+          : 1.1;
   return width;
 }
 
@@ -51,14 +57,23 @@ function wordsOf({ text: printed, left, right }: Piece): Word[] {
     const between = text.slice(end, index);
     const start = x + scale * widthOf(between);
     [end, x] = [index + word.length, start + scale * widthOf(word)];
-    words.push({ text: word, left: start, right: x, gap: between.length > 1 || between === '|' ? 2 * APART : between ? SPACE : 0 });
+    words.push({
+      text: word,
+      left: start,
+      right: x,
+      gap:
+        between.length > 1 || between === '|' ? 2 * APART : between ? SPACE : 0,
+    });
   }
   return words;
 }
 
 /** Cells that overflow their column touch, and are still two. */
 function areTwoCells(before: string, after: string): boolean {
-  return (/\p{L}{3}$/u.test(before) && /^-?\d[\d,.]*[.,]\d\d$/.test(after)) || (/^\d+[-/.]\w+[-/.]\d\d+$/.test(before) && /^\p{L}{2}/u.test(after));
+  return (
+    (/\p{L}{3}$/u.test(before) && /^-?\d[\d,.]*[.,]\d\d$/.test(after)) ||
+    (/^\d+[-/.]\w+[-/.]\d\d+$/.test(before) && /^\p{L}{2}/u.test(after))
+  );
 }
 
 function joined(pieces: Piece[], size: number): Word[] {
@@ -66,14 +81,26 @@ function joined(pieces: Piece[], size: number): Word[] {
   let previous: Piece | undefined;
   for (const piece of pieces.sort((a, b) => a.left - b.left)) {
     // Bold is sometimes the same text printed twice.
-    if (piece.text === previous?.text && piece.left - previous.left < Math.min(size, piece.right - piece.left) / 4) continue;
+    if (
+      piece.text === previous?.text &&
+      piece.left - previous.left < Math.min(size, piece.right - piece.left) / 4
+    )
+      continue;
     previous = piece;
     wordsOf(piece).forEach((word, at) => {
       const last = words.at(-1);
       const measured = last ? (word.left - last.right) / size : Infinity;
-      const isOverprinted = measured < -APART || (measured < SAME_WORD && areTwoCells(last?.text ?? '', word.text));
-      const gap = at > 0 ? word.gap : isOverprinted ? APART : Math.max(measured, word.gap);
-      if (last && gap < SAME_WORD) Object.assign(last, { text: last.text + word.text, right: word.right });
+      const isOverprinted =
+        measured < -APART ||
+        (measured < SAME_WORD && areTwoCells(last?.text ?? '', word.text));
+      const gap =
+        at > 0
+          ? word.gap
+          : isOverprinted
+            ? APART
+            : Math.max(measured, word.gap);
+      if (last && gap < SAME_WORD)
+        Object.assign(last, { text: last.text + word.text, right: word.right });
       else words.push({ ...word, gap });
     });
   }
@@ -81,14 +108,23 @@ function joined(pieces: Piece[], size: number): Word[] {
 }
 
 /** A page's lines from the top down, each with its words from left to right. */
-export function wordLinesOn(pieces: readonly Piece[], page: number): WordLine[] {
+export function wordLinesOn(
+  pieces: readonly Piece[],
+  page: number,
+): WordLine[] {
   const lines: { y: number; size: number; pieces: Piece[] }[] = [];
   for (const piece of pieces.toSorted((a, b) => a.y - b.y)) {
     const line = lines.at(-1);
-    if (line && piece.y - line.y <= SAME_LINE * Math.min(piece.size, line.size)) line.pieces.push(piece);
+    if (line && piece.y - line.y <= SAME_LINE * Math.min(piece.size, line.size))
+      line.pieces.push(piece);
     else lines.push({ y: piece.y, size: piece.size, pieces: [piece] });
   }
   return lines
-    .map(({ y, size, pieces: own }) => ({ page, y, size, words: joined(own, size) }))
+    .map(({ y, size, pieces: own }) => ({
+      page,
+      y,
+      size,
+      words: joined(own, size),
+    }))
     .filter(({ words }) => words.length > 0);
 }

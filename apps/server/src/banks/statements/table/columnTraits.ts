@@ -40,7 +40,11 @@ function isConstant({ values, cells, filledShare }: Column): boolean {
 }
 
 export function headingDateRank(name: string): number {
-  return (PURCHASE_DATE.test(name) ? 2 : 0) + (name === 'date' ? 1 : CREATED.test(name) ? 0.5 : 0) - (VALUE_DATE.test(name) ? 3 : 0);
+  return (
+    (PURCHASE_DATE.test(name) ? 2 : 0) +
+    (name === 'date' ? 1 : CREATED.test(name) ? 0.5 : 0) -
+    (VALUE_DATE.test(name) ? 3 : 0)
+  );
 }
 
 export function dateRank(column: Column): number {
@@ -83,8 +87,12 @@ export function textRank(column: Column): number {
 
 /** A column of a few short words, such as "Yes" and "No", describes no row, even one with an empty description. */
 export function isSwitch({ role, values }: Column): boolean {
-  const longest = role === 'status' ? LONGEST_STATE : role === null ? LONGEST_ANSWER : 0;
-  return values.length <= MOST_STATES && values.every((cell) => cell.length <= longest && !cell.includes(' '));
+  const longest =
+    role === 'status' ? LONGEST_STATE : role === null ? LONGEST_ANSWER : 0;
+  return (
+    values.length <= MOST_STATES &&
+    values.every((cell) => cell.length <= longest && !cell.includes(' '))
+  );
 }
 
 /** A name that pays on some rows and is paid on the others. */

@@ -148,9 +148,16 @@ export function planColumns(
         (role === 'flag' ? 100 : 0) - distanceFromAmount(index, money),
     ) ?? null;
   const currency = currencyColumn(rest, money);
-  const isDescribed = all.some(({ role }) => role === 'description' || role === 'payee');
+  const isDescribed = all.some(
+    ({ role }) => role === 'description' || role === 'payee',
+  );
   const texts = ranked(
-    rest.filter((column) => column !== currency && textRank(column) > 0 && !(isDescribed && isSwitch(column))),
+    rest.filter(
+      (column) =>
+        column !== currency &&
+        textRank(column) > 0 &&
+        !(isDescribed && isSwitch(column)),
+    ),
     (column) => (column === flag ? 0 : textRank(column)),
   );
   const description = all[choice.description ?? -1];

@@ -52,4 +52,3 @@ export function shownRow(entry: Entry, plan: Plan): ShownRow {
     amount: tidy(amounts.find(isNonZero) ?? amounts[0] ?? ''),
   };
 }
-

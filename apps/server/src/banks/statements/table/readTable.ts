@@ -75,8 +75,14 @@ export interface ReadRows {
 }
 
 /** Each account's rows, oldest first. */
-function byAccount<Row extends Dated>(rows: readonly Row[], plan: Plan): Row[][] {
-  return groupsOf(rows, ({ entry, currency }) => currency + cellOf(entry, plan.account)).map(oldestFirst);
+function byAccount<Row extends Dated>(
+  rows: readonly Row[],
+  plan: Plan,
+): Row[][] {
+  return groupsOf(
+    rows,
+    ({ entry, currency }) => currency + cellOf(entry, plan.account),
+  ).map(oldestFirst);
 }
 
 /** Settles columns, numbers, dates and signs, each once for the whole file. */
@@ -129,17 +135,32 @@ export function readRows(
     isOwn,
     cautions,
   };
-  const rows = ordered.map((row, at) => Object.assign(row, { outflow: outflows[at] ?? 0 }));
+  const rows = ordered.map((row, at) =>
+    Object.assign(row, { outflow: outflows[at] ?? 0 }),
+  );
   return { rows, findings };
 }
 
 export function statementOf({ rows, findings }: ReadRows): Statement {
   const accounts = byAccount(rows, findings.plan).map((group, _, { length }) =>
-    accountOf(group, group.map((row) => rowOf(row, row.outflow, findings)), length === 1, findings),
+    accountOf(
+      group,
+      group.map((row) => rowOf(row, row.outflow, findings)),
+      length === 1,
+      findings,
+    ),
   );
-  return { accounts, namesCurrency: findings.style.isNamed, cautions: findings.cautions };
+  return {
+    accounts,
+    namesCurrency: findings.style.isNamed,
+    cautions: findings.cautions,
+  };
 }
 
-export function readTable(table: Table, options: ReadOptions, layout: Layout): Statement {
+export function readTable(
+  table: Table,
+  options: ReadOptions,
+  layout: Layout,
+): Statement {
   return statementOf(readRows(table, options, layout));
 }

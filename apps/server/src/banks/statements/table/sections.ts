@@ -22,13 +22,24 @@ export function firstSection({ preamble }: Table): Section {
 }
 
 /** The section that follows a line which is no transaction. */
-export function sectionAfter(line: Line, section: Section, { header }: Table): Section {
+export function sectionAfter(
+  line: Line,
+  section: Section,
+  { header }: Table,
+): Section {
   if (isHeader(line.cells)) {
-    if (headerKey(line.cells) !== headerKey(header)) return { ...section, status: 'otherTable' };
-    return section.status === 'otherTable' ? { ...section, status: 'posted' } : section;
+    if (headerKey(line.cells) !== headerKey(header))
+      return { ...section, status: 'otherTable' };
+    return section.status === 'otherTable'
+      ? { ...section, status: 'posted' }
+      : section;
   }
   const title = titleOn(line);
   if (!title) return section;
-  const namesStatus = section.status !== 'otherTable' && / transactions$/i.test(title);
-  return { status: namesStatus ? statusOf(title) : section.status, side: directionOfTitle(title) };
+  const namesStatus =
+    section.status !== 'otherTable' && / transactions$/i.test(title);
+  return {
+    status: namesStatus ? statusOf(title) : section.status,
+    side: directionOfTitle(title),
+  };
 }

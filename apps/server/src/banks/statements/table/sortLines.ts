@@ -26,10 +26,13 @@ export function sortLines(table: Table, plan: Plan): Sorted {
   for (const { row } of table.earlierRows) caution(cautions, 'otherTable', row);
   const dateIn = dateReader();
   const statusIn = remembering((cell): Status =>
-    /^(true|yes|y)$/i.test(cell) && plan.status?.name.includes('pending') ? 'pending' : statusOf(cell),
+    /^(true|yes|y)$/i.test(cell) && plan.status?.name.includes('pending')
+      ? 'pending'
+      : statusOf(cell),
   );
   const dateCellOf = (line: Line): string | undefined => {
-    for (const column of plan.dates) if (dateIn(cellOf(line, column))) return cellOf(line, column);
+    for (const column of plan.dates)
+      if (dateIn(cellOf(line, column))) return cellOf(line, column);
     return undefined;
   };
   const lastDated = table.lines.findLast(dateCellOf)?.row ?? 0;
@@ -40,22 +43,43 @@ export function sortLines(table: Table, plan: Plan): Sorted {
   table.lines.forEach((line, at) => {
     const writtenDate = dateCellOf(line);
     const readings = writtenDate && dateIn(writtenDate);
-    const status = section.status === 'posted' ? statusIn(cellOf(line, plan.status)) : section.status;
+    const status =
+      section.status === 'posted'
+        ? statusIn(cellOf(line, plan.status))
+        : section.status;
     if (readings) {
       const kind = datedKindAt(at, status);
       const { row, cells, side = section.side } = line;
       if (kind === 'aside') asides.push(line);
       else if (kind !== 'entry') caution(cautions, kind, row);
-      else checkRowCount(entries.push({ row, cells, side, writtenDate, readings, pending: status === 'pending', more: '' }));
+      else
+        checkRowCount(
+          entries.push({
+            row,
+            cells,
+            side,
+            writtenDate,
+            readings,
+            pending: status === 'pending',
+            more: '',
+          }),
+        );
       return;
     }
     const above = entries.at(-1);
     const kind = undatedKindOf(line, plan, lastDated);
     // Some banks print the date only on a day's first row.
-    const sharesDate = kind === 'blankDate' && status === 'posted' && (carriesDates || line.row < lastDated);
+    const sharesDate =
+      kind === 'blankDate' &&
+      status === 'posted' &&
+      (carriesDates || line.row < lastDated);
     if (kind === 'runOn' && above) {
       above.more = tidy(`${above.more} ${firstFilled(line, plan.texts)}`);
-    } else if (kind === 'runOn' || kind === 'aside' || status === 'otherTable') {
+    } else if (
+      kind === 'runOn' ||
+      kind === 'aside' ||
+      status === 'otherTable'
+    ) {
       section = sectionAfter(line, section, table);
       asides.push(line);
     } else if (sharesDate && above) {

@@ -22,7 +22,12 @@ const LINES_TO_SEARCH = 200;
 const LONGEST_HEADING = 80;
 
 export function isMoneyRole(role: Role | null): boolean {
-  return role === 'amount' || role === 'moneyOut' || role === 'moneyIn' || role === 'flag';
+  return (
+    role === 'amount' ||
+    role === 'moneyOut' ||
+    role === 'moneyIn' ||
+    role === 'flag'
+  );
 }
 
 function holdsOnlyWords(cells: readonly string[]): boolean {
@@ -37,9 +42,7 @@ export function isHeader(cells: readonly string[]): boolean {
   const roles = cells.map((cell) =>
     cell && cell.length <= LONGEST_HEADING ? roleOf(cell) : null,
   );
-  return (
-    roles.includes('date') && roles.some(isMoneyRole)
-  );
+  return roles.includes('date') && roles.some(isMoneyRole);
 }
 
 export function describes(header: readonly string[]): boolean {

@@ -60,7 +60,10 @@ interface YearReading {
   years: Years;
 }
 
-function readingsBy(periodsIn: (order: DateOrder) => DayRange[], dates: ReadonlySet<string>): YearReading[] {
+function readingsBy(
+  periodsIn: (order: DateOrder) => DayRange[],
+  dates: ReadonlySet<string>,
+): YearReading[] {
   return DATE_ORDERS.flatMap((order) =>
     periodsIn(order).flatMap((period) => {
       const years = yearsOf(dates, period, order);
@@ -70,18 +73,36 @@ function readingsBy(periodsIn: (order: DateOrder) => DayRange[], dates: Readonly
 }
 
 /** The readings that give every date the same year, when they are at least `share` of all. */
-function agreed(readings: readonly YearReading[], share: number): YearReading[] {
+function agreed(
+  readings: readonly YearReading[],
+  share: number,
+): YearReading[] {
   const groups = groupBy(readings, ({ years }) => [...years.values()].join());
-  return [...groups.values()].find(({ length }) => length >= share * readings.length) ?? [];
+  return (
+    [...groups.values()].find(
+      ({ length }) => length >= share * readings.length,
+    ) ?? []
+  );
 }
 
 /** A period around each full date that most of the rows are near. */
-function periodsAround(texts: readonly string[], dates: ReadonlySet<string>, order: DateOrder): DayRange[] {
+function periodsAround(
+  texts: readonly string[],
+  dates: ReadonlySet<string>,
+  order: DateOrder,
+): DayRange[] {
   return texts.flatMap(datesIn).flatMap((date) => {
     const day = date[order];
     if (!day) return [];
-    const around = ({ before, after }: typeof NEAR_DAYS): DayRange => ({ from: addDays(day, -before), to: addDays(day, after) });
-    return shareOf([...dates], (cell) => yearIn(cell, around(NEAR_DAYS), order)) >= 0.75 ? around(FAR_DAYS) : [];
+    const around = ({ before, after }: typeof NEAR_DAYS): DayRange => ({
+      from: addDays(day, -before),
+      to: addDays(day, after),
+    });
+    return shareOf([...dates], (cell) =>
+      yearIn(cell, around(NEAR_DAYS), order),
+    ) >= 0.75
+      ? around(FAR_DAYS)
+      : [];
   });
 }
 
@@ -114,7 +135,9 @@ export function withYears(table: Table): { table: Table; order?: DateOrder } {
     const cells = sample
       .map((line) => line.cells[at] ?? '')
       .filter((cell) => /\d/.test(cell));
-    return table.isPrinted ? table.lines.some((line) => lacksYear(line.cells[at] ?? '')) : shareOf(cells, lacksYear) >= 0.5;
+    return table.isPrinted
+      ? table.lines.some((line) => lacksYear(line.cells[at] ?? ''))
+      : shareOf(cells, lacksYear) >= 0.5;
   });
   const [first] = columns;
   if (first === undefined) return { table };
@@ -124,8 +147,17 @@ export function withYears(table: Table): { table: Table; order?: DateOrder } {
   const dates = new Set(table.lines.flatMap(({ cells }) => datesOn(cells)));
   const others = table.lines.filter(({ cells }) => datesOn(cells).length === 0);
   const texts = textsAround([...table.preamble, ...others]);
-  const titled = agreed(readingsBy((order) => titledPeriods(texts, order), dates), 1);
-  const readings = titled.length === 0 && table.isPrinted ? agreed(readingsBy((order) => periodsAround(texts, dates, order), dates), 2 / 3) : titled;
+  const titled = agreed(
+    readingsBy((order) => titledPeriods(texts, order), dates),
+    1,
+  );
+  const readings =
+    titled.length === 0 && table.isPrinted
+      ? agreed(
+          readingsBy((order) => periodsAround(texts, dates, order), dates),
+          2 / 3,
+        )
+      : titled;
   const [reading] = readings;
   if (!reading) {
     const isDatedTwice = sample.some(

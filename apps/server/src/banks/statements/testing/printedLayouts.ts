@@ -15,7 +15,8 @@ type PrintedLayout = [text: string, given?: Partial<ReadOptions> & PdfStyle];
 const CARD = { accountType: 'credit' } as const;
 
 export const ACCOUNT_LAYOUTS: Record<string, PrintedLayout> = {
-  'the amount on a row’s last line, and a balance for each day': [`
+  'the amount on a row’s last line, and a balance for each day': [
+    `
     @ 40 330 >540
     Larkspur Bank|Opening Balance|2,000.00
     |Payments In|2,800.00
@@ -43,8 +44,10 @@ export const ACCOUNT_LAYOUTS: Record<string, PrintedLayout> = {
 
     @ 40 >300 >360
     Credit interest rates|balance|AER
-    up to|500.00|0.00%`],
-  'unsigned sections, cheques side by side, and daily balances': [`
+    up to|500.00|0.00%`,
+  ],
+  'unsigned sections, cheques side by side, and daily balances': [
+    `
     @ 40 >300 >400
     February 28, 2026 through March 31, 2026
     CHECKING SUMMARY|INSTANCES|AMOUNT
@@ -75,8 +78,10 @@ export const ACCOUNT_LAYOUTS: Record<string, PrintedLayout> = {
     @ 40 >200 300 >540
     DATE|AMOUNT|DATE|AMOUNT
     03/02|$1,954.10|03/25|3,658.10
-    03/14|858.10|03/27|3,596.35`],
-  'headings on two lines, and dates without zeros': [`
+    03/14|858.10|03/27|3,596.35`,
+  ],
+  'headings on two lines, and dates without zeros': [
+    `
     @ 40 >300
     March 31, 2026
     Beginning balance on 3/1|$2,000.00
@@ -92,8 +97,10 @@ export const ACCOUNT_LAYOUTS: Record<string, PrintedLayout> = {
     3/25||QUILLON|2,800.00||3,658.10
     3/27||RIDGEWAY||61.75|3,596.35
     Ending balance on 3/31|||||3,596.35
-    Totals|||$2,800.00|$1,203.65`],
-  'the description before the dates': [`
+    Totals|||$2,800.00|$1,203.65`,
+  ],
+  'the description before the dates': [
+    `
     @ 40 >540
     Statement Date: April 2, 2026
     Beginning Balance on March 1, 2026|$2,000.00
@@ -113,8 +120,10 @@ export const ACCOUNT_LAYOUTS: Record<string, PrintedLayout> = {
     KETTLE|03-02|03-04|3.80
     BRAMBLE|03-14|03-16|1,096.00
     RIDGEWAY|03-27|03-27|61.75
-    Total ATM Withdrawals & Debits|||$1,203.65`],
-  'German, with S and H apart from the amounts': [`
+    Total ATM Withdrawals & Debits|||$1,203.65`,
+  ],
+  'German, with S and H apart from the amounts': [
+    `
     @ 40 80 125 >520 530
     Kontoauszug Nr. 3/2026
     Bu-Tag|Wert|Vorgang
@@ -133,8 +142,10 @@ export const ACCOUNT_LAYOUTS: Record<string, PrintedLayout> = {
     ||QUILLON
     27.03.|27.03.|Kartenzahlung girocard|61,75|S
     ||RIDGEWAY
-    ||neuer Kontostand vom 31.03.2026|3.596,35|H`],
-  'German, with the value date under the booking date': [`
+    ||neuer Kontostand vom 31.03.2026|3.596,35|H`,
+  ],
+  'German, with the value date under the booking date': [
+    `
     @ 40 330 >540
     |Datum|31.03.2026
     |Alter Saldo|2.000,00 Euro
@@ -153,8 +164,10 @@ export const ACCOUNT_LAYOUTS: Record<string, PrintedLayout> = {
     25.03.2026
     27.03.2026|Lastschrift RIDGEWAY|-61,75
     28.03.2026
-    |Neuer Saldo|3.596,35`],
-  'French, with balances in the sides’ columns and dates like amounts': [`
+    |Neuer Saldo|3.596,35`,
+  ],
+  'French, with balances in the sides’ columns and dates like amounts': [
+    `
     @ 40 80 330 >460 >545
     RELEVE DE COMPTE du 28 février 2026 au 31 mars 2026
     Date|Nature des opérations|Valeur|Débit|Crédit
@@ -166,8 +179,10 @@ export const ACCOUNT_LAYOUTS: Record<string, PrintedLayout> = {
     25.03|VIR SEPA RECU /DE QUILLON|25.03||2 800,00
     27.03|FACTURE CARTE RIDGEWAY|27.03|61,75
     |TOTAL DES OPERATIONS||1 203,65|2 800,00
-    |SOLDE CREDITEUR AU 31.03.2026|||3 596,35`],
-  'Italian, with dated balance rows and the description last': [`
+    |SOLDE CREDITEUR AU 31.03.2026|||3 596,35`,
+  ],
+  'Italian, with dated balance rows and the description last': [
+    `
     @ 40 95 >220 >290 310
     DATA|VALUTA|USCITE|ENTRATE|DESCRIZIONE
     28/02/26|||2.000,00|SALDO INIZIALE
@@ -177,8 +192,10 @@ export const ACCOUNT_LAYOUTS: Record<string, PrintedLayout> = {
     ||||BRAMBLE
     25/03/26|25/03/26||2.800,00|BONIFICO QUILLON
     27/03/26|26/03/26|61,75||PAGAMENTO POS RIDGEWAY
-    31/03/26|||3.596,35|SALDO FINALE`],
-  'Dutch, newest first, with signs apart': [`
+    31/03/26|||3.596,35|SALDO FINALE`,
+  ],
+  'Dutch, newest first, with signs apart': [
+    `
     @ 40 200 400
     Periode|Beginsaldo|Eindsaldo
     01-03-2026 t/m 31-03-2026|2.000,00|3.596,35
@@ -189,8 +206,10 @@ export const ACCOUNT_LAYOUTS: Record<string, PrintedLayout> = {
     25-03-2026|QUILLON|Overschrijving|+|2.800,00
     14-03-2026|BRAMBLE|Incasso|-|1.096,00
     02-03-2026|KETTLE|Betaalautomaat|-|3,80
-    02-03-2026|FERNLEAF|Betaalautomaat|-|42,10`],
-  'Mexican, with two balances and references': [`
+    02-03-2026|FERNLEAF|Betaalautomaat|-|42,10`,
+  ],
+  'Mexican, with two balances and references': [
+    `
     @ 300 >540
     Periodo|DEL 01/03/2026 AL 31/03/2026
     Saldo Promedio|2,104.11
@@ -208,8 +227,10 @@ export const ACCOUNT_LAYOUTS: Record<string, PrintedLayout> = {
     27/MAR|27/MAR|RIDGEWAY||61.75||3,596.35|3,596.35
 
     @ 30 >300
-    TOTAL IMPORTE CARGOS|1,203.65`],
-  'Brazilian, with days as titles and unsigned rows under totals': [`
+    TOTAL IMPORTE CARGOS|1,203.65`,
+  ],
+  'Brazilian, with days as titles and unsigned rows under totals': [
+    `
     @ 40 >540
     01 DE MARÇO DE 2026 a 31 DE MARÇO DE 2026
     Saldo inicial|2.000,00
@@ -231,8 +252,10 @@ export const ACCOUNT_LAYOUTS: Record<string, PrintedLayout> = {
     |Saldo do dia||3.658,10
     27 MAR 2026|Total de saídas||- 61,75
     |Compra no débito|RIDGEWAY|61,75
-    |Saldo do dia||3.596,35`],
-  'Brazilian, with a letter after each amount and a day’s balance as a row': [`
+    |Saldo do dia||3.596,35`,
+  ],
+  'Brazilian, with a letter after each amount and a day’s balance as a row': [
+    `
     @ 40 110 200 >460 >545
     Data|Documento|Histórico|Valor R$|Saldo
     27/02/2026||Saldo Anterior||2.000,00 C
@@ -242,8 +265,10 @@ export const ACCOUNT_LAYOUTS: Record<string, PrintedLayout> = {
     14/03/2026|31.401|BRAMBLE|1.096,00 D
     25/03/2026|9.930|QUILLON|2.800,00 C
     27/03/2026|100.443|RIDGEWAY|61,75 D
-    31/03/2026||S A L D O||3.596,35 C`],
-  'Indian, with row numbers, dates on two lines and a summary at the foot': [`
+    31/03/2026||S A L D O||3.596,35 C`,
+  ],
+  'Indian, with row numbers, dates on two lines and a summary at the foot': [
+    `
     @ 30 55 105 155 320 >440 >500 >565
     Account Statement from 1 Mar 2026 to 31 Mar 2026
     S No.|Txn Date|Value Date|Narration|Chq./Ref.No.|Withdrawal Amt.|Deposit Amt.|Closing Balance
@@ -260,8 +285,10 @@ export const ACCOUNT_LAYOUTS: Record<string, PrintedLayout> = {
 
     @ ^100 ^200 ^260 ^330 ^400 ^480
     Opening Balance|Dr Count|Cr Count|Debits|Credits|Closing Bal
-    2,000.00|4|1|1,203.65|2,800.00|3,596.35`],
-  'cells centred up and down, with a flag column': [`
+    2,000.00|4|1|1,203.65|2,800.00|3,596.35`,
+  ],
+  'cells centred up and down, with a flag column': [
+    `
     @ ^70 ^220 ^390 ^450 ^520
     Date|Particulars|Amount|Type|Balance
 
@@ -279,8 +306,10 @@ export const ACCOUNT_LAYOUTS: Record<string, PrintedLayout> = {
     ~25-Mar-2026||2,800.00|CR|3,658.10
     ~|wages
 
-    27-Mar-2026|RIDGEWAY|61.75|DR|3,596.35`],
-  'Indonesian, with DB on money out and a month for a period': [`
+    27-Mar-2026|RIDGEWAY|61.75|DR|3,596.35`,
+  ],
+  'Indonesian, with DB on money out and a month for a period': [
+    `
     @ 40 90 200 330 >450 458 >550
     PERIODE|: MARET 2026
     TANGGAL|KETERANGAN||CBG|MUTASI||SALDO
@@ -297,8 +326,10 @@ export const ACCOUNT_LAYOUTS: Record<string, PrintedLayout> = {
     SALDO AWAL|:|2,000.00
     MUTASI CR|:|2,800.00
     MUTASI DB|:|1,203.65
-    SALDO AKHIR|:|3,596.35`],
-  'Malaysian, with three languages in the header and signs behind': [`
+    SALDO AKHIR|:|3,596.35`,
+  ],
+  'Malaysian, with three languages in the header and signs behind': [
+    `
     @ 330 450
     TARIKH PENYATA / STATEMENT DATE|: 31/03/26
     @ ^60 ^200 ^400 ^510
@@ -313,8 +344,10 @@ export const ACCOUNT_LAYOUTS: Record<string, PrintedLayout> = {
     25/03/26|TRANSFER TO A/C QUILLON|2,800.00+|3,658.10
     27/03/26|SALE DEBIT RIDGEWAY|61.75-|3,596.35
     |ENDING BALANCE :|3,596.35
-    |TOTAL CREDIT :|2,800.00`],
-  'Russian, with a plus on money in and a second line for each row': [`
+    |TOTAL CREDIT :|2,800.00`,
+  ],
+  'Russian, with a plus on money in and a second line for each row': [
+    `
     @ 40 200 330 460
     ОСТАТОК НА 01.03.2026|ВСЕГО ПОПОЛНЕНИЙ|ВСЕГО СПИСАНИЙ|ОСТАТОК НА 31.03.2026
     2 000,00|2 800,00|1 203,65|3 596,35
@@ -331,8 +364,10 @@ export const ACCOUNT_LAYOUTS: Record<string, PrintedLayout> = {
     02.03.2026|13:05|Рестораны|3,80|1 954,10
     03.03.2026|441005|KETTLE
     02.03.2026|08:30|Супермаркеты|42,10|1 957,90
-    03.03.2026|441006|FERNLEAF`],
-  'Polish, with the currency after each amount': [`
+    03.03.2026|441006|FERNLEAF`,
+  ],
+  'Polish, with the currency after each amount': [
+    `
     @ 40 100 160 >460 >555
     Data|Data|Opis operacji|Kwota|Saldo po
     księgowania|operacji|||operacji
@@ -342,8 +377,10 @@ export const ACCOUNT_LAYOUTS: Record<string, PrintedLayout> = {
     2026-03-14|2026-03-14|PRZELEW BRAMBLE|-1 096,00 PLN|858,10 PLN
     2026-03-25|2026-03-25|WPŁYW QUILLON|2 800,00 PLN|3 658,10 PLN
     2026-03-30|2026-03-27|ZAKUP RIDGEWAY|-61,75 PLN|3 596,35 PLN
-    ||Saldo końcowe:||3 596,35 PLN`],
-  'Chinese, in a font that is only named': [`
+    ||Saldo końcowe:||3 596,35 PLN`,
+  ],
+  'Chinese, in a font that is only named': [
+    `
     @ 40 110 160 >300 >370 400
     交易流水 2026年03月01日 至 2026年03月31日
     记账日期|货币|交易摘要|交易金额|联机余额|对手信息
@@ -351,8 +388,10 @@ export const ACCOUNT_LAYOUTS: Record<string, PrintedLayout> = {
     20260302|人民币|快捷支付|-3.80|1,954.10|KETTLE
     20260314|人民币|转账汇款|-1,096.00|858.10|BRAMBLE
     20260325|人民币|代发工资|2,800.00|3,658.10|QUILLON
-    20260327|人民币|快捷支付|-61.75|3,596.35|RIDGEWAY`],
-  'an app’s, with the date under the description': [`
+    20260327|人民币|快捷支付|-61.75|3,596.35|RIDGEWAY`,
+  ],
+  'an app’s, with the date under the description': [
+    `
     @ 40 >400 >470 >550
     1 March 2026 [GMT] - 31 March 2026 [GMT]
     GBP balance on 31 March 2026 [GMT]|||3,596.35 GBP
@@ -371,8 +410,10 @@ export const ACCOUNT_LAYOUTS: Record<string, PrintedLayout> = {
     2 March 2026   Transaction: CARD-902
 
     Card transaction of 42.10 GBP issued by FERNLEAF||-42.10|1,957.90
-    2 March 2026   Transaction: CARD-901`],
-  'an app’s, set left, with a list of holds first': [`
+    2 March 2026   Transaction: CARD-901`,
+  ],
+  'an app’s, set left, with a list of holds first': [
+    `
     @ 40 250 340 420 500
     Product|Opening balance|Money out|Money in|Closing balance
     Account (Current Account)|€2,000.00|€1,203.65|€2,800.00|€3,596.35
@@ -390,8 +431,10 @@ export const ACCOUNT_LAYOUTS: Record<string, PrintedLayout> = {
     Mar 2, 2026|KETTLE|€3.80||€1,954.10
     Mar 14, 2026|BRAMBLE|€1,096.00||€858.10
     Mar 25, 2026|QUILLON||€2,800.00|€3,658.10
-    Mar 27, 2026|RIDGEWAY|€61.75||€3,596.35`],
-  'an app’s, with weekdays as titles and no header': [`
+    Mar 27, 2026|RIDGEWAY|€61.75||€3,596.35`,
+  ],
+  'an app’s, with weekdays as titles and no header': [
+    `
     @ 40 >540
     Previous balance|+2.000,00€
     Your new balance|+3.596,35€
@@ -407,16 +450,20 @@ export const ACCOUNT_LAYOUTS: Record<string, PrintedLayout> = {
     QUILLON|+2.800,00€
 
     Friday, 27 March 2026
-    RIDGEWAY|-61,75€`],
-  'a language that we don’t know': [`
+    RIDGEWAY|-61,75€`,
+  ],
+  'a language that we don’t know': [
+    `
     @ 40 110 >390 >465 >545
     Usuku|Incazelo|Ekhishiwe|Efakiwe|Esele
     2026/03/02|FERNLEAF|42.10||1 957.90
     2026/03/02|KETTLE|3.80||1 954.10
     2026/03/14|BRAMBLE|1 096.00||858.10
     2026/03/25|QUILLON||2 800.00|3 658.10
-    2026/03/27|RIDGEWAY|61.75||3 596.35`],
-  'unsigned sections whose titles we don’t know': [`
+    2026/03/27|RIDGEWAY|61.75||3 596.35`,
+  ],
+  'unsigned sections whose titles we don’t know': [
+    `
     @ 40 110 >540
     Opening balance||2,000.00
     Closing balance||3,596.35
@@ -430,8 +477,10 @@ export const ACCOUNT_LAYOUTS: Record<string, PrintedLayout> = {
     27/03/2026|RIDGEWAY|61.75
 
     Hundi
-    14/03/2026|BRAMBLE|1,096.00`],
-  'one unsigned column, told apart by the balance alone': [`
+    14/03/2026|BRAMBLE|1,096.00`,
+  ],
+  'one unsigned column, told apart by the balance alone': [
+    `
     @ 40 110 >460 >545
     Date|Details|Amount|Balance
     01 Mar 2026|Opening balance||2,000.00
@@ -439,8 +488,10 @@ export const ACCOUNT_LAYOUTS: Record<string, PrintedLayout> = {
     02 Mar 2026|KETTLE|3.80|1,954.10
     14 Mar 2026|BRAMBLE|1,096.00|858.10
     25 Mar 2026|QUILLON|2,800.00|3,658.10
-    27 Mar 2026|RIDGEWAY|61.75|3,596.35`],
-  'dashes in empty cells, and symbols apart from their figures': [`
+    27 Mar 2026|RIDGEWAY|61.75|3,596.35`,
+  ],
+  'dashes in empty cells, and symbols apart from their figures': [
+    `
     @ 40 110 330 >390 405 >465 480 >545
     Statement period 03/01/2026 - 03/31/2026
     Date|Description||Withdrawals||Deposits||Balance
@@ -449,8 +500,10 @@ export const ACCOUNT_LAYOUTS: Record<string, PrintedLayout> = {
     03/02/2026|KETTLE|$|3.80||-|$|1,954.10
     03/14/2026|BRAMBLE|$|1,096.00||-|$|858.10
     03/25/2026|QUILLON||-|$|2,800.00|$|3,658.10
-    03/27/2026|RIDGEWAY|$|61.75||-|$|3,596.35`],
-  'lines of plain text, with no columns at all': [`
+    03/27/2026|RIDGEWAY|$|61.75||-|$|3,596.35`,
+  ],
+  'lines of plain text, with no columns at all': [
+    `
     Statement period: 2026-03-01 to 2026-03-31
     Opening balance: 2,000.00
     Date Description Amount Balance
@@ -459,8 +512,10 @@ export const ACCOUNT_LAYOUTS: Record<string, PrintedLayout> = {
     2026-03-14 BRAMBLE LETTINGS -1,096.00 858.10
     2026-03-25 QUILLON WORKS MONTHLY PAY FOR MARCH 2026 2,800.00 3,658.10
     2026-03-27 RIDGEWAY 24 -61.75 3,596.35
-    Closing balance: 3,596.35`],
-  'a typewriter’s, with no header on its second page': [`
+    Closing balance: 3,596.35`,
+  ],
+  'a typewriter’s, with no header on its second page': [
+    `
     STATEMENT DATE 31MAR26                               PAGE 1
     DATE   DETAILS                WITHDRAWALS    DEPOSITS     BALANCE
     28FEB  B/F BALANCE                                       2,000.00
@@ -471,8 +526,11 @@ export const ACCOUNT_LAYOUTS: Record<string, PrintedLayout> = {
     STATEMENT DATE 31MAR26                               PAGE 2
     25MAR  QUILLON                               2,800.00    3,658.10
     27MAR  RIDGEWAY                     61.75                3,596.35
-    31MAR  C/F BALANCE                                       3,596.35`, { font: 'Courier' }],
-  'a wallet’s, with times, receipts and a failed payment': [`
+    31MAR  C/F BALANCE                                       3,596.35`,
+    { font: 'Courier' },
+  ],
+  'a wallet’s, with times, receipts and a failed payment': [
+    `
     @ 30 95 190 360 >450 >505 >565
     Receipt No.|Completion Time|Details|Status|Paid In|Withdrawn|Balance
     TC27AB1|2026-03-27 09:12:44|RIDGEWAY|Completed||-61.75|3,596.35
@@ -480,11 +538,13 @@ export const ACCOUNT_LAYOUTS: Record<string, PrintedLayout> = {
     TC25AB3|2026-03-25 10:00:00|QUILLON|Completed|2,800.00||3,658.10
     TC14AB4|2026-03-14 18:40:31|BRAMBLE|Completed||-1,096.00|858.10
     TC02AB5|2026-03-02 13:05:09|KETTLE|Completed||-3.80|1,954.10
-    TC02AB6|2026-03-02 08:30:55|FERNLEAF|Completed||-42.10|1,957.90`],
+    TC02AB6|2026-03-02 08:30:55|FERNLEAF|Completed||-42.10|1,957.90`,
+  ],
 };
 
 export const CARD_LAYOUTS: Record<string, PrintedLayout> = {
-  'sections, foreign amounts and a table of rates': [`
+  'sections, foreign amounts and a table of rates': [
+    `
     @ 40 >250 300 >540
     Previous Balance|$2,900.00|Payment Due Date|04/25/26
     Payment, Credits|-$2,800.00|Minimum Payment Due|$35.00
@@ -511,8 +571,10 @@ export const CARD_LAYOUTS: Record<string, PrintedLayout> = {
     @ 40 >300 >420 >540
     Total fees charged in 2026|$95.00
     Balance Type|Annual Percentage Rate|Balance Subject To Interest|Interest Charges
-    Purchases|21.49%|$0.00|$0.00`],
-  'two dates, and the post date first': [`
+    Purchases|21.49%|$0.00|$0.00`,
+  ],
+  'two dates, and the post date first': [
+    `
     @ 40 >250
     Feb 28, 2026 - Mar 30, 2026
     Previous Balance|$2,900.00
@@ -529,8 +591,11 @@ export const CARD_LAYOUTS: Record<string, PrintedLayout> = {
     Mar 4|Mar 2|7 KETTLE|$3.80
     Mar 16|Mar 14|BRAMBLE|$1,096.00
     Mar 28|Mar 27|RIDGEWAY|$61.75
-    Total Transactions for This Period|||$1,203.65`, CARD],
-  'CR on the line under a payment, and a foreign column': [`
+    Total Transactions for This Period|||$1,203.65`,
+    CARD,
+  ],
+  'CR on the line under a payment, and a foreign column': [
+    `
     @ ^90 ^200 ^300 ^400 ^500
     Date 31/03/26
     Previous Closing Balance|New Credits|New Debits|Closing Balance|Minimum Repayment
@@ -545,8 +610,11 @@ export const CARD_LAYOUTS: Record<string, PrintedLayout> = {
     Mar 2|Mar 3|KETTLE|4.40|3.80
     |||EUROPEAN UNION EURO
     Mar 14|Mar 15|BRAMBLE||1,096.00
-    Mar 27|Mar 28|RIDGEWAY||61.75`, CARD],
-  'two cards on one bill, with an instalment plan': [`
+    Mar 27|Mar 28|RIDGEWAY||61.75`,
+    CARD,
+  ],
+  'two cards on one bill, with an instalment plan': [
+    `
     @ 40 110 >520 526
     Statement Date|31 Mar 2026
     DATE|DESCRIPTION|AMOUNT (S$)
@@ -566,8 +634,11 @@ export const CARD_LAYOUTS: Record<string, PrintedLayout> = {
     INSTALMENT PLANS SUMMARY
     @ 40 110 >400 >520
     START DATE|PLAN|PRINCIPAL AMT|OUTSTANDING AMT
-    14 JAN|TRAMLINE 12 MONTHS|1,200.00|900.00`, CARD],
-  'Brazilian, with a bill brought over as a row': [`
+    14 JAN|TRAMLINE 12 MONTHS|1,200.00|900.00`,
+    CARD,
+  ],
+  'Brazilian, with a bill brought over as a row': [
+    `
     @ 40 100 >540
     FATURA 08 ABR 2026
     Total a pagar||R$ 1.303,65
@@ -578,8 +649,11 @@ export const CARD_LAYOUTS: Record<string, PrintedLayout> = {
     02 MAR|KETTLE - 2/10|3,80
     14 MAR|BRAMBLE|1.096,00
     25 MAR|Pagamento em 25 MAR QUILLON|2.800,00
-    27 MAR|RIDGEWAY|61,75`, CARD],
-  'a debt printed as a negative balance': [`
+    27 MAR|RIDGEWAY|61,75`,
+    CARD,
+  ],
+  'a debt printed as a negative balance': [
+    `
     @ 40 100 160 >470 >545
     Abrechnung vom 31.03.2026
     Belegdatum|Buchung|Angabe des Unternehmens|Betrag in Währung|Betrag in EUR
@@ -589,5 +663,7 @@ export const CARD_LAYOUTS: Record<string, PrintedLayout> = {
     14.03.26|16.03.26|BRAMBLE||1.096,00 -
     25.03.26|25.03.26|QUILLON||2.800,00 +
     27.03.26|30.03.26|RIDGEWAY||61,75 -
-    ||Neuer Saldo||1.303,65 -`, CARD],
+    ||Neuer Saldo||1.303,65 -`,
+    CARD,
+  ],
 };

@@ -2,7 +2,8 @@ import { fold } from '../values/text';
 import { holding } from './list';
 
 /** What a label says of the figure beside it. `carried` passes from page to page, and `balance` may be either end. */
-export type FigureKind = 'opening' | 'closing' | 'carried' | 'balance' | 'total';
+export type FigureKind =
+  'opening' | 'closing' | 'carried' | 'balance' | 'total';
 
 const BALANCE = holding(
   `balances?, bal, *saldo*, *saldi, solde, *kontostand, *bestand, balans, zustatek, zostatok, egyenleg, stanje, bakiye*, sold, baki, likutis, atlikums, so du,
@@ -22,8 +23,12 @@ const CLOSING = holding(
 const CARRIED = holding(
   `(brought|carried|balance) (forward|fwd), [bc] (f|fwd), *ubertrag, *vortrag, zwischensaldo, report, a reporter, reporte, riporto, suma y sigue, transporte?, 繰越`,
 );
-const BILL = holding('statement, bill, invoice, month, f[a]?[ck]?tura*, facture, *rechnung, afschrift, lasku*, extracto, estratto, releve, 账单');
-const PAYMENT = holding('pay*, paid, pago*, pagamento*, paiement, reglement, *zahlung*, *betal*, *maksu, splata, interest, juros, *zins*, fees?, 还款, 利息');
+const BILL = holding(
+  'statement, bill, invoice, month, f[a]?[ck]?tura*, facture, *rechnung, afschrift, lasku*, extracto, estratto, releve, 账单',
+);
+const PAYMENT = holding(
+  'pay*, paid, pago*, pagamento*, paiement, reglement, *zahlung*, *betal*, *maksu, splata, interest, juros, *zins*, fees?, 还款, 利息',
+);
 const OWED = holding(
   `total (amount )?(due|payable|outstanding), amount (due|owed), total a pagar, total (da|desta) fatura, montant du, zu zahlen*, te betalen, att betala, 应还款?金额, 請求金額`,
 );
@@ -41,15 +46,26 @@ export function isTotalLabel(text: string): boolean {
 
 /** A card's first row may bring over what the bill before it left owing. */
 export function isEarlierBill(folded: string): boolean {
-  return EARLIER.test(folded) && (BALANCE.test(folded) || BILL.test(folded)) && !PAYMENT.test(folded);
+  return (
+    EARLIER.test(folded) &&
+    (BALANCE.test(folded) || BILL.test(folded)) &&
+    !PAYMENT.test(folded)
+  );
 }
 
 /** Looser than `balanceRowKind`, since a figure counts only where the rows add up to it. */
 export function figureKindOf(label: string): FigureKind | null {
   // Some labels are spaced out, letter by letter.
-  const folded = fold(label).replace(/^(\S )+\S$/, (spaced) => spaced.replaceAll(' ', ''));
+  const folded = fold(label).replace(/^(\S )+\S$/, (spaced) =>
+    spaced.replaceAll(' ', ''),
+  );
   if (BESIDE_THE_POINT.test(folded)) return null;
-  if (BALANCE.test(folded) && (OPENING.test(folded) || EARLIER.test(folded)) && !/new|nouveau/.test(folded)) return 'opening';
+  if (
+    BALANCE.test(folded) &&
+    (OPENING.test(folded) || EARLIER.test(folded)) &&
+    !/new|nouveau/.test(folded)
+  )
+    return 'opening';
   if (isEarlierBill(folded)) return 'opening';
   if (CARRIED.test(folded)) return 'carried';
   if (BALANCE.test(folded)) return CLOSING.test(folded) ? 'closing' : 'balance';
@@ -60,9 +76,13 @@ export function figureKindOf(label: string): FigureKind | null {
 const LEAST_PAYMENT = holding(
   'min(imum)? (\\w+ )?(payment|due|amount), pago minimo, pagamento minimo, paiement minim*, mindest(betrag|zahlung|rate), minimalna splata, минимальныи платеж, 最低还款, 最低應繳',
 );
-const CARD_TERMS = holding('credit (limit|line), due date, limite*, *kreditlimit, verfugungsrahmen, vencimi?ento, лимит, 额度, 額度');
+const CARD_TERMS = holding(
+  'credit (limit|line), due date, limite*, *kreditlimit, verfugungsrahmen, vencimi?ento, лимит, 额度, 額度',
+);
 
 export function speaksOfCard(texts: readonly string[]): boolean {
   const folded = texts.map(fold);
-  return [LEAST_PAYMENT, CARD_TERMS].every((words) => folded.some((text) => words.test(text)));
+  return [LEAST_PAYMENT, CARD_TERMS].every((words) =>
+    folded.some((text) => words.test(text)),
+  );
 }

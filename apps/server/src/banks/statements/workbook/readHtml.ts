@@ -19,7 +19,8 @@ function linesIn(html: string): Line[] {
   /** For each column, the rows that a cell from above still fills. */
   let filled: number[] = [];
   let rowDepth = 0;
-  const countOf = (written = ''): number => Math.min(MAX_COLUMNS, Math.max(1, parseInt(written, 10) || 1));
+  const countOf = (written = ''): number =>
+    Math.min(MAX_COLUMNS, Math.max(1, parseInt(written, 10) || 1));
   const endCell = (): void => {
     while ((filled[cells.length] ?? 0) > 0) cells.push('');
     for (let at = 0; at < span.across && cells.length < MAX_COLUMNS; at++) {
@@ -48,7 +49,8 @@ function linesIn(html: string): Line[] {
         endLine();
         rowDepth++;
       }
-      if (name === 'td' || name === 'th') span = { across: countOf(colspan), down: countOf(rowspan) };
+      if (name === 'td' || name === 'th')
+        span = { across: countOf(colspan), down: countOf(rowspan) };
       onBreak(name);
     },
     ontext(piece) {
@@ -69,8 +71,15 @@ function linesIn(html: string): Line[] {
 }
 
 /** Many banks' "Excel" download is a web page with a table. */
-export function readHtml(text: string, options: ReadOptions, layout: Layout): Statement {
+export function readHtml(
+  text: string,
+  options: ReadOptions,
+  layout: Layout,
+): Statement {
   const lines = linesIn(text);
-  if (!lines.some(({ cells }) => isHeader(cells) || looksLikeTransaction(cells))) refuse({ cause: 'webPage' });
+  if (
+    !lines.some(({ cells }) => isHeader(cells) || looksLikeTransaction(cells))
+  )
+    refuse({ cause: 'webPage' });
   return readTable(findTable(lines), options, layout);
 }

@@ -2,6 +2,7 @@ import type { Day } from '@finance-habit/core/calendar';
 import type { VNode } from 'preact';
 import {
   DATE_ORDERS,
+  wordCodePages,
   type ColumnChoice,
   type Layout,
 } from '../../../../banks/statements';
@@ -24,10 +25,11 @@ export function Corrections(props: {
   today: Day;
 }): VNode | null {
   const { file, read, today } = props;
-  const { preview, dateOrders } = useWording().texts.links;
+  const { language, texts } = useWording();
+  const { preview, dateOrders } = texts.links;
   const { layout } = read.reading;
   const { period } = file;
-  if (!layout || (!period && !layout.columns)) return null;
+  if (!layout || (!period && !layout.columns && !layout.encoding)) return null;
   const path = `files.${file.index}`;
   return (
     <details id={`corrections-${file.index}`}>
@@ -40,6 +42,14 @@ export function Corrections(props: {
             checked={read.answers.swapped ?? false}
             on={true}
             off={false}
+          />
+        )}
+        {layout.encoding && (
+          <Select
+            label={preview.encoding}
+            path={`${path}.answers.encoding`}
+            value={layout.encoding}
+            options={wordCodePages(layout.encoding, language)}
           />
         )}
         {layout.dateOrder && (

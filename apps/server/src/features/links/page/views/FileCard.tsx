@@ -1,6 +1,10 @@
 import type { Day } from '@finance-habit/core/calendar';
 import type { VNode } from 'preact';
-import { wordCaution, wordRefusal } from '../../../../banks/statements';
+import {
+  isUnproved,
+  wordCaution,
+  wordProof,
+} from '../../../../banks/statements';
 import type { ReadFile, FileReport } from '../../../../pipeline/imports';
 import { AccountPreview } from './AccountPreview';
 import { Button } from './controls';
@@ -8,6 +12,7 @@ import { Corrections } from './Corrections';
 import { AccountName, CurrencyChoice } from './FileBasics';
 import { Note, Tile, useWording } from './parts';
 import { QuestionForm } from './QuestionForm';
+import { Refused } from './Refused';
 import { Uncovered } from './Uncovered';
 
 interface Props {
@@ -52,7 +57,7 @@ function Findings({ file, read }: { file: FileReport; read: ReadFile }): VNode {
   if (reading.outcome === 'refused') {
     return (
       <>
-        <Note hue="red">{wordRefusal(reading.refusal, language)}</Note>
+        <Refused file={file} refusal={reading.refusal} />
         {reading.refusal.cause === 'tooPrecise' && (
           <CurrencyChoice file={file} read={read} />
         )}
@@ -72,6 +77,11 @@ function Findings({ file, read }: { file: FileReport; read: ReadFile }): VNode {
         </Note>
       ) : (
         <Note hue="red">{preview.badPeriod}</Note>
+      )}
+      {reading.proof && (
+        <Note hue={isUnproved(reading) ? 'amber' : 'green'}>
+          {wordProof(reading.proof, language)}
+        </Note>
       )}
       {reading.cautions.map((caution) => (
         <Note key={caution.about} hue="amber">
