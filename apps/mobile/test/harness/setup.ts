@@ -1,12 +1,10 @@
+import './phoneForm';
 import { configure } from '@testing-library/react-native';
 import axios from 'axios';
 import { adapter, BUILT_IN_ADDRESS } from './network';
 
 process.env.EXPO_PUBLIC_API_URL = BUILT_IN_ADDRESS;
 axios.defaults.adapter = adapter;
-global.FormData = jest.requireActual(
-  'react-native/Libraries/Network/FormData',
-).default;
 configure({ asyncUtilTimeout: 30_000 });
 
 // Answers from a real server arrive between a test's steps, where no act() can wrap them.

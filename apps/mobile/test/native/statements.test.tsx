@@ -56,10 +56,8 @@ function pick(name, text) {
 }
 
 function openAddress(url) {
-  const [, hear] = Linking.addEventListener.mock.calls.findLast(
-    ([event]) => event === 'url',
-  );
-  return act(async () => hear({ url }));
+  const { calls } = Linking.addEventListener.mock;
+  return act(async () => calls.forEach(([, hear]) => hear({ url })));
 }
 
 async function expectRecapOf(fileName) {

@@ -1,7 +1,7 @@
 import type { FastifyRequest } from 'fastify';
 import { MAX_BYTES, wordRefusal } from '../banks/statements';
 import { languageOf } from './errors';
-import { refusal, type Refusal } from './refusal';
+import { refusal, Refusal } from './refusal';
 
 export const MAX_FILES = 36;
 
@@ -12,7 +12,8 @@ const FILE_NAME_MAX_LENGTH = 120;
 export const MULTIPART_LIMITS = {
   fileSize: MAX_BYTES + 1,
   files: MAX_FILES + 1,
-  fields: 1,
+  // A mail filter or a shortcut may send some of its own, which are passed over.
+  fields: 20,
   fieldSize: CHOICES_MAX_BYTES,
 };
 
@@ -22,13 +23,24 @@ export interface Form {
 }
 
 /** The files of a multipart request, and the `choices` field of JSON that the linking page sends with them. */
-export async function readForm(request: FastifyRequest): Promise<Form> {
+export function readForm(request: FastifyRequest): Promise<Form> {
+  return readParts(request).catch((error: Error) => {
+    if (error instanceof Refusal) throw error;
+    throw refusal(400, 'invalid', ({ refusals }) =>
+      refusals.invalid(error.message),
+    );
+  });
+}
+
+async function readParts(request: FastifyRequest): Promise<Form> {
   const form: Form = { choices: {}, files: [] };
   if (!request.isMultipart()) return form;
   let size = 0;
   for await (const part of request.parts()) {
     if (part.type === 'field') {
-      form.choices = parseChoices(String(part.value));
+      if (part.fieldname === 'choices') {
+        form.choices = JSON.parse(String(part.value));
+      }
       continue;
     }
     if (form.files.length === MAX_FILES) {
@@ -46,16 +58,6 @@ export async function readForm(request: FastifyRequest): Promise<Form> {
     form.files.push({ name, bytes: Buffer.concat(chunks) });
   }
   return form;
-}
-
-function parseChoices(json: string): unknown {
-  try {
-    return JSON.parse(json);
-  } catch {
-    throw refusal(400, 'invalid', ({ refusals }) =>
-      refusals.invalid('choices: JSON'),
-    );
-  }
 }
 
 export function uploadTooLarge(request: FastifyRequest): Refusal {

@@ -10,22 +10,12 @@ import {
   tap,
   type,
 } from '../../../test/harness';
+import { disk } from '../../../test/harness/phoneFiles';
 import { openWithSmallLedger } from '../../../test/harness/smallLedger';
 
 const NEW_PASSWORD = 'lantern over the harbour';
 
-const mockFiles = new Map();
-
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('expo-file-system', () => ({
-  Paths: {},
-  Directory: function () {
-    return { exists: true, create() {}, delete: () => mockFiles.clear() };
-  },
-  File: function (_, uri) {
-    return { uri, write: (text) => mockFiles.set(uri, text) };
-  },
-}));
+const EXPORTS = 'file:///cache/exports';
 
 test('both exports reach the share sheet, and signing out erases the file', async () => {
   await openWithSmallLedger();
@@ -33,22 +23,24 @@ test('both exports reach the share sheet, and signing out erases the file', asyn
   await tap(startingWith('Export transactions'));
   await waitFor(() =>
     expect(shareAsync).toHaveBeenCalledWith(
-      'transactions.csv',
+      `${EXPORTS}/transactions.csv`,
       expect.anything(),
     ),
   );
-  expect(mockFiles.get('transactions.csv')).toMatch(/^\uFEFF\w.*SAFEWAY 1180/s);
+  expect(disk.get(`${EXPORTS}/transactions.csv`)).toMatch(
+    /^\uFEFF\w.*SAFEWAY 1180/s,
+  );
 
   await tap(startingWith('Export everything'));
   await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(2));
   expect(
-    JSON.parse(mockFiles.get('finance-habit.json')).transactions,
+    JSON.parse(disk.get(`${EXPORTS}/finance-habit.json`)).transactions,
   ).toHaveLength(9);
 
   setAirplaneMode(true);
   expect(screen.getByRole('button', { name: 'Delete account' })).toBeDisabled();
   await tap('Sign out');
-  await waitFor(() => expect(mockFiles.size).toBe(0));
+  await waitFor(() => expect(disk.size).toBe(0));
 });
 
 test('changing the password needs the current one', async () => {

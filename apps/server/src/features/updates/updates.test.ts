@@ -105,6 +105,20 @@ test('a file that is no statement is refused by name, and nothing is kept', asyn
   expect((await sendStatements(member, {})).status).toBe(400);
 });
 
+test.each([
+  ['multipart/form-data', 'no boundary'],
+  ['multipart/form-data; boundary=x', '--x\r\nContent-Disposition: form-da'],
+  ['application/json', '{}'],
+])('a broken upload of type %s is a 400', async (type, body) => {
+  const authorization = `Bearer ${member.tokens.accessToken}`;
+  const response = await fetch(`${standIn.url}/statements`, {
+    method: 'POST',
+    headers: { authorization, 'content-type': type },
+    body,
+  });
+  expect(response.status).toBe(400);
+});
+
 test('a waiting file goes when it is discarded, or after a week', async () => {
   const second = AMBIGUOUS_STATEMENT.replace('4.50', '5.50');
   await sendStatements(member, {
