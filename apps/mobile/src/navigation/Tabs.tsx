@@ -15,7 +15,7 @@ import { Header } from './Header';
 
 const Tab = createBottomTabNavigator<Record<TabName, undefined>>();
 const BAR_HEIGHT = 58;
-const NARROW_BELOW = 375;
+const NARROW_BELOW = 350;
 
 interface TabEntry {
   name: TabName;
@@ -58,7 +58,7 @@ export function Tabs(): ReactNode {
         // Wider than the item's padding allows, so that long names fit a small phone.
         tabBarLabelStyle: [
           TYPE.tag,
-          isNarrow && { fontSize: 11, marginHorizontal: -4, maxWidth: '120%' },
+          { fontSize: isNarrow ? 10 : 11, marginHorizontal: -5, maxWidth: '120%' },
         ],
         tabBarStyle: { height: BAR_HEIGHT + bottom, elevation: 0 },
       }}

@@ -45,8 +45,6 @@ export const achievements = {
       'Once your check-up is done, we look back through your history for the badges it has earned.',
     finish: 'Finish the check-up',
     earned: (count: number) => `${count} badges already`,
-    finest: (name: string, claim: string) =>
-      `The best so far is ${name}. ${claim}`,
     fromUsual: (amount: string) =>
       `Your usual month is ${amount}. We measure your progress from here.`,
     fromHere: 'We measure your progress from here.',

@@ -46,7 +46,6 @@ export const achievements: typeof source = {
       'Cuando termines la revisión, repasaremos tu historial para ver qué insignias ha ganado.',
     finish: 'Terminar la revisión',
     earned: (count) => `Ya tienes ${count} insignias`,
-    finest: (name, claim) => `La mejor hasta ahora es ${name}. ${claim}`,
     fromUsual: (amount) =>
       `Tu mes habitual es de ${amount}. Medimos tu progreso desde aquí.`,
     fromHere: 'Medimos tu progreso desde aquí.',

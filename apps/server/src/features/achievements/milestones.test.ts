@@ -21,8 +21,8 @@ describe('a personal best', () => {
     const best = milestones.find(({ kind }) => kind === 'lightest');
     expect(best).toMatchObject({
       date: '2025-06-30',
-      title: 'Your lightest month of everyday spending in 6 months',
-      body: '$800 in June, where $1,000 had been typical.',
+      title: 'Your lightest month of flexible spending in 6 months',
+      body: '$800 on food, shopping, travel and the like in June, where $1,000 had been typical.',
       inFeed: true,
     });
     expect(best.proof.figures).toHaveLength(6);

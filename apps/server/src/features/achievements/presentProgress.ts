@@ -41,7 +41,7 @@ const LIMITS: readonly Step[] = [
 export function presentProgress(
   progress: BadgeProgress[],
   wording: Wording,
-  { currency }: Member,
+  { currency, profile }: Member,
 ): BadgeProgressRecord {
   const { families, steps, holds, notMeasured } = wording.texts.achievements;
   const unit = wholeUnits(1, currency);
@@ -56,7 +56,7 @@ export function presentProgress(
   const wordHold = wordWith({ ...wording, day: wording.dayAndYear });
   const [wordLimit, word] = [wordRounded(Math.floor), wordRounded(Math.ceil)];
   return {
-    nearest: nearestBadges(progress),
+    nearest: nearestBadges(progress, profile.today),
     locked: progress.map(({ code, have, next, hold, ...rest }) => {
       const badge = badgeOf(code);
       const { status } = families[badge.family];

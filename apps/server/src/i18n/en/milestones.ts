@@ -20,8 +20,8 @@ export const milestones: Record<
     body: `${category} came to ${amount} against a target of ${against}, and your spending as a whole was down too.`,
   }),
   lightest: ({ month, category, count, amount, against }) => ({
-    title: `Your lightest month of ${category.toLowerCase() || 'everyday spending'} in ${span(count)}`,
-    body: `${amount} in ${month}, where ${against} had been typical.`,
+    title: `Your lightest month of ${category.toLowerCase() || 'flexible spending'} in ${span(count)}`,
+    body: `${amount}${category ? '' : ' on food, shopping, travel and the like'} in ${month}, where ${against} had been typical.`,
   }),
   mostKept: ({ month, count, amount, against }) => ({
     title: `The most you have kept in ${span(count)}`,

@@ -16,8 +16,8 @@ export const milestones: typeof en.milestones = {
     body: `${category}: ${amount} frente a un objetivo de ${against}, y tu gasto total también bajó.`,
   }),
   lightest: ({ month, category, count, amount, against }) => ({
-    title: `Tu mes de menos gasto ${category ? `en ${category.toLowerCase()}` : 'cotidiano'} en ${span(count)}`,
-    body: `${amount} en ${month}, cuando lo típico era ${against}.`,
+    title: `Tu mes de menos gasto ${category ? `en ${category.toLowerCase()}` : 'flexible'} en ${span(count)}`,
+    body: `${amount}${category ? '' : ' en comida, compras, viajes y similares'} en ${month}, cuando lo típico era ${against}.`,
   }),
   mostKept: ({ month, count, amount, against }) => ({
     title: `Lo más que has conservado en ${span(count)}`,

@@ -2,7 +2,7 @@ import { withoutRows } from '@finance-habit/core/achievements';
 import type { UploadRecord } from '@finance-habit/contract';
 import { ownIdOf } from '@finance-habit/core/intake';
 import type { Collection } from '../../db/collection';
-import { achievements } from '../../db/collections/achievements';
+import { achievements, milestones } from '../../db/collections/achievements';
 import { habits, habitStandings } from '../../db/collections/habits';
 import {
   accountSettings,
@@ -49,6 +49,10 @@ export function removeUpload(draft: Draft, upload: UploadRecord): void {
   for (const badge of draft.all(achievements)) {
     const proof = withoutRows(badge.proof, goneIds);
     draft.put(achievements, { ...badge, proof });
+  }
+  // One that is still true is found again, with a new proof.
+  for (const { id, proof } of draft.all(milestones)) {
+    if (proof.rows.some((row) => goneIds.has(row.id))) draft.remove(milestones, id);
   }
 }
 

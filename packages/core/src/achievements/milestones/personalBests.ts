@@ -23,9 +23,9 @@ const MOST_MONTHS = 12;
 const MATERIAL_SHARE_OF_USUAL = 0.01;
 const LEAST_CUT = 0.1;
 
-/** Paid as you go: a bill that slips into the next month is no saving. */
+/** Paid as you go: a bill that slips into the next month is no saving, and nor is a month without a trip. */
 const CATEGORIES = categoriesThatAre('flexible').filter((category) =>
-  categoryIs(category, 'everyday'),
+  categoryIs(category, 'everyday') && category !== 'travel',
 );
 
 /** The months just before `month` that it beats, newest first. Empty when they are too few. */

@@ -6,6 +6,7 @@ import {
   useSyncExternalStore,
   type ReactNode,
 } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useFormat, useText } from '@/i18n';
 import { AppText, Button, Row, Sheet, Stack } from '@/shared/components';
 import { navigationRef } from '@/shared/routes';
@@ -16,6 +17,7 @@ import { UnlockedEmblem } from './UnlockedEmblem';
 /** Anywhere else the member is in the middle of something, so the celebration waits. */
 const RESTING_SCREENS = ['Home', 'Progress', 'Achievements'];
 const MOST_BESIDE = 5;
+const SHORT_SCREEN_BELOW = 700;
 
 function useIsResting(): boolean {
   return useSyncExternalStore(
@@ -30,6 +32,7 @@ function useIsResting(): boolean {
 export function UnlockCelebration(): ReactNode {
   const { unlock: text, start } = useText().achievements;
   const format = useFormat();
+  const isShort = useWindowDimensions().height < SHORT_SCREEN_BELOW;
   // It arrives with what the history earned, once the first check-up is over.
   const joining = useView('sinceJoining');
   const fresh = useBadges().earned.filter(({ celebrated }) => !celebrated);
@@ -54,6 +57,7 @@ export function UnlockCelebration(): ReactNode {
   const several = isBackfill ? text.history : text.several;
   const title = isAlone ? text.one : several(badges.length);
   const usual = joining?.before && format.roundedMoney(joining.before.amount);
+  const fromHere = usual ? start.fromUsual(usual) : start.fromHere;
 
   function close(): void {
     if (!isOpen) return;
@@ -93,14 +97,12 @@ export function UnlockCelebration(): ReactNode {
       }
     >
       <Stack align="center" testID="celebration">
-        <UnlockedEmblem badge={hero} size={150} withSparks />
+        <UnlockedEmblem badge={hero} size={isShort && beside.length > 0 ? 96 : 150} withSparks />
         <AppText variant="headline" centered>
           {isStart && !isAlone ? start.earned(badges.length) : fullName(hero)}
         </AppText>
         <AppText color="secondary" centered>
-          {isStart && !isAlone
-            ? start.finest(fullName(hero), hero.claim)
-            : hero.claim}
+          {isStart ? fromHere : hero.claim}
         </AppText>
         {beside.length > 0 && (
           <Row gap={4}>
@@ -113,11 +115,6 @@ export function UnlockCelebration(): ReactNode {
               />
             ))}
           </Row>
-        )}
-        {isStart && (
-          <AppText variant="small" centered>
-            {usual ? start.fromUsual(usual) : start.fromHere}
-          </AppText>
         )}
       </Stack>
     </Sheet>
