@@ -58,7 +58,11 @@ export function Tabs(): ReactNode {
         // Wider than the item's padding allows, so that long names fit a small phone.
         tabBarLabelStyle: [
           TYPE.tag,
-          { fontSize: isNarrow ? 10 : 11, marginHorizontal: -5, maxWidth: '120%' },
+          {
+            fontSize: isNarrow ? 10 : 11,
+            marginHorizontal: -5,
+            maxWidth: '120%',
+          },
         ],
         tabBarStyle: { height: BAR_HEIGHT + bottom, elevation: 0 },
       }}

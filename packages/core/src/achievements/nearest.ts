@@ -15,12 +15,17 @@ function reachOf({ code, share, hold }: BadgeProgress): number {
 }
 
 /** The codes of the badges within reach: each family's lowest locked tier, once it is well begun, furthest along first. */
-export function nearestBadges(progress: readonly BadgeProgress[], today: Day): string[] {
+export function nearestBadges(
+  progress: readonly BadgeProgress[],
+  today: Day,
+): string[] {
   const families = progress.map(({ code }) => badgeOf(code).family);
   return progress
     .filter((_, index) => families[index] !== families[index - 1])
     .filter((badge) => badge.applies && reachOf(badge) >= NEAR_SHARE)
-    .filter(({ decidedOn }) => daysBetween(today, decidedOn ?? today) <= NEAR_DAYS)
+    .filter(
+      ({ decidedOn }) => daysBetween(today, decidedOn ?? today) <= NEAR_DAYS,
+    )
     .sort((a, b) => reachOf(b) - reachOf(a))
     .slice(0, NEAREST_COUNT)
     .map(({ code }) => code);

@@ -74,8 +74,12 @@ describe('the ledger of badges', () => {
 
   it('calls nothing within reach that is hardly begun, or many months off', async () => {
     const home = await household(months(...repeat(8, { pay: 2500 })));
-    const { badgeProgress } = await (await home.reach('2025-08-10')).member.sync();
-    expect(await home.locked('in_the_black_12')).toMatchObject({ status: '7 of 12 months' });
+    const { badgeProgress } = await (
+      await home.reach('2025-08-10')
+    ).member.sync();
+    expect(await home.locked('in_the_black_12')).toMatchObject({
+      status: '7 of 12 months',
+    });
     expect(badgeProgress.nearest).toEqual(['streak_7']);
   });
 

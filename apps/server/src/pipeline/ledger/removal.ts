@@ -52,7 +52,8 @@ export function removeUpload(draft: Draft, upload: UploadRecord): void {
   }
   // One that is still true is found again, with a new proof.
   for (const { id, proof } of draft.all(milestones)) {
-    if (proof.rows.some((row) => goneIds.has(row.id))) draft.remove(milestones, id);
+    if (proof.rows.some((row) => goneIds.has(row.id)))
+      draft.remove(milestones, id);
   }
 }
 

@@ -24,8 +24,8 @@ const MATERIAL_SHARE_OF_USUAL = 0.01;
 const LEAST_CUT = 0.1;
 
 /** Paid as you go: a bill that slips into the next month is no saving, and nor is a month without a trip. */
-const CATEGORIES = categoriesThatAre('flexible').filter((category) =>
-  categoryIs(category, 'everyday') && category !== 'travel',
+const CATEGORIES = categoriesThatAre('flexible').filter(
+  (category) => categoryIs(category, 'everyday') && category !== 'travel',
 );
 
 /** The months just before `month` that it beats, newest first. Empty when they are too few. */

@@ -97,7 +97,11 @@ export function UnlockCelebration(): ReactNode {
       }
     >
       <Stack align="center" testID="celebration">
-        <UnlockedEmblem badge={hero} size={isShort && beside.length > 0 ? 96 : 150} withSparks />
+        <UnlockedEmblem
+          badge={hero}
+          size={isShort && beside.length > 0 ? 96 : 150}
+          withSparks
+        />
         <AppText variant="headline" centered>
           {isStart && !isAlone ? start.earned(badges.length) : fullName(hero)}
         </AppText>
