@@ -9,7 +9,8 @@ const NEAR_DAYS = 100;
 const FIRST_STEPS = ['streak_7', 'on_course_1', 'in_the_black_1'];
 
 // A badge that is held back is further off than its figures suggest.
-function reachOf({ code, share, hold }: BadgeProgress): number {
+function reachOf({ code, share, hold, next }: BadgeProgress): number {
+  if (next.kind === 'linkAccount' || next.kind === 'finishCheckUp') return 0;
   const reach = Math.max(share, FIRST_STEPS.includes(code) ? NEAR_SHARE : 0);
   return hold && hold.kind !== 'stale' ? reach / 2 : reach;
 }

@@ -1,3 +1,4 @@
+import { MILESTONE_KINDS } from '@finance-habit/core/achievements';
 import { addDays, eachDay } from '@finance-habit/core/calendar';
 import { SEEDED } from '@finance-habit/core/testing';
 import fc from 'fast-check';
@@ -89,6 +90,16 @@ describe('badges, for any history', () => {
             ...received,
             first_link: GOALS_DAY,
           });
+          const inParts = await (
+            await household(lines, OPENINGS)
+          ).reach(GOALS_DAY);
+          await setGoals(inParts);
+          for (let left = 140; left >= 0; left -= 14) {
+            await inParts.reach(addDays(LAST_DAY, -left));
+          }
+          const told = await withGoals.milestones(...MILESTONE_KINDS);
+          expect(await inParts.milestones(...MILESTONE_KINDS)).toEqual(told);
+          expect(told).not.toEqual([]);
           for (const code of Object.keys(received))
             families.add(code.replace(/_[\d.]+$/, ''));
         }),

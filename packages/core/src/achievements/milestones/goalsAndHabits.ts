@@ -2,6 +2,7 @@ import type { Day } from '../../calendar';
 import { byDate } from '../../ledger';
 import { DAYS_IN_PERIOD, firstTestedOn, replayHabit } from '../../habits';
 import { clamp } from '../../money';
+import type { Earning } from '../badge';
 import type { Facts } from '../facts';
 import { saveGoalJudges } from '../families/goalGetter';
 import { runEnding } from '../families/streak';
@@ -55,7 +56,7 @@ export function longestStreaks(
       const counts = testedOn !== null && testedOn <= period.to;
       if (period.outcome !== 'kept' || !counts) return [];
       const days = period.streak * DAYS_IN_PERIOD[habit.period];
-      const earning = () => runEnding(habit, periods, end);
+      const earning = (): Earning => runEnding(habit, periods, end);
       return { date: period.to, habit, period, days, earning };
     });
   });

@@ -11,6 +11,10 @@ export function NearestBadges(): ReactNode {
   const navigator = useNavigator();
   const { earned, nearest, total } = useBadges();
   const shown = nearest.length > 0 ? nearest : earned.slice(0, 1);
+  const caption = [
+    text.earnedOf(earned.length, total),
+    ...(nearest.length > 0 ? [text.nearest] : shown.map(() => text.latest)),
+  ];
   return (
     <Card>
       <SectionTitle
@@ -20,9 +24,7 @@ export function NearestBadges(): ReactNode {
           onPress: () => navigator.navigate('Achievements'),
         }}
       />
-      <AppText variant="caption">
-        {`${text.earnedOf(earned.length, total)} · ${nearest.length > 0 ? text.nearest : text.latest}`}
-      </AppText>
+      <AppText variant="caption">{caption.join(' · ')}</AppText>
       {shown.map((badge) => (
         <BadgeRow key={badge.code} badge={badge} bare />
       ))}

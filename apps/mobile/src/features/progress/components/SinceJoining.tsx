@@ -1,6 +1,6 @@
 import type { SinceJoiningRecord } from '@finance-habit/contract';
 import { monthOf } from '@finance-habit/core/calendar';
-import { fromDecimal, money } from '@finance-habit/core/money';
+import { fromDecimal, money, type Money } from '@finance-habit/core/money';
 import type { ReactNode } from 'react';
 import { useFormat, useText } from '@/i18n';
 import {
@@ -32,7 +32,7 @@ export function SinceJoining({
   const navigator = useNavigator();
   const { joinedOn, currency, before, lately, goalsReached, changes } = account;
   const putAway = fromDecimal(account.putAway);
-  const change = (from: string, to: string) =>
+  const change = (from: string, to: string): Money =>
     money(fromDecimal(to) - fromDecimal(from));
   const unsigned = (amount: number): string =>
     format.roundedMoney(money(Math.abs(amount)));
