@@ -20,7 +20,7 @@ export const refusals = {
     accounts: (most: number): string =>
       `You can link at most ${most.toLocaleString('en')} accounts. Export fewer, or remove some that you no longer use.`,
     years: (most: number): string =>
-      `This has a date more than ${most.toLocaleString('en')} years ago. Check the file's dates and its period.`,
+      `Your history can span at most ${most} years. Check this file's dates and period, or undo an upload with wrong ones.`,
   },
   storageFull: 'The server has run out of storage. Nothing was saved.',
   storageUnreachable:

@@ -22,7 +22,7 @@ export const refusals: typeof en.refusals = {
     accounts: (most) =>
       `Puedes vincular como máximo ${most.toLocaleString('es')} cuentas. Exporta menos o quita las que ya no uses.`,
     years: (most) =>
-      `Hay una fecha de hace más de ${most.toLocaleString('es')} años. Revisa las fechas del archivo y su periodo.`,
+      `Tu historial puede abarcar como máximo ${most} años. Revisa las fechas y el periodo de este archivo, o deshaz una subida con fechas erróneas.`,
   },
   storageFull: 'El servidor se ha quedado sin espacio. No se guardó nada.',
   storageUnreachable:

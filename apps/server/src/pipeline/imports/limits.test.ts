@@ -59,14 +59,15 @@ test("an upload's files are counted together", async () => {
   });
 });
 
-test('neither a row nor a chosen period reaches back over 60 years', async () => {
+test('neither a chosen period nor another file stretches a history past 60 years', async () => {
   const member = await standIn.signUp();
-  const words = 'more than 60 years ago';
-  await expect(
-    uploadStatement(member, statement('2026-11'), { from: '1967-01-05' }),
-  ).rejects.toThrow(words);
-  await expect(uploadStatement(member, statement('1966-12'))).rejects.toThrow(
+  const words = 'at most 60 years';
+  const upload = (month, choices) =>
+    uploadStatement(member, statement(month), choices);
+  await expect(upload('2026-11', { from: '1966-01-05' })).rejects.toThrow(
     words,
   );
-  await uploadStatement(member, statement('1967-01'));
+  await upload('2026-11');
+  await expect(upload('1966-10')).rejects.toThrow(words);
+  await upload('1966-12');
 });

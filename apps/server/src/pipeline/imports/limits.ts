@@ -1,5 +1,6 @@
 import {
   earlierDay,
+  laterDay,
   shiftMonths,
   type DayRange,
 } from '@finance-habit/core/calendar';
@@ -53,10 +54,12 @@ export function checkArrival(
       0,
     );
   checkLimit('uploadedRows', uploaded + rowsIn(sources));
+  const held = member.ledger.accounts.flatMap(({ coverage }) => coverage);
   const first = sources
-    .flatMap(({ rows }) => rows)
-    .reduce((day, { date }) => earlierDay(day, date), period.from);
-  if (first < shiftMonths(member.profile.today, -12 * LIMITS.years)) {
+    .flatMap(({ rows }) => rows.map(({ date }) => date))
+    .concat(held.map(({ from }) => from))
+    .reduce(earlierDay, period.from);
+  const last = held.map(({ to }) => to).reduce(laterDay, period.to);
+  if (first < shiftMonths(last, -12 * LIMITS.years))
     throw new PastLimit('years');
-  }
 }
