@@ -10,6 +10,7 @@ import {
   usualMonthOf,
   withEdit,
   type Answer,
+  type Asking,
   type Ledger,
 } from '.';
 import { eachMonth } from '../calendar';
@@ -47,8 +48,9 @@ function ledgerWith(...lines: Line[]): Ledger {
     .ledger;
 }
 
-const ask = (ledger: Ledger, ownName = '') =>
-  questionsOf(ledger, { currency: 'USD', asOf: AS_OF, ownName });
+const ask = (ledger: Ledger, more: Partial<Asking> = {}) =>
+  questionsOf(ledger, { currency: 'USD', asOf: AS_OF, ownName: '', ...more });
+const askAll = (ledger: Ledger) => ask(ledger, { everything: true });
 const answered = (ledger: Ledger, answer: Answer, at = 0) =>
   editsFor(ask(ledger)[at].rows, answer).reduce(withEdit, ledger);
 
@@ -101,7 +103,6 @@ test.each<[string, Answer, Line[]]>([
     const ledger = ledgerWith(...lines);
     const [question, ...others] = ask(ledger);
     expect(likelyAnswers(question)[0]).toBe(first);
-    expect(question).toMatchObject({ matters: true });
     expect(question.rows.some((row) => row.isTransfer || row.excluded)).toBe(
       false,
     );
@@ -111,8 +112,8 @@ test.each<[string, Answer, Line[]]>([
 
 test("the member's own name is guessed to be their account", () => {
   const ledger = ledgerWith(['2026-06-03', 'MARSH J', 310, TRANSFER]);
-  expect(ask(ledger, 'Jo Marsh')[0].guess).toBe('own');
-  expect(ask(ledger, 'Al Marsh')[0].guess).not.toBe('own');
+  expect(ask(ledger, { ownName: 'Jo Marsh' })[0].guess).toBe('own');
+  expect(ask(ledger, { ownName: 'Al Marsh' })[0].guess).not.toBe('own');
 });
 
 test('recent money comes first, and a wage or a trifle is not worth asking', () => {
@@ -122,11 +123,12 @@ test('recent money comes first, and a wage or a trifle is not worth asking', () 
     ...monthly('04', 'ZORVEX', -2871.13),
     ...PLATFORM,
   );
-  expect(ask(ledger).map(({ name, matters }) => [name, matters])).toEqual([
-    ['Quillonvest', true],
-    ['Oldvex', false],
-    ['Tinyvex', false],
-    ['Zorvex', false],
+  expect(ask(ledger).map(({ name }) => name)).toEqual(['Quillonvest']);
+  expect(askAll(ledger).map(({ name }) => name)).toEqual([
+    'Quillonvest',
+    'Oldvex',
+    'Tinyvex',
+    'Zorvex',
   ]);
 });
 
@@ -169,7 +171,7 @@ test('a question is pressing only when its answer could change a state', () => {
     const goals = gap
       ? [{ since: '2026-01-01', gap: dollars(gap), category: null }]
       : [];
-    return stakeOf(ask(ledger)[0], history, goals);
+    return stakeOf(askAll(ledger)[0], history, goals);
   };
   expect(stake([['2026-07-10', 'ZORVEX', 1500]])).toBe('dial');
   expect(stake([['2026-07-10', 'ZORVEX', 60]])).toBeNull();
@@ -187,13 +189,13 @@ test('any answer settles the largest row that was asked about, and can be taken 
   fc.assert(
     fc.property(fc.array(line, { minLength: 1 }), fc.nat(), (lines, pick) => {
       const ledger = ledgerWith(...lines);
-      const [question] = ask(ledger);
+      const [question] = askAll(ledger);
       const offered = ANSWERS.filter(
         (one) => question.rows[0].amount < 0 || !/income|refund/.test(one),
       );
       const edits = editsFor(question.rows, offered[pick % offered.length]);
       const after = edits.reduce(withEdit, ledger);
-      const stillAsked = ask(after).flatMap(({ rows }) =>
+      const stillAsked = askAll(after).flatMap(({ rows }) =>
         rows.map(({ id }) => id),
       );
       expect(stillAsked).not.toContain(question.rows[0].id);

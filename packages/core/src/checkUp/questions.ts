@@ -1,7 +1,14 @@
-import { addMonths, monthOf, type Day } from '../calendar';
+import {
+  addMonths,
+  eachMonth,
+  monthOf,
+  monthRange,
+  type Day,
+} from '../calendar';
+import { AVERAGED_MONTHS } from '../compass/usualMonth';
 import type { Ledger, LedgerRow } from '../intake/ledger';
-import { groupBy, isSpending, LAST_DAY, nameOf, within } from '../ledger';
-import { median, total } from '../money';
+import { flowsOf, LAST_DAY, nameOf, within } from '../ledger';
+import { median } from '../money';
 import { monthsOf } from './behaviour';
 import { guessAbout, type Guess } from './guess';
 import { payeesOf } from './payees';
@@ -11,8 +18,9 @@ export const FIRST_QUESTIONS = 5;
 
 /** A payee's behaviour is read over a year, and its effect over half of one. */
 const BEHAVIOUR_MONTHS = 12;
-/** By a row's age in months. The first four are this month and those that make the usual one. */
-const WEIGHTS = [1, 1, 1, 1, 0.7, 0.7, 0.7];
+const EFFECT_MONTHS = 6;
+/** For the months before those that make the usual one. */
+const EARLIER_WEIGHT = 0.7;
 /** An answer about a payee that keeps coming back also mends the months ahead. */
 const RETURNING_WEIGHT = 2;
 /** Of a typical month: a smaller effect is not worth a question unasked. */
@@ -44,8 +52,6 @@ export interface Question {
   /** Largest first, and never empty. */
   rows: LedgerRow[];
   guess: Guess;
-  /** Its effect on recent figures is large enough to ask without being invited. */
-  matters: boolean;
 }
 
 export interface Asking {
@@ -53,52 +59,67 @@ export interface Asking {
   /** The last day that figures are known for. */
   asOf: Day;
   ownName: string;
-  /** The first day to ask about. A year back when left out. */
-  from?: Day;
+  /** Also the payees too small or too long ago to ask about uninvited. */
+  everything?: boolean;
 }
 
-/** Every payee that is unclear, largest effect on recent figures first. */
+/** The payees that are unclear, largest effect on recent figures first. */
 export function questionsOf(
   { rows: all, merchantRules }: Pick<Ledger, 'rows' | 'merchantRules'>,
-  { currency, asOf, ownName, from = firstDayAsked(asOf) }: Asking,
+  { currency, asOf, ownName, everything = false }: Asking,
 ): Question[] {
+  const from = everything ? '' : firstDayAsked(asOf);
   const rows = within(all, { from, to: LAST_DAY }).filter(
     (row) => row.currency === currency,
   );
-  const weights = new Map(
-    WEIGHTS.map((weight, age) => [addMonths(monthOf(asOf), -age), weight]),
-  );
   const typicalMonth = typicalMonthOf(rows, asOf);
-  const weighed = ({ date, amount }: LedgerRow): number =>
-    Math.abs(amount) * (date > asOf ? 1 : (weights.get(monthOf(date)) ?? 0));
-
+  const least = typicalMonth * LEAST_EFFECT_SHARE;
   // Among a handful of rows, any one is a large share of the month.
   const scale = rows.length < FEWEST_ROWS ? Infinity : typicalMonth;
   const invests = rows.some((row) => row.category === 'investing');
+  const weightOf = weightsOn(asOf);
 
   const ranked: { question: Question; effect: number; size: number }[] = [];
   for (const [key, payee] of payeesOf(rows)) {
+    // This runs after every edit, and most payees are too small to look at.
+    if (!everything && sizeOf(payee, weightOf) * RETURNING_WEIGHT < least)
+      continue;
     const asked = unclearRows(payee, merchantRules, scale).sort(
       (a, b) => Math.abs(b.amount) - Math.abs(a.amount),
     );
     if (!asked[0]) continue;
     const guess = guessAbout(asked, { rows, typicalMonth, ownName, invests });
-    const effect =
-      asked.reduce((sum, row) => sum + weighed(row), 0) *
-      DOUBT[guess] *
-      (monthsOf(asked) > 1 ? RETURNING_WEIGHT : 1);
-    const matters = effect >= typicalMonth * LEAST_EFFECT_SHARE;
+    const returning = monthsOf(asked) > 1 ? RETURNING_WEIGHT : 1;
+    const effect = sizeOf(asked, weightOf) * DOUBT[guess] * returning;
+    if (effect < least && !everything) continue;
     ranked.push({
-      question: { key, name: nameOf(asked[0]), rows: asked, guess, matters },
-      effect: matters ? effect : 0,
-      size:
-        asked.reduce((sum, row) => sum + Math.abs(row.amount), 0) *
-        DOUBT[guess],
+      question: { key, name: nameOf(asked[0]), rows: asked, guess },
+      effect: effect < least ? 0 : effect,
+      size: sizeOf(asked, () => DOUBT[guess]),
     });
   }
   return ranked
     .sort((a, b) => b.effect - a.effect || b.size - a.size)
     .map(({ question }) => question);
+}
+
+type WeightOf = (date: Day) => number;
+
+function weightsOn(asOf: Day): WeightOf {
+  const usual = monthsBack(asOf, AVERAGED_MONTHS);
+  const earlier = monthsBack(asOf, EFFECT_MONTHS);
+  return (date) => (date < earlier ? 0 : date < usual ? EARLIER_WEIGHT : 1);
+}
+
+function sizeOf(rows: readonly LedgerRow[], weightOf: WeightOf): number {
+  return rows.reduce(
+    (sum, row) => sum + Math.abs(row.amount) * weightOf(row.date),
+    0,
+  );
+}
+
+function monthsBack(day: Day, months: number): Day {
+  return `${addMonths(monthOf(day), -months)}-01`;
 }
 
 /** A question that was passed over is asked again once this changes. */
@@ -109,16 +130,14 @@ export function newestIdOf({ rows }: Question): string {
 }
 
 export function firstDayAsked(asOf: Day): Day {
-  return `${addMonths(monthOf(asOf), -BEHAVIOUR_MONTHS)}-01`;
+  return monthsBack(asOf, BEHAVIOUR_MONTHS);
 }
 
 /** The median, since the mean is what an unclear payment spoils. */
 function typicalMonthOf(rows: readonly LedgerRow[], asOf: Day): number {
-  const spent = within(rows, { from: firstDayAsked(asOf), to: asOf }).filter(
-    isSpending,
-  );
-  const months = [...groupBy(spent, (row) => monthOf(row.date)).values()];
-  const totals = months.map((month) => total(month));
+  const totals = eachMonth(monthOf(firstDayAsked(asOf)), monthOf(asOf))
+    .map((month) => flowsOf(within(rows, monthRange(month))).spend)
+    .filter((spent) => spent > 0);
   // With so few, the first and last may be a few days each.
   return totals.length > 3 ? median(totals) : Math.max(1, ...totals);
 }

@@ -16,6 +16,11 @@ export function unclearRows(
   rules: MerchantRules,
   typicalMonth: number,
 ): LedgerRow[] {
+  const isDoubtful = (row: LedgerRow): boolean =>
+    row.amount < 0 ||
+    isUnnamed(row) ||
+    row.amount >= typicalMonth * LARGE_SUM_SHARE;
+  if (!payee.some(isDoubtful)) return [];
   const open = payee.filter((row) => isCounted(row) && !isAnswered(row, rules));
   const paid = payee.filter((row) => row.amount > 0);
   if (hidesMoves(paid, typicalMonth)) return open;

@@ -7,9 +7,11 @@ export const checkUp = {
   left: (count: number, shown: string) =>
     count === 1 ? 'The last one' : `${shown} left, largest first`,
   paid: (amount: string, count: number) =>
-    count === 1 ? `${amount} out` : `${amount} out in ${count} payments`,
+    count === 1 ? `${amount} paid` : `${amount} in ${count} payments`,
   received: (amount: string, count: number) =>
-    count === 1 ? `${amount} in` : `${amount} in from ${count} payments`,
+    count === 1
+      ? `${amount} received`
+      : `${amount} received in ${count} payments`,
   seeAll: (count: number) =>
     count === 1 ? 'See the transaction' : `See all ${count}`,
   whatIsIt: 'What is this?',
@@ -66,7 +68,7 @@ export const checkUp = {
   waiting: 'Answer saved. The compass will follow when you are back online.',
   aside: {
     title: 'Set aside this month',
-    received: (amount: string) => `${amount} in`,
+    received: (amount: string) => `${amount} received`,
     note: 'These are not in the compass or your usual month. Open one to count it again.',
   },
   finished: {

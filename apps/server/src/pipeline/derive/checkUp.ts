@@ -56,9 +56,7 @@ export function openQuestions(member: Member): Question[] {
   const { asOf, currency } = member.history;
   if (!asOf) return [];
   const ownName = member.profile.displayName;
-  return questionsOf(member.ledger, { currency, asOf, ownName }).filter(
-    ({ matters }) => matters,
-  );
+  return questionsOf(member.ledger, { currency, asOf, ownName });
 }
 
 function marginOf(standing: Standing, asOf: Day): GoalMargin[] {

@@ -85,6 +85,6 @@ export function AnswerButtons({
 }
 
 const styles = StyleSheet.create({
-  cell: { flexGrow: 1, flexBasis: 150, paddingHorizontal: SPACE.sm },
+  cell: { flexGrow: 1, flexBasis: 140, paddingHorizontal: SPACE.sm },
   wide: { flexBasis: '100%' },
 });

@@ -1,4 +1,5 @@
 import type { Question } from '@finance-habit/core/checkUp';
+import { byDate } from '@finance-habit/core/ledger';
 import { money, total } from '@finance-habit/core/money';
 import type { ReactNode } from 'react';
 import { useFormat, useText } from '@/i18n';
@@ -7,7 +8,7 @@ import {
   Button,
   Card,
   Divider,
-  Row,
+  NameAndFigure,
   Stack,
 } from '@/shared/components';
 import { useNavigator } from '@/shared/routes';
@@ -15,7 +16,7 @@ import { SPACE } from '@/theme';
 
 const ROWS_SHOWN = 3;
 
-/** "£4,200 out in 9 payments · £630 in" */
+/** A line for money out, and one for money in. */
 export function useSummary({ rows }: Question): string {
   const { checkUp } = useText();
   const format = useFormat();
@@ -31,7 +32,7 @@ export function useSummary({ rows }: Question): string {
       ),
   ]
     .filter(Boolean)
-    .join(' · ');
+    .join('\n');
 }
 
 export function useShowRows({ name, rows }: Question): () => void {
@@ -40,12 +41,18 @@ export function useShowRows({ name, rows }: Question): () => void {
     navigator.push('Evidence', { title: name, ids: rows.map(({ id }) => id) });
 }
 
-/** Who a question is about, what it comes to, and its largest rows. */
+/** Who a question is about, what it comes to, and its largest and latest rows. */
 export function Payee({ question }: { question: Question }): ReactNode {
   const { checkUp } = useText();
   const format = useFormat();
   const { name, rows } = question;
   const showRows = useShowRows(question);
+  const [largest] = rows;
+  const latest = rows
+    .slice(1)
+    .sort(byDate)
+    .slice(1 - ROWS_SHOWN);
+  const shown = [...rows.slice(0, 1), ...latest].sort(byDate).reverse();
   return (
     <Card>
       <Stack gap={2}>
@@ -55,17 +62,16 @@ export function Payee({ question }: { question: Question }): ReactNode {
         <AppText color="secondary">{useSummary(question)}</AppText>
       </Stack>
       <Divider />
-      {rows.slice(0, ROWS_SHOWN).map((row) => (
-        <Row key={row.id} spread gap={SPACE.sm}>
-          <Stack grow gap={0}>
-            <AppText variant="label">{format.day(row.date)}</AppText>
-            <AppText variant="small">{row.description}</AppText>
-          </Stack>
-          <AppText variant="amount" color={row.amount < 0 ? 'green' : 'text'}>
-            {format.money(money(-row.amount), { signed: true })}
-          </AppText>
-        </Row>
-      ))}
+      <Stack gap={SPACE.xs}>
+        <AppText variant="small">{largest?.description}</AppText>
+        {shown.map((row) => (
+          <NameAndFigure key={row.id} name={format.day(row.date)}>
+            <AppText variant="amount" color={row.amount < 0 ? 'green' : 'text'}>
+              {format.money(money(-row.amount), { signed: true })}
+            </AppText>
+          </NameAndFigure>
+        ))}
+      </Stack>
       {rows.length > ROWS_SHOWN && (
         <Button
           kind="text"

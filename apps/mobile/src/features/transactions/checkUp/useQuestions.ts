@@ -20,11 +20,11 @@ export function useQuestions(reach: 'recent' | 'all'): Questions {
   const asOf = useView('month')?.asOf ?? today;
   const ownName = useView('user')?.displayName ?? '';
   const currency = useCurrency();
-  const from = reach === 'all' ? '' : firstDayAsked(asOf);
-  const ledger = useLedger(from);
+  const everything = reach === 'all';
+  const ledger = useLedger(everything ? '' : firstDayAsked(asOf));
   const questions = useMemo(
-    () => questionsOf(ledger, { currency, asOf, ownName, from }),
-    [ledger, currency, asOf, ownName, from],
+    () => questionsOf(ledger, { currency, asOf, ownName, everything }),
+    [ledger, currency, asOf, ownName, everything],
   );
   return { ledger, asOf, questions };
 }

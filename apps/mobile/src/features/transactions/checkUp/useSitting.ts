@@ -47,9 +47,7 @@ export function useSitting(isFirst: boolean): Sitting {
     ({ key }) => !taken.some((one) => one.key === key),
   );
   const open = isFirst
-    ? waiting
-        .filter(({ matters }) => matters)
-        .slice(0, FIRST_QUESTIONS - taken.length)
+    ? waiting.slice(0, FIRST_QUESTIONS - taken.length)
     : waiting;
   const [question] = open;
   return {
