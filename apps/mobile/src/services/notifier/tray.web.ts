@@ -1,5 +1,8 @@
 import type { NoteHandler, Tray } from './types';
 
+/** A longer timer overflows and fires at once. Every sync schedules afresh, so none that long is needed. */
+const LONGEST_TIMER_MS = 2 ** 31 - 1;
+
 const timers = new Map<string, ReturnType<typeof setTimeout>>();
 const handlers = new Set<NoteHandler>();
 
@@ -15,11 +18,13 @@ export const tray: Tray = {
 
   async show(note, at) {
     cancel(note.id);
+    const wait = at.getTime() - Date.now();
+    if (wait > LONGEST_TIMER_MS) return;
     const deliver = (): void => {
       timers.delete(note.id);
       handlers.forEach((handler) => handler(note, 'shown'));
     };
-    timers.set(note.id, setTimeout(deliver, at.getTime() - Date.now()));
+    timers.set(note.id, setTimeout(deliver, wait));
   },
 
   cancel: async (id) => cancel(id),

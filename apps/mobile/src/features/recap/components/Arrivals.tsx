@@ -22,7 +22,9 @@ export function Arrivals({ arrived }: Pick<RecapRecord, 'arrived'>): ReactNode {
         title={title}
         description={
           range
-            ? [format.range(range), ...flows].filter(Boolean).join(' · ')
+            ? [format.range(range), flows.filter(Boolean).join(' · ')]
+                .join('\n')
+                .trim()
             : text.onlyQuietDays
         }
         onPress={

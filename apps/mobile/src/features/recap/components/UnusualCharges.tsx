@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useText } from '@/i18n';
-import { RowGroup, TransactionRow } from '@/shared/components';
+import { Card, SectionTitle, Stack, TransactionRow } from '@/shared/components';
 import { useList } from '@/store';
 
 export function UnusualCharges({ ids }: { ids: readonly string[] }): ReactNode {
@@ -8,10 +8,13 @@ export function UnusualCharges({ ids }: { ids: readonly string[] }): ReactNode {
   const rows = useList('transactions').filter(({ id }) => ids.includes(id));
   if (rows.length === 0) return null;
   return (
-    <RowGroup caption={text.unusual}>
-      {rows.map((row) => (
-        <TransactionRow key={row.id} row={row} showDate />
-      ))}
-    </RowGroup>
+    <Card>
+      <SectionTitle title={text.unusual} />
+      <Stack gap={0}>
+        {rows.map((row) => (
+          <TransactionRow key={row.id} row={row} showDate />
+        ))}
+      </Stack>
+    </Card>
   );
 }
