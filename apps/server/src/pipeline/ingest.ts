@@ -9,6 +9,7 @@ import {
 import {
   accountSettings,
   deliveries,
+  merchantRules,
   rowChoices,
   type AccountOrigin,
 } from '../db/collections/ledger';
@@ -83,6 +84,9 @@ export function ingest(draft: Draft, upload: Upload): Counts {
     draft.put(deliveries, { ...delivery, rowCount: rows.length, packedRows });
   }
   for (const [id, own] of choices) draft.put(rowChoices, { id, ...own });
+  for (const [id, rule] of ledger.merchantRules) {
+    if (!facts.merchantRules.has(id)) draft.put(merchantRules, { id, ...rule });
+  }
   draft.cacheLedger(ledger);
   return counts;
 }

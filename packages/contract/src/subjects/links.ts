@@ -38,8 +38,8 @@ const accountEdit = account
   .pick({ type: true, currency: true, closed: true, newlyOpened: true })
   .extend({
     name,
-    /** Days missing between two statements, on which nothing happened. */
-    wasIdle: dayRange,
+    /** Days that no statement covers, on which nothing happened. */
+    wasIdle: z.array(dayRange).max(100),
   })
   .partial();
 

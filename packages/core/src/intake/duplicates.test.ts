@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { NO_CHOICES } from '.';
 import { addDays } from '../calendar';
 import { dollars, SEEDED } from '../testing';
 import {
@@ -87,8 +88,13 @@ test('another shop with the same day and amount is another purchase', () => {
 });
 
 test('our export brings edits back, and never undoes newer ones', () => {
-  const edits = { userCategory: 'dining', excluded: true } as const;
-  const exported: Line[] = [['2026-05-12', "'=CAFE", 4.35, edits]];
+  const edits = { userCategory: 'dining', excluded: true };
+  const choices = {
+    ...NO_CHOICES,
+    userCategory: 'dining',
+    userAside: 'excluded',
+  };
+  const exported: Line[] = [['2026-05-12', "'=CAFE", 4.35, { choices }]];
   expect(uploadAll(exported).rows).toMatchObject([edits]);
   expect(
     uploadAll([['2026-05-12', '=CAFE', 4.35]], exported).rows,
@@ -169,4 +175,17 @@ test('a row number, or an id on several rows, joins no fares', () => {
   expect(
     uploadAll(file('NONE', '08', '09'), file('NONE', '10')).rows,
   ).toHaveLength(3);
+});
+
+test('where two layouts meet, a purchase is in both and a daily fare is not', () => {
+  const count = (first: Line[], second: Line[], layout = 'posting') => {
+    const { ledger } = upload(aLedger(), first, { layout: 'purchase' });
+    return upload(ledger, second, { layout }).ledger.rows.length;
+  };
+  const bought: Line = ['2026-06-14', 'BRAMBLE OUTFITTERS', 517.35];
+  const posted: Line = ['2026-06-16', 'BRAMBLE OUTFITTERS LTD 123', 517.35];
+  expect(count([bought], [posted])).toBe(1);
+  expect(count([posted], [bought])).toBe(1);
+  expect(count([bought], [posted], 'purchase')).toBe(2);
+  expect(count(fares('13', '14'), fares('15', '16'))).toBe(4);
 });

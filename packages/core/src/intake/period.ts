@@ -1,14 +1,13 @@
 import {
   addDays,
-  dayOfMonth,
   daysBetween,
   earlierDay,
   laterDay,
   lengthOf,
-  monthToDate,
   type Day,
   type DayRange,
 } from '../calendar';
+import { monthStartBefore } from '../ledger';
 import {
   isOrdinarySilence,
   MAX_EMPTY_DAYS,
@@ -21,7 +20,6 @@ import type { SourceAccount } from './source';
 const BOOKED_AHEAD_DAYS = 7;
 const MOST_STRAY_DAYS = 2;
 const CURRENT_WITHIN_DAYS = 3;
-const MONTH_START_DAYS = 7;
 
 /** From the earliest of `days` to the latest. */
 export function spanOf(days: readonly Day[]): DayRange | null {
@@ -101,14 +99,6 @@ function statedPeriod(sources: readonly SourceAccount[]): DayRange | null {
 
 function daysOf(sources: readonly SourceAccount[]): Day[] {
   return sources.flatMap(({ rows }) => rows.map((row) => row.date));
-}
-
-/** The days of a month before `first`, when they are so few that a statement may have meant to hold them. */
-export function monthStartBefore(first: Day): DayRange | null {
-  const place = dayOfMonth(first);
-  return place > 1 && place <= MONTH_START_DAYS
-    ? monthToDate(addDays(first, -1))
-    : null;
 }
 
 function startFor(firstRow: Day, days: readonly Day[]): Day {

@@ -1,6 +1,8 @@
 import type { Day, DayRange } from '../calendar';
-import type { AccountType, Category } from '../ledger';
+import type { AccountType } from '../ledger';
 import type { Money } from '../money';
+import type { RowChoices } from './choices';
+import type { MerchantRule } from './ledger';
 
 /** One row as a bank reports it. */
 export interface SourceRow {
@@ -20,9 +22,8 @@ export interface SourceRow {
   /** The bank's word or code for the kind of row, such as "ATM" or "Direct debit". */
   bankType?: string;
   /** The member's own edits, when the file is one that we exported. */
-  userCategory?: Category;
-  excluded?: boolean;
-  isTransfer?: boolean;
+  choices?: RowChoices;
+  rule?: MerchantRule;
 }
 
 /** What a bank source knows about one account. Sources never write. */

@@ -1,5 +1,5 @@
 import { rowReader } from './arrivals';
-import { choicesOf, NO_CHOICES, type RowChoices } from './choices';
+import type { RowChoices } from './choices';
 import { ledgerOf, rowsByAccount } from './derive';
 import type { BankRow, Delivery, Facts } from './facts';
 import type { Ledger, LedgerRow } from './ledger';
@@ -21,7 +21,7 @@ export interface Counts {
 
 export interface Intake extends Counts {
   ledger: Ledger;
-  /** The new facts to store: the bank's rows, and the edits that our own export brought with them. */
+  /** The new facts to store: the bank's rows, and the edits that our own export brought. Its rules are in `ledger`. */
   delivered: Delivered<BankRow>[];
   choices: Map<string, RowChoices>;
 }
@@ -36,6 +36,7 @@ export function takeIn(
   const held = rowsByAccount(ledger);
   const deliveries = [...facts.deliveries];
   const choices = new Map<string, RowChoices>();
+  const merchantRules = new Map(facts.merchantRules);
 
   const delivered = arriving.map(({ delivery, rows: bankRows }) => {
     const { accountId } = delivery;
@@ -64,21 +65,16 @@ export function takeIn(
       const row = rows[place] as LedgerRow;
       const knownAs = knownIds.get(row);
       if (knownAs) return { ...bankRow, knownAs };
-      const own = choicesIn(bankRow);
+      const { choices: own, rule } = bankRow;
       if (own) choices.set(Object.assign(row, own).id, own);
+      // An old export never undoes what the member has said since.
+      if (rule && !merchantRules.has(row.merchantKey)) {
+        merchantRules.set(row.merchantKey, rule);
+      }
       return bankRow;
     });
     return { delivery, rows: stored };
   });
-  const next = ledgerOf({ ...facts, deliveries }, held);
+  const next = ledgerOf({ ...facts, deliveries, merchantRules }, held);
   return { ledger: next, delivered, choices, ...counts };
-}
-
-function choicesIn(row: SourceRow): RowChoices | null {
-  return choicesOf({
-    ...NO_CHOICES,
-    userCategory: row.userCategory ?? null,
-    userTransfer: row.isTransfer ?? null,
-    userAside: row.excluded ? 'excluded' : undefined,
-  });
 }

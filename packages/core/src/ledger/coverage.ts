@@ -1,11 +1,13 @@
 import {
   addDays,
   addMonths,
+  dayOfMonth,
   daysBetween,
   earlierDay,
   joinRanges,
   laterDay,
   monthOf,
+  monthToDate,
   overlapOf,
   type Day,
   type DayRange,
@@ -14,6 +16,7 @@ import {
 import type { Account } from './account';
 
 export const FRESH_DAYS = 10;
+const MONTH_START_DAYS = 7;
 
 export function isFresh(asOf: Day | null, today: Day): boolean {
   return asOf !== null && daysBetween(asOf, today) <= FRESH_DAYS;
@@ -33,6 +36,20 @@ export function holesIn(coverage: readonly DayRange[]): DayRange[] {
     from: addDays((coverage[at] as DayRange).to, 1),
     to: addDays(from, -1),
   }));
+}
+
+/** The days of a month before `first`, when they are so few that a statement may have meant to hold them. */
+export function monthStartBefore(first: Day): DayRange | null {
+  const place = dayOfMonth(first);
+  return place > 1 && place <= MONTH_START_DAYS
+    ? monthToDate(addDays(first, -1))
+    : null;
+}
+
+/** The days to name to the member, who can say that nothing happened on them. */
+export function missingDays(coverage: readonly DayRange[]): DayRange[] {
+  const start = coverage[0] && monthStartBefore(coverage[0].from);
+  return [...(start ? [start] : []), ...holesIn(coverage)];
 }
 
 /** The days covered by every account. A closed or newly opened one is known to be empty outside its own. */

@@ -17,6 +17,8 @@ export function wholeUnits(units: number, currency: string): Money {
   return money(units * 10 ** decimalsOf(currency));
 }
 
+export const COMMON_CURRENCIES: readonly string[] = Object.keys(REGIONS);
+
 /** The currency of a region such as "GB", among the common ones. */
 export function currencyOfRegion(region: string): string | undefined {
   return Object.entries(REGIONS).find(([, regions]) =>

@@ -107,6 +107,24 @@ test('an account can be renamed and closed, and its link removed after a questio
   expect((await member.sync()).transactions).toEqual([]);
 });
 
+test('an account names its missing days, and its currency can be corrected', async () => {
+  const { member, uploadStatement } = await start();
+  await uploadStatement(member, MARCH, { name: 'Everyday' });
+  const [{ id, itemId }] = (await member.sync()).accounts;
+  await uploadStatement(member, JUNE, { linkId: itemId });
+  await openApp(member);
+  await goTo('LinkedAccount', { id });
+  await tap(/^Mar 15.*Jun 13/);
+  await tap(/^Currency/);
+  await tap('EUR');
+  await tap('Save');
+  await waitFor(async () =>
+    expect((await member.sync()).accounts).toMatchObject([
+      { currency: 'EUR', coverage: [{ from: '2026-03-14', to: '2026-06-14' }] },
+    ]),
+  );
+});
+
 test('offline, nothing can be linked or removed', async () => {
   const { member, uploadStatement } = await start();
   await uploadStatement(member, MARCH, { name: 'Everyday' });

@@ -44,6 +44,12 @@ export const links = {
     name: 'Name',
     nameMissing: 'Give the account a name.',
     type: 'Type',
+    currency: 'Currency',
+    currencyHint: 'Changing it corrects the label. No amount is converted.',
+    missing: 'Missing days',
+    missingHint:
+      'Add a statement for these days, or say that nothing was spent.',
+    wasIdle: 'Nothing was spent',
     closed: 'Closed',
     closedHint: 'Your compass stops waiting for newer statements from it.',
     newlyOpened: 'Newly opened',

@@ -46,6 +46,12 @@ export const links: typeof source = {
     name: 'Nombre',
     nameMissing: 'Ponle un nombre a la cuenta.',
     type: 'Tipo',
+    currency: 'Moneda',
+    currencyHint:
+      'Al cambiarla solo se corrige la etiqueta. No se convierte ningún importe.',
+    missing: 'Días que faltan',
+    missingHint: 'Añade un extracto de estos días o indica que no hubo gastos.',
+    wasIdle: 'No hubo gastos',
     closed: 'Cerrada',
     closedHint: 'Tu brújula deja de esperar extractos nuevos de ella.',
     newlyOpened: 'Recién abierta',

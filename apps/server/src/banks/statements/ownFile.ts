@@ -1,15 +1,19 @@
-import type {
-  Ledger,
-  SourceAccount,
-  SourceRow,
+import {
+  choicesOf,
+  type Ledger,
+  type LedgerRow,
+  type MerchantRule,
+  type SourceAccount,
+  type SourceRow,
 } from '@finance-habit/core/intake';
 import {
   ACCOUNT_TYPES,
   CATEGORIES,
   categoryOf,
+  NOTE_MAX_LENGTH,
   type Account,
-  type Transaction,
 } from '@finance-habit/core/ledger';
+import { NAME_MAX_LENGTH } from '@finance-habit/core/member';
 import { money, toDecimal } from '@finance-habit/core/money';
 import Papa from 'papaparse';
 import { tidy } from './values/text';
@@ -33,7 +37,17 @@ const HEADINGS = [
   'You marked as transfer',
   'Balance',
   'Balance date',
+  'Category found',
+  'You set aside as',
+  'Your note',
+  'Your name for the merchant',
+  'Your rule for money out',
+  'Your rule for money in',
 ] as const;
+
+/** Release 0.1.0 wrote the columns before this one. */
+const FIRST_NEW_COLUMN = HEADINGS.indexOf('Category found');
+const ASIDES = ['excluded', 'oneOff', 'counted'] as const;
 
 type Cells = Record<(typeof HEADINGS)[number], string>;
 
@@ -70,8 +84,9 @@ function distinctlyNamed(accounts: readonly Account[]): Account[] {
 
 /** The account's balance goes on its last row only, so that it isn't taken for a running one. */
 function cellsOf(
-  row: Transaction,
+  row: LedgerRow,
   account: Account,
+  rule: MerchantRule | undefined,
   isLast: boolean,
 ): string[] {
   const size = toDecimal(money(Math.abs(row.amount)), row.currency);
@@ -95,6 +110,12 @@ function cellsOf(
       row.userTransfer === null ? '' : yesOrNo(row.userTransfer),
     Balance: balance === null ? '' : toDecimal(balance, row.currency),
     'Balance date': balance === null ? '' : (account.balanceDate ?? ''),
+    'Category found': row.found,
+    'You set aside as': row.userAside ?? '',
+    'Your note': guarded(row.note ?? ''),
+    'Your name for the merchant': guarded(rule?.name ?? ''),
+    'Your rule for money out': rule?.out ?? '',
+    'Your rule for money in': rule?.in ?? '',
   };
   return HEADINGS.map((heading) => cells[heading]);
 }
@@ -107,13 +128,14 @@ export function writeOwnFile(ledger: Ledger): string {
   const lastRows = new Map(ledger.rows.map((row) => [row.accountId, row]));
   const lines = ledger.rows.map((row) => {
     const account = accounts.get(row.accountId) as Account;
-    return cellsOf(row, account, lastRows.get(account.id) === row);
+    const rule = ledger.merchantRules.get(row.merchantKey);
+    return cellsOf(row, account, rule, lastRows.get(account.id) === row);
   });
   return `\uFEFF${Papa.unparse([[...HEADINGS], ...lines])}\r\n`;
 }
 
 export function isOwnHeader(header: readonly string[]): boolean {
-  return HEADINGS.every(
+  return HEADINGS.slice(0, FIRST_NEW_COLUMN).every(
     (heading, at) => header[at]?.toLowerCase() === heading.toLowerCase(),
   );
 }
@@ -130,7 +152,27 @@ export function ownRow(
   cells: readonly string[],
   { date, amount, pending }: SourceRow,
 ): SourceRow {
+  const text = (heading: keyof Cells, longest: number): string | undefined =>
+    unguarded(ownCell(cells, heading)).slice(0, longest) || undefined;
+  const oneOf = <Value>(
+    values: readonly Value[],
+    heading: keyof Cells,
+  ): Value | undefined =>
+    values.find((value) => value === ownCell(cells, heading));
+  const found = oneOf(CATEGORIES, 'Category found');
   const marked = ownCell(cells, 'You marked as transfer');
+  const wasExcluded = !found && ownCell(cells, 'Excluded') === 'yes';
+  const choices = choicesOf({
+    userCategory: oneOf(CATEGORIES, 'Your category') ?? null,
+    userTransfer: marked ? marked === 'yes' : null,
+    userAside: wasExcluded ? 'excluded' : oneOf(ASIDES, 'You set aside as'),
+    note: found && text('Your note', NOTE_MAX_LENGTH),
+  });
+  const rule = {
+    name: found && text('Your name for the merchant', NAME_MAX_LENGTH),
+    out: oneOf(CATEGORIES, 'Your rule for money out'),
+    in: oneOf(CATEGORIES, 'Your rule for money in'),
+  };
   return {
     date,
     amount,
@@ -139,12 +181,9 @@ export function ownRow(
       unguarded(ownCell(cells, 'Description')),
       LONGEST_DESCRIPTION,
     ),
-    bankCategory: ownCell(cells, 'Category'),
-    userCategory: CATEGORIES.find(
-      (category) => category === ownCell(cells, 'Your category'),
-    ),
-    excluded: ownCell(cells, 'Excluded') === 'yes',
-    isTransfer: marked ? marked === 'yes' : undefined,
+    bankCategory: found ?? ownCell(cells, 'Category'),
+    ...(choices && { choices }),
+    ...(Object.values(rule).some(Boolean) && { rule }),
   };
 }
 

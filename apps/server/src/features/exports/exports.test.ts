@@ -28,10 +28,11 @@ const HOSTILE = [
 ];
 
 async function holdings(member: TestMember) {
-  const { accounts, transactions } = await member.sync();
+  const { accounts, transactions, merchantRules } = await member.sync();
   const nameOf = (id: string) =>
     accounts.find((account) => account.id === id)?.name;
   return {
+    merchantRules,
     accounts: accounts
       .map(({ name, mask, type, currency, currentBalance }) =>
         [name, mask, type, currency, currentBalance].join(),
@@ -48,6 +49,9 @@ async function holdings(member: TestMember) {
           row.userCategory,
           row.pending,
           row.excluded,
+          row.excludedAs,
+          row.note,
+          row.merchantName,
           row.isTransfer,
         ].join(),
       )
@@ -110,15 +114,40 @@ describe('GET /export.csv', () => {
       { userCategory: 'giving' as const },
       { excluded: true },
       { isTransfer: true },
+      { oneOff: true, note: '=for Ana, "at last"' },
+      { userCategory: 'health' as const, alwaysForMerchant: true },
     ].entries()) {
       await member.call('PATCH /transactions/:id', {
         params: { id: spending[at]!.id },
         body,
       });
     }
+    const { merchantKey } = spending[9]!;
+    const edit = { name: '+Our place' };
+    await member.call('PATCH /merchants', { body: { merchantKey, edit } });
     const other = await server.signUp();
     await uploadStatement(other, await member.call('GET /export.csv'));
-    expect(await holdings(other)).toEqual(await holdings(member));
+    const held = await holdings(other);
+    expect(held).toEqual(await holdings(member));
+    expect(held.merchantRules).toContainEqual(expect.objectContaining(edit));
+    expect((await member.call('GET /export.json')).merchantRules).toEqual(
+      held.merchantRules,
+    );
+  });
+
+  it('reads the shorter file that release 0.1.0 wrote', async () => {
+    const member = await server.signUp();
+    await uploadStatement(
+      member,
+      `Date,Description,Money out,Money in,Currency,Account,Account ending,Account type,Merchant,Category,Status,Transfer,Excluded,Your category,You marked as transfer,Balance,Balance date
+2026-06-01,QUILLON,9.00,,USD,Card,,credit,Quillon,giving,posted,no,yes,giving,,,`,
+    );
+    expect(await member.sync()).toMatchObject({
+      accounts: [{ type: 'credit' }],
+      transactions: [
+        { amount: '9.00', userCategory: 'giving', excluded: true },
+      ],
+    });
   });
 
   it('imports again after a spreadsheet has saved it', async () => {

@@ -4,19 +4,17 @@ import type {
   SourceAccount,
   SourceRow,
 } from '@finance-habit/core/intake';
-import type { AccountType } from '@finance-habit/core/ledger';
-import {
-  recogniser,
-  type Recogniser,
-  type Recognition,
-} from '@finance-habit/core/merchants';
+import { categoryIs, type AccountType } from '@finance-habit/core/ledger';
+import { recogniser, type Recognition } from '@finance-habit/core/merchants';
 import type { Layout } from '../../banks/statements';
 import { spreadOf } from '../../banks/statements/values/tally';
 
 const SAMPLED_ROWS = 100;
 const PAYMENT_ARRIVES_WITHIN_DAYS = 4;
 const NAMES_CARD =
-  /(^|[^a-z])(credit|card|visa|master ?card|amex|tarjeta|kreditkarte|carte)/i;
+  /(^|[^a-z])(credit ?card|card|visa|mastercard|amex|tarjeta|kreditkarte|carte)/i;
+
+type Reader = (row: SourceRow) => Recognition;
 
 export interface TypeClues {
   layout: Layout;
@@ -30,56 +28,65 @@ export function likelyType(
   { rows, currency }: SourceAccount,
   { layout, fileName, known }: TypeClues,
 ): AccountType | null {
-  const asChecking = recogniser({ type: 'checking', currency });
-  const asCard = recogniser({ type: 'credit', currency });
-  const read = (as: Recogniser, row: SourceRow, inflow: boolean): Recognition =>
-    as({ ...row, inflow });
-  // Most of a card's rows are purchases, whichever way round the file was read.
+  const reader = (type: AccountType, inflow: boolean): Reader => {
+    const recognise = recogniser({ type, currency });
+    return (row) => recognise({ ...row, inflow });
+  };
+  const asSpent = reader('checking', false);
+  const asReceived = reader('checking', true);
+  const asOnCard = reader('credit', true);
+  const asSaved = reader('savings', true);
   const outflows = rows.filter(({ amount }) => amount > 0);
   const inflows = rows.filter(({ amount }) => amount < 0);
-  const [debits, credits] = (
-    inflows.length > outflows.length ? [inflows, outflows] : [outflows, inflows]
-  ).map((side) => spreadOf(side, SAMPLED_ROWS)) as [SourceRow[], SourceRow[]];
+  // Most of a card's rows are purchases, whichever way round the file was read.
+  const isTurned = inflows.length > outflows.length;
+  const debits = spreadOf(isTurned ? inflows : outflows, SAMPLED_ROWS);
+  const credits = spreadOf(isTurned ? outflows : inflows, SAMPLED_ROWS);
+  const isPurchase = (row: SourceRow): boolean =>
+    !categoryIs(asSpent(row).category, 'mayBeIncome') &&
+    !categoryIs(asSpent(row).category, 'move');
+  if (isTurned && !debits.some(isPurchase)) return 'checking';
 
   const unmatched = known.filter(
     (row) =>
       row.trait === 'cardPayment' && row.amount > 0 && !row.transferPairId,
   );
-  const isPaidIn = (row: SourceRow): boolean =>
+  const paysOffCard = (row: SourceRow): boolean =>
+    asReceived(row).trait === 'cardPayment' ||
     unmatched.some(
       ({ amount, date }) =>
         amount === Math.abs(row.amount) &&
         Math.abs(daysBetween(date, row.date)) <= PAYMENT_ARRIVES_WITHIN_DAYS,
     );
-  const isThanked = (row: SourceRow): boolean =>
-    read(asChecking, row, true).trait === 'cardPayment';
-  if (credits.some((row) => isThanked(row) || isPaidIn(row))) return 'credit';
-
   const isWage = (row: SourceRow): boolean =>
-    read(asChecking, row, true).category === 'income';
-  const isFromCurrentAccount = (row: SourceRow): boolean => {
-    const { category, trait } = read(asChecking, row, false);
+    asReceived(row).category === 'income';
+  const hasWage = (isTurned ? debits : credits).some(isWage);
+  if (!hasWage && credits.some(paysOffCard)) return 'credit';
+
+  const isPayment = (row: SourceRow): boolean =>
+    asOnCard(row).trait === 'cardPayment';
+  const needsCurrentAccount = (row: SourceRow): boolean => {
+    const { category, trait } = asSpent(row);
     return (
       category === 'housing' || trait === 'savings' || trait === 'cardPayment'
     );
   };
-  const paid = spreadOf(inflows, SAMPLED_ROWS);
-  if (paid.some(isWage) || debits.some(isFromCurrentAccount)) return 'checking';
+  // A wallet calls every row a payment, whichever way it goes.
+  const isWallet = debits.filter(isPayment).length * 2 > debits.length;
+  if (hasWage || isWallet || debits.some(needsCurrentAccount))
+    return 'checking';
 
   // Without a wage, "payment received" pays off a card. A transfer may just as well feed a current account.
-  const isPayment = (row: SourceRow): boolean =>
-    read(asCard, row, true).trait === 'cardPayment';
-  const isTransfer = (row: SourceRow): boolean =>
-    read(asChecking, row, true).category === 'transfer' ||
-    read(recogniser({ type: 'savings', currency }), row, true).trait ===
-      'savings';
-  // A wallet calls every row a payment, whichever way it goes.
-  if (debits.filter(isPayment).length * 2 > debits.length) return 'checking';
-  if (credits.some((row) => isPayment(row) && !isTransfer(row)))
+  const payments = credits.filter(
+    (row) => isPayment(row) && asSaved(row).trait !== 'savings',
+  );
+  if (payments.some((row) => asReceived(row).category !== 'transfer')) {
     return 'credit';
+  }
   const mayBeCard =
+    payments.length > 0 ||
     layout.outflow === 'positive' ||
-    NAMES_CARD.test(fileName) ||
+    NAMES_CARD.test([fileName, ...layout.headers].join(' ')) ||
     unmatched.some(({ isTransfer }) => !isTransfer);
   return mayBeCard ? null : 'checking';
 }

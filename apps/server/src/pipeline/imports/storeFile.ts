@@ -4,8 +4,8 @@ import {
   touches,
   type DayRange,
 } from '@finance-habit/core/calendar';
-import { gapsIn, monthStartBefore } from '@finance-habit/core/intake';
-import { coveredFrom, holesIn, type Account } from '@finance-habit/core/ledger';
+import { gapsIn } from '@finance-habit/core/intake';
+import { missingDays, type Account } from '@finance-habit/core/ledger';
 import { NAME_MAX_LENGTH } from '@finance-habit/core/member';
 import { isDeepStrictEqual } from 'node:util';
 import { deliveries, type AccountOrigin } from '../../db/collections/ledger';
@@ -105,10 +105,7 @@ export function storeFile(
 
 function gapsBeside(account: Account, period: DayRange): DayRange[] {
   const reach = { from: addDays(period.from, -1), to: addDays(period.to, 1) };
-  const start = monthStartBefore(coveredFrom(account) ?? period.from);
-  return [...(start ? [start] : []), ...holesIn(account.coverage)].filter(
-    (gap) => touches([gap], reach),
-  );
+  return missingDays(account.coverage).filter((gap) => touches([gap], reach));
 }
 
 // The ids come from the request's, so that a choice made in the preview still names the same account on saving.

@@ -1,6 +1,6 @@
 import type { BodyOf } from '@finance-habit/contract';
 import { joinRanges, overlapOf } from '@finance-habit/core/calendar';
-import { holesIn, type Account } from '@finance-habit/core/ledger';
+import { missingDays, type Account } from '@finance-habit/core/ledger';
 import { decimalsOf } from '@finance-habit/core/money';
 import type { Collection } from '../../db/collection';
 import { goals } from '../../db/collections/goals';
@@ -19,12 +19,12 @@ const PRICED: Collection<{ id: string; currency: string }>[] = [
 export function editAccount(
   draft: Draft,
   account: Account,
-  { wasIdle, ...edit }: BodyOf<'PATCH /accounts/:id'>,
+  { wasIdle = [], ...edit }: BodyOf<'PATCH /accounts/:id'>,
 ): void {
   const before = draft.get(accountSettings, account.id);
   if (!before) return;
-  // Only days that are missing between statements, so that no edit can make the future known.
-  const idle = wasIdle ? overlapOf(holesIn(account.coverage), [wasIdle]) : [];
+  // Only days that are missing, so that no edit can make the future known.
+  const idle = overlapOf(missingDays(account.coverage), wasIdle);
   const idleDays = joinRanges([...(before.idleDays ?? []), ...idle]);
   const after = { ...before, ...edit, idleDays };
   draft.put(accountSettings, after);

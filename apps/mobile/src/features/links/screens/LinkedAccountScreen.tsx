@@ -1,6 +1,8 @@
 import type { AccountRecord } from '@finance-habit/contract';
-import { ACCOUNT_TYPES } from '@finance-habit/core/ledger';
+import type { DayRange } from '@finance-habit/core/calendar';
+import { ACCOUNT_TYPES, missingDays } from '@finance-habit/core/ledger';
 import { NAME_MAX_LENGTH } from '@finance-habit/core/member';
+import { COMMON_CURRENCIES } from '@finance-habit/core/money';
 import { useFormik } from 'formik';
 import type { ReactNode } from 'react';
 import { useFormat, useText } from '@/i18n';
@@ -40,18 +42,27 @@ function AccountForm({ account }: { account: AccountRecord }): ReactNode {
   const { id, name, type, closed, newlyOpened } = account;
   const { currency, currentBalance, balanceDate } = account;
   const form = useFormik({
-    initialValues: { name, type, closed, newlyOpened },
+    initialValues: {
+      name,
+      type,
+      currency,
+      closed,
+      newlyOpened,
+      wasIdle: [] as DayRange[],
+    },
     validate: (values) =>
       values.name.trim() ? {} : { name: text.nameMissing },
     async onSubmit(values, helpers) {
+      const { wasIdle, ...settings } = values;
       const outcome = await sendEdit(
         'PATCH /accounts/:id',
-        { params: { id }, body: values },
-        [{ patch: 'accounts', where: { id }, set: values }],
+        { params: { id }, body: { ...settings, wasIdle } },
+        [{ patch: 'accounts', where: { id }, set: settings }],
       );
       if (settleForm(helpers, values, outcome)) navigator.goBack();
     },
   });
+  const missing = missingDays(account.coverage);
   return (
     <FormFrame form={form}>
       <TextField name="name" label={text.name} maxLength={NAME_MAX_LENGTH} />
@@ -64,6 +75,14 @@ function AccountForm({ account }: { account: AccountRecord }): ReactNode {
           label: common.accountTypes[value],
         }))}
       />
+      <OptionField
+        name="currency"
+        label={text.currency}
+        hint={text.currencyHint}
+        options={[...new Set([currency, ...COMMON_CURRENCIES])].map(
+          (value) => ({ value, label: value }),
+        )}
+      />
       <RowGroup>
         {(['closed', 'newlyOpened'] as const).map((flag) => (
           <SwitchRow
@@ -75,6 +94,29 @@ function AccountForm({ account }: { account: AccountRecord }): ReactNode {
           />
         ))}
       </RowGroup>
+      {missing.length > 0 && (
+        <RowGroup caption={text.missing} footer={text.missingHint}>
+          {missing.map((range) => {
+            const others = form.values.wasIdle.filter(
+              ({ from }) => from !== range.from,
+            );
+            return (
+              <SwitchRow
+                key={range.from}
+                title={format.range(range)}
+                description={text.wasIdle}
+                value={others.length < form.values.wasIdle.length}
+                onChange={(isIdle) =>
+                  void form.setFieldValue(
+                    'wasIdle',
+                    isIdle ? [...others, range] : others,
+                  )
+                }
+              />
+            );
+          })}
+        </RowGroup>
+      )}
       <RowGroup caption={text.coverage} footer={text.coverageHint}>
         {account.coverage.map((range) => (
           <ListRow key={range.from} title={format.range(range)} />
