@@ -1,34 +1,63 @@
-import { someDayOn } from '@finance-habit/core/calendar';
 import type {
+  Effect,
   FactsOf,
-  GoalCard,
-  GoalRuleName,
+  RuleName,
   Subject,
 } from '@finance-habit/core/insights';
 import { wholeUnits, type Money } from '@finance-habit/core/money';
-import type { CardText } from './en/signals';
+import type { Told } from '../db/collections/notices';
 import type { Wording } from './wording';
 
-export type NamedGoal = NonNullable<GoalCard['goal']>;
+export interface CardText {
+  title: string;
+  body: string;
+}
 
-/** One language's wording of every goal card. */
-export type CardWriters = {
-  [Name in GoalRuleName]: (
-    facts: FactsOf<Name>,
-    goal: NamedGoal,
-    say: Wording,
-  ) => CardText;
+/** The title and `notice` hold no amount, because a lock screen shows them. */
+export interface CardWords extends CardText {
+  notice: string;
+}
+
+/** What a card's words may draw on, beside its facts. */
+export interface Voice extends Wording {
+  /** The goal's name. Empty without one. */
+  goal: string;
+  effects: readonly Effect[];
+}
+
+/** One language's wording of these rules' cards. */
+export type CardWriters<Names extends RuleName> = {
+  [Name in Names]: (facts: FactsOf<Name>, say: Voice) => CardWords;
 };
 
-const NO_GOAL: NamedGoal = { id: '', name: '', type: 'reduce' };
+export function wordCard(
+  { facts, goal, effects, currency }: Told,
+  wording: Wording,
+): CardWords {
+  const say = {
+    ...inCurrency(wording, currency),
+    goal: goal?.name ?? '',
+    effects,
+  };
+  return wording.texts.insights.cards[facts.rule](facts as never, say);
+}
 
-export function wordCard<Name extends GoalRuleName>(
-  writers: CardWriters,
-  facts: FactsOf<Name> & { rule: Name },
-  goal: NamedGoal | null,
-  say: Wording,
-): CardText {
-  return writers[facts.rule](facts as never, goal ?? NO_GOAL, say);
+/** Sentences, less the empty ones. */
+export function prose(...sentences: (string | false | null)[]): string {
+  return sentences.filter(Boolean).join(' ');
+}
+
+export function lowerFirst(text: string): string {
+  return text.charAt(0).toLowerCase() + text.slice(1);
+}
+
+export function listOf(
+  items: readonly string[],
+  { language }: Wording,
+): string {
+  return new Intl.ListFormat(language === 'en' ? 'en-GB' : language).format(
+    items,
+  );
 }
 
 /** A card keeps the currency that it was made in, and never rounds an amount to nothing. */
@@ -51,17 +80,4 @@ export function subjectName(
   say: Wording,
 ): string {
   return merchant?.name ?? say.category(category);
-}
-
-/** One goes to a café or a supermarket, but not to an online shop. */
-export function isVisited({ category, merchant }: Subject): boolean {
-  return (
-    merchant !== null &&
-    ['dining', 'coffee', 'groceries', 'personal_care'].includes(category)
-  );
-}
-
-/** Monday is 0. */
-export function weekdayName(weekday: number, say: Wording): string {
-  return say.weekday(someDayOn(weekday));
 }

@@ -1,6 +1,6 @@
 import { TZDate } from '@date-fns/tz';
 import { addDays, weekdayOf, type Day } from '@finance-habit/core/calendar';
-import { WEEKLY_HOUR } from '@finance-habit/core/insights/plain';
+import { WEEKLY_HOUR } from '@finance-habit/core/insights';
 
 export interface LocalTime {
   day: Day;

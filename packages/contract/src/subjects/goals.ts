@@ -3,7 +3,11 @@ import {
   GOAL_TYPES,
   SAVE_METHODS,
 } from '@finance-habit/core/goals';
-import { FOLLOW_UP_RESULTS } from '@finance-habit/core/insights';
+import {
+  FOLLOW_UP_RESULTS,
+  PLAN_VERDICTS,
+  STEP_KINDS,
+} from '@finance-habit/core/insights';
 import { z } from 'zod';
 import {
   amount,
@@ -36,6 +40,8 @@ const goal = z.object({
   status: z.enum(GOAL_STATUSES),
   /** Save: progress, never below zero. Reduce: the last 30 days' spending. */
   amount,
+  /** Save: the part of `amount` that was moved to savings or investments. */
+  putAway: amount,
   /** Save: how far below zero progress really is. */
   shortfall: amount,
   /** How far `amount` is on the wrong side of the needed line. Negative when ahead. */
@@ -43,8 +49,9 @@ const goal = z.object({
   /** From 0 to 1. */
   progress: z.number(),
   monthlyNeed: amount,
-  /** At the recent saving rate. */
+  /** At a usual month's saving. Null when that would contradict `status`. */
   arrival: day.nullable(),
+  reachedOn: day.nullable(),
   /** True for the one goal that Home shows. */
   needsAttention: z.boolean(),
 });
@@ -60,7 +67,7 @@ const terms = z.object({
 
 const goalOutlook = z.object({
   method: z.enum(SAVE_METHODS).nullable(),
-  /** Income less spending in recent full months, oldest first. */
+  /** What was left over or put away in recent full months, oldest first. */
   leftOver: z.array(amount),
   /** What the open save goals already need each month. */
   committed: amount,
@@ -90,13 +97,30 @@ const goalReport = z.object({
     z.object({
       range: dayRange,
       merchantName: z.string().nullable(),
+      isLeftOver: z.boolean(),
       amount,
       evidence: z.array(id),
     }),
   ),
+  /** Null unless the goal is open and there is a full month to go by. */
+  plan: z
+    .object({
+      verdict: z.enum(PLAN_VERDICTS),
+      summary: z.string(),
+      /** When the steps fall short: a date or an amount that they would meet. */
+      works: z.object({
+        targetDate: day.optional(),
+        targetAmount: amount.optional(),
+      }),
+    })
+    .nullable(),
+  /** Running totals since the goal began. `spentLess` may be negative. */
+  tally: z.object({ putAway: amount, spentLess: amount }),
+  /** The plan's steps. */
   levers: z.array(
     z.object({
       id,
+      kind: z.enum(STEP_KINDS),
       category,
       name: z.string(),
       body: z.string(),
@@ -104,6 +128,15 @@ const goalReport = z.object({
       daysGained: z.number().nullable(),
       actionLabel: z.string(),
       evidence: z.array(id),
+      /** Null until it is taken. `share` is of what the stretch under way allows or asks. */
+      going: z
+        .object({
+          share: z.number(),
+          words: z.string(),
+          result: z.enum(FOLLOW_UP_RESULTS).nullable(),
+          outcome: z.string().nullable(),
+        })
+        .nullable(),
     }),
   ),
   /** Accepted advice, newest first. */
@@ -148,7 +181,7 @@ export const goalsApi = {
       output: goal,
     },
     'GET /goals/:id/report': {
-      summary: 'A goal’s chart, sources, levers and past advice',
+      summary: 'A goal’s chart, sources, plan and past advice',
       access: 'member',
       output: goalReport,
     },
@@ -163,10 +196,21 @@ export const goalsApi = {
       access: 'member',
       output: done,
     },
-    'POST /goals/:id/levers/:leverId': {
-      summary: 'Start the habit of one of a goal’s levers',
+    'POST /goals/:id/plan': {
+      summary: 'Take every step of a goal’s plan',
       access: 'member',
       output: z.object({ insightId: id }),
+    },
+    'POST /goals/:id/levers/:leverId': {
+      summary: 'Take one step of a goal’s plan',
+      access: 'member',
+      output: z.object({ insightId: id }),
+    },
+    'POST /goals/:id/levers/:leverId/swap': {
+      summary: 'Swap a step for the next best, or call its spending essential',
+      access: 'member',
+      body: z.object({ essential: z.boolean().optional() }),
+      output: z.object({ lessonId: id }),
     },
   },
   lists: { goals: goal },

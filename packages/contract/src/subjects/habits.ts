@@ -28,6 +28,8 @@ const habit = habitFields.extend({
   merchantName: z.string().nullable(),
   /** In periods, as is `bestStreak`. */
   currentStreak: z.number(),
+  /** `bestStreak` in days, with any that make no whole period. */
+  bestDays: z.number(),
   bestStreak: z.number(),
   lastEvaluated: day.nullable(),
   status: z.enum(HABIT_STATUSES),

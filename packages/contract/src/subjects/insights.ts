@@ -22,7 +22,7 @@ const insight = z.object({
   relatedTxIds: z.array(id),
   state: z.enum(INSIGHT_STATES),
   goalId: id.nullable(),
-  /** Its trigger has stopped holding, or it is over two weeks old. */
+  /** Advice whose offer no longer stands. A report of what happened never expires. */
   expired: z.boolean(),
   /** The one tap. Null when there is none, or no longer. */
   action: z
@@ -33,10 +33,13 @@ const insight = z.object({
         'retarget',
         'closeGoal',
         'createGoal',
+        'plan',
       ]),
       label: z.string(),
       /** What accepting did. Null until then. */
       done: z.string().nullable(),
+      /** For two weeks after accepting. */
+      canUndo: z.boolean(),
     })
     .nullable(),
   /** The reasons that make sense for dismissing this card. */
@@ -52,9 +55,8 @@ const insight = z.object({
 });
 
 const reminder = z.object({
-  /** The id of the card that it came from. */
   id,
-  goalId: id,
+  goalId: id.nullable(),
   due: day,
   title: z.string(),
 });
@@ -95,6 +97,11 @@ export const insightsApi = {
       summary: 'Undo a card’s action',
       access: 'member',
       output: insight,
+    },
+    'DELETE /reminders/:id': {
+      summary: 'Cancel a reminder, with the step that set it',
+      access: 'member',
+      output: done,
     },
     'DELETE /lessons/:id': {
       summary: 'Reset one thing learned from the member’s answers',

@@ -1,22 +1,14 @@
-import {
-  addDays,
-  covers,
-  daysBetween,
-  touches,
-  trailingDays,
-  type Day,
-} from '../calendar';
+import { addDays, covers, touches, trailingDays, type Day } from '../calendar';
 import { groupBy, within, type History, type Transaction } from '../ledger';
 import {
   largestOf,
-  median,
-  medianAmount,
   money,
   roundMoney,
   total,
   wholeUnits,
   type Money,
 } from '../money';
+import { haveOnePrice, rhythmOf } from '../recurring';
 
 export const DRIFT_DAYS = 30;
 const PRIOR_BLOCKS = 3;
@@ -24,9 +16,7 @@ export const DRIFT_PRIOR_DAYS = PRIOR_BLOCKS * DRIFT_DAYS;
 const RISE_PERCENT = 125;
 const RISE_UNITS = 20;
 const MIN_CHARGES = 3;
-const BILL_AMOUNT_SPREAD = 0.1;
 const BILL_MIN_GAP_DAYS = 13;
-const BILL_GAP_SPREAD_DAYS = 4;
 
 export interface MerchantDrift {
   merchantKey: string;
@@ -76,7 +66,9 @@ export function merchantDrift(history: History, day: Day): MerchantDrift[] {
     }
     const priorAverage = roundMoney(prior / known.length);
     const largest = largestOf(rows);
-    const billingTiming = isUnchangedBill([...priorRows, ...rows]);
+    const charges = [...priorRows, ...rows];
+    const cadence = haveOnePrice(charges) ? rhythmOf(charges) : null;
+    const billingTiming = cadence !== null && cadence.days >= BILL_MIN_GAP_DAYS;
     drifts.push({
       merchantKey,
       merchantName: rows[rows.length - 1]?.merchantName ?? merchantKey,
@@ -93,20 +85,5 @@ export function merchantDrift(history: History, day: Day): MerchantDrift[] {
   }
   return drifts.sort(
     (a, b) => b.rise - a.rise || (a.merchantKey < b.merchantKey ? -1 : 1),
-  );
-}
-
-function isUnchangedBill(rows: readonly Transaction[]): boolean {
-  const amount = medianAmount(rows);
-  const gaps = rows
-    .slice(1)
-    .map((row, index) => daysBetween(rows[index]?.date ?? row.date, row.date));
-  const gap = median(gaps);
-  return (
-    gap >= BILL_MIN_GAP_DAYS &&
-    gaps.every((days) => Math.abs(days - gap) <= BILL_GAP_SPREAD_DAYS) &&
-    rows.every(
-      (row) => Math.abs(row.amount - amount) <= amount * BILL_AMOUNT_SPREAD,
-    )
   );
 }

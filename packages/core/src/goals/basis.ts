@@ -47,13 +47,6 @@ export function monthsSaved(
   );
 }
 
-export function monthsLeftOver(history: History, day: Day): MonthTotal[] {
-  return monthsSaved(history, day).map(({ month, leftOver }) => ({
-    month,
-    amount: leftOver,
-  }));
-}
-
 /** The mean of the last three full months. Null without one. */
 export function baselineOf(
   history: History,

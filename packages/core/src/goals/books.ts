@@ -12,16 +12,14 @@ import {
   type Transaction,
 } from '../ledger';
 import { money, total, type Money } from '../money';
+import { findPaydays, payCycles, type Payday } from '../recurring';
 import type { SaveMethod } from './goal';
-import { findPaydays, payCycles, type Payday } from './pay';
 
 /** A history indexed for goals. Nothing in it looks ahead, so one serves every day of a replay. */
 export interface Books {
   history: History;
   paydays: () => readonly Payday[];
   cycles: () => readonly DayRange[];
-  /** Every counted row of the linked savings accounts. */
-  savingsRows: () => readonly Transaction[];
   savingsIds: ReadonlySet<string>;
   spendingOn: (category: Category, range: DayRange) => Transaction[];
 }
@@ -49,11 +47,6 @@ function openBooks(history: History): Books {
       const to = history.asOf;
       return from && to ? payCycles(paydays(), { from, to }) : [];
     }),
-    savingsRows: once(() =>
-      history.transactions.filter(
-        (row) => savingsIds.includes(row.accountId) && !row.excluded,
-      ),
-    ),
     spendingOn: (category, range) =>
       within(history.spending, range).filter(
         (row) => categoryOf(row) === category,
@@ -113,14 +106,6 @@ export function savingRows(
 export function keptIn(history: History, range: DayRange): Money {
   const rows = within(history.transactions, range);
   return money(flowsOf(rows).net - total(rows.filter(isOneOff)));
-}
-
-export function savedIn(
-  books: Books,
-  method: SaveMethod,
-  range: DayRange,
-): Money {
-  return (method === 'savings' ? putAwayIn : keptIn)(books.history, range);
 }
 
 /** The latest `limit` covered pay cycles that had been completed by `day`, oldest first. */

@@ -123,10 +123,7 @@ export function startGoal(
     currency: history.currency,
     createdAt,
     startDate: today,
-    highestTarget: terms.targetAmount,
     ...basisOf({ category }, history, today),
-    revision: 0,
-    revisedOn: today,
     closedOn: null,
     earlier: [],
   };
@@ -153,12 +150,6 @@ export function revise<Held extends Goal>(
   return {
     ...goal,
     ...next,
-    highestTarget:
-      next.targetAmount > goal.highestTarget
-        ? next.targetAmount
-        : goal.highestTarget,
-    revision: goal.revision + Number(isRetargeted),
-    revisedOn: isRetargeted ? today : goal.revisedOn,
     earlier: hasHeldADay
       ? [...earlier, { targetAmount, targetDate, closedOn, until }]
       : earlier,

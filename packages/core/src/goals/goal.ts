@@ -32,15 +32,10 @@ export interface Goal {
   createdAt: string;
   /** The member's own day of `createdAt`. */
   startDate: Day;
-  /** The largest `targetAmount` it has ever had. */
-  highestTarget: Money;
   /** Reduce goals: the category's usual month, frozen at creation. */
   baseline: Money | null;
   /** Save goals: fixed once, as soon as there is an account to measure. */
   method: SaveMethod | null;
-  /** Counts changes to the target, the latest of which was on `revisedOn`. */
-  revision: number;
-  revisedOn: Day;
   closedOn: Day | null;
   /** Terms that an edit replaced, oldest first, each with its last day in force. */
   earlier: (ChangeableTerms & { until: Day })[];

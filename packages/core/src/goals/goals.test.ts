@@ -1,18 +1,16 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { addDays, eachMonth, monthRange, weekdayOf } from '../calendar';
+import { addDays, eachMonth } from '../calendar';
 import { sumMoney } from '../money';
 import { aHistory, anAccount, aRow, dollars, SEEDED } from '../testing';
 import {
   countOnPace,
-  findPaydays,
   goalChart,
   goalDayOn,
   goalOutlook,
   goalProblems,
   goalTimelines,
   mostInNeed,
-  nextPayday,
   progressSources,
   reducingRealism,
   revise,
@@ -66,58 +64,6 @@ function goalIn(history, id, start, target, targetDate, category = null) {
 
 const amounts = (goals, history) =>
   standingsOf(goals, history, history.asOf).map(({ amount }) => amount / 100);
-
-describe('paydays', () => {
-  test('twice a month are all found through weekends, and the next keeps its day', () => {
-    const due = months('2026-01', '2027-12', (month) => [
-      `${month}-15`,
-      monthRange(month).to,
-    ]);
-    const paid = due.map((day) =>
-      addDays(day, -Math.max(0, weekdayOf(day) - 4)),
-    );
-    const paydays = findPaydays(paid.map((day) => pay(day)));
-    expect(paydays.map(({ date }) => date)).toEqual(paid.slice(2));
-    expect(
-      paydays.slice(6, -1).map((payday) => nextPayday(paydays, payday)),
-    ).toEqual(due.slice(9));
-  });
-
-  const dates = (rows) =>
-    findPaydays(aHistory(rows).transactions).map(({ date }) => date);
-  const three = ['2026-01-25', '2026-02-25', '2026-03-25'].map((day) =>
-    pay(day),
-  );
-
-  test('start with the third steady deposit', () => {
-    expect(dates(three)).toEqual(['2026-03-25']);
-  });
-
-  test('go on after a December that was paid before the holidays', () => {
-    const days = ['2026-10-30', '2026-11-30', '2026-12-18', '2027-01-29'];
-    expect(dates(days.map((day) => pay(day)))).toEqual(days.slice(2));
-  });
-
-  test('survive repaid expenses and one inheritance', () => {
-    expect(
-      dates([
-        ...three,
-        pay('2026-03-10', 80),
-        aRow('2026-03-01', -50_000, 'Estate'),
-      ]),
-    ).toEqual(['2026-03-25']);
-  });
-
-  test('are not made of interest, or of irregular invoices', () => {
-    const interest = ['01', '02', '03'].map((month) =>
-      aRow(`2026-${month}-28`, -2, 'Interest'),
-    );
-    const invoices = ['2026-01-05', '2026-01-15', '2026-03-20'].map((day) =>
-      aRow(day, -2000, 'Client'),
-    );
-    expect(dates([...interest, ...invoices])).toEqual([]);
-  });
-});
 
 describe('a save goal', () => {
   test('counts net flow into savings since it was set, and no opening balance', () => {
@@ -259,6 +205,21 @@ describe('a save goal', () => {
       onPace: true,
     });
     expect(countOnPace(timelines, '2026-06-24')).toBe(1);
+  });
+
+  test('does not fall behind between pay and the transfer that follows it', () => {
+    const rows = months('2026-01', '2026-08', (month) =>
+      saved(`${month}-28`, 310),
+    );
+    const history = historyTo('2026-10-10', [...household, ...rows], true);
+    const [{ timeline }] = standingsOf(
+      [goalIn(history, 'trip', '2026-04-01', 3600, '2027-04-01')],
+      history,
+      '2026-10-10',
+    );
+    expect(timeline.find(({ onPace }) => onPace === false).date).toBe(
+      '2026-10-03',
+    );
   });
 
   test('arrives at the recent rate', () => {
@@ -414,8 +375,13 @@ describe('several save goals', () => {
         const held = standingsOf(goals, history, '2026-07-01').map(
           ({ amount }) => amount,
         );
+        // A goal that was reached stays so when its money is taken out.
+        const isReached = held.some(
+          (amount, index) => amount === goals[index].targetAmount,
+        );
+        const counted = made.filter(([, amount]) => amount > 0 || !isReached);
         expect(sumMoney(held)).toBeLessThanOrEqual(
-          dollars(made.reduce((sum, [, amount]) => sum + amount, 0)),
+          dollars(counted.reduce((sum, [, amount]) => sum + amount, 0)),
         );
         held.forEach((amount, index) =>
           expect(amount).toBeLessThanOrEqual(goals[index].targetAmount),

@@ -5,7 +5,6 @@ export * from './draft';
 export * from './goal';
 export * from './outlook';
 export * from './pace';
-export * from './pay';
 export * from './rate';
 export * from './realism';
 export * from './sources';

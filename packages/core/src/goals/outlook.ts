@@ -1,4 +1,11 @@
-import { addMonths, monthOf, monthRange, type Day } from '../calendar';
+import {
+  addMonths,
+  DAYS_PER_MONTH,
+  daysBetween,
+  monthOf,
+  monthRange,
+  type Day,
+} from '../calendar';
 import { usualMonth } from '../compass';
 import {
   FLEXIBLE_CATEGORIES,
@@ -6,21 +13,10 @@ import {
   type Category,
   type History,
 } from '../ledger';
-import {
-  median,
-  money,
-  percentile,
-  sumMoney,
-  wholeUnits,
-  type Money,
-} from '../money';
-import {
-  baselineOf,
-  monthsLeftOver,
-  monthsSpentOn,
-  saveMethodOf,
-} from './basis';
+import { money, percentile, sumMoney, wholeUnits, type Money } from '../money';
+import { baselineOf, monthsSaved, monthsSpentOn, saveMethodOf } from './basis';
 import type { GoalType, SaveMethod } from './goal';
+import { usualSaving } from './rate';
 import { gentleTarget } from './realism';
 import { isOpen, type Standing } from './standing';
 
@@ -52,14 +48,22 @@ export interface GoalOutlook {
   categories: CategoryOutlook[];
 }
 
+/** `cuts` is what a plan's first steps would free each month. */
 export function goalOutlook(
   history: History,
   standings: readonly Standing[],
   today: Day,
+  cuts: number = 0,
 ): GoalOutlook {
-  const leftOver = monthsLeftOver(history, today).map(({ amount }) => amount);
+  const leftOver = monthsSaved(history, today).map((month) =>
+    money(Math.max(month.leftOver, month.putAway)),
+  );
   const committed = committedBy(standings);
-  const free = (median(leftOver) - committed) * SUGGESTED_SHARE * SAVE_MONTHS;
+  const { putAway, unspent } = usualSaving(history, today);
+  const months =
+    daysBetween(today, suggestedDate('save', today)) / DAYS_PER_MONTH;
+  const free =
+    (putAway + (unspent + cuts) * SUGGESTED_SHARE - committed) * months;
   // With little left over, a first cushion of about a week's spending.
   const starter =
     (usualMonth(history, today)?.average ?? 0) * STARTER_SHARE_OF_MONTH;
@@ -117,6 +121,19 @@ export function targetNear(
 ): Money {
   const rounded = roundFigure(level, currency, Math.ceil);
   return money(Math.min(rounded, gentleTarget(baseline)));
+}
+
+/** The lowest recent month, rounded up: a target that has been met. Null when it would be no cut. */
+export function metTarget(
+  months: readonly Money[],
+  baseline: Money,
+  currency: string,
+): Money | null {
+  const lowest = Math.min(...months);
+  const [level] = [roundFigure(lowest, currency, Math.ceil), lowest].filter(
+    (one) => one > 0 && one < baseline,
+  );
+  return level === undefined ? null : money(level);
 }
 
 export function suggestedDate(type: GoalType, today: Day): Day {

@@ -74,7 +74,7 @@ export function standingsOf(
     const { method } = one.goal;
     if (!isSaving(one) || !method || !history.asOf) return one;
     const share = one.monthlyNeed / allNeed;
-    const dailyRate = share * savingRate(books, method, history.asOf);
+    const dailyRate = share * savingRate(history, method, history.asOf);
     const due = arrivalAt(dailyRate, one.remaining, one.measuredOn);
     const arrival = due && laterDay(due, addDays(today, 1));
     const isInTime = arrival !== null && arrival <= one.goal.targetDate;

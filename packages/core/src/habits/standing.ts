@@ -39,6 +39,8 @@ export interface HabitStanding extends Habit {
   today: Day;
   currentStreak: number;
   bestStreak: number;
+  /** The best in days, which a daily habit that became weekly cannot give in whole weeks. */
+  bestDays: number;
   /** The last day of the latest period that was kept or broken. */
   lastEvaluated: Day | null;
   status: HabitStatus;
@@ -81,6 +83,7 @@ export function habitStanding(
     bestStreak: Math.floor(
       bestDays(habit, periods) / DAYS_IN_PERIOD[habit.period],
     ),
+    bestDays: bestDays(habit, periods),
     lastEvaluated: judged[judged.length - 1]?.to ?? null,
     status: status(),
     open: { ...open, used },

@@ -1,126 +1,138 @@
-import type { Day, Month } from '../calendar';
-import type { MonthTotal } from '../goals';
+import type { Day, DayRange, Month } from '../calendar';
+import type { UnusualReason } from '../analysis';
 import type { Category } from '../ledger';
 import type { Money } from '../money';
-import type { FollowUp } from './followUp';
+import type { FollowUp } from './plan/followUp';
+import type { PlanFigures } from './plan/plan';
+import type { Step } from './plan/step';
 import type { Subject } from './subject';
 
-/** What a change is worth to a goal. `days` is null when only money can honestly be given. */
-export interface Effect {
+export interface Payment {
+  name: string;
   amount: Money;
-  days: number | null;
 }
 
-/** A lower level of spending, and what keeping to it would give each month. */
-export interface Lever {
+/** A subject's latest 30 days beside its usual month. */
+export interface Trend {
   subject: Subject;
-  now: MonthTotal;
-  /** Without a month, it is a tenth off `now`: no recent month was lower than that. */
-  managed: { month: Month | null; amount: Money };
-  effect: Effect;
+  range: DayRange;
+  spent: Money;
+  usual: Money;
+  purchases: number;
 }
 
-/** Each rule's figures. `effect.amount` is monthly, except for a single transfer or deposit. */
+/** Each rule's figures. Amounts of pay, bills and savings are for a month unless a range says otherwise. */
 export interface FactsByRule {
-  realityCheck:
-    | {
-        type: 'save';
-        needed: Money;
-        usual: Money;
-        best: Money;
-        months: number;
-        sharesLeftOver: boolean;
-      }
-    | {
-        type: 'reduce';
-        category: Category;
-        target: Money;
-        usual: Money;
-        best: Money;
-        months: number;
-      };
-  slipping: { gap: Money; amount: Money } & (
-    | {
-        type: 'save';
-        /** Null when catching up by the deadline is out of reach. */
-        weeklyNeed: Money | null;
-        plannedWeekly: Money;
-        /** What each week must give under the later date, when that is what the card offers. */
-        laterWeekly: Money | null;
-        /** One payment that explains most of the gap. */
-        cause: { name: string; amount: Money } | null;
-        lever: Lever | null;
-      }
-    | { type: 'reduce'; category: Category; weeklyCut: Money }
-  );
-  ahead: { amount: Money; monthlyRate: Money; arrival: Day; daysEarly: number };
-  bestLever: Lever;
-  moreVisits: {
-    subject: Subject;
-    visits: number;
-    usualVisits: number;
-    backTo: number;
-    effect: Effect;
-  };
-  biggerTickets: {
-    subject: Subject;
-    before: Money;
-    after: Money;
-    visits: number;
-    effect: Effect;
-  };
-  costlyDay: {
-    subject: Subject;
-    weekday: number;
+  summary: {
+    count: number;
+    from: Day;
+    to: Day;
+    /** In the 30 days to `to`, as is `largest`. */
     spent: Money;
-    percent: number;
-    weeks: number;
-    effect: Effect;
+    largest: { category: Category; spent: Money } | null;
+    /** Spending without a category, when it is enough to be worth sorting. */
+    unsorted?: Money;
   };
-  paydaySurge: {
-    category: Category | null;
-    daily: Money;
-    usualDaily: Money;
-    effect: Effect;
+  unusualCharge: {
+    reason: UnusualReason;
+    merchantName: string;
+    date: Day;
+    amount: Money;
+    usual: Money;
+    /** Of a usual month. */
+    percent?: number;
   };
-  roomToSave: { smallestSurplus: Money; effect: Effect };
-  missedContribution: { expectedOn: Day; effect: Effect };
-  priceRise: {
-    subject: Subject;
+  categoryRise: Trend;
+  driftingMerchant: Trend;
+  weeklyWatch: Trend;
+  weeklyWin: Trend;
+  weeklyMove: { step: Step; range: DayRange };
+  payChange: {
+    change: 'rose' | 'fell' | 'stopped' | 'newPayer';
+    payer: string;
+    /** The first pay that was different, or the day that pay was due. */
+    since: Day;
     before: Money;
     after: Money;
-    costByDeadline: Money;
+    /** After a rise or a fall: what one pay is now. */
+    each?: Money;
   };
-  freedMoney: { subject: Subject; lastCharged: Day; effect: Effect };
-  windfall: { payer: string; deposit: Money; excess: Money; effect: Effect };
-  reduceRunway: {
+  billChange: {
+    change: 'rose' | 'fell' | 'began' | 'ended';
+    subject: Subject;
+    /** The first charge that was different, or the last one of all. */
+    since: Day;
+    before: Money;
+    after: Money;
+    /** The bill that it took over from. */
+    replaces: string | null;
+  };
+  /** Three full months beside the six before them. */
+  newNormal: { subject: Subject; range: DayRange; before: Money; after: Money };
+  /** All monthly bills beside a year ago, with those that changed most. */
+  billsYear: {
+    on: Day;
+    count: number;
+    before: Money;
+    after: Money;
+    movers: (Payment & { category: Category })[];
+  };
+  trip: { range: DayRange; spent: Money; fees: Money; largest: Payment };
+  windfall: { payer: string; date: Day; deposit: Money; toSave: Money };
+  missedContribution: { name: string; due: Day; amount: Money };
+  plan: PlanFigures & { steps: Step[] };
+  slipping: {
+    on: Day;
+    amount: Money;
+    gap: Money;
+    need: Money;
+    planned: Money;
+    /** One payment that explains most of the gap. */
+    cause: Payment | null;
+  };
+  ahead: {
+    on: Day;
+    amount: Money;
+    lead: Money;
+    need: Money;
+    wasBehind: boolean;
+  };
+  monthResult: {
     category: Category;
     month: Month;
     spent: Money;
     target: Money;
-    daysLeft: number;
-    leftPerWeek: Money;
+    /** The month before, and how many running have ended as this one did. */
+    previous: Money | null;
+    run: number;
+    /** The merchant that took the most. */
+    main: (Payment & { purchases: number }) | null;
+    /** Against the goal's baseline, over all its full months. */
+    spentLess: Money;
   };
-  substitution: {
+  reduceRunway: {
     category: Category;
-    drop: Money;
-    subject: Subject;
-    rise: Money;
-    /** What is left of the drop. Null when that is too little to mention. */
-    net: Money | null;
+    through: Day;
+    spent: Money;
+    target: Money;
+    daysLeft: number;
   };
-  reached: { amount: Money; target: Money } & (
-    | { type: 'save'; daysEarly: number }
-    | { type: 'reduce'; category: Category; month: Month; baseline: Money }
+  reached: { on: Day; target: Money } & (
+    | { type: 'save'; putAway: Money; daysEarly: number }
+    | { type: 'reduce'; category: Category; spent: Money; baseline: Money }
   );
-  suggestion: { lever: Lever; baseline: Money; target: Money };
-  followUp: { subject: Subject | null; followUp: FollowUp };
+  followUp: { step: Step; followUp: FollowUp };
+  suggestion: { category: Category; baseline: Money; target: Money };
+  /** A plan's step, answered on the goal's screen. */
+  step: { step: Step };
+  /** From a rule that has been retired: its name, and the amount that it led with. */
+  retired: { was: string; subject: Subject | null; amount: Money };
 }
 
-export type GoalRuleName = keyof FactsByRule;
+export type RuleName = keyof FactsByRule;
 
-export type FactsOf<Name extends GoalRuleName> = {
+export type FactsOf<Name extends RuleName> = {
   [Each in Name]: { rule: Each } & FactsByRule[Each];
 }[Name];
 
-export type GoalFacts = FactsOf<GoalRuleName>;
+export type Facts = FactsOf<RuleName>;

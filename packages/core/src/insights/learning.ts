@@ -1,8 +1,15 @@
 import { addDays, daysBetween, type Day } from '../calendar';
 import { groupBy, type Category } from '../ledger';
-import { insightId, type InsightState } from './card';
-import type { GoalRuleName } from './facts';
-import { DISMISS_REASONS, type DismissReason, type GoalCard } from './goalCard';
+import {
+  DISMISS_REASONS,
+  insightId,
+  stepsOf,
+  wasShown,
+  type Card,
+  type DismissReason,
+  type InsightState,
+} from './card';
+import type { RuleName } from './facts';
 import type { Subject } from './subject';
 
 const DISMISSED_FACTOR = 0.5;
@@ -10,25 +17,24 @@ const ACTED_FACTOR = 1.25;
 const MAX_PREFERENCE = 2;
 const DISMISSALS_TO_MUTE = 3;
 const MUTE_DAYS = 90;
-export const LATER_DAYS = 14;
 
 /**
  * Nothing is stored about learning but the member's answers on the cards,
  * so undoing an answer also undoes what it taught.
  */
-function answered(cards: readonly GoalCard[]): GoalCard[] {
+function answered(cards: readonly Card[]): Card[] {
   return cards.filter(
     (card) => card.teaches && (card.acceptance || isRefused(card)),
   );
 }
 
 /** "Later" postpones a card and counts against nothing. */
-export function isRefused({ dismissal, teaches }: GoalCard): boolean {
+export function isRefused({ dismissal, teaches }: Card): boolean {
   return teaches && dismissal !== null && dismissal.reason !== 'later';
 }
 
 /** `cards` share one topic, oldest first. */
-export function preferenceOf(cards: readonly GoalCard[]): number {
+export function preferenceOf(cards: readonly Card[]): number {
   return answered(cards).reduce(
     (preference, card) =>
       Math.min(
@@ -41,12 +47,14 @@ export function preferenceOf(cards: readonly GoalCard[]): number {
 
 /** Every third dismissal of a rule silences it for a while. */
 export function mutedUntil(
-  cards: readonly GoalCard[],
-  rule: GoalRuleName,
+  cards: readonly Card[],
+  rule: RuleName,
   today: Day,
 ): Day | null {
   const days = cards
-    .filter((card) => card.facts.rule === rule && isRefused(card))
+    .filter(
+      (card) => card.facts.rule === rule && wasShown(card) && isRefused(card),
+    )
     .map((card) => card.dismissal?.on ?? card.date)
     .sort();
   const muted = days[days.length - (days.length % DISMISSALS_TO_MUTE) - 1];
@@ -54,24 +62,31 @@ export function mutedUntil(
   return isMuted ? addDays(muted, MUTE_DAYS) : null;
 }
 
-function isEssentialCard(card: GoalCard): boolean {
+function isEssentialCard(card: Card): boolean {
   return card.teaches && card.dismissal?.reason === 'essential';
 }
 
-/** What a card asks the member to spend less on, if anything. */
-function cutSubject({ action, subject, facts }: GoalCard): Subject | null {
-  if (facts.rule === 'freedMoney') return null;
-  return action?.type === 'habit' ? action.subject : subject;
+/** What a card asks the member to spend less on, if it is one thing. */
+function cutSubject(card: Card): Subject | null {
+  const [step, another] = stepsOf(card);
+  if (another) return null;
+  return step
+    ? step.subject
+    : card.whatIf ||
+        card.facts.rule === 'suggestion' ||
+        card.facts.rule === 'retired'
+      ? card.subject
+      : null;
 }
 
-export function essentialsOf(cards: readonly GoalCard[]): Subject[] {
+export function essentialsOf(cards: readonly Card[]): Subject[] {
   return cards
     .filter(isEssentialCard)
     .flatMap((card) => cutSubject(card) ?? []);
 }
 
 /** The whole categories among them, which the compass and the weekly Move leave alone too. */
-export function essentialCategories(cards: readonly GoalCard[]): Category[] {
+export function essentialCategories(cards: readonly Card[]): Category[] {
   return essentialsOf(cards)
     .filter(({ merchant }) => !merchant)
     .map(({ category }) => category);
@@ -83,15 +98,17 @@ export const LESSON_TYPES = ['essential', 'muted', 'less', 'more'] as const;
 export interface Lesson {
   id: string;
   type: (typeof LESSON_TYPES)[number];
-  rule: GoalRuleName;
+  rule: RuleName;
   subject: Subject | null;
   until: Day | null;
   /** The answers that taught it. Resetting it makes them teach nothing. */
   cardIds: string[];
 }
 
-export function lessonsOf(cards: readonly GoalCard[], today: Day): Lesson[] {
-  const taught = answered(cards);
+export function lessonsOf(cards: readonly Card[], today: Day): Lesson[] {
+  const taught = answered(cards).filter(
+    (card) => !card.acceptance || card.level !== null,
+  );
   const muted = [
     ...groupBy(taught.filter(isRefused), (card) => card.facts.rule),
   ].flatMap(([rule, own]): Lesson[] => {
@@ -116,7 +133,7 @@ export function lessonsOf(cards: readonly GoalCard[], today: Day): Lesson[] {
       const essential = own.find(
         (card) => isEssentialCard(card) && cutSubject(card),
       );
-      const card = essential ?? (own[0] as GoalCard);
+      const card = essential ?? (own[0] as Card);
       const leaning = preferenceOf(own) < 1 ? 'less' : 'more';
       return {
         id: insightId(topic),
@@ -131,22 +148,24 @@ export function lessonsOf(cards: readonly GoalCard[], today: Day): Lesson[] {
   return [...muted, ...topics];
 }
 
-/** "Essential" needs something that the card would cut, and a report cannot be put off. */
-export function reasonsFor(card: GoalCard): DismissReason[] {
-  if (card.acceptance || ['followUp', 'reached'].includes(card.facts.rule))
-    return [];
+/** Only advice has reasons, and "Essential" needs something that it would cut. */
+export function reasonsFor(card: Card): DismissReason[] {
+  const isAdvice = card.action !== null || card.whatIf !== null;
+  if (!isAdvice || card.acceptance || card.expired) return [];
   return cutSubject(card) ? [...DISMISS_REASONS] : ['wrong', 'later'];
 }
 
 /** The card as the member marked it. Putting away advice that was taken, or a report, teaches nothing. */
 export function answer(
-  card: GoalCard,
+  card: Card,
   state: InsightState,
   reason: DismissReason | null,
   today: Day,
-): GoalCard {
+): Card {
   const reasons = reasonsFor(card);
-  if (state !== 'dismissed' || reasons.length === 0)
+  if (state === card.state && reason === null) return card;
+  // Any dismissal of a lasting state keeps it away for longer.
+  if (state !== 'dismissed' || (reasons.length === 0 && card.level === null))
     return { ...card, state, dismissal: null };
   const on = card.dismissal?.on ?? today;
   const given = reasons.find((one) => one === reason) ?? null;

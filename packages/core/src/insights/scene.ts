@@ -1,116 +1,81 @@
-import {
-  daysBetween,
-  daysCovered,
-  trailingDays,
-  type Day,
-  type DayRange,
-} from '../calendar';
+import { daysBetween, trailingDays, type Day } from '../calendar';
 import { usualMonth } from '../compass';
-import { booksOf, isOpen, type Books, type Standing } from '../goals';
-import type { HabitRule } from '../habits';
-import {
-  categoryOf,
-  within,
-  type Category,
-  type History,
-  type Transaction,
-} from '../ledger';
-import { weeksWith } from './blocks';
-import {
-  holdsSubject,
-  isEveryday,
-  merchantSubject,
-  type Subject,
-} from './subject';
+import { isOpen, type Standing } from '../goals';
+import type { Habit } from '../habits';
+import type { Category, History } from '../ledger';
+import type { Card } from './card';
+import { essentialsOf } from './learning';
+import type { Commitment } from './plan/commitment';
+import { holdsSubject, type Subject } from './subject';
 
-/** What every rule may read on one day. */
-export interface Setting {
+/** What is known of a member. */
+export interface Known {
   history: History;
-  books: Books;
-  today: Day;
-  /** The last day with data. Every window ends here. */
-  day: Day;
-  /** The smallest monthly amount worth a card. */
-  material: number;
   standings: readonly Standing[];
-  habits: readonly HabitRule[];
-  /** What the member has said never to suggest cutting. */
-  essentials: readonly Subject[];
+  /** Oldest first. */
+  cards: readonly Card[];
+  commitments: readonly Commitment[];
+  habits: readonly Habit[];
+  today: Day;
 }
 
-/** A setting, seen for one goal. */
-export interface Scene extends Setting {
-  standing: Standing;
+/** What a rule may read. */
+export interface Scene extends Known {
+  /** Every window ends here: the last day with data, or Sunday for the weekly signals. */
+  day: Day;
+  /** A usual month's spending, by which sizes are judged. */
+  month: number;
 }
 
-const MATERIAL_SHARE = 0.01;
-const REGULAR_WINDOW_WEEKS = 16;
-const REGULAR_SHARE = 0.4;
+/** An event is news for this long after the data shows it. */
+const NEWS_DAYS = 21;
+/** A change of this share of a month is worth the most. */
+const TELLING_SHARE = 0.1;
 
-/** Null until there is a usual month to compare with. */
-export function settingOf(
-  known: Pick<
-    Setting,
-    'history' | 'today' | 'standings' | 'habits' | 'essentials'
-  >,
-): Setting | null {
+export function sceneOn(known: Known, day: Day): Scene {
   const { history } = known;
-  const usual = history.asOf && usualMonth(history, history.asOf);
-  if (!history.asOf || !usual) return null;
-  return {
-    ...known,
-    books: booksOf(history),
-    day: history.asOf,
-    material: Math.max(1, usual.average * MATERIAL_SHARE),
+  const month =
+    usualMonth(history, day)?.average ?? history.spentIn(trailingDays(day, 30));
+  return { ...known, day, month: Math.max(1, month) };
+}
+
+/** Works something out once for each scene, since several rules ask. */
+export function perScene<Value>(
+  find: (scene: Scene) => Value,
+): (scene: Scene) => Value {
+  const found = new WeakMap<Scene, Value>();
+  return (scene) => {
+    if (!found.has(scene)) found.set(scene, find(scene));
+    return found.get(scene) as Value;
   };
 }
 
+export function isRecent({ day }: Scene, date: Day): boolean {
+  return date <= day && daysBetween(date, day) < NEWS_DAYS;
+}
+
+/** From 0 to 0.9, by what `monthly` is to this member. */
+export function worthOf({ month }: Scene, monthly: number): number {
+  return Math.min(0.9, Math.abs(monthly) / (month * TELLING_SHARE));
+}
+
+export function openGoals(scene: Scene, type: 'save' | 'reduce'): Standing[] {
+  return scene.standings.filter((one) => one.goal.type === type && isOpen(one));
+}
+
 /** A category with a reduce goal belongs to that goal, so that no saving is counted twice. */
-export function isOwnCategory(scene: Scene, category: Category): boolean {
-  const { goal } = scene.standing;
-  if (goal.type === 'reduce') return goal.category === category;
-  return !scene.standings.some(
-    (other) => other.goal.category === category && isOpen(other),
+export function hasOwnGoal(scene: Scene, category: Category): boolean {
+  return openGoals(scene, 'reduce').some(
+    ({ goal }) => goal.category === category,
   );
 }
 
-export function isEssential(setting: Setting, subject: Subject): boolean {
-  return setting.essentials.some((one) => holdsSubject(one, subject));
+const essentialsIn = perScene(({ cards }) => essentialsOf(cards));
+
+export function isEssential(scene: Scene, subject: Subject): boolean {
+  return essentialsIn(scene).some((one) => holdsSubject(one, subject));
 }
 
-/** The purchases in `range` that advice may suggest cutting. */
-export function cuttableRows(setting: Setting, range: DayRange): Transaction[] {
-  const rows = within(setting.history.spending, range).filter(isEveryday);
-  if (setting.essentials.length === 0) return rows;
-  return rows.filter((row) => !isEssential(setting, merchantSubject(row)));
-}
-
-/** Those of them that count toward the scene's goal. */
-export function ownRows(scene: Scene, range: DayRange): Transaction[] {
-  return cuttableRows(scene, range).filter((row) =>
-    isOwnCategory(scene, categoryOf(row)),
-  );
-}
-
-export function hasHabitOn({ habits }: Setting, subject: Subject): boolean {
-  return habits.some(({ scope, scopeValue }) =>
-    scope === 'category'
-      ? scopeValue === subject.category
-      : scopeValue === subject.merchant?.key,
-  );
-}
-
-/** True when `day` is one of the last `days` days with data. */
-export function isRecent(setting: Setting, day: Day, days: number): boolean {
-  return day <= setting.day && daysBetween(day, setting.day) < days;
-}
-
-/** A weekly cap means nothing for two holidays a year. */
-export function isRegular(
-  { day, history }: Setting,
-  rows: readonly Transaction[],
-): boolean {
-  const window = trailingDays(day, REGULAR_WINDOW_WEEKS * 7);
-  const knownWeeks = daysCovered(history.covered, window) / 7;
-  return weeksWith(within(rows, window), day) >= knownWeeks * REGULAR_SHARE;
+export function lastSaid({ cards }: Scene, topic: string): Card | undefined {
+  return cards.filter((card) => card.topic === topic).at(-1);
 }

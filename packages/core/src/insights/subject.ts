@@ -1,6 +1,6 @@
 import {
   categoryOf,
-  groupBy,
+  categoryIs,
   isFlexible,
   nameOf,
   type Category,
@@ -25,50 +25,34 @@ export function merchantSubject(row: Transaction): Subject {
 }
 
 export function subjectKey(subject: Subject | null): string {
-  return subject ? `${subject.category}/${subject.merchant?.key ?? ''}` : '';
+  return subject?.merchant
+    ? `at ${subject.merchant.key}`
+    : (subject?.category ?? '');
 }
 
 /** True when `inner` is `outer` or one of its merchants. */
 export function holdsSubject(outer: Subject, inner: Subject): boolean {
-  const isWithin =
-    !outer.merchant || outer.merchant.key === inner.merchant?.key;
-  return outer.category === inner.category && isWithin;
+  return outer.merchant
+    ? outer.merchant.key === inner.merchant?.key
+    : outer.category === inner.category;
 }
 
-export interface SubjectRows {
-  subject: Subject;
-  /** Oldest first. */
-  rows: Transaction[];
+export function overlap(a: Subject | null, b: Subject | null): boolean {
+  return !!a && !!b && (holdsSubject(a, b) || holdsSubject(b, a));
 }
 
-/** Bought by choice, one purchase at a time. A subscription is flexible, but no weekly habit changes it. */
+export function isAbout(
+  { category, merchant }: Subject,
+  row: Transaction,
+): boolean {
+  return merchant
+    ? merchant.key === row.merchantKey
+    : category === categoryOf(row);
+}
+
+/** Bought by choice, one purchase at a time. Cash counts, and trips do not: they come in bursts, which no weekly cap fits. */
 export function isEveryday(row: Transaction): boolean {
-  return isFlexible(row) && categoryOf(row) !== 'subscriptions';
-}
-
-/** True for a purchase that advice about `subject` is measured by. Without a subject, that is every everyday one. */
-export function isAbout(subject: Subject | null, row: Transaction): boolean {
-  return subject
-    ? holdsSubject(subject, merchantSubject(row))
-    : isEveryday(row);
-}
-
-/** Transport is left out: only its taxis are flexible, and a habit on it would count the bus too. */
-export function byCategory(rows: readonly Transaction[]): SubjectRows[] {
-  return [...groupBy(rows, categoryOf)]
-    .filter(([category]) => category !== 'transport')
-    .map(([category, own]) => ({
-      subject: categorySubject(category),
-      rows: own,
-    }));
-}
-
-export function byMerchant(rows: readonly Transaction[]): SubjectRows[] {
-  const named = rows.filter((row) => row.merchantKey !== '');
-  return [...groupBy(named, categoryOf).values()]
-    .flatMap((own) => [...groupBy(own, (row) => row.merchantKey).values()])
-    .map((own) => ({
-      subject: merchantSubject(own[0] as Transaction),
-      rows: own,
-    }));
+  const category = categoryOf(row);
+  if (category === 'travel' || !categoryIs(category, 'everyday')) return false;
+  return isFlexible(row) || category === 'cash';
 }

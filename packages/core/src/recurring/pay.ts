@@ -44,10 +44,6 @@ export function findPaydays(rows: readonly Transaction[]): Payday[] {
   return [...days].flatMap((day) => paydayOn(day, income) ?? []);
 }
 
-export function nextPayday(_: readonly Payday[], payday: Payday): Day {
-  return payday.next(1);
-}
-
 function paydayOn(day: Day, income: readonly Transaction[]): Payday | null {
   const payer = mainPayer(within(income, trailingDays(day, PAY_WINDOW_DAYS)));
   if (payer[payer.length - 1]?.date !== day) return null;

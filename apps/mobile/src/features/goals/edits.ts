@@ -22,10 +22,19 @@ export function closeGoal(goal: GoalRecord): void {
   });
 }
 
+export function retarget(
+  { id }: GoalRecord,
+  terms: Partial<Pick<GoalRecord, 'targetAmount' | 'targetDate'>>,
+): void {
+  queueEdit('PATCH /goals/:id', { params: { id }, body: terms }, [
+    { patch: 'goals', where: { id }, set: terms },
+  ]);
+}
+
 export function deleteGoal(id: string): void {
   queueEdit('DELETE /goals/:id', { params: { id } }, [
     { remove: 'goals', where: { id } },
-    { remove: 'insights', where: { goalId: id } },
+    { remove: 'insights', where: { goalId: id, kind: 'goal' } },
     { remove: 'reminders', where: { goalId: id } },
   ]);
 }

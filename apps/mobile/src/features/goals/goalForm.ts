@@ -131,14 +131,16 @@ export function unsentGoal(
     startDate: today,
     currency,
     baseline: usual?.baseline ?? null,
-    method: null,
+    method: body.type === 'save' ? (outlook?.method ?? null) : null,
     status: 'measuring',
     amount: usual?.baseline ?? zero,
+    putAway: zero,
     shortfall: zero,
     gap: zero,
     progress: 0,
     monthlyNeed: zero,
     arrival: null,
+    reachedOn: null,
     needsAttention: false,
   };
 }

@@ -41,7 +41,7 @@ test('the first goal is prefilled, judged as it is typed, and keeps a bad value 
   await type('Target amount', '1.200,50');
   await tap('Set goal');
   await waitFor(() => expect(currentScreen()).toBe('Home'));
-  await screen.findByText('Your goal');
+  await screen.findByText('Lisbon');
   expect((await member.sync()).goals).toMatchObject([
     { name: 'Lisbon', targetAmount: '1200.50' },
   ]);

@@ -1,4 +1,4 @@
-import type { GoalRecord } from '@finance-habit/contract';
+import type { GoalRecord, GoalReport } from '@finance-habit/contract';
 import type { GoalStatus } from '@finance-habit/core/goals';
 import { CATEGORY_LOOK, type Look } from '@/theme';
 
@@ -13,8 +13,20 @@ export const STATUS_LOOK: Record<GoalStatus, Look> = {
   resting: { icon: 'pause', tone: 'neutral' },
 };
 
+export const VERDICT_LOOK: Record<
+  NonNullable<GoalReport['plan']>['verdict'],
+  Look
+> = {
+  enough: { icon: 'checkmark', tone: 'green' },
+  closes: { icon: 'map-outline', tone: 'blue' },
+  short: { icon: 'alert-circle-outline', tone: 'amber' },
+};
+
+export const SAVING_LOOK: Look = {
+  icon: 'mc:piggy-bank-outline',
+  tone: 'green',
+};
+
 export function goalLook({ category }: GoalRecord): Look {
-  return category
-    ? CATEGORY_LOOK[category]
-    : { icon: 'mc:piggy-bank-outline', tone: 'green' };
+  return category ? CATEGORY_LOOK[category] : SAVING_LOOK;
 }

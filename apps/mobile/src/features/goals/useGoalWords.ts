@@ -1,4 +1,5 @@
 import type { GoalRecord } from '@finance-habit/contract';
+import { monthOf } from '@finance-habit/core/calendar';
 import { useFormat, useText } from '@/i18n';
 import { useToday, useView } from '@/store';
 
@@ -7,6 +8,8 @@ interface GoalWords {
   money: (amount: string) => string;
   /** "$300 of $2,000" */
   figures: string;
+  /** A goal that was reached still looks it once it is closed. */
+  status: GoalRecord['status'];
   /** One or two sentences on where it stands. */
   standing: string;
   /** Measuring has stopped, so its figures are those of its last day. */
@@ -20,23 +23,28 @@ export function useGoalWords(goal: GoalRecord): GoalWords {
   const format = useFormat();
   const today = useToday();
   const { lines } = goals;
-  const { status, type, currency, arrival, gap, shortfall } = goal;
-  const asOf = useView('compass')?.date ?? today;
+  const { status, type, currency, arrival, reachedOn, gap, shortfall } = goal;
+  const compass = useView('compass');
+  const asOf = compass?.date ?? today;
   const isUnsettled = status === 'overdue' && asOf < goal.targetDate;
   const money = (amount: string): string =>
     format.money(amount, { currency, rounded: true, absolute: true });
-  const arrives = arrival && lines.arrives(format.day(arrival, 'long'));
+  const arrives =
+    arrival && lines.arrives(format.month(monthOf(arrival), 'full'));
   const needs = lines.needs(money(goal.monthlyNeed));
 
   function sentences(): string[] {
     if (isUnsettled) return [lines.unsettled(format.day(asOf, 'long'))];
+    if (reachedOn) return [lines.reached(format.day(reachedOn, 'long'))];
     if (status === 'resting') return [lines.resting(currency)];
     if (status === 'measuring') {
       if (type === 'reduce') return [lines.firstWeek];
-      return goal.method
-        ? [needs, arrives ?? lines.firstPayday]
-        : [lines.unlinked];
+      if (!compass) return [lines.unlinked];
+      // Until the server has measured a goal set offline, it needs nothing.
+      if (Number(goal.monthlyNeed) === 0) return [lines.unsent];
+      return [needs, arrives ?? lines.firstPayday];
     }
+    if (status === 'achieved') return [];
     if (status !== 'onPace' && status !== 'behind') return [lines[status]];
     if (type === 'reduce')
       return [(status === 'behind' ? lines.over : lines.under)(money(gap))];
@@ -45,15 +53,14 @@ export function useGoalWords(goal: GoalRecord): GoalWords {
       Number(shortfall) > 0
         ? lines.shortfall(money(shortfall))
         : lines.behind(money(gap));
-    const isInTime = arrival !== null && arrival <= goal.targetDate;
-    const catchesUp = isInTime && lines.catchesUp(format.day(arrival, 'long'));
-    return [behind, catchesUp || (arrives ?? needs)];
+    return [behind, arrives ?? needs];
   }
 
   const figures = type === 'save' ? goals.saved : goals.spent;
   return {
     money,
     figures: figures(money(goal.amount), money(goal.targetAmount)),
+    status: reachedOn && status === 'closed' ? 'achieved' : status,
     standing: sentences().join(' '),
     hasEnded: status === 'closed' || (goal.targetDate < today && !isUnsettled),
     lacksData: status === 'stale' || isUnsettled,

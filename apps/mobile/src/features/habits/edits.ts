@@ -27,7 +27,9 @@ export function changesRule(habit: HabitRecord, draft: HabitDraft): boolean {
 }
 
 /** How a habit shows until the server has judged it. */
-function unjudged(draft: HabitDraft): Omit<HabitRecord, 'id' | 'bestStreak'> {
+function unjudged(
+  draft: HabitDraft,
+): Omit<HabitRecord, 'id' | 'bestStreak' | 'bestDays'> {
   const state = getState();
   const merchant = listOf(state, 'transactions').find(
     (row) => row.merchantKey === draft.scopeValue,
@@ -53,7 +55,10 @@ function unjudged(draft: HabitDraft): Omit<HabitRecord, 'id' | 'bestStreak'> {
 export function createHabit(draft: HabitDraft): Promise<EditOutcome<unknown>> {
   const id = newId();
   return sendEdit('POST /habits', { body: { id, ...draft } }, [
-    { insert: 'habits', record: { id, bestStreak: 0, ...unjudged(draft) } },
+    {
+      insert: 'habits',
+      record: { id, bestStreak: 0, bestDays: 0, ...unjudged(draft) },
+    },
   ]);
 }
 

@@ -35,7 +35,7 @@ export function dismiss(card: InsightRecord, reason?: DismissReason): void {
 
 /** The card shows its own label as done until the server's wording arrives. */
 export function acceptAdvice({ id, action }: InsightRecord): void {
-  const done = action && { ...action, done: action.label };
+  const done = action && { ...action, done: action.label, canUndo: true };
   queueEdit('POST /insights/:id/accept', { params: { id } }, [
     change(id, { state: 'read', action: done }),
   ]);
@@ -47,6 +47,12 @@ export function undoAdvice({
 }: Pick<InsightRecord, 'id'> & Partial<InsightRecord>): void {
   queueEdit('POST /insights/:id/undo', { params: { id } }, [
     change(id, { action: action && { ...action, done: null } }),
+    { remove: 'reminders', where: { id } },
+  ]);
+}
+
+export function cancelReminder(id: string): void {
+  queueEdit('DELETE /reminders/:id', { params: { id } }, [
     { remove: 'reminders', where: { id } },
   ]);
 }

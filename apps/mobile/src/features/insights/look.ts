@@ -1,5 +1,5 @@
 import type { InsightRecord } from '@finance-habit/contract';
-import type { GoalRuleName, InsightKind } from '@finance-habit/core/insights';
+import type { InsightKind, RuleName } from '@finance-habit/core/insights';
 import type { Look, Tone } from '@/theme';
 
 const KIND_LOOK: Record<InsightKind, Look> = {
@@ -12,29 +12,25 @@ const KIND_LOOK: Record<InsightKind, Look> = {
   drift: { icon: 'trending-up', tone: 'amber' },
 };
 
-const RULE_LOOK: Record<GoalRuleName, Look> = {
-  realityCheck: { icon: 'mc:scale-balance', tone: 'blue' },
+const RULE_LOOK: Partial<Record<RuleName, Look>> = {
+  plan: { icon: 'map-outline', tone: 'green' },
   slipping: { icon: 'hourglass-outline', tone: 'amber' },
   ahead: { icon: 'rocket-outline', tone: 'green' },
-  bestLever: { icon: 'options-outline', tone: 'green' },
-  moreVisits: { icon: 'repeat', tone: 'orange' },
-  biggerTickets: { icon: 'receipt-outline', tone: 'orange' },
-  costlyDay: { icon: 'calendar-outline', tone: 'violet' },
-  paydaySurge: { icon: 'flash-outline', tone: 'violet' },
-  roomToSave: { icon: 'mc:piggy-bank-outline', tone: 'green' },
-  missedContribution: { icon: 'alarm-outline', tone: 'amber' },
-  priceRise: { icon: 'pricetag-outline', tone: 'amber' },
-  freedMoney: { icon: 'lock-open-outline', tone: 'teal' },
-  windfall: { icon: 'gift-outline', tone: 'teal' },
+  monthResult: { icon: 'calendar-outline', tone: 'violet' },
   reduceRunway: { icon: 'speedometer-outline', tone: 'amber' },
-  substitution: { icon: 'swap-horizontal', tone: 'blue' },
   reached: { icon: 'flag-outline', tone: 'green' },
-  suggestion: { icon: 'bulb-outline', tone: 'green' },
   followUp: { icon: 'checkmark-done', tone: 'blue' },
+  missedContribution: { icon: 'alarm-outline', tone: 'amber' },
+  windfall: { icon: 'gift-outline', tone: 'teal' },
+  payChange: { icon: 'briefcase-outline', tone: 'teal' },
+  billChange: { icon: 'pricetag-outline', tone: 'orange' },
+  billsYear: { icon: 'receipt-outline', tone: 'orange' },
+  trip: { icon: 'airplane-outline', tone: 'violet' },
 };
 
 export const RESULT_TONE: Record<NonNullable<InsightRecord['result']>, Tone> = {
   clearChange: 'green',
+  lower: 'green',
   backToUsual: 'blue',
   noChange: 'neutral',
   moved: 'green',
@@ -42,8 +38,7 @@ export const RESULT_TONE: Record<NonNullable<InsightRecord['result']>, Tone> = {
 };
 
 export function lookOf({ kind, rule, result, expired }: InsightRecord): Look {
-  const look =
-    (kind === 'goal' && RULE_LOOK[rule as GoalRuleName]) || KIND_LOOK[kind];
+  const look = RULE_LOOK[rule as RuleName] ?? KIND_LOOK[kind];
   if (expired) return { ...look, tone: 'neutral' };
   return result ? { ...look, tone: RESULT_TONE[result] } : look;
 }

@@ -45,7 +45,6 @@ export const goals = {
   },
   gone: 'This goal no longer exists',
   finished: 'Finished',
-  home: 'Your goal',
   summary: {
     caption: 'Saved toward your goals',
     needs: (monthly: string) => `Together they need ${monthly} a month.`,
@@ -57,11 +56,9 @@ export const goals = {
   by: (day: string) => `By ${day}`,
   progress: (name: string) => `Progress of ${name}`,
   lines: {
-    arrives: (day: string) => `At your recent rate you arrive around ${day}.`,
+    arrives: (month: string) => `At your usual rate you arrive in ${month}.`,
     needs: (monthly: string) => `It needs ${monthly} a month from here.`,
-    behind: (gap: string) => `${gap} behind the plan at your last payday.`,
-    catchesUp: (day: string) =>
-      `Your recent rate would still get you there around ${day}.`,
+    behind: (gap: string) => `${gap} behind its line at your last payday.`,
     shortfall: (amount: string) =>
       `${amount} more has gone out than come in since you set it.`,
     over: (gap: string) => `${gap} over the plan for now.`,
@@ -69,7 +66,8 @@ export const goals = {
     firstPayday: 'Its pace shows after a week of data and your next payday.',
     firstWeek: 'Its pace shows after a week of data.',
     unlinked: 'Link an account and measuring starts.',
-    achieved: 'You got there.',
+    unsent: 'Its plan appears once it has been sent.',
+    reached: (day: string) => `You got there on ${day}.`,
     unsettled: (day: string) =>
       `Its date has passed, but your data ends on ${day}. Update it to see how the goal ended.`,
     overdue: 'Its date has passed. Extend it or close it.',
@@ -80,7 +78,6 @@ export const goals = {
   },
   figures: {
     saved: 'Saved',
-    leftOver: 'Left over',
     target: 'Target',
     last30: 'Last 30 days',
     final30: 'Its final 30 days',
@@ -91,25 +88,51 @@ export const goals = {
   },
   methods: {
     savings:
-      'Counts what reaches your linked savings accounts, less what leaves them. Its pace is judged at each payday.',
+      'Counts what you put into savings and investments, less what you take out. Its pace is judged at each payday.',
     leftOver:
-      'Counts income less spending, each time a pay cycle ends. Money moved to savings stays counted.',
+      'Savings and investments count on the day. Anything else that you did not spend is added at each payday.',
     reduce: 'The last full month before the target date decides it.',
   },
   chart: {
     title: 'Progress',
     label: (name: string) => `${name} against its plan`,
     plan: 'Plan',
-    projected: 'At your recent rate',
+    projected: 'At your usual rate',
   },
   cards: 'Advice',
-  levers: {
-    title: 'What would help most',
-    days: (days: number) => `${days} ${days === 1 ? 'day' : 'days'} closer`,
-    monthly: (amount: string) => `${amount} a month`,
-    started: 'Habit started. We report back in 28 days.',
+  plan: {
+    title: 'Your plan',
+    verdicts: {
+      enough: 'No change needed',
+      closes: 'Closes the gap',
+      short: 'Falls short',
+    },
+    learning: 'Its steps appear once a full month of transactions is in.',
+    days: (days: number) =>
+      days >= 14
+        ? `${Math.round(days / 7)} weeks closer`
+        : `${days} ${days === 1 ? 'day' : 'days'} closer`,
+    monthly: (amount: string) => `+${amount} a month`,
+    start: 'Start',
+    startAll: 'Start the whole plan',
+    started: 'Started. We report back in about a month.',
+    change: 'Change',
+    why: 'Why?',
+    swap: 'Swap for another step',
+    swapNote: 'It leaves this plan, with its habit or reminder',
+    essential: 'This is essential',
+    essentialNote: 'Never suggest cutting it',
+    swapped: 'The plan has been redrawn',
+    works: 'With these steps, this would work:',
+    takeDate: (day: string) => `Move the date to ${day}`,
+    takeAmount: (amount: string) => `Aim for ${amount} instead`,
+    putAway: 'Put away so far',
+    spentLess: 'Spent less so far',
+    spentMore: 'Spent more so far',
   },
   sources: {
+    putAway: 'Put away',
+    leftOver: 'Not spent',
     save: 'Where the progress came from',
     reduce: 'Where the last 30 days went',
     reduceEnded: 'Where its final 30 days went',
@@ -120,7 +143,8 @@ export const goals = {
     title: 'How earlier advice turned out',
     results: {
       clearChange: 'Clear change',
-      backToUsual: 'Back to usual',
+      lower: 'Lower',
+      backToUsual: 'About usual',
       noChange: 'No change yet',
       moved: 'Moved',
       notMoved: 'Not moved yet',

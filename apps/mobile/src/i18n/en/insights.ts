@@ -40,7 +40,7 @@ export const insights = {
   },
   empty: {
     title: 'Nothing needs your attention',
-    body: 'Cards appear when something changes, and every Monday morning. With a goal, they also show what would bring it closer.',
+    body: 'A card appears when there is something new, about once a week. With a goal, they also show what would bring it closer.',
     action: 'See goals',
   },
   noneFiltered: { title: 'No cards of this kind', action: 'Show all' },

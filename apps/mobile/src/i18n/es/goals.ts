@@ -18,7 +18,6 @@ export const goals: typeof source = {
   },
   gone: 'Esta meta ya no existe',
   finished: 'Terminadas',
-  home: 'Tu meta',
   summary: {
     caption: 'Ahorrado para tus metas',
     needs: (monthly) => `Juntas necesitan ${monthly} al mes.`,
@@ -38,10 +37,9 @@ export const goals: typeof source = {
   by: (day) => `Para el ${day}`,
   progress: (name) => `Avance de ${name}`,
   lines: {
-    arrives: (day) => `A tu ritmo reciente llegas hacia el ${day}.`,
+    arrives: (month) => `A tu ritmo habitual llegas en ${month}.`,
     needs: (monthly) => `Necesita ${monthly} al mes a partir de ahora.`,
     behind: (gap) => `${gap} por detrás del plan en tu último cobro.`,
-    catchesUp: (day) => `Aun así, a tu ritmo reciente llegas hacia el ${day}.`,
     shortfall: (amount) =>
       `Desde que la creaste han salido ${amount} más de los que entraron.`,
     over: (gap) => `${gap} por encima del plan, de momento.`,
@@ -49,7 +47,8 @@ export const goals: typeof source = {
     firstPayday: 'Verás su ritmo tras una semana de datos y tu próximo cobro.',
     firstWeek: 'Verás su ritmo tras una semana de datos.',
     unlinked: 'Vincula una cuenta y empezamos a medir.',
-    achieved: 'Lo has conseguido.',
+    unsent: 'Su plan aparece en cuanto se envíe.',
+    reached: (day) => `Lo lograste el ${day}.`,
     unsettled: (day) =>
       `Su fecha ya pasó, pero tus datos terminan el ${day}. Actualízalos para ver cómo acabó la meta.`,
     overdue: 'Su fecha ya pasó. Amplíala o ciérrala.',
@@ -60,7 +59,6 @@ export const goals: typeof source = {
   },
   figures: {
     saved: 'Ahorrado',
-    leftOver: 'Sobrante',
     target: 'Objetivo',
     last30: 'Últimos 30 días',
     final30: 'Sus 30 días finales',
@@ -71,25 +69,51 @@ export const goals: typeof source = {
   },
   methods: {
     savings:
-      'Cuenta lo que llega a tus cuentas de ahorro vinculadas, menos lo que sale de ellas. Su ritmo se valora en cada cobro.',
+      'Cuenta lo que pasas al ahorro y a inversiones, menos lo que sacas. Su ritmo se valora en cada cobro.',
     leftOver:
-      'Cuenta los ingresos menos el gasto al cerrar cada ciclo de cobro. Lo que pasas al ahorro sigue contando.',
+      'El ahorro y las inversiones cuentan el mismo día. Lo demás que no gastes se suma en cada cobro.',
     reduce: 'La decide el último mes completo antes de la fecha objetivo.',
   },
   chart: {
     title: 'Avance',
     label: (name) => `${name} frente a su plan`,
     plan: 'Plan',
-    projected: 'A tu ritmo reciente',
+    projected: 'A tu ritmo habitual',
   },
   cards: 'Consejos',
-  levers: {
-    title: 'Lo que más ayudaría',
-    days: (days) => `${days} ${days === 1 ? 'día' : 'días'} antes`,
-    monthly: (amount) => `${amount} al mes`,
-    started: 'Hábito iniciado. Te contamos cómo fue en 28 días.',
+  plan: {
+    title: 'Tu plan',
+    verdicts: {
+      enough: 'Sin cambios',
+      closes: 'Cubre la diferencia',
+      short: 'No alcanza',
+    },
+    learning: 'Sus pasos aparecen cuando haya un mes completo de movimientos.',
+    days: (days) =>
+      days >= 14
+        ? `${Math.round(days / 7)} semanas antes`
+        : `${days} ${days === 1 ? 'día' : 'días'} antes`,
+    monthly: (amount) => `+${amount} al mes`,
+    start: 'Empezar',
+    startAll: 'Empezar todo el plan',
+    started: 'En marcha. Te contamos cómo fue en cosa de un mes.',
+    change: 'Cambiar',
+    why: '¿Por qué?',
+    swap: 'Cambiar por otro paso',
+    swapNote: 'Sale de este plan, con su hábito o recordatorio',
+    essential: 'Esto es esencial',
+    essentialNote: 'No proponer nunca recortarlo',
+    swapped: 'Hemos rehecho el plan',
+    works: 'Con estos pasos, esto sí funcionaría:',
+    takeDate: (day) => `Mover la fecha al ${day}`,
+    takeAmount: (amount) => `Apuntar a ${amount}`,
+    putAway: 'Apartado hasta hoy',
+    spentLess: 'Gastado de menos',
+    spentMore: 'Gastado de más',
   },
   sources: {
+    putAway: 'Apartado',
+    leftOver: 'Sin gastar',
     save: 'De dónde viene el avance',
     reduce: 'En qué se fueron los últimos 30 días',
     reduceEnded: 'En qué se fueron sus 30 días finales',
@@ -100,7 +124,8 @@ export const goals: typeof source = {
     title: 'Cómo fueron los consejos anteriores',
     results: {
       clearChange: 'Cambio claro',
-      backToUsual: 'De vuelta a lo habitual',
+      lower: 'Más bajo',
+      backToUsual: 'Como de costumbre',
       noChange: 'Aún sin cambios',
       moved: 'Traspasado',
       notMoved: 'Aún sin traspasar',

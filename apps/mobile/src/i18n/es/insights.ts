@@ -41,7 +41,7 @@ export const insights: typeof source = {
   },
   empty: {
     title: 'Nada requiere tu atención',
-    body: 'Los consejos aparecen cuando algo cambia y cada lunes por la mañana. Con una meta, también te dicen qué la acercaría.',
+    body: 'Los consejos aparecen cuando hay algo nuevo, más o menos una vez por semana. Con una meta, también te dicen qué la acercaría.',
     action: 'Ver metas',
   },
   noneFiltered: { title: 'No hay consejos de este tipo', action: 'Ver todos' },

@@ -1,6 +1,5 @@
-import { isGoalCard } from '@finance-habit/core/insights';
 import { byDate } from '@finance-habit/core/ledger';
-import { goalCards, insights } from '../../db/collections/insights';
+import { insights } from '../../db/collections/insights';
 import { notices } from '../../db/collections/notices';
 import { accept } from '../../features/insights';
 import { presentCard } from '../../features/insights/present';
@@ -22,7 +21,7 @@ export function inspectInsights(
         card,
         wording,
       );
-      const goal = (isGoalCard(card) && card.goal?.name) || null;
+      const goal = card.goal?.name ?? null;
       const evidence = indexesOf(card.evidence);
       return [
         card.id,
@@ -61,11 +60,12 @@ export function takeSteps(
   { member, today, wording }: Inspected,
   now: Date,
 ): Edit | null {
-  const offers = goalCards(member).filter(
-    ({ date, action }) =>
-      date === today &&
-      (action?.type === 'habit' || action?.type === 'reminder'),
-  );
+  const offers = member
+    .all(insights)
+    .filter(
+      ({ date, action, expired }) =>
+        date === today && action?.type === 'steps' && !expired,
+    );
   if (offers.length === 0) return null;
   return (draft) => {
     for (const card of offers) accept(draft, card, { today, now, wording });

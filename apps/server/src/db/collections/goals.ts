@@ -11,11 +11,13 @@ export interface StoredGoal extends Goal {
 export interface GoalWithProgress extends Goal {
   status: GoalStatus;
   amount: Money;
+  putAway: Money;
   shortfall: Money;
   gap: Money;
   progress: number;
   monthlyNeed: Money;
   arrival: Day | null;
+  reachedOn: Day | null;
   needsAttention: boolean;
 }
 

@@ -1,6 +1,6 @@
 import type { NoticeRecord } from '@finance-habit/contract';
 import type { Day } from '@finance-habit/core/calendar';
-import type { ReminderPurpose } from '@finance-habit/core/insights';
+import type { Card, Reminder } from '@finance-habit/core/insights';
 import {
   DEFAULT_NOTICE_PREFS,
   type NoticePrefs,
@@ -8,16 +8,17 @@ import {
 import { collection, single } from '../collection';
 import type { Member } from '../member';
 
-/** No fact is an amount, because notices show on a lock screen. */
+/** As much of a card as its words are made from. */
+export type Told = Pick<Card, 'facts' | 'goal' | 'effects' | 'currency'>;
+
+/** Their words hold no amount, because notices show on a lock screen. */
 export type NoticeFacts =
-  | { about: 'unusual'; merchantName: string; isNewMerchant: boolean }
+  | { about: 'card'; card: Told }
   | { about: 'relogin'; institutionName: string }
   | { about: 'bill'; merchantName: string; due: Day }
   | { about: 'compass' }
-  | { about: 'advice'; goalName: string | null }
-  | { about: 'reminder'; goalName: string; purpose: ReminderPurpose }
+  | { about: 'reminder'; reminder: Reminder }
   | { about: 'update'; accountName: string; through: Day }
-  | { about: 'weekly' }
   | { about: 'badge'; code: string };
 
 export interface StoredNotice extends Omit<

@@ -14,7 +14,7 @@ import {
   compassMonths,
   storedSnapshots,
 } from '../../db/collections/compass';
-import { goalCards } from '../../db/collections/insights';
+import { insights } from '../../db/collections/insights';
 import { billChoicesOf } from '../../db/collections/series';
 import { synced, type Feature } from '../../http/feature';
 import { refusal } from '../../http/refusal';
@@ -53,7 +53,7 @@ export const compassFeature: Feature<typeof compassApi> = {
         choices: billChoicesOf(member),
         day,
         today: asked ?? today,
-        essentials: essentialCategories(goalCards(member)),
+        essentials: essentialCategories(member.all(insights)),
       });
       return { ...report, compass: present(report.compass, wording) };
     },

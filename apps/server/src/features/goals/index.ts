@@ -1,13 +1,13 @@
 import type { goalsApi } from '@finance-habit/contract';
-import { goalOutlook, standingsOf } from '@finance-habit/core/goals';
-import { leverCard, topLevers } from '@finance-habit/core/insights';
+import { goalOutlook } from '@finance-habit/core/goals';
+import { firstCuts } from '@finance-habit/core/insights';
 import { goalProgress, goals } from '../../db/collections/goals';
 import { newId } from '../../db/ids';
 import { synced, type Feature } from '../../http/feature';
 import { found } from '../../http/refusal';
 import { addGoal } from '../addGoal';
-import { accept } from '../insights';
-import { goalReport, leverId, situationOf } from './report';
+import { goalReport } from './report';
+import { sceneOf, swapStep, takeSteps } from './steps';
 import { checkedTerms, editedGoal } from './terms';
 
 export const goalsFeature: Feature<typeof goalsApi> = {
@@ -24,11 +24,12 @@ export const goalsFeature: Feature<typeof goalsApi> = {
     },
 
     'GET /goals/outlook': ({ member, today }) => {
-      const { history } = member;
+      const scene = sceneOf(member, today);
       return goalOutlook(
-        history,
-        standingsOf(member.all(goals), history, today),
+        member.history,
+        scene.standings,
         today,
+        firstCuts(scene),
       );
     },
 
@@ -55,24 +56,13 @@ export const goalsFeature: Feature<typeof goalsApi> = {
       return {};
     },
 
-    'POST /goals/:id/levers/:leverId': async ({
-      member,
-      params,
-      write,
-      today,
-      now,
-      wording,
-    }) => {
-      const scene = found(situationOf(member, params.id, today).scene);
-      const lever = found(
-        topLevers(scene).find((one) => leverId(one) === params.leverId),
-      );
-      const card = leverCard(lever, scene, now.toISOString());
-      await write((draft) =>
-        accept(draft, card, { today, now, wording }, true),
-      );
-      return { insightId: card.id };
-    },
+    'POST /goals/:id/plan': (call) => takeSteps(call, call.params.id),
+
+    'POST /goals/:id/levers/:leverId': (call) =>
+      takeSteps(call, call.params.id, call.params.leverId),
+
+    'POST /goals/:id/levers/:leverId/swap': (call) =>
+      swapStep(call, call.params, call.body.essential ?? false),
   },
   lists: { goals: synced(goalProgress) },
   views: {},

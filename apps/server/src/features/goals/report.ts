@@ -2,57 +2,27 @@ import type { GoalReport, InMinorUnits } from '@finance-habit/contract';
 import type { Day } from '@finance-habit/core/calendar';
 import {
   goalChart,
-  isOpen,
   progressSources,
-  standingsOf,
   type Standing,
 } from '@finance-habit/core/goals';
 import {
-  essentialsOf,
-  insightId,
-  settingOf,
-  subjectKey,
-  topLevers,
-  type FoundLever,
-  type GoalCard,
+  daysGained,
+  plansOf,
+  soFar,
+  stepId,
+  tallyOf,
+  type Card,
+  type Plan,
+  type PlanStep,
   type Scene,
 } from '@finance-habit/core/insights';
-import { isFresh } from '@finance-habit/core/ledger';
-import { goals } from '../../db/collections/goals';
-import { habits } from '../../db/collections/habits';
-import { commitments, goalCards } from '../../db/collections/insights';
 import type { Member } from '../../db/member';
 import { found } from '../../http/refusal';
 import type { Wording } from '../../i18n';
-import { inCurrency, subjectName } from '../../i18n/advice';
+import { inCurrency } from '../../i18n/advice';
+import { sceneOf } from './steps';
 
 type Report = InMinorUnits<GoalReport>;
-
-/** `scene` is null while the goal cannot be advised on. */
-export function situationOf(
-  member: Member,
-  goalId: string,
-  today: Day,
-): { standing: Standing; scene: Scene | null } {
-  const { history } = member;
-  const standings = standingsOf(member.all(goals), history, today);
-  const standing = found(standings.find(({ goal }) => goal.id === goalId));
-  const essentials = essentialsOf(goalCards(member));
-  const setting = settingOf({
-    history,
-    today,
-    standings,
-    habits: member.all(habits),
-    essentials,
-  });
-  const isAdvisable =
-    setting && isOpen(standing) && isFresh(history.asOf, today);
-  return { standing, scene: isAdvisable ? { ...setting, standing } : null };
-}
-
-export function leverId({ subject }: FoundLever): string {
-  return insightId(subjectKey(subject));
-}
 
 export function goalReport(
   member: Member,
@@ -61,48 +31,100 @@ export function goalReport(
   wording: Wording,
 ): Report {
   const { history } = member;
-  const { standing, scene } = situationOf(member, goalId, today);
-  const words = wording.texts.insights;
+  const scene = sceneOf(member, today);
+  const standing = found(
+    scene.standings.find(({ goal }) => goal.id === goalId),
+  );
+  const plan = plansOf(scene).get(goalId);
+  const say = inCurrency(wording, standing.goal.currency);
   return {
     currency: standing.goal.currency,
     chart: goalChart(standing),
     sources: progressSources(standing, history),
-    levers: (scene ? topLevers(scene) : []).map((lever) => ({
-      id: leverId(lever),
-      category: lever.subject.category,
-      name: subjectName(lever.subject, wording),
-      body: words.lever(lever, wording),
-      monthly: lever.effect.amount,
-      daysGained: lever.effect.days,
-      actionLabel: words.offer(lever.action, wording),
-      evidence: lever.evidence.map(({ id }) => id),
-    })),
-    advice: goalCards(member)
+    plan: plan ? presentPlan(plan, say) : null,
+    tally: tallyOf(standing, scene.commitments, history),
+    levers: (plan?.steps ?? []).map((step) =>
+      presentStep(step, standing, scene, say),
+    ),
+    advice: scene.cards
       .filter((card) => card.goal?.id === goalId)
-      .flatMap((card) => pastAdvice(card, member, wording))
+      .flatMap((card) => pastAdvice(card, scene, say))
       .sort((a, b) => b.acceptedOn.localeCompare(a.acceptedOn)),
   };
 }
 
+function presentPlan(plan: Plan, say: Wording): Report['plan'] {
+  const steps = plan.steps.map(({ step }) => step);
+  return {
+    verdict: plan.verdict,
+    works: plan.works,
+    summary: say.texts.steps.summary({ ...plan, steps }, say),
+  };
+}
+
+function presentStep(
+  { step, rows, commitment }: PlanStep,
+  standing: Standing,
+  { history }: Scene,
+  say: Wording,
+): Report['levers'][number] {
+  const words = say.texts.steps;
+  const now = commitment && soFar(commitment, history);
+  const last = commitment?.followUps.at(-1);
+  // What is left over counts wherever it sits, so moving it gains no days.
+  const isGain = step.kind !== 'transfer' || standing.goal.method === 'savings';
+  return {
+    id: stepId(step),
+    kind: step.kind,
+    category: step.subject?.category ?? 'transfer',
+    name: words.name(step, say),
+    body: words.detail(step, say),
+    monthly: step.monthly,
+    daysGained:
+      isGain && !commitment ? daysGained(standing, step.monthly) : null,
+    actionLabel: words.offer({ type: 'steps', steps: [step] }, say),
+    evidence: (now?.rows ?? rows).map(({ id }) => id),
+    going: now
+      ? {
+          share: now.aim > 0 ? now.amount / now.aim : Number(now.amount > 0),
+          words: words.soFar(step, now, say),
+          result: last?.result ?? null,
+          outcome: last ? words.outcome(step, last, say) : null,
+        }
+      : null,
+  };
+}
+
 function pastAdvice(
-  card: GoalCard,
-  member: Member,
-  mainWording: Wording,
+  { id, action, acceptance }: Card,
+  { commitments }: Scene,
+  say: Wording,
 ): Report['advice'] {
-  const { action, acceptance, id } = card;
   if (!action || !acceptance) return [];
-  const wording = inCurrency(mainWording, card.currency);
-  const words = wording.texts.insights;
-  const commitment = member.get(commitments, id);
-  const followUp = commitment?.followUps.at(-1);
-  const waiting = commitment ? words.measuring : null;
-  return [
-    {
-      insightId: id,
-      acceptedOn: acceptance.on,
-      summary: words.done(action, acceptance.on, wording),
-      result: followUp?.result ?? null,
-      outcome: followUp ? words.outcome(followUp, wording) : waiting,
-    },
-  ];
+  const words = say.texts.steps;
+  const common = { insightId: id, acceptedOn: acceptance.on };
+  if (action.type !== 'steps')
+    return [
+      {
+        ...common,
+        summary: words.offer(action, say),
+        result: null,
+        outcome: null,
+      },
+    ];
+  return commitments
+    .filter(({ cardId }) => cardId === id)
+    .map(({ step, followUps, isRunning }) => {
+      const last = followUps.at(-1);
+      return {
+        ...common,
+        summary: words.name(step, say),
+        result: last?.result ?? null,
+        outcome: last
+          ? words.outcome(step, last, say)
+          : isRunning && step.usual + step.monthly > 0
+            ? words.measuring
+            : null,
+      };
+    });
 }

@@ -1,23 +1,20 @@
 import type { Day } from '@finance-habit/core/calendar';
 import { revise } from '@finance-habit/core/goals';
-import { startHabit, withRule } from '@finance-habit/core/habits';
+import { MAX_HABITS, startHabit, withRule } from '@finance-habit/core/habits';
 import {
-  commitTo,
-  dueDay,
   habitRuleOf,
+  takenId,
+  takenSteps,
   type Acceptance,
-  type AdviceAction,
-  type GoalCard,
-  type HabitAction,
+  type Card,
+  type CardAction,
+  type Step,
+  type Taking,
 } from '@finance-habit/core/insights';
 import { NAME_MAX_LENGTH } from '@finance-habit/core/member';
 import { goals } from '../../db/collections/goals';
 import { habits } from '../../db/collections/habits';
-import {
-  commitments,
-  insights,
-  reminders,
-} from '../../db/collections/insights';
+import { insights } from '../../db/collections/insights';
 import type { Draft } from '../../db/draft';
 import { found, refusal } from '../../http/refusal';
 import type { Wording } from '../../i18n';
@@ -30,128 +27,123 @@ interface Moment {
 }
 
 /** Accepting twice changes nothing, so a repeated request is safe. */
-export function accept(
-  draft: Draft,
-  card: GoalCard,
-  moment: Moment,
-  wasSought?: boolean,
-): void {
+export function accept(draft: Draft, card: Card, moment: Moment): void {
   if (card.acceptance) return;
-  if (!card.action || card.expired) {
+  if (!card.action || card.expired)
     throw refusal(409, 'expired', (texts) => texts.insights.expired);
-  }
-  const before = carryOut(draft, card, card.action, moment);
-  const acceptance = { on: moment.today, wasSought, ...before };
+  const done = carryOut(draft, card, card.action, moment);
   draft.put(insights, {
     ...card,
-    acceptance,
-    state: 'read',
+    acceptance: { on: moment.today, state: 'undoable', takings: [], ...done },
+    state: card.facts.rule === 'step' ? 'dismissed' : 'read',
     dismissal: null,
     teaches: true,
   });
-  const commitment = commitTo(
-    card,
-    draft.history,
-    moment.today,
-    draft.all(commitments),
-  );
-  if (commitment) draft.put(commitments, commitment);
 }
 
 function carryOut(
   draft: Draft,
-  card: GoalCard,
-  action: AdviceAction,
+  card: Card,
+  action: CardAction,
   moment: Moment,
-): Omit<Acceptance, 'on'> {
+): Partial<Acceptance> {
   const { today, now, wording } = moment;
-  if (action.type === 'habit') return setHabit(draft, card, action, moment);
+  if (action.type === 'steps')
+    return {
+      takings: action.steps.map((step, index) =>
+        take(draft, takenId(card.id, index), step, moment),
+      ),
+    };
   if (action.type === 'createGoal') {
     const name = wording.texts.goals.suggestedName(
       action.terms.category,
       wording,
     );
     addGoal(draft, card.id, { ...action.terms, name }, today, now);
-    return { recordId: card.id };
+    return {};
   }
   const goal = found(card.goal && draft.get(goals, card.goal.id));
   const { targetAmount, targetDate } = goal;
-  switch (action.type) {
-    case 'reminder': {
-      const { purpose, amount, merchantName } = action;
-      const due = dueDay(action, today);
-      draft.put(reminders, {
-        id: card.id,
-        goalId: goal.id,
-        goalName: goal.name,
-        purpose,
-        due,
-        amount,
-        merchantName,
-      });
-      return {};
-    }
-    case 'retarget':
-      draft.put(goals, revise(goal, action, today));
-      return { targetBefore: { targetAmount, targetDate } };
-    case 'closeGoal':
-      draft.put(goals, revise(goal, { closedOn: today }, today));
-      return {};
-  }
+  draft.put(
+    goals,
+    revise(
+      goal,
+      action.type === 'retarget' ? action : { closedOn: today },
+      today,
+    ),
+  );
+  return { targetBefore: { targetAmount, targetDate } };
 }
 
-/** A gentler step changes the habit that earlier advice started, and adds no second one. */
-function setHabit(
+/** Starts the step's habit, or changes the one that an earlier step started. A habit of the member's own is left alone. */
+function take(
   draft: Draft,
-  card: GoalCard,
-  action: HabitAction,
+  id: string,
+  step: Step,
   { today, wording }: Moment,
-): Omit<Acceptance, 'on'> {
-  const rule = habitRuleOf(action);
-  const habitBefore = draft
-    .all(habits)
-    .find(
-      (habit) =>
-        habit.scope === rule.scope &&
-        habit.scopeValue === rule.scopeValue &&
-        draft.get(insights, habit.id),
-    );
-  const name = wording.texts.insights
-    .habitName(action.subject, wording)
+): Taking {
+  const rule = habitRuleOf(step);
+  const all = draft.all(habits);
+  const habitBefore = all.find(
+    ({ scope, scopeValue }) =>
+      scope === rule?.scope && scopeValue === rule.scopeValue,
+  );
+  const isOurs = takenSteps(draft.all(insights)).some(
+    (one) => one.id === habitBefore?.id,
+  );
+  const hasNoRoom = habitBefore ? !isOurs : all.length >= MAX_HABITS;
+  if (!rule || !step.subject || hasNoRoom)
+    return { habitId: null, endedOn: null };
+  const name = wording.texts.steps
+    .habitName(step.subject, wording)
     .slice(0, NAME_MAX_LENGTH);
   const habit = habitBefore
     ? withRule(habitBefore, rule, draft.history, today)
-    : startHabit({ id: card.id, name, currency: card.currency }, rule, today);
+    : startHabit({ id, name, currency: draft.currency }, rule, today);
   draft.put(habits, habit);
-  return { recordId: habit.id, habitBefore };
+  return { habitId: habit.id, habitBefore, endedOn: null };
 }
 
-/** Puts back what accepting changed, except where the member has changed it again since. */
-export function undo(draft: Draft, card: GoalCard): void {
+/** Puts back what accepting changed. After two weeks a goal or a streak has a life of its own, so that is refused. */
+export function undo(draft: Draft, card: Card): void {
   const { action, acceptance } = card;
   if (!action || !acceptance) return;
-  const { recordId = '', habitBefore, targetBefore } = acceptance;
-  const goal = card.goal && draft.get(goals, card.goal.id);
-  if (action.type === 'habit' && draft.get(habits, recordId)) {
+  if (acceptance.state !== 'undoable')
+    throw refusal(409, 'expired', (texts) => texts.insights.tooLateToUndo);
+  for (const { habitId, habitBefore } of acceptance.takings) {
+    if (!habitId || !draft.get(habits, habitId)) continue;
     if (habitBefore) draft.put(habits, habitBefore);
-    else draft.remove(habits, recordId);
-  } else if (action.type === 'createGoal') {
-    draft.remove(goals, recordId);
-  } else if (action.type === 'closeGoal' && goal) {
-    draft.put(goals, revise(goal, { closedOn: null }, draft.profile.today));
-  } else if (action.type === 'retarget' && goal && targetBefore) {
-    draft.put(goals, {
-      ...goal,
-      targetDate: (goal.targetDate === action.targetDate ? targetBefore : goal)
-        .targetDate,
-      targetAmount: (goal.targetAmount === action.targetAmount
-        ? targetBefore
-        : goal
-      ).targetAmount,
-    });
+    else draft.remove(habits, habitId);
   }
-  draft.remove(reminders, card.id);
-  draft.remove(commitments, card.id);
-  const state = acceptance.wasSought ? 'dismissed' : card.state;
-  draft.put(insights, { ...card, acceptance: null, state });
+  const goal = card.goal && draft.get(goals, card.goal.id);
+  const { today } = draft.profile;
+  const { targetAmount, targetDate } = acceptance.targetBefore ?? {};
+  if (action.type === 'createGoal') draft.remove(goals, card.id);
+  else if (goal && action.type === 'closeGoal')
+    draft.put(goals, revise(goal, { closedOn: null }, today));
+  else if (goal && action.type === 'retarget')
+    draft.put(
+      goals,
+      revise(
+        goal,
+        action.targetDate ? { targetDate } : { targetAmount },
+        today,
+      ),
+    );
+  draft.put(insights, { ...card, acceptance: null });
+}
+
+/** Ends one step that was taken, with its habit and its reminder. What it gained stays counted. */
+export function endStep(draft: Draft, id: string): void {
+  const { cardId, index } = found(
+    takenSteps(draft.all(insights)).find((one) => one.id === id),
+  );
+  const card = found(draft.get(insights, cardId));
+  const acceptance = found(card.acceptance);
+  const habitId = acceptance.takings[index]?.habitId;
+  if (habitId) draft.remove(habits, habitId);
+  const takings = acceptance.takings.map((taking, at) =>
+    at === index ? { ...taking, endedOn: draft.profile.today } : taking,
+  );
+  draft.put(insights, { ...card, acceptance: { ...acceptance, takings } });
 }

@@ -1,30 +1,16 @@
 import type { insightsApi } from '@finance-habit/contract';
-import {
-  answer,
-  isGoalCard,
-  type GoalCard,
-} from '@finance-habit/core/insights';
-import {
-  goalCards,
-  insights,
-  lessons,
-  reminders,
-} from '../../db/collections/insights';
+import { answer } from '@finance-habit/core/insights';
+import { insights, lessons, reminders } from '../../db/collections/insights';
 import type { Draft } from '../../db/draft';
 import { synced, type Feature } from '../../http/feature';
 import { found } from '../../http/refusal';
-import { accept, undo } from './actions';
+import { accept, endStep, undo } from './actions';
 import { presentCard, presentLesson, presentReminder } from './present';
 
-export { accept };
-
-function goalCardIn(draft: Draft, id: string): GoalCard {
-  const card = draft.get(insights, id);
-  return found(card && isGoalCard(card) ? card : null);
-}
+export { accept, endStep };
 
 function forget(draft: Draft, cardIds: readonly string[]): void {
-  for (const card of goalCards(draft)) {
+  for (const card of draft.all(insights)) {
     if (cardIds.includes(card.id))
       draft.put(insights, { ...card, teaches: false });
   }
@@ -44,9 +30,7 @@ export const insightsFeature: Feature<typeof insightsApi> = {
         const card = found(draft.get(insights, params.id));
         draft.put(
           insights,
-          isGoalCard(card)
-            ? answer(card, body.state, body.reason ?? null, today)
-            : { ...card, state: body.state },
+          answer(card, body.state, body.reason ?? null, today),
         );
       });
       return presentCard(found(saved.get(insights, params.id)), wording);
@@ -60,16 +44,27 @@ export const insightsFeature: Feature<typeof insightsApi> = {
       wording,
     }) => {
       const saved = await write((draft) =>
-        accept(draft, goalCardIn(draft, params.id), { today, now, wording }),
+        accept(draft, found(draft.get(insights, params.id)), {
+          today,
+          now,
+          wording,
+        }),
       );
       return presentCard(found(saved.get(insights, params.id)), wording);
     },
 
     'POST /insights/:id/undo': async ({ params, write, wording }) => {
       const saved = await write((draft) =>
-        undo(draft, goalCardIn(draft, params.id)),
+        undo(draft, found(draft.get(insights, params.id))),
       );
       return presentCard(found(saved.get(insights, params.id)), wording);
+    },
+
+    'DELETE /reminders/:id': async ({ params, write }) => {
+      await write((draft) =>
+        endStep(draft, found(draft.get(reminders, params.id)).id),
+      );
+      return {};
     },
 
     'DELETE /lessons/:id': async ({ params, write }) => {

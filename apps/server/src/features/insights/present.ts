@@ -4,62 +4,78 @@ import type {
   ReminderRecord,
 } from '@finance-habit/contract';
 import {
-  isGoalCard,
   reasonsFor,
-  type GoalCard,
+  type Card,
+  type CardAction,
   type Lesson,
   type Reminder,
 } from '@finance-habit/core/insights';
-import type { StoredCard } from '../../db/collections/insights';
 import type { Wording } from '../../i18n';
-import { inCurrency, wordCard } from '../../i18n/advice';
+import { inCurrency, prose, wordCard } from '../../i18n/advice';
 
-export function presentCard(card: StoredCard, wording: Wording): InsightRecord {
-  const common = {
-    ...card,
-    rule: card.facts.rule,
-    relatedTxIds: card.evidence,
-    whatIf: card.whatIf ?? null,
-  };
-  if (!isGoalCard(card)) {
-    const text = wording.texts.signals.card(card.facts, wording);
-    return {
-      ...common,
-      ...text,
-      goalId: null,
-      expired: false,
-      action: null,
-      reasons: [],
-      result: null,
-    };
-  }
+/** These cards are nothing but their offer. Any other reports something, which stays true when its offer lapses. */
+const ADVICE = [
+  'plan',
+  'weeklyMove',
+  'suggestion',
+  'reduceRunway',
+  'step',
+  'retired',
+];
+
+export function presentCard(card: Card, wording: Wording): InsightRecord {
+  const { facts, largest, before } = card;
   const say = inCurrency(wording, card.currency);
-  const { facts } = card;
+  const words = say.texts.insights;
+  const { title, body } = wordCard(card, wording);
   return {
-    ...common,
-    ...wordCard(say.texts.insights.cards, facts, card.goal, say),
+    ...card,
+    rule: facts.rule,
+    title,
+    body: prose(
+      body,
+      words.largest(largest, say),
+      before && words.before(before, say),
+    ),
+    relatedTxIds: card.evidence,
     goalId: card.goal?.id ?? null,
-    // A report of what happened stays true. Only its offer lapses.
-    expired:
-      card.expired &&
-      !card.acceptance &&
-      !['followUp', 'reached'].includes(facts.rule),
+    expired: card.expired && ADVICE.includes(facts.rule),
     action: presentAction(card, say),
     reasons: reasonsFor(card),
     result: facts.rule === 'followUp' ? facts.followUp.result : null,
   };
 }
 
+type Offer = NonNullable<InsightRecord['action']>;
+
+function typeOf(action: CardAction): Offer['type'] {
+  if (action.type !== 'steps') return action.type;
+  if (action.steps.length > 1) return 'plan';
+  return ['cap', 'fees'].includes(action.steps[0]?.kind ?? '')
+    ? 'habit'
+    : 'reminder';
+}
+
 function presentAction(
-  { action, acceptance, expired }: GoalCard,
+  { action, acceptance, expired }: Card,
   say: Wording,
-): InsightRecord['action'] {
-  if (!action || (expired && !acceptance)) return null;
-  const words = say.texts.insights;
+): Offer | null {
+  if (!action || expired || acceptance?.state === 'over') return null;
+  const words = say.texts.steps;
+  const running =
+    action.type === 'steps'
+      ? {
+          ...action,
+          steps: action.steps.filter(
+            (_, index) => !acceptance?.takings[index]?.endedOn,
+          ),
+        }
+      : action;
   return {
-    type: action.type,
+    type: typeOf(action),
     label: words.offer(action, say),
-    done: acceptance && words.done(action, acceptance.on, say),
+    done: acceptance && words.done(running, acceptance, say),
+    canUndo: acceptance?.state === 'undoable',
   };
 }
 
@@ -69,7 +85,7 @@ export function presentReminder(
 ): ReminderRecord {
   return {
     ...reminder,
-    title: wording.texts.insights.reminder(reminder, wording),
+    title: wording.texts.steps.reminder(reminder, wording),
   };
 }
 

@@ -74,7 +74,8 @@ describe('notices', () => {
     await shopAt('2026-06-10T10:00:00Z', ['ALDER CYCLES']);
     const [notice] = await notices('unusual');
     expect(notice).toMatchObject({
-      body: 'There is a first payment to Alder Cycles.',
+      title: 'First payment to Alder Cycles',
+      body: 'It left on 10 June, and is large for you.',
       deliverAt: '2026-06-10T10:00:00.000Z',
       target: 'card',
     });
@@ -153,18 +154,23 @@ describe('notices', () => {
     standIn = await startStandIn({ now: '2026-06-09T10:00:00Z' });
     const [lapsed, current] = [await standIn.signUp(), await standIn.signUp()];
     await linkSandbox(lapsed, 'steady', { behaviour: 'reloginTomorrow' });
-    await linkSandbox(current, 'drifting');
+    await linkSandbox(current, 'steady');
     const of = async (member: typeof lapsed, type: string) =>
       (await member.sync()).notices.filter((notice) => notice.type === type);
     standIn.setNow('2026-06-10T00:00:00Z');
     expect(await of(lapsed, 'relogin')).toMatchObject([
       { target: 'links', deliverAt: '2026-06-10T08:00:00.000Z' },
     ]);
-    standIn.setNow('2026-06-15T07:59:00Z');
+    standIn.setNow('2026-06-17T12:00:00Z');
+    await current.sync();
+    standIn.setNow('2026-06-29T07:59:00Z');
     expect(await of(current, 'weekly')).toEqual([]);
-    standIn.setNow('2026-06-15T08:00:00Z');
+    standIn.setNow('2026-06-29T08:00:00Z');
     expect(await of(current, 'weekly')).toMatchObject([
-      { deliverAt: '2026-06-15T08:00:00.000Z' },
+      {
+        deliverAt: '2026-06-29T08:00:00.000Z',
+        title: expect.stringMatching(/^(Try|Still|Less|More) /),
+      },
     ]);
   });
 

@@ -1,259 +1,212 @@
-import type { Category } from '@finance-habit/core/ledger';
+import { addMonths } from '@finance-habit/core/calendar';
 import {
-  COSTLY_DAY_WINDOW_WEEKS,
-  savingOf,
-  type Effect,
+  categorySubject,
+  gainOf,
   type FollowUp,
-  type Lever,
-  type Subject,
+  type Step,
 } from '@finance-habit/core/insights';
-import { money } from '@finance-habit/core/money';
+import { money, roundMoney } from '@finance-habit/core/money';
 import {
-  isVisited,
+  listOf,
+  lowerFirst,
+  prose,
   subjectName,
-  weekdayName,
   type CardWriters,
-  type NamedGoal,
 } from '../advice';
 import type { Wording } from '../wording';
+import { duration, gain, loss, noun, where } from './phrases';
+import { steps } from './steps';
 
-const days = (count: number): string =>
-  `${count} ${count === 1 ? 'day' : 'days'}`;
-const noun = (category: Category, say: Wording): string =>
-  say.category(category).toLowerCase();
-
-/** "at Copper Kettle" or "on dining" */
-export function where({ category, merchant }: Subject, say: Wording): string {
-  return merchant ? `at ${merchant.name}` : `on ${noun(category, say)}`;
+function verdictOn(step: Step, followUp: FollowUp, say: Wording): string {
+  const { result, elsewhere } = followUp;
+  if (!step.subject)
+    return result === 'moved'
+      ? 'Your extra saving arrived'
+      : 'Your extra saving fell short';
+  const [at, name] = [where(step.subject, say), subjectName(step.subject, say)];
+  const isLower = result === 'clearChange' || result === 'lower';
+  if (step.kind === 'cancel')
+    return isLower ? `${name} has stopped` : `${name} is still charging`;
+  if (step.kind === 'review')
+    return isLower ? `${name} came down` : `${name} has not come down`;
+  if (isLower && elsewhere >= gainOf(followUp))
+    return `Less ${at}, but more elsewhere`;
+  if (isLower)
+    return result === 'lower' ? `Lower ${at}` : `A clear change ${at}`;
+  return result === 'backToUsual' && step.monthly === 0
+    ? `Back to usual ${at}`
+    : `No change yet ${at}`;
 }
 
-function purchases(subject: Subject, say: Wording): string {
-  if (!subject.merchant)
-    return `${noun(subject.category, say).replace(/ies$/, 'y')} purchases`;
-  return `${isVisited(subject) ? 'visits to' : 'purchases at'} ${subject.merchant.name}`;
-}
+export const goalCards: CardWriters<
+  | 'plan'
+  | 'slipping'
+  | 'ahead'
+  | 'monthResult'
+  | 'reduceRunway'
+  | 'reached'
+  | 'followUp'
+  | 'suggestion'
+  | 'windfall'
+  | 'missedContribution'
+  | 'step'
+> = {
+  plan(facts, say) {
+    const { verdict, works } = facts;
+    const list = listOf(
+      facts.steps.map((step) => lowerFirst(steps.name(step, say))),
+      say,
+    );
+    const summary = steps.summary(facts, say);
+    if (verdict === 'enough')
+      return {
+        title: `${say.goal} needs no change`,
+        body: summary,
+        notice: 'Your usual months get you there.',
+      };
+    if (verdict === 'closes')
+      return {
+        title: `Your plan for ${say.goal}`,
+        body: `${summary} To do: ${list}.`,
+        notice: 'Its steps close the gap, and come from your own months.',
+      };
+    const ways = [
+      works.targetDate &&
+        `you would get there by ${say.monthAndYear(works.targetDate)}`,
+      works.targetAmount &&
+        `a target of ${say.roundedMoney(works.targetAmount)} is within reach`,
+    ].filter(Boolean);
+    return {
+      title: `${say.goal} asks for more than your months allow`,
+      body: prose(
+        summary,
+        ways.length > 0 && `Going by your own months, ${ways.join(', or ')}.`,
+      ),
+      notice: 'A later date or a nearer target would work.',
+    };
+  },
 
-function frees(
-  { amount, days: gained }: Effect,
-  goal: NamedGoal,
-  say: Wording,
-): string {
-  const monthly = `about ${say.roundedMoney(amount)} a month`;
-  if (goal.type === 'reduce')
-    return `cuts ${monthly}, which helps ${goal.name}`;
-  return gained
-    ? `frees ${monthly} and brings ${goal.name} ${days(gained)} closer`
-    : `frees ${monthly} for ${goal.name}`;
-}
+  slipping: ({ on, amount, gap, need, planned, cause }, say) => ({
+    title: `${say.goal} has fallen behind`,
+    body: `On ${say.day(on)} it held ${say.roundedMoney(money(Math.max(0, amount)))}, ${say.roundedMoney(gap)} short of its line at your last payday.${cause ? ` ${say.roundedMoney(cause.amount)} to ${cause.name} set it back.` : ''} It now needs ${say.roundedMoney(need)} a month, up from ${say.roundedMoney(planned)}.`,
+    notice:
+      'It is most of a month’s saving short, or more. Its plan shows a way back.',
+  }),
 
-export function lever({ now, managed }: Lever, say: Wording): string {
-  const level = say.roundedMoney(managed.amount);
-  const lower = managed.month
-    ? `You managed ${level} in ${say.month(managed.month)}.`
-    : `A tenth less would be ${level}.`;
-  return `${say.roundedMoney(now.amount)} in ${say.month(now.month)}, a typical month lately. ${lower}`;
-}
+  ahead: ({ on, amount, lead, need, wasBehind }, say) => ({
+    title: wasBehind
+      ? `${say.goal} is back on pace`
+      : `${say.goal} is well ahead`,
+    body: `On ${say.day(on)} it held ${say.roundedMoney(amount)}, ${say.roundedMoney(lead)} more than its line asks. From here ${say.roundedMoney(need)} a month is enough.`,
+    notice: wasBehind
+      ? 'You have made up the gap.'
+      : 'You are two months’ saving in front, or more.',
+  }),
 
-export function outcome(followUp: FollowUp, say: Wording): string {
-  const { result, amount, expected, elsewhere } = followUp;
-  const about = say.roundedMoney;
-  if (result === 'moved')
-    return `${about(amount)} more than usual reached your savings in those 28 days.`;
-  if (result === 'notMoved') {
-    return `The plan was an extra ${about(expected)} to savings. In 28 days we saw ${amount > 0 ? `${about(amount)} of it` : 'no extra transfer'}.`;
-  }
-  const spent = `You spent ${about(amount)} in 28 days`;
-  if (result !== 'clearChange')
-    return `${spent}, against a usual ${about(expected)}.`;
-  const { gross, net } = savingOf(followUp);
-  const less = `${spent}, ${about(gross)} less than usual.`;
-  if (elsewhere === 0) return less;
-  const rest =
-    net > 0
-      ? `so you spent ${about(net)} less overall`
-      : 'which cancels that out';
-  return `${less} Other flexible spending rose by ${about(elsewhere)}, ${rest}.`;
-}
-
-const RESULTS: Record<FollowUp['result'], string> = {
-  clearChange: 'A clear change',
-  backToUsual: 'Back to usual',
-  noChange: 'No change yet',
-  moved: 'The transfer arrived',
-  notMoved: 'No extra saving yet',
-};
-
-function followedSubject(
-  subject: Subject | null,
-  { result }: FollowUp,
-  say: Wording,
-): string {
-  if (result === 'moved' || result === 'notMoved') return '';
-  return `: ${subject ? subjectName(subject, say) : 'Flexible spending'}`;
-}
-
-export const cards: CardWriters = {
-  realityCheck(facts, goal, say) {
+  monthResult(
+    { category, month, spent, target, previous, run, main, spentLess },
+    say,
+  ) {
     const about = say.roundedMoney;
-    const title = `${goal.name} asks for a lot`;
-    if (facts.type === 'reduce') {
+    const [name, before] = [say.month(month), say.month(addMonths(month, -1))];
+    const came = `${say.category(category)} came to ${about(spent)} in ${name}`;
+    const after =
+      previous === null ? '' : `, after ${about(previous)} in ${before}`;
+    const total =
+      spentLess > 0 &&
+      previous !== null &&
+      `Since you set the goal you have spent ${about(spentLess)} less than your old usual.`;
+    if (spent <= target)
+      return {
+        title:
+          run > 1
+            ? `${name} makes ${run} months on target for ${say.goal}`
+            : `${name} met the target for ${say.goal}`,
+        body: prose(`${came}, within your ${about(target)}${after}.`, total),
+        notice: `${say.category(category)} stayed within your target in ${name}.`,
+      };
+    return {
+      title: `${name} ${previous !== null && run > 1 && spent < previous ? 'came closer to' : 'went over'} the target for ${say.goal}`,
+      body: prose(
+        `${came}, ${about(money(spent - target))} over your ${about(target)}${after}.`,
+        main &&
+          `${main.amount === spent ? 'All' : about(main.amount)} of it went to ${main.name}, in ${main.purchases === 1 ? 'one purchase' : `${main.purchases} purchases`}.`,
+      ),
+      notice: `${say.category(category)} ended ${name} above your target. See what made it up.`,
+    };
+  },
+
+  reduceRunway: ({ category, through, spent, target, daysLeft }, say) => ({
+    title: `Most of ${say.month(through)}’s ${noun(category, say)} is spent`,
+    body: `By ${say.day(through)} you had used ${say.roundedMoney(spent)} of the ${say.roundedMoney(target)} for ${say.goal}. That leaves ${say.roundedMoney(money(target - spent))} for the last ${daysLeft} days.`,
+    notice: `A quiet ${daysLeft} days would keep ${say.goal} within its target.`,
+  }),
+
+  reached(facts, say) {
+    const about = say.roundedMoney;
+    const title = `You reached ${say.goal}`;
+    if (facts.type === 'reduce')
       return {
         title,
-        body: `You usually spend ${about(facts.usual)} a month on ${noun(facts.category, say)}, and the lowest of your last ${facts.months} months was ${about(facts.best)}. A target of ${about(facts.target)} is below them all. A nearer one is easier to keep.`,
+        body: `${say.category(facts.category)} came to ${about(facts.spent)} in ${say.month(facts.on)}, within your ${about(facts.target)}. When you started, a month was ${about(facts.baseline)}.`,
+        notice: `${say.month(facts.on)} decided it, and it was within your target.`,
       };
-    }
-    const start = facts.sharesLeftOver ? 'After your other goals, a' : 'A';
-    const usual = facts.usual > 0 ? about(facts.usual) : 'nothing';
-    const best =
-      facts.best > 0
-        ? `the best of your last ${facts.months} left ${about(facts.best)}`
-        : `so did each of your last ${facts.months}`;
-    const had = `${start} usual month leaves ${usual} over, and ${best}.`;
-    return { title, body: `It needs ${about(facts.needed)} a month. ${had}` };
-  },
-
-  slipping(facts, goal, say) {
-    const about = say.roundedMoney;
-    if (facts.type === 'reduce') {
-      return {
-        title: `${goal.name} is ${about(facts.gap)} over plan`,
-        body: `You spent ${about(facts.amount)} on ${noun(facts.category, say)} in the last 30 days, where the plan allows ${about(money(facts.amount - facts.gap))} by now. About ${about(facts.weeklyCut)} less a week closes the gap.`,
-      };
-    }
-    const {
-      amount,
-      gap,
-      cause,
-      lever: best,
-      weeklyNeed,
-      plannedWeekly,
-      laterWeekly,
-    } = facts;
-    const stands =
-      amount < 0
-        ? `Since you set it, ${about(money(-amount))} more has gone out than come in.`
-        : `You have ${about(amount)} of the ${about(money(amount + gap))} planned by your last payday.`;
-    const why = cause
-      ? ` A payment of ${about(cause.amount)} to ${cause.name} set it back.`
-      : '';
-    if (weeklyNeed === null) {
-      return {
-        title: `${goal.name} needs more time`,
-        body: `${stands}${why} A later date puts it within reach at the ${about(plannedWeekly)} a week you planned.`,
-      };
-    }
-    const step = best
-      ? ` Spending ${about(best.managed.amount)} a month ${where(best.subject, say)} instead of ${about(best.now.amount)} would free ${about(best.effect.amount)} toward that.`
-      : '';
-    const later = laterWeekly
-      ? ` A later date ${laterWeekly === plannedWeekly ? 'keeps it at' : 'fits your recent'} ${about(laterWeekly)} a week.`
-      : '';
+    const { target, putAway, daysEarly, on } = facts;
+    const early = daysEarly > 0 ? `, ${duration(daysEarly)} early` : '';
     return {
-      title:
-        amount < 0
-          ? `${goal.name} has lost ground`
-          : `${goal.name} is ${about(gap)} behind`,
-      body: `${stands}${why} It now needs ${about(weeklyNeed)} a week, up from ${about(plannedWeekly)}.${step}${later}`,
+      title,
+      body: prose(
+        `All ${about(target)} was there on ${say.day(on)}${early}.`,
+        putAway < target &&
+          (putAway > 0
+            ? `You put ${about(putAway)} of it away, and the rest is money that came in and was not spent.`
+            : 'It is money that came in and was not spent.'),
+      ),
+      notice: `It is all there${early}.`,
     };
   },
 
-  ahead: (facts, goal, say) => ({
-    title: `${goal.name} is ${days(facts.daysEarly)} early`,
-    body: `You have ${say.roundedMoney(facts.amount)} and have been adding about ${say.roundedMoney(facts.monthlyRate)} a month. At that rate you arrive around ${say.dayAndYear(facts.arrival)}.`,
+  followUp: ({ step, followUp }, say) => ({
+    title: verdictOn(step, followUp, say),
+    body: prose(
+      steps.outcome(step, followUp, say),
+      say.goal && `It is a step you took for ${say.goal}.`,
+    ),
+    notice: `That is how your step${say.goal ? ` for ${say.goal}` : ''} has gone since ${say.day(followUp.from)}.`,
   }),
 
-  bestLever: (facts, goal, say) => ({
-    title: `Room to spend less ${where(facts.subject, say)}`,
-    body: `${subjectName(facts.subject, say)} came to ${lever(facts, say)} Keeping to that ${frees(facts.effect, goal, say)}.`,
+  suggestion: ({ category, baseline, target }, say) => ({
+    title: `A goal to try: less ${where(categorySubject(category), say)}`,
+    body: `Your latest full months averaged ${say.roundedMoney(baseline)}. Aiming for ${say.roundedMoney(target)} a month frees about ${say.roundedMoney(roundMoney((baseline - target) * 12))} a year.`,
+    notice: 'It comes from your own months.',
   }),
 
-  moreVisits: (
-    { subject, visits, usualVisits, backTo, effect },
-    goal,
-    say,
-  ) => ({
-    title: `More ${purchases(subject, say)}`,
-    body: `${visits} ${isVisited(subject) ? 'visits' : 'purchases'} in four weeks, up from your usual ${usualVisits}. ${backTo === usualVisits ? 'Going back' : 'Keeping'} to ${backTo} ${frees(effect, goal, say)}.`,
+  windfall: ({ payer, date, deposit, toSave }, say) => ({
+    title: `A large payment came in from ${payer}`,
+    body: prose(
+      `It was ${say.roundedMoney(deposit)} on ${say.day(date)}, well above your usual pay.`,
+      gain(
+        `If it is not spoken for, putting ${say.roundedMoney(toSave)} away`,
+        say,
+        'still needs',
+      ) || `Some of it could go to ${say.goal}.`,
+    ),
+    notice: `Some of it could go to ${say.goal}.`,
   }),
 
-  biggerTickets: ({ subject, before, after, visits, effect }, goal, say) => ({
-    title: `Spending more each time ${where(subject, say)}`,
-    body: `Your last ${visits} purchases were typically ${say.money(after)}, up from ${say.money(before)}. Going back to your usual size ${frees(effect, goal, say)}.`,
-  }),
-
-  costlyDay({ subject, weekday, spent, percent, weeks, effect }, goal, say) {
-    const day = `${weekdayName(weekday, say)}s`;
-    return {
-      title: `${day} are ${percent}% of what you spend ${where(subject, say)}`,
-      body: `${weeks} of the last ${COSTLY_DAY_WINDOW_WEEKS} ${day} came to ${say.roundedMoney(spent)} together. Skipping every other one ${frees(effect, goal, say)}.`,
-    };
-  },
-
-  paydaySurge: ({ category, daily, usualDaily, effect }, goal, say) => ({
-    title: `${category ? say.category(category) : 'Spending'} jumps after payday`,
-    body: `In the three days after each of your last three paydays, ${category ? noun(category, say) : 'flexible spending'} ran at ${say.roundedMoney(daily)} a day, against ${say.roundedMoney(usualDaily)} on other days. Keeping those days ordinary ${frees(effect, goal, say)}.`,
-  }),
-
-  roomToSave: ({ smallestSurplus, effect }, goal, say) => ({
-    title: `Room to set ${say.roundedMoney(effect.amount)} aside`,
-    body: `Your pay is in, and each of your last three months of pay left at least ${say.roundedMoney(smallestSurplus)} unspent. Moving ${say.roundedMoney(effect.amount)} to savings now ${effect.days ? `brings ${goal.name} ${days(effect.days)} closer` : `keeps it for ${goal.name}`}.`,
-  }),
-
-  missedContribution: ({ expectedOn, effect }, goal, say) => ({
+  missedContribution: ({ name, due, amount }, say) => ({
     title: 'Your usual transfer to savings has not shown up',
-    body: `After three regular ones, about ${say.roundedMoney(effect.amount)} was due on ${say.day(expectedOn)}. ${effect.days ? `Skipping it puts ${goal.name} back ${days(effect.days)}.` : `Making it now keeps that money for ${goal.name}.`}`,
+    body: prose(
+      `After three monthly ones (${name}), ${say.roundedMoney(amount)} was due on ${say.day(due)}.`,
+      loss('Skipping it', say, 'still needs') ||
+        `It counts toward ${say.goal}.`,
+    ),
+    notice: `It was due on ${say.day(due)}, and ${say.goal} counts on it.`,
   }),
 
-  priceRise: ({ subject, before, after, costByDeadline }, goal, say) => ({
-    title: `${subjectName(subject, say)} went up`,
-    body: `It charged ${say.money(after)}, up from a steady ${say.money(before)}. That is ${say.roundedMoney(costByDeadline)} more by the date you set for ${goal.name}. It may be worth asking why.`,
-  }),
-
-  freedMoney: ({ subject, lastCharged, effect }, goal, say) => ({
-    title: `${subjectName(subject, say)} has stopped charging`,
-    body: `Its last charge was on ${say.day(lastCharged)}, and nothing has replaced it. Saving that money instead ${frees(effect, goal, say)}.`,
-  }),
-
-  windfall: ({ payer, deposit, excess, effect }, goal, say) => ({
-    title: `An extra ${say.roundedMoney(excess)} came in`,
-    body: `${payer} paid you ${say.roundedMoney(deposit)}, well above your usual pay. If it is not spoken for, setting ${say.roundedMoney(effect.amount)} aside ${effect.days ? `brings ${goal.name} ${days(effect.days)} closer` : `keeps it for ${goal.name}`}.`,
-  }),
-
-  reduceRunway: (
-    { category, month, spent, target, daysLeft, leftPerWeek },
-    goal,
-    say,
-  ) => ({
-    title: `${say.roundedMoney(money(target - spent))} left for ${noun(category, say)} in ${say.month(month)}`,
-    body: `You have used ${say.roundedMoney(spent)} of the ${say.roundedMoney(target)} target for ${goal.name}, with ${days(daysLeft)} to go. That leaves about ${say.roundedMoney(leftPerWeek)} a week.`,
-  }),
-
-  substitution: ({ category, drop, subject, rise, net }, goal, say) => ({
-    title: `Less on ${noun(category, say)}, more ${where(subject, say)}`,
-    body: `${goal.name} is working: you spent ${say.roundedMoney(drop)} less than usual in four weeks. But you spent ${say.roundedMoney(rise)} more ${where(subject, say)}, ${net ? `so the net saving is ${say.roundedMoney(net)}` : 'which cancels that out'}.`,
-  }),
-
-  reached(facts, goal, say) {
-    const about = say.roundedMoney;
-    if (facts.type === 'save') {
-      return {
-        title: `You reached ${goal.name}`,
-        body: `All ${about(facts.target)} is there${facts.daysEarly > 0 ? `, ${days(facts.daysEarly)} early` : ''}. Close the goal when you are ready to spend it.`,
-      };
-    }
-    return {
-      title: `${say.month(facts.month)} met the target for ${goal.name}`,
-      body: `You spent ${about(facts.amount)} on ${noun(facts.category, say)}, within your ${about(facts.target)} and ${about(money(facts.baseline - facts.amount))} less than when you started.`,
-    };
-  },
-
-  suggestion: ({ lever: best, baseline, target }, _goal, say) => ({
-    title: `A goal to try: less ${where(best.subject, say)}`,
-    body: `You usually spend ${say.roundedMoney(baseline)} a month${best.managed.month ? `, and you managed ${say.roundedMoney(best.managed.amount)} in ${say.month(best.managed.month)}` : ''}. Aiming for ${say.roundedMoney(target)} frees about ${say.roundedMoney(money(baseline - target))} a month.`,
-  }),
-
-  followUp: ({ subject, followUp }, goal, say) => ({
-    title: `${RESULTS[followUp.result]}${followedSubject(subject, followUp, say)}`,
-    body: `${outcome(followUp, say)} This follows up the step you took for ${goal.name}.`,
+  step: ({ step }, say) => ({
+    title: steps.name(step, say),
+    body: `${steps.detail(step, say)} From your plan for ${say.goal}.`,
+    notice: '',
   }),
 };

@@ -12,7 +12,7 @@ import { links } from './links';
 import { notices } from './notices';
 import { scenarios } from './scenarios';
 import { series } from './series';
-import { signals } from './signals';
+import { steps } from './steps';
 import { updates } from './updates';
 import { refusals } from './common';
 
@@ -32,7 +32,7 @@ export const en = {
   refusals,
   scenarios,
   series,
-  signals,
+  steps,
   updates,
 };
 

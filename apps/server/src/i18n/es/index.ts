@@ -12,7 +12,7 @@ import { links } from './links';
 import { notices } from './notices';
 import { scenarios } from './scenarios';
 import { series } from './series';
-import { signals } from './signals';
+import { steps } from './steps';
 import { updates } from './updates';
 import { refusals } from './common';
 import type { Texts } from '../en';
@@ -33,6 +33,6 @@ export const es: Texts = {
   refusals,
   scenarios,
   series,
-  signals,
+  steps,
   updates,
 };

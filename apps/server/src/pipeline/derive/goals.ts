@@ -54,7 +54,7 @@ function grounded(
     ...basis,
     currency,
     targetAmount: roundMoney(Math.max(1, goal.targetAmount * scale)),
-    highestTarget: roundMoney(Math.max(1, goal.highestTarget * scale)),
+    earlier: [],
     basisAccountIds: history.accounts.map(({ id }) => id),
   };
 }
@@ -68,6 +68,8 @@ function withProgress(
     ...goal,
     status,
     amount: money(Math.max(0, amount)),
+    putAway: money(Math.max(0, standing.timeline.at(-1)?.putAway ?? 0)),
+    reachedOn: standing.reachedOn,
     shortfall: money(Math.max(0, -amount)),
     gap: gapOf(standing),
     progress,

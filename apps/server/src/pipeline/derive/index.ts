@@ -3,15 +3,14 @@ import type { Derivation } from '../derivation';
 import { deriveAchievements } from './achievements';
 import { deriveCheckUp } from './checkUp';
 import { deriveCompass } from './compass';
-import { deriveGoalInsights } from './goalInsights';
 import { deriveGoals } from './goals';
 import { deriveHabits } from './habits';
+import { deriveInsights } from './insights';
 import { deriveMonth } from './month';
 import { deriveNotices } from './notices';
 import { derivePersonality } from './personality';
 import { deriveScore } from './score';
 import { deriveSeries } from './series';
-import { deriveSignals } from './signals';
 import { deriveUpdates } from './updates';
 
 /** In order: a step may read what earlier ones wrote. A long one is async, so that it can pause for other requests. */
@@ -22,8 +21,7 @@ const STEPS: readonly ((derivation: Derivation) => void | Promise<void>)[] = [
   deriveHabits,
   deriveGoals,
   deriveCheckUp,
-  deriveSignals,
-  deriveGoalInsights,
+  deriveInsights,
   deriveScore,
   derivePersonality,
   deriveAchievements,

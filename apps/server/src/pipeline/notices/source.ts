@@ -1,5 +1,5 @@
 import { addDays, type Day } from '@finance-habit/core/calendar';
-import { insightId, type InsightState } from '@finance-habit/core/insights';
+import { insightId } from '@finance-habit/core/insights';
 import type { LocalTime } from '@finance-habit/core/notices';
 import type { StoredNotice } from '../../db/collections/notices';
 import type { Derivation } from '../derivation';
@@ -23,11 +23,4 @@ export function noticeId(...key: readonly string[]): string {
 /** Yesterday counts, so that a notice queued overnight is still true in the morning. */
 export function isNews(day: Day, today: Day): boolean {
   return day >= addDays(today, -1);
-}
-
-export function isUnreadNews(
-  card: { date: Day; state: InsightState },
-  today: Day,
-): boolean {
-  return card.state === 'new' && isNews(card.date, today);
 }

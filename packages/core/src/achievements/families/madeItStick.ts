@@ -2,10 +2,9 @@ import { addDays, trailingDays, type DayRange } from '../../calendar';
 import {
   BLOCK_DAYS,
   isAbout,
-  MIN_BASELINE_BLOCKS,
   type Commitment,
   type FollowUp,
-  type Watch,
+  type Subject,
 } from '../../insights';
 import { isSpending, within } from '../../ledger';
 import type { Judge } from '../badge';
@@ -22,9 +21,17 @@ function blockOf({ date }: FollowUp): DayRange {
 
 function adviceJudge(
   facts: Facts,
-  { acceptedOn, followUps }: Commitment,
-  { subject }: Extract<Watch, { type: 'spending' }>,
+  { acceptedOn, followUps: all }: Commitment,
+  subject: Subject,
 ): Judge {
+  // The first two clear changes running, or else the latest one that a second could follow.
+  const isClear = (index: number): boolean =>
+    all[index]?.result === 'clearChange';
+  const start = all.findIndex(
+    (_, index) => isClear(index) && isClear(index + 1),
+  );
+  const followUps =
+    start < 0 ? all.slice(-1) : all.slice(start, start + FOLLOW_UPS);
   function outcomeOf(followUp: FollowUp): Outcome {
     const { result, amount, expected, elsewhere } = followUp;
     if (result !== 'clearChange') return 'missed';
@@ -75,11 +82,9 @@ function adviceJudge(
 }
 
 export function madeItStick(facts: Facts): Judge {
-  // Against a single block, a clear change is too often chance to certify.
   const judges = facts.commitments.flatMap((commitment) =>
-    commitment.watch.type === 'spending' &&
-    commitment.watch.blocks.length >= MIN_BASELINE_BLOCKS
-      ? adviceJudge(facts, commitment, commitment.watch)
+    commitment.step.kind === 'cap' && commitment.step.subject
+      ? adviceJudge(facts, commitment, commitment.step.subject)
       : [],
   );
   return bestOf(judges, notStarted('takeAdvice'));

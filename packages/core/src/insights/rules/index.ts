@@ -1,39 +1,47 @@
-import { ahead } from './ahead';
-import { bestLever } from './bestLever';
-import { biggerTickets } from './biggerTickets';
-import { costlyDay } from './costlyDay';
-import { freedMoney } from './freedMoney';
+import type { RuleName } from '../facts';
+import type { Rule } from '../finding';
+import { billChange } from './billChange';
+import { followUp } from './followUp';
 import { missedContribution } from './missedContribution';
-import { moreVisits } from './moreVisits';
-import { paydaySurge } from './paydaySurge';
-import { priceRise } from './priceRise';
-import { reached } from './reached';
-import { realityCheck } from './realityCheck';
-import { reduceRunway } from './reduceRunway';
-import { roomToSave } from './roomToSave';
-import { slipping } from './slipping';
-import { substitution } from './substitution';
+import { billsYear, newNormal } from './longView';
+import { monthResult, reduceRunway } from './month';
+import { ahead, slipping } from './pace';
+import { payChange } from './payChange';
+import { plan, reached, suggestion } from './plan';
+import { summary } from './summary';
+import {
+  categoryRise,
+  driftingMerchant,
+  weeklyWatch,
+  weeklyWin,
+} from './trends';
+import { trip } from './trip';
+import { unusualCharge } from './unusualCharge';
+import { weeklyMove } from './weeklyMove';
 import { windfall } from './windfall';
-import type { GoalRule } from '../rule';
 
-export { COSTLY_DAY_WINDOW_WEEKS } from './costlyDay';
-
-/** On equal rank, the earlier rule wins. */
-export const GOAL_RULES: readonly GoalRule[] = [
-  realityCheck,
+/** Of two findings of equal worth, the earlier here goes first. */
+export const RULES: Partial<Record<RuleName, Rule>> = {
+  summary,
   reached,
-  windfall,
-  missedContribution,
-  reduceRunway,
-  moreVisits,
-  biggerTickets,
-  paydaySurge,
-  costlyDay,
-  substitution,
-  roomToSave,
-  priceRise,
-  freedMoney,
-  bestLever,
+  plan,
+  payChange,
+  billChange,
+  unusualCharge,
+  monthResult,
+  followUp,
   slipping,
   ahead,
-];
+  reduceRunway,
+  missedContribution,
+  windfall,
+  trip,
+  newNormal,
+  billsYear,
+  weeklyWatch,
+  weeklyWin,
+  weeklyMove,
+  driftingMerchant,
+  categoryRise,
+  suggestion,
+};

@@ -2,7 +2,7 @@ import { addDays, eachMonth, type Day } from '../../calendar';
 import { standingsOf, startGoal, type Goal } from '../../goals';
 import type { Account, Category, History, Transaction } from '../../ledger';
 import { aHistory, anAccount, aRow, dollars } from '../../testing';
-import { settingOf, type Setting } from '../scene';
+import { sceneOn, type Known, type Scene } from '../scene';
 
 const FIRST_DAY = '2026-01-01';
 
@@ -94,14 +94,29 @@ export function goalsOf(history: History, wishes: readonly Wish[]): Goal[] {
   );
 }
 
-export function settingOn(history: History, wishes: readonly Wish[]): Setting {
+export function knownOf(
+  history: History,
+  wishes: readonly Wish[],
+  more: Partial<Known> = {},
+): Known {
   const today = history.asOf as Day;
   const standings = standingsOf(goalsOf(history, wishes), history, today);
-  return settingOf({
+  return {
     history,
     today,
     standings,
+    cards: [],
+    commitments: [],
     habits: [],
-    essentials: [],
-  }) as Setting;
+    ...more,
+  };
+}
+
+export function sceneOf(
+  day: Day,
+  rows: readonly Transaction[],
+  wishes: readonly Wish[] = [],
+  more: Partial<Known> = {},
+): Scene {
+  return sceneOn(knownOf(historyThrough(day, rows), wishes, more), day);
 }

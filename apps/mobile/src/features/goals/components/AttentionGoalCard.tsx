@@ -1,26 +1,53 @@
+import type { GoalRecord } from '@finance-habit/contract';
 import type { ReactNode } from 'react';
 import { useText } from '@/i18n';
-import { Card, SectionTitle } from '@/shared/components';
+import {
+  AppText,
+  Card,
+  Pill,
+  ProgressBar,
+  Row,
+  RowIcon,
+  Stack,
+} from '@/shared/components';
 import { useNavigator } from '@/shared/routes';
 import { useList } from '@/store';
-import { GoalTile } from './GoalTile';
+import { SPACE } from '@/theme';
+import { goalLook, STATUS_LOOK } from '../look';
+import { useGoalWords } from '../useGoalWords';
 
+/** For Home: the goal that most needs attention, in two lines. */
 export function AttentionGoalCard(): ReactNode {
-  const { goals: text, common } = useText();
+  const goal = useList('goals').find(({ needsAttention }) => needsAttention);
+  return goal ? <CompactGoal goal={goal} /> : null;
+}
+
+function CompactGoal({ goal }: { goal: GoalRecord }): ReactNode {
+  const { goals } = useText();
   const navigator = useNavigator();
-  const goals = useList('goals');
-  const goal = goals.find(({ needsAttention }) => needsAttention);
-  if (!goal) return null;
+  const { figures, status } = useGoalWords(goal);
+  const { id, name, progress } = goal;
   return (
-    <Card>
-      <SectionTitle
-        title={goals.length > 1 ? text.title : text.home}
-        action={{
-          label: common.seeAll,
-          onPress: () => navigator.navigate('Goals'),
-        }}
+    <Card
+      label={[name, figures, goals.statuses[status]].join('. ')}
+      style={{ gap: SPACE.sm }}
+      onPress={() => navigator.navigate('Goal', { id })}
+    >
+      <Row gap={12}>
+        <RowIcon {...goalLook(goal)} />
+        <Stack gap={2} grow>
+          <Row spread wrap>
+            <AppText variant="subheading">{name}</AppText>
+            <Pill label={goals.statuses[status]} {...STATUS_LOOK[status]} />
+          </Row>
+          <AppText variant="small">{figures}</AppText>
+        </Stack>
+      </Row>
+      <ProgressBar
+        value={progress}
+        label={goals.progress(name)}
+        tone={STATUS_LOOK[status].tone}
       />
-      <GoalTile goal={goal} bare />
     </Card>
   );
 }

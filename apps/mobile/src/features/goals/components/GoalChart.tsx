@@ -23,7 +23,7 @@ export function GoalChart({
   const { chart, figures } = useText().goals;
   const format = useFormat();
   const { money } = useGoalWords(goal);
-  const held = goal.method === 'leftOver' ? figures.leftOver : figures.saved;
+  const held = figures.saved;
   const lines = (
     [
       {

@@ -19,11 +19,10 @@ import { useGoalWords } from '../useGoalWords';
 export function GoalFigures({ goal }: { goal: GoalRecord }): ReactNode {
   const { goals } = useText();
   const format = useFormat();
-  const { money, standing, hasEnded } = useGoalWords(goal);
+  const { money, standing, status, hasEnded } = useGoalWords(goal);
   const { figures } = goals;
-  const { name, status, baseline, method } = goal;
+  const { name, baseline, method } = goal;
   const isSave = goal.type === 'save';
-  const held = method === 'leftOver' ? figures.leftOver : figures.saved;
   const measure = isSave ? method : 'reduce';
   const terms = [
     baseline !== null && { caption: figures.baseline, value: money(baseline) },
@@ -37,7 +36,7 @@ export function GoalFigures({ goal }: { goal: GoalRecord }): ReactNode {
   return (
     <>
       <Stack align="center">
-        <IconTile {...goalLook(goal)} size={64} />
+        <IconTile {...goalLook(goal)} size={48} />
         <AppText variant="headline" role="heading" centered>
           {name}
         </AppText>
@@ -52,7 +51,9 @@ export function GoalFigures({ goal }: { goal: GoalRecord }): ReactNode {
         <FigureRow
           figures={[
             {
-              caption: isSave ? held : figures[hasEnded ? 'final30' : 'last30'],
+              caption: isSave
+                ? figures.saved
+                : figures[hasEnded ? 'final30' : 'last30'],
               value: money(goal.amount),
             },
             {

@@ -2,6 +2,7 @@ import type { GoalRecord } from '@finance-habit/contract';
 import { addDays } from '@finance-habit/core/calendar';
 import { GOAL_TYPES } from '@finance-habit/core/goals';
 import type { ReactNode } from 'react';
+import { TokenGoalNote } from '@/features/achievements';
 import { useFormat, useText } from '@/i18n';
 import {
   AmountField,
@@ -62,7 +63,9 @@ function Fields({
   const { goal, outlook, currency, today } = setting;
   const form = useGoalForm(setting, onSaved);
   const isReduce = form.values.type === 'reduce';
-  const baseline = baselineFor(draftOf(form.values, currency), setting);
+  const draft = draftOf(form.values, currency);
+  const { type, targetAmount } = draft;
+  const baseline = baselineFor(draft, setting);
   const usually = baseline
     ? text.usually(format.money(baseline, { currency, rounded: true }))
     : undefined;
@@ -104,6 +107,11 @@ function Fields({
         earliest={addDays(today, 1)}
       />
       <RealismNote {...setting} />
+      {!!targetAmount && (
+        <TokenGoalNote
+          goal={{ type, targetAmount, baseline: baseline ?? null }}
+        />
+      )}
       {(isReduce || method) && (
         <AppText variant="small">
           {goals.methods[isReduce || !method ? 'reduce' : method]}

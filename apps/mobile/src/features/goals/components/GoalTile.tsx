@@ -27,8 +27,8 @@ export function GoalTile({ goal, bare }: GoalTileProps): ReactNode {
   const format = useFormat();
   const navigator = useNavigator();
   const isCramped = useIsCramped();
-  const { figures, standing } = useGoalWords(goal);
-  const { id, name, status, progress } = goal;
+  const { figures, standing, status } = useGoalWords(goal);
+  const { id, name, progress } = goal;
   const by = goals.by(format.day(goal.targetDate));
   const percent = format.percent(Math.floor(progress * 100) / 100);
   const Frame = bare ? Tappable : Card;

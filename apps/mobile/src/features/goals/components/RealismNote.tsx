@@ -1,11 +1,12 @@
 import {
   isOpen,
+  metTarget,
   reducingRealism,
   savingRealism,
   type GoalDraft,
   type Verdict,
 } from '@finance-habit/core/goals';
-import { money, type Money } from '@finance-habit/core/money';
+import { money, toDecimal, type Money } from '@finance-habit/core/money';
 import { useFormikContext } from 'formik';
 import type { ReactNode } from 'react';
 import { useFormat, useText } from '@/i18n';
@@ -117,13 +118,16 @@ function ReducingNote({ draft, target, ...setting }: NoteProps): ReactNode {
   const realism = reducingRealism({ target, baseline }, months);
   if (!realism) return <AppText variant="small">{text.unknown}</AppText>;
   const { verdict, best, monthsMet } = realism;
-  const { suggestedTarget } = usual;
-  const hasGentler =
-    verdict === 'beyond' &&
-    minorUnits(suggestedTarget, setting.currency) > target;
-  const gentler = {
-    label: text.takeAmount(format.roundedMoney(suggestedTarget)),
-    onPress: () => void setFieldValue('targetAmount', asTyped(suggestedTarget)),
+  // The note says that no month was this low, so what it offers is a month that was.
+  const met =
+    verdict === 'beyond' && metTarget(months, baseline, setting.currency);
+  const gentler = met && {
+    label: text.takeAmount(format.roundedMoney(met)),
+    onPress: () =>
+      void setFieldValue(
+        'targetAmount',
+        asTyped(toDecimal(met, setting.currency)),
+      ),
   };
   return (
     <Banner
@@ -134,7 +138,7 @@ function ReducingNote({ draft, target, ...setting }: NoteProps): ReactNode {
           ? text.met(monthsMet, months.length)
           : text.lowest(format.roundedMoney(best), months.length)
       }
-      action={hasGentler ? gentler : undefined}
+      action={gentler || undefined}
     />
   );
 }

@@ -24,13 +24,15 @@ export function Sources({
   const { type, currency } = goal;
   const isCut = !showsAll && sources.length > SHOWN_FIRST + 1;
   const rows = (isCut ? sources.slice(0, SHOWN_FIRST) : sources).map(
-    ({ range, merchantName, amount, evidence }) => {
+    ({ range, merchantName, isLeftOver, amount, evidence }) => {
       const title = merchantName ?? format.range(range);
+      const kind = isLeftOver ? text.leftOver : text.putAway;
       const note = type === 'save' ? text.shared : undefined;
       return (
         <ListRow
-          key={title}
+          key={`${title} ${kind}`}
           title={title}
+          description={type === 'save' ? kind : undefined}
           value={format.money(amount, { currency, signed: type === 'save' })}
           amountColor="text"
           onPress={() =>

@@ -8,9 +8,9 @@ import { GoalActions } from '../components/GoalActions';
 import { GoalChart } from '../components/GoalChart';
 import { GoalFigures } from '../components/GoalFigures';
 import { GoneGoal } from '../components/GoneGoal';
-import { Levers } from '../components/Levers';
 import { NextStep } from '../components/NextStep';
 import { PastAdvice } from '../components/PastAdvice';
+import { Plan } from '../components/Plan';
 import { Sources } from '../components/Sources';
 
 export function GoalScreen({
@@ -35,12 +35,16 @@ export function GoalScreen({
       <GoalFigures goal={goal} />
       <NextStep goal={goal} />
       <ReportView report={report}>
-        {({ chart }) => <GoalChart goal={goal} points={chart} />}
+        {(data) => (
+          <>
+            <Plan goal={goal} report={data} />
+            <GoalChart goal={goal} points={data.chart} />
+          </>
+        )}
       </ReportView>
       <GoalAdvice goalId={id} />
       {report.data && (
         <>
-          <Levers goal={goal} levers={report.data.levers} />
           <Sources goal={goal} sources={report.data.sources} />
           <PastAdvice advice={report.data.advice} />
         </>

@@ -78,7 +78,10 @@ export function HabitCard({ habit }: { habit: HabitRecord }): ReactNode {
           },
           {
             caption: habits.best,
-            value: habits.length[period](habit.bestStreak),
+            value:
+              habit.bestDays % 7 === 0
+                ? habits.length[period](habit.bestStreak)
+                : habits.length.day(habit.bestDays),
           },
         ]}
       />

@@ -17,6 +17,8 @@ export function GoalAdvice({ goalId }: { goalId: string }): ReactNode {
   const today = useToday();
   const cards = feedOf(useList('insights'))
     .filter((card) => card.goalId === goalId && !card.expired)
+    // The plan itself stands just above.
+    .filter((card) => card.rule !== 'plan')
     .filter((card) => daysBetween(card.date, today) < CARD_LIFE_DAYS)
     .slice(0, MOST_CARDS);
   return (

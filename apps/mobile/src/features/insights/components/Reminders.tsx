@@ -2,13 +2,12 @@ import type { ReactNode } from 'react';
 import { useFormat, useText } from '@/i18n';
 import { IconButton, ListRow, RowGroup, showToast } from '@/shared/components';
 import { useList } from '@/store';
-import { undoAdvice } from '../answers';
+import { cancelReminder } from '../answers';
 
-/** Every reminder, or one goal's. Cancelling one undoes the advice that set it. */
+/** Every reminder, or one goal's. Cancelling one ends the step that set it. */
 export function Reminders({ goalId }: { goalId?: string }): ReactNode {
   const text = useText().insights.reminders;
   const format = useFormat();
-  const cards = useList('insights');
   const reminders = useList('reminders')
     .filter((reminder) => !goalId || reminder.goalId === goalId)
     .sort((a, b) => a.due.localeCompare(b.due));
@@ -28,7 +27,7 @@ export function Reminders({ goalId }: { goalId?: string }): ReactNode {
               tone="neutral"
               label={text.cancel(title)}
               onPress={() => {
-                undoAdvice(cards.find((card) => card.id === id) ?? { id });
+                cancelReminder(id);
                 showToast(text.cancelled);
               }}
             />

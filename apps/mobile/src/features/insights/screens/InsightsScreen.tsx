@@ -1,7 +1,7 @@
-import type { InsightRecord } from '@finance-habit/contract';
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { MilestoneCard } from '@/features/achievements';
 import { useText } from '@/i18n';
 import {
   choicesOf,
@@ -18,12 +18,25 @@ import { useIsLoaded, useList, useView } from '@/store';
 import { SPACE } from '@/theme';
 import { FeedCard } from '../components/FeedCard';
 import { Reminders } from '../components/Reminders';
-import { FEED_FILTERS, feedOf, type FeedFilter } from '../feed';
+import {
+  FEED_FILTERS,
+  feedOf,
+  withMilestones,
+  type FeedFilter,
+  type FeedItem,
+} from '../feed';
 
-const keyOf = (card: InsightRecord): string => card.id;
-const renderItem = ({ item }: { item: InsightRecord }): ReactElement => (
+const typeOf = (item: FeedItem): string =>
+  'card' in item ? 'card' : 'milestone';
+const keyOf = (item: FeedItem): string =>
+  ('card' in item ? item.card : item.milestone).id;
+const renderItem = ({ item }: { item: FeedItem }): ReactElement => (
   <View style={styles.spaced}>
-    <FeedCard card={item} />
+    {'card' in item ? (
+      <FeedCard card={item.card} />
+    ) : (
+      <MilestoneCard milestone={item.milestone} />
+    )}
   </View>
 );
 
@@ -35,6 +48,7 @@ export function InsightsScreen(): ReactNode {
   const hasRows = !!useView('month');
   const hasReminders = useList('reminders').length > 0;
   const all = useList('insights');
+  const milestones = useList('milestones');
   const [filter, setFilter] = useState<FeedFilter>('all');
 
   if (!isLoaded || (!hasRows && all.length === 0)) {
@@ -77,7 +91,11 @@ export function InsightsScreen(): ReactNode {
       <FlashList
         {...pull}
         key={filter}
-        data={feedOf(all, filter)}
+        data={withMilestones(
+          feedOf(all, filter),
+          filter === 'all' ? milestones : [],
+        )}
+        getItemType={typeOf}
         renderItem={renderItem}
         keyExtractor={keyOf}
         ListHeaderComponent={

@@ -1,5 +1,5 @@
-import { addDays } from '@finance-habit/core/calendar';
-import { commitments } from '../../../db/collections/insights';
+import { cardOf, categorySubject, sceneOn } from '@finance-habit/core/insights';
+import { insights } from '../../../db/collections/insights';
 import { dollars } from '@finance-habit/core/testing';
 import type { Household } from './household';
 
@@ -42,23 +42,37 @@ export function giveUp({ member }: Household, category: string) {
 }
 
 /** As if advice to dine out less had been accepted today. The pipeline does the follow-ups. */
-export function resolveToDineLess(
-  home: Household,
-  { blocks = 3, usual = 400 } = {},
-) {
-  return home.write((draft) =>
-    draft.put(commitments, {
-      id: 'advice',
-      goalId: 'goal',
-      acceptedOn: draft.profile.today,
-      followUps: [],
-      watch: {
-        type: 'spending',
-        subject: { category: 'dining', merchant: null },
-        from: addDays(draft.profile.today, -blocks * 28),
-        blocks: Array.from({ length: blocks }, () => dollars(usual)),
-        usualElsewhere: dollars(600),
+export function resolveToDineLess(home: Household) {
+  return home.write((draft) => {
+    const { history } = draft;
+    const { today } = draft.profile;
+    const subject = categorySubject('dining');
+    const step = {
+      kind: 'cap',
+      subject,
+      usual: dollars(400),
+      monthly: dollars(100),
+    } as const;
+    const scene = sceneOn(
+      { history, today, standings: [], cards: [], commitments: [], habits: [] },
+      today,
+    );
+    const action = { type: 'steps' as const, steps: [step] };
+    const finding = {
+      facts: { rule: 'step', step } as const,
+      topic: 'advice',
+      occasion: '',
+      worth: 0,
+      rows: [],
+      action,
+    };
+    draft.put(insights, {
+      ...cardOf(finding, { kind: 'goal' }, scene, today),
+      acceptance: {
+        on: today,
+        state: 'settled',
+        takings: [{ habitId: null, endedOn: null }],
       },
-    }),
-  );
+    });
+  });
 }

@@ -1,8 +1,0 @@
-export {
-  findPaydays,
-  LONGEST_CYCLE_DAYS,
-  nextPayday,
-  PAY_WINDOW_DAYS,
-  payCycles,
-  type Payday,
-} from '../recurring';
