@@ -3,6 +3,7 @@ import {
   areSameRows,
   categoryOf,
   isSpending,
+  type Category,
   type Transaction,
 } from '../ledger';
 import { figuresOf, type Figures } from './figures';
@@ -20,6 +21,7 @@ export interface Tally extends Figures {
   /** The most days in a row without a transaction. */
   silence: number;
   subscriptions: Transaction[];
+  fees: Transaction[];
 }
 
 // Rows are never mutated, so a month whose rows are the same objects need not be read again after an edit elsewhere.
@@ -45,6 +47,8 @@ function count(
   rows: readonly Transaction[],
   savingsIds: ReadonlySet<string>,
 ): Tally {
+  const spentOn = (category: Category): Transaction[] =>
+    rows.filter((row) => categoryOf(row) === category && isSpending(row));
   const tally: Tally = {
     ...figuresOf(rows, savingsIds),
     rows,
@@ -52,9 +56,8 @@ function count(
     outflows: new Map(),
     borrowed: new Float64Array(LONGEST_MONTH),
     silence: 0,
-    subscriptions: rows.filter(
-      (row) => categoryOf(row) === 'subscriptions' && isSpending(row),
-    ),
+    subscriptions: spentOn('subscriptions'),
+    fees: spentOn('fees').filter((row) => !row.pending),
   };
   let date = '';
   let day = -1;

@@ -1,17 +1,11 @@
 import { addMonths } from '../../calendar';
-import {
-  categoryOf,
-  groupBy,
-  isSpending,
-  within,
-  type Transaction,
-} from '../../ledger';
+import { groupBy, within, type Transaction } from '../../ledger';
 import { total } from '../../money';
 import type { Judge } from '../badge';
 import type { Facts } from '../facts';
 import { inapplicable } from '../judges';
 import { judgeRun } from '../monthRun';
-import { areComparable, spentOn, type MonthSummary } from '../months';
+import { areComparable, type MonthSummary } from '../months';
 import { outcomeOf } from '../outcome';
 
 const MONTHS_WITH_FEES = 2;
@@ -19,20 +13,20 @@ const LOOKBACK_MONTHS = 6;
 
 /** The month's fees, less those that the bank paid back before it was decided. */
 function feesPaid({ history }: Facts, month: MonthSummary): Transaction[] {
-  if (spentOn(month, 'fees') === 0) return [];
+  if (month.fees.length === 0) return [];
+  const amounts = new Set(month.fees.map(({ amount }) => -amount));
   const keyOf = (row: Transaction): string =>
     `${row.accountId} ${Math.abs(row.amount)}`;
   const settling = { from: month.range.from, to: month.decidedOn };
   const paidBack = groupBy(
     within(history.transactions, settling).filter(
-      (row) => row.amount < 0 && !row.isTransfer,
+      (row) => amounts.has(row.amount) && !row.isTransfer,
     ),
     keyOf,
   );
-  return month.rows.filter((row) => {
-    if (categoryOf(row) !== 'fees' || !isSpending(row)) return false;
+  return month.fees.filter((row) => {
     const refund = paidBack.get(keyOf(row))?.pop();
-    return !row.pending && !(refund && refund.date >= row.date);
+    return !refund || refund.date < row.date;
   });
 }
 

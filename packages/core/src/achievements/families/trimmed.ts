@@ -17,6 +17,8 @@ const MIN_CHARGES = 3;
 const CHARGES_READ = 12;
 /** A gap this many times the one before may hold two missed charges. */
 const SILENT_GAPS = 1.5;
+/** Two weekly charges cannot be missed in less. */
+const LEAST_SILENCE_DAYS = 12;
 
 interface Lapse {
   series: Series;
@@ -33,8 +35,8 @@ function subscriptionsAtSilences({ history, allMonths }: Facts): Series[] {
         if (index + 1 < MIN_CHARGES) return [];
         const before = daysBetween(own[index - 1]?.date ?? '', charge.date);
         const next = own[index + 1]?.date;
-        if (next && daysBetween(charge.date, next) <= SILENT_GAPS * before)
-          return [];
+        const least = Math.max(LEAST_SILENCE_DAYS, SILENT_GAPS * before);
+        if (next && daysBetween(charge.date, next) <= least) return [];
         const soFar = own.slice(
           Math.max(0, index + 1 - CHARGES_READ),
           index + 1,
