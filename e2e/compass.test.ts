@@ -9,7 +9,7 @@ test('a drifting member reads why, scrubs the month and looks back at a day', as
   await skipCelebration(member);
   await signIn(page, member);
 
-  await tap(page, /^Spending compass\. .* dining /);
+  await tap(page, /^Spending compass\. .* dining\b/);
   await see(page, /^Dining: \d+% less$/);
 
   const chart = page.getByRole('slider', { name: 'The month, day by day' });
@@ -25,6 +25,6 @@ test('a drifting member reads why, scrubs the month and looks back at a day', as
   await spoken().toMatch(/^Mon, Jun 29\./);
 
   await tap(page, /^June 3\. /);
-  await see(page, 'As of June 3');
+  await see(page, 'Spent by Jun 3');
   await see(page, /× 3\/30 =/);
 });

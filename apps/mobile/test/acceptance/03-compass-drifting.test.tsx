@@ -28,8 +28,9 @@ test('1,700 by day 15 of 30 against an average of 3,000 is drifting, at 1.13', a
   await openOnDay15();
 
   expect(await screen.findByText('Drifting')).toBeOnTheScreen();
+  expect(screen.getByText('1.13× your usual pace')).toBeOnTheScreen();
   await tap(
-    /^Spending compass\. \w+\. 1\.13× your usual pace\. Drifting\. Spending on dining is \$200 above usual/,
+    /^Spending compass\. Drifting\. \$200 more than usual has gone on dining\. About \$\d+ a day .* 1\.13× your usual pace/,
   );
 
   await screen.findByText('$3,000.00 × 15/30 = $1,500.00');

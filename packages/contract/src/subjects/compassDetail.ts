@@ -3,7 +3,7 @@ import {
   COMPASS_STATES,
   CONTRIBUTION_KINDS,
   GROUP_KINDS,
-  WAY_BACK_TARGETS,
+  TARGETS,
 } from '@finance-habit/core/compass';
 import { z } from 'zod';
 import { amount, category, currency, day, id, month } from '../fields';
@@ -31,7 +31,7 @@ const cause = z.object({
 const namedCharge = z.object({ name: z.string(), amount, transactionId: id });
 
 const wayBack = z.object({
-  target: z.enum(WAY_BACK_TARGETS),
+  target: z.enum(TARGETS),
   daysLeft: z.number(),
   room: amount.nullable(),
   perDay: amount.nullable(),
@@ -47,10 +47,14 @@ const explanation = z.object({
   averagedMonths: z.array(z.object({ month, spent: amount })),
   oneOffs: z.array(namedCharge.extend({ month })),
   gap: amount,
-  breakdown: z.array(cause.extend({ transactionIds })),
+  breakdown: z.array(cause.extend({ spent: amount, transactionIds })),
   billsDue: amount,
   everydayLeft: amount,
-  bills: z.array(namedCharge.extend({ date: day, paid: z.boolean() })),
+  /** What followed this date in the averaged months, bills aside. */
+  everydayIds: transactionIds,
+  bills: z.array(
+    namedCharge.extend({ date: day, paid: z.boolean(), varies: z.boolean() }),
+  ),
   wayBack: wayBack.nullable(),
   clearsOn: day.nullable(),
 });

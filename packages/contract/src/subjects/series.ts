@@ -24,6 +24,8 @@ const series = z.object({
   added: z.boolean(),
   /** The amount changes from one charge to the next, so `avgAmount` is the middle one of the latest three. */
   varies: z.boolean(),
+  /** The due date that passed without a charge. The outlook counts on it again once it is paid. */
+  missedOn: day.nullable(),
   /** The latest charges, oldest first. */
   transactionIds: z.array(id),
   premium: z.literal(true),

@@ -8,7 +8,7 @@ import {
   type Category,
   type Transaction,
 } from '../ledger';
-import { apportion, money, total, type Money } from '../money';
+import { apportion, money, sumMoney, total, type Money } from '../money';
 import { monthShare } from './pace';
 import type { RatedReading } from './reading';
 import type { UsualParts } from './usualParts';
@@ -33,10 +33,12 @@ export interface Contribution {
   /** The purchase's merchant, or the bill that weighs most. */
   name: string | null;
   amount: Money;
+  /** What was spent on it this month. At zero, the transactions are earlier ones that show what is usual. */
+  spent: Money;
   transactionIds: string[];
 }
 
-type Exact = Omit<Contribution, 'amount' | 'transactionIds'> & {
+type Exact = Omit<Contribution, 'amount' | 'spent' | 'transactionIds'> & {
   amount: number;
   rows: readonly Transaction[];
 };
@@ -46,7 +48,8 @@ export function breakdownOf(
   reading: RatedReading,
   parts: UsualParts,
 ): Contribution[] {
-  const rows = within(reading.known.spending, monthToDate(reading.day));
+  const soFar = monthToDate(reading.day);
+  const rows = within(reading.known.spending, soFar);
   const exact = [
     ...billCauses(reading, parts, rows.filter(parts.billOf)),
     ...everydayCauses(
@@ -63,6 +66,7 @@ export function breakdownOf(
     .map(({ rows: evidence, ...cause }, index) => ({
       ...cause,
       amount: amounts[index] as Money,
+      spent: total(evidence.filter(({ date }) => date >= soFar.from)),
       transactionIds: evidence.map(({ id }) => id),
     }))
     .filter(({ amount }) => amount !== 0);
@@ -72,14 +76,19 @@ export function breakdownOf(
 export function shorten(causes: readonly Contribution[]): Contribution[] {
   if (causes.length <= SHOWN_ROWS + 1) return [...causes];
   const small = [...causes]
+    .filter(({ category }) => category !== null)
     .sort((a, b) => Math.abs(b.amount) - Math.abs(a.amount))
-    .slice(SHOWN_ROWS);
+    .slice(SHOWN_ROWS - causes.length);
+  const own = small.filter(({ spent }) => spent > 0);
   const rest: Contribution = {
     kind: 'rest',
     category: null,
     name: null,
     amount: total(small),
-    transactionIds: [...new Set(small.flatMap((c) => c.transactionIds))],
+    spent: sumMoney(own.map(({ spent }) => spent)),
+    transactionIds: [
+      ...new Set((own[0] ? own : small).flatMap((c) => c.transactionIds)),
+    ],
   };
   return [...causes.filter((cause) => !small.includes(cause)), rest];
 }

@@ -13,32 +13,33 @@ export interface Cause {
 }
 
 /**
- * What did most to put the month above usual (`sign` 1) or below it (−1). Bill timing never counts,
+ * What put the month above usual (`sign` 1) or below it (−1), largest first. Bill timing is not among them,
  * and a large purchase is weighed with its category, where a big weekly shop cancels out.
  */
-export function mainCause(
+export function causesOf(
   breakdown: readonly Contribution[],
   sign: 1 | -1,
-): Cause | null {
+): Cause[] {
   const groups = groupBy(
     breakdown.filter(({ kind }) => kind !== 'timing'),
     ({ category }) => category,
   );
-  const [main] = [...groups.values()]
+  return [...groups.values()]
     .filter((group) => sign * total(group) > 0)
-    .sort((a, b) => sign * (total(b) - total(a)));
-  if (!main?.[0]) return null;
-  const amount = total(main);
-  const { category, name } = main[0];
+    .sort((a, b) => sign * (total(b) - total(a)))
+    .map(causeOf);
+}
+
+function causeOf(group: readonly Contribution[]): Cause {
+  const amount = total(group);
+  const { category, name } = group[0] as Contribution;
   if (category === null) return { kind: 'billChanges', category, name, amount };
-  const purchases = main.filter(({ kind }) => kind === 'purchase');
-  const [largest] = purchases;
-  const others = total(purchases.slice(1));
+  const [largest, ...others] = group.filter(({ kind }) => kind === 'purchase');
   const isDecisive =
-    sign > 0 &&
+    amount > 0 &&
     largest !== undefined &&
     largest.amount >= amount * PURCHASE_SHARE &&
-    largest.amount > others;
+    largest.amount > total(others);
   return isDecisive
     ? { kind: 'purchase', category, name: largest.name, amount: largest.amount }
     : { kind: 'category', category, name: null, amount };

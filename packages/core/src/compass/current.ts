@@ -1,25 +1,49 @@
 import { dayOfMonth, monthOf, type Day } from '../calendar';
 import { isFresh } from '../ledger';
-import { money, type Money } from '../money';
-import {
-  DRIFTING_PERCENT,
-  isWithinPercent,
-  limitOf,
-  ON_TRACK_PERCENT,
-} from './pace';
-import { isRated, type Reading } from './reading';
-import { reasonOf, roughly, type Reason } from './reason';
+import type { Money } from '../money';
+import { allowanceOf, type Allowance } from './allowance';
+import { carriedTo } from './carried';
+import type { CashOutlook } from './cash';
+import { finishOf, type CompassState } from './pace';
+import { isRated, type CompassReader } from './reading';
+import { roughly } from './rounding';
 import { snapshotOf, type Snapshot } from './snapshot';
+import { ratingOf, verdictOf, type Verdict } from './verdict';
 
 /** Later than this, too little of the month is left to act on a notice. */
 const LAST_NOTICE_DAY = 25;
 
+/** What Home weighs besides the spending. An earlier day has only `today`. */
+export interface Situation {
+  today: Day;
+  cash?: CashOutlook | null;
+  /** The first payday that the data does not show yet. */
+  payDue?: Day | null;
+  /** What the goals' accepted plans take off a month. */
+  planCut?: number;
+  /** The save goal that spare money is offered to. */
+  goalName?: string | null;
+  /** An unanswered payee could change the state. */
+  isInQuestion?: boolean;
+}
+
 /** The dial as Home shows it. */
 export interface CurrentCompass extends Snapshot {
-  reason: Reason;
+  verdict: Verdict;
+  rating: CompassState | null;
+  /** The headline is not the dial's state, so the dial steps back. */
+  muted: boolean;
+  /** For today, which may be in a later month than `date`. Null without a fresh state. */
+  allowance: Allowance | null;
+  /** Spending that has probably happened since `date`, within today's month. */
+  estimate: { since: Day; amount: Money } | null;
+  today: Day;
+  cash: CashOutlook | null;
+  payDue: Day | null;
+  goalName: string | null;
+  /** Accounts too new to be on the dial. */
+  leftOut: string[];
   expected: Money | null;
-  /** What can still be spent this month, bills aside, and stay on track. */
-  left: Money | null;
   roughForecast: Money | null;
   /** The ratio that the month would end on, by the forecast. */
   outlookRatio: number | null;
@@ -31,20 +55,38 @@ export interface CurrentCompass extends Snapshot {
   noticeDue: boolean;
 }
 
-export function currentCompass(reading: Reading, today: Day): CurrentCompass {
-  const stale = !isFresh(reading.day, today);
+export function currentCompass(
+  read: CompassReader,
+  day: Day,
+  situation: Situation,
+): CurrentCompass {
+  const { today, cash = null, planCut = 0, isInQuestion } = situation;
+  const reading = read(day);
+  const stale = !isFresh(day, today);
   const rated = isRated(reading) ? reading : null;
+  const state = rated && rated.pace.state;
+  const verdict = verdictOf(read, reading, situation);
+  const rating = ratingOf(verdict, state);
+  const carried = carriedTo(today, reading);
+  const isThisMonth = monthOf(day) === monthOf(today);
+  const unseen = carried
+    ? carried.spent - (isThisMonth ? reading.spent : 0)
+    : 0;
   return {
     ...snapshotOf(reading),
-    reason: reasonOf(reading),
+    verdict,
+    rating,
+    muted:
+      rated !== null && (stale || rating !== state || verdict.kind === 'cash'),
+    allowance: carried && allowanceOf(carried, planCut, cash),
+    estimate:
+      carried && day < today ? { since: day, amount: roughly(unseen) } : null,
+    today,
+    cash: stale ? null : cash,
+    payDue: stale ? null : (situation.payDue ?? null),
+    goalName: situation.goalName ?? null,
+    leftOut: reading.known.omittedAccounts.map(({ name }) => name),
     expected: rated && rated.pace.expected,
-    left:
-      rated &&
-      money(
-        limitOf(rated.usual, ON_TRACK_PERCENT) -
-          rated.spent -
-          rated.outlook.billsDue,
-      ),
     roughForecast: rated && roughly(rated.outlook.forecast, rated.spent),
     outlookRatio:
       rated &&
@@ -55,9 +97,10 @@ export function currentCompass(reading: Reading, today: Day): CurrentCompass {
     noticeDue:
       rated !== null &&
       !stale &&
-      monthOf(rated.day) === monthOf(today) &&
+      !isInQuestion &&
+      isThisMonth &&
       dayOfMonth(today) <= LAST_NOTICE_DAY &&
-      rated.pace.state !== 'on_track' &&
-      !isWithinPercent(rated.outlook.forecast, rated.usual, DRIFTING_PERCENT),
+      state !== 'on_track' &&
+      finishOf(rated.outlook.forecast, rated.usual) === 'off_course',
   };
 }

@@ -37,6 +37,7 @@ export interface BillMark {
   name: string;
   amount: Money;
   paid: boolean;
+  varies: boolean;
   /** The payment, or the latest earlier one for a bill still due. */
   transactionId: string;
 }
@@ -82,13 +83,15 @@ export function billMarksOf(
       name: nameOf(row),
       amount: row.amount,
       paid: true,
+      varies: false,
       transactionId: row.id,
     })),
-    ...outlook.due.map(({ last, date, amount }) => ({
+    ...outlook.due.map(({ last, date, amount, varies }) => ({
       date: laterDay(date, addDays(day, 1)),
       name: nameOf(last),
       amount,
       paid: false,
+      varies,
       transactionId: last.id,
     })),
   ];

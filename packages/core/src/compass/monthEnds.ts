@@ -1,7 +1,7 @@
 import { dayInMonth, monthRange, type Month } from '../calendar';
 import { median, type Money } from '../money';
 import { breakdownOf } from './breakdown';
-import { mainCause, type Cause } from './cause';
+import { causesOf, type Cause } from './cause';
 import type { CompassState } from './pace';
 import { isRated, type CompassReader } from './reading';
 import { usualParts } from './usualParts';
@@ -42,10 +42,11 @@ export function monthEndOf(read: CompassReader, month: Month): MonthEnd {
     ratio: rated && rated.pace.ratio,
     cause:
       rated &&
-      mainCause(
+      (causesOf(
         breakdownOf(rated, usualParts(rated)),
         rated.pace.ratio > 1 ? 1 : -1,
-      ),
+      )[0] ??
+        null),
     midMonthForecast: midMonth.outlook?.forecast ?? null,
   };
 }

@@ -2,7 +2,7 @@ import { dayFromNumber, dayNumber, type Day } from '../calendar';
 import { money, roundMoney, total, type Money } from '../money';
 import { stillDue, type Bill, type DueBill } from '../recurring';
 import type { Groundwork } from './groundwork';
-import { remainderAfter } from './remainder';
+import { remainderAfter, type PastSpending } from './remainder';
 import type { UsualMonth } from './usualMonth';
 
 const PAD_SHARE = 0.03;
@@ -18,6 +18,7 @@ export interface Outlook {
   everydayLeft: Money;
   bills: readonly Bill[];
   due: readonly DueBill[];
+  past: PastSpending;
 }
 
 export function outlookOn(
@@ -50,5 +51,6 @@ export function outlookOn(
     everydayLeft,
     bills,
     due,
+    past,
   };
 }

@@ -32,6 +32,14 @@ export function paceOf(spent: Money, usual: UsualMonth, day: Day): Pace | null {
   };
 }
 
+/** The state that a month would end in, with this `total`. */
+export function finishOf(total: number, usual: UsualMonth): CompassState {
+  if (isWithinPercent(total, usual, ON_TRACK_PERCENT)) return 'on_track';
+  return isWithinPercent(total, usual, DRIFTING_PERCENT)
+    ? 'drifting'
+    : 'off_course';
+}
+
 /** True when a whole month's `total` is at most `percent` of the usual month. */
 export function isWithinPercent(
   total: number,

@@ -64,7 +64,7 @@ const reportOn = (day, rows, accounts) => {
     ledgerRows,
     choices: NO_BILL_CHOICES,
     day,
-    today: day,
+    situation: { today: day },
   });
 };
 const snapshots = (history, range) =>
@@ -144,7 +144,7 @@ test('the range holds the forecast and never falls below what is spent', () => {
   });
 });
 
-test('a way back cuts at most half, and lands where it says', () => {
+test('a way back cuts at most half, and its daily figure reaches its target', () => {
   const limits = { on_track: 1.05, drifting: 1.2, next_month: Infinity };
   const targets = new Set();
   fc.assert(
@@ -158,9 +158,9 @@ test('a way back cuts at most half, and lands where it says', () => {
       targets.add(wayBack.target);
       expect(wayBack.cuts.every(({ percent }) => percent <= 50)).toBe(true);
       expect(wayBack.landing).toBeGreaterThanOrEqual(compass.spent);
-      expect(wayBack.landing).toBeLessThanOrEqual(
-        limits[wayBack.target] * (compass.average + 1),
-      );
+      expect(
+        compass.spent + explanation.billsDue + wayBack.room,
+      ).toBeLessThanOrEqual(limits[wayBack.target] * (compass.average + 1));
     }),
     { ...SEEDED, numRuns: 300 },
   );

@@ -2,6 +2,7 @@ import {
   covers,
   monthOf,
   monthToDate,
+  shiftMonths,
   type Day,
   type DayRange,
 } from '../calendar';
@@ -44,7 +45,7 @@ export function isRated(reading: Reading): reading is RatedReading {
 
 export type CompassReader = (day: Day) => Reading;
 
-/** Reads days of `range`, each from only what was known on it. Days of one month share their preparation. */
+/** Reads days of `range` and of the month before, each from only what was known on it. Days of one month share their preparation. */
 export function compassReader(
   history: History,
   range: DayRange,
@@ -68,7 +69,10 @@ export function compassReader(
       const bills = billsOf(history, choices)
         .filter(({ charges }) => charges.slice(0, 1).every(counts))
         .map((bill) => ({ ...bill, charges: bill.charges.filter(counts) }));
-      preparer = groundworkOver(spending, bills, range);
+      preparer = groundworkOver(spending, bills, {
+        from: shiftMonths(range.from, -1),
+        to: range.to,
+      });
       preparers.set(key, preparer);
     }
     return preparer(known.covered, day);

@@ -61,6 +61,14 @@ export function remainderAfter(
   return { likely: mean(answers), low, high };
 }
 
+/** What a day usually costs, by the latest runs of four weeks, or of one while those are few. */
+export function usualDay(past: PastSpending, today: number): number {
+  const months = stretches(past, today, 28, 7).slice(0, HABIT_WEEKS / 2);
+  return months[0] === undefined
+    ? mean(stretches(past, today, 7, 7)) / 7
+    : median(months) / 28;
+}
+
 /** What each covered run of `days` days cost, newest first, starting `step` days apart. */
 function stretches(
   { everyday, covered }: PastSpending,

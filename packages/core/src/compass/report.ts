@@ -1,4 +1,10 @@
-import { monthRange, type Day, type Month } from '../calendar';
+import {
+  dayOfMonth,
+  monthOf,
+  monthRange,
+  type Day,
+  type Month,
+} from '../calendar';
 import {
   fullMonthsThrough,
   omittedSpendingIds,
@@ -15,7 +21,8 @@ import {
   type CountedAccount,
   type RowGroup,
 } from './counted';
-import { currentCompass, type CurrentCompass } from './current';
+import { carriedTo } from './carried';
+import { currentCompass, type CurrentCompass, type Situation } from './current';
 import {
   billMarksOf,
   chartDaysOf,
@@ -31,7 +38,6 @@ import {
 } from './monthEnds';
 import { backOnTrackOn } from './projection';
 import { compassReader, isRated, type RatedReading } from './reading';
-import { isCalm } from './snapshot';
 import { usualParts, type OneOff } from './usualParts';
 import { wayBackOf, type WayBack } from './wayBack';
 
@@ -45,6 +51,8 @@ export interface Explanation {
   breakdown: Contribution[];
   billsDue: Money;
   everydayLeft: Money;
+  /** What followed this date in the averaged months, bills aside. */
+  everydayIds: string[];
   bills: BillMark[];
   wayBack: WayBack | null;
   /** When a calm warning should clear by itself. */
@@ -71,22 +79,32 @@ export interface ReportRequest {
   ledgerRows: readonly Transaction[];
   choices: BillChoices;
   day: Day;
-  today: Day;
+  situation: Situation;
   /** What the member has said never to suggest cutting. */
   essentials?: readonly Category[];
 }
 
 export function compassReport(request: ReportRequest): CompassReport {
-  const { history, ledgerRows, choices, day, today, essentials = [] } = request;
+  const {
+    history,
+    ledgerRows,
+    choices,
+    day,
+    situation,
+    essentials = [],
+  } = request;
   const months = fullMonthsThrough(history.on(day).covered, day, MONTH_ENDS);
   const from = months[0] ? monthRange(months[0]).from : day;
   const read = compassReader(history, { from, to: day }, choices);
   const reading = read(day);
   const monthEnds = months.map((month) => monthEndOf(read, month));
+  const compass = currentCompass(read, day, situation);
   return {
-    compass: currentCompass(reading, today),
+    compass,
     chart: chartDaysOf(reading),
-    explanation: isRated(reading) ? explain(reading, essentials) : null,
+    explanation: isRated(reading)
+      ? explain(reading, compass, essentials)
+      : null,
     monthEnds: monthEnds.reverse(),
     accuracy: accuracyOf(monthEnds),
     accounts: countedAccounts(history),
@@ -97,11 +115,16 @@ export function compassReport(request: ReportRequest): CompassReport {
 
 function explain(
   reading: RatedReading,
+  { today, allowance, calm }: CurrentCompass,
   essentials: readonly Category[],
 ): Explanation {
-  const { known, spent, usual, pace, outlook } = reading;
+  const { day, known, spent, usual, pace, outlook } = reading;
   const parts = usualParts(reading);
   const breakdown = breakdownOf(reading, parts);
+  // Advice counts from today, and is no use once the month has passed.
+  const ahead =
+    monthOf(today) === monthOf(day) ? carriedTo(today, reading) : null;
+  const warns = pace.state !== 'on_track' && !calm;
   return {
     averagedMonths: usual.months.map((month) => ({
       month,
@@ -113,7 +136,13 @@ function explain(
     billsDue: outlook.billsDue,
     everydayLeft: outlook.everydayLeft,
     bills: billMarksOf(reading, parts),
-    wayBack: wayBackOf(reading, parts, breakdown, essentials),
-    clearsOn: isCalm(reading) ? backOnTrackOn(reading) : null,
+    everydayIds: parts.everydayRows
+      .filter(({ date }) => dayOfMonth(date) > dayOfMonth(day))
+      .map(({ id }) => id),
+    wayBack:
+      ahead && allowance && warns
+        ? wayBackOf(ahead, allowance, parts, breakdown, essentials)
+        : null,
+    clearsOn: ahead && calm ? backOnTrackOn(ahead) : null,
   };
 }

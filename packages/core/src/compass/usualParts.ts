@@ -8,7 +8,7 @@ import {
   type Transaction,
 } from '../ledger';
 import { total, type Money } from '../money';
-import type { Bill } from '../recurring';
+import { hasBillCategory, type Bill } from '../recurring';
 import type { RatedReading } from './reading';
 
 /** A purchase that is this much of the usual month has changed what "usual" means. */
@@ -63,6 +63,17 @@ export function usualParts(reading: RatedReading): UsualParts {
     oneOffs:
       usual.months.length > 1 ? oneOffsOf(everydayRows, usual.average) : [],
   };
+}
+
+/** The everyday rows that say what more days will bring: no one-off, and no bill that is merely undetected. */
+export function habitualRows({
+  everydayRows,
+  oneOffs,
+}: UsualParts): Transaction[] {
+  const ids = new Set(oneOffs.map((one) => one.transactionId));
+  return everydayRows.filter(
+    (row) => !ids.has(row.id) && !hasBillCategory(row),
+  );
 }
 
 function oneOffsOf(rows: readonly Transaction[], average: Money): OneOff[] {

@@ -1,32 +1,24 @@
-import {
-  daysBetween,
-  daysInMonth,
-  monthOf,
-  monthRange,
-  type Day,
-} from '../calendar';
+import { daysInMonth, monthOf, type Day } from '../calendar';
 import { categoryOf, groupBy, isFlexible, type Category } from '../ledger';
 import { money, roundMoney, total, type Money } from '../money';
+import type { Allowance } from './allowance';
 import type { Contribution } from './breakdown';
-import { DRIFTING_PERCENT, limitOf, ON_TRACK_PERCENT } from './pace';
 import { backOnTrackOn } from './projection';
 import type { RatedReading } from './reading';
-import { isCalm } from './snapshot';
-import type { UsualParts } from './usualParts';
+import { roundedDown } from './rounding';
+import { habitualRows, type UsualParts } from './usualParts';
 
 const CUTS = 2;
 const MAX_CUT_PERCENT = 50;
 /** Nobody halves what they eat at home. */
 const MAX_GROCERIES_CUT_PERCENT = 30;
 const CUT_STEP_PERCENT = 5;
-/** Suggested when the target needs no cut or none can reach it. */
+/** Suggested when the target needs no cut, or there is no target. */
 const GENTLE_CUT_PERCENT = 25;
 /** A category with less than this share of what is left to spend is not worth the effort. */
 const WORTHWHILE_SHARE = 0.05;
-/** Of a usual month: a cut that the target does not need must save this much. */
+/** Of a usual month: cuts that do not bring it back on track must save this much. */
 const SMALLEST_SAVING_SHARE = 0.005;
-
-export const WAY_BACK_TARGETS = ['on_track', 'drifting', 'next_month'] as const;
 
 export interface Cut {
   category: Category;
@@ -36,14 +28,12 @@ export interface Cut {
   amount: Money;
 }
 
-export interface WayBack {
-  /** The best end to the month that two cuts of at most half can still reach. */
-  target: (typeof WAY_BACK_TARGETS)[number];
-  daysLeft: number;
-  /** What can still be spent, bills aside. Null, like `perDay`, unless it calls for spending less. */
+export interface WayBack extends Pick<
+  Allowance,
+  'target' | 'daysLeft' | 'perDay' | 'usualPerDay'
+> {
+  /** What the daily figure comes to over the days left. */
   room: Money | null;
-  perDay: Money | null;
-  usualPerDay: Money;
   cuts: Cut[];
   /** Where the month would end with the cuts. */
   landing: Money;
@@ -56,43 +46,41 @@ interface Lever {
   amount: Money;
 }
 
-/** Null unless the warning is in full colour: an exact "left to spend" makes people on track spend more. */
+/** Two cuts that would meet the daily figure, or come nearest to it. `reading` is carried on to today. */
 export function wayBackOf(
   reading: RatedReading,
+  { target, daysLeft, perDay, usualPerDay }: Allowance,
   parts: UsualParts,
   breakdown: readonly Contribution[],
   essentials: readonly Category[],
-): WayBack | null {
-  if (reading.pace.state === 'on_track' || isCalm(reading)) return null;
-  const { day, spent, usual, outlook } = reading;
-  const daysLeft = daysBetween(day, monthRange(monthOf(day)).to);
-  const choices = leverChoices(reading, parts, breakdown, daysLeft, essentials);
-  const plan = (
-    [
-      ['on_track', limitOf(usual, ON_TRACK_PERCENT)],
-      ['drifting', limitOf(usual, DRIFTING_PERCENT)],
-    ] as const
-  )
-    .flatMap(([target, limit]) =>
-      choices.map((levers) => ({
-        target,
-        room: money(limit - spent - outlook.billsDue),
-        isMet: outlook.forecast <= limit,
-        cuts: cutsSaving(outlook.forecast - limit, levers),
-      })),
-    )
-    .find(({ cuts }) => cuts !== null && daysLeft > 0);
-  const gentle = cutBy(GENTLE_CUT_PERCENT, choices[0]);
-  const isWorthIt = total(gentle) >= usual.average * SMALLEST_SAVING_SHARE;
-  // Room above the usual day would read as an invitation to spend it.
-  const needed = plan && !plan.isMet ? plan : null;
-  const cuts = needed?.cuts ?? (isWorthIt ? gentle : []);
-  return {
-    target: plan?.target ?? 'next_month',
+): WayBack {
+  const { known, usual, outlook } = reading;
+  const [preferred, largest] = leverChoices(
+    reading,
+    parts,
+    breakdown,
     daysLeft,
-    room: needed?.room ?? null,
-    perDay: needed ? money(Math.floor(needed.room / daysLeft)) : null,
-    usualPerDay: roundMoney(outlook.everydayLeft / Math.max(1, daysLeft)),
+    essentials,
+  );
+  const room = perDay && money(perDay * daysLeft);
+  const needed = outlook.everydayLeft - (room ?? 0);
+  const wanted =
+    perDay !== null && perDay < roundedDown(usualPerDay, known.currency)
+      ? (cutsSaving(needed, preferred) ??
+        cutsSaving(needed, largest) ??
+        cutBy(MAX_CUT_PERCENT, preferred))
+      : cutBy(GENTLE_CUT_PERCENT, preferred);
+  const cuts =
+    target === 'on_track' ||
+    total(wanted) >= usual.average * SMALLEST_SAVING_SHARE
+      ? wanted
+      : [];
+  return {
+    target,
+    daysLeft,
+    room,
+    perDay,
+    usualPerDay,
     cuts,
     landing: money(outlook.forecast - total(cuts)),
     backOn: backOnTrackOn(reading, total(cuts)),
@@ -100,7 +88,6 @@ export function wayBackOf(
 }
 
 function cutsSaving(needed: number, levers: readonly Lever[]): Cut[] | null {
-  if (needed <= 0) return [];
   for (
     let percent = CUT_STEP_PERCENT;
     percent <= MAX_CUT_PERCENT;
@@ -134,8 +121,7 @@ function leverChoices(
   daysLeft: number,
   essentials: readonly Category[],
 ): [Lever[], Lever[]] {
-  const oneOffs = new Set(parts.oneOffs.map((one) => one.transactionId));
-  const habitual = parts.everydayRows.filter((row) => !oneOffs.has(row.id));
+  const habitual = habitualRows(parts);
   // The levers are parts of the forecast, so together they never exceed it.
   const share = Math.min(
     daysLeft / daysInMonth(monthOf(day)),

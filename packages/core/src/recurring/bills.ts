@@ -70,7 +70,9 @@ export function stillDue(
     if (!terms || day >= bill.until || terms.due[0] > last) continue;
     const grace = Math.min(MOST_GRACE_DAYS, slackOf(terms.cadence.days));
     const lateBefore = addDays(day, -grace);
-    if (terms.due[1] < lateBefore || isSetAside(bill, terms)) continue;
+    // One missed month is enough to stop counting on it, since a cancelled mortgage would swamp the outlook.
+    const isMissed = terms.due[terms.cadence.months > 0 ? 0 : 1] < lateBefore;
+    if (isMissed || isSetAside(bill, terms)) continue;
     const { amount, varies } = terms;
     for (let nth = 1, date = terms.due[0]; date <= last;) {
       if (date >= lateBefore) {

@@ -6,6 +6,7 @@ export {
   isPayAsYouGo,
   latestOf,
 } from './charges';
+export * from './comingPay';
 export * from './decision';
 export type { AddedSeries } from './follow';
 export * from './pay';

@@ -15,7 +15,7 @@ import { rhythmOf } from './rhythm';
 
 export const PAY_WINDOW_DAYS = 110;
 /** Long enough to see the usual day of the month through holidays and weekends. */
-const RHYTHM_WINDOW_DAYS = 2 * PAY_WINDOW_DAYS;
+export const RHYTHM_WINDOW_DAYS = 2 * PAY_WINDOW_DAYS;
 const PAYS_IN_A_ROW = 3;
 const MAIN_PAYER_SHARE = 0.3;
 const SHORTEST_CYCLE_DAYS = 6;

@@ -1,7 +1,6 @@
 import { HISTORICAL_MONTHS, rankBy, rankMerchants } from '../analysis';
 import {
   countDays,
-  dayOfMonth,
   daysInMonth,
   monthOf,
   monthRange,
@@ -9,7 +8,7 @@ import {
   type Day,
   type DayRange,
 } from '../calendar';
-import { LEARNING_DAYS, monthShare } from '../compass';
+import { LEARNING_DAYS } from '../compass';
 import {
   categoryOf,
   fullMonthsBefore,
@@ -30,8 +29,6 @@ export interface Target {
   name: string | null;
   category: Category;
   monthly: Money;
-  /** The part of `monthly` that usually comes after this day of the month. None of the rent, once it is paid. */
-  stillToCome: Money;
 }
 
 export interface Baseline {
@@ -54,21 +51,8 @@ export function baselineOn(history: History, day: Day): Baseline | null {
   const spending = ranges.flatMap((range) => within(history.spending, range));
   const length = daysInMonth(monthOf(day));
   const span = hasMonths ? months.length : countDays(covered) / length;
-  const isLeft = (row: Transaction): boolean =>
-    dayOfMonth(day) < length && dayOfMonth(row.date) > dayOfMonth(day);
-
-  function levelsOf(
-    rows: readonly Transaction[],
-  ): Pick<Target, 'monthly' | 'stillToCome'> {
-    const all = total(rows);
-    const left = hasMonths
-      ? total(rows.filter(isLeft))
-      : all * (1 - monthShare(day));
-    return {
-      monthly: roundMoney(all / span),
-      stillToCome: roundMoney(left / span),
-    };
-  }
+  const monthlyOf = (rows: readonly Transaction[]): Money =>
+    roundMoney(total(rows) / span);
 
   const categories = rankBy(spending, categoryOf).map(
     ({ key, rows }): Target => ({
@@ -76,7 +60,7 @@ export function baselineOn(history: History, day: Day): Baseline | null {
       key,
       name: null,
       category: key,
-      ...levelsOf(rows),
+      monthly: monthlyOf(rows),
     }),
   );
   const merchants = rankMerchants(spending)
@@ -86,12 +70,12 @@ export function baselineOn(history: History, day: Day): Baseline | null {
       key,
       name,
       category,
-      ...levelsOf(rows),
+      monthly: monthlyOf(rows),
     }));
   return {
     ranges,
     months: months.length,
-    monthly: levelsOf(spending).monthly,
+    monthly: monthlyOf(spending),
     targets: [...categories, ...merchants].filter(({ monthly }) => monthly > 0),
   };
 }

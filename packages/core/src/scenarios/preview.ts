@@ -56,7 +56,7 @@ export function previewOf(
 /** The change from tomorrow on. What is already spent stays spent. */
 export function monthEndPreview(
   { day, spent, forecast, usual }: MonthUnderWay,
-  { monthly, stillToCome }: Target,
+  { monthly, stillToCome }: { monthly: Money; stillToCome: Money },
   change: Change,
 ): MonthEndPreview {
   const added = monthlyChange(monthly, change);

@@ -1,9 +1,5 @@
 import type { CompassRecord, SnapshotRecord } from '@finance-habit/contract';
-import {
-  LEARNING_DAYS,
-  ratioDecimals,
-  type CompassState,
-} from '@finance-habit/core/compass';
+import { ratioDecimals, type CompassState } from '@finance-habit/core/compass';
 import type { Catalogue, Format } from '@/i18n';
 import type { Look } from '@/theme';
 
@@ -15,13 +11,18 @@ export const STATE_LOOK: Record<CompassState, Look> = {
 export const CALM_LOOK: Look = { tone: 'neutral', icon: 'time-outline' };
 const UNRATED_LOOK: Look = { tone: 'blue', icon: 'compass-outline' };
 
-type Rating = Pick<SnapshotRecord, 'state'> &
-  Partial<Pick<CompassRecord, 'calm' | 'stale'>>;
-
-/** A calm or stale reading keeps its words and loses its colour. */
-export function lookOf({ state, calm, stale }: Rating): Look {
+/** A calm day keeps its state and loses its colour. */
+export function lookOf({
+  state,
+  calm,
+}: Pick<SnapshotRecord, 'state'> & { calm?: boolean }): Look {
   if (calm) return CALM_LOOK;
-  const look = state ? STATE_LOOK[state] : UNRATED_LOOK;
+  return state ? STATE_LOOK[state] : UNRATED_LOOK;
+}
+
+/** The headline's colour, which goes once the data is stale. */
+export function verdictLook({ rating, stale }: CompassRecord): Look {
+  const look = lookOf({ state: rating });
   return stale ? { ...look, tone: 'neutral' } : look;
 }
 
@@ -33,16 +34,17 @@ export function ratioText(
   return format.number(ratio, ratioDecimals(ratio, state));
 }
 
-/** The figure at the dial's centre and its unit. Empty when it has none. */
-export function dialWords(
+export function smallPrint(
   compass: CompassRecord,
   { compass: text }: Catalogue,
   format: Format,
 ): string[] {
-  if (compass.state)
-    return [`${ratioText(compass, format)}×`, text.ofUsualPace];
-  if (compass.learnedDays === null) return [];
-  return [String(compass.learnedDays), text.ofDays(LEARNING_DAYS)];
+  const { state, muted, early, leftOut } = compass;
+  return [
+    ...(state && !muted ? [text.ratio(ratioText(compass, format))] : []),
+    ...(early ? [text.early] : []),
+    ...leftOut.map(text.leftOut),
+  ];
 }
 
 /** The state and ratio, as a screen reader says them. */

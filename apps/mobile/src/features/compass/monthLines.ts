@@ -36,16 +36,12 @@ export function monthLegend(
 ): LegendItem[] {
   const text = words.chart;
   const has = (line: Line): boolean => lines[line].some((v) => v !== null);
-  const hasPaid = bills.some(({ paid }) => paid);
-  const hasDue = bills.some(({ paid }) => !paid);
   const items: (LegendItem | false)[] = [
     { label: words.spent, tone, mark: 'solid' },
     has('likely') && { label: text.likely, tone, mark: 'dashed' },
-    has('high') && { label: text.range, tone, mark: 'band' },
     has('expected') && { label: words.expected, tone: 'neutral', mark: 'thin' },
     has('usual') && { label: text.usual, tone: 'neutral', mark: 'dotted' },
-    hasPaid && { label: text.billPaid, tone: 'indigo', mark: 'dot' },
-    hasDue && { label: text.billDue, tone: 'indigo', mark: 'ring' },
+    bills.length > 0 && { label: text.bills, tone: 'indigo', mark: 'dot' },
   ];
   return items.filter((item) => item !== false);
 }

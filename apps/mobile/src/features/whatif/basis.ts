@@ -3,12 +3,13 @@ import { fromDecimal } from '@finance-habit/core/money';
 import type {
   MonthUnderWay,
   ScenarioScope,
-  Target,
 } from '@finance-habit/core/scenarios';
 
 export interface Basis extends Omit<InMinorUnits<ScenarioBasis>, 'underWay'> {
   underWay: MonthUnderWay | null;
 }
+
+export type Target = Basis['targets'][number];
 
 /** The basis as core's rules read it. */
 export function inMinorUnits(sent: ScenarioBasis): Basis {

@@ -1,26 +1,33 @@
 export const compass = {
   title: 'Spending compass',
-  caption: (month: string) => `${month} compass`,
+  daysLeft: (month: string, days: number) =>
+    `${month} · ${['last day', '1 day left'][days] ?? `${days} days left`}`,
   openHint: 'Opens the reasons and the outlook',
   states: {
     on_track: 'On track',
     drifting: 'Drifting',
     off_course: 'Off course',
   },
-  unrated: {
-    learning: 'Learning your patterns',
-    missingDays: 'Waiting for data',
-    noUsual: 'No usual spending to compare yet',
-  },
   calm: 'Likely to settle',
   early: 'Early estimate',
-  ofUsualPace: 'your usual pace',
+  about: 'About',
+  ratio: (ratio: string) => `${ratio}× your usual pace`,
+  leftOut: (account: string) =>
+    `Leaves out ${account} until it has a full month`,
   spokenRatio: (ratio: string) => `${ratio} times your usual pace`,
   ofDays: (days: number) => `of ${days} days`,
-  asOf: (day: string) => `As of ${day}`,
-  stale: (day: string) => `As of ${day}. Update your data`,
-  update: 'Update your data',
-  addHistory: 'Add earlier statements',
+  freshness: {
+    current: 'Up to date',
+    asOf: (day: string) => `As of ${day}`,
+    since: (day: string, amount: string) =>
+      `Estimated since ${day}: +${amount}`,
+    newMonth: (day: string, month: string, amount: string) =>
+      `Data to ${day}. Estimated for ${month} so far: ${amount}`,
+    stale: (day: string, account?: string) =>
+      `As of ${day}. Update ${account ?? 'your data'}`,
+    addHistory: 'Earlier statements start it at once',
+  },
+  spentBy: (day: string) => `Spent by ${day}`,
   spent: 'Spent',
   expected: 'Usual pace',
   monthEnd: 'Month end',
@@ -35,6 +42,7 @@ export const compass = {
     likely: 'Likely',
     range: 'Likely range',
     usual: 'Past months',
+    bills: 'Bills',
     billPaid: 'Bill paid',
     billsPaid: (count: number) => `${count} bills paid`,
     billsDue: (count: number) => `${count} bills due`,
@@ -44,7 +52,6 @@ export const compass = {
   },
   why: {
     title: 'What moves the dial',
-    lead: 'Each line is the difference from your usual pace.',
     timing: 'Bill timing',
     paidEarly: (name: string) => `Already paid, mostly ${name}`,
     dueLater: (name: string) => `Still to come, mostly ${name}`,
@@ -54,15 +61,45 @@ export const compass = {
     rest: 'Everything else',
     above: 'Above your usual pace',
     below: 'Below your usual pace',
-    usualNote: (amount: string) =>
-      `${amount} against your usual pace. Nothing yet this month, so these are from the months that make your usual.`,
-    note: (amount: string) => `${amount} against your usual pace.`,
+  },
+  evidence: {
+    spent:
+      'What the compass counts: pending payments too, but no transfers, refunds or anything set aside.',
+    usualPace: (months: number, average: string, share: string, pace: string) =>
+      `${months > 0 ? `Divided by ${months}, these` : 'Spread over a month, these'} give your usual month of ${average}. With ${share} of this one gone, the usual pace is ${pace}.`,
+    monthEnd: (spent: string, bills: string, everyday: string, end: string) =>
+      `These make ${spent} so far. With ${bills} of bills still due and ${everyday} of everyday spending to come, the month ends near ${end}.`,
+    everyday: (months: number, day: string, amount: string) =>
+      `What you spent in the rest of ${months > 1 ? `each of the last ${months} months` : 'the month before'}, bills aside. The ${amount} expected after ${day} is the middle of such stretches over the past year, so one large purchase doesn’t move it.`,
+    category: (spent: string, usual: string, gap: string) =>
+      `These make ${spent}. By now you usually spend ${usual}, so the difference is ${gap}.`,
+    nothingYet: (usual: string) =>
+      `Nothing yet this month. These are from the months that make your usual, and at their pace you would have spent ${usual} by now.`,
+    purchase: 'Large enough to count on its own, in full.',
+    timing: (gap: string) =>
+      `The dial spreads bills evenly over the month, but they leave on their own days. So far that makes a difference of ${gap}, which is gone by the month’s end. A bill still due shows its last payment.`,
+    billChanges: (gap: string) =>
+      `These bills are new, have ended or differ from their usual amount. For the part of the month that has gone, that makes ${gap}.`,
+    cut: (days: number, usual: string) =>
+      `These are from the months that make your usual. At their pace you would spend ${usual} in ${days === 1 ? 'the last day' : `the ${days} days left`}.`,
+    month: (spent: string, usual: string, state: string) =>
+      `These make ${spent}, against a usual month of ${usual} at the time: ${state}.`,
+  },
+  cash: {
+    title: 'Until payday',
+    cashFlow: 'Cash flow',
+    lowest: (account: string, day: string, payday: string) =>
+      `The lowest that ${account} should get, on ${day}, before pay on ${payday}.`,
+    usualLow: (low: string) => `Your recent months went down to ${low}.`,
+    method:
+      'Its last balance, less bills, regular transfers and usual spending.',
   },
   outlook: {
-    title: 'Where the month is heading',
-    range: (low: string, high: string) => `Likely between ${low} and ${high}.`,
+    title: (day: string) => `Still to come after ${day}`,
+    range: (end: string, low: string, high: string) =>
+      `That ends the month near ${end}, likely between ${low} and ${high}.`,
+    varies: 'varies',
     usual: (amount: string) => `Your usual month is ${amount}.`,
-    spent: 'Spent so far',
     billsDue: 'Bills still due',
     lastPayments: 'The latest payment of each bill that is still due.',
     everyday: 'Everyday spending to come',
@@ -76,12 +113,10 @@ export const compass = {
     title: 'A way back',
     on_track: (perDay: string, days: number) =>
       `Keep to ${perDay} a day ${days === 1 ? 'tomorrow' : `for the ${days} days left`}, bills aside, and the month ends on track.`,
-    drifting: (perDay: string) =>
-      `On track is out of reach this month. Keep to ${perDay} a day, bills aside, and it ends drifting rather than off course.`,
-    holding: (day: string) =>
-      `On track is out of reach this month, but usual days from here end it drifting rather than off course. The dial starts afresh on ${day}.`,
-    next_month: (day: string) =>
-      `This month will end above usual, and one month is not a habit. The dial starts afresh on ${day}.`,
+    drifting: (perDay: string, days: number) =>
+      `On track is out of reach this month. Keep to ${perDay} a day ${days === 1 ? 'tomorrow' : `for the ${days} days left`}, bills aside, and it ends only a little over.`,
+    next_month:
+      'This month will end above usual, and one month is not a habit.',
     perDay: 'Room each day',
     usualPerDay: 'Your usual day',
     cut: (category: string, percent: string) => `${category}: ${percent} less`,

@@ -1,9 +1,18 @@
 export const home = {
   syncing: 'Syncing your transactions',
   month: {
-    soFar: (month: string) => `${month} so far`,
-    through: (day: string) => `Month to ${day}`,
-    cashFlow: 'Cash flow',
+    through: (day: string) => `Month to ${day}.`,
+    beforePay: (day: string) => `Pay is due ${day}.`,
+    low: (amount: string) => `Low before payday: ${amount}.`,
+    notes: {
+      income:
+        'Money in, without refunds, loans or moves between your accounts.',
+      spending:
+        'Money out, pending too, without transfers or anything set aside.',
+      refunds:
+        'Money back for purchases. It counts in net, and is not taken off what you spent.',
+      counted: 'Income and refunds, less what you spent.',
+    },
     income: 'Income',
     spending: 'Spent',
     refunds: 'Refunds',
@@ -16,9 +25,6 @@ export const home = {
   recent: 'Recent transactions',
   explore: 'Explore',
   places: {
-    Goals: 'Goals',
-    Habits: 'Habits',
-    Achievements: 'Achievements',
     CashFlow: 'Cash flow',
     Analysis: 'Analysis',
     Planning: 'Planning',

@@ -75,6 +75,5 @@ export const links = {
     error: (name: string) => `${name} couldn’t be updated`,
     paused: 'New transactions wait until then.',
     failed: 'What you already have is safe.',
-    stale: (name: string, day: string) => `${name} ends on ${day}`,
   },
 };

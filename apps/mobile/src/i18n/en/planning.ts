@@ -19,6 +19,8 @@ export const planning = {
   soon: 'Coming up',
   later: 'Later',
   wasDue: (day: string) => `Was due ${day}`,
+  varies: 'Varies',
+  missed: (day: string) => `Not charged on ${day}`,
   statuses: {
     detected: 'Detected',
     confirmed: 'Confirmed',
@@ -34,7 +36,7 @@ export const planning = {
     done: (name: string) => `${name} is in your plan`,
     see: 'See it in Planning',
     meaning:
-      'You added this payment. It is in your plan and your bill notices.',
+      'You added this payment. It is in your plan, your outlook and your bill notices.',
     remove: 'Remove',
     removed: (name: string) => `${name} removed from your plan`,
   },

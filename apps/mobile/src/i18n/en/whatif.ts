@@ -40,6 +40,7 @@ export const whatif = {
   openGoals: 'Open',
   noGoals:
     'No open goal would be affected. Set one to see how much sooner it arrives.',
+  staleGoals: 'Update your data to see what this does for your goals.',
   goalAim: (name: string, target: string) => `${name} · aim ${target}`,
   savedBy: (day: string) => `Saved by ${day}`,
   monthlyLevel: 'Spent in 30 days',

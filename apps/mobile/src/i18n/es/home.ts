@@ -3,9 +3,18 @@ import type { home as source } from '../en/home';
 export const home: typeof source = {
   syncing: 'Sincronizando tus movimientos',
   month: {
-    soFar: (month) => `Lo que va de ${month}`,
-    through: (day) => `Mes hasta el ${day}`,
-    cashFlow: 'Flujo de caja',
+    through: (day) => `Mes hasta el ${day}.`,
+    beforePay: (day) => `Cobras el ${day}.`,
+    low: (amount) => `Saldo mínimo hasta cobrar: ${amount}.`,
+    notes: {
+      income:
+        'Lo que entra, sin reembolsos, préstamos ni traspasos entre tus cuentas.',
+      spending:
+        'Lo que sale, también lo pendiente, sin traspasos ni lo apartado.',
+      refunds:
+        'Dinero devuelto por compras. Cuenta en el neto y no se resta de tus gastos.',
+      counted: 'Ingresos y reembolsos, menos tus gastos.',
+    },
     income: 'Ingresos',
     spending: 'Gastos',
     refunds: 'Reembolsos',
@@ -22,9 +31,6 @@ export const home: typeof source = {
   recent: 'Movimientos recientes',
   explore: 'Explorar',
   places: {
-    Goals: 'Metas',
-    Habits: 'Hábitos',
-    Achievements: 'Logros',
     CashFlow: 'Flujo de caja',
     Analysis: 'Análisis',
     Planning: 'Planificación',

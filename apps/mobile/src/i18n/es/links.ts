@@ -76,6 +76,5 @@ export const links: typeof source = {
     error: (name) => `No se pudo actualizar ${name}`,
     paused: 'Los movimientos nuevos esperan hasta entonces.',
     failed: 'Lo que ya tienes está a salvo.',
-    stale: (name, day) => `${name} termina el ${day}`,
   },
 };

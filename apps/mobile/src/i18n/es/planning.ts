@@ -19,6 +19,8 @@ export const planning: typeof source = {
   soon: 'Próximamente',
   later: 'Más adelante',
   wasDue: (day) => `Vencía el ${day}`,
+  varies: 'Variable',
+  missed: (day) => `Sin cargo el ${day}`,
   statuses: {
     detected: 'Detectado',
     confirmed: 'Confirmado',
@@ -33,7 +35,8 @@ export const planning: typeof source = {
     question: '¿Cada cuánto lo pagas?',
     done: (name) => `${name} está en tu plan`,
     see: 'Verlo en Planificación',
-    meaning: 'Añadiste este pago. Está en tu plan y en los avisos de recibos.',
+    meaning:
+      'Añadiste este pago. Está en tu plan, en tu previsión y en los avisos de recibos.',
     remove: 'Quitar',
     removed: (name) => `Has quitado ${name} de tu plan`,
   },

@@ -41,6 +41,7 @@ export const whatif: typeof source = {
   openGoals: 'Abrir',
   noGoals:
     'No afectaría a ninguna meta abierta. Crea una para ver cuánto antes llegas.',
+  staleGoals: 'Actualiza tus datos para ver el efecto en tus metas.',
   goalAim: (name, target) => `${name} · objetivo ${target}`,
   savedBy: (day) => `Ahorrado a ${day}`,
   monthlyLevel: 'Gasto en 30 días',

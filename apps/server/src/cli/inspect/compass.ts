@@ -1,7 +1,7 @@
 import type { Decimal, Money } from '@finance-habit/core/money';
 import { plannedSeries } from '@finance-habit/core/recurring';
 import { compass } from '../../db/collections/compass';
-import { compassReason } from '../../features/compass';
+import { presentCompass } from '../../features/compass';
 import type { Inspected } from './section';
 
 /** The `compass` key. With `--days` it is also called at the end of each day, for `days`. */
@@ -15,6 +15,8 @@ export function inspectCompass({
   if (!current) return null;
   const known = (amount: Money | null): Decimal | null =>
     amount === null ? null : decimal(amount);
+  const { headline, reason, advice, rating, left, daily, cash } =
+    presentCompass(current, wording);
   return {
     date: today,
     asOf: current.date,
@@ -25,9 +27,18 @@ export function inspectCompass({
     forecast: known(current.forecast),
     low: known(current.low),
     high: known(current.high),
-    left: known(current.left),
+    left: known(left),
     calm: current.calm,
-    reason: compassReason(current, wording),
+    headline,
+    rating,
+    reason,
+    advice,
+    perDay: known(daily?.amount ?? null),
+    cash: cash && {
+      payday: cash.payday,
+      low: decimal(cash.low),
+      isShort: cash.isShort,
+    },
   };
 }
 

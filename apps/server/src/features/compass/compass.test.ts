@@ -138,7 +138,9 @@ test.each([
     const { member } = await memberOn(day);
     await linkSandbox(member, 'drifting');
     const { compass, explanation } = await member.call('GET /compass');
-    expect(compass.reason).toMatch(/^Spending on dining is \$\d+ above usual/);
+    expect(compass.reason).toMatch(
+      /\$\d+ (more than usual has gone|extra) on dining/,
+    );
     expect(explanation.wayBack.cuts[0].category).toBe('dining');
     expect(Number(explanation.wayBack.landing)).toBeLessThan(
       Number(compass.forecast),

@@ -1,13 +1,5 @@
-import type {
-  compassApi,
-  CompassRecord,
-  InMinorUnits,
-} from '@finance-habit/contract';
-import {
-  compassReport,
-  LEARNING_DAYS,
-  type CurrentCompass,
-} from '@finance-habit/core/compass';
+import type { compassApi } from '@finance-habit/contract';
+import { compassReport } from '@finance-habit/core/compass';
 import { essentialCategories } from '@finance-habit/core/insights';
 import {
   compass,
@@ -18,27 +10,11 @@ import { insights } from '../../db/collections/insights';
 import { billChoicesOf } from '../../db/collections/series';
 import { synced, type Feature } from '../../http/feature';
 import { refusal } from '../../http/refusal';
-import type { Wording } from '../../i18n';
-import { compassReason } from './reason';
+import { situationOf } from '../../pipeline/derive/verdict';
+import { presentCompass } from './present';
 
-export { compassReason };
-
-function present(
-  current: CurrentCompass,
-  wording: Wording,
-): InMinorUnits<CompassRecord> {
-  const { reason } = current;
-  const { kind } = reason;
-  const isUnrated =
-    kind === 'learning' || kind === 'missingDays' || kind === 'noUsual';
-  return {
-    ...current,
-    reason: compassReason(current, wording),
-    unrated: isUnrated ? kind : null,
-    learnedDays:
-      reason.kind === 'learning' ? LEARNING_DAYS - reason.daysLeft : null,
-  };
-}
+export { presentCompass };
+export { monthResult } from './verdict';
 
 export const compassFeature: Feature<typeof compassApi> = {
   handlers: {
@@ -52,12 +28,12 @@ export const compassFeature: Feature<typeof compassApi> = {
         ledgerRows: member.ledger.rows,
         choices: billChoicesOf(member),
         day,
-        today: asked ?? today,
+        situation: asked ? { today: asked } : situationOf(member, today),
         essentials: essentialCategories(member.all(insights)),
       });
-      return { ...report, compass: present(report.compass, wording) };
+      return { ...report, compass: presentCompass(report.compass, wording) };
     },
   },
   lists: { compassMonths: synced(compassMonths) },
-  views: { compass: synced(compass, present) },
+  views: { compass: synced(compass, presentCompass) },
 };

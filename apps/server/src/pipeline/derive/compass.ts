@@ -12,7 +12,6 @@ import {
 } from '@finance-habit/core/calendar';
 import {
   compassReader,
-  currentCompass,
   movedDays,
   readsAlike,
   snapshotsOver,
@@ -30,10 +29,7 @@ import { editedRows } from '../editedRows';
 
 export async function deriveCompass(derivation: Derivation): Promise<void> {
   const { draft, history, today } = derivation;
-  if (history.asOf === null) {
-    draft.replaceAll(compassMonths, []);
-    return draft.set(compass, null);
-  }
+  if (history.asOf === null) return draft.replaceAll(compassMonths, []);
   const to = earlierDay(history.asOf, today);
   const stale = staleDays(derivation, to);
   const choices = billChoicesOf(draft);
@@ -46,7 +42,6 @@ export async function deriveCompass(derivation: Derivation): Promise<void> {
       fresh.push(...snapshotsOver(read, days));
       await breathe();
     }
-    if (range.to === to) draft.set(compass, currentCompass(read(to), today));
   }
   replaceSnapshots(draft, [...stale, { from: to, to: LAST_DAY }], fresh);
 }

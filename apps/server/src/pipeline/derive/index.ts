@@ -12,6 +12,7 @@ import { derivePersonality } from './personality';
 import { deriveScore } from './score';
 import { deriveSeries } from './series';
 import { deriveUpdates } from './updates';
+import { deriveVerdict } from './verdict';
 
 /** In order: a step may read what earlier ones wrote. A long one is async, so that it can pause for other requests. */
 const STEPS: readonly ((derivation: Derivation) => void | Promise<void>)[] = [
@@ -22,6 +23,7 @@ const STEPS: readonly ((derivation: Derivation) => void | Promise<void>)[] = [
   deriveGoals,
   deriveCheckUp,
   deriveInsights,
+  deriveVerdict,
   deriveScore,
   derivePersonality,
   deriveAchievements,

@@ -51,6 +51,7 @@ function recordOf(
     status,
     added: found.isAdded,
     varies: found.varies,
+    missedOn: found.missed[0] ?? null,
     transactionIds: charges.slice(-SHOWN_CHARGES).map((charge) => charge.id),
     premium: true,
   };

@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { fromDecimal, money } from '@finance-habit/core/money';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useFormat, useText, type Catalogue } from '@/i18n';
+import { useFormat, useText, type Catalogue, type Format } from '@/i18n';
 import {
   AppText,
   Card,
@@ -13,12 +14,13 @@ import {
   Tappable,
 } from '@/shared/components';
 import { useNavigator } from '@/shared/routes';
-import { useRecord } from '@/store';
 import { CATEGORY_LOOK, RADIUS, usePalette, type Look } from '@/theme';
 import type { Explanation } from '../evidence';
 
 type Contribution = Explanation['breakdown'][number];
-type Cause = Omit<Contribution, 'transactionIds'>;
+type Cause = Omit<Contribution, 'spent' | 'transactionIds'>;
+
+const FIRST_ROWS = 3;
 
 const BILL_LOOKS: Partial<Record<Cause['kind'], Look>> = {
   timing: { icon: 'mc:calendar-clock-outline', tone: 'indigo' },
@@ -40,39 +42,58 @@ function causeNote({ kind, name, amount }: Cause, text: Catalogue): string {
   return Number(amount) > 0 ? why.paidEarly(name) : why.dueLater(name);
 }
 
-export function Breakdown({
-  gap,
-  breakdown,
-  averagedMonths,
-}: Explanation): ReactNode {
-  const { why } = useText().compass;
+function evidenceNote(
+  { kind, amount, spent }: Contribution,
+  { compass: { evidence: text } }: Catalogue,
+  format: Format,
+): string {
+  const gap = format.money(amount, { signed: true });
+  if (kind === 'purchase') return text.purchase;
+  if (kind === 'timing' || kind === 'billChanges') return text[kind](gap);
+  const usual = format.money(money(fromDecimal(spent) - fromDecimal(amount)));
+  return Number(spent) === 0
+    ? text.nothingYet(usual)
+    : text.category(format.money(spent), usual, gap);
+}
+
+export function Breakdown({ gap, breakdown }: Explanation): ReactNode {
+  const { compass, common } = useText();
+  const { why } = compass;
   const format = useFormat();
-  if (breakdown.length === 0) return null;
-  const largest = Math.max(...breakdown.map((c) => Math.abs(Number(c.amount))));
+  const [showsAll, setShowsAll] = useState(false);
+  const sizeOf = ({ kind, amount }: Cause): number =>
+    Math.abs(Number(amount)) * Number(kind !== 'rest');
+  const causes = [...breakdown].sort((a, b) => sizeOf(b) - sizeOf(a));
+  if (causes.length === 0) return null;
+  const largest = Math.max(...causes.map((c) => Math.abs(Number(c.amount))));
+  const shown = showsAll ? causes : causes.slice(0, FIRST_ROWS);
+  const showAll = {
+    label: showsAll ? common.showFewer : common.showAll(causes.length),
+    onPress: () => setShowsAll(!showsAll),
+  };
   return (
-    <Card>
-      <Stack gap={2}>
-        <SectionTitle title={why.title} />
-        <AppText variant="small">{why.lead}</AppText>
-      </Stack>
+    <Card style={styles.card}>
+      <SectionTitle
+        title={why.title}
+        action={causes.length > FIRST_ROWS ? showAll : undefined}
+      />
       <View>
-        {breakdown.map((cause, index) => (
-          <CauseRow
-            key={index}
-            cause={cause}
-            largest={largest}
-            averagedMonths={averagedMonths}
-          />
+        {shown.map((cause, index) => (
+          <CauseRow key={index} cause={cause} largest={largest} />
         ))}
       </View>
-      <Divider />
-      <View accessible>
-        <NameAndFigure name={Number(gap) < 0 ? why.below : why.above}>
-          <AppText variant="amount" style={styles.total}>
-            {format.money(gap, { signed: true })}
-          </AppText>
-        </NameAndFigure>
-      </View>
+      {shown.length === causes.length && (
+        <>
+          <Divider />
+          <View accessible>
+            <NameAndFigure name={Number(gap) < 0 ? why.below : why.above}>
+              <AppText variant="amount" style={styles.total}>
+                {format.money(gap, { signed: true })}
+              </AppText>
+            </NameAndFigure>
+          </View>
+        </>
+      )}
     </Card>
   );
 }
@@ -80,14 +101,9 @@ export function Breakdown({
 interface CauseRowProps {
   cause: Contribution;
   largest: number;
-  averagedMonths: Explanation['averagedMonths'];
 }
 
-function CauseRow({
-  cause,
-  largest,
-  averagedMonths,
-}: CauseRowProps): ReactNode {
+function CauseRow({ cause, largest }: CauseRowProps): ReactNode {
   const text = useText();
   const format = useFormat();
   const navigator = useNavigator();
@@ -98,10 +114,6 @@ function CauseRow({
   const share = Number(cause.amount) / largest;
   const look =
     BILL_LOOKS[cause.kind] ?? CATEGORY_LOOK[cause.category ?? 'other'];
-  const row = useRecord('transactions', cause.transactionIds[0] ?? '');
-  const showsUsual =
-    cause.kind === 'category' &&
-    averagedMonths.some(({ month }) => row?.date.startsWith(month));
   const sideTone = share > 0 ? 'amber' : 'green';
   return (
     <Tappable
@@ -110,7 +122,7 @@ function CauseRow({
       onPress={() =>
         navigator.push('Evidence', {
           title,
-          note: text.compass.why[showsUsual ? 'usualNote' : 'note'](amount),
+          note: evidenceNote(cause, text, format),
           ids: cause.transactionIds,
         })
       }
@@ -146,8 +158,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-    paddingVertical: 9,
+    paddingVertical: 7,
   },
+  card: { gap: 6 },
   total: { marginRight: 26 },
   bar: { height: 4, borderRadius: RADIUS.pill },
   fill: { position: 'absolute', minWidth: 3 },

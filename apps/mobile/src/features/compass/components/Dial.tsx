@@ -7,17 +7,16 @@ import { useFormat, useText } from '@/i18n';
 import { AppText, Icon } from '@/shared/components';
 import { usePalette } from '@/theme';
 import { angleOf, arcPath, ARCS, DIAL_END, pointAt } from '../dialScale';
-import { dialWords, lookOf, STATE_LOOK } from '../look';
+import { STATE_LOOK, verdictLook } from '../look';
 import { Needle } from './Needle';
 
-const SIZE = 248;
-const HEIGHT = 172;
+const SIZE = 224;
+const HEIGHT = 166;
 const RADIUS = 100;
 const THICKNESS = 14;
 /** Degrees left at each end of an arc for its round cap. */
 const CAP = 4.8;
 const NEEDLE = 'M0,-104 L5,-68 Q0,-63 -5,-68 Z';
-const OUTLOOK_MARK = 'M0,-111 L5,-120 L-5,-120 Z';
 const TICKS = Array.from({ length: 29 }, (_, index) => {
   const angle = -DIAL_END + index * 8;
   return `M${pointAt(angle, index % 7 ? 84 : 81)}L${pointAt(angle, 87)}`;
@@ -25,8 +24,8 @@ const TICKS = Array.from({ length: 29 }, (_, index) => {
 
 /** Decorative: the card around it speaks its values. */
 export function Dial({ compass }: { compass: CompassRecord }): ReactNode {
-  const { text, secondary, inputBorder } = usePalette();
-  const { ratio, outlookRatio, stale } = compass;
+  const { text, inputBorder } = usePalette();
+  const { ratio, muted, stale } = compass;
   return (
     <View aria-hidden style={styles.dial}>
       <Svg
@@ -37,20 +36,13 @@ export function Dial({ compass }: { compass: CompassRecord }): ReactNode {
         <Path d={TICKS} stroke={inputBorder} opacity={0.5} />
         <Arcs compass={compass} />
       </Svg>
-      {outlookRatio !== null && (
-        <Needle
-          angle={angleOf(outlookRatio)}
-          size={SIZE}
-          path={OUTLOOK_MARK}
-          color={secondary}
-        />
-      )}
-      {ratio !== null && (
+      {/* A stale headline speaks of an earlier month than the pointer would. */}
+      {ratio !== null && !stale && (
         <Needle
           angle={angleOf(ratio)}
           size={SIZE}
           path={NEEDLE}
-          color={stale ? inputBorder : text}
+          color={muted ? inputBorder : text}
         />
       )}
       <View style={styles.centre}>
@@ -62,8 +54,8 @@ export function Dial({ compass }: { compass: CompassRecord }): ReactNode {
 
 function Arcs({ compass }: { compass: CompassRecord }): ReactNode {
   const { tones } = usePalette();
-  const { state, calm, stale, learnedDays } = compass;
-  const { mark } = tones[lookOf(compass).tone];
+  const { state, muted, learnedDays } = compass;
+  const { mark } = tones[verdictLook(compass).tone];
   const arc = (
     from: number,
     to: number,
@@ -89,34 +81,45 @@ function Arcs({ compass }: { compass: CompassRecord }): ReactNode {
   }
   return COMPASS_STATES.map((band) => {
     const isActive = band === state;
-    const isGrey = stale || (calm && band !== 'on_track');
-    const hue = tones[isGrey ? 'neutral' : STATE_LOOK[band].tone];
-    const active = isGrey ? 0.6 : 1;
-    return isActive
-      ? arc(...ARCS[band], hue.mark, active)
-      : arc(...ARCS[band], hue.accent, isGrey ? 0.24 : 0.36);
+    const hue = tones[muted ? 'neutral' : STATE_LOOK[band].tone];
+    return isActive && !muted
+      ? arc(...ARCS[band], hue.mark, 1)
+      : arc(...ARCS[band], hue.accent, muted ? 0.24 : 0.36);
   });
 }
 
 function Centre({ compass }: { compass: CompassRecord }): ReactNode {
-  const [figure, unit] = dialWords(compass, useText(), useFormat());
-  if (figure === undefined) {
+  const text = useText().compass;
+  const format = useFormat();
+  const { daily, learnedDays } = compass;
+  if (!daily && learnedDays === null) {
     return (
-      <Icon name="compass-outline" size={56} tone={lookOf(compass).tone} />
+      <Icon name="compass-outline" size={56} tone={verdictLook(compass).tone} />
     );
   }
-  // The dial does not grow with the text size, so what it says is repeated in the detail.
+  const figure = daily
+    ? format.roundedMoney(daily.amount)
+    : String(learnedDays);
+  // The dial does not grow with the text size, so large text repeats this below it.
   return (
     <>
+      <AppText variant="small" maxFontSizeMultiplier={1}>
+        {daily ? text.about : ' '}
+      </AppText>
       <AppText
         variant={figure.length > 5 ? 'figure' : 'display'}
-        color={compass.stale ? 'hint' : 'text'}
-        maxFontSizeMultiplier={1.1}
+        maxFontSizeMultiplier={1}
       >
         {figure}
       </AppText>
-      <AppText variant="small" maxFontSizeMultiplier={1.2}>
-        {unit}
+      <AppText
+        variant="small"
+        color="secondary"
+        centered
+        maxFontSizeMultiplier={1}
+        style={styles.note}
+      >
+        {daily ? daily.note : text.ofDays(LEARNING_DAYS)}
       </AppText>
     </>
   );
@@ -132,10 +135,11 @@ const styles = StyleSheet.create({
   },
   centre: {
     position: 'absolute',
-    top: SIZE / 2 - 36,
-    height: 72,
+    top: SIZE / 2 - 50,
+    height: 100,
     width: SIZE,
     alignItems: 'center',
     justifyContent: 'center',
   },
+  note: { width: 112, height: 36 },
 });

@@ -12,7 +12,7 @@ import {
 import { AppText, Card, SectionTitle, Stack } from '@/shared/components';
 import { useIsLargeText } from '@/theme';
 import type { ReportProps } from '../evidence';
-import { lookOf } from '../look';
+import { verdictLook } from '../look';
 import { monthLegend, monthLines } from '../monthLines';
 import { Figures, type Figure } from './Figures';
 
@@ -24,7 +24,7 @@ export function MonthChart({ report }: ReportProps): ReactNode {
   const { compass, chart, explanation } = report;
   const bills = explanation?.bills ?? [];
   const now = dayOfMonth(compass.date) - 1;
-  const { tone: dialTone } = lookOf(compass);
+  const { tone: dialTone } = verdictLook(compass);
   const tone = dialTone === 'neutral' ? 'blue' : dialTone;
   const money = format.roundedMoney;
   const lines = monthLines(report);

@@ -11,8 +11,7 @@ import {
   valuesOf,
 } from '@/shared/charts';
 import { Button, Card, ListRow, SectionTitle } from '@/shared/components';
-import { useNavigator } from '@/shared/routes';
-import type { ReportProps } from '../evidence';
+import { useEvidence, type ReportProps } from '../evidence';
 import { lookOf } from '../look';
 import { causeTitle } from './Breakdown';
 
@@ -20,11 +19,12 @@ type MonthEnd = CompassReportRecord['monthEnds'][number];
 
 const FIRST_ROWS = 3;
 
-export function MonthEnds({ report: { monthEnds } }: ReportProps): ReactNode {
+export function MonthEnds({ report }: ReportProps): ReactNode {
+  const { monthEnds } = report;
   const catalogue = useText();
   const { monthEnds: text, states } = catalogue.compass;
   const format = useFormat();
-  const navigator = useNavigator();
+  const evidence = useEvidence(report);
   const [showsAll, setShowsAll] = useState(false);
   if (monthEnds.length === 0) return null;
 
@@ -39,6 +39,15 @@ export function MonthEnds({ report: { monthEnds } }: ReportProps): ReactNode {
       .join(' · ');
   const said = ({ midMonthForecast }: MonthEnd): string =>
     midMonthForecast === null ? '' : text.said(money(midMonthForecast));
+
+  const noteOf = ({ state, spent, average }: MonthEnd): string | undefined =>
+    state && average
+      ? catalogue.compass.evidence.month(
+          money(spent),
+          money(average),
+          states[state].toLowerCase(),
+        )
+      : undefined;
 
   const ends = [...monthEnds].reverse();
   const endAt = (index: number): MonthEnd => ends[index] as MonthEnd;
@@ -98,7 +107,11 @@ export function MonthEnds({ report: { monthEnds } }: ReportProps): ReactNode {
             amountColor="text"
             description={[verdict(end), said(end)].filter(Boolean).join('\n')}
             onPress={() =>
-              navigator.push('CompassDay', { day: monthRange(end.month).to })
+              evidence.spent(
+                format.month(end.month, 'full'),
+                monthRange(end.month),
+                noteOf(end),
+              )
             }
           />
         ))}

@@ -1,4 +1,3 @@
-import { monthToDate } from '@finance-habit/core/calendar';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormat, useText } from '@/i18n';
@@ -9,19 +8,18 @@ import {
   ListRow,
   Row,
   SectionTitle,
-  Stack,
 } from '@/shared/components';
 import { useNavigator } from '@/shared/routes';
-import { useOpenSpending, type ExplainedProps } from '../evidence';
+import { useEvidence, type ExplainedProps } from '../evidence';
 
 export function Outlook({ report, explanation }: ExplainedProps): ReactNode {
   const { compass: words } = useText();
   const text = words.outlook;
   const format = useFormat();
   const navigator = useNavigator();
-  const openSpending = useOpenSpending(report);
+  const evidence = useEvidence(report);
   const { compass, accuracy, chart } = report;
-  const { date, spent, roughForecast, low, high, average } = compass;
+  const { date, roughForecast, low, high, average } = compass;
   const isMonthOver = date === chart[chart.length - 1]?.date;
   if (isMonthOver || !roughForecast || !low || !high || !average) return null;
 
@@ -29,27 +27,14 @@ export function Outlook({ report, explanation }: ExplainedProps): ReactNode {
   const due = explanation.bills.filter(({ paid }) => !paid);
 
   return (
-    <Card>
-      <SectionTitle title={text.title} />
-      <Stack gap={2} accessible>
-        <AppText variant="figure">≈ {money(roughForecast)}</AppText>
-        <AppText color="secondary">
-          {text.range(money(low), money(high))} {text.usual(money(average))}
-        </AppText>
-      </Stack>
+    <Card style={{ gap: 6 }}>
+      <SectionTitle title={text.title(format.day(date))} />
       <View>
-        <Divider />
-        <ListRow
-          bare
-          title={text.spent}
-          value={money(spent)}
-          onPress={() => openSpending(text.spent, monthToDate(date))}
-        />
         {due.length > 0 && (
           <ListRow
             bare
             title={text.billsDue}
-            value={`+${money(explanation.billsDue)}`}
+            value={money(explanation.billsDue)}
             onPress={() =>
               navigator.push('Evidence', {
                 title: text.billsDue,
@@ -59,10 +44,11 @@ export function Outlook({ report, explanation }: ExplainedProps): ReactNode {
             }
           />
         )}
-        {due.map(({ date: dueOn, name, amount }, index) => (
+        {due.map(({ date: dueOn, name, amount, varies }, index) => (
           <Row key={index} accessible align="flex-start" style={styles.bill}>
             <AppText variant="small" style={styles.billName}>
               {format.day(dueOn)} · {name}
+              {varies && ` · ${text.varies}`}
             </AppText>
             <AppText variant="small">{money(amount)}</AppText>
           </Row>
@@ -71,11 +57,15 @@ export function Outlook({ report, explanation }: ExplainedProps): ReactNode {
           bare
           title={text.everyday}
           description={text.everydayNote}
-          value={`+${money(explanation.everydayLeft)}`}
-          trailing={<View style={styles.noChevron} />}
+          value={money(explanation.everydayLeft)}
+          onPress={evidence.everyday}
         />
         <Divider />
       </View>
+      <AppText color="secondary">
+        {text.range(money(roughForecast), money(low), money(high))}{' '}
+        {text.usual(money(average))}
+      </AppText>
       <AppText variant="small">
         {accuracy
           ? text.accuracy(
@@ -91,5 +81,4 @@ export function Outlook({ report, explanation }: ExplainedProps): ReactNode {
 const styles = StyleSheet.create({
   bill: { marginRight: 28, marginBottom: 6 },
   billName: { flex: 1 },
-  noChevron: { width: 16 },
 });

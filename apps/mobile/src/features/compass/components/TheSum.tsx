@@ -14,14 +14,14 @@ import {
   Stack,
 } from '@/shared/components';
 import { RADIUS, usePalette } from '@/theme';
-import { useOpenSpending, type ExplainedProps } from '../evidence';
+import { useEvidence, type ExplainedProps } from '../evidence';
 import { ratioText } from '../look';
 
 export function TheSum({ report, explanation }: ExplainedProps): ReactNode {
   const { sum: text } = useText().compass;
   const format = useFormat();
   const { muted } = usePalette();
-  const openSpending = useOpenSpending(report);
+  const evidence = useEvidence(report);
   const { compass, chart } = report;
   const { averagedMonths, oneOffs } = explanation;
   if (compass.average === null || compass.expected === null) return null;
@@ -72,7 +72,7 @@ export function TheSum({ report, explanation }: ExplainedProps): ReactNode {
                   text.oneOff(format.money(oneOff.amount), oneOff.name)
                 }
                 value={format.money(spent)}
-                onPress={() => openSpending(title, monthRange(month))}
+                onPress={() => evidence.spent(title, monthRange(month))}
               />
             );
           })}

@@ -2,7 +2,8 @@ import type { CompassRecord } from '@finance-habit/contract';
 import { monthOf } from '@finance-habit/core/calendar';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { useFormat, useText } from '@/i18n';
+import { SetAsideRow } from '@/features/transactions';
+import { useText } from '@/i18n';
 import {
   BelowTheFold,
   EmptyState,
@@ -13,22 +14,17 @@ import {
   Stack,
 } from '@/shared/components';
 import type { ScreenProps } from '@/shared/routes';
-import {
-  useIsLoaded,
-  useReport,
-  useToday,
-  useView,
-  type Report,
-} from '@/store';
+import { useIsLoaded, useReport, useView, type Report } from '@/store';
 import { SPACE } from '@/theme';
 import { Breakdown } from '../components/Breakdown';
 import { Counted } from '../components/Counted';
-import { Hero } from '../components/Hero';
 import { MonthChart } from '../components/MonthChart';
 import { MonthEnds } from '../components/MonthEnds';
 import { Outlook } from '../components/Outlook';
 import { StateCalendar } from '../components/StateCalendar';
+import { Summary } from '../components/Summary';
 import { TheSum } from '../components/TheSum';
+import { UntilPayday } from '../components/UntilPayday';
 import { WayBack } from '../components/WayBack';
 import type { ReportProps } from '../evidence';
 
@@ -74,8 +70,12 @@ export function CompassDayScreen({
       <ReportView report={report}>
         {(data) => (
           <>
-            <Hero compass={data.compass} isPast />
+            <Summary
+              compass={{ ...data.compass, advice: null }}
+              report={data}
+            />
             <Reasons report={data} />
+            <MonthChart report={data} />
             {data.explanation && (
               <TheSum report={data} explanation={data.explanation} />
             )}
@@ -91,36 +91,32 @@ interface LatestProps {
   report: Report<ReportProps['report']>;
 }
 
-/** The dial shows from what is synced, and stays in place when the report arrives. */
 function Latest({ synced, report: request }: LatestProps): ReactNode {
-  const { compass: text } = useText();
-  const format = useFormat();
-  const today = useToday();
   const report = request.data;
   const compass = report?.compass ?? synced;
   const explanation = report?.explanation;
   const isWide = useWindowDimensions().width >= TWO_COLUMNS_FROM && !!report;
-  // Advice about the days left is no use once they have passed.
-  const canAct = !compass.stale && monthOf(compass.date) === monthOf(today);
-  const clearsOn = canAct ? explanation?.clearsOn : null;
   const Columns = isWide ? Row : Stack;
   return (
     <Screen wide={isWide}>
       <Columns gap={SPACE.md} align={isWide ? 'flex-start' : 'stretch'}>
         <Stack gap={SPACE.md} grow={isWide}>
-          <Hero
-            compass={compass}
-            note={
-              clearsOn ? text.clearsOn(format.day(clearsOn, 'long')) : undefined
-            }
-          />
+          <Summary compass={compass} report={report ?? undefined} />
+          <SetAsideRow />
+          {compass.cash?.isShort && <UntilPayday cash={compass.cash} />}
           <ReportView report={request}>
             {(data) => (
               <>
-                {canAct && explanation && (
-                  <WayBack report={data} explanation={explanation} />
-                )}
                 <Reasons report={data} />
+                <BelowTheFold>
+                  {explanation && (
+                    <WayBack report={data} explanation={explanation} />
+                  )}
+                  {!compass.cash?.isShort && (
+                    <UntilPayday cash={compass.cash} />
+                  )}
+                  <MonthChart report={data} />
+                </BelowTheFold>
               </>
             )}
           </ReportView>
@@ -142,15 +138,11 @@ function Latest({ synced, report: request }: LatestProps): ReactNode {
 
 function Reasons({ report }: ReportProps): ReactNode {
   const { explanation } = report;
+  if (!explanation) return null;
   return (
     <>
-      <MonthChart report={report} />
-      {explanation && (
-        <BelowTheFold>
-          <Breakdown {...explanation} />
-          <Outlook {...{ report, explanation }} />
-        </BelowTheFold>
-      )}
+      <Breakdown {...explanation} />
+      <Outlook {...{ report, explanation }} />
     </>
   );
 }

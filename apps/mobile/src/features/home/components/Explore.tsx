@@ -15,9 +15,6 @@ import { useIsPremium } from '@/store';
 import { RADIUS, SPACE, useIsLargeText, usePalette, type Look } from '@/theme';
 
 const PLACES = [
-  { route: 'Goals', icon: 'flag-outline', tone: 'green' },
-  { route: 'Habits', icon: 'flame-outline', tone: 'orange' },
-  { route: 'Achievements', icon: 'trophy-outline', tone: 'amber' },
   { route: 'CashFlow', icon: 'swap-vertical-outline', tone: 'teal' },
   { route: 'Analysis', icon: 'stats-chart-outline', tone: 'blue' },
   { route: 'Planning', icon: 'calendar-outline', tone: 'indigo' },
@@ -28,7 +25,7 @@ const PLACES = [
 
 const PREMIUM: RouteName[] = ['Analysis', 'Planning', 'WhatIf', 'Personality'];
 
-/** A way into every feature. */
+/** A way into the features that have no tab. */
 export function Explore(): ReactNode {
   const { home, common } = useText();
   const { card, border } = usePalette();

@@ -1,149 +1,100 @@
 import type { MonthSummary } from '@finance-habit/contract';
-import { monthToDate } from '@finance-habit/core/calendar';
+import { monthOf, monthToDate } from '@finance-habit/core/calendar';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useFormat, useText } from '@/i18n';
-import {
-  AppText,
-  Card,
-  Divider,
-  Icon,
-  IconTile,
-  Row,
-  SectionTitle,
-  Tappable,
-} from '@/shared/components';
+import { AppText, Card, Row, Tappable } from '@/shared/components';
 import { useNavigator, type CountedFlow } from '@/shared/routes';
-import { useToday } from '@/store';
-import type { Look } from '@/theme';
+import { useToday, useView } from '@/store';
+import { SPACE } from '@/theme';
 
 interface FigureProps {
-  label: string;
+  summary: MonthSummary;
+  flow: CountedFlow;
   amount: string;
-  isGain?: boolean;
-  onPress: () => void;
+  currency?: string;
 }
 
-function Headline({
-  label,
+function Figure({
+  summary,
+  flow,
   amount,
-  isGain,
-  onPress,
-  ...look
-}: FigureProps & Look): ReactNode {
+  currency = summary.currency,
+}: FigureProps): ReactNode {
+  const text = useText().home.month;
+  const format = useFormat();
+  const navigator = useNavigator();
+  const label =
+    currency === summary.currency ? text[flow] : text.spentIn(currency);
+  const value = format.money(amount, { currency, signed: flow === 'counted' });
+  const isGain = flow !== 'spending' && Number(amount) > 0;
   return (
     <Tappable
-      label={`${label}: ${amount}`}
-      onPress={onPress}
-      style={styles.headline}
+      label={`${label}: ${value}`}
+      style={styles.figure}
+      onPress={() =>
+        navigator.navigate('Evidence', {
+          title: `${label} · ${format.month(summary.month)}`,
+          note: text.notes[flow],
+          filter: { ...monthToDate(summary.asOf), currency, flow },
+        })
+      }
     >
-      <Row>
-        <IconTile {...look} size={28} round />
-        <AppText variant="caption">{label}</AppText>
-      </Row>
-      <AppText variant="figure" color={isGain ? 'green' : 'text'}>
-        {amount}
+      <AppText variant="tag" color="hint">
+        {label}
+      </AppText>
+      <AppText variant="amount" color={isGain ? 'green' : 'text'}>
+        {value}
       </AppText>
     </Tappable>
   );
 }
 
-function Line({ label, amount, isGain, onPress }: FigureProps): ReactNode {
-  return (
-    <Tappable
-      label={`${label}: ${amount}`}
-      onPress={onPress}
-      style={styles.line}
-    >
-      <Row>
-        <Row grow spread wrap gap={2}>
-          <AppText color="secondary">{label}</AppText>
-          <AppText variant="amount" color={isGain ? 'green' : 'text'}>
-            {amount}
-          </AppText>
-        </Row>
-        <Icon name="chevron-forward" size={16} />
-      </Row>
-    </Tappable>
-  );
-}
-
+/** The month's income, spend and net, and the pay that is still to come. */
 export function MonthCard({ summary }: { summary: MonthSummary }): ReactNode {
   const text = useText().home.month;
   const format = useFormat();
-  const navigator = useNavigator();
-  const { asOf, currency, otherCurrencies } = summary;
-  const month = format.month(summary.month);
-  const isCurrent = useToday() === asOf;
-
-  function figure(
-    flow: CountedFlow,
-    amount: string,
-    code = currency,
-  ): FigureProps {
-    const label = code === currency ? text[flow] : text.spentIn(code);
-    const filter = { ...monthToDate(asOf), currency: code, flow };
-    return {
-      label,
-      amount: format.money(amount, {
-        currency: code,
-        signed: flow === 'counted',
-      }),
-      isGain: flow !== 'spending' && Number(amount) > 0,
-      onPress: () =>
-        navigator.navigate('Evidence', {
-          title: `${label} · ${month}`,
-          filter,
-        }),
-    };
-  }
-
+  const { payDue, cash, average } = useView('compass') ?? {};
+  const { month, asOf, currency, otherCurrencies } = summary;
+  // With a whole month in hand, the low is only in the compass's detail.
+  const isTight = cash && !cash.isShort && Number(cash.low) < Number(average);
+  const notes = [
+    month !== monthOf(useToday()) && text.through(format.day(asOf, 'long')),
+    payDue && monthOf(payDue) === month && text.beforePay(format.day(payDue)),
+    isTight && text.low(format.roundedMoney(cash.low)),
+    otherCurrencies.length > 0 && text.omitted(currency),
+  ].filter(Boolean);
   return (
-    <Card>
-      <SectionTitle
-        title={
-          isCurrent ? text.soFar(month) : text.through(format.day(asOf, 'long'))
-        }
-        action={{
-          label: text.cashFlow,
-          onPress: () => navigator.navigate('CashFlow'),
-        }}
-      />
-      <Row wrap gap={12}>
-        <Headline
-          {...figure('income', summary.income)}
-          icon="arrow-down"
-          tone="green"
-        />
-        <Headline
-          {...figure('spending', summary.spend)}
-          icon="arrow-up"
-          tone="neutral"
-        />
+    <Card style={styles.card}>
+      <Row wrap gap={0} style={styles.figures}>
+        <Figure summary={summary} flow="income" amount={summary.income} />
+        <Figure summary={summary} flow="spending" amount={summary.spend} />
+        {Number(summary.refunds) !== 0 && (
+          <Figure summary={summary} flow="refunds" amount={summary.refunds} />
+        )}
+        <Figure summary={summary} flow="counted" amount={summary.net} />
+        {otherCurrencies.map((other) => (
+          <Figure
+            key={other.currency}
+            summary={summary}
+            flow="spending"
+            amount={other.spend}
+            currency={other.currency}
+          />
+        ))}
       </Row>
-      <Divider />
-      {Number(summary.refunds) !== 0 && (
-        <Line {...figure('refunds', summary.refunds)} />
-      )}
-      <Line {...figure('counted', summary.net)} />
-      {otherCurrencies.length > 0 && (
-        <>
-          <Divider />
-          <AppText variant="small">{text.omitted(currency)}</AppText>
-          {otherCurrencies.map((other) => (
-            <Line
-              key={other.currency}
-              {...figure('spending', other.spend, other.currency)}
-            />
-          ))}
-        </>
+      {notes.length > 0 && (
+        <AppText variant="small" style={styles.notes}>
+          {notes.join(' ')}
+        </AppText>
       )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  // Side by side when both fit, and one under the other when an amount is long.
-  headline: { flexGrow: 1, minWidth: '45%', gap: 6 },
-  line: { marginVertical: -6 },
+  card: { paddingVertical: SPACE.sm, gap: 0 },
+  figures: { columnGap: SPACE.sm },
+  figure: { flexGrow: 1, gap: 2 },
+  notes: { paddingBottom: SPACE.xs },
 });

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { NextBadgeCard } from '@/features/achievements';
 import { CompassCard } from '@/features/compass';
 import { AttentionGoalCard } from '@/features/goals';
 import { StreakStrip } from '@/features/habits';
@@ -8,6 +7,7 @@ import { SignalChips, TodayInsightCard } from '@/features/insights';
 import { LinkBanners } from '@/features/links';
 import { NoticeBanner } from '@/features/notices';
 import { HabitScoreTile } from '@/features/score';
+import { OpenQuestionCard } from '@/features/transactions';
 import { UpdateBanners } from '@/features/updates';
 import { useText } from '@/i18n';
 import {
@@ -63,20 +63,20 @@ function Dashboard(): ReactNode {
       <UpdateBanners />
       {syncing}
       <Columns gap={SPACE.md} align={isWide ? 'flex-start' : undefined}>
-        <Stack gap={SPACE.md} grow={isWide}>
+        <Stack gap={12} grow={isWide}>
           <CompassCard />
+          <OpenQuestionCard />
           <MonthCard summary={month} />
+          <AttentionGoalCard />
           <TodayInsightCard />
           <BelowTheFold>
             <SignalChips />
-            <AttentionGoalCard />
           </BelowTheFold>
         </Stack>
         <Stack gap={SPACE.md} grow={isWide}>
           <BelowTheFold>
             <StreakStrip />
             <HabitScoreTile />
-            <NextBadgeCard />
             <NoticeBanner />
             <Explore />
             <AccountsCard />

@@ -1,9 +1,8 @@
 import type { LinkRecord } from '@finance-habit/contract';
-import { isFresh } from '@finance-habit/core/ledger';
 import type { ReactNode } from 'react';
-import { useFormat, useText } from '@/i18n';
+import { useText } from '@/i18n';
 import { Banner, Stack } from '@/shared/components';
-import { useList, useToday, useView } from '@/store';
+import { useList } from '@/store';
 import type { Tone } from '@/theme';
 import { updateLabel } from '../updateLabel';
 import { useLinking } from '../useLinking';
@@ -12,18 +11,12 @@ interface Trouble {
   link: LinkRecord;
   tone: Tone;
   title: string;
-  body?: string;
+  body: string;
 }
 
-/** Asks for a re-login, or for the statement that the compass is waiting for. */
+/** Asks for a re-login, or says that a link has failed. */
 export function LinkBanners(): ReactNode {
   const { banners } = useText().links;
-  const format = useFormat();
-  const today = useToday();
-  const asOf = useView('month')?.asOf;
-  const waitedFor = useList('accounts').find(
-    ({ closed, coverage }) => !closed && coverage.at(-1)?.to === asOf,
-  );
   const troubles = useList('links').flatMap((link): Trouble[] => {
     const name = link.institutionName;
     if (link.status === 'reauth_required') {
@@ -34,11 +27,7 @@ export function LinkBanners(): ReactNode {
       const title = banners.error(name);
       return [{ link, tone: 'red', title, body: banners.failed }];
     }
-    const isWaitedFor =
-      link.source === 'statement' && link.id === waitedFor?.itemId;
-    if (!isWaitedFor || !asOf || isFresh(asOf, today)) return [];
-    const title = banners.stale(waitedFor.name, format.day(asOf));
-    return [{ link, tone: 'blue', title }];
+    return [];
   });
   if (troubles.length === 0) return null;
   return (

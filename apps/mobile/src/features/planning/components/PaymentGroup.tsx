@@ -3,9 +3,11 @@ import type { Payment } from '@finance-habit/core/cashflow';
 import type { ReactNode } from 'react';
 import { useFormat, useText } from '@/i18n';
 import { RowGroup, Stack } from '@/shared/components';
-import { AmountRow } from '@/shared/figures';
+import { AmountRow, FirstFew } from '@/shared/figures';
 import { useToday } from '@/store';
 import { CATEGORY_LOOK, SPACE } from '@/theme';
+
+const FIRST_ROWS = 15;
 
 interface PaymentGroupProps {
   caption: string;
@@ -31,21 +33,33 @@ export function PaymentGroup({
 
   return (
     <RowGroup caption={caption}>
-      {payments.map(({ date, amount, series }) => (
-        <Stack key={series.id + date} style={{ paddingHorizontal: SPACE.md }}>
-          <AmountRow
-            {...CATEGORY_LOOK[series.category]}
-            name={series.merchantName}
-            amount={format.money(amount)}
-            detail={when(date)}
-            status={{
-              label: text.statuses[series.status],
-              color: series.status === 'confirmed' ? 'green' : 'hint',
-            }}
-            onPress={() => onOpen(series.id)}
-          />
-        </Stack>
-      ))}
+      <Stack style={{ paddingHorizontal: SPACE.md }}>
+        <FirstFew
+          items={payments}
+          count={FIRST_ROWS}
+          keyOf={({ series, date }) => series.id + date}
+        >
+          {({ date, amount, series }) => (
+            <AmountRow
+              {...CATEGORY_LOOK[series.category]}
+              name={series.merchantName}
+              amount={(series.varies ? '≈ ' : '') + format.money(amount)}
+              detail={[
+                when(date),
+                series.varies && text.varies,
+                series.missedOn && text.missed(format.day(series.missedOn)),
+              ]
+                .filter(Boolean)
+                .join(' · ')}
+              status={{
+                label: text.statuses[series.status],
+                color: series.status === 'confirmed' ? 'green' : 'hint',
+              }}
+              onPress={() => onOpen(series.id)}
+            />
+          )}
+        </FirstFew>
+      </Stack>
     </RowGroup>
   );
 }

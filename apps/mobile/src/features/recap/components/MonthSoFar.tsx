@@ -26,9 +26,12 @@ export function MonthSoFar({ earlier, told }: MonthSoFarProps): ReactNode {
           format.day(earlier.asOf),
         )
       : null;
+  const verdict = [`${compass.headline}.`, compass.reason, compass.advice]
+    .filter(Boolean)
+    .join(' ');
   return (
     <Card
-      label={[title, spent, before, compass.reason].filter(Boolean).join('. ')}
+      label={[title, spent, before, verdict].filter(Boolean).join('. ')}
       onPress={() => navigator.navigate('Compass')}
     >
       <Stack gap={2}>
@@ -36,7 +39,7 @@ export function MonthSoFar({ earlier, told }: MonthSoFarProps): ReactNode {
         <AppText variant="figure">{spent}</AppText>
         {before && <AppText variant="small">{before}</AppText>}
       </Stack>
-      <AppText>{compass.reason}</AppText>
+      <AppText>{verdict}</AppText>
     </Card>
   );
 }

@@ -4,6 +4,7 @@ import {
   type GoalPreview,
 } from '@finance-habit/core/scenarios';
 import type { ReactNode } from 'react';
+import { UpdateButton } from '@/features/updates';
 import { useFormat, useText } from '@/i18n';
 import {
   AppText,
@@ -13,7 +14,7 @@ import {
   Stack,
 } from '@/shared/components';
 import { useNavigator } from '@/shared/routes';
-import { useToday } from '@/store';
+import { useList, useToday, useView } from '@/store';
 import { ShiftLine } from './ShiftLine';
 import type { ResultProps } from './SpendResult';
 
@@ -66,6 +67,9 @@ export function GoalResults({ basis, target, change }: ResultProps): ReactNode {
     added,
     today,
   );
+  const hasGoals = useList('goals').length > 0;
+  const isWaiting =
+    !!useView('compass')?.stale && hasGoals && previews.length === 0;
   const isSaving = previews.some(({ arrival }) => arrival);
   return (
     <Card>
@@ -77,8 +81,11 @@ export function GoalResults({ basis, target, change }: ResultProps): ReactNode {
         }}
       />
       {previews.length === 0 && (
-        <AppText variant="small">{text.noGoals}</AppText>
+        <AppText variant="small">
+          {isWaiting ? text.staleGoals : text.noGoals}
+        </AppText>
       )}
+      {isWaiting && <UpdateButton />}
       <Stack gap={16}>
         {previews.map((preview) => (
           <GoalResult key={preview.goal.id} {...preview} />

@@ -2,14 +2,13 @@ import {
   previewOf,
   type Change,
   type MoneyShift,
-  type Target,
 } from '@finance-habit/core/scenarios';
 import type { ReactNode } from 'react';
 import { useFormat, useText } from '@/i18n';
 import { AppText, Card, Divider, Tappable } from '@/shared/components';
 import { useNavigator } from '@/shared/routes';
 import { SPACE } from '@/theme';
-import type { Basis } from '../basis';
+import type { Basis, Target } from '../basis';
 import { ShiftLine } from './ShiftLine';
 
 export interface ResultProps {
