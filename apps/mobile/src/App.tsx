@@ -19,7 +19,7 @@ import {
 } from '@/shared/components';
 import { useAppLock } from '@/shared/lock';
 import { useRunningStore, useStore } from '@/store';
-import { FONT_FILES, PAPER_DARK, PAPER_LIGHT } from '@/theme';
+import { FONT_FILES, ICON_FONTS, PAPER_DARK, PAPER_LIGHT, watchReducedMotion } from '@/theme';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -36,11 +36,18 @@ function useIsDark(): boolean {
   return (appearance === 'system' ? system : appearance) === 'dark';
 }
 
+/** A font that fails to load holds nothing up. A browser draws the icons by itself once theirs arrive. */
+function useHasFonts(): boolean {
+  const hasText = useFonts(FONT_FILES).some(Boolean);
+  const hasIcons = useFonts(ICON_FONTS).some(Boolean);
+  return hasText && (hasIcons || Platform.OS === 'web');
+}
+
 export function App(): ReactNode {
   const { exposed, otherTab } = useText().common;
   const theme = useIsDark() ? PAPER_DARK : PAPER_LIGHT;
   const page = theme.colors.background;
-  const [hasFonts, fontError] = useFonts(FONT_FILES);
+  const hasFonts = useHasFonts();
   const isStarted = useStore((state) => state.isStarted);
   const { isElsewhere, resume } = useRunningStore();
   // A page cannot choose another server, as a phone does on Welcome.
@@ -55,9 +62,10 @@ export function App(): ReactNode {
         body: otherTab.body,
         action: { label: otherTab.action, onPress: resume },
       };
-  const isReady = (hasFonts || !!fontError) && (isStarted || !!obstacle);
+  const isReady = hasFonts && (isStarted || !!obstacle);
 
   useAppLock();
+  useEffect(() => watchReducedMotion(), []);
   useEffect(() => void setBackgroundColorAsync(page), [page]);
   useEffect(() => {
     if (isReady) SplashScreen.hide();

@@ -16,7 +16,8 @@ import { formatFor, type Format } from './format';
 export type { Format, MoneyOptions } from './format';
 export type Catalogue = typeof en;
 
-const CATALOGUES: Record<Language, Catalogue> = { en, es };
+// Functions, so that only the language in use is loaded.
+const CATALOGUES: Record<Language, () => Catalogue> = { en: () => en, es: () => es };
 
 function languageOf(state: State): Language {
   return (
@@ -58,7 +59,7 @@ export function useLanguage(): Language {
 }
 
 export function useText(): Catalogue {
-  return CATALOGUES[useLanguage()];
+  return CATALOGUES[useLanguage()]();
 }
 
 export function useFormat(): Format {
@@ -67,7 +68,7 @@ export function useFormat(): Format {
 
 /** For code outside React. */
 export function currentText(): Catalogue {
-  return CATALOGUES[languageOf(getState())];
+  return CATALOGUES[languageOf(getState())]();
 }
 
 export function currentFormat(): Format {

@@ -1,5 +1,5 @@
-import type Ionicons from '@expo/vector-icons/Ionicons';
-import type MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { AccountType, Category } from '@finance-habit/core/ledger';
 import type { Tone } from './palette';
 
@@ -8,6 +8,15 @@ export type SubjectIcon = keyof typeof MaterialCommunityIcons.glyphMap;
 
 /** An Ionicons name, or a Material Community name after "mc:". */
 export type IconName = ControlIcon | `mc:${SubjectIcon}`;
+
+export const ICON_FONTS = { ...Ionicons.font, ...MaterialCommunityIcons.font };
+
+export function glyphOf(name: IconName): { fontFamily: string; glyph: string } {
+  const [family, code] = name.startsWith('mc:')
+    ? [MaterialCommunityIcons, MaterialCommunityIcons.glyphMap[name.slice(3) as SubjectIcon]]
+    : [Ionicons, Ionicons.glyphMap[name as ControlIcon]];
+  return { fontFamily: family.getFontFamily(), glyph: String.fromCodePoint(Number(code) || 0x3f) };
+}
 
 export interface Look {
   icon: IconName;

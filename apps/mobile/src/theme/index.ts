@@ -4,3 +4,5 @@ export * from './palette';
 export * from './paperTheme';
 export * from './typography';
 export * from './pickStyles';
+export * from './motion';
+export * from './fixedStyle';

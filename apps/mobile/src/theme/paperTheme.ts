@@ -1,7 +1,5 @@
 import {
   configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
   useTheme,
   type MD3Theme,
 } from 'react-native-paper';
@@ -14,11 +12,11 @@ const fonts = configureFonts({
 });
 
 /** Sets every role, so that none of Paper's purple shows through. */
-function paperThemeOf(palette: Palette, inverse: Palette): MD3Theme {
+function paperThemeOf(palette: Palette, inverse: Palette): Pick<MD3Theme, 'dark' | 'fonts' | 'colors'> {
   const { green, blue, red } = palette.tones;
   const { card } = palette;
   return {
-    ...(palette.isDark ? MD3DarkTheme : MD3LightTheme),
+    dark: palette.isDark,
     fonts,
     colors: {
       // Paper also writes text in `primary`, which the brand fill is too light for.

@@ -50,6 +50,10 @@ function amountsIn(word: string): string[] {
   return [plain, digits].map((amount) => amount.replace(',', '.'));
 }
 
+function isIn(text: string | null | undefined, pattern: RegExp): boolean {
+  return !!text && pattern.test(text);
+}
+
 /** Every word must be in a row's names, text, note or category, or start its amount. Case, accents and apostrophes do not matter. */
 export function searchFor<Row extends Searchable>(
   text: string,
@@ -63,9 +67,7 @@ export function searchFor<Row extends Searchable>(
     words.every(
       ({ pattern, amounts }) =>
         pattern.test(row.description) ||
-        [row.merchantName, row.foundName, row.note].some(
-          (part) => part && pattern.test(part),
-        ) ||
+        isIn(row.merchantName, pattern) || isIn(row.foundName, pattern) || isIn(row.note, pattern) ||
         pattern.test(categoryNameOf(row)) ||
         amounts.some((start) =>
           amountOf(row).replace('-', '').startsWith(start),

@@ -6,6 +6,7 @@ import {
 } from 'axios';
 import { ApiError } from './apiError';
 import { apiEvents } from './events';
+import { target } from './target';
 import type { TokenSource } from './tokens';
 
 declare module 'axios' {
@@ -23,20 +24,9 @@ const TIMEOUT_MS = 30_000;
 /** Every failure is an `ApiError`. */
 export const http: AxiosInstance = create({ timeout: TIMEOUT_MS });
 
-export function apiAddress(): string {
-  return http.defaults.baseURL ?? '';
-}
-
-export function setApiAddress(address: string): void {
-  http.defaults.baseURL = address;
-}
-
-/** The first words refusals that come before the server knows the member. Their regions decide how it writes dates. */
-export function setApiLocales(locales: readonly string[]): void {
-  http.defaults.headers.common['Accept-Language'] = locales.join(',');
-}
-
 http.interceptors.request.use(async (config) => {
+  config.baseURL = target.address;
+  config.headers.set('Accept-Language', target.languages);
   if (config.tokenSource) {
     config.sentToken = await config.tokenSource(config.refusedToken);
     config.headers.set('Authorization', `Bearer ${config.sentToken}`);

@@ -3,6 +3,6 @@ export * from './apiError';
 export * from './call';
 export { checkServer } from './checkServer';
 export { apiEvents } from './events';
-export { apiAddress, setApiAddress, setApiLocales } from './http';
+export { setApiAddress, setApiLocales } from './target';
 export { sendStatements } from './sendStatements';
 export { eraseTokens, keepTokens, releaseTokens, savedSignIn } from './tokens';

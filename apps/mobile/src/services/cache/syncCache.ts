@@ -1,6 +1,7 @@
 import type { TransactionRecord } from '@finance-habit/contract';
 import { monthOf, type Month } from '@finance-habit/core/calendar';
 import { areSameRows, groupBy } from '@finance-habit/core/ledger';
+import { afterPaint } from '../frames';
 import { pack, unpack, type Packed } from './packing';
 import { eraseStored, inTurn, readStored, writeStored } from './storage';
 
@@ -9,6 +10,7 @@ const VERSION = 1;
 // AsyncStorage holds 6 MB on Android and 5 MB on the web. Reports take the rest of our 4 MB.
 const BUDGET_CHARACTERS = 3_500_000;
 const RECENT_ROWS = 20;
+const MONTHS_AT_ONCE = 48;
 
 const PREFIX = 'member:cache:';
 const HEAD_KEY = `${PREFIX}head`;
@@ -52,7 +54,9 @@ export async function readCachedRows(
   head: CacheHead<unknown>,
 ): Promise<CachedRows> {
   const transactions: TransactionRecord[] = [];
-  for (const month of head.months) {
+  for (const [index, month] of head.months.entries()) {
+    // Home draws first, and then stays quick to the touch.
+    if (index % MONTHS_AT_ONCE === 0) await afterPaint();
     const packed = await readStored<Packed>(monthKey(month));
     if (!Array.isArray(packed?.rows))
       return { transactions, missingThrough: month };

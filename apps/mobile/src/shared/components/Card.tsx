@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import {
+  fixedStyle,
   RADIUS,
   SPACE,
   tinted,
@@ -39,7 +40,7 @@ export function Card({
   const look = [
     styles.card,
     flush ? styles.flush : styles.padded,
-    tone ? tinted(tones[tone]) : { backgroundColor: card, borderColor: border },
+    fixedStyle(tone ? tinted(tones[tone]) : { backgroundColor: card, borderColor: border }),
     style,
   ];
   return onPress ? (

@@ -1,14 +1,13 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import {
+  fixedStyle,
+  glyphOf,
   mixed,
   TINT_OPACITY,
   tinted,
   useIsCramped,
   usePalette,
-  type ControlIcon,
   type IconName,
   type SubjectIcon,
   type Tone,
@@ -30,11 +29,17 @@ export function Icon({
   color,
 }: IconProps): ReactNode {
   const { tones } = usePalette();
-  const look = { size, color: color ?? tones[tone].mark, 'aria-hidden': true };
-  return name.startsWith('mc:') ? (
-    <MaterialCommunityIcons name={name.slice(3) as SubjectIcon} {...look} />
-  ) : (
-    <Ionicons name={name as ControlIcon} {...look} />
+  // Not the icon library's components, which look up their font each time that one mounts.
+  const { fontFamily, glyph } = glyphOf(name);
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      selectable={false}
+      style={fixedStyle({ fontFamily, fontSize: size, color: color ?? tones[tone].mark })}
+    >
+      {glyph}
+    </Text>
   );
 }
 
@@ -74,8 +79,7 @@ export function IconTile({
     <View
       style={[
         styles.tile,
-        tinted(tones[tone]),
-        { width: size, height: size, borderRadius, backgroundColor },
+fixedStyle({ ...tinted(tones[tone]), width: size, height: size, borderRadius, backgroundColor }),
       ]}
     >
       <Icon name={icon} tone={tone} size={Math.max(16, size / 2)} />

@@ -5,7 +5,7 @@ import {
   type ViewProps,
   type ViewStyle,
 } from 'react-native';
-import { SPACE, usePalette } from '@/theme';
+import { fixedStyle, SPACE, usePalette } from '@/theme';
 import { AppText } from './AppText';
 
 interface StackProps extends ViewProps {
@@ -26,7 +26,7 @@ export function Stack({
   ...rest
 }: StackProps): ReactNode {
   return (
-    <View style={[{ gap, alignItems: align }, grow && GROW, style]} {...rest} />
+    <View style={[fixedStyle({ gap, alignItems: align, ...(grow && GROW) }), style]} {...rest} />
   );
 }
 
@@ -48,9 +48,7 @@ export function Row({
     <Stack
       align={align}
       style={[
-        { flexDirection: 'row' },
-        spread && { justifyContent: 'space-between' },
-        wrap && { flexWrap: 'wrap' },
+fixedStyle({flexDirection: 'row', ...(spread && { justifyContent: 'space-between' }), ...(wrap && { flexWrap: 'wrap' })}),
         style,
       ]}
       {...rest}
@@ -76,11 +74,11 @@ export function NameAndFigure({
     <Row wrap gap={0} align="flex-start" style={{ columnGap: SPACE.sm }}>
       <AppText
         variant="subheading"
-        style={{ flexGrow: 1, flexShrink: 1, flexBasis }}
+        style={fixedStyle({ flexGrow: 1, flexShrink: 1, flexBasis })}
       >
         {name}
       </AppText>
-      <View style={{ marginLeft: 'auto', flexShrink: 1 }}>{children}</View>
+      <View style={fixedStyle({ marginLeft: 'auto', flexShrink: 1 })}>{children}</View>
     </Row>
   );
 }
@@ -89,12 +87,12 @@ export function Divider({ inset = 0 }: { inset?: number }): ReactNode {
   const { border } = usePalette();
   return (
     <View
-      style={{
+      style={fixedStyle({
         height: 1,
         marginLeft: inset,
         backgroundColor: border,
         opacity: 0.6,
-      }}
+      })}
     />
   );
 }

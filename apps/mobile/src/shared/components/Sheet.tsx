@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -7,10 +7,9 @@ import {
   View,
 } from 'react-native';
 import Modal from 'react-native-modal';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useText } from '@/i18n';
-import { FADE_MS, RADIUS, SPACE, usePalette, WIDTH } from '@/theme';
+import { FADE_MS, RADIUS, SPACE, usePalette, useReducedMotion, WIDTH } from '@/theme';
 import { AppText } from './AppText';
 import { BehindLock } from './BehindLock';
 import { IconButton } from './Button';
@@ -35,7 +34,14 @@ interface SheetParts {
 }
 
 /** Toasts sit under an open sheet, so show its errors inside it. */
-export function Sheet({
+export function Sheet(props: SheetProps & SheetParts): ReactNode {
+  // Most of a screen's sheets are never opened.
+  const [hasOpened, setHasOpened] = useState(false);
+  if (props.visible && !hasOpened) setHasOpened(true);
+  return hasOpened && <Drawer {...props} />;
+}
+
+function Drawer({
   visible,
   title,
   onClose,

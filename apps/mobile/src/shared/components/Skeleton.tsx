@@ -1,13 +1,7 @@
-import { useEffect, type ReactNode } from 'react';
-import { View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Animated, Platform, View } from 'react-native';
 import { useText } from '@/i18n';
-import { RADIUS, SPACE, usePalette } from '@/theme';
+import { RADIUS, SPACE, usePalette, useReducedMotion } from '@/theme';
 
 const PULSE_MS = 900;
 
@@ -19,18 +13,28 @@ export function Skeleton({
 }): ReactNode {
   const { common } = useText();
   const { muted } = usePalette();
-  const opacity = useSharedValue(1);
+  const isStill = useReducedMotion();
+  const [opacity] = useState(() => new Animated.Value(1));
   useEffect(() => {
-    opacity.set(withRepeat(withTiming(0.5, { duration: PULSE_MS }), -1, true));
-  }, [opacity]);
-  const pulse = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+    if (isStill) return undefined;
+    const fades = [0.5, 1].map((toValue) =>
+      Animated.timing(opacity, { toValue, duration: PULSE_MS, useNativeDriver: Platform.OS !== 'web' }),
+    );
+    const pulse = Animated.loop(Animated.sequence(fades));
+    // Most answers come before it would be seen to start.
+    const timer = setTimeout(pulse.start, PULSE_MS);
+    return () => {
+      clearTimeout(timer);
+      pulse.stop();
+    };
+  }, [opacity, isStill]);
   return (
     <Animated.View
       accessible
       role="progressbar"
       aria-busy
       aria-label={common.loading}
-      style={[{ gap: SPACE.md }, pulse]}
+      style={{ gap: SPACE.md, opacity }}
     >
       {heights.map((height, index) => (
         <View

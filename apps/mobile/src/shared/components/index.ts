@@ -32,6 +32,7 @@ export * from './SearchField';
 export * from './Segmented';
 export * from './Sheet';
 export * from './Skeleton';
+export { Swing } from './Swing';
 export * from './SyncStatus';
 export * from './Tappable';
 export * from './Toast';

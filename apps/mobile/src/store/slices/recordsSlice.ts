@@ -73,9 +73,7 @@ export async function restoreRecords(session: Session): Promise<void> {
     confirmed: withTransactions(head.rest.confirmed, head.recent),
     isLoadingRows: true,
   });
-  // A new task, so that Home draws first.
-  rowsRead = new Promise((resolve) => setTimeout(resolve))
-    .then(() => readCachedRows(head))
+  rowsRead = readCachedRows(head)
     .then(({ transactions, missingThrough }) => {
       if (!isCurrent(session)) return;
       publish({

@@ -1,5 +1,6 @@
 import { send, type ApiRequest } from '@/services/api';
 import { memberValue } from '@/services/cache';
+import { afterPaint } from '@/services/frames';
 import {
   getState,
   isCurrent,
@@ -48,11 +49,16 @@ export function purgePremiumReports(): void {
 
 /** `entries` are newest first. */
 function keepReports(entries: Entry[]): void {
-  const { session } = getState();
-  if (!session) return;
+  if (!getState().session) return;
   setState({ reports: Object.fromEntries(entries.slice(0, MOST_IN_MEMORY)) });
+  void afterPaint().then(saveReports);
+}
+
+function saveReports(): void {
+  const { session, reports } = getState();
+  if (!session) return;
   let room = BUDGET_CHARACTERS;
-  const fitting = entries.filter((entry) => {
+  const fitting = Object.entries(reports).filter((entry) => {
     const size = JSON.stringify(entry).length;
     if (size > room) return false;
     room -= size;

@@ -1,6 +1,7 @@
 import { monthOf, monthRange } from '@finance-habit/core/calendar';
 import { call } from '@/services/api';
 import { eraseCache } from '@/services/cache';
+import { afterPaint } from '@/services/frames';
 import { mergePage, newestFirst, withTransactions } from '../records';
 import { getState, isCurrent, setState, type Session } from '../state';
 import { changeOutbox, replayOutbox } from './outboxSlice';
@@ -77,6 +78,8 @@ async function pull(session: Session): Promise<void> {
       ...(page.reset && { missingThrough: null }),
     });
   }
+  await afterPaint();
+  if (!isCurrent(session)) return;
   // The cache first, so that a restart in between still shows the edits.
   await saveRecords();
   if (isCurrent(session) && getState().outbox.some(({ isSent }) => isSent)) {

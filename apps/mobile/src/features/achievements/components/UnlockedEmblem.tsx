@@ -1,22 +1,23 @@
 import type { AchievementRecord } from '@finance-habit/contract';
-import { useEffect, type ReactNode } from 'react';
+import { lazy, Suspense, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-  withDelay,
-  withSpring,
-} from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 import { FADE_MS, usePalette } from '@/theme';
 import { ARTWORK } from '../emblems/artwork';
 import { Emblem } from '../emblems/Emblem';
 import { around, circle, rays } from '../emblems/geometry';
 import { fullName } from '../useBadges';
+import type { ArrivalProps } from './Arrival';
+
+// Reanimated is a fifth of the web build, so it comes only now. Offline, the emblem may have to do without.
+const Arrival = lazy(() =>
+  import('./Arrival').then(
+    (loaded) => ({ default: loaded.Arrival }),
+    () => ({ default: ({ children }: ArrivalProps) => children }),
+  ),
+);
 
 const TURN_MS = 90;
-const SPRING = { damping: 11, stiffness: 140, mass: 1 };
 const SPARK_ROOM = 1.3;
 const STREAKS = rays(
   Array.from({ length: 12 }, (_, index) => index * 30),
@@ -43,25 +44,14 @@ export function UnlockedEmblem({
   withSparks,
 }: UnlockedEmblemProps): ReactNode {
   const { mark } = usePalette().tones[ARTWORK[badge.family].tone];
-  const arrival = useSharedValue(useReducedMotion() ? 1 : 0);
-  useEffect(() => {
-    arrival.set(withDelay(FADE_MS + turn * TURN_MS, withSpring(1, SPRING)));
-  }, [arrival, turn]);
-  const arriving = useAnimatedStyle(() => ({
-    opacity: Math.min(1, arrival.get() * 2),
-    transform: [
-      { scale: 0.4 + 0.6 * arrival.get() },
-      { rotate: `${(arrival.get() - 1) * 24}deg` },
-    ],
-  }));
   const side = withSparks ? size * SPARK_ROOM : size;
   return (
-    <Animated.View
+    <View
       accessible
       role="img"
       aria-label={fullName(badge)}
-      style={[styles.stage, { width: side, height: side }, arriving]}
-    >
+      style={{ width: side, height: side }}
+    ><Suspense><Arrival delay={FADE_MS + turn * TURN_MS}><View style={[styles.stage, { width: side, height: side }]}>
       {withSparks && (
         <View style={StyleSheet.absoluteFill}>
           <Svg width={side} height={side} viewBox="-80 -80 160 160">
@@ -76,7 +66,7 @@ export function UnlockedEmblem({
         </View>
       )}
       <Emblem badge={badge} size={size} />
-    </Animated.View>
+    </View></Arrival></Suspense></View>
   );
 }
 

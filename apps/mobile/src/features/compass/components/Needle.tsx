@@ -1,14 +1,8 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withSpring,
-} from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
+import { Swing } from '@/shared/components';
 import { DIAL_END } from '../dialScale';
-
-const SWING = { duration: 900, dampingRatio: 0.75 };
 
 interface NeedleProps {
   angle: number;
@@ -19,15 +13,9 @@ interface NeedleProps {
   color: string;
 }
 
-/** Swings to `angle`, or jumps there under reduced motion. */
 export function Needle({ angle, size, path, color }: NeedleProps): ReactNode {
-  const turn = useSharedValue(-DIAL_END);
-  useEffect(() => turn.set(withSpring(angle, SWING)), [turn, angle]);
-  const turned = useAnimatedStyle(() => ({
-    transform: [{ rotate: `${turn.get()}deg` }],
-  }));
   return (
-    <Animated.View style={[styles.layer, turned]}>
+    <Swing from={-DIAL_END} to={angle} style={styles.layer}>
       <Svg
         width={size}
         height={size}
@@ -41,7 +29,7 @@ export function Needle({ angle, size, path, color }: NeedleProps): ReactNode {
           strokeLinejoin="round"
         />
       </Svg>
-    </Animated.View>
+    </Swing>
   );
 }
 

@@ -19,6 +19,8 @@ type Item = Day | TransactionRecord;
 // FlashList lays out every item that it is given, so it is given more only as the end comes near.
 const FIRST_ROWS = 200;
 const SCREENS_AHEAD = 8;
+/** In points. Each key of a search draws these rows again, as well as those on show. */
+const DRAWN_AHEAD = 200;
 
 // The headings don't stick: FlashList throws from its sticky headers when the rows change during a scroll.
 function byDay(rows: readonly TransactionRecord[]): Item[] {
@@ -73,6 +75,7 @@ export function DayList({ rows, header, topKey }: DayListProps): ReactNode {
       renderItem={renderItem}
       keyExtractor={keyOf}
       getItemType={kindOf}
+      drawDistance={DRAWN_AHEAD}
       onEndReached={() => reach < rows.length && setReach(reach * 2)}
       onEndReachedThreshold={SCREENS_AHEAD}
       ListHeaderComponent={header}

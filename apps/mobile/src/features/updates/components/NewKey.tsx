@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { useText } from '@/i18n';
-import { apiAddress } from '@/services/api';
 import { AppText, Card, CopyButton } from '@/shared/components';
+import { useStore } from '@/store';
 
 /** The one time that a key is shown. */
 export function NewKey({ secret }: { secret: string }): ReactNode {
   const text = useText().updates.keys;
-  const command = `curl -H "Authorization: Bearer ${secret}" -F file=@statement.csv ${apiAddress()}/statements`;
+  const server = useStore((state) => state.serverAddress);
+  const command = `curl -H "Authorization: Bearer ${secret}" -F file=@statement.csv ${server}/statements`;
   return (
     <>
       <Card tone="green">
