@@ -88,7 +88,7 @@ test('offline edits made in two tabs all outlive closing both', async () => {
   await context.unrouteAll();
   await newTab();
   const excluded = async () =>
-    (await member.sync()).transactions.filter((row) => row.excluded).length;
+    (await member.sync()).transactions.filter((row) => row.userAside).length;
   await expect.poll(excluded, { timeout: 60_000 }).toBe(3);
 });
 

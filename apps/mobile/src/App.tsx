@@ -19,7 +19,13 @@ import {
 } from '@/shared/components';
 import { useAppLock } from '@/shared/lock';
 import { useRunningStore, useStore } from '@/store';
-import { FONT_FILES, ICON_FONTS, PAPER_DARK, PAPER_LIGHT, watchReducedMotion } from '@/theme';
+import {
+  FONT_FILES,
+  ICON_FONTS,
+  PAPER_DARK,
+  PAPER_LIGHT,
+  watchReducedMotion,
+} from '@/theme';
 
 void SplashScreen.preventAutoHideAsync();
 

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
+import { afterPaint } from '@/services/frames';
 import { getState, listOf, queueEdit } from '@/store';
 import { withTransactions } from '@/store/records';
 import { publish, saveRecords } from '@/store/slices/recordsSlice';
@@ -11,6 +12,7 @@ import {
   restartApp,
   serverTools,
   setAirplaneMode,
+  setPhoneTime,
   settle,
   startServer,
 } from './harness';
@@ -174,14 +176,14 @@ test('a trial that ends offline takes its records and reports off the device', a
   await fetchReport(JSON.stringify(report), true);
   setAirplaneMode(true);
   await saveRecords();
+  await afterPaint();
   await restartApp();
   expect(getState().isPremium).toBe(true);
   expect(await everythingStored()).toMatch(/paid-record/);
   expect(await everythingStored()).toMatch(/paid-report/);
 
   closeApp();
-  const now = Date.now.bind(Date);
-  jest.spyOn(Date, 'now').mockImplementation(() => now() + 2 * 86_400_000);
+  setPhoneTime(Date.now() + 2 * 86_400_000);
   await openApp();
 
   expect(getState().isPremium).toBe(false);

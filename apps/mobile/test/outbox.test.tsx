@@ -36,11 +36,11 @@ test('offline edits show at once, survive a restart and are replayed in order', 
   expect(await onServer('safeway')).toMatchObject([{ excluded: false }]);
 
   setAirplaneMode(false);
+  await outboxEmptied();
   await screen.findByLabelText('Spent: $214.50');
   expect(await onServer('safeway')).toMatchObject([
     { userCategory: 'travel', excluded: true },
   ]);
-  await outboxEmptied();
 });
 
 test('an edit stays on screen while a slow sync brings older data', async () => {

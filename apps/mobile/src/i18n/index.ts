@@ -17,7 +17,10 @@ export type { Format, MoneyOptions } from './format';
 export type Catalogue = typeof en;
 
 // Functions, so that only the language in use is loaded.
-const CATALOGUES: Record<Language, () => Catalogue> = { en: () => en, es: () => es };
+const CATALOGUES: Record<Language, () => Catalogue> = {
+  en: () => en,
+  es: () => es,
+};
 
 function languageOf(state: State): Language {
   return (

@@ -13,9 +13,15 @@ export const ICON_FONTS = { ...Ionicons.font, ...MaterialCommunityIcons.font };
 
 export function glyphOf(name: IconName): { fontFamily: string; glyph: string } {
   const [family, code] = name.startsWith('mc:')
-    ? [MaterialCommunityIcons, MaterialCommunityIcons.glyphMap[name.slice(3) as SubjectIcon]]
+    ? [
+        MaterialCommunityIcons,
+        MaterialCommunityIcons.glyphMap[name.slice(3) as SubjectIcon],
+      ]
     : [Ionicons, Ionicons.glyphMap[name as ControlIcon]];
-  return { fontFamily: family.getFontFamily(), glyph: String.fromCodePoint(Number(code) || 0x3f) };
+  return {
+    fontFamily: family.getFontFamily(),
+    glyph: String.fromCodePoint(Number(code) || 0x3f),
+  };
 }
 
 export interface Look {

@@ -1,8 +1,4 @@
-import {
-  configureFonts,
-  useTheme,
-  type MD3Theme,
-} from 'react-native-paper';
+import { configureFonts, useTheme, type MD3Theme } from 'react-native-paper';
 import { DARK, LIGHT, translucent, type Palette } from './palette';
 import { FONT } from './typography';
 
@@ -12,7 +8,10 @@ const fonts = configureFonts({
 });
 
 /** Sets every role, so that none of Paper's purple shows through. */
-function paperThemeOf(palette: Palette, inverse: Palette): Pick<MD3Theme, 'dark' | 'fonts' | 'colors'> {
+function paperThemeOf(
+  palette: Palette,
+  inverse: Palette,
+): Pick<MD3Theme, 'dark' | 'fonts' | 'colors'> {
   const { green, blue, red } = palette.tones;
   const { card } = palette;
   return {

@@ -67,7 +67,9 @@ export function searchFor<Row extends Searchable>(
     words.every(
       ({ pattern, amounts }) =>
         pattern.test(row.description) ||
-        isIn(row.merchantName, pattern) || isIn(row.foundName, pattern) || isIn(row.note, pattern) ||
+        isIn(row.merchantName, pattern) ||
+        isIn(row.foundName, pattern) ||
+        isIn(row.note, pattern) ||
         pattern.test(categoryNameOf(row)) ||
         amounts.some((start) =>
           amountOf(row).replace('-', '').startsWith(start),

@@ -1,6 +1,12 @@
 import type { ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
-import { fixedStyle, TYPE, usePalette, type TextVariant, type Tone } from '@/theme';
+import {
+  fixedStyle,
+  TYPE,
+  usePalette,
+  type TextVariant,
+  type Tone,
+} from '@/theme';
 
 export type TextColor = 'text' | 'secondary' | 'hint' | 'onBrand' | Tone;
 
@@ -43,7 +49,11 @@ export function AppText({
         HEADLINES.includes(variant) ? MOST_HEADLINE_SCALE : MOST_FONT_SCALE
       }
       style={[
-fixedStyle({...TYPE[variant], color: ink, ...(centered && { textAlign: 'center' })}),
+        fixedStyle({
+          ...TYPE[variant],
+          color: ink,
+          ...(centered && { textAlign: 'center' }),
+        }),
         style,
       ]}
       {...rest}

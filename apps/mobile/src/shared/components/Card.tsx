@@ -40,7 +40,11 @@ export function Card({
   const look = [
     styles.card,
     flush ? styles.flush : styles.padded,
-    fixedStyle(tone ? tinted(tones[tone]) : { backgroundColor: card, borderColor: border }),
+    fixedStyle(
+      tone
+        ? tinted(tones[tone])
+        : { backgroundColor: card, borderColor: border },
+    ),
     style,
   ];
   return onPress ? (

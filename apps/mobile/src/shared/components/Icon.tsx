@@ -36,7 +36,11 @@ export function Icon({
       aria-hidden
       allowFontScaling={false}
       selectable={false}
-      style={fixedStyle({ fontFamily, fontSize: size, color: color ?? tones[tone].mark })}
+      style={fixedStyle({
+        fontFamily,
+        fontSize: size,
+        color: color ?? tones[tone].mark,
+      })}
     >
       {glyph}
     </Text>
@@ -79,7 +83,13 @@ export function IconTile({
     <View
       style={[
         styles.tile,
-fixedStyle({ ...tinted(tones[tone]), width: size, height: size, borderRadius, backgroundColor }),
+        fixedStyle({
+          ...tinted(tones[tone]),
+          width: size,
+          height: size,
+          borderRadius,
+          backgroundColor,
+        }),
       ]}
     >
       <Icon name={icon} tone={tone} size={Math.max(16, size / 2)} />

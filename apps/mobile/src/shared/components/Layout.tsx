@@ -26,7 +26,10 @@ export function Stack({
   ...rest
 }: StackProps): ReactNode {
   return (
-    <View style={[fixedStyle({ gap, alignItems: align, ...(grow && GROW) }), style]} {...rest} />
+    <View
+      style={[fixedStyle({ gap, alignItems: align, ...(grow && GROW) }), style]}
+      {...rest}
+    />
   );
 }
 
@@ -48,7 +51,11 @@ export function Row({
     <Stack
       align={align}
       style={[
-fixedStyle({flexDirection: 'row', ...(spread && { justifyContent: 'space-between' }), ...(wrap && { flexWrap: 'wrap' })}),
+        fixedStyle({
+          flexDirection: 'row',
+          ...(spread && { justifyContent: 'space-between' }),
+          ...(wrap && { flexWrap: 'wrap' }),
+        }),
         style,
       ]}
       {...rest}
@@ -78,7 +85,9 @@ export function NameAndFigure({
       >
         {name}
       </AppText>
-      <View style={fixedStyle({ marginLeft: 'auto', flexShrink: 1 })}>{children}</View>
+      <View style={fixedStyle({ marginLeft: 'auto', flexShrink: 1 })}>
+        {children}
+      </View>
     </Row>
   );
 }

@@ -9,7 +9,14 @@ import {
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useText } from '@/i18n';
-import { FADE_MS, RADIUS, SPACE, usePalette, useReducedMotion, WIDTH } from '@/theme';
+import {
+  FADE_MS,
+  RADIUS,
+  SPACE,
+  usePalette,
+  useReducedMotion,
+  WIDTH,
+} from '@/theme';
 import { AppText } from './AppText';
 import { BehindLock } from './BehindLock';
 import { IconButton } from './Button';

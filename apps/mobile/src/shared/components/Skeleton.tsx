@@ -18,7 +18,11 @@ export function Skeleton({
   useEffect(() => {
     if (isStill) return undefined;
     const fades = [0.5, 1].map((toValue) =>
-      Animated.timing(opacity, { toValue, duration: PULSE_MS, useNativeDriver: Platform.OS !== 'web' }),
+      Animated.timing(opacity, {
+        toValue,
+        duration: PULSE_MS,
+        useNativeDriver: Platform.OS !== 'web',
+      }),
     );
     const pulse = Animated.loop(Animated.sequence(fades));
     // Most answers come before it would be seen to start.

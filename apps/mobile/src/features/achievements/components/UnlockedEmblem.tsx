@@ -51,22 +51,28 @@ export function UnlockedEmblem({
       role="img"
       aria-label={fullName(badge)}
       style={{ width: side, height: side }}
-    ><Suspense><Arrival delay={FADE_MS + turn * TURN_MS}><View style={[styles.stage, { width: side, height: side }]}>
-      {withSparks && (
-        <View style={StyleSheet.absoluteFill}>
-          <Svg width={side} height={side} viewBox="-80 -80 160 160">
-            <Path
-              d={STREAKS}
-              stroke={mark}
-              strokeWidth={2.4}
-              strokeLinecap="round"
-            />
-            <Path d={DOTS} fill={mark} fillOpacity={0.5} />
-          </Svg>
-        </View>
-      )}
-      <Emblem badge={badge} size={size} />
-    </View></Arrival></Suspense></View>
+    >
+      <Suspense>
+        <Arrival delay={FADE_MS + turn * TURN_MS}>
+          <View style={[styles.stage, { width: side, height: side }]}>
+            {withSparks && (
+              <View style={StyleSheet.absoluteFill}>
+                <Svg width={side} height={side} viewBox="-80 -80 160 160">
+                  <Path
+                    d={STREAKS}
+                    stroke={mark}
+                    strokeWidth={2.4}
+                    strokeLinecap="round"
+                  />
+                  <Path d={DOTS} fill={mark} fillOpacity={0.5} />
+                </Svg>
+              </View>
+            )}
+            <Emblem badge={badge} size={size} />
+          </View>
+        </Arrival>
+      </Suspense>
+    </View>
   );
 }
 
