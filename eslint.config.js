@@ -1,15 +1,47 @@
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig } from 'eslint/config';
+import { readdirSync } from 'node:fs';
 
 const TESTS = ['**/*.test.*', '**/testing/**', 'e2e/**', 'apps/mobile/test/**'];
 
+/** Each folder may import only those after it, as docs/architecture.md says. */
+const LAYERS = {
+  'apps/server/src': [
+    'cli',
+    'workers',
+    'features',
+    'http',
+    'pipeline',
+    'db',
+    'banks',
+  ],
+  'apps/mobile/src': ['navigation', 'features', 'shared', 'store', 'services'],
+};
+
+const zones = Object.entries(LAYERS).flatMap(([root, layers]) => {
+  const features = readdirSync(new URL(`${root}/features`, import.meta.url), {
+    withFileTypes: true,
+  })
+    .filter((entry) => entry.isDirectory())
+    .map(({ name }) => name);
+  return [
+    ...layers.slice(1).map((layer, at) => ({
+      target: `${root}/${layer}`,
+      from: layers.slice(0, at + 1).map((higher) => `${root}/${higher}`),
+      message: 'Imports run one way: see docs/architecture.md.',
+    })),
+    ...features.map((name) => ({
+      target: features
+        .filter((other) => other !== name)
+        .map((other) => `${root}/features/${other}`),
+      from: `${root}/features/${name}`,
+      except: ['./index.ts'],
+      message: 'Features meet only through their index.',
+    })),
+  ];
+});
+
 const forbid = (message, ...group) => ({ group, message });
-const above = (...folders) =>
-  forbid(
-    'Imports run one way: see docs/architecture.md.',
-    ...folders.flatMap((name) => [`**/../${name}`, `**/../${name}/**`]),
-    ...folders.flatMap((name) => [`@/${name}`, `@/${name}/**`]),
-  );
 
 const serverRules = [
   forbid('The server never imports the app.', '@finance-habit/mobile*'),
@@ -21,7 +53,6 @@ const serverRules = [
 ];
 const appRules = [
   forbid('The app never imports the server.', '@finance-habit/server*'),
-  forbid('Features meet only through their index.', '@/features/*/*'),
   {
     group: ['@finance-habit/contract', 'zod'],
     allowTypeImports: true,
@@ -110,32 +141,31 @@ export default defineConfig([
     ['packages/core/**/*.ts'],
     [forbid('Core is pure.', 'node:*', 'react*', 'zod', '@finance-habit/*')],
   ),
-  boundary(['apps/server/**/*.{ts,tsx}'], serverRules),
   boundary(
-    ['apps/server/src/features/*/*.ts'],
+    ['packages/contract/**/*.ts'],
     [
-      ...serverRules,
-      {
-        regex: '^\\.\\./\\w+/',
-        message: 'Features meet only through their index.',
-      },
+      forbid(
+        'The contract knows only core.',
+        'node:*',
+        'react*',
+        '@finance-habit/server*',
+        '@finance-habit/mobile*',
+      ),
     ],
   ),
-  boundary(
-    ['apps/server/src/{pipeline,banks}/**/*.ts'],
-    [...serverRules, above('features', 'http', 'cli')],
-  ),
-  boundary(
-    ['apps/server/src/db/**/*.ts'],
-    [...serverRules, above('features', 'http', 'cli', 'pipeline')],
-  ),
+  boundary(['apps/server/**/*.{ts,tsx}'], serverRules),
   boundary(['apps/mobile/src/**/*.{ts,tsx}'], appRules),
-  boundary(
-    ['apps/mobile/src/{shared,store}/**/*.{ts,tsx}'],
-    [...appRules, above('features')],
-  ),
-  boundary(
-    ['apps/mobile/src/services/**/*.{ts,tsx}'],
-    [...appRules, above('features', 'store', 'navigation')],
-  ),
+  {
+    files: ['{apps,packages}/*/src/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    settings: {
+      'import/resolver': {
+        typescript: { project: 'apps/mobile/tsconfig.json' },
+      },
+    },
+    rules: {
+      'import/no-restricted-paths': ['error', { zones }],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+    },
+  },
 ]);
