@@ -16,6 +16,8 @@ const noticePrefs = z.object({
   ...switches,
   quietStart: timeOfDay,
   quietEnd: timeOfDay,
+  /** Where quiet hours start again when they are switched back on. */
+  pausedQuietStart: timeOfDay,
 });
 
 /** A notice that is still true. One that leaves the list must not be shown. */

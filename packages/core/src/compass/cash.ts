@@ -18,6 +18,7 @@ const MONTH_DAYS = 30;
 export interface CashOutlook {
   accountId: string;
   accountName: string;
+  lastPayday: Day;
   payday: Day;
   /** The lowest balance from today on, and its day. */
   low: Money;
@@ -77,6 +78,7 @@ export function cashOutlook(
   return {
     accountId: account.id,
     accountName: account.name,
+    lastPayday: pay.last,
     payday: pay.next,
     low: money(Math.sign(lowest.balance) * roughly(Math.abs(lowest.balance))),
     lowOn: lowest.on,

@@ -7,6 +7,7 @@ import {
 } from './prefs';
 
 export const DAILY_NOTICES = 3;
+const MORNING: TimeOfDay = '09:00';
 
 /** A reading of the member's wall clock. */
 export interface LocalTime {
@@ -46,6 +47,8 @@ export interface WantedNotice {
   type: NoticeType;
   /** For what is known ahead, such as a bill. Otherwise it is wanted now. */
   notBefore?: LocalTime;
+  /** When its day is full, it takes the next morning. */
+  canWait?: boolean;
 }
 
 /** Gives out the free slots by priority. A notice that finds none gets null, and is left to the feed. */
@@ -58,7 +61,13 @@ export function planDelivery<Notice extends WantedNotice>(
   const taken = [...delivered];
   return [...wanted].sort(byPriority).map((notice) => {
     const at = later(notice.notBefore ?? now, now);
-    const slot = deliverySlot(at, quiet, taken);
+    const morning = {
+      day: addDays(afterQuietHours(at, quiet).day, 1),
+      time: MORNING,
+    };
+    const slot =
+      deliverySlot(at, quiet, taken) ??
+      (notice.canWait ? deliverySlot(morning, quiet, taken) : null);
     if (slot) taken.push(slot.day);
     return { notice, slot };
   });

@@ -21,7 +21,11 @@ export interface QuietHours {
   quietEnd: TimeOfDay;
 }
 
-export type NoticePrefs = Record<NoticeType, boolean> & QuietHours;
+export type NoticePrefs = Record<NoticeType, boolean> &
+  QuietHours & {
+    /** Where quiet hours start again when they are switched back on. */
+    pausedQuietStart: TimeOfDay;
+  };
 
 export const DEFAULT_NOTICE_PREFS: NoticePrefs = {
   unusual: true,
@@ -34,6 +38,7 @@ export const DEFAULT_NOTICE_PREFS: NoticePrefs = {
   badge: true,
   quietStart: '22:00',
   quietEnd: '08:00',
+  pausedQuietStart: '22:00',
 };
 
 export function timeOfDay(hours: number, minutes: number): TimeOfDay {

@@ -14,6 +14,8 @@ export interface ComingPay {
   accountId: string;
   payerKey: string;
   amount: Money;
+  /** The latest payday in the data. */
+  last: Day;
   /** The paydays through today that the data does not reach yet. */
   unseen: Day[];
   /** The first payday after today. */
@@ -39,6 +41,7 @@ export function comingPay(history: History, today: Day): ComingPay | null {
     accountId,
     payerKey: merchantKey,
     amount: payday.usualPay,
+    last: payday.date,
     unseen,
     next,
   };

@@ -93,3 +93,31 @@ it('cancels a queued notice when its switch goes off, and all of them on signing
   await act(signOut);
   expect(centre.queued.size).toBe(0);
 });
+
+it('shows no notice again after signing out and in', async () => {
+  centre.permission = 'granted';
+  const { server, member } = await openLinked(NEVER_QUIET);
+  server.setNow('2026-06-10T12:00:00Z');
+  await settle();
+  await waitFor(() => expect(centre.shown).toHaveLength(1));
+  await act(signOut);
+  centre.shown.length = 0;
+
+  closeApp();
+  await openApp(member);
+  await settle();
+  expect((await member.sync()).notices).toHaveLength(1);
+  expect(centre.shown).toEqual([]);
+});
+
+it('keeps the member’s quiet hours while they are switched off', async () => {
+  const own = { quietStart: '23:30', quietEnd: '06:15' };
+  const { member } = await openLinked(own);
+  await goTo('Notifications');
+  await tap('Quiet hours');
+  await settle();
+  expect((await member.sync()).noticePrefs?.quietStart).toBe('06:15');
+  await tap('Quiet hours');
+  await settle();
+  expect((await member.sync()).noticePrefs).toMatchObject(own);
+});

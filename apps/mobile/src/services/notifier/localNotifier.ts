@@ -16,6 +16,8 @@ import type { Notifier, Permission, Tray } from './types';
 const ASKED_KEY = 'notifier.asked';
 const TOKEN_KEY = 'notifier.token';
 const BOOKINGS_KEY = 'notifier.bookings';
+/** When the last sign-in that showed a notice ended. It outlives the bookings, and says nothing of the member. */
+const SHOWN_THROUGH_KEY = 'notifier.shownThrough';
 /** Longer than the server lists a notice, so that none shows twice. */
 const REMEMBERED_MS = 7 * 24 * 60 * 60 * 1000;
 
@@ -94,6 +96,9 @@ export function createLocalNotifier(tray: Tray): Notifier {
         );
         if (past) return past.shows ? new Date(past.at) : null;
 
+        const shownThrough = await readStored<number>(SHOWN_THROUGH_KEY);
+        if (at.getTime() <= (shownThrough ?? 0)) return null;
+
         const others = bookings.filter(({ id }) => id !== note.id);
         const taken = others
           .filter(({ shows }) => shows)
@@ -127,6 +132,10 @@ export function createLocalNotifier(tray: Tray): Notifier {
     clear: () =>
       inTurn(async () => {
         await tray.empty();
+        const now = Date.now();
+        if ((await loadBookings()).some(({ at }) => at <= now)) {
+          await writeStored(SHOWN_THROUGH_KEY, String(now));
+        }
         await eraseStored((key) => key === TOKEN_KEY || key === BOOKINGS_KEY);
       }),
   };

@@ -15,8 +15,9 @@ export type Told = Pick<Card, 'facts' | 'goal' | 'effects' | 'currency'>;
 export type NoticeFacts =
   | { about: 'card'; card: Told }
   | { about: 'relogin'; institutionName: string }
-  | { about: 'bill'; merchantName: string; due: Day }
+  | { about: 'bill'; merchantName: string; due: Day; others?: number }
   | { about: 'compass' }
+  | { about: 'cash'; payday: Day }
   | { about: 'reminder'; reminder: Reminder }
   | { about: 'update'; accountName: string; through: Day }
   | { about: 'badge'; code: string };

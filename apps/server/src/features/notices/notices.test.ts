@@ -5,7 +5,7 @@ import {
   uploadStatement,
   type StandIn,
 } from '../../testing';
-import { devices } from '../../db/collections/notices';
+import { devices, noticeLog } from '../../db/collections/notices';
 
 let standIn: StandIn;
 afterEach(() => standIn.close());
@@ -18,7 +18,7 @@ const HISTORY = ['01', '02', '03', '04', '05'].flatMap((month) => [
 const SHOPS = ['ALDER CYCLES', 'BIRCH OPTICS', 'CEDAR AUDIO', 'DAMSON TOOLS'];
 
 /** A member in Madrid, two hours ahead of UTC, who linked on Tuesday 9 June. */
-async function start() {
+async function start(...first: string[]) {
   standIn = await startStandIn({ now: '2026-06-09T10:00:00Z' });
   const member = await standIn.signUp({ timezone: 'Europe/Madrid' });
   // Reminders to update are planned weeks ahead, and have tests of their own.
@@ -33,7 +33,7 @@ async function start() {
       { to: user?.today, linkId: links[0]?.id },
     );
   }
-  await upload();
+  await upload(...first);
   return {
     member,
     upload,
@@ -188,5 +188,83 @@ describe('notices', () => {
         .map(({ token }) => token)
         .sort(),
     ).toEqual(['one', 'two']);
+  });
+});
+
+describe('the compass notice', () => {
+  it('waits for the next morning when the day is full', async () => {
+    const { member, upload, notices } = await start();
+    await standIn.services.members.write(
+      (await member.sync()).user.id,
+      (draft) =>
+        draft.set(noticeLog, {
+          hasData: true,
+          settled: ['a', 'b', 'c'].map((id) => ({
+            id,
+            day: '2026-06-09',
+            delivered: true,
+          })),
+        }),
+    );
+    await upload('2026-06-09,FERNLEAF GROCERY,-3900.00');
+    expect(await notices('compass')).toMatchObject([
+      { deliverAt: '2026-06-10T07:00:00.000Z' },
+    ]);
+  });
+
+  it('is not used up by a first reading that is then corrected', async () => {
+    const { member, upload, notices } = await start(
+      '2026-06-03,FERNLEAF GROCERY,-3900.00',
+    );
+    expect(await notices('compass')).toEqual([]);
+    const { transactions } = await member.sync();
+    const { id } = transactions.find(({ amount }) => amount === '3900.00');
+    await member.call('PATCH /transactions/:id', {
+      params: { id },
+      body: { excluded: true },
+    });
+    standIn.setNow('2026-06-12T10:00:00Z');
+    await upload('2026-06-11,FERNLEAF GROCERY,-3800.00');
+    expect(await notices('compass')).toHaveLength(1);
+  });
+
+  it('warns once when the cash would run short before payday', async () => {
+    standIn = await startStandIn({ now: '2026-06-09T10:00:00Z' });
+    const member = await standIn.signUp();
+    const rows = ['02', '03', '04', '05'].flatMap((month) => [
+      [`${month}-15`, 'MAPLE COURT RENT', -1000],
+      [`${month}-25`, 'PAYROLL', 1000],
+    ]);
+    async function upload(...more) {
+      const { user, links } = await member.sync();
+      let balance = 1200;
+      const lines = [...rows, ...more].map(
+        ([day, text, amount]) =>
+          `2026-${day},${text},${amount},${(balance += amount)}`,
+      );
+      const file = ['Date,Description,Amount,Balance', ...lines].join('\n');
+      await uploadStatement(member, file, {
+        to: user.today,
+        linkId: links[0]?.id,
+      });
+      const { compass, notices } = await member.sync();
+      return {
+        compass,
+        told: notices.filter(({ type }) => type === 'compass'),
+      };
+    }
+    expect((await upload()).compass.cash).toMatchObject({
+      low: '200.00',
+      isShort: false,
+    });
+    standIn.setNow('2026-06-10T10:00:00Z');
+    const { compass, told } = await upload(['06-10', 'FERNLEAF GROCERY', -350]);
+    expect(compass).toMatchObject({
+      headline: 'Short before payday',
+      reason: expect.stringContaining('−$150'),
+    });
+    expect(told).toMatchObject([
+      { title: 'You could run short before payday' },
+    ]);
   });
 });

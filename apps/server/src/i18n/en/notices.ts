@@ -15,9 +15,19 @@ function notice(facts: NoticeFacts, say: Wording): CardText {
         body: 'Your transactions stop updating until you do.',
       };
     case 'bill':
+      return facts.others
+        ? {
+            title: `${facts.others + 1} bills are coming up`,
+            body: `They are due on ${say.day(facts.due)}, and ${facts.merchantName} is the largest.`,
+          }
+        : {
+            title: 'A bill is coming up',
+            body: `${facts.merchantName} is due on ${say.day(facts.due)}.`,
+          };
+    case 'cash':
       return {
-        title: 'A bill is coming up',
-        body: `${facts.merchantName} is due on ${say.day(facts.due)}.`,
+        title: 'You could run short before payday',
+        body: `Bills and usual spending would take your balance too low before ${say.day(facts.payday)}.`,
       };
     case 'compass':
       return {

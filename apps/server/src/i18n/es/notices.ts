@@ -15,9 +15,19 @@ export const notices: typeof en.notices = {
           body: 'Tus movimientos no se actualizarán hasta entonces.',
         };
       case 'bill':
+        return facts.others
+          ? {
+              title: `Se acercan ${facts.others + 1} recibos`,
+              body: `Vencen el ${say.day(facts.due)}, y el mayor es ${facts.merchantName}.`,
+            }
+          : {
+              title: 'Se acerca un recibo',
+              body: `${facts.merchantName} vence el ${say.day(facts.due)}.`,
+            };
+      case 'cash':
         return {
-          title: 'Se acerca un recibo',
-          body: `${facts.merchantName} vence el ${say.day(facts.due)}.`,
+          title: 'Podrías no llegar al día de cobro',
+          body: `Los recibos y tu gasto habitual bajarían demasiado tu saldo antes del ${say.day(facts.payday)}.`,
         };
       case 'compass':
         return {

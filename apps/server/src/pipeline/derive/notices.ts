@@ -57,9 +57,9 @@ export function deriveNotices(derivation: Derivation): void {
     [...settled.values()].filter((one) => one.delivered).map((one) => one.day),
   );
   for (const { notice, slot } of plan) {
-    const { notBefore, ...content } = notice;
+    const { notBefore, canWait, ...content } = notice;
     if (!slot) {
-      settle({ id: notice.id, day: local.day, delivered: false });
+      if (!canWait) settle({ id: notice.id, day: local.day, delivered: false });
       continue;
     }
     const { hours, minutes } = clockOf(slot.time);
@@ -77,7 +77,9 @@ export function deriveNotices(derivation: Derivation): void {
   draft.set(noticeLog, {
     hasData,
     settled: [...settled.values()].filter(
-      (one) => raisedIds.has(one.id) || age(one) < REMEMBERED_DAYS,
+      // One that was never shown and is no longer true is forgotten, so that it can be told if it comes true.
+      (one) =>
+        raisedIds.has(one.id) || (one.delivered && age(one) < REMEMBERED_DAYS),
     ),
   });
 }

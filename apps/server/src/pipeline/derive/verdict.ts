@@ -6,10 +6,12 @@ import {
   type Situation,
 } from '@finance-habit/core/compass';
 import { isOpen } from '@finance-habit/core/goals';
+import { cutAskedBy } from '@finance-habit/core/insights';
 import { comingPay } from '@finance-habit/core/recurring';
 import { openQuestion } from '../../db/collections/checkUp';
 import { compass } from '../../db/collections/compass';
 import { goalProgress } from '../../db/collections/goals';
+import { insights } from '../../db/collections/insights';
 import { billChoicesOf } from '../../db/collections/series';
 import type { Member } from '../../db/member';
 import type { Derivation } from '../derivation';
@@ -37,6 +39,7 @@ export function situationOf(member: Member, today: Day): Situation {
     today,
     cash: pay && cashOutlook(history, billChoicesOf(member), pay, today),
     payDue: pay && (pay.unseen[0] ?? pay.next),
+    planCut: cutAskedBy(member.all(insights)),
     goalName: goal?.name,
     isInQuestion: member.view(openQuestion)?.stake === 'dial',
   };

@@ -1,5 +1,5 @@
 import { addDays } from '@finance-habit/core/calendar';
-import { isFresh } from '@finance-habit/core/ledger';
+import { groupBy, isFresh } from '@finance-habit/core/ledger';
 import { hasPremium } from '@finance-habit/core/tiers';
 import { series } from '../../db/collections/series';
 import { instantAt } from '../localTime';
@@ -19,7 +19,7 @@ export const billNotices: NoticeSource = ({ draft, history, today, now }) => {
   const { profile } = draft;
   if (!hasPremium(profile, now.getTime())) return [];
   if (!isFresh(history.asOf, today)) return [];
-  return draft
+  const bills = draft
     .all(series)
     .filter(
       ({ status, cadenceDays, nextDate }) =>
@@ -32,12 +32,21 @@ export const billNotices: NoticeSource = ({ draft, history, today, now }) => {
           instantAt(addDays(nextDate, 1 - DAYS_BEFORE), profile.timezone),
         ),
     )
-    .map(({ id, merchantName, nextDate }) => ({
-      id: noticeId('bill', id, nextDate),
+    .sort((a, b) => b.avgAmount - a.avgAmount);
+  // One for each day, named after its largest: six bills on the 1st would crowd out everything else.
+  return [...groupBy(bills, ({ nextDate }) => nextDate)].map(
+    ([due, [largest, ...others]]) => ({
+      id: noticeId('bill', due),
       type: 'bill',
-      facts: { about: 'bill', merchantName, due: nextDate },
+      facts: {
+        about: 'bill',
+        merchantName: largest?.merchantName ?? '',
+        due,
+        others: others.length,
+      },
       target: 'planning',
       targetId: null,
-      notBefore: { day: addDays(nextDate, -DAYS_BEFORE), time: PLANNED_TIME },
-    }));
+      notBefore: { day: addDays(due, -DAYS_BEFORE), time: PLANNED_TIME },
+    }),
+  );
 };

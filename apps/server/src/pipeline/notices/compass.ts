@@ -2,17 +2,22 @@ import { monthOf } from '@finance-habit/core/calendar';
 import { compass } from '../../db/collections/compass';
 import { noticeId, type NoticeSource } from './source';
 
-/** Once a month, when the dial and the outlook agree. */
+const OPENS = {
+  type: 'compass',
+  target: 'compass',
+  targetId: null,
+  canWait: true,
+} as const;
+
+/** Once a pay cycle when the cash would run short, and else once a month when the dial and the outlook agree. */
 export const compassNotices: NoticeSource = ({ draft }) => {
   const reading = draft.view(compass);
+  const cash = reading?.cash;
+  if (cash?.isShort && !cash.assumesPay) {
+    const id = noticeId('cash', cash.lastPayday);
+    return [{ ...OPENS, id, facts: { about: 'cash', payday: cash.payday } }];
+  }
   if (!reading?.noticeDue) return [];
-  return [
-    {
-      id: noticeId('compass', monthOf(reading.date)),
-      type: 'compass',
-      facts: { about: 'compass' },
-      target: 'compass',
-      targetId: null,
-    },
-  ];
+  const id = noticeId('compass', monthOf(reading.date));
+  return [{ ...OPENS, id, facts: { about: 'compass' } }];
 };

@@ -6,6 +6,8 @@ import type { Derivation } from '../derivation';
 
 export interface RaisedNotice extends Omit<StoredNotice, 'deliverAt' | 'day'> {
   notBefore?: LocalTime;
+  /** It stays true for days, so a full day only delays it. */
+  canWait?: boolean;
 }
 
 /** Everything of one kind that deserves a notice now or soon. A notice that is no longer raised is withdrawn. */

@@ -1,5 +1,6 @@
 import {
   DEFAULT_NOTICE_PREFS,
+  type NoticePrefs,
   type QuietHours,
 } from '@finance-habit/core/notices';
 import { useState, type ReactNode } from 'react';
@@ -9,7 +10,7 @@ import { changePrefs } from '../changePrefs';
 
 const EDGES = ['quietStart', 'quietEnd'] as const;
 
-export function QuietHoursRows({ hours }: { hours: QuietHours }): ReactNode {
+export function QuietHoursRows({ hours }: { hours: NoticePrefs }): ReactNode {
   const { notices } = useText();
   const format = useFormat();
   const [edge, setEdge] = useState<keyof QuietHours>('quietStart');
@@ -17,8 +18,19 @@ export function QuietHoursRows({ hours }: { hours: QuietHours }): ReactNode {
   const isOn = hours.quietStart !== hours.quietEnd;
 
   function switchTo(wanted: boolean): void {
-    const { quietStart, quietEnd } = DEFAULT_NOTICE_PREFS;
-    changePrefs({ quietStart: wanted ? quietStart : quietEnd, quietEnd });
+    const { quietStart, quietEnd, pausedQuietStart } = hours;
+    if (!wanted) {
+      return changePrefs({
+        quietStart: quietEnd,
+        pausedQuietStart: quietStart,
+      });
+    }
+    // Equal times would leave them off.
+    const from =
+      pausedQuietStart === quietEnd
+        ? DEFAULT_NOTICE_PREFS
+        : { quietStart: pausedQuietStart, quietEnd };
+    changePrefs({ quietStart: from.quietStart, quietEnd: from.quietEnd });
   }
 
   return (
