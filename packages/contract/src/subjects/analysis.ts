@@ -24,6 +24,8 @@ const cashFlow = movement.extend({
     }),
   ),
   hasBalance: z.boolean(),
+  /** The accounts whose balance is unknown in some week. */
+  withoutBalance: z.array(z.string()),
   opening: amount.nullable(),
   hasPending: z.boolean(),
   /** Moves between these accounts, left out because they cancel within a week. */

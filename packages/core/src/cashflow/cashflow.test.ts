@@ -106,6 +106,39 @@ describe('cash flow', () => {
     expect(runningOf(flow)).toEqual([null, null, 500]);
   });
 
+  it('shows the balance before a gap, from the statement that gave one then', () => {
+    const coverage = [
+      { from: '2026-06-01', to: '2026-06-08' },
+      { from: '2026-06-15', to: '2026-06-17' },
+    ];
+    const history = aHistory(
+      [aRow('2026-06-08', 10)],
+      [holding(500, { coverage })],
+    );
+    const stated = [
+      { accountId: 'checking', amount: dollars(700), date: '2026-06-08' },
+    ];
+    expect(runningOf(cashFlow(history, 13, stated))).toEqual([710, null, 500]);
+  });
+
+  it('shows the balance until a savings file ends, and names that account', () => {
+    const savings = anAccount('2026-06-01', '2026-06-10', {
+      id: 'savings',
+      name: 'Rainy day',
+      currentBalance: dollars(1000),
+      balanceDate: '2026-06-10',
+    });
+    const flow = cashFlow(
+      aHistory([aRow('2026-06-09', 30)], [holding(500), savings]),
+      13,
+    );
+    expect(flow).toMatchObject({
+      hasBalance: true,
+      withoutBalance: ['Rainy day'],
+    });
+    expect(runningOf(flow)).toEqual([1530, null, null]);
+  });
+
   it('keeps the balance when one account has closed', () => {
     const closed = anAccount('2026-06-01', '2026-06-05', {
       id: 'old',

@@ -10,7 +10,7 @@ import { coveredFrom, within, type History, type Transaction } from '../ledger';
 import { money, sumMoney, ZERO, type Money } from '../money';
 import { coverageKindOf, type CoverageKind } from '../analysis';
 import { grossOf, type Gross } from './gross';
-import { heldOn } from './held';
+import { heldIn, type StatedBalance } from './held';
 
 export const USUAL_WEEKS = 13;
 
@@ -28,8 +28,10 @@ export interface CashFlow extends Movement {
   currency: string;
   /** Oldest first. The first and last are cut to the days we hold. */
   weeks: CashWeek[];
-  /** False when no source gave a balance, so that `running` is only a change. */
+  /** False when no week's balance is known, so that `running` is only a change. */
   hasBalance: boolean;
+  /** The accounts whose balance is unknown in some week. */
+  withoutBalance: string[];
   /** The balance before the first week. */
   opening: Money | null;
   hasPending: boolean;
@@ -38,19 +40,25 @@ export interface CashFlow extends Movement {
 }
 
 /** Every row that moved the balance of the history's accounts in its last `count` weeks. Null before any data. */
-export function cashFlow(history: History, count: number): CashFlow | null {
+export function cashFlow(
+  history: History,
+  count: number,
+  stated: readonly StatedBalance[] = [],
+): CashFlow | null {
   const { asOf: to, covered, currency, transactions } = history;
   if (!to) return null;
   const starts = history.accounts.map((account) => coveredFrom(account) ?? to);
   const firstMonday = weekOf(addDays(to, 7 - 7 * count)).from;
   const from = laterDay(firstMonday, starts.reduce(earlierDay, to));
-  const held = heldOn(history);
-  const hasBalance = held(to) !== null;
+  const held = heldIn(history, stated);
+  const periods = weeksOf({ from, to });
+  const hasBalance = periods.some((days) => held.on(days.to) !== null);
+  const unknown = new Set(periods.flatMap((days) => held.unknownOn(days.to)));
 
   const weeks: CashWeek[] = [];
   const internalIds: string[] = [];
   let change = ZERO;
-  for (const days of weeksOf({ from, to })) {
+  for (const days of periods) {
     const rows = within(transactions, days);
     const internal = pairedWithin(rows);
     internalIds.push(...internal);
@@ -58,7 +66,7 @@ export function cashFlow(history: History, count: number): CashFlow | null {
     const net = money(gross.moneyIn - gross.moneyOut);
     change = money(change + net);
     const coverage = coverageKindOf(covered, days, rows);
-    const running = hasBalance ? held(days.to) : change;
+    const running = hasBalance ? held.on(days.to) : change;
     weeks.push({
       ...days,
       ...gross,
@@ -76,7 +84,8 @@ export function cashFlow(history: History, count: number): CashFlow | null {
     moneyOut: sumMoney(weeks.map((week) => week.moneyOut)),
     net: change,
     hasBalance,
-    opening: hasBalance ? held(addDays(from, -1)) : null,
+    withoutBalance: [...unknown].map(({ name }) => name),
+    opening: hasBalance ? held.on(addDays(from, -1)) : null,
     hasPending: within(transactions, { from, to }).some((row) => row.pending),
     internalIds,
   };

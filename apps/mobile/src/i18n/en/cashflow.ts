@@ -11,8 +11,10 @@ export const cashflow = {
   partial: 'Some days missing',
   balance: 'Running balance',
   change: 'Running change',
-  noBalance:
-    'A balance is missing from your statements, so this shows the change since the first week.',
+  noBalance: (accounts: string) =>
+    `The balance of ${accounts} is not known for these weeks, so this shows the change since the first.`,
+  partBalance: (accounts: string) =>
+    `The line stops where the statements of ${accounts} do.`,
   net: 'Net change',
   startedAt: (amount: string) => `Started at ${amount}`,
   countsEverything:

@@ -64,7 +64,7 @@ export const planning = {
     `Your data ends on ${day}, so these dates may be out of date.`,
   empty: {
     title: 'No recurring payments yet',
-    body: 'A bill or subscription shows here after three similar charges at a steady interval.',
+    body: 'A bill or subscription shows here after three charges at a steady interval, or two a year apart.',
   },
   addData: 'Add more history',
 };

@@ -12,8 +12,10 @@ export const cashflow: typeof source = {
   partial: 'Faltan días',
   balance: 'Evolución del saldo',
   change: 'Variación acumulada',
-  noBalance:
-    'En tus extractos falta un saldo, así que se muestra la variación desde la primera semana.',
+  noBalance: (accounts) =>
+    `No se conoce el saldo de ${accounts} en estas semanas, así que se muestra la variación desde la primera.`,
+  partBalance: (accounts) =>
+    `La línea se corta donde faltan los extractos de ${accounts}.`,
   net: 'Variación neta',
   startedAt: (amount) => `Desde ${amount}`,
   countsEverything:

@@ -64,7 +64,7 @@ export const planning: typeof source = {
     `Tus datos terminan el ${day}, así que estas fechas pueden haber cambiado.`,
   empty: {
     title: 'Aún no hay pagos recurrentes',
-    body: 'Un recibo o una suscripción aparece aquí tras tres cobros parecidos a intervalos regulares.',
+    body: 'Un recibo o una suscripción aparece aquí tras tres cobros a intervalos regulares, o dos con un año de diferencia.',
   },
   addData: 'Añadir más historial',
 };

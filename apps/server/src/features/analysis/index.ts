@@ -2,6 +2,7 @@ import type { analysisApi } from '@finance-habit/contract';
 import { analysisReport } from '@finance-habit/core/analysis';
 import { cashFlow, USUAL_WEEKS } from '@finance-habit/core/cashflow';
 import { buildHistory, type History } from '@finance-habit/core/ledger';
+import { deliveries } from '../../db/collections/ledger';
 import type { Member } from '../../db/member';
 import type { Feature } from '../../http/feature';
 import { found } from '../../http/refusal';
@@ -21,6 +22,11 @@ export const analysisFeature: Feature<typeof analysisApi> = {
       cashFlow: cashFlow(
         accountId ? accountHistory(member, accountId) : member.history,
         weeks,
+        member
+          .all(deliveries)
+          .flatMap(({ accountId: id, balance }) =>
+            balance ? { accountId: id, ...balance } : [],
+          ),
       ),
     }),
 

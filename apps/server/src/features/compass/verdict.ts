@@ -8,7 +8,7 @@ import type {
   Why,
 } from '@finance-habit/core/compass';
 import { roughly } from '@finance-habit/core/compass';
-import type { Money } from '@finance-habit/core/money';
+import { money, type Money } from '@finance-habit/core/money';
 import type { Wording } from '../../i18n';
 
 export interface VerdictText {
@@ -93,8 +93,11 @@ export function monthResult(
     say.roundedMoney(one),
   ) as [string, string];
   const ending = text.endings[state as CompassState];
+  const isLighter = spent < (average as Money);
   const why =
-    cause && state !== 'on_track' ? causeText(cause, say, true) : null;
+    cause && (isLighter || state !== 'on_track')
+      ? causeText(cause, say, true)
+      : null;
   return {
     headline: sentence(
       (isLikely ? text.likelyEnded : text.ended)(say.month(month), ending),
@@ -141,6 +144,12 @@ function whyText({ bill, causes }: Why, say: Wording): string {
 
 function causeText(cause: Cause, say: Wording, isPast: boolean): string {
   const text = say.texts.compass;
+  if (cause.amount < 0) {
+    return text.below(
+      say.roundedMoney(money(-cause.amount)),
+      subjectOf(cause, say),
+    );
+  }
   const words = cause.kind === 'purchase' ? text.purchase : text.above;
   return words(say.roundedMoney(cause.amount), subjectOf(cause, say), isPast);
 }

@@ -48,6 +48,8 @@ export const compass = {
     `${amount} went to ${name}`,
   above: (amount: string, what: string, isPast: boolean): string =>
     `${amount} more than usual ${isPast ? 'went' : 'has gone'} on ${what}`,
+  below: (amount: string, what: string): string =>
+    `${amount} less than usual went on ${what}`,
   plusPurchase: (first: string, amount: string, name: string): string =>
     `${first}, plus ${amount} to ${name}`,
   plusAbove: (first: string, amount: string, what: string): string =>

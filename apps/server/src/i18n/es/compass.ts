@@ -46,6 +46,7 @@ export const compass: typeof en.compass = {
   purchase: (amount, name) => `pagaste ${amount} a ${name}`,
   above: (amount, what, isPast) =>
     `${isPast ? 'gastaste' : 'llevas'} ${amount} más de lo habitual en ${what}`,
+  below: (amount, what) => `gastaste ${amount} menos de lo habitual en ${what}`,
   plusPurchase: (first, amount, name) => `${first}, más ${amount} a ${name}`,
   plusAbove: (first, amount, what) =>
     `${first}, más ${amount} extra en ${what}`,

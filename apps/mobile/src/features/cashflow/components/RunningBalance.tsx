@@ -13,7 +13,7 @@ import type { FlowView, Week } from '../view';
 export function RunningBalance({ flow }: { flow: FlowView }): ReactNode {
   const text = useText().cashflow;
   const format = useFormat();
-  const { weeks, hasBalance, opening, money } = flow;
+  const { weeks, hasBalance, withoutBalance, opening, money } = flow;
   const title = hasBalance ? text.balance : text.change;
   const values = valuesOf(weeks, 'running');
   const dayAt = (index: number): string =>
@@ -27,13 +27,20 @@ export function RunningBalance({ flow }: { flow: FlowView }): ReactNode {
   return (
     <Card>
       <SectionTitle title={title} />
-      {!hasBalance && <AppText variant="small">{text.noBalance}</AppText>}
+      {withoutBalance.length > 0 && (
+        <AppText variant="small">
+          {text[hasBalance ? 'partBalance' : 'noBalance'](
+            withoutBalance.join(', '),
+          )}
+        </AppText>
+      )}
       <Chart
         label={title}
         xLabels={weeks.map((_, index) => dayAt(index))}
         yLabel={flow.axisLabel}
         series={[values]}
         fromZero={!hasBalance}
+        initial={values.map((value) => value !== null).lastIndexOf(true)}
         height={170}
         describe={(index) => `${dayAt(index)}: ${amountAt(index)}`}
         readout={(index) => (

@@ -7,7 +7,7 @@ import { AmountRow, FirstFew } from '@/shared/figures';
 import { useToday } from '@/store';
 import { CATEGORY_LOOK, SPACE } from '@/theme';
 
-const FIRST_ROWS = 15;
+const FIRST_ROWS = 12;
 
 interface PaymentGroupProps {
   caption: string;
