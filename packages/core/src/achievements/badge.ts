@@ -65,6 +65,7 @@ export type FigureLabel =
   | 'monthFees'
   | 'monthTotal'
   | 'monthKept'
+  | 'monthMoved'
   | 'putAway'
   | 'oldPace'
   | 'spentLess'

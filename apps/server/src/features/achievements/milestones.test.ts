@@ -3,10 +3,10 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { households } from './testing/household';
 import { months, move, repeat, type Plan } from './testing/lines';
-import { cutDiningTo, giveUp, saveFor } from './testing/steps';
+import { cutDiningTo, giveUp, resolveToDineLess, saveFor } from './testing/steps';
 
 const { after } = households();
-const SPENDING_LESS = ['lightest', 'spentLess', 'withinTarget'];
+const SPENDING_LESS = ['lightest', 'spentLess', 'withinTarget', 'stepHeld'];
 
 /** Joins on 1 April 2025 with three usual months, and then lives `plans`. */
 function joined(...plans: Plan[]) {
@@ -98,6 +98,22 @@ describe('milestones that go on', () => {
     ]);
   });
 
+  it('tell a step that held, once, unless its badge does', async () => {
+    const dearer = months({ dining: 200 }, {}, {}, ...repeat(4, { dining: 200 }));
+    const home = await after('2025-04-01', dearer);
+    await resolveToDineLess(home);
+    await home.reach('2025-07-31');
+    expect(await home.earned('made_it_stick')).toEqual({});
+    expect(await home.milestones('stepHeld')).toEqual([
+      '2025-05-27 Your step on dining held',
+    ]);
+    const clear = await joined(...repeat(2, { dining: 200 }));
+    await resolveToDineLess(clear);
+    await clear.reach('2025-05-31');
+    expect(await clear.earned()).toHaveProperty('made_it_stick');
+    expect(await clear.milestones('stepHeld')).toEqual([]);
+  });
+
   it('tell steady saving only in a month with nothing else, and not twice running', async () => {
     const rising = [1, 2, 3, 4, 5, 6, 7, 8].map((month): Plan => ({
       pay: 1000,
@@ -143,6 +159,7 @@ describe('milestones that go on', () => {
         });
         const home = await joined(...plans);
         await cutDiningTo(home, 300);
+        await resolveToDineLess(home);
         await home.reach('2026-03-03');
         expect(await home.milestones(...SPENDING_LESS)).toEqual([]);
       }),

@@ -25,7 +25,7 @@ const ACTIONS: Partial<Record<Step | Hold, LockedBadgeRecord['action']>> = {
   setSaveGoal: 'goal',
   setReduceGoal: 'goal',
   startHabit: 'habit',
-  takeAdvice: 'insights',
+  takeAdvice: 'goal',
 };
 
 /** Their amounts are rounded down and all others up, so that doing what a step says is always enough. */

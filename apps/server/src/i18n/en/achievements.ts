@@ -43,7 +43,7 @@ const steps: Record<Step, Sentence> = {
   holdMore: ({ amount, against }) =>
     `Add ${against} to reach ${amount}, then hold it for 30 days.`,
   stayAbove: ({ amount, day }) => `Stay above ${amount} through ${day}.`,
-  holdLonger: ({ day }) => `Keep it up through ${day}.`,
+  holdLonger: ({ day, name, category }) => `Keep your spending on ${name || category.toLowerCase()} down through ${day}.`,
   savedEnough: ({ month, amount }) =>
     `Leave the ${amount} that you put away in ${month} where it is.`,
   saveMore: ({ month, amount }) =>
@@ -73,7 +73,7 @@ const steps: Record<Step, Sentence> = {
   cancelOne: () => 'Cancel a subscription that you no longer use.',
   oneMoreMiss: ({ name, day }) =>
     `${name} has stopped. It counts if there is no charge around ${day}.`,
-  takeAdvice: () => 'Act on a goal insight that suggests spending less.',
+  takeAdvice: () => 'Take a step in a goal’s plan that spends less.',
 };
 
 const holds: Record<Hold, Sentence> = {
@@ -134,6 +134,7 @@ const figures: Record<FigureLabel, Line> = {
     value: amount,
     note: `Left of ${against} income`,
   }),
+  monthMoved: ({ month, amount }) => ({ label: month, value: amount, note: 'Put away beyond your usual' }),
   putAway: ({ amount, day }) => ({
     label: 'Put away, after withdrawals',
     value: amount,

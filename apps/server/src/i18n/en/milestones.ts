@@ -58,8 +58,14 @@ export const milestones: Record<
     title: `Your longest streak yet: ${count} days`,
     body: `You kept “${name}” without a break.`,
   }),
-  stepHeld: ({ name, category, amount }) => ({
-    title: `Your step on ${name || category.toLowerCase()} held`,
-    body: `Over eight weeks you spent ${amount} less there, after anything that moved elsewhere.`,
-  }),
+  stepHeld: ({ name, category, amount, day }) =>
+    category
+      ? {
+          title: `Your step on ${name || category.toLowerCase()} held`,
+          body: `From ${day}, you spent ${amount} less there than usual, after anything that moved elsewhere.`,
+        }
+      : {
+          title: 'Your step to save more held',
+          body: `For two months from ${day}, you put away ${amount} beyond your usual.`,
+        },
 };

@@ -36,7 +36,7 @@ export const achievements: typeof en.achievements = {
       `Añade ${against} para llegar a ${amount} y mantenlo 30 días.`,
     stayAbove: ({ amount, day }) =>
       `Mantente por encima de ${amount} hasta el ${day}.`,
-    holdLonger: ({ day }) => `Sigue así hasta el ${day}.`,
+    holdLonger: ({ day, name, category }) => `Mantén bajo tu gasto en ${name || category.toLowerCase()} hasta el ${day}.`,
     savedEnough: ({ month, amount }) =>
       `No toques los ${amount} que apartaste en ${month}.`,
     saveMore: ({ month, amount }) =>
@@ -70,7 +70,7 @@ export const achievements: typeof en.achievements = {
     oneMoreMiss: ({ name, day }) =>
       `${name} ha dejado de cobrar. Cuenta si no hay cargo hacia el ${day}.`,
     takeAdvice: () =>
-      'Sigue un consejo de tus metas que proponga gastar menos.',
+      'Da un paso del plan de una meta que proponga gastar menos.',
   },
   holds: {
     uncovered: ({ month }) =>
@@ -129,6 +129,7 @@ export const achievements: typeof en.achievements = {
       value: amount,
       note: `Resto de ${against} de ingresos`,
     }),
+    monthMoved: ({ month, amount }) => ({ label: month, value: amount, note: 'Apartado por encima de lo habitual' }),
     putAway: ({ amount, day }) => ({
       label: 'Apartado, menos retiradas',
       value: amount,

@@ -54,8 +54,14 @@ export const milestones: typeof en.milestones = {
     title: `Tu racha más larga: ${count} días`,
     body: `Mantuviste «${name}» sin interrupción.`,
   }),
-  stepHeld: ({ name, category, amount }) => ({
-    title: `Tu paso en ${name || category.toLowerCase()} se mantuvo`,
-    body: `En ocho semanas gastaste ahí ${amount} menos, descontado lo que pasó a otras cosas.`,
-  }),
+  stepHeld: ({ name, category, amount, day }) =>
+    category
+      ? {
+          title: `Tu paso en ${name || category.toLowerCase()} se mantuvo`,
+          body: `Desde el ${day}, gastaste ahí ${amount} menos de lo habitual, descontado lo que pasó a otras cosas.`,
+        }
+      : {
+          title: 'Tu paso para ahorrar más se mantuvo',
+          body: `En dos meses desde el ${day}, apartaste ${amount} por encima de lo habitual.`,
+        },
 };

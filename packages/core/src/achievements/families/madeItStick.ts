@@ -1,80 +1,76 @@
-import { addDays, trailingDays, type DayRange } from '../../calendar';
+import { addDays, monthOf, type DayRange } from '../../calendar';
 import {
   BLOCK_DAYS,
-  isAbout,
+  gainOf,
+  spendingOn,
   type Commitment,
   type FollowUp,
-  type Subject,
 } from '../../insights';
-import { isSpending, within } from '../../ledger';
-import type { Judge } from '../badge';
+import type { Earning, Judge } from '../badge';
 import type { Facts } from '../facts';
 import { bestOf, notStarted } from '../judges';
 import { SETTLING_DAYS } from '../months';
-import { holdOf, type Outcome } from '../outcome';
+import { windowsOf } from '../outcome';
 
-const FOLLOW_UPS = 2;
+export type FollowUpPair = [FollowUp, FollowUp];
 
-function blockOf({ date }: FollowUp): DayRange {
-  return trailingDays(addDays(date, -1), BLOCK_DAYS);
+export function daysOf([first, second]: FollowUpPair): DayRange {
+  return { from: first.from, to: addDays(second.date, -1) };
 }
 
-function adviceJudge(
+/** Each two follow-ups running that `isGood`, once they have settled. */
+export function goodPairs(
   facts: Facts,
-  { acceptedOn, followUps: all }: Commitment,
-  subject: Subject,
-): Judge {
-  // The first two clear changes running, or else the latest one that a second could follow.
-  const isClear = (index: number): boolean =>
-    all[index]?.result === 'clearChange';
-  const start = all.findIndex(
-    (_, index) => isClear(index) && isClear(index + 1),
+  { followUps }: Commitment,
+  isGood: (followUp: FollowUp) => boolean,
+): FollowUpPair[] {
+  return (windowsOf(followUps, 2) as FollowUpPair[]).filter(
+    (pair) => pair.every(isGood) && !facts.flawIn(daysOf(pair)),
   );
-  const followUps =
-    start < 0 ? all.slice(-1) : all.slice(start, start + FOLLOW_UPS);
-  function outcomeOf(followUp: FollowUp): Outcome {
-    const { result, amount, expected, elsewhere } = followUp;
-    if (result !== 'clearChange') return 'missed';
-    if (amount + elsewhere > expected) return 'spendingMoved';
-    return facts.flawIn(blockOf(followUp)) ?? 'met';
-  }
+}
 
-  const [first, second] = followUps;
+export function spentLessOver(
+  { history }: Facts,
+  { step }: Commitment,
+  pair: FollowUpPair,
+): Earning {
+  return {
+    period: daysOf(pair),
+    figures: pair.map(({ date, amount, expected }) => ({
+      label: step.kind === 'cap' ? 'clearChange' : 'monthInCategory',
+      day: addDays(date, -1),
+      month: monthOf(addDays(date, -1)),
+      amount,
+      against: expected,
+    })),
+    rows: spendingOn(step, history, daysOf(pair)),
+  };
+}
+
+function isClear(followUp: FollowUp): boolean {
+  return (
+    followUp.result === 'clearChange' && gainOf(followUp) >= followUp.elsewhere
+  );
+}
+
+function stepJudge(facts: Facts, commitment: Commitment): Judge {
+  const { acceptedOn, followUps, isRunning, step } = commitment;
   return {
     earning() {
-      if (!first || !second) return undefined;
-      if (followUps.some((one) => outcomeOf(one) !== 'met')) return undefined;
-      const period = { from: blockOf(first).from, to: blockOf(second).to };
-      return {
-        period,
-        figures: followUps.map((followUp) => ({
-          label: 'clearChange',
-          day: blockOf(followUp).to,
-          amount: followUp.amount,
-          against: followUp.expected,
-        })),
-        rows: within(facts.history.transactions, period).filter(
-          (row) => isSpending(row) && isAbout(subject, row),
-        ),
-      };
+      const [pair] = goodPairs(facts, commitment, isClear);
+      return pair && spentLessOver(facts, commitment, pair);
     },
     standing(tier) {
-      const failed = followUps
-        .map(outcomeOf)
-        .find((outcome) => outcome !== 'met' && outcome !== 'uncovered');
-      if (failed) {
-        return notStarted('takeAdvice', holdOf(failed)?.kind).standing(tier);
-      }
-      const last = second ?? first;
-      const missing = FOLLOW_UPS - followUps.length;
-      const day = addDays(
-        last ? blockOf(last).to : acceptedOn,
-        missing * BLOCK_DAYS,
-      );
+      if (!isRunning) return notStarted('takeAdvice').standing(tier);
+      const [before, last] = [followUps.at(-2), followUps.at(-1)];
+      const clear = last && isClear(last) ? (before && isClear(before) ? 2 : 1) : 0;
+      const judgedTo = last ? addDays(last.date, -1) : acceptedOn;
+      const day = addDays(judgedTo, (2 - clear) * BLOCK_DAYS);
+      const { merchant, category } = step.subject ?? {};
       return {
         have: 0,
-        share: followUps.length / FOLLOW_UPS,
-        next: { kind: 'holdLonger', day },
+        share: clear / 2,
+        next: { kind: 'holdLonger', day, name: merchant?.name, category },
         decidedOn: addDays(day, SETTLING_DAYS),
       };
     },
@@ -82,10 +78,8 @@ function adviceJudge(
 }
 
 export function madeItStick(facts: Facts): Judge {
-  const judges = facts.commitments.flatMap((commitment) =>
-    commitment.step.kind === 'cap' && commitment.step.subject
-      ? adviceJudge(facts, commitment, commitment.step.subject)
-      : [],
-  );
+  const judges = facts.commitments
+    .filter(({ step }) => step.kind === 'cap' && !step.until)
+    .map((commitment) => stepJudge(facts, commitment));
   return bestOf(judges, notStarted('takeAdvice'));
 }

@@ -14,6 +14,7 @@ import {
 import { lightest, mostKept } from './personalBests';
 import { putAwayTotals, spentLessTotals } from './roundTotals';
 import { steadyMonths } from './steadyMonths';
+import { stepsHeld } from './stepsHeld';
 
 export * from './milestone';
 
@@ -55,7 +56,7 @@ export function findMilestones(
   const found = [...groupBy(monthEnds, ({ date }) => date).values()]
     .flatMap((month) => month.slice(0, MOST_A_MONTH))
     .concat(
-      [...goalQuarters(facts), ...longestStreaks(facts, toldStreaks)].filter(
+      [...goalQuarters(facts), ...stepsHeld(facts), ...longestStreaks(facts, toldStreaks)].filter(
         isNews,
       ),
     );
