@@ -8,7 +8,6 @@ export { AwaitingCheckUp } from './components/AwaitingCheckUp';
 export { LatestMilestones } from './components/LatestMilestones';
 export { MilestoneCard } from './components/MilestoneCard';
 export { NearestBadges } from './components/NearestBadges';
-export { NextBadgeCard } from './components/NextBadgeCard';
 export { TokenGoalNote } from './components/TokenGoalNote';
 export { UnlockCelebration } from './components/UnlockCelebration';
 

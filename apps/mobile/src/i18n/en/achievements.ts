@@ -5,7 +5,6 @@ export const achievements = {
   promise: 'Each one is earned from your transactions, and is yours for good.',
   nearest: 'Within reach',
   latest: 'Latest',
-  next: 'Next badge',
   grid: 'Badges',
   timeline: 'Timeline',
   moments: 'Moments',

@@ -7,7 +7,6 @@ export const achievements: typeof source = {
   promise: 'Cada insignia sale de tus movimientos y es tuya para siempre.',
   nearest: 'A tu alcance',
   latest: 'La última',
-  next: 'Próxima insignia',
   grid: 'Insignias',
   timeline: 'Cronología',
   moments: 'Momentos',

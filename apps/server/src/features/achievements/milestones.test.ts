@@ -3,7 +3,12 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { households } from './testing/household';
 import { months, move, repeat, type Plan } from './testing/lines';
-import { cutDiningTo, giveUp, resolveToDineLess, saveFor } from './testing/steps';
+import {
+  cutDiningTo,
+  giveUp,
+  resolveToDineLess,
+  saveFor,
+} from './testing/steps';
 
 const { after } = households();
 const SPENDING_LESS = ['lightest', 'spentLess', 'withinTarget', 'stepHeld'];
@@ -99,7 +104,12 @@ describe('milestones that go on', () => {
   });
 
   it('tell a step that held, once, unless its badge does', async () => {
-    const dearer = months({ dining: 200 }, {}, {}, ...repeat(4, { dining: 200 }));
+    const dearer = months(
+      { dining: 200 },
+      {},
+      {},
+      ...repeat(4, { dining: 200 }),
+    );
     const home = await after('2025-04-01', dearer);
     await resolveToDineLess(home);
     await home.reach('2025-07-31');

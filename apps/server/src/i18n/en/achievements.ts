@@ -43,7 +43,8 @@ const steps: Record<Step, Sentence> = {
   holdMore: ({ amount, against }) =>
     `Add ${against} to reach ${amount}, then hold it for 30 days.`,
   stayAbove: ({ amount, day }) => `Stay above ${amount} through ${day}.`,
-  holdLonger: ({ day, name, category }) => `Keep your spending on ${name || category.toLowerCase()} down through ${day}.`,
+  holdLonger: ({ day, name, category }) =>
+    `Keep your spending on ${name || category.toLowerCase()} down through ${day}.`,
   savedEnough: ({ month, amount }) =>
     `Leave the ${amount} that you put away in ${month} where it is.`,
   saveMore: ({ month, amount }) =>
@@ -134,7 +135,11 @@ const figures: Record<FigureLabel, Line> = {
     value: amount,
     note: `Left of ${against} income`,
   }),
-  monthMoved: ({ month, amount }) => ({ label: month, value: amount, note: 'Put away beyond your usual' }),
+  monthMoved: ({ month, amount }) => ({
+    label: month,
+    value: amount,
+    note: 'Put away beyond your usual',
+  }),
   putAway: ({ amount, day }) => ({
     label: 'Put away, after withdrawals',
     value: amount,

@@ -36,7 +36,8 @@ export const achievements: typeof en.achievements = {
       `Añade ${against} para llegar a ${amount} y mantenlo 30 días.`,
     stayAbove: ({ amount, day }) =>
       `Mantente por encima de ${amount} hasta el ${day}.`,
-    holdLonger: ({ day, name, category }) => `Mantén bajo tu gasto en ${name || category.toLowerCase()} hasta el ${day}.`,
+    holdLonger: ({ day, name, category }) =>
+      `Mantén bajo tu gasto en ${name || category.toLowerCase()} hasta el ${day}.`,
     savedEnough: ({ month, amount }) =>
       `No toques los ${amount} que apartaste en ${month}.`,
     saveMore: ({ month, amount }) =>
@@ -129,7 +130,11 @@ export const achievements: typeof en.achievements = {
       value: amount,
       note: `Resto de ${against} de ingresos`,
     }),
-    monthMoved: ({ month, amount }) => ({ label: month, value: amount, note: 'Apartado por encima de lo habitual' }),
+    monthMoved: ({ month, amount }) => ({
+      label: month,
+      value: amount,
+      note: 'Apartado por encima de lo habitual',
+    }),
     putAway: ({ amount, day }) => ({
       label: 'Apartado, menos retiradas',
       value: amount,

@@ -63,7 +63,8 @@ function stepJudge(facts: Facts, commitment: Commitment): Judge {
     standing(tier) {
       if (!isRunning) return notStarted('takeAdvice').standing(tier);
       const [before, last] = [followUps.at(-2), followUps.at(-1)];
-      const clear = last && isClear(last) ? (before && isClear(before) ? 2 : 1) : 0;
+      const clear =
+        last && isClear(last) ? (before && isClear(before) ? 2 : 1) : 0;
       const judgedTo = last ? addDays(last.date, -1) : acceptedOn;
       const day = addDays(judgedTo, (2 - clear) * BLOCK_DAYS);
       const { merchant, category } = step.subject ?? {};

@@ -56,9 +56,11 @@ export function findMilestones(
   const found = [...groupBy(monthEnds, ({ date }) => date).values()]
     .flatMap((month) => month.slice(0, MOST_A_MONTH))
     .concat(
-      [...goalQuarters(facts), ...stepsHeld(facts), ...longestStreaks(facts, toldStreaks)].filter(
-        isNews,
-      ),
+      [
+        ...goalQuarters(facts),
+        ...stepsHeld(facts),
+        ...longestStreaks(facts, toldStreaks),
+      ].filter(isNews),
     );
   const lasting = known.filter(({ news }) => LASTING_KINDS.includes(news.kind));
   const told = [...found, ...lasting]

@@ -15,7 +15,11 @@ import { usualFor } from '../months';
 import type { Milestone } from './milestone';
 
 /** Whether the last whole month of `pair` cost less than the usual month when the step was taken. */
-function spentLessInAll(facts: Facts, { acceptedOn }: Commitment, pair: FollowUpPair): boolean {
+function spentLessInAll(
+  facts: Facts,
+  { acceptedOn }: Commitment,
+  pair: FollowUpPair,
+): boolean {
   const { to } = daysOf(pair);
   const last = facts.months.filter(({ range }) => range.to <= to).at(-1);
   const start = facts.monthHolding(acceptedOn);
@@ -57,7 +61,9 @@ function held(facts: Facts, commitment: Commitment): Milestone[] {
         day: from,
       },
       earning: () =>
-        isSaving ? movedOver(facts, pair) : spentLessOver(facts, commitment, pair),
+        isSaving
+          ? movedOver(facts, pair)
+          : spentLessOver(facts, commitment, pair),
     },
   ];
 }
@@ -67,5 +73,7 @@ export function stepsHeld(facts: Facts): Milestone[] {
   const all = facts.commitments
     .flatMap((commitment) => held(facts, commitment))
     .sort((a, b) => (b.news.amount ?? 0) - (a.news.amount ?? 0));
-  return [...groupBy(all, ({ date }) => date).values()].flatMap((day) => day.slice(0, 1));
+  return [...groupBy(all, ({ date }) => date).values()].flatMap((day) =>
+    day.slice(0, 1),
+  );
 }
