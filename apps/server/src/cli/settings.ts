@@ -2,7 +2,7 @@ import ipaddr from 'ipaddr.js';
 import { z } from 'zod';
 import { OperatorError } from '../db/operatorError';
 import type { Settings } from '../pipeline/services';
-import type { PoolSize } from '../workers/pool';
+import { RESIDENT_WORKERS } from '../workers/pool';
 
 const NAMED_RANGES = ['loopback', 'linklocal', 'uniquelocal'];
 
@@ -32,13 +32,14 @@ const variables = z
         "must list the proxy's addresses or ranges, such as 127.0.0.1 or 10.0.0.0/8: believing every caller would let any of them dodge the limits",
       ),
     SIGN_UPS_PER_HOUR: wholeNumber(0),
-    WORKERS: wholeNumber(2),
+    WORKERS: wholeNumber(RESIDENT_WORKERS),
     WORKER_MEGABYTES: wholeNumber(96),
   })
   .partial();
 
 export function settingsFromEnvironment(): Omit<Settings, 'localBilling'> & {
-  pool: PoolSize;
+  mostWorkers: number;
+  heapMegabytes: number;
 } {
   const given = Object.entries(process.env).filter(([, value]) => value);
   const { data, error } = variables.safeParse(Object.fromEntries(given));
@@ -53,9 +54,7 @@ export function settingsFromEnvironment(): Omit<Settings, 'localBilling'> & {
     allowedOrigin: data.ALLOWED_ORIGIN,
     trustProxy: data.TRUST_PROXY,
     signUpsPerHour: data.SIGN_UPS_PER_HOUR,
-    pool: {
-      count: data.WORKERS ?? 4,
-      heapMegabytes: data.WORKER_MEGABYTES ?? 512,
-    },
+    mostWorkers: data.WORKERS ?? 4,
+    heapMegabytes: data.WORKER_MEGABYTES ?? 512,
   };
 }

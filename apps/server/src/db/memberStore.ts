@@ -20,7 +20,7 @@ interface Opened {
   key: Buffer;
 }
 
-const CACHED_ROWS = 400_000;
+const CACHED_ROWS = 150_000;
 const ROWS_WORTH_OF_OTHER_RECORDS = 300;
 const CACHE_IDLE_MS = 10 * 60_000;
 const RECORDS_PER_INSERT = 500;

@@ -18,7 +18,6 @@ let server;
 let member;
 beforeAll(async () => {
   site = await openSite();
-  site.env.WORKERS = '4';
   server = await site.serve();
   member = await TestMember.signUp(server.url);
 });
@@ -47,7 +46,8 @@ test("a worker's answers keep their status, headers and language", async () => {
 test('an upload in hand holds up nobody, and ends with its worker once it is cancelled', async () => {
   const neighbour = await TestMember.signUp(server.url);
   const url = await previewUrl(member);
-  const [first] = server.workerPids();
+  const [first, ...others] = server.workerPids();
+  expect(others).toHaveLength(1);
   // Frozen, it stands for work of any length.
   process.kill(first, 'SIGSTOP');
   onTestFinished(
@@ -107,5 +107,6 @@ test('a stalled upload holds no worker, and does not keep the server from stoppi
   await uploadStatement(member, SMALL);
   const workers = server.workerPids();
   expect(await server.stop()).toBe(0);
-  for (const pid of workers) expect(() => process.kill(pid, 0)).toThrow();
+  for (const pid of workers)
+    await eventually(() => expect(() => process.kill(pid, 0)).toThrow());
 });

@@ -24,8 +24,6 @@ export function environmentFor(
 ): NodeJS.ProcessEnv {
   return {
     PATH: process.env.PATH,
-    // The fewest, which start soonest.
-    WORKERS: '2',
     SIGN_UPS_PER_HOUR: '1000000',
     SERVER_KEY: serverKey.toString('base64'),
     ...('url' in location

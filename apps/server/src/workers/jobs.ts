@@ -26,5 +26,6 @@ export interface WorkerSetup {
   serverKey: string;
   secret: string;
   epoch: string;
+  heapMegabytes: number;
   settings: Omit<Settings, 'log'>;
 }

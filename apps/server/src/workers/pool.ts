@@ -1,109 +1,87 @@
-import { fileURLToPath } from 'node:url';
-import workerpool, { type Pool } from 'workerpool';
-import { refusal, serverBusy } from '../http/refusal';
-import type { Jobs, Timed, WorkerSetup } from './jobs';
+import { Refusal } from '../http/refusal';
+import type { Jobs, WorkerSetup } from './jobs';
 import { Turns, type Turn } from './turns';
+import { TOO_HEAVY, WorkerGroup } from './workerGroup';
 
-export interface PoolSize {
-  count: number;
-  heapMegabytes: number;
-}
+/** One for a member's long job, and one for everyone else. */
+export const RESIDENT_WORKERS = 2;
 
-const JOB_LIMIT_MS = 120_000;
-const COSTLY_CPU_MS = 1500;
-/** Cancelled work that ends within this spares its worker, which takes as long to replace. */
-const CANCEL_GRACE_MS = 1000;
-const KILL_AFTER_MS = 100;
+const COSTLY_CPU_MS = 1000;
+const RELIEF_IDLE_MS = 5 * 60_000;
 
 type ResultOf<Name extends keyof Jobs> = Awaited<ReturnType<Jobs[Name]>>;
 
-/**
- * Runs members' work in other processes. Threads would not do: one that runs out of
- * memory, or is stopped inside native code, can end the whole server.
- */
+/** Runs members' work in other processes. All but two of them run only while the server is crowded. */
 export class Workers {
-  private readonly pool: Pool;
-  private readonly turns: Turns;
+  private readonly turns = new Turns(RESIDENT_WORKERS, () => this.relieve());
+  private readonly resident: WorkerGroup;
+  private relief?: {
+    group: WorkerGroup;
+    isReady: boolean;
+    end: NodeJS.Timeout;
+  };
 
   constructor(
-    private readonly size: PoolSize,
-    setup: WorkerSetup,
+    private readonly most: number,
+    private readonly setup: WorkerSetup,
   ) {
-    const { count, heapMegabytes } = size;
-    this.turns = new Turns(count);
-    // The bundle puts this module and the worker in dist/chunks.
-    const script = fileURLToPath(new URL('worker.js', import.meta.url));
-    // The pool picks its first idle worker, so a quiet server keeps using the warmest one.
-    this.pool = workerpool.pool(script, {
-      workerType: 'process',
-      minWorkers: count,
-      maxWorkers: count,
-      workerTerminateTimeout: KILL_AFTER_MS,
-      forkOpts: {
-        serialization: 'advanced',
-        execArgv: [`--max-old-space-size=${heapMegabytes}`],
-        env: { ...process.env, WORKER_SETUP: JSON.stringify(setup) },
-      },
-    });
+    this.resident = new WorkerGroup(RESIDENT_WORKERS, setup);
   }
 
-  async ready(): Promise<void> {
-    await Promise.all(
-      Array.from({ length: this.size.count }, () => this.pool.exec('methods')),
-    );
+  ready(): Promise<void> {
+    return this.resident.ready();
   }
 
-  run<Name extends keyof Jobs>(
+  async run<Name extends keyof Jobs>(
     name: Name,
     input: Parameters<Jobs[Name]>[0],
     turn: Turn,
   ): Promise<ResultOf<Name>> {
-    return this.turns.take<ResultOf<Name>>(
-      turn,
-      async (): Promise<ResultOf<Name>> => {
-        const job = this.pool
-          .exec('timed', [name, input])
-          .timeout(JOB_LIMIT_MS);
-        let grace: NodeJS.Timeout | undefined;
-        const cancel = (): void => {
-          grace = setTimeout(() => job.cancel(), CANCEL_GRACE_MS);
-        };
-        // Only an upload: a slow sync must get to its end once, or no retry ever would.
-        if (turn.isHeavy) turn.signal?.addEventListener('abort', cancel);
-        try {
-          const { result, cpuMs } = (await job) as Timed<ResultOf<Name>>;
-          if (cpuMs > COSTLY_CPU_MS) this.turns.markCostly(turn.memberId);
-          return result;
-        } catch (error) {
-          if (!isPastLimits(error))
-            throw isStopped(error) ? serverBusy() : error;
-          this.turns.markCostly(turn.memberId);
-          throw refusal(413, 'too_heavy', (t) => t.refusals.tooHeavy);
-        } finally {
-          turn.signal?.removeEventListener('abort', cancel);
-          clearTimeout(grace);
-        }
-      },
-    );
+    // Only an upload is stopped midway: a slow sync must get to its end once, or no retry ever would.
+    const signal = turn.isHeavy ? turn.signal : undefined;
+    const { result } = await this.turns.take(turn, async () => {
+      try {
+        const timed = await this.groupWithRoom().run(name, input, signal);
+        if (timed.cpuMs > COSTLY_CPU_MS) this.turns.markCostly(turn.memberId);
+        return timed;
+      } catch (error) {
+        const isTooHeavy = error instanceof Refusal && error.code === TOO_HEAVY;
+        if (isTooHeavy) this.turns.markCostly(turn.memberId);
+        throw error;
+      }
+    });
+    return result as ResultOf<Name>;
   }
 
   async stop(): Promise<void> {
-    await this.pool.terminate(true);
+    await Promise.all([
+      this.resident.stop(true),
+      this.relief?.group.stop(true),
+    ]);
   }
-}
 
-/** A process that runs out of heap aborts. */
-function isPastLimits(error: unknown): boolean {
-  return (
-    error instanceof workerpool.Promise.TimeoutError ||
-    (error instanceof workerpool.TerminateError &&
-      /`(SIGABRT|134)`/.test(error.message))
-  );
-}
+  private groupWithRoom(): WorkerGroup {
+    if (this.resident.hasRoom || !this.relief?.isReady) return this.resident;
+    this.relief.end.refresh();
+    return this.relief.group;
+  }
 
-function isStopped(error: unknown): boolean {
-  return (
-    error instanceof workerpool.TerminateError ||
-    error instanceof workerpool.Promise.CancellationError
-  );
+  private relieve(): void {
+    if (this.relief || this.most === RESIDENT_WORKERS) return;
+    const group = new WorkerGroup(this.most - RESIDENT_WORKERS, this.setup);
+    const end = setTimeout(() => {
+      this.relief = undefined;
+      this.turns.resize(RESIDENT_WORKERS);
+      void group.stop(false);
+    }, RELIEF_IDLE_MS);
+    const relief = (this.relief = { group, isReady: false as boolean, end });
+    group.ready().then(
+      () => {
+        relief.isReady = true;
+        this.turns.resize(this.most);
+      },
+      // They have printed why. The resident workers go on, and a later crowd tries again.
+      () => undefined,
+    );
+  }
 }

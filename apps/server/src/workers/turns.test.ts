@@ -4,7 +4,8 @@ import { Turns } from './turns';
 
 /** Jobs that run until they are finished by name. */
 function fourWorkers() {
-  const turns = new Turns(4);
+  const onCrowded = vi.fn();
+  const turns = new Turns(4, onCrowded);
   const running = new Map();
   const add = (name, memberId, more = {}) =>
     turns
@@ -18,7 +19,7 @@ function fourWorkers() {
     running.delete(name);
   };
   const inHand = () => settle().then(() => [...running.keys()].sort());
-  return { turns, add, finish, inHand };
+  return { turns, onCrowded, add, finish, inHand };
 }
 
 test('a member has one job in hand and one heavy place, however many they send', async () => {
@@ -34,14 +35,16 @@ test('a member has one job in hand and one heavy place, however many they send',
 });
 
 test("uploads and costly members' work leave half the workers free, and the smallest goes next", async () => {
-  const { turns, add, finish, inHand } = fourWorkers();
+  const { turns, onCrowded, add, finish, inHand } = fourWorkers();
   turns.markCostly('ana');
   add('costly edit', 'ana');
   add('large', 'ben', { isHeavy: true, size: 900 });
+  expect(onCrowded).not.toHaveBeenCalled();
   add('larger', 'cai', { isHeavy: true, size: 999 });
   add('small', 'dee', { isHeavy: true, size: 9 });
   add('sync', 'eli');
   expect(await inHand()).toEqual(['costly edit', 'large', 'sync']);
+  expect(onCrowded).toHaveBeenCalled();
   finish('costly edit');
   expect(await inHand()).toEqual(['large', 'small', 'sync']);
 });

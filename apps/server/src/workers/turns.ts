@@ -22,17 +22,25 @@ const COSTLY_MEMBERS = 10_000;
  * and heavy jobs get half of the workers, so some are always left for the rest.
  */
 export class Turns {
-  private readonly everyone: PQueue;
-  private readonly heavy: PQueue;
+  private readonly everyone = new PQueue();
+  private readonly heavy = new PQueue();
   private readonly own = new Map<string, PQueue>();
   private readonly costly = new LRUCache<string, true>({
     max: COSTLY_MEMBERS,
     ttl: COSTLY_FOR_MS,
   });
 
-  constructor(workers: number) {
-    this.everyone = new PQueue({ concurrency: workers });
-    this.heavy = new PQueue({ concurrency: Math.floor(workers / 2) });
+  /** `onCrowded` is told when heavy work has to wait, or the last worker is taken. */
+  constructor(
+    workers: number,
+    private readonly onCrowded: () => void,
+  ) {
+    this.resize(workers);
+  }
+
+  resize(workers: number): void {
+    this.everyone.concurrency = workers;
+    this.heavy.concurrency = Math.floor(workers / 2);
   }
 
   /** For a while, all of this member's work counts as heavy. */
@@ -56,6 +64,7 @@ export class Turns {
     const { signal } = waiting;
     const start = (): Promise<Result> => {
       stopWaiting();
+      this.noteCrowd(this.everyone);
       return work();
     };
     const run = (): Promise<Result> =>
@@ -65,10 +74,17 @@ export class Turns {
     // Heavy work waits apart, so that the member's light work goes on meanwhile.
     const runHeavy = (): Promise<Result> =>
       this.queueOf(`${memberId} heavy`).add(
-        () => this.heavy.add(run, { signal, priority: -turn.size }),
+        () => {
+          this.noteCrowd(this.heavy);
+          return this.heavy.add(run, { signal, priority: -turn.size });
+        },
         { signal },
       );
     return (isHeavy ? runHeavy() : run()).finally(stopWaiting);
+  }
+
+  private noteCrowd({ pending, concurrency }: PQueue): void {
+    if (pending >= concurrency) this.onCrowded();
   }
 
   private queueOf(key: string): PQueue {

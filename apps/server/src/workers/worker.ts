@@ -6,11 +6,16 @@ import { buildApi } from '../http/api';
 import { closeDay } from '../pipeline/dayClose';
 import { createServices } from '../pipeline/services';
 import type { Jobs, Timed, WorkerSetup } from './jobs';
+import { guardMemory } from './memoryGuard';
+
+/** Node itself, and a few copies of the largest upload. */
+const OUTSIDE_HEAP_MEGABYTES = 256;
 
 // Ctrl-C reaches every process, and the server still needs this one for the requests in hand.
 process.on('SIGINT', () => undefined);
 
 const setup = JSON.parse(process.env.WORKER_SETUP ?? '') as WorkerSetup;
+guardMemory(2 * setup.heapMegabytes + OUTSIDE_HEAP_MEGABYTES);
 const services = createServices(
   {
     db: await connect(setup.location, PATIENCE_MS),
