@@ -1,14 +1,17 @@
+import { syncedLists, syncedViews } from '@finance-habit/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
 import { copyFileSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { TABS } from '@/navigation/Tabs';
 import { getState } from '@/store';
 import {
   goTo,
   openApp,
   openTab,
+  restartApp,
   serverTools,
   setAirplaneMode,
   setPhoneTime,
@@ -97,22 +100,34 @@ describe.each(readdirSync(FIXTURES))('what release %s wrote', (version) => {
     expect(factsOf({ ...lists, ...views })).toMatchObject(
       release.members[0].facts,
     );
-    await openTab('Insights');
-    for (const name of [
-      'Compass',
-      'Goals',
-      'Habits',
-      'Achievements',
-      'Planning',
+    const { records } = getState();
+    for (const [name, schema] of Object.entries(syncedLists)) {
+      for (const record of records.lists[name] ?? []) schema.parse(record);
+    }
+    for (const [name, schema] of Object.entries(syncedViews)) {
+      schema.nullish().parse(records.views[name]);
+    }
+
+    for (const { name } of TABS) await openTab(name);
+    const first = (list: string) => ({ id: lists[list][0].id });
+    for (const route of [
+      ...'Compass Goals Habits Achievements Planning Score LinkAccounts Notifications'.split(' ').map((name) => [name]),
+      ['Goal', first('goals')],
+      ['Insight', first('insights')],
+      ['Transaction', first('transactions')],
+      ['Achievement', { code: lists.achievements[0].code }],
     ]) {
-      await goTo(name);
+      await goTo(...route);
       expect(screen.getAllByText(/1 change waiting/)).not.toEqual([]);
     }
+    await restartApp();
+    expect(getState().records).toEqual(records);
 
     setAirplaneMode(false);
     await waitFor(() => expect(getState().outbox).toEqual([]));
-    const { transactions } = await members[0].sync();
+    const { transactions, compass } = await members[0].sync();
     const row = transactions.find(({ id }) => id === release.queuedRowId);
     expect(row.excluded).toBe(true);
+    expect(getState().records.views.compass).toEqual(compass);
   });
 });

@@ -5,8 +5,8 @@ import { afterPaint } from '../frames';
 import { pack, unpack, type Packed } from './packing';
 import { eraseStored, inTurn, readStored, writeStored } from './storage';
 
-/** Raise it when a synced record changes shape: an older cache is then synced afresh. */
-const VERSION = 1;
+/** Raise it when a synced record changes shape, and see to older ones in store/upgrades.ts. */
+export const CACHE_VERSION = 2;
 // AsyncStorage holds 6 MB on Android and 5 MB on the web. Reports take the rest of our 4 MB.
 const BUDGET_CHARACTERS = 3_500_000;
 const RECENT_ROWS = 20;
@@ -43,7 +43,7 @@ export function readCacheHead<Rest>(
   return inTurn(async () => {
     stored.clear();
     const head = await readStored<CacheHead<Rest>>(HEAD_KEY);
-    return head?.version === VERSION && head.memberId === memberId
+    return head?.memberId === memberId && head.version <= CACHE_VERSION
       ? head
       : null;
   });
@@ -76,7 +76,7 @@ export function saveCache<Rest>(
   return inTurn(async () => {
     const headOf = (months: Month[], missing: Month | null): string =>
       JSON.stringify({
-        version: VERSION,
+        version: CACHE_VERSION,
         memberId,
         rest,
         recent: transactions.slice(0, RECENT_ROWS),

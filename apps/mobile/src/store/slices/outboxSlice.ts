@@ -12,6 +12,7 @@ import {
   type QueuedEdit,
   type Session,
 } from '../state';
+import { upgradeEdit } from '../upgrades';
 import { publish } from './recordsSlice';
 
 export type EditOutcome<Result> =
@@ -43,7 +44,7 @@ async function readPending(memberId: string): Promise<Pending> {
   const { outbox = [], refusals = [] } =
     (await readOutbox<Partial<Pending>>(memberId)) ?? {};
   return {
-    outbox,
+    outbox: outbox.map(upgradeEdit),
     refusals: refusals.map(({ id, error }) => ({
       id,
       error: new ApiError(error.status, error.problem),

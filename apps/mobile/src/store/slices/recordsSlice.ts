@@ -1,5 +1,5 @@
 import { hasPremium } from '@finance-habit/core/tiers';
-import { readCachedRows, readCacheHead, saveCache } from '@/services/cache';
+import { CACHE_VERSION, readCachedRows, readCacheHead, saveCache } from '@/services/cache';
 import { applyEffects } from '../effects';
 import { withoutPremium, withTransactions, type Records } from '../records';
 import {
@@ -10,6 +10,7 @@ import {
   type QueuedEdit,
   type Session,
 } from '../state';
+import { upgradeRecord, upgradeRecords } from '../upgrades';
 import { purgePremiumReports } from './reportsSlice';
 
 type Cached = Pick<
@@ -68,16 +69,19 @@ export function cachedRowsRead(): Promise<void> {
 export async function restoreRecords(session: Session): Promise<void> {
   const head = await readCacheHead<Cached>(session.memberId);
   if (!head?.rest?.confirmed?.views?.user || !isCurrent(session)) return;
+  const isOld = head.version < CACHE_VERSION;
+  const confirmed = withTransactions(head.rest.confirmed, head.recent);
   publish({
     ...head.rest,
-    confirmed: withTransactions(head.rest.confirmed, head.recent),
+    ...(isOld ? { confirmed: upgradeRecords(confirmed), cursor: null } : { confirmed }),
     isLoadingRows: true,
   });
   rowsRead = readCachedRows(head)
     .then(({ transactions, missingThrough }) => {
       if (!isCurrent(session)) return;
+      const rows = isOld ? transactions.map((row) => upgradeRecord('transactions', row)) : transactions;
       publish({
-        confirmed: withTransactions(getState().confirmed, transactions),
+        confirmed: withTransactions(getState().confirmed, rows),
         missingThrough,
         isLoadingRows: false,
       });

@@ -1,5 +1,5 @@
 import { send, type ApiRequest } from '@/services/api';
-import { memberValue } from '@/services/cache';
+import { CACHE_VERSION, memberValue } from '@/services/cache';
 import { afterPaint } from '@/services/frames';
 import {
   getState,
@@ -14,12 +14,13 @@ const MOST_IN_MEMORY = 40;
 
 type Entry = [key: string, report: CachedReport];
 
-const savedReports = memberValue<Entry[]>('reports');
+const savedReports = memberValue<{ version: number; entries: Entry[] }>('reports');
 
 export async function restoreReports(session: Session): Promise<void> {
   const saved = await savedReports.read(session.memberId);
-  if (Array.isArray(saved) && isCurrent(session)) {
-    setState({ reports: Object.fromEntries(saved) });
+  // Another version's reports are fetched again.
+  if (saved?.version === CACHE_VERSION && isCurrent(session)) {
+    setState({ reports: Object.fromEntries(saved.entries) });
   }
 }
 
@@ -64,5 +65,5 @@ function saveReports(): void {
     room -= size;
     return true;
   });
-  void savedReports.write(session.memberId, fitting);
+  void savedReports.write(session.memberId, { version: CACHE_VERSION, entries: fitting });
 }
