@@ -6,7 +6,12 @@ test('a goal that 0.1.0 queued keeps its request, and gains the fields that scre
   expect(upgradeEdit({ id: 'edit', request, effects, isSent: false })).toEqual({
     id: 'edit',
     request,
-    effects: [{ insert: 'goals', record: { id: 'lisbon', putAway: '0', reachedOn: null } }],
+    effects: [
+      {
+        insert: 'goals',
+        record: { id: 'lisbon', putAway: '0', reachedOn: null },
+      },
+    ],
     isSent: false,
   });
 });

@@ -1,5 +1,6 @@
 import type { CompassRecord, ListName, Lists } from '@finance-habit/contract';
 import type { Day } from '@finance-habit/core/calendar';
+import { DEFAULT_NOTICE_PREFS } from '@finance-habit/core/notices';
 import type { AnyRecord, AnyRecords, Records } from './records';
 import type { QueuedEdit } from './state';
 
@@ -52,7 +53,7 @@ function upgradeCompass(old: CompassRecord, today: Day): CompassRecord {
 }
 
 export function upgradeRecords(old: Records): Records {
-  const { compass, user } = old.views;
+  const { compass, noticePrefs, user } = old.views;
   const lists: Records['lists'] = Object.fromEntries(
     Object.entries((old as AnyRecords).lists).map(([name, records]) => [
       name,
@@ -67,6 +68,7 @@ export function upgradeRecords(old: Records): Records {
     lists: { ...lists, insights },
     views: {
       ...old.views,
+      noticePrefs: noticePrefs && { ...DEFAULT_NOTICE_PREFS, ...noticePrefs },
       compass: compass && user && upgradeCompass(compass, user.today),
     },
   };

@@ -55,6 +55,19 @@ export function factsOf({ cursor, ...records }: Partial<Synced>): Facts {
   );
 }
 
+/** Without what a later release's rules may rightly decide otherwise: notices, unread cards, unconfirmed series, spent reminders and ranking. */
+export function ownFacts(facts: Facts, now: string): Facts {
+  return Object.fromEntries(
+    Object.entries(facts).filter(
+      ([key, { state, status, due }]) =>
+        !/^(notices|lessons) /.test(key) &&
+        state !== 'new' &&
+        status !== 'detected' &&
+        !(due < now.slice(0, 10)),
+    ),
+  );
+}
+
 export function saveRelease(folder: string, release: Release) {
   writeFileSync(join(folder, REST), gzipSync(JSON.stringify(release)));
 }

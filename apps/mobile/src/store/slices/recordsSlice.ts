@@ -1,5 +1,10 @@
 import { hasPremium } from '@finance-habit/core/tiers';
-import { CACHE_VERSION, readCachedRows, readCacheHead, saveCache } from '@/services/cache';
+import {
+  CACHE_VERSION,
+  readCachedRows,
+  readCacheHead,
+  saveCache,
+} from '@/services/cache';
 import { applyEffects } from '../effects';
 import { withoutPremium, withTransactions, type Records } from '../records';
 import {
@@ -73,13 +78,17 @@ export async function restoreRecords(session: Session): Promise<void> {
   const confirmed = withTransactions(head.rest.confirmed, head.recent);
   publish({
     ...head.rest,
-    ...(isOld ? { confirmed: upgradeRecords(confirmed), cursor: null } : { confirmed }),
+    ...(isOld
+      ? { confirmed: upgradeRecords(confirmed), cursor: null }
+      : { confirmed }),
     isLoadingRows: true,
   });
   rowsRead = readCachedRows(head)
     .then(({ transactions, missingThrough }) => {
       if (!isCurrent(session)) return;
-      const rows = isOld ? transactions.map((row) => upgradeRecord('transactions', row)) : transactions;
+      const rows = isOld
+        ? transactions.map((row) => upgradeRecord('transactions', row))
+        : transactions;
       publish({
         confirmed: withTransactions(getState().confirmed, rows),
         missingThrough,

@@ -14,7 +14,9 @@ const MOST_IN_MEMORY = 40;
 
 type Entry = [key: string, report: CachedReport];
 
-const savedReports = memberValue<{ version: number; entries: Entry[] }>('reports');
+const savedReports = memberValue<{ version: number; entries: Entry[] }>(
+  'reports',
+);
 
 export async function restoreReports(session: Session): Promise<void> {
   const saved = await savedReports.read(session.memberId);
@@ -65,5 +67,8 @@ function saveReports(): void {
     room -= size;
     return true;
   });
-  void savedReports.write(session.memberId, { version: CACHE_VERSION, entries: fitting });
+  void savedReports.write(session.memberId, {
+    version: CACHE_VERSION,
+    entries: fitting,
+  });
 }
