@@ -5,11 +5,10 @@ import type { Subject } from '../subject';
 
 const finishedMonth = z.object({
   month,
-  spent: amount,
-  /** Null, like `state` and `cause`, with no earlier month to compare. */
-  average: amount.nullable(),
+  /** Null with no earlier month to compare. */
   state: z.enum(COMPASS_STATES).nullable(),
-  cause: z.string().nullable(),
+  headline: z.string(),
+  reason: z.string(),
   /** Income and refunds less spending. Negative when more left than came in. */
   kept: amount,
 });

@@ -71,7 +71,8 @@ test('a month that the update completes leads, with what drove it and what was k
     earlier: null,
     finishedMonth: {
       month: '2026-06',
-      spent: '1985.00',
+      headline: 'June ended off course',
+      reason: expect.stringMatching(/\$1,985.*\$400 went to Fernleaf/),
       state: 'off_course',
       kept: '415.00',
     },

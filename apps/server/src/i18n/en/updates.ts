@@ -7,5 +7,9 @@ export const updates = {
   unreadable: (fileName: string, cause: string) => `${fileName}: ${cause}`,
   tooManyWaiting:
     'Too many statements are waiting for an answer. Answer or discard some in the app, then send this again.',
+  firstMonth: (month: string, spent: string) => ({
+    headline: `${month} is your first full month`,
+    reason: `It came to ${spent}. The compass measures from here.`,
+  }),
   noLongerWaiting: 'This statement is no longer waiting. Send it again.',
 };

@@ -8,5 +8,9 @@ export const updates: typeof en.updates = {
   unreadable: (fileName, cause) => `${fileName}: ${cause}`,
   tooManyWaiting:
     'Hay demasiados extractos esperando respuesta. Responde o descarta alguno en la app y vuelve a enviar este.',
+  firstMonth: (month, spent) => ({
+    headline: `Tu primer mes completo: ${month}`,
+    reason: `Sumó ${spent}. La brújula mide a partir de aquí.`,
+  }),
   noLongerWaiting: 'Este extracto ya no está en espera. Vuelve a enviarlo.',
 };

@@ -3,46 +3,41 @@ import { monthRange } from '@finance-habit/core/calendar';
 import type { ReactNode } from 'react';
 import { STATE_LOOK } from '@/features/compass';
 import { useFormat, useText } from '@/i18n';
-import { AppText, Card, Pill, Row } from '@/shared/components';
-import { FigureRow } from '@/shared/figures';
+import { AppText, Card, Row, RowIcon, Stack } from '@/shared/components';
 import { useNavigator } from '@/shared/routes';
+import type { Look } from '@/theme';
+
+const FIRST_MONTH_LOOK: Look = { icon: 'calendar-outline', tone: 'blue' };
 
 interface FinishedMonthProps {
   result: NonNullable<RecapRecord['finishedMonth']>;
 }
 
 export function FinishedMonth({ result }: FinishedMonthProps): ReactNode {
-  const { recap: text, compass } = useText();
+  const text = useText().recap;
   const format = useFormat();
   const navigator = useNavigator();
-  const { month, spent, average, state, cause, kept } = result;
-  const title = text.finished(format.month(month));
-  const figures = [
-    { caption: text.figures.spent, value: format.roundedMoney(spent) },
-    ...(average
-      ? [{ caption: text.figures.usual, value: format.roundedMoney(average) }]
-      : []),
-    {
-      caption: Number(kept) < 0 ? text.figures.short : text.figures.kept,
-      value: format.money(kept, { rounded: true, absolute: true }),
-    },
-  ];
-  const verdict = state && compass.states[state];
-  const spoken = figures.map(({ caption, value }) => `${caption} ${value}`);
+  const { month, state, headline, reason, kept } = result;
+  const size = format.money(kept, { rounded: true, absolute: true });
+  const balance = Number(kept) < 0 ? text.short(size) : text.kept(size);
   return (
     <Card
-      tone={state ? STATE_LOOK[state].tone : 'blue'}
-      label={[title, verdict, ...spoken, cause].filter(Boolean).join('. ')}
+      label={`${headline}. ${reason} ${balance}`}
       onPress={() =>
         navigator.navigate('CompassDay', { day: monthRange(month).to })
       }
     >
-      <Row spread wrap>
-        <AppText variant="title">{title}</AppText>
-        {state && <Pill {...STATE_LOOK[state]} label={compass.states[state]} />}
+      <Row gap={12}>
+        <RowIcon
+          {...(state ? STATE_LOOK[state] : FIRST_MONTH_LOOK)}
+          size={44}
+        />
+        <Stack grow>
+          <AppText variant="title">{headline}</AppText>
+        </Stack>
       </Row>
-      <FigureRow figures={figures} />
-      {cause && <AppText>{cause}</AppText>}
+      <AppText>{reason}</AppText>
+      <AppText variant="label">{balance}</AppText>
     </Card>
   );
 }

@@ -46,7 +46,9 @@ export function Movements(
         description={
           change === 0
             ? now
-            : text.streak(now, lengthOf(currentStreak - change))
+            : change > 0
+              ? text.streakGrew(now)
+              : text.streakEnded(lengthOf(currentStreak - change))
         }
         onPress={() => navigator.navigate('Habits')}
       />
