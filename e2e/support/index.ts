@@ -5,6 +5,7 @@ import {
 import type { BrowserContextOptions, Page } from 'playwright-core';
 import { expect, onTestFinished } from 'vitest';
 import { DEVICE, launchChromium, tap } from './browser';
+import { settled } from './navigation';
 
 export * from './browser';
 
@@ -28,9 +29,11 @@ export async function startJourney(
   const page = await context.newPage();
   page.on('pageerror', (error) => errors.push(error));
   if (!celebrations) {
-    await page.addLocatorHandler(page.getByTestId('celebration'), () =>
-      tap(page, /^(Not now|Ahora no)$/),
-    );
+    await page.addLocatorHandler(page.getByTestId('celebration'), async () => {
+      // A tap on a sheet that is still sliding in can miss.
+      await settled(page);
+      await tap(page, /^(Not now|Ahora no)$/);
+    });
   }
   await page.goto(server.url);
   return { server, context, page };
