@@ -8,6 +8,7 @@ import {
 } from '../calendar';
 import {
   groupBy,
+  isCounted,
   isIncome,
   isSpending,
   within,
@@ -83,12 +84,7 @@ export function cashMovesOf(
     ...bills.flatMap(({ charges }) => charges),
     ...standing.flat(),
   ]);
-  // Paying off a card is as sure as spending, though it may keep no date.
-  const loose = recent.filter(
-    (row) =>
-      !dated.has(row) &&
-      (isSpending(row) || (row.amount > 0 && row.trait === 'cardPayment')),
-  );
+  const loose = recent.filter((row) => !dated.has(row) && isUsual(row, pay));
   const coverage =
     history.accounts.find(({ id }) => id === pay.accountId)?.coverage ?? [];
   const blocks = Array.from({ length: BLOCKS }, (_, index) =>
@@ -107,9 +103,17 @@ export function cashMovesOf(
       date: laterDay(date, addDays(known, 1)),
       amount,
     })),
-    everyday: usualDayOf(loose.filter(isOwn)),
-    elsewhere: usualDayOf(loose.filter((row) => !isOwn(row))),
+    everyday: Math.max(0, usualDayOf(loose.filter(isOwn))),
+    elsewhere: usualDayOf(
+      loose.filter((row) => !isOwn(row) && isSpending(row)),
+    ),
   };
+}
+
+/** Refunds and odd income count too, or every projection would run low. Paying off a card is as sure as spending. */
+function isUsual(row: Transaction, { payerKey }: ComingPay): boolean {
+  if (row.isTransfer) return row.amount > 0 && row.trait === 'cardPayment';
+  return isCounted(row) && (row.amount > 0 || row.merchantKey !== payerKey);
 }
 
 /** None once one is overdue: a transfer that was skipped may have been stopped. */

@@ -17,7 +17,7 @@ it('counts transfers too, and opens a list with the same total', async () => {
   });
   await settle();
   await tap('Cash flow');
-  await screen.findByText(/A balance is missing/);
+  await screen.findByText(/is not known for these weeks/);
   expect(screen.getByText('Running change')).toBeOnTheScreen();
 
   await tap('Money out: $375.50');
