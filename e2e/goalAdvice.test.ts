@@ -2,7 +2,7 @@ import { linkSandbox } from '@finance-habit/server/testing';
 import { expect, test } from 'vitest';
 import { openTab, see, signIn, startJourney, tap } from './support';
 
-test('a goal brings advice, which is accepted and followed up 28 days later', async () => {
+test('a goal brings a plan, which is started and followed up 28 days later', async () => {
   const { page, server } = await startJourney({ now: '2026-06-15T12:00:00Z' });
   const member = await server.signUp();
   await linkSandbox(member, 'drifting');
@@ -21,16 +21,13 @@ test('a goal brings advice, which is accepted and followed up 28 days later', as
   await tap(page, 'Set goal');
   await tap(page, /^Cook more/);
 
-  await see(page, /in four weeks, up from your usual/);
-  await tap(page, /^Cap .+ at \d purchases? a week/);
-  await see(page, /^Habit started: at most \d purchases? a week/);
-  await tap(page, /^Undo: Habit started/);
-  await expect.poll(async () => (await member.sync()).habits).toEqual([]);
-  await tap(page, /^Cap .+ at \d purchases? a week/);
-  await see(page, 'We report back once 28 days of transactions are in.');
-  expect((await member.sync()).habits).toMatchObject([
-    { limitType: 'count', period: 'week' },
-  ]);
+  await see(page, 'Closes the gap');
+  await tap(page, /^Change: Keep to/);
+  await tap(page, /^Swap for another step/);
+  await see(page, 'The plan has been redrawn');
+  await tap(page, /^Start: Keep to/);
+  await see(page, /^\$0 of \$\d+ used/);
+  await expect.poll(async () => (await member.sync()).habits).toMatchObject([{ period: 'week' }]);
 
   server.setNow('2026-07-12T12:00:00Z');
   const followUps = async () =>
@@ -42,7 +39,7 @@ test('a goal brings advice, which is accepted and followed up 28 days later', as
   await openTab(page, 'Insights');
   const card = page.getByTestId('insight-followUp').last();
   await card
-    .getByText(/You spent \$[\d,]+ in 28 days.+ for Cook more/)
+    .getByText(/From June 16 to July 13 you spent .+ for Cook more/)
     .waitFor();
   const [followUp] = await followUps();
   await card.getByRole('button', { name: /^Why\?/ }).click();

@@ -60,6 +60,10 @@ describe('merchantDrift', () => {
     ]);
   });
 
+  it('does not take two meals a month apart for a bill', () => {
+    expect(driftOf([[40, 60], [5, 60]])).toMatchObject([{ billingTiming: false }]);
+  });
+
   it('is sustained only when the rise outlasts the largest charge', () => {
     const sustained = (...amounts: number[]) =>
       driftOf([

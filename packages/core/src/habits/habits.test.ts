@@ -172,3 +172,9 @@ describe('habitProblems', () => {
     ).toEqual({ scopeValue: 'merchantMissing', limit: 'amountInvalid' });
   });
 });
+
+it('keeps a best of five days when a daily habit becomes weekly', () => {
+  const history = aHistory([meal(5)], through(6));
+  const weekly = withRule(habit(), { ...NO_DINING, period: 'week' }, history, day(6));
+  expect(habitStanding(weekly, history, day(6))).toMatchObject({ bestStreak: 0, bestDays: 5 });
+});

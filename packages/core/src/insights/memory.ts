@@ -3,6 +3,7 @@ import { CARD_LIFE_DAYS, wasShown, type Card } from './card';
 import type { Facts } from './facts';
 import type { Finding, Rule } from './finding';
 import { isRefused, mutedUntil } from './learning';
+import { overlap } from './subject';
 
 /** A lasting state is told again when it has gone further by this share, or twice that after a dismissal. */
 const CHANGE_SHARE = 0.25;
@@ -36,7 +37,7 @@ export function isNew(
       wasShown(card) &&
       (isIdea(facts) || !isIdea(card.facts)) &&
       !!subject &&
-      card.subject?.category === subject.category &&
+      (card.subject?.category === subject.category || overlap(card.subject, subject)) &&
       isWithin(card, quietDays),
   );
   if (isCrowded || (last && isWithin(last, restDays))) return false;

@@ -15,9 +15,9 @@ async function openFeed() {
   const server = await startServer({ now: '2026-06-15T12:00:00Z' });
   const member = await server.signUp();
   await (await serverTools()).linkSandbox(member, 'drifting');
-  const [{ category, suggestedTarget }] = (
+  const { category, suggestedTarget } = (
     await member.call('GET /goals/outlook')
-  ).categories;
+  ).categories.find((one) => one.category === 'coffee');
   await member.call('POST /goals', {
     body: {
       name: 'Cook more',

@@ -24,7 +24,7 @@ const ADVICE = [
 ];
 
 export function presentCard(card: Card, wording: Wording): InsightRecord {
-  const { facts, largest, before } = card;
+  const { facts, largest, before, subject } = card;
   const say = inCurrency(wording, card.currency);
   const words = say.texts.insights;
   const { title, body } = wordCard(card, wording);
@@ -35,7 +35,7 @@ export function presentCard(card: Card, wording: Wording): InsightRecord {
     body: prose(
       body,
       words.largest(largest, say),
-      before && words.before(before, say),
+      before && subject && words.before(before, subject.category, say),
     ),
     relatedTxIds: card.evidence,
     goalId: card.goal?.id ?? null,

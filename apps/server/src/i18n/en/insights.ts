@@ -4,10 +4,12 @@ import type {
   Payment,
   RuleName,
 } from '@finance-habit/core/insights';
+import type { Category } from '@finance-habit/core/ledger';
 import { prose, subjectName, type CardText, type CardWriters } from '../advice';
 import type { Wording } from '../wording';
 import { goalCards } from './goalCards';
 import { newsCards } from './newsCards';
+import { noun } from './phrases';
 
 /** What each rule that can teach a lesson is called, and each retired one. */
 const NAMES: Record<string, string> = {
@@ -87,11 +89,8 @@ export const insights = {
     first && second
       ? `Its two largest payments were ${say.roundedMoney(first.amount)}${first.name === second.name ? '' : ` to ${first.name}`} and ${say.roundedMoney(second.amount)} to ${second.name}.`
       : '',
-  before: (
-    { date, level }: NonNullable<Card['before']>,
-    say: Wording,
-  ): string =>
-    `When we told you on ${say.day(date)}, it was ${say.roundedMoney(level)}.`,
+  before: ({ date, level }: NonNullable<Card['before']>, category: Category, say: Wording): string =>
+    `When we told you on ${say.day(date)}, 30 days of ${noun(category, say)} came to ${say.roundedMoney(level)}.`,
   expired: 'This advice no longer applies.',
   tooLateToUndo:
     'That was over two weeks ago, or has changed since. Edit the goal or the habit itself.',

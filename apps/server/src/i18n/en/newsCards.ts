@@ -92,7 +92,7 @@ export const newsCards: CardWriters<
       `From ${span(range, say)} you spent ${spent > 0 ? say.roundedMoney(spent) : 'nothing'}, against a usual month of ${say.roundedMoney(usual)}.`,
       gain('Kept up and saved, the difference', say),
     ),
-    notice: 'The last 30 days were well under your usual month.',
+    notice: `The 30 days to ${say.day(range.to)} were well under your usual month.`,
   }),
 
   weeklyMove({ step, range }, say) {

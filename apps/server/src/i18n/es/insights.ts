@@ -2,6 +2,7 @@ import { prose, subjectName } from '../advice';
 import type * as en from '../en/insights';
 import { goalCards } from './goalCards';
 import { newsCards } from './newsCards';
+import { noun } from './phrases';
 
 const NAMES: Record<string, string> = {
   plan: 'Planes',
@@ -73,8 +74,8 @@ export const insights: typeof en.insights = {
     first && second
       ? `Sus dos pagos mayores fueron de ${say.roundedMoney(first.amount)}${first.name === second.name ? '' : ` a ${first.name}`} y ${say.roundedMoney(second.amount)} a ${second.name}.`
       : '',
-  before: ({ date, level }, say) =>
-    `Cuando te avisamos el ${say.day(date)}, eran ${say.roundedMoney(level)}.`,
+  before: ({ date, level }, category, say) =>
+    `Cuando te avisamos el ${say.day(date)}, 30 días de ${noun(category, say)} sumaban ${say.roundedMoney(level)}.`,
   expired: 'Este consejo ya no se aplica.',
   tooLateToUndo:
     'Fue hace más de dos semanas, o ha cambiado desde entonces. Edita la meta o el hábito.',

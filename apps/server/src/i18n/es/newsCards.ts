@@ -79,7 +79,7 @@ export const newsCards: typeof en.newsCards = {
       `Del ${span(range, say)} ${spent > 0 ? `gastaste ${say.roundedMoney(spent)}` : 'no gastaste nada'}, frente a un mes habitual de ${say.roundedMoney(usual)}.`,
       gain('Si la mantienes y la ahorras, la diferencia', say),
     ),
-    notice: 'Los últimos 30 días quedaron muy por debajo de tu mes habitual.',
+    notice: `Los 30 días hasta el ${say.day(range.to)} quedaron muy por debajo de tu mes habitual.`,
   }),
 
   weeklyMove({ step, range }, say) {

@@ -1,5 +1,5 @@
 import { addDays } from '@finance-habit/core/calendar';
-import type { Card } from '@finance-habit/core/insights';
+import { wentWell, type Card } from '@finance-habit/core/insights';
 import type { NoticeType } from '@finance-habit/core/notices';
 import { openQuestion } from '../../db/collections/checkUp';
 import { insights, reminders } from '../../db/collections/insights';
@@ -19,6 +19,12 @@ const UNANNOUNCED = [
   'driftingMerchant',
 ];
 
+function isAnnounced({ facts }: Card): boolean {
+  // That nothing has changed is no news, unless a charge that was to stop goes on.
+  if (facts.rule === 'followUp') return wentWell(facts.followUp) || facts.step.kind === 'cancel';
+  return !UNANNOUNCED.includes(facts.rule);
+}
+
 function typeOf({ kind, period }: Card): NoticeType {
   if (kind === 'unusual') return 'unusual';
   return period === 'weekly' ? 'weekly' : 'goal';
@@ -30,12 +36,8 @@ export const cardNotices: NoticeSource = ({ draft, today }) => {
   return draft
     .all(insights)
     .filter(
-      ({ state, date, expired, facts, kind }) =>
-        state === 'new' &&
-        isNews(date, today) &&
-        !expired &&
-        !UNANNOUNCED.includes(facts.rule) &&
-        !(isGoalInDoubt && kind === 'goal'),
+      (card) =>
+        card.state === 'new' && isNews(card.date, today) && !card.expired && isAnnounced(card) && !(isGoalInDoubt && card.kind === 'goal'),
     )
     .map((card) => {
       const { id, facts, goal, effects, currency } = card;

@@ -121,7 +121,6 @@ function began(scene: Scene, bill: MonthlyBill): Change | null {
   const { subject, charges, last } = bill;
   const [first] = charges;
   const { spending, covered } = scene.history;
-  // The third charge confirms one whose first was for an odd amount.
   if (
     !first ||
     charges.length < 2 ||
@@ -133,12 +132,6 @@ function began(scene: Scene, bill: MonthlyBill): Change | null {
     return null;
   const earlier = within(spending, trailingDays(addDays(first.date, -1), 365));
   if (earlier.some((row) => row.merchantKey === first.merchantKey)) return null;
-  if (
-    charges.length === 2 &&
-    !categoryIs(subject.category, 'bill') &&
-    first.amount !== last.amount
-  )
-    return null;
   const old = monthlyBills(scene).find((other) =>
     takesOver(scene, bill, other),
   );

@@ -22,7 +22,7 @@ import { monthlyBills } from '../bills';
 import { effectsOf } from '../effect';
 import { withoutTwoLargest, type Rule } from '../finding';
 import { hasOwnGoal, isRecent, lastSaid, worthOf, type Scene } from '../scene';
-import { categorySubject, subjectKey } from '../subject';
+import { categorySubject } from '../subject';
 
 const NEW_MONTHS = 3;
 const OLD_MONTHS = 6;
@@ -90,7 +90,7 @@ export const newNormal: Rule = {
       const subject = categorySubject(category);
       return {
         facts: { rule: 'newNormal', subject, range, before, after },
-        topic: `${isUp ? 'more' : 'less'} ${subjectKey(subject)}`,
+        topic: `${isUp ? 'more' : 'less'} ${category}`,
         occasion: last.to,
         worth: 0.1 + worthOf(scene, 2 * (after - before)) * 0.8,
         subject,

@@ -64,10 +64,8 @@ export const slipping: Rule = {
     paces(scene).flatMap(
       ({ standing: { goal }, at, planned, need, lastRule, common }) => {
         const gap = money(at.needed - at.amount);
-        const told =
-          lastRule === 'slipping'
-            ? (lastSaid(scene, common.topic)?.level ?? 0)
-            : 0;
+        const last = lastSaid(scene, common.topic)?.facts;
+        const told = last?.rule === 'slipping' ? last.gap : 0;
         if (gap < Math.max(planned * BEHIND_MONTHS, 2 * told)) return [];
         const since = {
           from: lastSaid(scene, common.topic)?.asOf ?? goal.startDate,
@@ -97,8 +95,7 @@ export const slipping: Rule = {
             cause,
           },
           worth: 0.8,
-          level: gap,
-          rows: [
+            rows: [
             ...savingEvidence(scene, goal),
             ...(cause && largest ? [largest] : []),
           ],

@@ -25,8 +25,7 @@ import {
   categorySubject,
   isEveryday,
   merchantSubject,
-  overlap,
-  subjectKey,
+  overlap
 } from '../subject';
 
 const RISE = 1.3;
@@ -36,6 +35,8 @@ const LEAST_SHARE = 0.01;
 const URGENT_SHARE = 0.03;
 const LEAST_MONTHS = 2;
 const LEAST_PURCHASES = 4;
+/** What must be left of a rise's spending without its two largest purchases. */
+const REST_SHARE = 0.4;
 const PACING = { restDays: 84, quietDays: 28 };
 
 interface CategoryTrend extends Trend {
@@ -104,7 +105,7 @@ function riseOf(
   if (
     rise < scene.month * least ||
     rows.length < LEAST_PURCHASES ||
-    withoutTwoLargest(rows) < usual
+    withoutTwoLargest(rows) < Math.max(usual, spent * REST_SHARE)
   )
     return [];
   const dining = categoryTrends(scene).get('dining');
@@ -137,10 +138,11 @@ function riseOf(
   return [
     {
       facts: { rule, subject, range, spent, usual, purchases },
-      topic: `more ${subjectKey(subject)}`,
+      // One topic for a category and its merchants, since they share their rows.
+      topic: `more ${subject.category}`,
       occasion: scene.day,
       worth: 0.05 + worthOf(scene, rise),
-      level: spent,
+      level: categoryTrends(scene).get(subject.category)?.spent,
       subject,
       rows,
       effects: effectsOf(scene, rise),
@@ -233,7 +235,7 @@ export const weeklyWin: Rule = {
         .filter(({ date }) => date >= addDays(range.from, -DRIFT_DAYS));
       return {
         facts: { rule: 'weeklyWin', ...trend },
-        topic: `less ${subjectKey(subject)}`,
+        topic: `less ${subject.category}`,
         occasion: scene.day,
         worth: 0.05 + worthOf(scene, drop),
         level: spent,
