@@ -6,10 +6,12 @@ import {
   bestDays,
   habitProblems,
   firstTestedOn,
+  habitStanding,
   replayHabit,
   startHabit,
   streakOn,
   tidyHabitDraft,
+  withRule,
   type HabitDraft,
   type HabitRule,
 } from '.';

@@ -109,6 +109,8 @@ export interface Card {
   expired: boolean;
   dismissal: { on: Day; reason: DismissReason | null } | null;
   acceptance: Acceptance | null;
+  /** No rule can work it out again, so corrections leave it as it is. */
+  isFinal?: true;
   /** False once the member has reset what its answer taught. */
   teaches: boolean;
 }

@@ -141,7 +141,7 @@ function corrected(card: Card, moment: Moment): Card[] {
   const isLive = daysBetween(card.date, today) < CARD_LIFE_DAYS;
   const isAnswered = card.acceptance !== null || card.state === 'dismissed';
   if (
-    !rule ||
+!rule || card.isFinal ||
     !isLive ||
     isAnswered ||
     changedFrom === null ||

@@ -109,6 +109,7 @@ function cardOf(
           targetBefore,
         }
       : null,
+    isFinal: true,
     teaches: old.teaches ?? true,
   };
 }

@@ -1,4 +1,4 @@
-import { daysBetween } from '@finance-habit/core/calendar';
+import { daysBetween, lengthOf } from '@finance-habit/core/calendar';
 import {
   isNeededBill,
   SUMMARY_DAYS,
@@ -24,7 +24,7 @@ function rise(
   return {
     title: `More ${where(subject, say)} lately`,
     body: prose(
-      `From ${span(range, say)}, ${purchases} ${what} came to ${say.roundedMoney(spent)}. ${subject.merchant ? 'In the 90 days before, a month was' : 'A usual month is'} ${say.roundedMoney(usual)}.`,
+      `From ${span(range, say)}, ${purchases} ${what} came to ${say.roundedMoney(spent)}. ${subject.merchant ? 'In the 90 days before, a month was' : lengthOf(range) < 30 ? 'Those days usually come to' : 'A usual month is'} ${say.roundedMoney(usual)}.`,
       loss('Kept up, the difference', say),
     ),
     notice: `${purchases} ${what} in 30 days came to well over your usual month.`,

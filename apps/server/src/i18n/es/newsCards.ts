@@ -1,4 +1,4 @@
-import { daysBetween } from '@finance-habit/core/calendar';
+import { daysBetween, lengthOf } from '@finance-habit/core/calendar';
 import {
   isNeededBill,
   SUMMARY_DAYS,
@@ -24,7 +24,7 @@ function rise(
   return {
     title: `Más gasto ${where(subject, say)} últimamente`,
     body: prose(
-      `Del ${span(range, say)}, ${purchases} ${what} sumaron ${say.roundedMoney(spent)}. ${subject.merchant ? 'En los 90 días anteriores, un mes eran' : 'Un mes habitual son'} ${say.roundedMoney(usual)}.`,
+      `Del ${span(range, say)}, ${purchases} ${what} sumaron ${say.roundedMoney(spent)}. ${subject.merchant ? 'En los 90 días anteriores, un mes eran' : lengthOf(range) < 30 ? 'Esos días suelen ser' : 'Un mes habitual son'} ${say.roundedMoney(usual)}.`,
       loss('Si sigue así, la diferencia', say),
     ),
     notice: `${purchases} ${what} en 30 días superan con mucho tu mes habitual.`,
