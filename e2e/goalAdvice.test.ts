@@ -8,8 +8,8 @@ test('a goal brings a plan, which is started and followed up 28 days later', asy
   await linkSandbox(member, 'drifting');
   await signIn(page, member);
 
-  await tap(page, /^Goals/);
-  await tap(page, 'Set a goal');
+  await openTab(page, 'Progress');
+  await tap(page, /^(Set a|New) goal/);
   await page.getByRole('radio', { name: 'Spend less' }).click();
   await see(page, /You usually spend \$\d+ a month/);
   await page.getByLabel('Name').fill('Cook more');

@@ -141,7 +141,8 @@ function corrected(card: Card, moment: Moment): Card[] {
   const isLive = daysBetween(card.date, today) < CARD_LIFE_DAYS;
   const isAnswered = card.acceptance !== null || card.state === 'dismissed';
   if (
-!rule || card.isFinal ||
+    !rule ||
+    card.isFinal ||
     !isLive ||
     isAnswered ||
     changedFrom === null ||

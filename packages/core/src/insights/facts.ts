@@ -75,7 +75,7 @@ export interface FactsByRule {
     count: number;
     before: Money;
     after: Money;
-    movers: (Payment & { category: Category })[];
+    movers: { category: Category; amount: Money }[];
   };
   trip: { range: DayRange; spent: Money; fees: Money; largest: Payment };
   windfall: { payer: string; date: Day; deposit: Money; toSave: Money };

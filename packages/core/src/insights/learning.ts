@@ -108,7 +108,8 @@ export interface Lesson {
 export function lessonsOf(cards: readonly Card[], today: Day): Lesson[] {
   // Taking a plan's steps is no preference: a plan is always shown.
   const taught = answered(cards).filter(
-    ({ acceptance, facts }) => !acceptance || !['plan', 'step'].includes(facts.rule),
+    ({ acceptance, facts }) =>
+      !acceptance || !['plan', 'step'].includes(facts.rule),
   );
   const muted = [
     ...groupBy(taught.filter(isRefused), (card) => card.facts.rule),

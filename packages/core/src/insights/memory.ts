@@ -37,7 +37,8 @@ export function isNew(
       wasShown(card) &&
       (isIdea(facts) || !isIdea(card.facts)) &&
       !!subject &&
-      (card.subject?.category === subject.category || overlap(card.subject, subject)) &&
+      (card.subject?.category === subject.category ||
+        overlap(card.subject, subject)) &&
       isWithin(card, quietDays),
   );
   if (isCrowded || (last && isWithin(last, restDays))) return false;

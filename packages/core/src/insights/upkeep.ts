@@ -18,11 +18,9 @@ export interface Present {
 /** Keeps cards true to the member's goals, habits and accounts. A card goes with an account that it drew on. */
 export function keptUp(stored: readonly Card[], present: Present): Card[] {
   const cards = stored
-    .filter(({ accountIds }) =>
-      accountIds.every((id) => present.accountIds.includes(id)),
-    )
+    .filter((card) => isLinked(card, present) && !isSuperseded(card, present))
     .flatMap((card) => withGoal(card, present))
-    .map((card) => ({ ...card, acceptance: acceptanceOf(card, present) }));
+    .map((card) => patched(card, { acceptance: acceptanceOf(card, present) }));
   const running = takenSteps(cards).filter(({ isRunning }) => isRunning);
   const refused = cards.filter(
     (card) => card.facts.rule === 'step' && isRefused(card),
@@ -41,8 +39,28 @@ export function keptUp(stored: readonly Card[], present: Present): Card[] {
       (daysBetween(card.date, present.today) >= CARD_LIFE_DAYS ||
         !fitsGoal(card, present) ||
         stepsOf(card).some((step) => answered().includes(stepId(step))));
-    return { ...card, expired };
+    return patched(card, { expired });
   });
+}
+
+/** The same object when nothing differs, so that a write need not compare every old card with its stored self. */
+function patched<Value extends object>(value: Value, changes: Partial<Value>): Value {
+  const isSame = (one: unknown, other: unknown): boolean =>
+    Array.isArray(one) && Array.isArray(other)
+      ? one.length === other.length && one.every((item, index) => item === other[index])
+      : one === other;
+  const keys = Object.keys(changes) as (keyof Value)[];
+  return keys.every((key) => isSame(value[key], changes[key])) ? value : { ...value, ...changes };
+}
+
+function isLinked({ accountIds }: Card, present: Present): boolean {
+  return present.accountIds.length > 0 && accountIds.every((id) => present.accountIds.includes(id));
+}
+
+/** An unanswered plan gives way to the one for its goal's new terms. */
+function isSuperseded(card: Card, present: Present): boolean {
+  const goal = card.facts.rule === 'plan' && standingFor(card, present)?.goal;
+  return !!goal && !card.acceptance && !card.dismissal && card.occasion !== termsKey(goal);
 }
 
 function standingFor(
@@ -58,17 +76,11 @@ function withGoal(card: Card, present: Present): Card[] {
     const owner = present.standings.find(
       ({ goal }) => goal.id === effect.goalId,
     );
-    return owner ? { ...effect, goalName: owner.goal.name } : [];
+    return owner ? patched(effect, { goalName: owner.goal.name }) : [];
   });
   const name = standingFor(card, present)?.goal.name;
   if (!card.goal || name)
-    return [
-      {
-        ...card,
-        effects,
-        goal: card.goal && { ...card.goal, name: name ?? '' },
-      },
-    ];
+    return [patched(card, { effects, goal: card.goal && patched(card.goal, { name }) })];
   if (card.kind === 'goal') return card.dismissal ? [card] : [];
   return [{ ...card, effects, goal: null, action: null, acceptance: null }];
 }
@@ -99,7 +111,7 @@ function acceptanceOf(card: Card, present: Present): Acceptance | null {
       taking.habitId !== null &&
       !habits.some(({ id }) => id === taking.habitId);
     const end = until < today ? until : isDeleted ? today : null;
-    return { ...taking, endedOn: taking.endedOn ?? end };
+    return patched(taking, { endedOn: taking.endedOn ?? end });
   });
   const stands = {
     steps: takings.some(({ endedOn }) => endedOn === null),
@@ -116,5 +128,5 @@ function acceptanceOf(card: Card, present: Present): Acceptance | null {
     action.type === 'steps' && !!standing && !isUnderWay(standing);
   const state =
     !stands || isPaused ? 'over' : isRecent ? 'undoable' : 'settled';
-  return { ...acceptance, takings, state };
+  return patched(acceptance, { takings, state });
 }

@@ -13,7 +13,7 @@ export const insights = {
   },
   followUp: 'Follow-up',
   new: 'New',
-  expired: 'No longer applies',
+  expired: 'Out of date',
   why: 'Why?',
   latestRows: (shown: number, all: number) =>
     `The latest ${shown} of ${all} transactions`,

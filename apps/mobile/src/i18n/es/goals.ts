@@ -37,7 +37,7 @@ export const goals: typeof source = {
   by: (day) => `Para el ${day}`,
   progress: (name) => `Avance de ${name}`,
   lines: {
-    arrives: (month) => `A tu ritmo habitual llegas en ${month}.`,
+    arrives: (month) => `A tu ritmo habitual llegas en ${month.toLowerCase()}.`,
     needs: (monthly) => `Necesita ${monthly} al mes a partir de ahora.`,
     behind: (gap) => `${gap} por detrás del plan en tu último cobro.`,
     shortfall: (amount) =>

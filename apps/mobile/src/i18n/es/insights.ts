@@ -15,7 +15,7 @@ export const insights: typeof source = {
   },
   followUp: 'Seguimiento',
   new: 'Nuevo',
-  expired: 'Ya no se aplica',
+  expired: 'Desactualizado',
   why: '¿Por qué?',
   latestRows: (shown, all) => `Los últimos ${shown} de ${all} movimientos`,
   whyTitle: 'Detrás de este consejo',

@@ -16,7 +16,6 @@ import { inCurrency, prose, wordCard } from '../../i18n/advice';
 /** These cards are nothing but their offer. Any other reports something, which stays true when its offer lapses. */
 const ADVICE = [
   'plan',
-  'weeklyMove',
   'suggestion',
   'reduceRunway',
   'step',

@@ -89,7 +89,11 @@ export const insights = {
     first && second
       ? `Its two largest payments were ${say.roundedMoney(first.amount)}${first.name === second.name ? '' : ` to ${first.name}`} and ${say.roundedMoney(second.amount)} to ${second.name}.`
       : '',
-  before: ({ date, level }: NonNullable<Card['before']>, category: Category, say: Wording): string =>
+  before: (
+    { date, level }: NonNullable<Card['before']>,
+    category: Category,
+    say: Wording,
+  ): string =>
     `When we told you on ${say.day(date)}, 30 days of ${noun(category, say)} came to ${say.roundedMoney(level)}.`,
   expired: 'This advice no longer applies.',
   tooLateToUndo:

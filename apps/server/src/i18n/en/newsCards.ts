@@ -210,8 +210,8 @@ export const newsCards: CardWriters<
   billsYear({ on, count, before, after, movers }, say) {
     const way = after > before ? 'more' : 'less';
     const parts = movers.map(
-      ({ category, name, amount }) =>
-        `${say.roundedMoney(money(Math.abs(amount)))} ${way} ${category === 'other' ? `to ${name}` : `on ${noun(category, say)}`}`,
+      ({ category, amount }) =>
+        `${say.roundedMoney(money(Math.abs(amount)))} ${way} on ${category === 'other' ? 'bills without a category' : noun(category, say)}`,
     );
     return {
       title: `Your bills cost ${way} than a year ago`,

@@ -73,7 +73,7 @@ function detail(step: Step, say: Wording): string {
 
 /** Where a goal's plan stands, and how its steps add up. */
 function summary(
-  { verdict, category, need, usual, gap, steps }: FactsByRule['plan'],
+  { verdict, category, need, usual, gap, steps, isSavedByMoving }: FactsByRule['plan'],
   say: Wording,
 ): string {
   const about = say.roundedMoney;
@@ -86,7 +86,7 @@ function summary(
     steps.length === 1 ? 'One step finds' : `${steps.length} steps find`;
   if (steps.length === 0)
     return `${start} We see no step that closes the ${about(gap)} gap.`;
-  return `${start} That is a gap of ${about(gap)}. ${these} ${verdict === 'short' ? 'only ' : ''}${sum} a month.`;
+  return `${start} That is a gap of ${about(gap)}. ${these} ${verdict === 'short' ? 'only ' : ''}${sum} a month.${isSavedByMoving && steps.some(({ subject }) => subject) ? ' Move what you spend less to savings too.' : ''}`;
 }
 
 function offer(action: CardAction, say: Wording): string {

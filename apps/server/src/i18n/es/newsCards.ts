@@ -201,8 +201,8 @@ export const newsCards: typeof en.newsCards = {
   billsYear({ on, count, before, after, movers }, say) {
     const way = after > before ? 'más' : 'menos';
     const parts = movers.map(
-      ({ category, name, amount }) =>
-        `${say.roundedMoney(money(Math.abs(amount)))} ${way} en ${category === 'other' ? name : noun(category, say)}`,
+      ({ category, amount }) =>
+        `${say.roundedMoney(money(Math.abs(amount)))} ${way} en ${category === 'other' ? 'recibos sin categoría' : noun(category, say)}`,
     );
     return {
       title: `Tus recibos cuestan ${way} que hace un año`,

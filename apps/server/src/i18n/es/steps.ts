@@ -72,7 +72,7 @@ export const steps: typeof en.steps = {
     }
   },
 
-  summary({ verdict, category, need, usual, gap, steps: all }, say) {
+  summary({ verdict, category, need, usual, gap, steps: all, isSavedByMoving }, say) {
     const about = say.roundedMoney;
     const sum = about(sumMoney(all.map(({ monthly }) => monthly)));
     const start = category
@@ -83,7 +83,7 @@ export const steps: typeof en.steps = {
       return `${start} No vemos ningún paso que cubra los ${about(gap)} de diferencia.`;
     const these =
       all.length === 1 ? 'Un paso aporta' : `${all.length} pasos aportan`;
-    return `${start} La diferencia es de ${about(gap)}. ${these} ${verdict === 'short' ? 'solo ' : ''}${sum} al mes.`;
+    return `${start} La diferencia es de ${about(gap)}. ${these} ${verdict === 'short' ? 'solo ' : ''}${sum} al mes.${isSavedByMoving && all.some(({ subject }) => subject) ? ' Pasa también al ahorro lo que gastes de menos.' : ''}`;
   },
 
   offer(action, say) {

@@ -27,6 +27,8 @@ export interface PlanFigures {
   /** Save: what usually goes to it already. Reduce: what is usually spent. */
   usual: Money;
   gap: Money;
+  /** Spending less counts for nothing until the money is moved to savings. */
+  isSavedByMoving?: boolean;
   /** When the steps fall short: a date or an amount that they would meet. */
   works: Partial<GoalTarget>;
 }

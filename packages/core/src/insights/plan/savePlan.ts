@@ -25,6 +25,8 @@ const EASY_SHARE = 0.7;
 const MOST_SHARE = 0.9;
 /** A plan that has been started is not redrawn for less than this share of the need. */
 const SLACK_SHARE = 0.1;
+/** Tried in turn, so that several gentle cuts come before one deep one. */
+const DEPTHS = [CUTS.gentle, 0.3, 0.4, CUTS.deep];
 
 export function savePlan(scene: Scene, brief: Brief): Omit<Plan, 'standing'> {
   const { history, day } = scene;
@@ -43,18 +45,12 @@ export function savePlan(scene: Scene, brief: Brief): Omit<Plan, 'standing'> {
   const sure =
     unaided -
     (goal.method === 'leftOver' ? share * now.unspent * (1 - EASY_SHARE) : 0);
-  if (need <= sure)
-    return {
-      ...plain,
-      verdict: 'enough',
-      usual: whole(unaided),
-      gap: ZERO,
-      steps: taken,
-    };
+  const enough = { ...plain, verdict: 'enough', usual: whole(unaided), gap: ZERO, steps: taken } as const;
+  if (need <= sure) return enough;
 
   const usual = whole(share * basis.putAway);
   const gap = money(need - usual);
-  const figures = { ...plain, usual, gap };
+  const figures = { ...plain, usual, gap, isSavedByMoving: goal.method === 'savings' };
   if (taken.length > 0 && sumOf(taken) >= gap - need * SLACK_SHARE)
     return { ...figures, verdict: 'closes', steps: taken };
 
@@ -76,6 +72,7 @@ export function savePlan(scene: Scene, brief: Brief): Omit<Plan, 'standing'> {
       if (steps.length >= slots || sumOf(steps) + easy >= gap) break;
       steps.push(atMost(option, gap - sumOf(steps), history.currency));
     }
+    steps.sort((a, b) => b.step.monthly - a.step.monthly);
     const moved = transfer(Math.min(gap - sumOf(steps), room * MOST_SHARE));
     if (held && held.step.monthly >= moved.monthly) return [held, ...steps];
     if (moved.monthly <= 0) return steps;
@@ -86,11 +83,12 @@ export function savePlan(scene: Scene, brief: Brief): Omit<Plan, 'standing'> {
     ];
   }
 
+  for (const cut of DEPTHS) {
+    const steps = draw(cut);
+    if (sumOf(steps) >= gap) return { ...figures, verdict: 'closes', steps };
+  }
+  if (need <= unaided) return enough;
   const gentle = draw(CUTS.gentle);
-  const closing = [gentle, draw(CUTS.deep)].find(
-    (steps) => sumOf(steps) >= gap,
-  );
-  if (closing) return { ...figures, verdict: 'closes', steps: closing };
   const daily = (usual + sumOf(gentle)) / DAYS_PER_MONTH;
   const arrival = arrivalAt(daily, standing.remaining, standing.measuredOn);
   const reachable =
@@ -110,7 +108,7 @@ export function savePlan(scene: Scene, brief: Brief): Omit<Plan, 'standing'> {
   };
 }
 
-/** The largest cut, then the largest at a named merchant or bill, then the rest. */
+/** The largest cut at a named merchant or bill, which is the easiest to act on, and then the rest by size. */
 export function openCuts(
   scene: Scene,
   spending: Spending,
@@ -124,7 +122,7 @@ export function openCuts(
       !hasOwnGoal(scene, step.subject.category),
   );
   const named = cuts.filter(({ step }) => step.subject?.merchant);
-  return [...new Set([...cuts.slice(0, 1), ...named.slice(0, 1), ...cuts])];
+  return [...new Set([...named.slice(0, 1), ...cuts])];
 }
 
 /** What the two cuts of a new save goal's plan would free each month. */

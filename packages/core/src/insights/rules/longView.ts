@@ -13,7 +13,6 @@ import {
   categoryOf,
   fullMonthsBefore,
   groupBy,
-  nameOf,
   within,
   type Transaction,
 } from '../../ledger';
@@ -135,17 +134,9 @@ export const billsYear: Rule = {
       ...rows,
       ...then.map((row) => ({ ...row, amount: money(-row.amount) })),
     ];
-    // By kind where there is one, so that a new lender is set against the old.
-    const movers = [
-      ...groupBy(signed, (row) =>
-        categoryOf(row) === 'other' ? row.merchantKey : categoryOf(row),
-      ).values(),
-    ]
-      .map((own) => ({
-        category: categoryOf(own[0] as Transaction),
-        name: nameOf(own[0] as Transaction),
-        amount: total(own),
-      }))
+    // By kind, so that a new lender is set against the old.
+    const movers = [...groupBy(signed, categoryOf)]
+      .map(([category, own]) => ({ category, amount: total(own) }))
       .filter(({ amount }) => amount * (after - before) > 0)
       .sort((a, b) => Math.abs(b.amount) - Math.abs(a.amount))
       .slice(0, MOVERS);

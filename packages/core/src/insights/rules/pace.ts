@@ -95,7 +95,7 @@ export const slipping: Rule = {
             cause,
           },
           worth: 0.8,
-            rows: [
+          rows: [
             ...savingEvidence(scene, goal),
             ...(cause && largest ? [largest] : []),
           ],

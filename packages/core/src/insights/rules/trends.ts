@@ -25,7 +25,7 @@ import {
   categorySubject,
   isEveryday,
   merchantSubject,
-  overlap
+  overlap,
 } from '../subject';
 
 const RISE = 1.3;

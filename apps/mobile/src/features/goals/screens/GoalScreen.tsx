@@ -25,6 +25,8 @@ export function GoalScreen({
     { params: { id } },
     { enabled: !!goal },
   );
+  // The plan tells how its own steps are going.
+  const running = report.data?.levers.map(({ name }) => name) ?? [];
   if (!goal) return <GoneGoal />;
   return (
     <Screen>
@@ -46,7 +48,7 @@ export function GoalScreen({
       {report.data && (
         <>
           <Sources goal={goal} sources={report.data.sources} />
-          <PastAdvice advice={report.data.advice} />
+          <PastAdvice advice={report.data.advice.filter(({ summary }) => !running.includes(summary))} />
         </>
       )}
       <GoalActions goal={goal} />
