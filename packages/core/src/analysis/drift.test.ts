@@ -61,7 +61,12 @@ describe('merchantDrift', () => {
   });
 
   it('does not take two meals a month apart for a bill', () => {
-    expect(driftOf([[40, 60], [5, 60]])).toMatchObject([{ billingTiming: false }]);
+    expect(
+      driftOf([
+        [40, 60],
+        [5, 60],
+      ]),
+    ).toMatchObject([{ billingTiming: false }]);
   });
 
   it('is sustained only when the rise outlasts the largest charge', () => {

@@ -177,6 +177,14 @@ describe('habitProblems', () => {
 
 it('keeps a best of five days when a daily habit becomes weekly', () => {
   const history = aHistory([meal(5)], through(6));
-  const weekly = withRule(habit(), { ...NO_DINING, period: 'week' }, history, day(6));
-  expect(habitStanding(weekly, history, day(6))).toMatchObject({ bestStreak: 0, bestDays: 5 });
+  const weekly = withRule(
+    habit(),
+    { ...NO_DINING, period: 'week' },
+    history,
+    day(6),
+  );
+  expect(habitStanding(weekly, history, day(6))).toMatchObject({
+    bestStreak: 0,
+    bestDays: 5,
+  });
 });

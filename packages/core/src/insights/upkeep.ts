@@ -44,23 +44,37 @@ export function keptUp(stored: readonly Card[], present: Present): Card[] {
 }
 
 /** The same object when nothing differs, so that a write need not compare every old card with its stored self. */
-function patched<Value extends object>(value: Value, changes: Partial<Value>): Value {
+function patched<Value extends object>(
+  value: Value,
+  changes: Partial<Value>,
+): Value {
   const isSame = (one: unknown, other: unknown): boolean =>
     Array.isArray(one) && Array.isArray(other)
-      ? one.length === other.length && one.every((item, index) => item === other[index])
+      ? one.length === other.length &&
+        one.every((item, index) => item === other[index])
       : one === other;
   const keys = Object.keys(changes) as (keyof Value)[];
-  return keys.every((key) => isSame(value[key], changes[key])) ? value : { ...value, ...changes };
+  return keys.every((key) => isSame(value[key], changes[key]))
+    ? value
+    : { ...value, ...changes };
 }
 
 function isLinked({ accountIds }: Card, present: Present): boolean {
-  return present.accountIds.length > 0 && accountIds.every((id) => present.accountIds.includes(id));
+  return (
+    present.accountIds.length > 0 &&
+    accountIds.every((id) => present.accountIds.includes(id))
+  );
 }
 
 /** An unanswered plan gives way to the one for its goal's new terms. */
 function isSuperseded(card: Card, present: Present): boolean {
   const goal = card.facts.rule === 'plan' && standingFor(card, present)?.goal;
-  return !!goal && !card.acceptance && !card.dismissal && card.occasion !== termsKey(goal);
+  return (
+    !!goal &&
+    !card.acceptance &&
+    !card.dismissal &&
+    card.occasion !== termsKey(goal)
+  );
 }
 
 function standingFor(
@@ -80,7 +94,12 @@ function withGoal(card: Card, present: Present): Card[] {
   });
   const name = standingFor(card, present)?.goal.name;
   if (!card.goal || name)
-    return [patched(card, { effects, goal: card.goal && patched(card.goal, { name }) })];
+    return [
+      patched(card, {
+        effects,
+        goal: card.goal && patched(card.goal, { name }),
+      }),
+    ];
   if (card.kind === 'goal') return card.dismissal ? [card] : [];
   return [{ ...card, effects, goal: null, action: null, acceptance: null }];
 }

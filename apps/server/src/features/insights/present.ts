@@ -14,13 +14,7 @@ import type { Wording } from '../../i18n';
 import { inCurrency, prose, wordCard } from '../../i18n/advice';
 
 /** These cards are nothing but their offer. Any other reports something, which stays true when its offer lapses. */
-const ADVICE = [
-  'plan',
-  'suggestion',
-  'reduceRunway',
-  'step',
-  'retired',
-];
+const ADVICE = ['plan', 'suggestion', 'reduceRunway', 'step', 'retired'];
 
 export function presentCard(card: Card, wording: Wording): InsightRecord {
   const { facts, largest, before, subject } = card;

@@ -73,7 +73,15 @@ function detail(step: Step, say: Wording): string {
 
 /** Where a goal's plan stands, and how its steps add up. */
 function summary(
-  { verdict, category, need, usual, gap, steps, isSavedByMoving }: FactsByRule['plan'],
+  {
+    verdict,
+    category,
+    need,
+    usual,
+    gap,
+    steps,
+    isSavedByMoving,
+  }: FactsByRule['plan'],
   say: Wording,
 ): string {
   const about = say.roundedMoney;

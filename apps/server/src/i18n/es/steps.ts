@@ -72,7 +72,10 @@ export const steps: typeof en.steps = {
     }
   },
 
-  summary({ verdict, category, need, usual, gap, steps: all, isSavedByMoving }, say) {
+  summary(
+    { verdict, category, need, usual, gap, steps: all, isSavedByMoving },
+    say,
+  ) {
     const about = say.roundedMoney;
     const sum = about(sumMoney(all.map(({ monthly }) => monthly)));
     const start = category

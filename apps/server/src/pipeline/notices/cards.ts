@@ -21,7 +21,8 @@ const UNANNOUNCED = [
 
 function isAnnounced({ facts }: Card): boolean {
   // That nothing has changed is no news, unless a charge that was to stop goes on.
-  if (facts.rule === 'followUp') return wentWell(facts.followUp) || facts.step.kind === 'cancel';
+  if (facts.rule === 'followUp')
+    return wentWell(facts.followUp) || facts.step.kind === 'cancel';
   return !UNANNOUNCED.includes(facts.rule);
 }
 
@@ -37,7 +38,11 @@ export const cardNotices: NoticeSource = ({ draft, today }) => {
     .all(insights)
     .filter(
       (card) =>
-        card.state === 'new' && isNews(card.date, today) && !card.expired && isAnnounced(card) && !(isGoalInDoubt && card.kind === 'goal'),
+        card.state === 'new' &&
+        isNews(card.date, today) &&
+        !card.expired &&
+        isAnnounced(card) &&
+        !(isGoalInDoubt && card.kind === 'goal'),
     )
     .map((card) => {
       const { id, facts, goal, effects, currency } = card;

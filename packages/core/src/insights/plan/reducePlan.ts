@@ -1,13 +1,21 @@
-import { addDays } from '../../calendar';
+import { addDays, monthRange, type Day } from '../../calendar';
+import { AVERAGED_MONTHS } from '../../compass';
+import { booksOf, metTarget, monthsSpentOn, roundFigure } from '../../goals';
 import {
-  baselineOf,
-  booksOf,
-  metTarget,
-  monthsSpentOn,
-  roundFigure,
-} from '../../goals';
-import { categoryIs, type Category } from '../../ledger';
-import { apportion, money, wholeUnits, ZERO, type Money } from '../../money';
+  categoryIs,
+  fullMonthsBefore,
+  type Category,
+  type History,
+} from '../../ledger';
+import {
+  apportion,
+  largestOf,
+  money,
+  total,
+  wholeUnits,
+  ZERO,
+  type Money,
+} from '../../money';
 import { isEssential, type Scene } from '../scene';
 import { categorySubject } from '../subject';
 import { CUTS, mostOff, type Place } from './cuts';
@@ -29,8 +37,8 @@ export function reducePlan(scene: Scene, brief: Brief): Omit<Plan, 'standing'> {
   const { standing, taken, spending, isFree } = brief;
   const { targetAmount: need, baseline } = standing.goal;
   const category = standing.goal.category as Category;
-  const levelOn = (on: string): Money =>
-    inWholeUnits(baselineOf(history, category, on) ?? 0, currency);
+  const levelOn = (on: Day): Money =>
+    inWholeUnits(usualOn(history, category, on), currency);
   const now = levelOn(addDays(day, 1));
   const plain = { category, need, works: {} };
   if (now <= need)
@@ -98,6 +106,16 @@ export function reducePlan(scene: Scene, brief: Brief): Omit<Plan, 'standing'> {
     steps: best,
     works: { targetAmount: targetAmount ?? undefined },
   };
+}
+
+/** The mean of the last three full months, as a goal's baseline is, unless one purchase is most of them. */
+function usualOn(history: History, category: Category, day: Day): number {
+  const rows = fullMonthsBefore(history.covered, day, AVERAGED_MONTHS).map(
+    (month) => booksOf(history).spendingOn(category, monthRange(month)),
+  );
+  const [spent, largest] = [total(rows.flat()), largestOf(rows.flat())];
+  const isOnePurchase = rows.length === AVERAGED_MONTHS && 2 * largest > spent;
+  return (isOnePurchase ? spent - largest : spent) / Math.max(1, rows.length);
 }
 
 /** Each merchant gives the same share, in whole units that add up. */

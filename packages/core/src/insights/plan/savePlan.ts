@@ -45,12 +45,23 @@ export function savePlan(scene: Scene, brief: Brief): Omit<Plan, 'standing'> {
   const sure =
     unaided -
     (goal.method === 'leftOver' ? share * now.unspent * (1 - EASY_SHARE) : 0);
-  const enough = { ...plain, verdict: 'enough', usual: whole(unaided), gap: ZERO, steps: taken } as const;
+  const enough = {
+    ...plain,
+    verdict: 'enough',
+    usual: whole(unaided),
+    gap: ZERO,
+    steps: taken,
+  } as const;
   if (need <= sure) return enough;
 
   const usual = whole(share * basis.putAway);
   const gap = money(need - usual);
-  const figures = { ...plain, usual, gap, isSavedByMoving: goal.method === 'savings' };
+  const figures = {
+    ...plain,
+    usual,
+    gap,
+    isSavedByMoving: goal.method === 'savings',
+  };
   if (taken.length > 0 && sumOf(taken) >= gap - need * SLACK_SHARE)
     return { ...figures, verdict: 'closes', steps: taken };
 

@@ -25,7 +25,10 @@ export function PastAdvice({
     <Stack>
       <GroupTitle title={text.title} />
       {advice.map(({ insightId: id, acceptedOn, summary, result, outcome }) => (
-        <Card key={`${id} ${summary}`} onPress={() => navigator.navigate('Insight', { id })}>
+        <Card
+          key={`${id} ${summary}`}
+          onPress={() => navigator.navigate('Insight', { id })}
+        >
           <Row spread wrap>
             <AppText variant="caption">{format.day(acceptedOn)}</AppText>
             {result && (

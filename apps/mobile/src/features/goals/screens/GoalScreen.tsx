@@ -48,7 +48,11 @@ export function GoalScreen({
       {report.data && (
         <>
           <Sources goal={goal} sources={report.data.sources} />
-          <PastAdvice advice={report.data.advice.filter(({ summary }) => !running.includes(summary))} />
+          <PastAdvice
+            advice={report.data.advice.filter(
+              ({ summary }) => !running.includes(summary),
+            )}
+          />
         </>
       )}
       <GoalActions goal={goal} />
