@@ -9,7 +9,7 @@ import { AVERAGED_MONTHS } from '../compass/usualMonth';
 import type { Ledger, LedgerRow } from '../intake/ledger';
 import { flowsOf, LAST_DAY, nameOf, within } from '../ledger';
 import { median } from '../money';
-import { monthsOf } from './behaviour';
+import { keepsComing } from './behaviour';
 import { guessAbout, type Guess } from './guess';
 import { payeesOf } from './payees';
 import { unclearRows } from './unclear';
@@ -89,7 +89,7 @@ export function questionsOf(
     );
     if (!asked[0]) continue;
     const guess = guessAbout(asked, { rows, typicalMonth, ownName, invests });
-    const returning = monthsOf(asked) > 1 ? RETURNING_WEIGHT : 1;
+    const returning = keepsComing(asked) ? RETURNING_WEIGHT : 1;
     const effect = sizeOf(asked, weightOf) * DOUBT[guess] * returning;
     if (effect < least && !everything) continue;
     ranked.push({

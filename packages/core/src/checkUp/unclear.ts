@@ -69,7 +69,8 @@ function isOutsized(
   paid: readonly LedgerRow[],
   typicalMonth: number,
 ): boolean {
-  const share = categoryIs(row.found, 'bill') ? 1 : OUTSIZED_SHARE;
+  const usual = categoryIs(row.found, 'bill') ? 1 : OUTSIZED_SHARE;
+  const share = isRound(row.amount) ? usual / 2 : usual;
   return (
     row.amount >= typicalMonth * share &&
     row.found !== 'cash' &&
