@@ -12,6 +12,7 @@ import {
 import type { ScreenProps } from '@/shared/routes';
 import { queueEdit, useList, useStore } from '@/store';
 import { ledgerRow } from '../ledgerRows';
+import { GoBackButton } from './GoBackButton';
 import { QuestionStep } from './QuestionStep';
 import { useSitting } from './useSitting';
 import { WhatChanged } from './WhatChanged';
@@ -79,15 +80,7 @@ export function CheckUpScreen({
       }
     >
       <WhatChanged {...sitting.change()} />
-      {taken > 0 && (
-        <Button
-          kind="text"
-          tone="neutral"
-          icon="arrow-undo-outline"
-          label={checkUp.previous}
-          onPress={sitting.goBack}
-        />
-      )}
+      <GoBackButton sitting={sitting} />
       <Stack>
         <AppText variant="title" role="heading">
           {others.title}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useText } from '@/i18n';
 import { AppText, Button, Row, Screen, Stack } from '@/shared/components';
 import { AnswerButtons } from './AnswerButtons';
+import { GoBackButton } from './GoBackButton';
 import { Payee } from './Payee';
 import type { Sitting } from './useSitting';
 
@@ -27,15 +28,7 @@ export function QuestionStep({
       refreshable={false}
       footer={
         <Row spread wrap gap={0}>
-          {sitting.taken > 0 && (
-            <Button
-              kind="text"
-              tone="neutral"
-              icon="arrow-undo-outline"
-              label={checkUp.previous}
-              onPress={sitting.goBack}
-            />
-          )}
+          <GoBackButton sitting={sitting} />
           <Button
             kind="text"
             tone="neutral"

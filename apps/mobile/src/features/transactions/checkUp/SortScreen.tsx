@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useFormat, useText } from '@/i18n';
 import { AppText, Button, EmptyState, Row, Screen } from '@/shared/components';
 import type { ScreenProps } from '@/shared/routes';
+import { GoBackButton } from './GoBackButton';
 import { QuestionStep } from './QuestionStep';
 import { useSitting } from './useSitting';
 import { WhatChanged } from './WhatChanged';
@@ -44,18 +45,8 @@ export function SortScreen({
   return (
     <Screen footer={<Button label={common.done} onPress={navigation.goBack} />}>
       <EmptyState icon="checkmark-done" tone="green" {...checkUp.finished} />
-      {taken > 0 && (
-        <>
-          <WhatChanged {...sitting.change()} />
-          <Button
-            kind="text"
-            tone="neutral"
-            icon="arrow-undo-outline"
-            label={checkUp.previous}
-            onPress={sitting.goBack}
-          />
-        </>
-      )}
+      {taken > 0 && <WhatChanged {...sitting.change()} />}
+<GoBackButton sitting={sitting} />
       {answers}
     </Screen>
   );
