@@ -69,8 +69,7 @@ export function guessAbout(
   if (share >= LARGE_SUM_SHARE) {
     const goesBothWays = paid.length > 0 && received.length > 0;
     if (goesBothWays && (isPerson || areChosenSums(received))) return 'own';
-    if (!isPerson && areChosenSums(paid))
-      return 'investing';
+    if (!isPerson && areChosenSums(paid)) return 'investing';
   }
   return largest.amount > 0
     ? guessPayment(behaviour)

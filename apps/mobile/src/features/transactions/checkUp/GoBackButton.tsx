@@ -7,5 +7,13 @@ import type { Sitting } from './useSitting';
 export function GoBackButton({ sitting }: { sitting: Sitting }): ReactNode {
   const { checkUp } = useText();
   if (sitting.taken === 0) return null;
-  return <Button kind="text" tone="neutral" icon="arrow-undo-outline" label={checkUp.previous} onPress={sitting.goBack} />;
+  return (
+    <Button
+      kind="text"
+      tone="neutral"
+      icon="arrow-undo-outline"
+      label={checkUp.previous}
+      onPress={sitting.goBack}
+    />
+  );
 }

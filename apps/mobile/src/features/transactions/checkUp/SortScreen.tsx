@@ -46,7 +46,7 @@ export function SortScreen({
     <Screen footer={<Button label={common.done} onPress={navigation.goBack} />}>
       <EmptyState icon="checkmark-done" tone="green" {...checkUp.finished} />
       {taken > 0 && <WhatChanged {...sitting.change()} />}
-<GoBackButton sitting={sitting} />
+      <GoBackButton sitting={sitting} />
       {answers}
     </Screen>
   );
