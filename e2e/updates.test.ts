@@ -5,7 +5,14 @@ import {
   uploadStatement,
 } from '@finance-habit/server/testing';
 import { expect, test } from 'vitest';
-import { openTab, see, signIn, startJourney, tap } from './support';
+import {
+  isInstalled,
+  openTab,
+  see,
+  signIn,
+  startJourney,
+  tap,
+} from './support';
 
 async function startBehind() {
   const journey = await startJourney({ now: '2026-07-03T12:00:00Z' });
@@ -50,6 +57,29 @@ test.each(['drop', 'paste'])(
     await see(page, '8 new transactions');
   },
 );
+
+test('a file shared with the installed app is added only once the member agrees', async () => {
+  const { page, server } = await startBehind();
+  await isInstalled(page);
+  // A browser hands a share over as this form.
+  await page.evaluate((text) => {
+    const data = new DataTransfer();
+    data.items.add(new File([text], 'July statement.csv'));
+    const form = document.body.appendChild(document.createElement('form'));
+    Object.assign(form, {
+      action: '/share',
+      method: 'POST',
+      enctype: 'multipart/form-data',
+    });
+    const input = form.appendChild(document.createElement('input'));
+    Object.assign(input, { type: 'file', name: 'files', files: data.files });
+    form.submit();
+  }, NEWER);
+  await see(page, 'July statement.csv');
+  expect(server.requests).not.toContain('POST /statements');
+  await tap(page, 'Add it');
+  await see(page, '8 new transactions');
+});
 
 test('an ambiguous file sent with a key is answered in the app', async () => {
   const { page, member } = await startBehind();
