@@ -412,6 +412,15 @@ describe('Trimmed', () => {
 });
 
 describe('Made it stick', () => {
+  it('is not earned by spending that had stopped before the step', async () => {
+    const lines = months({}, ...repeat(5, { dining: 0 }));
+    const home = await after('2025-04-01', lines);
+    await resolveToDineLess(home);
+    await home.reach('2025-06-20');
+    expect(await home.earned('made_it_stick')).toEqual({});
+    expect(await home.milestones('stepHeld')).toEqual([]);
+  });
+
   it.each([
     ['holds for both follow-ups', 200, { made_it_stick: '2025-05-26' }],
     ['slips in the second', 480, {}],

@@ -1,4 +1,4 @@
-import { addDays, monthOf, type DayRange } from '../../calendar';
+import { addDays, monthOf, trailingDays, type DayRange } from '../../calendar';
 import {
   BLOCK_DAYS,
   gainOf,
@@ -6,6 +6,7 @@ import {
   type Commitment,
   type FollowUp,
 } from '../../insights';
+import { total } from '../../money';
 import type { Earning, Judge } from '../badge';
 import type { Facts } from '../facts';
 import { bestOf, notStarted } from '../judges';
@@ -21,11 +22,18 @@ export function daysOf([first, second]: FollowUpPair): DayRange {
 /** Each two follow-ups running that `isGood`, once they have settled. */
 export function goodPairs(
   facts: Facts,
-  { followUps }: Commitment,
+  { followUps, step, acceptedOn }: Commitment,
   isGood: (followUp: FollowUp) => boolean,
 ): FollowUpPair[] {
+  const spentIn = (range: DayRange): number =>
+    total(spendingOn(step, facts.history, range));
+  // Spending that had already stopped was not stopped by the step.
+  const before = spentIn(trailingDays(acceptedOn, 2 * BLOCK_DAYS));
   return (windowsOf(followUps, 2) as FollowUpPair[]).filter(
-    (pair) => pair.every(isGood) && !facts.flawIn(daysOf(pair)),
+    (pair) =>
+      pair.every(isGood) &&
+      !facts.flawIn(daysOf(pair)) &&
+      (step.kind === 'transfer' || spentIn(daysOf(pair)) < before),
   );
 }
 

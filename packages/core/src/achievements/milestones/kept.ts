@@ -2,7 +2,7 @@ import { median, money } from '../../money';
 import type { Figure } from '../badge';
 import type { MonthSummary } from '../months';
 
-const WINDFALL_TIMES_TYPICAL = 1.5;
+const WINDFALL_TIMES_TYPICAL = 1.4;
 
 export function keptIn({ income, spend }: MonthSummary): number {
   return income - spend;
@@ -13,7 +13,7 @@ export function keptFigure(one: MonthSummary): Figure {
   return { label: 'monthKept', month: one.month, amount, against };
 }
 
-/** Money left from a windfall, or from two paydays in one month, is not the member's doing. */
+/** Money left from a windfall, or from an extra payday in the month, is not the member's doing. */
 export function isWindfall(
   month: MonthSummary,
   earlier: readonly MonthSummary[],

@@ -17,6 +17,9 @@ export const MILESTONE_KINDS = [
 
 export type MilestoneKind = (typeof MILESTONE_KINDS)[number];
 
+/** Less than this share of a usual month is not worth telling. */
+export const MATERIAL_SHARE_OF_USUAL = 0.01;
+
 /** Something true and good that is smaller than a badge. It is dated to the end of its period. */
 export interface Milestone {
   /** The same for the same event, whenever it is found. */

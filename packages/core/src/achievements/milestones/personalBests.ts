@@ -14,13 +14,12 @@ import { endState } from '../monthEnd';
 import { areComparable, spentOn, usualFor, type MonthSummary } from '../months';
 import { earningOver } from '../outcome';
 import { isWindfall, keptFigure, keptIn } from './kept';
-import type { Milestone } from './milestone';
+import { MATERIAL_SHARE_OF_USUAL, type Milestone } from './milestone';
 import { evenedOut, ofMonth } from './ofMonth';
 
 /** A best holds for this many months at least, and is looked for over a year at most. */
 const LEAST_MONTHS = 6;
 const MOST_MONTHS = 12;
-const MATERIAL_SHARE_OF_USUAL = 0.01;
 const LEAST_CUT = 0.1;
 
 /** Paid as you go: a bill that slips into the next month is no saving, and nor is a month without a trip. */

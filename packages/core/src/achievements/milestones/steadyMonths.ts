@@ -14,6 +14,7 @@ import { ofMonth } from './ofMonth';
 const LEAST_RUN = 3;
 const MONTHS_IN_PROOF = 12;
 const LEAST_PERCENT_KEPT = 10;
+const LEAST_PERCENT_KEPT_OFF_COURSE = 20;
 
 function savingRun(
   month: MonthSummary,
@@ -38,12 +39,12 @@ function savingRun(
 
 function monthKept(month: MonthSummary): Milestone[] {
   const count = Math.floor((100 * keptIn(month)) / month.income);
-  const isEarned =
-    count >= LEAST_PERCENT_KEPT &&
-    !month.flaw &&
-    !isWindfall(month, month.baseline) &&
-    endState(month) !== 'off_course';
-  if (!isEarned) return [];
+  const least =
+    endState(month) === 'off_course'
+      ? LEAST_PERCENT_KEPT_OFF_COURSE
+      : LEAST_PERCENT_KEPT;
+  if (month.flaw || count < least || isWindfall(month, month.baseline))
+    return [];
   const news = {
     count,
     amount: money(keptIn(month)),

@@ -1,6 +1,11 @@
 import { addDays, monthOf } from '../../calendar';
 import { savingsMoves } from '../../goals';
-import { gainOf, wentWell, type Commitment } from '../../insights';
+import {
+  gainOf,
+  wentWell,
+  type Commitment,
+  type FollowUp,
+} from '../../insights';
 import { groupBy } from '../../ledger';
 import { money } from '../../money';
 import type { Earning } from '../badge';
@@ -12,18 +17,16 @@ import {
   type FollowUpPair,
 } from '../families/madeItStick';
 import { usualFor } from '../months';
-import type { Milestone } from './milestone';
+import { MATERIAL_SHARE_OF_USUAL, type Milestone } from './milestone';
 
-/** Whether the last whole month of `pair` cost less than the usual month when the step was taken. */
-function spentLessInAll(
-  facts: Facts,
-  { acceptedOn }: Commitment,
-  pair: FollowUpPair,
-): boolean {
+function netGain(pair: FollowUpPair): number {
+  return pair.reduce((sum, one) => sum + gainOf(one) - one.elsewhere, 0);
+}
+
+/** All that was spent in the last month to end within `pair`. */
+function lastMonthsSpend({ months }: Facts, pair: FollowUpPair): number {
   const { to } = daysOf(pair);
-  const last = facts.months.filter(({ range }) => range.to <= to).at(-1);
-  const start = facts.monthHolding(acceptedOn);
-  return !!last && !!start && last.spend < usualFor(start);
+  return months.filter(({ range }) => range.to <= to).at(-1)?.spend ?? Infinity;
 }
 
 function movedOver({ history }: Facts, pair: FollowUpPair): Earning {
@@ -41,14 +44,20 @@ function movedOver({ history }: Facts, pair: FollowUpPair): Earning {
 function held(facts: Facts, commitment: Commitment): Milestone[] {
   const { kind, subject } = commitment.step;
   const isSaving = kind === 'transfer';
-  const pair = goodPairs(
-    facts,
-    commitment,
-    (one) => wentWell(one) && gainOf(one) > one.elsewhere,
-  ).find((one) => isSaving || spentLessInAll(facts, commitment, one));
+  // A bill that was not charged at all has only slipped or paused.
+  const isGood = (one: FollowUp): boolean =>
+    wentWell(one) &&
+    gainOf(one) > one.elsewhere &&
+    (kind !== 'review' || one.amount > 0);
+  const start = facts.monthHolding(commitment.acceptedOn);
+  const usual = start ? usualFor(start) : 0;
+  const pair = goodPairs(facts, commitment, isGood).find(
+    (one) =>
+      netGain(one) >= MATERIAL_SHARE_OF_USUAL * usual &&
+      (isSaving || lastMonthsSpend(facts, one) < usual),
+  );
   if (!pair) return [];
   const { from, to } = daysOf(pair);
-  const gain = pair.reduce((sum, one) => sum + gainOf(one) - one.elsewhere, 0);
   return [
     {
       id: `stepHeld ${commitment.id}`,
@@ -57,7 +66,7 @@ function held(facts: Facts, commitment: Commitment): Milestone[] {
         kind: 'stepHeld',
         name: subject?.merchant?.name,
         category: subject?.category,
-        amount: money(gain),
+        amount: money(netGain(pair)),
         day: from,
       },
       earning: () =>
