@@ -72,6 +72,7 @@ test('an uploaded statement reaches the compass, takes edits, adds nothing twice
     .selectOption('GBP · British Pound');
   await see(sheet, /£/);
   await finish(sheet, 'Save 1,200 transactions');
+  await tap(page, 'No, that’s all');
   await tap(page, /^Skip/);
 
   await see(page, 'As of December 28, 2025');

@@ -171,13 +171,25 @@ test('a question is pressing only when its answer could change a state', () => {
     const goals = gap
       ? [{ since: '2026-01-01', gap: dollars(gap), category: null }]
       : [];
-    return stakeOf(askAll(ledger)[0], history, goals);
+    return stakeOf(askAll(ledger)[0], history, null, goals);
   };
   expect(stake([['2026-07-10', 'ZORVEX', 1500]])).toBe('dial');
   expect(stake([['2026-07-10', 'ZORVEX', 60]])).toBeNull();
   expect(stake(monthly('03', 'ZORVEX', 912.4))).toBeNull();
   expect(stake([['2026-02-10', 'ZORVEX', 1500]], 1000)).toBe('goal');
   expect(stake([['2026-02-10', 'ZORVEX', 1500]], 2000)).toBeNull();
+});
+
+test('under a pace that early rent has already put off course, the outlook makes it pressing', () => {
+  const ledger = ledgerWith(...monthly('01', 'OAKWOOD RENT', 3012), [
+    '2026-07-10',
+    'ZORVEX',
+    1500,
+  ]);
+  const history = buildHistory(ledger.accounts, ledger.rows, 'USD');
+  const [question] = ask(ledger);
+  expect(stakeOf(question, history, null, [])).toBeNull();
+  expect(stakeOf(question, history, dollars(6500), [])).toBe('dial');
 });
 
 test('any answer settles the largest row that was asked about, and can be taken back', () => {

@@ -5,15 +5,15 @@ import {
   type Day,
   type DayRange,
 } from '../calendar';
-import { paceOf } from '../compass/pace';
-import { usualMonth } from '../compass/usualMonth';
+import { finishOf, paceOf } from '../compass/pace';
+import { usualMonth, type UsualMonth } from '../compass/usualMonth';
 import {
   categoryOf,
   type Category,
   type History,
   type Transaction,
 } from '../ledger';
-import { money, total } from '../money';
+import { money, total, type Money } from '../money';
 import type { Question } from './questions';
 
 export const STAKES = ['dial', 'goal'] as const;
@@ -36,6 +36,7 @@ export interface GoalMargin {
 export function stakeOf(
   { rows, guess }: Question,
   history: History,
+  forecast: Money | null,
   goals: readonly GoalMargin[],
 ): Stake | null {
   const { asOf } = history;
@@ -51,10 +52,15 @@ export function stakeOf(
   const before = totalIn(paid, usual.months.map(monthRange));
   const spent = history.spentIn(soFar);
   const without = { ...usual, spent: money(usual.spent - before) };
+  // Early rent alone puts the pace off course, and then the outlook decides about an alarm.
+  const states = (less: number, month: UsualMonth): string =>
+    [
+      paceOf(money(spent - less), month, asOf)?.state,
+      forecast === null ? null : finishOf(forecast - less, month),
+    ].join();
   if (
     Math.max(now, before / usual.over) >= least &&
-    paceOf(spent, usual, asOf)?.state !==
-      paceOf(money(spent - now), without, asOf)?.state
+    states(0, usual) !== states(now, without)
   ) {
     return 'dial';
   }

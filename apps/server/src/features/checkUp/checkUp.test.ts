@@ -41,6 +41,18 @@ test('a payment that decides the dial is asked about until it is answered or pas
   expect((await member.sync()).openQuestion?.key).not.toBe('j marsh');
 });
 
+test('an answer that leaves the month high pushes no notice in the middle of the check-up', async () => {
+  const { member } = await linked('2026-06-12,J MARSH,-4000.00');
+  for (const merchantKey of ['j marsh', 'quillonvest']) {
+    await member.call('PATCH /merchants', {
+      body: { merchantKey, edit: { out: 'people' } },
+    });
+  }
+  const { compass, notices } = await member.sync();
+  expect(compass.state).toBe('off_course');
+  expect(notices.filter(({ type }) => type === 'compass')).toEqual([]);
+});
+
 test("a merchant's answer and name are synced, and an unknown merchant is refused", async () => {
   const { member } = await linked();
   const edit = { out: 'housing', name: 'Landlord' } as const;

@@ -1,4 +1,9 @@
-import { addDays, daysBetween, type Day } from '@finance-habit/core/calendar';
+import {
+  addDays,
+  daysBetween,
+  monthOf,
+  type Day,
+} from '@finance-habit/core/calendar';
 import {
   newestIdOf,
   questionsOf,
@@ -12,6 +17,7 @@ import {
   type Standing,
 } from '@finance-habit/core/goals';
 import { checkUp, NOT_DUE, openQuestion } from '../../db/collections/checkUp';
+import { compassMonths } from '../../db/collections/compass';
 import { links } from '../../db/collections/links';
 import type { Member } from '../../db/member';
 import type { Derivation } from '../derivation';
@@ -36,10 +42,12 @@ export function deriveCheckUp(derivation: Derivation): void {
   const margins = goalStandings(derivation).flatMap((standing) =>
     marginOf(standing, history.asOf ?? today),
   );
+  const latest = draft.get(compassMonths, monthOf(history.asOf ?? today));
+  const forecast = latest?.snapshots.at(-1)?.forecast ?? null;
   for (const question of openQuestions(draft)) {
     const { key, rows } = question;
     if (stored?.passedIds.includes(newestIdOf(question))) continue;
-    const stake = stakeOf(question, history, margins);
+    const stake = stakeOf(question, history, forecast, margins);
     const transactionIds = rows.map(({ id }) => id);
     if (stake) return draft.set(openQuestion, { key, stake, transactionIds });
   }

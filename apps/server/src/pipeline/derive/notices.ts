@@ -1,5 +1,6 @@
 import { daysBetween, type Day } from '@finance-habit/core/calendar';
 import { clockOf, planDelivery, timeOfDay } from '@finance-habit/core/notices';
+import { checkUp } from '../../db/collections/checkUp';
 import {
   noticeLog,
   noticePrefs,
@@ -39,8 +40,11 @@ export function deriveNotices(derivation: Derivation): void {
   for (const { id, day } of due) settle({ id, day, delivered: true });
 
   const hasData = history.asOf !== null;
-  if (hasData && !log?.hasData) {
-    // A first link pushes nothing.
+  const isAnswering =
+    draft.saved.view(checkUp)?.dueSince === draft.profile.today &&
+    draft.saved.ledger.rows.length === draft.ledger.rows.length;
+  if (hasData && (!log?.hasData || isAnswering)) {
+    // A first link pushes nothing, and nor do the answers to its check-up.
     for (const { id, notBefore } of raised) {
       if (notBefore && notBefore.day > local.day) continue;
       settle({ id, day: local.day, delivered: false });
