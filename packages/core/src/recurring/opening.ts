@@ -69,19 +69,21 @@ function alikeOf(strays: readonly Transaction[]): Transaction[] {
 // A shop or a cash machine can fall a month apart twice, but seldom at the same price.
 function wholeRun(charges: Transaction[]): Opening | null {
   const [a, b, c] = charges;
-  const cadence = rhythmOf(charges);
-  if (!a || !b || !c || !cadence) return null;
+  if (!a || !b || !c) return null;
   const isBiller = hasBillCategory(c);
+  const repeatsPrice =
+    isSamePrice(a.amount, b.amount) || isSamePrice(b.amount, c.amount);
+  const isSeries = isPunctual(charges) && haveOnePrice(charges);
+  const cadence = (isBiller || repeatsPrice || isSeries) && rhythmOf(charges);
+  if (!cadence) return null;
   const isTwoBills =
     isBiller &&
     cadence.days >= FORTNIGHTLY.days &&
     cadence.months === 0 &&
     a.amount === c.amount &&
     a.amount !== b.amount;
-  const repeatsPrice =
-    isSamePrice(a.amount, b.amount) || isSamePrice(b.amount, c.amount);
   const isBill =
-    (isPunctual(charges) && haveOnePrice(charges)) ||
+    isSeries ||
     (isBiller && cadence.months > 0) ||
     (repeatsPrice && cadence.name === 'monthly');
   return isBill && !isTwoBills ? { charges, cadence } : null;

@@ -17,7 +17,8 @@ interface Dated {
  * comes early for a holiday changes nothing.
  */
 export function rhythmOf(payments: readonly Dated[]): Cadence | null {
-  const gaps = gapsOf(payments.slice(-JUDGED_GAPS - 1));
+  const latest = payments.slice(-JUDGED_GAPS - 1);
+  const gaps = latest.slice(1).map((_, index) => gapBefore(latest, index + 1));
   if (gaps.length < MIN_PAYMENTS - 1) return null;
   const judged = [gaps, gaps.slice(1 - MIN_PAYMENTS)].find(keepInterval);
   if (!judged) return null;
@@ -31,8 +32,12 @@ export function rhythmOf(payments: readonly Dated[]): Cadence | null {
 
 /** The stricter test of a series: the latest three came within three days of one interval. */
 export function isPunctual(payments: readonly Dated[]): boolean {
-  const [a, b] = gapsOf(payments.slice(-MIN_PAYMENTS));
-  if (a === undefined || b === undefined) return false;
+  const count = payments.length;
+  if (count < MIN_PAYMENTS) return false;
+  const [a, b] = [
+    gapBefore(payments, count - 2),
+    gapBefore(payments, count - 1),
+  ];
   return a + b >= 2 * MIN_INTERVAL_DAYS && Math.abs(a - b) <= 2 * SLACK_DAYS;
 }
 
@@ -45,12 +50,11 @@ export function isAboutAMonth(days: number): boolean {
   return Math.abs(days - 31) <= slackOf(MONTHLY.days);
 }
 
-function gapsOf(payments: readonly Dated[]): number[] {
-  return payments
-    .slice(1)
-    .map(({ date }, index) =>
-      daysBetween((payments[index] as Dated).date, date),
-    );
+function gapBefore(payments: readonly Dated[], index: number): number {
+  return daysBetween(
+    (payments[index - 1] as Dated).date,
+    (payments[index] as Dated).date,
+  );
 }
 
 function keepInterval(gaps: readonly number[]): boolean {

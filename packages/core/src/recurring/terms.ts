@@ -28,6 +28,7 @@ export interface Terms {
 
 /** A yearly bill cannot wait three years to be believed. */
 const YEARLY_CHARGES = 2;
+const JUDGED_CHARGES = 12;
 
 /** `charges` are oldest first, and the first is spending. */
 export function termsOf(
@@ -36,7 +37,8 @@ export function termsOf(
   isAdded: boolean,
   earlier?: Terms,
 ): Terms {
-  const counted = charges.filter(isSpending);
+  const counted = charges.slice(-JUDGED_CHARGES).filter(isSpending);
+  if (!counted[0]) counted.push((earlier as Terms).last);
   const latest = counted.slice(-MIN_PAYMENTS);
   const last = latestOf(latest);
   const varies = !holdsItsPrice(counted);
@@ -62,7 +64,7 @@ export function termsOf(
       latest.length > 1 &&
       latest.every(({ amount }) => isSamePrice(amount, last.amount)),
     wasPunctual: earlier?.wasPunctual || isPunctual(charges),
-    isGuess: !isAdded && posted < needed,
+    isGuess: !isAdded && posted < needed && earlier?.isGuess !== false,
   };
 }
 

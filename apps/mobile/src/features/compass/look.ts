@@ -1,4 +1,5 @@
 import type { CompassRecord, SnapshotRecord } from '@finance-habit/contract';
+import { monthOf } from '@finance-habit/core/calendar';
 import { ratioDecimals, type CompassState } from '@finance-habit/core/compass';
 import type { Catalogue, Format } from '@/i18n';
 import type { Look } from '@/theme';
@@ -39,9 +40,10 @@ export function smallPrint(
   { compass: text }: Catalogue,
   format: Format,
 ): string[] {
-  const { state, muted, early, leftOut } = compass;
+  const { state, muted, early, leftOut, date, today } = compass;
+  const hasRatio = state && !muted && monthOf(date) === monthOf(today);
   return [
-    ...(state && !muted ? [text.ratio(ratioText(compass, format))] : []),
+    ...(hasRatio ? [text.ratio(ratioText(compass, format))] : []),
     ...(early ? [text.early] : []),
     ...leftOut.map(text.leftOut),
   ];

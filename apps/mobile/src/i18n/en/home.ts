@@ -3,6 +3,7 @@ export const home = {
   month: {
     through: (day: string) => `Month to ${day}.`,
     beforePay: (day: string) => `Pay is due ${day}.`,
+    payUnseen: (day: string) => `Without the pay of ${day}.`,
     low: (amount: string) => `Low before payday: ${amount}.`,
     notes: {
       income:

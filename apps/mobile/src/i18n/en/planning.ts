@@ -19,6 +19,11 @@ export const planning = {
   soon: 'Coming up',
   later: 'Later',
   wasDue: (day: string) => `Was due ${day}`,
+  likely: {
+    title: 'Possibly this month',
+    meaning:
+      'Seen once or twice. Your outlook expects these, and a third charge puts them in your plan.',
+  },
   varies: 'Varies',
   missed: (day: string) => `Not charged on ${day}`,
   statuses: {

@@ -5,6 +5,7 @@ export const home: typeof source = {
   month: {
     through: (day) => `Mes hasta el ${day}.`,
     beforePay: (day) => `Cobras el ${day}.`,
+    payUnseen: (day) => `Sin el cobro del ${day}.`,
     low: (amount) => `Saldo mínimo hasta cobrar: ${amount}.`,
     notes: {
       income:

@@ -19,6 +19,11 @@ export const planning: typeof source = {
   soon: 'Próximamente',
   later: 'Más adelante',
   wasDue: (day) => `Vencía el ${day}`,
+  likely: {
+    title: 'Quizá este mes',
+    meaning:
+      'Vistos una o dos veces. Tu previsión cuenta con ellos, y al tercer cobro entran en tu plan.',
+  },
   varies: 'Variable',
   missed: (day) => `Sin cargo el ${day}`,
   statuses: {

@@ -1,5 +1,6 @@
 import type { NoticeRecord } from '@finance-habit/contract';
-import type { Day } from '@finance-habit/core/calendar';
+import type { Day, Month } from '@finance-habit/core/calendar';
+import type { Cause } from '@finance-habit/core/compass';
 import type { Card, Reminder } from '@finance-habit/core/insights';
 import {
   DEFAULT_NOTICE_PREFS,
@@ -15,8 +16,12 @@ export type Told = Pick<Card, 'facts' | 'goal' | 'effects' | 'currency'>;
 export type NoticeFacts =
   | { about: 'card'; card: Told }
   | { about: 'relogin'; institutionName: string }
-  | { about: 'bill'; merchantName: string; due: Day; others?: number }
-  | { about: 'compass' }
+  | { about: 'bill'; merchantName: string; due: Day; others: number }
+  | {
+      about: 'compass';
+      month: Month;
+      cause: Pick<Cause, 'category' | 'name'> | null;
+    }
   | { about: 'cash'; payday: Day }
   | { about: 'reminder'; reminder: Reminder }
   | { about: 'update'; accountName: string; through: Day }

@@ -38,7 +38,9 @@ export function upgradeCards(draft: Draft): void {
   for (const derived of [commitments, reminders, lessons])
     draft.replaceAll<{ id: string }>(derived, []);
   const isReworded = (about: string): boolean =>
-    ['unusual', 'advice', 'reminder', 'weekly'].includes(about);
+    ['unusual', 'advice', 'reminder', 'weekly', 'bill', 'compass'].includes(
+      about,
+    );
   for (const { id, facts } of draft.all(notices))
     if (isReworded(facts.about)) draft.remove(notices, id);
 }

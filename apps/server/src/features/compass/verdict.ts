@@ -10,6 +10,7 @@ import type {
 import { roughly } from '@finance-habit/core/compass';
 import { money, type Money } from '@finance-habit/core/money';
 import type { Wording } from '../../i18n';
+import { subjectOf } from '../../i18n/cause';
 
 export interface VerdictText {
   headline: string;
@@ -152,12 +153,6 @@ function causeText(cause: Cause, say: Wording, isPast: boolean): string {
   }
   const words = cause.kind === 'purchase' ? text.purchase : text.above;
   return words(say.roundedMoney(cause.amount), subjectOf(cause, say), isPast);
-}
-
-function subjectOf({ category, name }: Cause, say: Wording): string {
-  const text = say.texts.compass;
-  if (category === null) return text.billsLedBy(name ?? '');
-  return name ?? text.spentOn[category] ?? say.category(category).toLowerCase();
 }
 
 function sentence(words: string, end: string = '.'): string {

@@ -123,6 +123,16 @@ describe('notices', () => {
       );
     await shopAt('2026-06-16T10:00:00Z', []);
     expect(await notices('bill')).toEqual([]);
+    await trialUntil('2026-06-30T10:00:00.000Z');
+    // A small monthly bill is routine, until the member confirms it.
+    expect(await notices('bill')).toEqual([]);
+    const water = (await member.sync()).series.find(
+      ({ avgAmount }) => avgAmount === '60.00',
+    );
+    await member.call('PATCH /series/:id', {
+      params: { id: water.id },
+      body: { status: 'confirmed' },
+    });
     await trialUntil('2026-06-17T10:00:00.000Z');
     expect(await notices('bill')).toEqual([]);
     await trialUntil('2026-06-30T10:00:00.000Z');
@@ -225,7 +235,12 @@ describe('the compass notice', () => {
     });
     standIn.setNow('2026-06-12T10:00:00Z');
     await upload('2026-06-11,FERNLEAF GROCERY,-3800.00');
-    expect(await notices('compass')).toHaveLength(1);
+    expect(await notices('compass')).toMatchObject([
+      {
+        title: 'June is running high',
+        body: expect.stringContaining('Fernleaf'),
+      },
+    ]);
   });
 
   it('warns once when the cash would run short before payday', async () => {

@@ -1,6 +1,7 @@
 import { badgeOf } from '@finance-habit/core/achievements';
 import { wordCard, type CardText } from '../advice';
 import type { NoticeFacts } from '../../db/collections/notices';
+import { subjectOf } from '../cause';
 import type { Wording } from '../wording';
 
 function notice(facts: NoticeFacts, say: Wording): CardText {
@@ -15,15 +16,10 @@ function notice(facts: NoticeFacts, say: Wording): CardText {
         body: 'Your transactions stop updating until you do.',
       };
     case 'bill':
-      return facts.others
-        ? {
-            title: `${facts.others + 1} bills are coming up`,
-            body: `They are due on ${say.day(facts.due)}, and ${facts.merchantName} is the largest.`,
-          }
-        : {
-            title: 'A bill is coming up',
-            body: `${facts.merchantName} is due on ${say.day(facts.due)}.`,
-          };
+      return {
+        title: `${facts.merchantName} is coming up`,
+        body: `It is due on ${say.day(facts.due)}${['', ', with one smaller bill'][facts.others] ?? `, with ${facts.others} smaller bills`}.`,
+      };
     case 'cash':
       return {
         title: 'You could run short before payday',
@@ -31,8 +27,8 @@ function notice(facts: NoticeFacts, say: Wording): CardText {
       };
     case 'compass':
       return {
-        title: 'This month is running high',
-        body: 'You are heading well above your usual. See the way back.',
+        title: `${say.month(facts.month)} is running high`,
+        body: `${facts.cause ? `The biggest part went ${facts.cause.category && facts.cause.name ? 'to' : 'on'} ${subjectOf(facts.cause, say)}` : 'You are heading well above your usual'}. See what would help.`,
       };
     case 'reminder':
       return say.texts.steps.reminderNotice(facts.reminder, say);

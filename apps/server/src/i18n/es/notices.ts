@@ -1,5 +1,6 @@
 import { badgeOf } from '@finance-habit/core/achievements';
 import { wordCard } from '../advice';
+import { subjectOf } from '../cause';
 import type * as en from '../en/notices';
 
 export const notices: typeof en.notices = {
@@ -15,15 +16,10 @@ export const notices: typeof en.notices = {
           body: 'Tus movimientos no se actualizarán hasta entonces.',
         };
       case 'bill':
-        return facts.others
-          ? {
-              title: `Se acercan ${facts.others + 1} recibos`,
-              body: `Vencen el ${say.day(facts.due)}, y el mayor es ${facts.merchantName}.`,
-            }
-          : {
-              title: 'Se acerca un recibo',
-              body: `${facts.merchantName} vence el ${say.day(facts.due)}.`,
-            };
+        return {
+          title: `Se acerca el pago a ${facts.merchantName}`,
+          body: `Vence el ${say.day(facts.due)}${['', ', con otro recibo menor'][facts.others] ?? `, con ${facts.others} recibos menores`}.`,
+        };
       case 'cash':
         return {
           title: 'Podrías no llegar al día de cobro',
@@ -31,8 +27,8 @@ export const notices: typeof en.notices = {
         };
       case 'compass':
         return {
-          title: 'Este mes viene alto',
-          body: 'Vas bastante por encima de lo habitual. Mira cómo recuperar el rumbo.',
+          title: `El mes de ${say.month(facts.month)} viene alto`,
+          body: `${facts.cause ? `Lo que más pesa: ${subjectOf(facts.cause, say)}` : 'Vas bastante por encima de lo habitual'}. Mira qué ayudaría.`,
         };
       case 'reminder':
         return say.texts.steps.reminderNotice(facts.reminder, say);

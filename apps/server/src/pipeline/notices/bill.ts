@@ -1,7 +1,9 @@
 import { addDays } from '@finance-habit/core/calendar';
 import { groupBy, isFresh } from '@finance-habit/core/ledger';
+import { sumMoney } from '@finance-habit/core/money';
 import { hasPremium } from '@finance-habit/core/tiers';
-import { series } from '../../db/collections/series';
+import { compass } from '../../db/collections/compass';
+import { series, type StoredSeries } from '../../db/collections/series';
 import { instantAt } from '../localTime';
 import {
   noticeId,
@@ -11,20 +13,35 @@ import {
 } from './source';
 
 const DAYS_BEFORE = 2;
-/** A charge that comes every week or two is routine, and a notice for it is noise. */
-const LEAST_CADENCE_DAYS = 28;
+/** A bill that comes this seldom is easily forgotten, whatever its size. */
+const RARE_CADENCE_DAYS = 60;
+/** Of the usual month. Smaller monthly bills are routine, and a notice for each is noise. */
+const LARGE_SHARE = 0.1;
 
-/** Bills are part of Planning, so a notice needs Premium, and still needs it when it is delivered. */
+/**
+ * One for each day whose bills could catch the member out, named after the largest.
+ * Bills are part of Planning, so a notice needs Premium, and still needs it when it is delivered.
+ */
 export const billNotices: NoticeSource = ({ draft, history, today, now }) => {
   const { profile } = draft;
   if (!hasPremium(profile, now.getTime())) return [];
   if (!isFresh(history.asOf, today)) return [];
-  const bills = draft
+  const { average, cash } = draft.view(compass) ?? {};
+  const matters = (bills: readonly StoredSeries[]): boolean =>
+    bills.some(
+      ({ status, cadenceDays, nextDate }) =>
+        status === 'confirmed' ||
+        cadenceDays >= RARE_CADENCE_DAYS ||
+        (cash?.isShort && nextDate < cash.payday),
+    ) ||
+    sumMoney(bills.map(({ avgAmount }) => avgAmount)) >=
+      (average ?? 0) * LARGE_SHARE;
+  const coming = draft
     .all(series)
     .filter(
-      ({ status, cadenceDays, nextDate }) =>
+      ({ status, nextDate, missedOn }) =>
         status !== 'ignored' &&
-        (status === 'confirmed' || cadenceDays >= LEAST_CADENCE_DAYS) &&
+        missedOn === null &&
         nextDate > today &&
         nextDate <= addDays(today, PLANNED_DAYS) &&
         hasPremium(
@@ -33,20 +50,19 @@ export const billNotices: NoticeSource = ({ draft, history, today, now }) => {
         ),
     )
     .sort((a, b) => b.avgAmount - a.avgAmount);
-  // One for each day, named after its largest: six bills on the 1st would crowd out everything else.
-  return [...groupBy(bills, ({ nextDate }) => nextDate)].map(
-    ([due, [largest, ...others]]) => ({
+  return [...groupBy(coming, ({ nextDate }) => nextDate)]
+    .filter(([, bills]) => matters(bills))
+    .map(([due, [largest, ...others]]) => ({
       id: noticeId('bill', due),
       type: 'bill',
       facts: {
         about: 'bill',
-        merchantName: largest?.merchantName ?? '',
+        merchantName: (largest as StoredSeries).merchantName,
         due,
         others: others.length,
       },
       target: 'planning',
       targetId: null,
       notBefore: { day: addDays(due, -DAYS_BEFORE), time: PLANNED_TIME },
-    }),
-  );
+    }));
 };

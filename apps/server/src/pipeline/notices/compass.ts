@@ -18,6 +18,15 @@ export const compassNotices: NoticeSource = ({ draft }) => {
     return [{ ...OPENS, id, facts: { about: 'cash', payday: cash.payday } }];
   }
   if (!reading?.noticeDue) return [];
-  const id = noticeId('compass', monthOf(reading.date));
-  return [{ ...OPENS, id, facts: { about: 'compass' } }];
+  const { verdict, date } = reading;
+  const month = monthOf(date);
+  const [main] = 'why' in verdict ? verdict.why.causes : [];
+  const cause = main ? { category: main.category, name: main.name } : null;
+  return [
+    {
+      ...OPENS,
+      id: noticeId('compass', month),
+      facts: { about: 'compass', month, cause },
+    },
+  ];
 };

@@ -119,10 +119,14 @@ function Centre({ compass }: { compass: CompassRecord }): ReactNode {
         maxFontSizeMultiplier={1}
         style={styles.note}
       >
-        {daily ? daily.note : text.ofDays(LEARNING_DAYS)}
+        {daily ? withoutOrphan(daily.note) : text.ofDays(LEARNING_DAYS)}
       </AppText>
     </>
   );
+}
+
+function withoutOrphan(words: string): string {
+  return words.replace(/ (?=\S+$)/, '\u00a0');
 }
 
 const styles = StyleSheet.create({

@@ -55,12 +55,15 @@ export function MonthCard({ summary }: { summary: MonthSummary }): ReactNode {
   const text = useText().home.month;
   const format = useFormat();
   const { payDue, cash, average } = useView('compass') ?? {};
+  const today = useToday();
   const { month, asOf, currency, otherCurrencies } = summary;
   // With a whole month in hand, the low is only in the compass's detail.
   const isTight = cash && !cash.isShort && Number(cash.low) < Number(average);
   const notes = [
-    month !== monthOf(useToday()) && text.through(format.day(asOf, 'long')),
-    payDue && monthOf(payDue) === month && text.beforePay(format.day(payDue)),
+    month !== monthOf(today) && text.through(format.day(asOf, 'long')),
+    payDue &&
+      monthOf(payDue) === month &&
+      text[payDue < today ? 'payUnseen' : 'beforePay'](format.day(payDue)),
     isTight && text.low(format.roundedMoney(cash.low)),
     otherCurrencies.length > 0 && text.omitted(currency),
   ].filter(Boolean);

@@ -12,6 +12,7 @@ import {
 } from '@/shared/components';
 import type { ScreenProps } from '@/shared/routes';
 import { useList, useRecord, useView } from '@/store';
+import { LikelyBills } from '../components/LikelyBills';
 import { PaymentGroup } from '../components/PaymentGroup';
 import { SeriesSheet } from '../components/SeriesSheet';
 
@@ -43,6 +44,7 @@ export function PlanningScreen({
         ) : (
           <LinkPrompt />
         )}
+        <LikelyBills />
       </Screen>
     );
   }
@@ -69,6 +71,7 @@ export function PlanningScreen({
         </AppText>
       </Card>
       <PaymentGroup caption={text.soon} payments={soon} onOpen={onOpen} />
+      <LikelyBills />
       <PaymentGroup caption={text.later} payments={later} onOpen={onOpen} />
       <PaymentGroup
         caption={text.statuses.ignored}
