@@ -13,7 +13,7 @@ const BINARY_KINDS: [BinaryKind, RegExp][] = [
   ],
   [
     'workbook',
-    /^\xd0\xcf\x11\xe0|^\x09[\0\x02\x04\x08].\0|^PK\x03\x04.*(\[Content_Types\]|xl\/|docProps\/|_rels\/|opendocument|\.iwa)|<(\w+:)?Workbook\b/s,
+    /^\xd0\xcf\x11\xe0|^\x09[\0\x02\x04\x08].\0|^PK\x03\x04.*(\[Content_Types\]|xl\/|docProps\/|_rels\/|opendocument|mimetype|META-INF\/manifest|\.iwa)|<(\w+:)?Workbook\b/s,
   ],
   ['archive', /^(PK\x03\x04|\x1f\x8b|Rar!|7z\xbc\xaf)/],
   // Some banks' servers put a few lines before it, which the format allows.

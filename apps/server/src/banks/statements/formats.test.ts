@@ -191,3 +191,84 @@ describe('CAMT.053', () => {
     expect(account?.rows[0]?.memo).toBe('Order seven');
   });
 });
+
+describe('OFX corrections and currencies', () => {
+  const row = (id: string, amount: string, more = '') =>
+    `<DTPOSTED>20260302<TRNAMT>${amount}<FITID>${id}<NAME>BRAMBLE${more}`;
+  const corrects = (id: string, action: string) =>
+    `<CORRECTFITID>${id}<CORRECTACTION>${action}`;
+
+  it('replaces and deletes earlier rows, also under the same id', async () => {
+    const file = anOfx([
+      row('A', '-500'),
+      row('A2', '-50', corrects('A', 'REPLACE')),
+      row('B', '-80'),
+      row('B2', '-80', corrects('B', 'DELETE')),
+      row('C', '-7'),
+      row('C', '-9', corrects('C', 'REPLACE')),
+    ]);
+    expect(await rowsIn(file)).toEqual([
+      '2026-03-02 50.00 BRAMBLE',
+      '2026-03-02 9.00 BRAMBLE',
+    ]);
+  });
+
+  it('converts an amount under CURRENCY, and not one under ORIGCURRENCY', async () => {
+    const file = anOfx([
+      row('A', '-15000', '<CURRENCY><CURRATE>0.0067<CURSYM>JPY</CURRENCY>'),
+      row(
+        'B',
+        '-10.00',
+        '<EXTDNAME>BRAMBLE OUTFITTERS<ORIGCURRENCY><CURRATE>1.1<CURSYM>EUR</ORIGCURRENCY>',
+      ),
+    ]);
+    expect(await rowsIn(file)).toEqual([
+      '2026-03-02 100.50 BRAMBLE',
+      '2026-03-02 10.00 BRAMBLE OUTFITTERS',
+    ]);
+    expect(
+      await rowsIn(
+        anOfx(
+          [
+            row(
+              'A',
+              '-10.01',
+              '<CURRENCY><CURRATE>150.5<CURSYM>USD</CURRENCY>',
+            ),
+          ],
+          'JPY',
+        ),
+      ),
+    ).toEqual(['2026-03-02 1507 BRAMBLE']);
+  });
+});
+
+describe('QIF with a house and its loan', () => {
+  it('leaves out their values, and takes a move to savings out of a split', async () => {
+    const { accounts, cautions } = await statement(`
+      !Account\nNEveryday\nTBank\n^\n!Type:Bank
+      D12/25/2026\nT-3000.00\nPQuay\nSHousing\n$-1000.00\nS[Rainy Day]\n$-2000.00\n^
+      D12/26/2026\nT-900.00\nPLarkspur\nL[Mortgage]\n^
+      !Account\nNMortgage\nTOth L\n^\n!Type:Oth L\nD12/13/2026\nT-250000.00\nPLoan\n^
+      !Account\nNHouse\nTOth A\n^\n!Type:Oth A\nD12/14/2026\nT15000.00\nPRevaluation\n^`);
+    expect(
+      accounts.flatMap(({ rows }) =>
+        rows.map(({ amount, bankCategory }) => [amount, bankCategory]),
+      ),
+    ).toEqual([
+      [100_000, 'Housing'],
+      [200_000, '[Rainy Day]'],
+      [90_000, 'Loan'],
+    ]);
+    expect(cautions).toEqual([{ about: 'notCash', row: 3, count: 2 }]);
+  });
+});
+
+describe('CAMT with an ultimate creditor', () => {
+  it('names the shop, not the bank that collects for it', async () => {
+    const file =
+      aCamt(`<Ntry><Amt Ccy="EUR">8.85</Amt><CdtDbtInd>DBIT</CdtDbtInd><BookgDt><Dt>2026-03-02</Dt></BookgDt><NtryDtls><TxDtls><RltdPties>
+      <Cdtr><Pty><Nm>LARKSPUR ACQUIRING</Nm></Pty></Cdtr><UltmtCdtr><Pty><Nm>FERNLEAF</Nm></Pty></UltmtCdtr></RltdPties></TxDtls></NtryDtls></Ntry>`);
+    expect(await rowsIn(file)).toEqual(['2026-03-02 8.85 FERNLEAF']);
+  });
+});

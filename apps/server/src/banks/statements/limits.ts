@@ -13,12 +13,13 @@ export const MAX_LINES = 3 * MAX_ROWS;
 /** In minor units. Sums and forecasts many times this size are still exact. */
 const MAX_TURNOVER = 1e14;
 
-/** The figure that each refusal names. Sizes are in megabytes. */
+/** The figure that each refusal names. Sizes are in megabytes, and times in seconds. */
 export const LIMITS: Record<Limit, number> = {
   tooLarge: MAX_MEGABYTES,
   tooManyRows: MAX_ROWS,
   tooManyPages: 300,
   unpacksTooLarge: 100,
+  tooSlow: 60,
   lineTooLong: 1,
   // The parser's cost for a tag grows with the depth, which in a statement is a few dozen.
   tooDeep: 1000,

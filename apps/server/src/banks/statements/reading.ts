@@ -107,6 +107,7 @@ export type Limit =
   | 'tooManyRows'
   | 'tooManyPages'
   | 'unpacksTooLarge'
+  | 'tooSlow'
   | 'lineTooLong'
   | 'tooDeep';
 
@@ -177,4 +178,4 @@ export function isUnproved({ proof }: Statement): boolean {
 export type Reading =
   | ({ outcome: 'read'; layout: Layout } & Statement)
   | { outcome: 'question'; layout: Layout; question: Question }
-  | { outcome: 'refused'; layout: Layout | null; refusal: Refusal };
+  | { outcome: 'refused'; layout: Layout; refusal: Refusal };

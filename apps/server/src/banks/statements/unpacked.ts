@@ -1,22 +1,24 @@
-import { constants, inflateRawSync } from 'node:zlib';
+import { inflateRawSync } from 'node:zlib';
 import { MAX_UNPACKED_BYTES } from './limits';
 import { refuse } from './stop';
 
-/** The libraries unpack without a bound and outside the heap's limit, so each packed part is measured first. */
-export function checkUnpackedSize(parts: Iterable<Buffer>): void {
+/**
+ * The libraries unpack without a bound and outside the heap's limit, so each deflated part is measured first.
+ * False when one of them is damaged, or is packed in another way.
+ */
+export function checkUnpackedSize(parts: Iterable<Buffer>): boolean {
   let left = MAX_UNPACKED_BYTES;
+  let isSound = true;
   for (const part of parts) {
     try {
-      left -= inflateRawSync(part, {
-        maxOutputLength: left + 1,
-        finishFlush: constants.Z_SYNC_FLUSH,
-      }).length;
+      left -= inflateRawSync(part, { maxOutputLength: left + 1 }).length;
     } catch (error) {
-      // Any other error is a part that is not deflated, or one that the library will report.
       if (error instanceof RangeError) left = -1;
+      isSound = false;
     }
     if (left < 0) refuse({ cause: 'unpacksTooLarge' });
   }
+  return isSound;
 }
 
 export function* placesOf(bytes: Buffer, mark: string): Generator<number> {

@@ -66,6 +66,8 @@ export const statements = {
       `This PDF is over the limit of ${most} pages. ${SHORTER}`,
     unpacksTooLarge: (most: string) =>
       `Unpacked, this file is over the limit of ${most} MB. ${SHORTER}`,
+    tooSlow: (most: string) =>
+      `Opening this workbook took over the limit of ${most} seconds. ${SHORTER}`,
     lineTooLong: (most: string) =>
       `A line in this file is over the limit of ${most} MB. ${INSTEAD}`,
     tooDeep: (most: string) =>

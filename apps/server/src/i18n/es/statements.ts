@@ -65,6 +65,8 @@ export const statements: typeof english = {
       `El PDF supera el límite de ${most} páginas. ${SHORTER}`,
     unpacksTooLarge: (most) =>
       `Descomprimido, el archivo supera el límite de ${most} MB. ${SHORTER}`,
+    tooSlow: (most) =>
+      `Abrir este libro superó el límite de ${most} segundos. ${SHORTER}`,
     lineTooLong: (most) =>
       `Una línea del archivo supera el límite de ${most} MB. ${INSTEAD}`,
     tooDeep: (most) =>

@@ -1,7 +1,7 @@
 import { wholeUnits } from '@finance-habit/core/money';
 import iconv from 'iconv-lite';
 import { expect, test } from 'vitest';
-import { statement } from '../testing/read';
+import { aCamt, anOfx, statement } from '../testing/read';
 
 // The Central European page is read as the Western one, so only some letters of each word survive.
 test.each([
@@ -85,4 +85,40 @@ test('a short Western file keeps its accents', async () => {
   ].join('\n');
   const { accounts } = await statement(iconv.encode(text, 'windows-1252'));
   expect(accounts[0].rows.map(({ description }) => description)).toEqual(names);
+});
+
+const POLISH = 'Żabka Łódź';
+const describedIn = async (file: Buffer, encoding?: string) =>
+  (await statement(file, { encoding })).accounts[0].rows[0].description;
+
+test.each([
+  anOfx([`<DTPOSTED>20260302<TRNAMT>-1<NAME>${POLISH}`]).replace(
+    '1252',
+    '1250',
+  ),
+  aCamt(
+    `<Ntry><Amt>1</Amt><BookgDt><Dt>2026-03-02</Dt></BookgDt><AddtlNtryInf>${POLISH}</AddtlNtryInf></Ntry>`,
+  ).replace('?>', ' encoding="windows-1250"?>'),
+  `<html><meta content="text/html; charset=windows-1250"><table><tr><td>Data<td>Opis<td>Kwota<tr><td>2026-03-02<td>${POLISH}<td>-1,00</table>`,
+])(
+  'a file is read in the code page that it declares, unless it is Unicode: %#',
+  async (text) => {
+    expect(await describedIn(iconv.encode(text, 'windows-1250'))).toBe(POLISH);
+    expect(await describedIn(Buffer.from(text))).toBe(POLISH);
+  },
+);
+
+test('a chosen code page changes the letters, but not the signature or a Unicode file', async () => {
+  const text = `Data księgowania;Opis;Kwota\n2026-03-02;${POLISH};-1,00`;
+  const file = iconv.encode(text, 'windows-1250');
+  expect(await describedIn(file, 'windows-1250')).toBe(POLISH);
+  expect(await describedIn(Buffer.from(text), 'windows-1251')).toBe(POLISH);
+  const [chosen, guessed] = [
+    await statement(file, { encoding: 'windows-1250' }),
+    await statement(file),
+  ];
+  expect(chosen.layout).toMatchObject({
+    encoding: 'windows-1250',
+    signature: guessed.layout.signature,
+  });
 });

@@ -36,7 +36,10 @@ function fromSubfields(text: string, mark: string, isOut: boolean): Details {
   const remittance = joined(/^(2\d|6[0-3])$/);
   const sepa = labelled(remittance, SEPA_LABEL);
   return {
-    name: sepa.get(isOut ? 'ABWE' : 'ABWA') ?? joined(/^3[23]$/),
+    name:
+      (isOut ? sepa.get('ABWE') : undefined) ??
+      sepa.get('ABWA') ??
+      joined(/^3[23]$/),
     note: sepa.get('SVWZ') ?? remittance,
     kind: fields.get('00') ?? '',
   };

@@ -1,10 +1,11 @@
 import { takeAmountApart } from '../values/amount';
 import { bestOf } from '../values/tally';
 import type { Role } from '../words/headings';
+import { isMark } from './amountWords';
 import type { Columns, PrintedColumn } from './columns';
 import type { Grid, Heading } from './grids';
 import { isNumeric, type PrintedLine } from './printed';
-import { isMark, type Token } from './tokens';
+import type { Token } from './tokens';
 import { distanceBetween, type Span } from './words';
 
 /** A printed line, sorted into its grid's columns. */
@@ -32,6 +33,10 @@ const OWN_COLUMN = new Set<Role | null>([
 /** How far a sign or a mark such as "CR" may stand from its amount, in ems. */
 const MARK_REACH = 9;
 const TIME = /^\d\d?:\d\d(:\d\d)?( ?[ap]m)?$/i;
+
+export function labelOf({ texts }: Cells): string {
+  return texts.map(({ text }) => text).join(' ');
+}
 
 function touches(one: Span, other: Span): boolean {
   return distanceBetween(one, other) === 0;
@@ -77,11 +82,7 @@ function ownerOf(
   return isElsewhere ? undefined : column;
 }
 
-export function cellsOn(
-  line: PrintedLine,
-  grid: Grid,
-  columns: Columns,
-): Cells {
+function cellsOn(line: PrintedLine, grid: Grid, columns: Columns): Cells {
   const cells: Cells = {
     line,
     date: '',
@@ -133,4 +134,21 @@ export function cellsOn(
     else if (/[\p{L}\d]/u.test(token.text)) cells.texts.push(token);
   }
   return cells;
+}
+
+/** Moves a "CR" that stands under its amount up to it. */
+function liftMark({ texts }: Cells, above: Cells): void {
+  const mark = texts.at(-1);
+  if (!mark || !/^[CD]R$/i.test(mark.text)) return;
+  const [column, amount] =
+    [...above.money].find(
+      ([one]) => distanceBetween(one, mark) <= above.line.size,
+    ) ?? [];
+  if (column) above.money.set(column, `${amount} ${texts.pop()?.text}`);
+}
+
+export function cellsIn(grid: Grid, columns: Columns): Cells[] {
+  const all = grid.lines.map((line) => cellsOn(line, grid, columns));
+  all.slice(1).forEach((cells, at) => liftMark(cells, all[at] as Cells));
+  return all;
 }

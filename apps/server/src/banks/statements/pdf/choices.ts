@@ -1,6 +1,7 @@
 import { directionOfWording } from '../words/directions';
-import { figureKindOf } from '../words/figures';
-import { labelOf, type PrintedRow } from './rows';
+import { wholeFigureKindOf } from '../words/figures';
+import { labelOf } from './cells';
+import type { PrintedRow } from './rows';
 import type { Section } from './sections';
 
 /** Rows that count or don't count together. */
@@ -25,7 +26,7 @@ function choicesIn(
   const whole: Choice = { rows: [], isLikely, kind: 'section' };
   const singles: Choice[] = [];
   rows.forEach((row, at) => {
-    const label = figureKindOf(labelOf(row.cells));
+    const label = wholeFigureKindOf(labelOf(row.cells));
     const isRow = row.hasOwnDate
       ? label !== 'opening' && label !== 'closing' && label !== 'carried'
       : sharesDates;

@@ -134,12 +134,19 @@ function moneyColumns(
       (stack) => columnOf(stack, undefined),
     );
   }
-  const fits = (stack: Stack, heading: Heading): boolean =>
-    distanceBetween(stack, heading) === 0 ||
-    (!isInText(stack) &&
-      (isNamed(heading)
-        ? isMoney(stack) || !stacks.some(isMoney)
-        : heading.role === null));
+  const fits = (
+    stack: Stack,
+    heading: Heading,
+  ): 'named' | 'possible' | null => {
+    const isUnder = distanceBetween(stack, heading) === 0;
+    if (!isUnder && isInText(stack)) return null;
+    if (
+      isNamed(heading) &&
+      (isUnder || isMoney(stack) || !stacks.some(isMoney))
+    )
+      return 'named';
+    return isUnder || heading.role === null ? 'possible' : null;
+  };
   return [...pairedWith(stacks, headings, fits, size)]
     .filter(
       ([stack, heading]) =>

@@ -1,7 +1,8 @@
 import { figureKindOf, type FigureKind } from '../words/figures';
 import { roleOf } from '../words/headings';
+import { isMark } from './amountWords';
 import { isNumeric, stepBetween, type PrintedLine } from './printed';
-import { isMark, type Token } from './tokens';
+import type { Token } from './tokens';
 import { distanceBetween } from './words';
 
 /** An amount that a statement prints about itself, as it is written. */

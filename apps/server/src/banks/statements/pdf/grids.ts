@@ -28,11 +28,14 @@ const COLUMN_MARGIN = 1.5;
 const roleOfHeading = remembering(roleOf);
 
 function mayHead({ tokens }: PrintedLine): boolean {
-  return tokens.every(
-    ({ kind, text }) =>
-      kind === 'text' &&
-      !/\d\d/.test(text) &&
-      text.split(' ').length <= MOST_HEADING_WORDS,
+  return (
+    tokens.length > 0 &&
+    tokens.every(
+      ({ kind, text }) =>
+        kind === 'text' &&
+        !/\d\d/.test(text) &&
+        text.split(' ').length <= MOST_HEADING_WORDS,
+    )
   );
 }
 
@@ -183,7 +186,8 @@ export function gridsIn(
         ({ left }) =>
           left >= (starts[at] ?? 0) && left < (starts[at + 1] ?? Infinity),
       );
-      if (tokens.length > 0) grid.lines.push({ ...line, tokens });
+      if (tokens.length > 0 || current.length === 1)
+        grid.lines.push({ ...line, tokens });
     });
   }
   return { grids: [...grids.values()], headerLines };

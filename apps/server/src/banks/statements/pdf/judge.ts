@@ -1,8 +1,9 @@
 import { money } from '@finance-habit/core/money';
 import type { Proof } from '../reading';
 import { readBalance } from '../table/amounts';
-import { followBalance, type Step } from '../table/balances';
+import { followBalance } from '../table/balances';
 import type { ReadRows, SignedEntry } from '../table/readTable';
+import { figureKindOf } from '../words/figures';
 import {
   countedRows,
   otherReadings,
@@ -20,7 +21,9 @@ import {
   type Ends,
   type Match,
   type Stated,
+  type Step,
 } from './proof';
+import { labelOf } from './cells';
 import type { PrintedRow } from './rows';
 
 /** One account's pages, and one reading of their cells. */
@@ -50,8 +53,13 @@ interface Trial {
   change: number;
 }
 
-function stepOf({ entry, outflow, fee, balance }: SignedEntry): Step {
-  return { row: entry.row, change: -outflow - Math.abs(fee ?? 0), balance };
+function stepOf({ entry, date, outflow, fee, balance }: SignedEntry): Step {
+  return {
+    date,
+    row: entry.row,
+    change: -outflow - Math.abs(fee ?? 0),
+    balance,
+  };
 }
 
 function trialOf(
@@ -144,7 +152,9 @@ function doubtOf(pages: Case, { steps, ends, change, figures }: Trial): Proof {
     ({ kind, value }) => kind === 'total' && value !== 0,
   );
   const isNamed = ends.isOpeningNamed || ends.isClosingNamed;
-  const gap = (isNamed ? gapToEnds(change, ends) : null) ?? gapToRunning(steps);
+  const gap =
+    (isNamed ? gapToEnds(change, ends, pages.read.findings.isCard) : null) ??
+    gapToRunning(steps);
   if (gap)
     return {
       cause: 'doesNotAddUp',
@@ -157,7 +167,10 @@ function doubtOf(pages: Case, { steps, ends, change, figures }: Trial): Proof {
   // With nothing to check it against, only one plain table under a header can be trusted.
   const isPlain =
     totals.length + pages.strays === 0 &&
-    gapToEnds(change, ends) === null &&
+    [...pages.entries.keys()].every(
+      (row) => row.hasOwnDate || !figureKindOf(labelOf(row.cells)),
+    ) &&
+    gapToEnds(change, ends, pages.read.findings.isCard) === null &&
     steps.every(({ balance }) => balance === null || steps.length === 1) &&
     pages.choices.every(({ isLikely, kind }) => isLikely || kind === 'group') &&
     firstRows.every(

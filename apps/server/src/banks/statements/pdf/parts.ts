@@ -1,10 +1,10 @@
 import { accountKeyIn } from '../table/asides';
 import type { Line } from '../table/line';
-import { figureKindOf } from '../words/figures';
+import { figureKindOf, wholeFigureKindOf } from '../words/figures';
 import { figuresOn, type Figure } from './figures';
 import { isNumeric, type PrintedLine } from './printed';
 import type { Part } from './readPart';
-import { labelOf } from './rows';
+import { labelOf } from './cells';
 import type { Outline, Section } from './sections';
 
 const MOST_FIGURES = 2000;
@@ -68,60 +68,74 @@ function partOf(
 const startOf = ({ rows }: Section): number => rows[0]?.cells.line.at ?? 0;
 const endOf = ({ rows }: Section): number => rows.at(-1)?.cells.line.at ?? 0;
 
-/** The document as one account, and as the parts between which it names another account or opens another balance. */
-export function partsOf(
+/** The figures on lines that are no rows, and on rows that may prove to be none. */
+function figuresIn(
   { sections, asides }: Outline,
   lines: readonly PrintedLine[],
-): { whole: Part; parts: Part[] } {
+): Figure[] {
   const rows = sections.flatMap((section) => section.rows);
-  const labelled = rows.filter(
-    (row, at) =>
-      at === 0 ||
-      at === rows.length - 1 ||
-      !row.hasOwnDate ||
-      figureKindOf(labelOf(row.cells)),
-  );
-  const figures = [
-    ...asides.flatMap((line) => figuresOn(line, lines)),
-    ...labelled.flatMap(({ cells }) =>
-      [...cells.money.values()].map((text) => ({
-        at: cells.line.at,
-        text,
-        kind: figureKindOf(labelOf(cells)),
-      })),
-    ),
+  const onRows = rows.flatMap(({ cells, hasOwnDate }, at) => {
+    const isEdge = at === 0 || at === rows.length - 1;
+    const kind = (isEdge ? figureKindOf : wholeFigureKindOf)(labelOf(cells));
+    return isEdge || kind || !hasOwnDate
+      ? [...cells.money.values()].map((text) => ({
+          at: cells.line.at,
+          text,
+          kind,
+        }))
+      : [];
+  });
+  return [
+    ...asides.flatMap((line) => figuresOn(lines[line.at] ?? line, lines)),
+    ...onRows,
   ].sort((a, b) => a.at - b.at);
+}
 
+/** Starts a new group where the document names another account, or opens a balance that is not the one carried over. */
+function groupsOf(
+  sections: readonly Section[],
+  figures: readonly Figure[],
+): Section[][] {
+  const digitsOf = (text: string): string => text.replace(/\D/g, '');
   const groups: Section[][] = [];
-  const seen = new Set<string>();
+  const opened = new Set<string>();
   let key: string | null = null;
-  for (const section of sections) {
-    const from = endOf(groups.at(-1)?.at(-1) ?? { ...section, rows: [] });
-    const openings = figures.filter(
-      ({ at, kind }) =>
-        kind === 'opening' && at >= from && at <= startOf(section),
+  sections.forEach((section, index) => {
+    const above = sections[index - 1];
+    const between = figures.filter(
+      ({ at }) => at >= (above ? endOf(above) : 0) && at <= startOf(section),
     );
-    const isFresh = (opening: Figure): boolean =>
-      !seen.has(opening.text) &&
-      !figures.some(
-        ({ at, kind, text }) =>
-          kind === 'carried' &&
-          at >= from &&
-          at < opening.at &&
-          text === opening.text,
-      );
+    const opening = between.findLast(
+      ({ kind }) => kind === 'opening' || kind === 'carried',
+    );
+    const carried = [
+      ...between
+        .filter((figure) => figure !== opening && figure.kind === 'carried')
+        .map(({ text }) => text),
+      ...(opening?.kind === 'carried'
+        ? (above?.rows.at(-1)?.cells.money.values() ?? [])
+        : []),
+    ];
+    const isFresh =
+      opening &&
+      ![...opened, ...carried].map(digitsOf).includes(digitsOf(opening.text));
     const named = accountKeyIn(asLines(section.lead).reverse());
-    if (
-      groups.length === 0 ||
-      openings.some(isFresh) ||
-      (named && key && named !== key)
-    )
-      groups.push([]);
+    if (!above || isFresh || (named && key && named !== key)) groups.push([]);
     groups.at(-1)?.push(section);
-    for (const { text } of openings.slice(-1)) seen.add(text);
+    if (opening) opened.add(opening.text);
     key = named ?? key;
-  }
-  const parts = groups.map((group, index) => {
+  });
+  return groups;
+}
+
+/** The document as one account, and as the several that it may hold. */
+export function partsOf(
+  outline: Outline,
+  lines: readonly PrintedLine[],
+): { whole: Part; parts: Part[] } {
+  const { sections, asides } = outline;
+  const figures = figuresIn(outline, lines);
+  const parts = groupsOf(sections, figures).map((group, index, groups) => {
     const [before, after] = [groups[index - 1]?.at(-1), groups[index + 1]?.[0]];
     const [first, last] = [
       startOf(group[0] as Section),
@@ -131,11 +145,12 @@ export function partsOf(
       before ? endOf(before) : -1,
       after ? startOf(after) : Infinity,
     ];
-    // Between two accounts, the closing balance is the upper one's and the opening balance the lower one's.
-    const isOwn = ({ at, kind }: Figure): boolean =>
-      at > from && at < to && !(at > last && kind === 'opening' && after);
+    // Between two accounts an opening balance is the lower one's, and a closing balance may be either's.
     const own = figures
-      .filter(isOwn)
+      .filter(
+        ({ at, kind }) =>
+          at > from && at < to && !(after && at > last && kind === 'opening'),
+      )
       .map((figure) =>
         figure.kind === 'closing' && figure.at < first
           ? { ...figure, at: last + 0.5 }

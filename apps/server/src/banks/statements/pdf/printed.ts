@@ -1,9 +1,14 @@
 import { groupBy } from '@finance-habit/core/ledger';
-import { lacksYear } from '../values/date';
+import { isRealDate, lacksYear, readDate } from '../values/date';
 import { countOf } from '../values/tally';
 import type { Piece } from './pages';
-import { tokensOf, type Spelling, type Token } from './tokens';
-import { wordLinesOn, type WordLine } from './words';
+import { tokensOf, type Token } from './tokens';
+import {
+  distanceBetween,
+  wordLinesOn,
+  type Spelling,
+  type WordLine,
+} from './words';
 
 export interface PrintedLine {
   /** Its place among all the document's lines. */
@@ -18,6 +23,9 @@ export interface PrintedLine {
 
 /** Lines at the top or foot of a page that may be furniture. */
 const MARGIN_LINES = 12;
+const WRAP_STEP = 1.7;
+const START_OF_DATE =
+  /^(\d\d?[-/ ]\p{L}{3,9}[-/]?|\p{L}{3,9} \d\d?,?|\d\d?[-/.](\d\d?|\p{L}{3})[-/]20?|\d\d?[-/]\d\d?[-/])$/u;
 
 export function textOn({ tokens }: PrintedLine): string {
   return tokens.map(({ text }) => text).join(' ');
@@ -44,13 +52,47 @@ function spellingOf(lines: readonly WordLine[]): Spelling {
       3 * count(/\d,\d\d(\D|$)/) > count(/^\W*[\d,]+\.\d\d[^\d.]*$/),
   };
   const dates = lines.flatMap((line) => {
-    const [first] = tokensOf(line.words, { ...numbers, hasShortYears: true });
+    const [first] = tokensOf(line.words, { ...numbers, hasYears: true });
     return first?.kind === 'date' ? first.text : [];
   });
   return {
     ...numbers,
-    hasShortYears: 2 * countOf(dates, lacksYear) < dates.length,
+    hasYears: 2 * countOf(dates, lacksYear) < dates.length,
   };
+}
+
+/** A narrow column breaks a date over two lines, as in "14-Mar-" and "2026". */
+function joinBrokenDates(lines: readonly PrintedLine[]): void {
+  lines.forEach((line, at) => {
+    const below = lines
+      .slice(at + 1, at + 3)
+      .filter((other) => stepBetween(line, other) <= WRAP_STEP);
+    for (const token of line.tokens) {
+      if (token.kind === 'money' || !START_OF_DATE.test(token.text)) continue;
+      for (const other of below) {
+        const end =
+          other.tokens.find(
+            (one) => one.kind !== 'money' && distanceBetween(one, token) === 0,
+          )?.text ?? '';
+        const whole = [
+          token.text + end,
+          `${token.text} ${end}`,
+          `${token.text}-${end}`,
+        ].find(
+          (text) =>
+            end &&
+            /\b20[0-3]\d\b/.test(text) &&
+            !/\b20\d\d\b/.test(token.text) &&
+            isRealDate(readDate(text)),
+        );
+        if (!whole) continue;
+        Object.assign(token, { kind: 'date', text: whole });
+        other.tokens = other.tokens.filter(
+          (one) => distanceBetween(one, token) > 0,
+        );
+      }
+    }
+  });
 }
 
 function markFurniture(pages: readonly PrintedLine[][]): void {
@@ -90,6 +132,7 @@ export function printedLines(pages: readonly Piece[][]): PrintedLine[] {
       isFurniture: false,
     })),
   );
+  lines.forEach(joinBrokenDates);
   markFurniture(lines);
   return lines.flat();
 }

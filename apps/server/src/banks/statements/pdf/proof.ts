@@ -1,6 +1,10 @@
-import { followBalance, type Step } from '../table/balances';
+import { followBalance, type Step as UndatedStep } from '../table/balances';
 import { bestOf, countOf } from '../values/tally';
 import type { FigureKind } from '../words/figures';
+
+export interface Step extends UndatedStep {
+  date: string;
+}
 
 export interface Stated {
   at: number;
@@ -113,14 +117,19 @@ export function matchEnds(change: number, ends: Ends): Match | null {
 }
 
 /** How far the rows are from the likeliest pair of balances. */
-export function gapToEnds(change: number, ends: Ends): number | null {
+export function gapToEnds(
+  change: number,
+  ends: Ends,
+  isCard: boolean,
+): number | null {
+  const isNamed = ends.isOpeningNamed && ends.isClosingNamed;
+  // A card's debt may be printed with either sign.
   const gaps = pairsOf(ends)
-    .filter(
-      ([from, to]) =>
-        from.value !== to.value || (ends.isOpeningNamed && ends.isClosingNamed),
-    )
-    .map(([from, to]) =>
-      Math.abs(Math.abs(to.value - from.value) - Math.abs(change)),
+    .filter(([from, to]) => isNamed || from.value !== to.value)
+    .flatMap(([from, to]) =>
+      (isCard ? [1, -1] : [1]).map((sign) =>
+        Math.abs(to.value - from.value - sign * change),
+      ),
     );
   return gaps.length > 0 ? Math.min(...gaps) : null;
 }
@@ -153,7 +162,10 @@ export function matchRunning(steps: readonly Step[], ends: Ends): Match | null {
       if (closing === null) continue;
       const opens =
         states(ends.openings, closing - sign * sumOf(steps)) ||
-        (isChain && !ends.isOpeningNamed && ordered[0]?.balance !== null);
+        (isChain &&
+          !ends.isOpeningNamed &&
+          ordered.find(({ balance }) => balance !== null)?.date ===
+            ordered[0]?.date);
       const isStated = states(ends.closings, closing);
       if (
         opens &&

@@ -101,22 +101,19 @@ function answered(
       );
       return tried?.match ? { answer, tried } : [];
     });
-    // Both signs add up. A bank account's balance shows which is right, and so does a card's being mostly purchases.
-    const isAgreed =
+    // Where both signs add up, a bank account's balance shows which is right.
+    const areAlike = (some: typeof proved): boolean =>
       new Set(
-        proved.map(({ tried }) =>
+        some.map(({ tried }) =>
           tried.rows.map(({ outflow }) => outflow).join(),
         ),
       ).size === 1;
-    const fitting = proved.filter(
-      ({ tried }) =>
-        isAgreed ||
-        (tried.match?.sign === 1 &&
-          options.accountType !== 'credit' &&
-          !isMostlyIn(tried)),
-    );
-    if (!fitting[0] || (question?.about === 'amountColumn' && !isAgreed))
-      throw error;
+    const isBankLike = ({ tried }: (typeof proved)[number]): boolean =>
+      tried.match?.sign === 1 &&
+      options.accountType !== 'credit' &&
+      !isMostlyIn(tried);
+    const fitting = areAlike(proved) ? proved : proved.filter(isBankLike);
+    if (!fitting[0] || !areAlike(fitting)) throw error;
     return answered(part, rows, { ...options, ...fitting[0].answer }, layout);
   }
 }

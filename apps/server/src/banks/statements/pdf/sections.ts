@@ -1,13 +1,14 @@
 import type { Direction } from '../words/directions';
 import { figureKindOf } from '../words/figures';
 import { directionOfTitle } from '../words/headings';
-import { holding } from '../words/list';
+import { listsFuturePayments } from '../words/rows';
 import { fold, hasWords } from '../values/text';
 import { bestOf } from '../values/tally';
 import { groupBy } from '@finance-habit/core/ledger';
-import { gridsIn } from './grids';
+import { gridsIn, type Grid } from './grids';
 import { textOn, type PrintedLine } from './printed';
-import { labelOf, rowsIn, type PrintedRow } from './rows';
+import { labelOf } from './cells';
+import { rowsIn, type PrintedRow } from './rows';
 
 /** Rows that stand together under one title. */
 export interface Section {
@@ -28,9 +29,6 @@ export interface Outline {
 const TITLES_TO_TRY = 3;
 const MOST_TITLE_WORDS = 8;
 const TITLE_START = 3;
-const NOT_BOOKED = holding(
-  'pending, upcoming, scheduled, future, proxim*, vorgemerkt*, a venir, daily',
-);
 
 function titlesIn(lead: readonly PrintedLine[]): string[] {
   return lead
@@ -44,14 +42,20 @@ function titlesIn(lead: readonly PrintedLine[]): string[] {
     );
 }
 
-/** An undated line that sums up or states a balance. */
-function sumsUp(row: PrintedRow): boolean {
-  const kind = figureKindOf(labelOf(row.cells));
+function isUnbooked(title: PrintedLine | undefined): boolean {
+  const start = fold(title?.tokens[0]?.text ?? '')
+    .split(' ', TITLE_START)
+    .join(' ');
   return (
-    !row.cells.date &&
-    (kind
-      ? kind !== 'total' || !row.hasOwnDate
-      : row.parts.every(({ texts }) => texts.length === 0) && !row.hasOwnDate)
+    listsFuturePayments(start) || /^(pending|vorgemerkt|daily)/.test(start)
+  );
+}
+
+/** An amount with neither date nor text is a subtotal. */
+function isBare({ parts, hasOwnDate }: PrintedRow): boolean {
+  return (
+    !hasOwnDate &&
+    parts.every(({ texts, others }) => texts.length + others.size === 0)
   );
 }
 
@@ -61,6 +65,20 @@ function isDescribed({ parts, grid }: PrintedRow): boolean {
     parts.some((part) => hasWords(labelOf(part)) || part.others.size > 0) ||
     grid.headings.some(({ role }) => role === 'reference')
   );
+}
+
+/** In the printed order. A day may run on under a new page's header. */
+function datedRows(grids: readonly Grid[]): PrintedRow[] {
+  const rows = grids
+    .flatMap(rowsIn)
+    .filter((row) => !isBare(row))
+    .sort((a, b) => a.cells.line.at - b.cells.line.at);
+  rows.forEach((row, at) => {
+    const above = rows[at - 1];
+    if (!row.hasOwnDate && above && above.grid.key === row.grid.key)
+      row.date = above.date;
+  });
+  return rows.filter(({ date }) => date);
 }
 
 export function mainKeyOf(rows: readonly PrintedRow[]): string {
@@ -79,10 +97,7 @@ export function outlineOf(
   heedsHeaders: boolean = true,
 ): Outline {
   const { grids, headerLines } = gridsIn(lines, heedsHeaders);
-  const rows = grids
-    .flatMap(rowsIn)
-    .filter((row) => !sumsUp(row))
-    .sort((a, b) => a.cells.line.at - b.cells.line.at);
+  const rows = datedRows(grids);
   const used = new Set(
     rows.flatMap(({ parts }) => parts.map(({ line }) => line.at)),
   );
@@ -104,7 +119,13 @@ export function outlineOf(
         figureKindOf(textOn(line)) !== 'carried',
     );
     const isAlike = above?.grid.key === row.grid.key;
-    if (last && isAlike && breaks.length === 0) {
+    const isOnSamePage = above?.cells.line.page === row.cells.line.page;
+    if (
+      last &&
+      isAlike &&
+      breaks.length === 0 &&
+      !(isOnSamePage && lead.some((line) => figureKindOf(textOn(line))))
+    ) {
       last.rows.push(row);
       continue;
     }
@@ -116,12 +137,7 @@ export function outlineOf(
     const titled = titles.map(directionOfTitle).find(Boolean);
     const runsOn = isAlike && above.cells.line.page < row.cells.line.page;
     const isOther =
-      NOT_BOOKED.test(
-        fold(breaks.at(-1)?.tokens[0]?.text ?? '')
-          .split(' ', TITLE_START)
-          .join(' '),
-      ) ||
-      (row.grid.key === '' && mainKey !== '');
+      isUnbooked(breaks.at(-1)) || (row.grid.key === '' && mainKey !== '');
     sections.push({
       rows: [row],
       lead,

@@ -12,7 +12,7 @@ export interface Stack extends Span {
 
 const MOST_STACKS = 24;
 /** How far figures may stand from their heading, in ems: one is often set left and the other right. */
-const HEADING_REACH = 7;
+const HEADING_REACH = 20;
 const HALF_FIT = 2;
 
 function middleOf(values: number[]): number {
@@ -53,7 +53,7 @@ export function stacksOf(all: readonly Token[]): Stack[] {
 export function pairedWith(
   stacks: readonly Stack[],
   headings: readonly Heading[],
-  fitOf: (stack: Stack, heading: Heading) => boolean,
+  fitOf: (stack: Stack, heading: Heading) => 'named' | 'possible' | null,
   size: number,
 ): Map<Stack, Heading> {
   interface Pairing {
@@ -68,10 +68,13 @@ export function pairedWith(
       const distance = distanceBetween(stack, heading) / size;
       const before = above[at - 1] ?? none;
       const options = [above[at] ?? none, row[at - 1] ?? none];
-      if (distance <= HEADING_REACH && fitOf(stack, heading)) {
+      const fit = distance <= HEADING_REACH && fitOf(stack, heading);
+      if (fit) {
+        const nearness = 1 / (1 + distance / HALF_FIT);
         const score =
           before.score +
-          Math.sqrt(stack.tokens.length) / (1 + distance / HALF_FIT);
+          Math.sqrt(stack.tokens.length) *
+            (nearness + (fit === 'named' ? 1 : 0));
         options.push({ score, pairs: [...before.pairs, [stack, heading]] });
       }
       row.push(bestOf(options, ({ score }) => score) ?? none);

@@ -4,7 +4,8 @@ import { fold, tidy } from '../values/text';
 import type { Direction } from '../words/directions';
 import type { Role } from '../words/headings';
 import type { PrintedColumn } from './columns';
-import { labelOf, type PrintedRow } from './rows';
+import { labelOf } from './cells';
+import type { PrintedRow } from './rows';
 import { mainKeyOf, type Section } from './sections';
 
 interface Slot {
@@ -79,7 +80,7 @@ export function tableOf(
     let side = sides.get(row) ?? null;
     const amounts = new Map<Slot, string>();
     for (const [column, text] of new Map(
-      row.parts.flatMap(({ money }) => [...money]),
+      [...row.parts, row.cells].flatMap(({ money }) => [...money]),
     )) {
       const slot =
         slotFor(column, row, side, slots) ??

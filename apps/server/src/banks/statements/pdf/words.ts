@@ -18,6 +18,14 @@ export interface WordLine {
   words: Word[];
 }
 
+/** How a whole document spells. */
+export interface Spelling {
+  groupsWithSpaces: boolean;
+  hasDecimalCommas: boolean;
+  /** On its rows' dates. */
+  hasYears: boolean;
+}
+
 // In ems.
 const SAME_LINE = 0.42;
 const SAME_WORD = 0.13;
@@ -27,8 +35,25 @@ export const APART = 0.66;
 
 /** Leaders and rules drawn with characters part words as a wide gap does. */
 const WORD = /(?:(?![._·…=-]{3})[^\s|│])+|[._·…=-]{3,}/g;
+const NARROW = ' .,:;/ilI-';
+export const RIGHT_TO_LEFT = /[\p{sc=Hebrew}\p{sc=Arabic}]/u;
 const LEADER = /^[._·…=-]{3}/;
 const TWO_DATES = /^(\d\d\.\d\d\.(?:\d\d){0,2})\/(?=\d\d\.\d\d\.)/;
+
+export function gapAt(words: readonly Word[], at: number): number {
+  return words[at]?.gap ?? Infinity;
+}
+
+export function textOf(
+  words: readonly Word[],
+  from: number,
+  to: number,
+): string {
+  return words
+    .slice(from, to)
+    .map(({ text }) => text)
+    .join(' ');
+}
 
 export function distanceBetween(one: Span, other: Span): number {
   return Math.max(0, one.left - other.right, other.left - one.right);
@@ -38,17 +63,16 @@ export function distanceBetween(one: Span, other: Span): number {
 function widthOf(text: string): number {
   let width = 0;
   for (const letter of text)
-    width +=
-      letter > '\u2e7f'
-        ? 2
-        : ' .,:;/il1I-'.includes(letter) && letter !== '1'
-          ? 0.55
-          : 1.1;
+    width += letter > '\u2e7f' ? 2 : NARROW.includes(letter) ? 0.55 : 1.1;
   return width;
 }
 
 function wordsOf({ text: printed, left, right }: Piece): Word[] {
-  const text = printed.replace(TWO_DATES, '$1|');
+  // Words of a right-to-left script come in reading order, and are placed here from the left.
+  const visible = printed.replace(/\p{Cf}/gu, '').replace(TWO_DATES, '$1|');
+  const text = RIGHT_TO_LEFT.test(visible)
+    ? visible.split(' ').reverse().join(' ')
+    : visible;
   const scale = (right - left) / widthOf(text);
   const words: Word[] = [];
   let [end, x] = [0, left];

@@ -47,6 +47,9 @@ export interface NumberStyle {
   decimalMark: DecimalMark | null;
 }
 
+/** These have cents only on paper. */
+const WITHOUT_COINS = new Set(['IDR', 'COP', 'HUF']);
+
 function writtenIn(
   entries: readonly Entry[],
   columns: readonly (Column | null)[],
@@ -82,6 +85,7 @@ export function numberStyleOf(
   const isUnclear =
     !decimalMark &&
     decimalsOf(currency) === 2 &&
+    !WITHOUT_COINS.has(currency) &&
     written.length > 0 &&
     written.every(
       ({ figures }) => isAmbiguous(figures) && figures.includes('.'),
@@ -198,7 +202,7 @@ export function readAmounts(
       bankCategory: tidy(cellOf(entry, plan.category)) || undefined,
     });
   });
-  return withoutTotal(valued);
+  return withoutBalances(withoutTotal(valued));
 }
 
 /** "Total" is also a petrol station, so a dated last row is a total only when it adds up the others. */
@@ -208,5 +212,26 @@ function withoutTotal(rows: Valued[]): Valued[] {
   const others = rows.slice(0, -1);
   return others.reduce((sum, { value }) => sum + value, 0) === last.value
     ? others
+    : rows;
+}
+
+/** Balances under labels that we don't know show by the rows between leading from one to the other. */
+function withoutBalances(rows: Valued[]): Valued[] {
+  const between = rows.slice(1, -1);
+  const change = between.reduce((sum, { value }) => sum + value, 0);
+  const isMixed =
+    between.some(({ value }) => value < 0) &&
+    between.some(({ value }) => value > 0);
+  const step = (rows.at(-1)?.value ?? 0) - (rows[0]?.value ?? 0);
+  const [first, last] = [rows[0]?.description, rows.at(-1)?.description];
+  const areAlike = first
+    ?.split(' ')
+    .some((word) => word.length > 3 && last?.includes(word));
+  return isMixed &&
+    areAlike &&
+    first !== last &&
+    change !== 0 &&
+    Math.abs(step) === Math.abs(change)
+    ? between
     : rows;
 }

@@ -277,3 +277,41 @@ describe('a running balance', () => {
     }
   });
 });
+
+describe('rows that would mislead', () => {
+  it('reads a wallet’s IN and OUT, and leaves out a conversion', async () => {
+    const file = `
+      Status,Direction,Created on,Source fee amount,Source name,Source amount (after fees),Source currency,Target name,Target amount (after fees),Target currency
+      COMPLETED,OUT,2026-05-20 18:00:00,0.21,A Member,43.00,GBP,Trattoria Lume,50.00,EUR
+      COMPLETED,NEUTRAL,2026-05-14 12:00:00,0.00,A Member,200.00,GBP,A Member,232.00,EUR
+      COMPLETED,IN,2026-05-13 07:00:00,0.00,Harbour Works,1200.00,GBP,A Member,1200.00,GBP`;
+    expect(await rowsIn(file)).toEqual([
+      '2026-05-13 -1200.00 Harbour Works',
+      '2026-05-20 43.21 Trattoria Lume',
+    ]);
+    expect((await statement(file)).cautions).toEqual([
+      { about: 'neutral', row: 3, count: 1 },
+    ]);
+  });
+
+  it('cautions about a last amount that may be cut off', async () => {
+    const file =
+      'Date,Name,Amount\n2026-03-02,FERNLEAF,-42.10\n2026-03-03,KETTLE,-3.80\n2026-03-04,RENT,-12';
+    expect((await statement(file)).cautions).toEqual([
+      { about: 'cutAmount', row: 4, count: 1 },
+    ]);
+    expect((await statement(`${file}\n`)).cautions).toEqual([]);
+    expect((await statement(`${file}00.00`)).cautions).toEqual([]);
+  });
+
+  it.each(['FERNLEAF', ''])(
+    'takes no "No" for a description, beside "%s"',
+    async (first) => {
+      const file = `Date,Description,Amount,Flagged\n2026-03-02,${first},-42.10,No\n2026-03-03,,-3.80,No`;
+      expect(await rowsIn(file)).toEqual([
+        `2026-03-02 42.10 ${first}`,
+        '2026-03-03 3.80 ',
+      ]);
+    },
+  );
+});

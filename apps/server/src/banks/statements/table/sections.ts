@@ -1,5 +1,5 @@
 import { directionOfTitle } from '../words/headings';
-import { statusOf, type Status } from '../words/rows';
+import { listsFuturePayments, statusOf, type Status } from '../words/rows';
 import type { Direction } from '../words/directions';
 import type { Line } from './line';
 import { headerKey, isHeader, type Table } from './table';
@@ -36,10 +36,15 @@ export function sectionAfter(
   }
   const title = titleOn(line);
   if (!title) return section;
+  if (listsFuturePayments(title)) return { status: 'void', side: null };
   const namesStatus =
     section.status !== 'otherTable' && / transactions$/i.test(title);
   return {
-    status: namesStatus ? statusOf(title) : section.status,
+    status: namesStatus
+      ? statusOf(title)
+      : section.status === 'void'
+        ? 'posted'
+        : section.status,
     side: directionOfTitle(title),
   };
 }

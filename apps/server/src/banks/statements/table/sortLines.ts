@@ -1,7 +1,9 @@
 import { checkRowCount } from '../limits';
 import type { Caution } from '../reading';
 import { caution, refuseValue } from '../stop';
-import { dateReader } from '../values/date';
+import { takeAmountApart } from '../values/amount';
+import { dateReader, readDate } from '../values/date';
+import { shareOf } from '../values/tally';
 import { remembering, tidy } from '../values/text';
 import { statusOf, type Status } from '../words/rows';
 import type { Plan } from './columns';
@@ -30,7 +32,15 @@ export function sortLines(table: Table, plan: Plan): Sorted {
       ? 'pending'
       : statusOf(cell),
   );
+  const spellsDates = shareOf(plan.dates[0]?.values ?? [], readDate) > 0.5;
   const dateCellOf = (line: Line): string | undefined => {
+    // A summary's first figure may stand under the dates, and pass for a spreadsheet's day number.
+    if (
+      spellsDates &&
+      !firstFilled(line, plan.texts) &&
+      takeAmountApart(cellOf(line, plan.dates[0]))
+    )
+      return undefined;
     for (const column of plan.dates)
       if (dateIn(cellOf(line, column))) return cellOf(line, column);
     return undefined;

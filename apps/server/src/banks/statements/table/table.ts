@@ -100,10 +100,29 @@ function headerAt(head: readonly Line[]): { at: number; isNamed: boolean } {
   return at < 0 ? { at: first, isNamed: false } : { at, isNamed: true };
 }
 
+/** The whole header, where a second row splits a heading such as "Amount" into its two sides. */
+function sidesUnder(
+  upper: readonly string[],
+  lower: readonly string[],
+): string[] | null {
+  const hasSides = (cells: readonly string[]): boolean =>
+    ['moneyOut', 'moneyIn'].every((side) =>
+      cells.some((cell) => roleOf(cell) === side),
+    );
+  if (!holdsOnlyWords(lower) || !hasSides(lower) || hasSides(upper))
+    return null;
+  return Array.from(
+    { length: Math.max(upper.length, lower.length) },
+    (_, at) => lower[at] || upper[at] || '',
+  );
+}
+
 export function findTable(all: Line[]): Table {
   const lines = withJoinedDates(all);
   const { at, isNamed } = headerAt(lines.slice(0, LINES_TO_SEARCH));
-  const header = isNamed ? (lines[at]?.cells ?? []) : [];
+  const upper = isNamed ? (lines[at]?.cells ?? []) : [];
+  const lower = isNamed ? sidesUnder(upper, lines[at + 1]?.cells ?? []) : null;
+  const header = lower ?? upper;
   const preamble = lines.slice(0, at);
   const earlierAt = preamble.findIndex(
     ({ cells }) => isHeader(cells) && describes(cells),
@@ -117,6 +136,6 @@ export function findTable(all: Line[]): Table {
         : preamble
             .slice(earlierAt)
             .filter(({ cells }) => looksLikeTransaction(cells)),
-    lines: lines.slice(isNamed ? at + 1 : at),
+    lines: lines.slice(at + (lower ? 2 : isNamed ? 1 : 0)),
   };
 }

@@ -17,6 +17,10 @@ const DAYS_BEFORE_PERIOD = 31;
 const NEAR_DAYS = { before: 100, after: 35 };
 const FAR_DAYS = { before: 270, after: 60 };
 
+const YEAR = /(?<![\d#] ?)20[0-3]\d(?![.,]?\d| \p{Lu}\p{L}{2})/gu;
+
+const MOST_TITLE_WORDS = 13;
+
 type Years = Map<string, number>;
 
 /** The one year that puts the date in the period, or else shortly before it. */
@@ -85,15 +89,33 @@ function agreed(
   );
 }
 
+/** The small print names days long past. They go from each text with more words than `mostWords`. */
+function withoutOldDates(
+  texts: readonly string[],
+  mostWords: number,
+): string[] {
+  let latestYear = 0;
+  return texts.filter((text) => {
+    const years = (text.match(YEAR) ?? []).map(Number);
+    latestYear = Math.max(latestYear, ...years);
+    return (
+      years.length === 0 ||
+      Math.max(...years) >= latestYear - 1 ||
+      text.split(' ').length <= mostWords
+    );
+  });
+}
+
 /** A period around each full date that most of the rows are near. */
 function periodsAround(
   texts: readonly string[],
   dates: ReadonlySet<string>,
   order: DateOrder,
 ): DayRange[] {
-  return texts.flatMap(datesIn).flatMap((date) => {
-    const day = date[order];
-    if (!day) return [];
+  const stated = withoutOldDates(texts, 0)
+    .flatMap(datesIn)
+    .flatMap((date) => date[order] ?? []);
+  return stated.flatMap((day) => {
     const around = ({ before, after }: typeof NEAR_DAYS): DayRange => ({
       from: addDays(day, -before),
       to: addDays(day, after),
@@ -146,7 +168,10 @@ export function withYears(table: Table): { table: Table; order?: DateOrder } {
     columns.map((at) => cells[at] ?? '').filter(lacksYear);
   const dates = new Set(table.lines.flatMap(({ cells }) => datesOn(cells)));
   const others = table.lines.filter(({ cells }) => datesOn(cells).length === 0);
-  const texts = textsAround([...table.preamble, ...others]);
+  const texts = withoutOldDates(
+    textsAround([...table.preamble, ...others]),
+    MOST_TITLE_WORDS,
+  );
   const titled = agreed(
     readingsBy((order) => titledPeriods(texts, order), dates),
     1,

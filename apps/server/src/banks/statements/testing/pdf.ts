@@ -14,6 +14,7 @@ export interface PdfStyle {
 const load = createRequire(import.meta.url);
 const SIZE = 8;
 const LINE_STEP = 13;
+const FAR_EDGE = 800;
 const MARGIN = 40;
 const CJK = /[\u2e80-\u9fff\uff00-\uffef]/;
 const WESTERN = /^[ -ÿ€–—’•]*$/;
@@ -72,7 +73,7 @@ function print(
       )
     : document.widthOfString(text);
   let x =
-    parseFloat(stop.replace(/^[>^]/, '')) -
+    Math.min(parseFloat(stop.replace(/^[>^]/, '')) || 0, FAR_EDGE) -
     (stop.startsWith('>') ? width : stop.startsWith('^') ? width / 2 : 0);
   if (isChinese) {
     if (!document.page.fonts.CJK) addChineseFont(document);

@@ -160,5 +160,8 @@ export function withYear(cell: string, year: number): string {
 const LEAP_YEAR = 2000;
 
 export const lacksYear: (cell: string) => boolean = remembering(
-  (cell) => !readDate(cell) && isRealDate(readDate(withYear(cell, LEAP_YEAR))),
+  (cell) =>
+    !/^\d+,\d+$/.test(cell) &&
+    !readDate(cell) &&
+    isRealDate(readDate(withYear(cell, LEAP_YEAR))),
 );

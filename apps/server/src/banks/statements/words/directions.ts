@@ -39,7 +39,7 @@ export function directionOfFlag(cell: string): Direction | null {
   return IN_FLAG.test(flag) ? 'in' : null;
 }
 
-const NEUTRAL_FLAG = exactly('neutral, neutro, neutre, 不计收支, 中性');
+const NEUTRAL_FLAG = exactly('neutral, neutro, neutre');
 
 /** For a flag which says that no money came or went, as on a conversion within a wallet. */
 export function isNeutralFlag(cell: string): boolean {

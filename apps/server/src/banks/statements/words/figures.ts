@@ -1,3 +1,4 @@
+import { calendarMeaningOf } from '../values/calendarWords';
 import { fold } from '../values/text';
 import { holding } from './list';
 
@@ -13,11 +14,11 @@ const EARLIER = holding(
   `previous, prior, last, anterior, precedente?, ancien, alter?, letzte*, vorig*, forrige, foregaende, tidligere, edellinen, edellisen, poprzedni*, predchozi*, elozo, onceki, sebelumnya, предыдущ*, 上期, 上月, 前月, 前回, 전월`,
 );
 const OPENING = holding(
-  `opening, open, beginning, begin*, start*, initial, old, inicial, iniziale, ouverture, debut, anterieur, anfang*, eroffnung*, oud, ingaende, inngaende, primo, alku*, poczatkow*, pocatecni, pociatocny, nyito, pocetno, devir, devreden, awal, dau ky,
+  `opening, open, beginning, begin*, start*, initial, old, inicial, iniziale, ouverture, debut, anterieur, anfang*, eroffnung*, oud, ingaende, inngaende, primo, alku*, poczatkow*, pocatecni, pociatocny, nyito, pocetno, devir, devreden, awal, dau ky, פתיחה,
   входящ*, начал*, вхідн*, початок, 期初, 承前, 기초`,
 );
 const CLOSING = holding(
-  `closing, close, ending, end*, final*, new, statement, outstanding, nuevo, novo, nuovo, cierre, corte, nouveau, fermeture, cloture, fin, neuer?, schluss*, eind*, nieuw*, utgaende, ultimo, loppu*, koncow*, konecny, zaro, kapanis, akhir, cuoi ky,
+  `closing, close, ending, end*, final*, new, statement, outstanding, nuevo, novo, nuovo, cierre, corte, nouveau, fermeture, cloture, fin, neuer?, schluss*, eind*, nieuw*, utgaende, ultimo, loppu*, koncow*, konecny, zaro, kapanis, akhir, cuoi ky, סגירה,
   исходящ*, конец, вихідн*, кінець, 期末, 本期, 기말`,
 );
 const CARRIED = holding(
@@ -85,4 +86,24 @@ export function speaksOfCard(texts: readonly string[]): boolean {
   return [LEAST_PAYMENT, CARD_TERMS].every((words) =>
     folded.some((text) => words.test(text)),
   );
+}
+
+const FILLER = holding(
+  'account, ledger, contab*, comptable, cuenta, conta, compte, euros?, period*, page, this, from, amount, transactions?, credit*, debit*, deposits?, withdrawals?, blatt, seite, konto*',
+);
+const LABEL_WORDS = new RegExp(
+  [CARRIED, OWED, BALANCE, EARLIER, OPENING, CLOSING, BILL, TOTAL, FILLER]
+    .map(({ source }) => source)
+    .join('|'),
+);
+
+/** For a row's description, which must hold nothing else: "New Balance Outlet" and "Total Access" are shops. */
+export function wholeFigureKindOf(description: string): FigureKind | null {
+  const kind = figureKindOf(description);
+  let rest = kind ? fold(description) : '';
+  while (LABEL_WORDS.test(rest)) rest = rest.replace(LABEL_WORDS, ' ');
+  const words = rest.match(/\p{L}{4,}/gu) ?? [];
+  return words.every((word) => calendarMeaningOf(word) !== undefined)
+    ? kind
+    : null;
 }

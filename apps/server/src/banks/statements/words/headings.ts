@@ -9,10 +9,10 @@ import {
 import { exactly, holding } from './list';
 
 const OUT = holding(OUT_SIDE);
-const IN = holding(IN_SIDE.replace(' in,', ' in(?= ?$| [a-z]{3}$| amount),'));
+const IN = holding(IN_SIDE.replace(' in,', ' in(?= ?$| [a-z]{1,3}$| amount),'));
 
 const DATE =
-  holding(`date*, *date, day, posted, booked, created, completed, settled, when, time ?stamp, *datum*, *dato, *dag, buchung, *tag, valuta, wertstellung, fecha*, f (valor|operacion), dia, data*, *paiva*, pvm, kuupaev, dags*, *nap, kelt, tarih*, tanggal, tarikh, ngay,
+  holding(`date*, *date, day, posted, booked, created, completed, settled, when, time ?stamp, *datum*, *dato, *dag, buchung, (?!uttag)*tag, valuta, wertstellung, fecha*, f (valor|operacion), dia, data*, *paiva*, pvm, kuupaev, dags*, *nap, kelt, tarih*, tanggal, tarikh, ngay,
   дата*, ημερομηνια, ημ νια, תאריך, *تاريخ, 日付, 日期, 日時, 年月日, 取引日, 利用日, 取扱日, 时间, 時間, 일자, 일시, 날짜, วันที่`);
 
 const AMOUNT =

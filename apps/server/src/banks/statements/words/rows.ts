@@ -1,6 +1,6 @@
 import type { AccountType } from '@finance-habit/core/ledger';
 import { fold } from '../values/text';
-import { isEarlierBill } from './figures';
+import { isEarlierBill, wholeFigureKindOf } from './figures';
 import { exactly, holding } from './list';
 
 export type Status = 'posted' | 'pending' | 'void';
@@ -65,7 +65,11 @@ export function balanceRowKind(
   const folded = fold(text);
   if (OPENING.test(folded) || isEarlierBill(folded)) return 'opening';
   if (TURNOVER.test(folded)) return 'turnover';
-  return CLOSING.test(folded) ? 'closing' : null;
+  if (CLOSING.test(folded)) return 'closing';
+  const kind = folded.startsWith('new balance')
+    ? null
+    : wholeFigureKindOf(text);
+  return kind === 'opening' || kind === 'closing' ? kind : null;
 }
 
 const ACCOUNT_KINDS: [AccountType, RegExp][] = [
@@ -98,4 +102,13 @@ export function accountTypeOf(name: string): AccountType | null {
   const folded = fold(name);
   if (/\bcredit card\b/.test(folded)) return 'credit';
   return ACCOUNT_KINDS.find(([, words]) => words.test(folded))?.[0] ?? null;
+}
+
+const YET_TO_COME = holding(
+  'upcoming, scheduled, futur*, proxim*, agendad*, programad*, a venir, geplante*, kommande, kommende',
+);
+
+/** For the title of a list of payments. */
+export function listsFuturePayments(title: string): boolean {
+  return YET_TO_COME.test(fold(title));
 }

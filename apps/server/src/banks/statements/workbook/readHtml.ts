@@ -5,6 +5,7 @@ import { refuse } from '../stop';
 import { looksLikeTransaction, MAX_COLUMNS, type Line } from '../table/line';
 import { readTable } from '../table/readTable';
 import { findTable, isHeader } from '../table/table';
+import { readDate } from '../values/date';
 
 const UNSEEN = new Set(['script', 'style', 'title', 'xml']);
 const BREAKS = /^(br|p|div|li|h\d|caption|table)$/;
@@ -16,22 +17,27 @@ function linesIn(html: string): Line[] {
   let cells: string[] = [];
   let text = '';
   let span = { across: 1, down: 1 };
-  /** For each column, the rows that a cell from above still fills. */
-  let filled: number[] = [];
+  /** For each column, the rows that a cell from above still fills. Only a date holds for each of them. */
+  let filled: { rows: number; date: string }[] = [];
   let rowDepth = 0;
   const countOf = (written = ''): number =>
     Math.min(MAX_COLUMNS, Math.max(1, parseInt(written, 10) || 1));
   const endCell = (): void => {
-    while ((filled[cells.length] ?? 0) > 0) cells.push('');
+    while ((filled[cells.length]?.rows ?? 0) > 0)
+      cells.push(filled[cells.length]?.date ?? '');
     for (let at = 0; at < span.across && cells.length < MAX_COLUMNS; at++) {
-      filled[cells.length] = span.down;
-      cells.push(at === 0 ? text.replace(/\s+/g, ' ').trim() : '');
+      const cell = at === 0 ? text.replace(/\s+/g, ' ').trim() : '';
+      filled[cells.length] = {
+        rows: span.down,
+        date: span.down > 1 && readDate(cell) ? cell : '',
+      };
+      cells.push(cell);
     }
     [text, span] = ['', { across: 1, down: 1 }];
   };
   const endLine = (): void => {
     if (text.trim()) endCell();
-    if (cells.length > 0) filled = filled.map((rows) => rows - 1);
+    if (cells.length > 0) filled.forEach((cell) => cell.rows--);
     if (cells.some(Boolean)) lines.push({ row: lines.length + 1, cells });
     if (lines.length > MAX_LINES) refuse({ cause: 'tooManyRows' });
     [cells, text] = [[], ''];

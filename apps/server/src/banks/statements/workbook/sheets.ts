@@ -1,64 +1,13 @@
-import { read, SSF, type CellObject, type WorkBook } from '@e965/xlsx';
+import { SSF, type CellObject } from '@e965/xlsx';
 import { MAX_LINES } from '../limits';
 import { refuse } from '../stop';
 import { MAX_COLUMNS, type Line } from '../table/line';
-import { checkUnpackedSize, placesOf } from '../unpacked';
+import { openWorkbook } from './openWorkbook';
+import { turnDatesBack } from './turnedDates';
 
 export interface Sheet {
   name: string;
   lines: Line[];
-}
-
-/** SheetJS would take anything shorter for text. */
-const SMALLEST_WORKBOOK = 64;
-const ZIP = {
-  entry: 'PK\x01\x02',
-  entrySize: 46,
-  startAt: 42,
-  headerSize: 30,
-  lengthsAt: 26,
-};
-
-function* zippedParts(bytes: Buffer): Generator<Buffer> {
-  for (const entry of placesOf(bytes, ZIP.entry)) {
-    const start =
-      entry + ZIP.entrySize <= bytes.length
-        ? bytes.readUInt32LE(entry + ZIP.startAt)
-        : Infinity;
-    if (start + ZIP.headerSize > bytes.length) continue;
-    const lengths =
-      bytes.readUInt16LE(start + ZIP.lengthsAt) +
-      bytes.readUInt16LE(start + ZIP.lengthsAt + 2);
-    yield bytes.subarray(start + ZIP.headerSize + lengths);
-  }
-}
-
-function open(bytes: Buffer): WorkBook {
-  if (bytes.length < SMALLEST_WORKBOOK) refuse({ cause: 'damaged' });
-  checkUnpackedSize(zippedParts(bytes));
-  try {
-    // A formula counts as the value that was saved with it.
-    return read(bytes, {
-      dense: true,
-      cellNF: true,
-      cellText: false,
-      cellFormula: false,
-      cellHTML: false,
-      sheetRows: MAX_LINES + 1,
-    });
-  } catch (error) {
-    // A letter or a slide show comes in the same containers.
-    const isOther = /cannot find workbook|could not find workbook/i.test(
-      String(error),
-    );
-    refuse({
-      cause: /password/i.test(String(error))
-        ? 'lockedWorkbook'
-        : isOther
-          ? 'notStatement'
-          : 'damaged',
-    });
-  }
 }
 
 /** A number spelled so that it can be read in only one way, whatever its format shows. */
@@ -83,7 +32,7 @@ function textOf(cell: CellObject | undefined, date1904: boolean): string {
 
 /** The sheets that a member sees on opening the workbook. */
 export function sheetsIn(bytes: Buffer): Sheet[] {
-  const { SheetNames, Sheets, Workbook } = open(bytes);
+  const { SheetNames, Sheets, Workbook } = openWorkbook(bytes);
   const date1904 = Boolean(Workbook?.WBProps?.date1904);
   return SheetNames.filter((_, at) => !Workbook?.Sheets?.[at]?.Hidden).map(
     (name) => {
@@ -102,6 +51,7 @@ export function sheetsIn(bytes: Buffer): Sheet[] {
       );
       for (const { cells } of lines)
         while (cells.length < width) cells.push('');
+      for (let at = 0; at < width; at++) turnDatesBack(lines, at);
       return { name, lines };
     },
   );
