@@ -23,7 +23,7 @@ export class HeldBodies {
   async hold<Result>(
     request: FastifyRequest,
     memberId: string,
-    use: (body: Buffer) => Promise<Result>,
+    work: (body: Buffer) => Promise<Result>,
   ): Promise<Result> {
     const most = isUpload(request) ? UPLOAD_BYTES : JSON_BODY_LIMIT_BYTES;
     const tooLarge = (): Refusal =>
@@ -41,7 +41,7 @@ export class HeldBodies {
         const isFull = size > SMALL_BYTES && this.total > BYTES_IN_ALL;
         if (isFull || own > BYTES_PER_MEMBER) throw serverBusy();
       }
-      return await use(Buffer.concat(chunks.splice(0)));
+      return await work(Buffer.concat(chunks.splice(0)));
     } finally {
       this.count(memberId, -size);
       // A sender reads its refusal only once it has been allowed to finish.

@@ -41,7 +41,7 @@ export class Workers {
     const signal = turn.isHeavy ? turn.signal : undefined;
     const { result } = await this.turns.take(turn, async () => {
       try {
-        const timed = await this.groupWithRoom().run(name, input, signal);
+        const timed = await this.groupFor(turn).run(name, input, signal);
         if (timed.cpuMs > COSTLY_CPU_MS) this.turns.markCostly(turn.memberId);
         return timed;
       } catch (error) {
@@ -60,10 +60,13 @@ export class Workers {
     ]);
   }
 
-  private groupWithRoom(): WorkerGroup {
-    if (this.resident.hasRoom || !this.relief?.isReady) return this.resident;
-    this.relief.end.refresh();
-    return this.relief.group;
+  // Heavy work prefers the relief, which leaves the warm workers to the quick requests.
+  private groupFor({ isHeavy }: Turn): WorkerGroup {
+    const { relief, resident } = this;
+    if (!relief?.isReady || !relief.group.hasRoom) return resident;
+    if (!isHeavy && resident.hasRoom) return resident;
+    relief.end.refresh();
+    return relief.group;
   }
 
   private relieve(): void {
