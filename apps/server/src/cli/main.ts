@@ -10,10 +10,11 @@ const DEFAULT_PORT = 4310;
 const ASKS_A_QUESTION = 2;
 const STORAGE_HELP = `
 Environment:
-  DATA_DIR      folder for the database and key (default: your user's data folder)
-  DATABASE_URL  use this PostgreSQL database in place of the SQLite file
-  KEY_FILE      the server key's file (default: server.key in DATA_DIR)
-  SERVER_KEY    the server key itself, in base64`;
+  DATA_DIR           folder for the database and key (default: your user's data folder)
+  DATABASE_URL       use this PostgreSQL database in place of the SQLite file
+  KEY_FILE           the server key's file (default: server.key in DATA_DIR)
+  SERVER_KEY         the server key itself, in base64
+  BACKUP_PASSPHRASE  puts the key in a backup, and takes it out again`;
 
 function checked(
   isValid: (text: string) => boolean,

@@ -31,7 +31,7 @@ export async function applyEdit(
       ? firstChangedDay(ledger, draft.ledger)
       : firstDayOf(draft.ledger);
   if (changedFrom) flagUnusualRows(draft, changedFrom);
-  await derive({
+  derive({
     draft,
     history: draft.history,
     today: draft.profile.today,

@@ -29,11 +29,15 @@ export function walletFundings(
   const byWallet = groupBy(unpaired.filter(walletIn), walletIn);
   for (const [wallet, through] of byWallet) {
     const amounts = new Set(through.map((row) => row.amount));
-    const alike = unpaired.filter(
-      (row) => amounts.has(row.amount) && walletIn(row) !== wallet,
+    const alike = groupBy(
+      unpaired.filter(
+        (row) => amounts.has(row.amount) && walletIn(row) !== wallet,
+      ),
+      (row) => row.accountId,
     );
     for (const { id, type, currency, coverage } of accounts) {
-      if (type === 'credit') continue;
+      const own = alike.get(id);
+      if (type === 'credit' || !own) continue;
       const funding = through.filter(
         (row) =>
           row.accountId !== id &&
@@ -43,18 +47,17 @@ export function walletFundings(
             to: row.date,
           }),
       );
-      const matching = new Matching(
-        alike.filter((row) => row.accountId === id),
-        funding,
-      );
+      const needed = funding.length * LEAST_LISTED_SHARE;
+      if (own.length < needed) continue;
+      const matching = new Matching(own, funding);
       const listed = matching.apply({
         keyOf: (row) => `${row.amount} ${dayNumber(row.date)}`,
         attempts: DAYS_LATER.length,
         lookUp: (row, attempt) =>
           `${row.amount} ${dayNumber(row.date) - (DAYS_LATER[attempt] ?? 0)}`,
       });
-      if (listed < funding.length * LEAST_LISTED_SHARE) continue;
-      for (const [own, funded] of matching.pairs) fundings.set(funded, own);
+      if (listed < needed) continue;
+      for (const [row, funded] of matching.pairs) fundings.set(funded, row);
     }
   }
   return fundings;

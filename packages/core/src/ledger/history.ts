@@ -40,6 +40,7 @@ interface Source {
   spending: readonly Transaction[];
   /** Spending by account id. */
   totals: ReadonlyMap<string, RangeTotal>;
+  spentFromAll: RangeTotal;
   balances: () => BalanceOn;
 }
 
@@ -61,10 +62,21 @@ export function buildHistory(
     totals.set(id, runningTotal(own));
   }
   const accounts = allAccounts.filter((one) => one.currency === currency);
+  let total: RangeTotal | undefined;
+  const spentFromAll: RangeTotal = (range) =>
+    (total ??= runningTotal(spending))(range);
   let balanceOn: BalanceOn | undefined;
   const balances = (): BalanceOn => (balanceOn ??= balancesFrom(transactions));
   return new KnownHistory(
-    { currency, accounts, transactions, spending, totals, balances },
+    {
+      currency,
+      accounts,
+      transactions,
+      spending,
+      totals,
+      spentFromAll,
+      balances,
+    },
     LAST_DAY,
   );
 }
@@ -87,6 +99,7 @@ class KnownHistory implements History {
     const { active, omitted } = accountRoles(
       source.accounts.map((account) => accountOn(account, day)).filter(hasData),
       ({ id }) => source.totals.get(id) ?? (() => ZERO),
+      source.spentFromAll,
     );
     this.currency = source.currency;
     this.activeAccounts = active;

@@ -28,8 +28,9 @@ export interface AccountRoles {
 export function accountRoles(
   accounts: readonly Account[],
   spentFrom: (account: Account) => RangeTotal,
+  spentFromAll: RangeTotal,
 ): AccountRoles {
-  const active = majorAccounts(accounts, spentFrom);
+  const active = majorAccounts(accounts, spentFrom, spentFromAll);
   if (active.length === 1) return { active, omitted: [] };
   const byStart = [...active].sort((a, b) =>
     daysBetween(coveredFrom(b) as Day, coveredFrom(a) as Day),
@@ -56,6 +57,7 @@ export function earliestEnd(accounts: readonly Account[]): Day | null {
 function majorAccounts(
   accounts: readonly Account[],
   spentFrom: (account: Account) => RangeTotal,
+  spentFromAll: RangeTotal,
 ): Account[] {
   if (accounts.length === 1) return [...accounts];
   const major = accounts.filter((account) => {
@@ -66,8 +68,7 @@ function majorAccounts(
     const from = laterDay(year.from, coveredFrom(account) as Day);
     const window = { from, to: year.to };
     const own = spentFrom(account)(window);
-    const all = accounts.reduce((sum, one) => sum + spentFrom(one)(window), 0);
-    return own > 0 && own >= all * MINOR_ACCOUNT_SHARE;
+    return own > 0 && own >= spentFromAll(window) * MINOR_ACCOUNT_SHARE;
   });
   return major.length > 0 ? major : [...accounts];
 }

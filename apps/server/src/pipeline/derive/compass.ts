@@ -2,11 +2,8 @@ import {
   addDays,
   coversDay,
   earlierDay,
-  eachMonth,
   joinRanges,
   monthOf,
-  monthRange,
-  overlapOf,
   type Day,
   type DayRange,
 } from '@finance-habit/core/calendar';
@@ -19,7 +16,6 @@ import {
 } from '@finance-habit/core/compass';
 import { byDate, groupBy, LAST_DAY } from '@finance-habit/core/ledger';
 import { isDeepStrictEqual } from 'node:util';
-import { breather } from '../../db/breathe';
 import { compass, compassMonths } from '../../db/collections/compass';
 import { billChoicesOf } from '../../db/collections/series';
 import type { Draft } from '../../db/draft';
@@ -27,22 +23,15 @@ import { firstDayOf } from '../changedFrom';
 import type { Derivation } from '../derivation';
 import { editedRows } from '../editedRows';
 
-export async function deriveCompass(derivation: Derivation): Promise<void> {
+export function deriveCompass(derivation: Derivation): void {
   const { draft, history, today } = derivation;
   if (history.asOf === null) return draft.replaceAll(compassMonths, []);
   const to = earlierDay(history.asOf, today);
   const stale = staleDays(derivation, to);
   const choices = billChoicesOf(draft);
-  const breathe = breather();
-  const fresh: Snapshot[] = [];
-  for (const range of stale) {
-    const read = compassReader(history, range, choices);
-    const months = eachMonth(monthOf(range.from), monthOf(range.to));
-    for (const days of overlapOf(months.map(monthRange), [range])) {
-      fresh.push(...snapshotsOver(read, days));
-      await breathe();
-    }
-  }
+  const fresh = stale.flatMap((range) =>
+    snapshotsOver(compassReader(history, range, choices), range),
+  );
   replaceSnapshots(draft, [...stale, { from: to, to: LAST_DAY }], fresh);
 }
 

@@ -1,4 +1,3 @@
-import { breather } from '../../db/breathe';
 import type { Derivation } from '../derivation';
 import { deriveAchievements } from './achievements';
 import { deriveCheckUp } from './checkUp';
@@ -14,8 +13,8 @@ import { deriveSeries } from './series';
 import { deriveUpdates } from './updates';
 import { deriveVerdict } from './verdict';
 
-/** In order: a step may read what earlier ones wrote. A long one is async, so that it can pause for other requests. */
-const STEPS: readonly ((derivation: Derivation) => void | Promise<void>)[] = [
+/** In order: a step may read what earlier ones wrote. */
+const STEPS: readonly ((derivation: Derivation) => void)[] = [
   deriveMonth,
   deriveSeries,
   deriveCompass,
@@ -31,10 +30,6 @@ const STEPS: readonly ((derivation: Derivation) => void | Promise<void>)[] = [
   deriveNotices,
 ];
 
-export async function derive(derivation: Derivation): Promise<void> {
-  const breathe = breather();
-  for (const step of STEPS) {
-    await step(derivation);
-    await breathe();
-  }
+export function derive(derivation: Derivation): void {
+  for (const step of STEPS) step(derivation);
 }
