@@ -1,64 +1,37 @@
 import { problem, routes, type Route } from '@finance-habit/contract';
 import { z } from 'zod';
+import { createDocument, type ZodOpenApiOperationObject } from 'zod-openapi';
 import { version } from '../../../../package.json';
 
-type Direction = 'input' | 'output';
-
-function schemaOf(
-  schema: z.ZodType,
-  io: Direction,
-): z.core.JSONSchema.BaseSchema {
-  const { $schema: _dialect, ...json } = z.toJSONSchema(schema, {
-    io,
-    unrepresentable: 'any',
-  });
-  return json;
-}
+const FILES = z.object({ file: z.array(z.file()) });
 
 function bodyOf(
   schema: z.ZodType,
-  io: Direction,
   type = 'application/json',
-): object {
-  return { content: { [type]: { schema: schemaOf(schema, io) } } };
+): { content: Record<string, { schema: z.ZodType }> } {
+  return { content: { [type]: { schema } } };
 }
 
-function parametersOf(path: string, { query }: Route): object[] {
-  const inPath = [...path.matchAll(/:(\w+)/g)].map(([, name]) => ({
+function operationOf(path: string, route: Route): ZodOpenApiOperationObject {
+  const names = [...path.matchAll(/:(\w+)/g)].map(([, name]) => [
     name,
-    in: 'path',
-    required: true,
-    schema: { type: 'string' },
-  }));
-  const { properties = {}, required = [] } = query
-    ? schemaOf(query, 'input')
-    : {};
-  const inQuery = Object.entries(properties).map(([name, schema]) => ({
-    name,
-    in: 'query',
-    required: required.includes(name),
-    schema,
-  }));
-  return [...inPath, ...inQuery];
-}
-
-function operationOf(path: string, route: Route): object {
+    z.string(),
+  ]);
   return {
     summary: route.summary,
     'x-access': route.access,
     security: route.access === 'public' ? [] : [{ accessToken: [] }],
-    parameters: parametersOf(path, route),
+    requestParams: {
+      path: z.object(Object.fromEntries(names)),
+      query: (route.query ?? z.object({})) as z.ZodObject,
+    },
     requestBody: route.takesFiles
-      ? bodyOf(
-          z.object({ file: z.array(z.file()) }),
-          'input',
-          'multipart/form-data',
-        )
-      : route.body && bodyOf(route.body, 'input'),
+      ? bodyOf(FILES, 'multipart/form-data')
+      : route.body && bodyOf(route.body),
     responses: {
       [route.takesFiles ? '2XX' : 200]: {
         description: 'Done',
-        ...bodyOf(route.output, 'output', route.file?.type),
+        ...bodyOf(route.output, route.file?.type),
       },
       default: { $ref: '#/components/responses/Refused' },
     },
@@ -73,15 +46,13 @@ export function openApiDocument(): object {
     const operations = (paths[path.replace(/:(\w+)/g, '{$1}')] ??= {});
     operations[method.toLowerCase()] = operationOf(path, route);
   }
-  return {
+  return createDocument({
     openapi: '3.1.0',
     info: { title: 'Finance Habit', version },
     paths,
     components: {
       securitySchemes: { accessToken: { type: 'http', scheme: 'bearer' } },
-      responses: {
-        Refused: { description: 'Refused', ...bodyOf(problem, 'output') },
-      },
+      responses: { Refused: { description: 'Refused', ...bodyOf(problem) } },
     },
-  };
+  });
 }

@@ -6,7 +6,6 @@ import { checkWritable } from '../db/engine';
 import type { Services, Settings } from '../pipeline/services';
 import { buildApi } from './api';
 import type { AnyFeature } from './feature';
-import { openApiDocument } from './openApi';
 import { serveWebApp } from './webApp';
 
 /** The API with all that facing a network needs. `addHooks` runs before any route is added. */
@@ -26,7 +25,10 @@ export async function buildServer(
     return { status: 'ready' };
   });
   let openApi: object | undefined;
-  app.get('/openapi.json', () => (openApi ??= openApiDocument()));
+  app.get(
+    '/openapi.json',
+    async () => (openApi ??= (await import('./openApi')).openApiDocument()),
+  );
   if (settings.webRoot) await serveWebApp(app, settings.webRoot);
   return app;
 }
