@@ -176,8 +176,11 @@ test('a question is pressing only when its answer could change a state', () => {
   expect(stake([['2026-07-10', 'ZORVEX', 1500]])).toBe('dial');
   expect(stake([['2026-07-10', 'ZORVEX', 60]])).toBeNull();
   expect(stake(monthly('03', 'ZORVEX', 912.4))).toBeNull();
-  expect(stake([['2026-02-10', 'ZORVEX', 1500]], 1000)).toBe('goal');
-  expect(stake([['2026-02-10', 'ZORVEX', 1500]], 2000)).toBeNull();
+  expect(stake([['2026-07-03', 'ZORVEX', 1500]])).toBe('usualMonth');
+  expect(stake([['2026-05-03', 'ZORVEX', 9000]])).toBe('usualMonth');
+  const receipt: Line[] = [['2026-07-10', 'ZORVEX', -1500]];
+  expect(stake(receipt, -1000)).toBe('goal');
+  expect(stake(receipt, -2000)).toBeNull();
 });
 
 test('under a pace that early rent has already put off course, the outlook makes it pressing', () => {

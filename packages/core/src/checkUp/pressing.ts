@@ -2,6 +2,7 @@ import {
   coversDay,
   monthRange,
   monthToDate,
+  trailingDays,
   type Day,
   type DayRange,
 } from '../calendar';
@@ -16,12 +17,17 @@ import {
 import { money, total, type Money } from '../money';
 import type { Question } from './questions';
 
-export const STAKES = ['dial', 'goal'] as const;
+/** In order of urgency. Only the first two stand in place of an alarm or a notice. */
+export const STAKES = ['dial', 'goal', 'usualMonth'] as const;
 
 export type Stake = (typeof STAKES)[number];
 
 /** Of the usual month. Near a boundary any payment changes the state, and a small one must not hush it. */
 const LEAST_SHARE = 0.08;
+/** An alarm waits this long for an answer. */
+const NEW_FOR_DAYS = 10;
+/** Of the usual month: so large a part of it spoils every comparison, whatever today's state. */
+const SPOILING_SHARE = 0.2;
 
 /** How far a goal is from its line, and which rows brought it there. */
 export interface GoalMargin {
@@ -58,12 +64,11 @@ export function stakeOf(
       paceOf(money(spent - less), month, asOf)?.state,
       forecast === null ? null : finishOf(forecast - less, month),
     ].join();
-  if (
+  const turnsDial =
     Math.max(now, before / usual.over) >= least &&
-    states(0, usual) !== states(now, without)
-  ) {
-    return 'dial';
-  }
+    states(0, usual) !== states(now, without);
+  const isNew = totalIn(rows, [trailingDays(asOf, NEW_FOR_DAYS)]) !== 0;
+  if (turnsDial && isNew && now >= least) return 'dial';
 
   const turns = ({ since, gap, category }: GoalMargin): boolean => {
     const own = category
@@ -72,7 +77,10 @@ export function stakeOf(
     const moved = totalIn(own, [{ from: since, to: asOf }]);
     return Math.abs(moved) >= least && gap > 0 !== gap - moved > 0;
   };
-  return goals.some(turns) ? 'goal' : null;
+  if (isNew && goals.some(turns)) return 'goal';
+  return turnsDial || before > usual.spent * SPOILING_SHARE
+    ? 'usualMonth'
+    : null;
 }
 
 function totalIn(

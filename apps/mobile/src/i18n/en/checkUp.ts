@@ -63,6 +63,7 @@ export const checkUp = {
   },
   stakes: {
     dial: 'Your answer could change where the compass points.',
+    usualMonth: 'Your answer could change the figures behind your compass.',
     goal: 'Your answer could change whether a goal is on pace.',
   },
   waiting: 'Answer saved. The compass will follow when you are back online.',

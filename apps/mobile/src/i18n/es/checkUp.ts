@@ -64,6 +64,8 @@ export const checkUp: typeof en = {
   },
   stakes: {
     dial: 'Tu respuesta puede cambiar hacia dónde apunta la brújula.',
+    usualMonth:
+      'Tu respuesta puede cambiar las cifras en que se basa tu brújula.',
     goal: 'Tu respuesta puede cambiar si una meta va a buen ritmo.',
   },
   waiting:

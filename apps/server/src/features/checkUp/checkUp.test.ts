@@ -53,6 +53,21 @@ test('an answer that leaves the month high pushes no notice in the middle of the
   expect(notices.filter(({ type }) => type === 'compass')).toEqual([]);
 });
 
+test('a card calls a renamed merchant by its new name', async () => {
+  const { member } = await linked('2026-06-13,SAFEWAY 1180,-990.00');
+  const cardsAbout = async (name: string) =>
+    (await member.sync()).insights.filter(({ title, body }) =>
+      `${title}${body}`.includes(name),
+    );
+  const { length } = await cardsAbout('Safeway');
+  expect(length).toBeGreaterThan(0);
+  await member.call('PATCH /merchants', {
+    body: { merchantKey: 'safeway', edit: { name: 'Big shop' } },
+  });
+  expect(await cardsAbout('Safeway')).toEqual([]);
+  expect(await cardsAbout('Big shop')).toHaveLength(length);
+});
+
 test("a merchant's answer and name are synced, and an unknown merchant is refused", async () => {
   const { member } = await linked();
   const edit = { out: 'housing', name: 'Landlord' } as const;

@@ -11,6 +11,7 @@ import { toDecimal } from '@finance-habit/core/money';
 import { merchantRules } from '../../db/collections/ledger';
 import { synced, type Feature } from '../../http/feature';
 import { found } from '../../http/refusal';
+import { renameInCards } from './renameInCards';
 
 export const transactionsFeature: Feature<typeof transactionsApi> = {
   handlers: {
@@ -42,9 +43,10 @@ export const transactionsFeature: Feature<typeof transactionsApi> = {
       return {};
     },
     'PATCH /merchants': async ({ body: { merchantKey, edit }, write }) => {
-      await write((draft) =>
-        draft.setLedger(found(editMerchant(draft.ledger, merchantKey, edit))),
-      );
+      await write((draft) => {
+        draft.setLedger(found(editMerchant(draft.ledger, merchantKey, edit)));
+        renameInCards(draft, merchantKey);
+      });
       return {};
     },
   },

@@ -8,6 +8,7 @@ import {
   newestIdOf,
   questionsOf,
   stakeOf,
+  STAKES,
   type GoalMargin,
   type Question,
 } from '@finance-habit/core/checkUp';
@@ -44,14 +45,14 @@ export function deriveCheckUp(derivation: Derivation): void {
   );
   const latest = draft.get(compassMonths, monthOf(history.asOf ?? today));
   const forecast = latest?.snapshots.at(-1)?.forecast ?? null;
-  for (const question of openQuestions(draft)) {
-    const { key, rows } = question;
-    if (stored?.passedIds.includes(newestIdOf(question))) continue;
-    const stake = stakeOf(question, history, forecast, margins);
-    const transactionIds = rows.map(({ id }) => id);
-    if (stake) return draft.set(openQuestion, { key, stake, transactionIds });
-  }
-  draft.set(openQuestion, null);
+  const pressing = openQuestions(draft).flatMap((question) => {
+    const isPassed = stored?.passedIds.includes(newestIdOf(question));
+    const stake = !isPassed && stakeOf(question, history, forecast, margins);
+    const transactionIds = question.rows.map(({ id }) => id);
+    return stake ? { key: question.key, stake, transactionIds } : [];
+  });
+  pressing.sort((a, b) => STAKES.indexOf(a.stake) - STAKES.indexOf(b.stake));
+  draft.set(openQuestion, pressing[0] ?? null);
 }
 
 /** A sample's payees are nobody's, so there is nothing to ask about them. */
