@@ -92,7 +92,7 @@ export interface Card {
   facts: Facts;
   /** What it is worth to each open save goal. */
   effects: Effect[];
-  /** The two payments that are most of its evidence, when two are. */
+  /** The one or two payments that are most of its evidence, when so few are. */
   largest: Payment[];
   /** The level that an earlier card gave. */
   before: { date: Day; level: Money } | null;

@@ -22,10 +22,9 @@ import { sceneOn, type Known, type Scene } from './scene';
 export const WEEKLY_HOUR = 8;
 const DAILY_CARDS = 3;
 const WEEKLY_GOAL_CARDS = 3;
-/** The worth that a finding needs, by the number of cards in the last seven days. */
-const BARS = [0.12, 0.3, 0.5, 0.75, 1];
-/** With this many cards in four weeks, the bar is one step higher. */
-const BUSY_CARDS = 6;
+/** The worth that a finding needs. It rises a step for each card of the last seven days, and for each of `BUSY_CARDS` in four weeks. */
+const BARS = [0.06, 0.15, 0.3, 0.5, 0.75, 1];
+const BUSY_CARDS = [3, 6];
 
 export interface Moment extends Known {
   /** An ISO instant, and its hour of `today`. */
@@ -125,7 +124,7 @@ function hasRoom(card: Card, rank: number, all: readonly Card[]): boolean {
     (isWeekly(card) && thisWeek.some(({ kind }) => kind === card.kind)) ||
     (card.goal &&
       (goalCards(todays) > 0 || goalCards(thisWeek) >= WEEKLY_GOAL_CARDS));
-  const step = inLast(7).length + Number(inLast(28).length >= BUSY_CARDS);
+  const step = inLast(7).length + BUSY_CARDS.filter((count) => inLast(28).length >= count).length;
   return !isTaken && rank >= (BARS[step] ?? 1);
 }
 

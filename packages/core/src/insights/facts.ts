@@ -46,7 +46,8 @@ export interface FactsByRule {
   driftingMerchant: Trend;
   weeklyWatch: Trend;
   weeklyWin: Trend;
-  weeklyMove: { step: Step; range: DayRange };
+  /** `was` is the usual month when it was last suggested. */
+  weeklyMove: { step: Step; range: DayRange; was?: Money };
   payChange: {
     change: 'rose' | 'fell' | 'stopped' | 'newPayer';
     payer: string;
@@ -95,7 +96,7 @@ export interface FactsByRule {
     amount: Money;
     lead: Money;
     need: Money;
-    wasBehind: boolean;
+    news: 'back' | 'ahead' | 'steady';
   };
   monthResult: {
     category: Category;

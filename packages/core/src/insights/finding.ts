@@ -45,6 +45,9 @@ const SUMS: readonly InsightKind[] = ['goal', 'drift', 'watch', 'move'];
 const MOST_OF_IT = 0.6;
 const FEWEST_PAYMENTS = 6;
 
+/** True, but only worth saying in a quiet spell. */
+export const QUIET_WORTH = 0.1;
+
 export function isWeekly({ kind }: Pick<Rule, 'kind'>): boolean {
   return kind === 'win' || kind === 'watch' || kind === 'move';
 }
@@ -74,7 +77,7 @@ function mostOf(rows: readonly Transaction[]): Payment[] {
   const two = paid.slice(0, 2);
   const isMost =
     paid.length >= FEWEST_PAYMENTS && total(two) > total(paid) * MOST_OF_IT;
-  return isMost ? two.map(paymentOf) : [];
+  return isMost ? two.filter(({ amount }) => amount * 5 >= total(two)).map(paymentOf) : [];
 }
 
 /** The parts of a card that follow its evidence. */

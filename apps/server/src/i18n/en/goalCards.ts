@@ -1,4 +1,4 @@
-import { addMonths } from '@finance-habit/core/calendar';
+import { addDays, addMonths } from '@finance-habit/core/calendar';
 import {
   categorySubject,
   gainOf,
@@ -14,8 +14,17 @@ import {
   type CardWriters,
 } from '../advice';
 import type { Wording } from '../wording';
-import { duration, gain, loss, noun, where } from './phrases';
+import { duration, gain, loss, noun, span, where } from './phrases';
 import { steps } from './steps';
+
+const NEWS: Record<FollowUp['result'], string> = {
+  clearChange: 'it was clearly below your usual',
+  lower: 'it was below your usual',
+  backToUsual: 'it cost about as much as before',
+  noChange: 'it cost more than before',
+  moved: 'you put away all that you planned',
+  notMoved: 'you put away less than you planned',
+};
 
 function verdictOn(step: Step, followUp: FollowUp, say: Wording): string {
   const { result, elsewhere } = followUp;
@@ -30,9 +39,9 @@ function verdictOn(step: Step, followUp: FollowUp, say: Wording): string {
   if (step.kind === 'review')
     return isLower ? `${name} came down` : `${name} has not come down`;
   if (isLower && elsewhere >= gainOf(followUp))
-    return `Less ${at}, but more elsewhere`;
+    return `Less spent ${at}, but more elsewhere`;
   if (isLower)
-    return result === 'lower' ? `Lower ${at}` : `A clear change ${at}`;
+    return result === 'lower' ? `Your step ${at} is paying off` : `A clear change ${at}`;
   return result === 'backToUsual' && step.monthly === 0
     ? `Back to usual ${at}`
     : `No change yet ${at}`;
@@ -88,20 +97,23 @@ export const goalCards: CardWriters<
 
   slipping: ({ on, amount, gap, need, planned, cause }, say) => ({
     title: `${say.goal} has fallen behind`,
-    body: `On ${say.day(on)} it held ${say.roundedMoney(money(Math.max(0, amount)))}, ${say.roundedMoney(gap)} short of its line at your last payday.${cause ? ` ${say.roundedMoney(cause.amount)} to ${cause.name} set it back.` : ''} It now needs ${say.roundedMoney(need)} a month, up from ${say.roundedMoney(planned)}.`,
+    body: `On ${say.day(on)} it held ${say.roundedMoney(money(Math.max(0, amount)))}, ${say.roundedMoney(gap)} short of what it needed by your last payday.${cause ? ` ${say.roundedMoney(cause.amount)} to ${cause.name} set it back.` : ''} It now needs ${say.roundedMoney(need)} a month, up from ${say.roundedMoney(planned)}.`,
     notice:
       'It is most of a month’s saving short, or more. Its plan shows a way back.',
   }),
 
-  ahead: ({ on, amount, lead, need, wasBehind }, say) => ({
-    title: wasBehind
-      ? `${say.goal} is back on pace`
-      : `${say.goal} is well ahead`,
-    body: `On ${say.day(on)} it held ${say.roundedMoney(amount)}, ${say.roundedMoney(lead)} more than its line asks. From here ${say.roundedMoney(need)} a month is enough.`,
-    notice: wasBehind
-      ? 'You have made up the gap.'
-      : 'You are two months’ saving in front, or more.',
-  }),
+  ahead({ news, on, amount, lead, need }, say) {
+    const [title, notice] = {
+      back: ['is back on pace', 'You have made up the gap.'],
+      ahead: ['is well ahead', 'You are two months’ saving in front, or more.'],
+      steady: ['is keeping its pace', `On ${say.day(on)} it held all that its date asks for.`],
+    }[news] as [string, string];
+    return {
+      title: `${say.goal} ${title}`,
+      body: `On ${say.day(on)} it held ${say.roundedMoney(amount)}, ${say.roundedMoney(lead)} more than it needed by then. From here ${say.roundedMoney(need)} a month is enough.`,
+      notice,
+    };
+  },
 
   monthResult(
     { category, month, spent, target, previous, run, main, spentLess },
@@ -126,7 +138,7 @@ export const goalCards: CardWriters<
         notice: `${say.category(category)} stayed within your target in ${name}.`,
       };
     return {
-      title: `${name} ${previous !== null && run > 1 && spent < previous ? 'came closer to' : 'went over'} the target for ${say.goal}`,
+      title: `${name} ${previous !== null && run > 1 && spent < previous && 2 * spent < 3 * target ? 'came closer to' : 'went over'} the target for ${say.goal}`,
       body: prose(
         `${came}, ${about(money(spent - target))} over your ${about(target)}${after}.`,
         main &&
@@ -172,7 +184,7 @@ export const goalCards: CardWriters<
       steps.outcome(step, followUp, say),
       say.goal && `It is a step you took for ${say.goal}.`,
     ),
-    notice: `That is how your step${say.goal ? ` for ${say.goal}` : ''} has gone since ${say.day(followUp.from)}.`,
+    notice: `From ${span({ from: followUp.from, to: addDays(followUp.date, -1) }, say)} ${NEWS[followUp.result]}.`,
   }),
 
   suggestion: ({ category, baseline, target }, say) => ({

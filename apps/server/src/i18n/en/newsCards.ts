@@ -22,7 +22,7 @@ function rise(
 ): CardWords {
   const what = subject.category === 'cash' ? 'withdrawals' : 'purchases';
   return {
-    title: `More ${where(subject, say)} lately`,
+    title: subject.category === 'cash' ? 'More cash taken out lately' : `More spent ${where(subject, say)} lately`,
     body: prose(
       `From ${span(range, say)}, ${purchases} ${what} came to ${say.roundedMoney(spent)}. ${subject.merchant ? 'In the 90 days before, a month was' : lengthOf(range) < 30 ? 'Those days usually come to' : 'A usual month is'} ${say.roundedMoney(usual)}.`,
       loss('Kept up, the difference', say),
@@ -87,7 +87,7 @@ export const newsCards: CardWriters<
   weeklyWatch: rise,
 
   weeklyWin: ({ subject, range, spent, usual }, say) => ({
-    title: `Less ${where(subject, say)}`,
+    title: subject.category === 'cash' ? 'Less cash taken out' : `Less spent ${where(subject, say)}`,
     body: prose(
       `From ${span(range, say)} you spent ${spent > 0 ? say.roundedMoney(spent) : 'nothing'}, against a usual month of ${say.roundedMoney(usual)}.`,
       gain('Kept up and saved, the difference', say),
@@ -95,7 +95,7 @@ export const newsCards: CardWriters<
     notice: `The 30 days to ${say.day(range.to)} were well under your usual month.`,
   }),
 
-  weeklyMove({ step, range }, say) {
+  weeklyMove({ step, range, was }, say) {
     const about = say.roundedMoney;
     const subject = step.subject ?? { category: 'other', merchant: null };
     const percent = Math.round((100 * step.monthly) / step.usual);
@@ -103,7 +103,7 @@ export const newsCards: CardWriters<
     const isCap = step.kind === 'cap';
     return {
       title: isCap
-        ? `Try a little less ${where(subject, say)}`
+        ? subject.category === 'cash' ? 'Try taking out a little less cash' : `Try a little less ${where(subject, say)}`
         : step.kind === 'cancel'
           ? `Still using ${subjectName(subject, say)}?`
           : steps.name(step, say),
@@ -111,6 +111,7 @@ export const newsCards: CardWriters<
         isCap
           ? `From ${span(range, say)} it ran at about ${about(step.usual)} a month. Spending ${percent}% less frees ${year} a year.`
           : `${steps.detail(step, say)} That is ${year} a year.`,
+ !!was && `When we last suggested it, a month was ${about(was)}.`,
         gain('Saving it', say),
       ),
       notice: isCap
@@ -198,10 +199,10 @@ export const newsCards: CardWriters<
   },
 
   newNormal: ({ subject, range, before, after }, say) => ({
-    title: `Three months of spending ${after > before ? 'more' : 'less'} ${where(subject, say)}`,
+    title: `Three months of ${after > before ? 'more' : 'less'} ${subject.category === 'cash' ? 'cash taken out' : `spent ${where(subject, say)}`}`,
     body: prose(
       `From ${span(range, say)} a month averaged ${say.roundedMoney(after)}, against ${say.roundedMoney(before)} before.`,
-      `Over a year that is ${say.roundedMoney(money(Math.abs(after - before) * 12))}.`,
+      `Over a year that is ${say.roundedMoney(money(Math.abs(after - before) * 12))} ${after > before ? 'more' : 'less'}.`,
       after > before ? loss('It', say) : gain('Saving it', say),
     ),
     notice: `Every month since ${say.month(range.from)} has been well ${after > before ? 'above' : 'below'} the ones before.`,

@@ -1,4 +1,4 @@
-import { addMonths } from '@finance-habit/core/calendar';
+import { addDays, addMonths } from '@finance-habit/core/calendar';
 import {
   categorySubject,
   gainOf,
@@ -10,8 +10,17 @@ import { money, roundMoney } from '@finance-habit/core/money';
 import { listOf, lowerFirst, prose, subjectName } from '../advice';
 import type * as en from '../en/goalCards';
 import type { Wording } from '../wording';
-import { capitalised, duration, gain, loss, noun, where } from './phrases';
+import { capitalised, duration, gain, loss, noun, span, where } from './phrases';
 import { steps } from './steps';
+
+const NEWS: Record<FollowUp['result'], string> = {
+  clearChange: 'quedó claramente por debajo de lo habitual',
+  lower: 'quedó por debajo de lo habitual',
+  backToUsual: 'costó más o menos lo de antes',
+  noChange: 'costó más que antes',
+  moved: 'apartaste todo lo previsto',
+  notMoved: 'apartaste menos de lo previsto',
+};
 
 function verdictOn(step: Step, followUp: FollowUp, say: Wording): string {
   const { result, elsewhere } = followUp;
@@ -79,15 +88,18 @@ export const goalCards: typeof en.goalCards = {
       'Le falta casi un mes de ahorro, o más. Su plan muestra cómo recuperarlo.',
   }),
 
-  ahead: ({ on, amount, lead, need, wasBehind }, say) => ({
-    title: wasBehind
-      ? `${say.goal} recupera el ritmo`
-      : `${say.goal} va muy por delante`,
-    body: `El ${say.day(on)} llevaba ${say.roundedMoney(amount)}, ${say.roundedMoney(lead)} más de lo previsto. Desde ahora bastan ${say.roundedMoney(need)} al mes.`,
-    notice: wasBehind
-      ? 'Has cubierto la diferencia.'
-      : 'Llevas dos meses de ahorro de ventaja, o más.',
-  }),
+  ahead({ news, on, amount, lead, need }, say) {
+    const [title, notice] = {
+      back: ['recupera el ritmo', 'Has cubierto la diferencia.'],
+      ahead: ['va muy por delante', 'Llevas dos meses de ahorro de ventaja, o más.'],
+      steady: ['mantiene el ritmo', `El ${say.day(on)} llevaba todo lo que pide su fecha.`],
+    }[news] as [string, string];
+    return {
+      title: `${say.goal} ${title}`,
+      body: `El ${say.day(on)} llevaba ${say.roundedMoney(amount)}, ${say.roundedMoney(lead)} más de lo previsto. Desde ahora bastan ${say.roundedMoney(need)} al mes.`,
+      notice,
+    };
+  },
 
   monthResult(
     { category, month, spent, target, previous, run, main, spentLess },
@@ -114,7 +126,7 @@ export const goalCards: typeof en.goalCards = {
         ),
         notice: `El gasto en ${noun(category, say)} quedó dentro de tu objetivo en ${name}.`,
       };
-    const isCloser = previous !== null && run > 1 && spent < previous;
+    const isCloser = previous !== null && run > 1 && spent < previous && 2 * spent < 3 * target;
     return {
       title: `${capitalised(name)} ${isCloser ? 'se acercó al' : 'superó el'} objetivo de ${say.goal}`,
       body: prose(
@@ -161,7 +173,7 @@ export const goalCards: typeof en.goalCards = {
       steps.outcome(step, followUp, say),
       say.goal && `Es un paso que diste por ${say.goal}.`,
     ),
-    notice: `Así ha ido tu paso${say.goal ? ` por ${say.goal}` : ''} desde el ${say.day(followUp.from)}.`,
+    notice: `Del ${span({ from: followUp.from, to: addDays(followUp.date, -1) }, say)} ${NEWS[followUp.result]}.`,
   }),
 
   suggestion: ({ category, baseline, target }, say) => ({

@@ -82,17 +82,17 @@ export const newsCards: typeof en.newsCards = {
     notice: `Los 30 días hasta el ${say.day(range.to)} quedaron muy por debajo de tu mes habitual.`,
   }),
 
-  weeklyMove({ step, range }, say) {
+  weeklyMove({ step, range, was }, say) {
     const about = say.roundedMoney;
     const subject = step.subject ?? { category: 'other', merchant: null };
     const percent = Math.round((100 * step.monthly) / step.usual);
     const year = about(roundMoney(step.monthly * 12));
+    const means = prose(!!was && `La última vez que lo propusimos, un mes eran ${about(was)}.`, gain('Ahorrarlo', say));
     if (step.kind === 'cap')
       return {
         title: `Prueba a gastar algo menos ${where(subject, say)}`,
         body: prose(
-          `Del ${span(range, say)} rondó los ${about(step.usual)} al mes. Un ${percent} % menos libera ${year} al año.`,
-          gain('Ahorrarlo', say),
+          `Del ${span(range, say)} rondó los ${about(step.usual)} al mes. Un ${percent} % menos libera ${year} al año.`, means,
         ),
         notice: `Es uno de tus gastos más constantes, y un ${percent} % menos se nota en un año.`,
       };
@@ -103,8 +103,7 @@ export const newsCards: typeof en.newsCards = {
           : steps.name(step, say),
       body: prose(
         steps.detail(step, say),
-        `Son ${year} al año.`,
-        gain('Ahorrarlo', say),
+        `Son ${year} al año.`, means,
       ),
       notice: 'Vuelve cada mes, así que en un año se nota.',
     };
@@ -192,7 +191,7 @@ export const newsCards: typeof en.newsCards = {
     title: `Tres meses gastando ${after > before ? 'más' : 'menos'} ${where(subject, say)}`,
     body: prose(
       `Del ${span(range, say)} la media fue de ${say.roundedMoney(after)} al mes, frente a ${say.roundedMoney(before)} antes.`,
-      `En un año son ${say.roundedMoney(money(Math.abs(after - before) * 12))}.`,
+      `En un año son ${say.roundedMoney(money(Math.abs(after - before) * 12))} ${after > before ? 'más' : 'menos'}.`,
       after > before ? loss('Eso', say) : gain('Ahorrarlo', say),
     ),
     notice: `Cada mes desde ${say.month(range.from)} ha quedado muy por ${after > before ? 'encima' : 'debajo'} de los anteriores.`,

@@ -9,7 +9,7 @@ export function noun(category: Category, say: Wording): string {
 }
 
 export function where({ category, merchant }: Subject, say: Wording): string {
-  return `en ${merchant?.name ?? (category === 'cash' ? 'efectivo' : noun(category, say))}`;
+  return `en ${merchant?.name ?? (category === 'cash' ? 'retiradas de efectivo' : noun(category, say))}`;
 }
 
 /** "1 de mayo al 3 de junio", to follow "del". */

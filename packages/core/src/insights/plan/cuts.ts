@@ -29,10 +29,10 @@ export const CUTS = { gentle: 0.25, deep: 0.5 } as const;
 const GROCERIES_FACTOR = 0.4;
 /** A step smaller than this share of a usual month is not worth a line. */
 const LEAST_SHARE = { bill: 0.001, cap: 0.005 };
-const LEAST_MONTHS_SHARE = 0.6;
+const LEAST_MONTHS_SHARE = 0.65;
 const LEAST_PURCHASES = 3;
 /** One haircut a month cannot be cut by a quarter. */
-const MONTHLY_PURCHASES = 1.3;
+const MONTHLY_PURCHASES = 2;
 
 /** Somewhere that the member spends by choice, most months. */
 export interface Place {

@@ -117,6 +117,11 @@ function takesOver(scene: Scene, next: MonthlyBill, old: MonthlyBill): boolean {
   );
 }
 
+/** The same price, about when it was next due, under another name. */
+function isRenamed({ last }: MonthlyBill, row: Transaction): boolean {
+  return row.amount === last.amount && Math.abs(daysBetween(last.date, row.date) - 30) <= 5;
+}
+
 function began(scene: Scene, bill: MonthlyBill): Change | null {
   const { subject, charges, last } = bill;
   const [first] = charges;
@@ -132,6 +137,7 @@ function began(scene: Scene, bill: MonthlyBill): Change | null {
     return null;
   const earlier = within(spending, trailingDays(addDays(first.date, -1), 365));
   if (earlier.some((row) => row.merchantKey === first.merchantKey)) return null;
+  if (monthlyBills(scene).some((other) => isRenamed(other, first))) return null;
   const old = monthlyBills(scene).find((other) =>
     takesOver(scene, bill, other),
   );
@@ -191,7 +197,7 @@ function goesOn(scene: Scene, bill: MonthlyBill): boolean {
   });
   return (
     newcomers.length > 0 ||
-    since.some((row) => row.merchantKey === last.merchantKey)
+    since.some((row) => row.merchantKey === last.merchantKey || isRenamed(bill, row))
   );
 }
 

@@ -2,12 +2,15 @@ import { addDays, daysBetween } from '../../calendar';
 import { within, type Transaction } from '../../ledger';
 import type { CardAction } from '../card';
 import type { Rule } from '../finding';
+import { gainOf } from '../plan/commitment';
 import { wentWell, type FollowUp } from '../plan/followUp';
 import { capStep, inWholeUnits, stepId, type Step } from '../plan/step';
 import { isRecent, lastSaid, type Scene } from '../scene';
 
 /** Another size of a step that went the same way as the last is no news for this long. */
 const SAME_NEWS_DAYS = 180;
+/** Of a usual month. A smaller result is left to the goal's screen. */
+const LEAST_SHARE = 0.008;
 
 /** How a step's first stretch went, and the second if that went otherwise. After that the goal's screen keeps count. */
 export const followUp: Rule = {
@@ -39,7 +42,9 @@ export const followUp: Rule = {
           last?.facts.rule === 'followUp' &&
           daysBetween(last.date, scene.today) < SAME_NEWS_DAYS &&
           wentWell(last.facts.followUp) === wentWell(told);
-        if (isOldNews) return [];
+        const stake = wentWell(told) ? gainOf(told) : Math.max(step.monthly, told.amount);
+ const isTrifle = step.kind !== 'cancel' && step.kind !== 'review' && stake < scene.month * LEAST_SHARE;
+ if (isOldNews || isTrifle) return [];
         const { transactions } = scene.history;
         const ids = new Set(
           told.evidence.length > 0 ? told.evidence : accepted?.evidence,

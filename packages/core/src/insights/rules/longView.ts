@@ -120,8 +120,8 @@ export const billsYear: Rule = {
   find(scene) {
     const { history, day, today } = scene;
     const yearAgo = shiftMonths(day, -12);
-    const said = lastSaid(scene, 'bills')?.date;
-    if (said && daysBetween(said, today) < REST_DAYS) return [];
+    const said = lastSaid(scene, 'bills');
+    if (said && daysBetween(said.date, today) < REST_DAYS) return [];
     if (!covers(history.covered, trailingDays(yearAgo, 90))) return [];
     const [then, rows] = [billsOn(scene, yearAgo), billsOn(scene, day)];
     const [before, after] = [total(then), total(rows)];
@@ -140,6 +140,8 @@ export const billsYear: Rule = {
       .filter(({ amount }) => amount * (after - before) > 0)
       .sort((a, b) => Math.abs(b.amount) - Math.abs(a.amount))
       .slice(0, MOVERS);
+    const [told] = said?.facts.rule === 'billsYear' ? said.facts.movers : [];
+    if (told && told.amount === movers[0]?.amount) return [];
     return [
       {
         facts: {

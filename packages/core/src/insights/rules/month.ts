@@ -18,18 +18,20 @@ import {
   type Category,
   type History,
 } from '../../ledger';
-import { money, total, ZERO, type Money } from '../../money';
+import { money, roundMoney, total, ZERO, type Money } from '../../money';
 import type { CardAction } from '../card';
-import type { Rule } from '../finding';
+import { QUIET_WORTH, type Rule } from '../finding';
 import { offerOf, plansOf } from '../plan/plan';
 import { inWholeUnits } from '../plan/step';
 import { isRecent, openGoals, type Scene } from '../scene';
 import { categorySubject } from '../subject';
 
-/** Runs of equal months that are worth a word. The others would only repeat the first. */
+/** Runs of equal months that are worth a word. */
 const TOLD_RUNS = [1, 3, 6, 12];
 /** Of the target. A month that is near it, and this far from the month before, is news too. */
 const MOVED_SHARE = 0.3;
+/** A new target must stay this far under the baseline. */
+const STILL_A_CUT = 0.95;
 const RUNWAY_USED = 0.8;
 /** With less than this share of the target left for each week, the month is lost. */
 const RUNWAY_LEAST_WEEK = 0.02;
@@ -79,7 +81,8 @@ export const monthResult: Rule = {
         !!previous &&
         isNear &&
         Math.abs(latest.amount - previous.amount) >= target * MOVED_SHARE;
-      if (!TOLD_RUNS.includes(run) && !hasMoved) return [];
+      const isNews = TOLD_RUNS.includes(run) || hasMoved;
+ if (!isNews && !isMet && run > 2) return [];
       const rows = booksOf(history).spendingOn(category, range);
       const [main = null] = [...groupBy(rows, nameOf)]
         .map(([name, own]) => ({
@@ -102,7 +105,7 @@ export const monthResult: Rule = {
         },
         topic: `month ${goal.id}`,
         occasion: month,
-        worth: 0.85,
+        worth: isNews ? 0.85 : QUIET_WORTH,
         goal,
         subject: categorySubject(category),
         rows:
@@ -129,7 +132,7 @@ function wayBack(
     return offer?.type === 'steps' ? offer : null;
   }
   const missed = months.slice(0, run).map(({ amount }) => amount);
-  const targetAmount = metTarget(missed, goal.baseline ?? ZERO, goal.currency);
+  const targetAmount = metTarget(missed, roundMoney((goal.baseline ?? 0) * STILL_A_CUT), goal.currency);
   return targetAmount && TOLD_RUNS.includes(run)
     ? { type: 'retarget', targetAmount }
     : null;

@@ -8,7 +8,7 @@ import {
 } from '../../goals';
 import { changesWealth, within } from '../../ledger';
 import { money, roundMoney, type Money } from '../../money';
-import { largestFirst, paymentOf, type Finding, type Rule } from '../finding';
+import { largestFirst, paymentOf, QUIET_WORTH, type Finding, type Rule } from '../finding';
 import { offerOf, plansOf } from '../plan/plan';
 import { lastSaid, openGoals, type Scene } from '../scene';
 import { savingEvidence } from './plan';
@@ -19,6 +19,7 @@ const AHEAD_MONTHS = 2;
 const BACK_MONTHS = 0.25;
 /** So that one good or bad month never has the last word. */
 const REST_DAYS = 56;
+const CHECK_IN_DAYS = 90;
 
 interface Pace {
   standing: Standing;
@@ -105,32 +106,25 @@ export const slipping: Rule = {
     ),
 };
 
-/** It has caught up again, or is well ahead for the first time. */
+/** It has caught up again, is well ahead for the first time, or has kept its pace through a quarter without a word. */
 export const ahead: Rule = {
   kind: 'goal',
   restDays: REST_DAYS,
   find: (scene) =>
-    paces(scene).flatMap(
-      ({ standing: { goal }, at, planned, need, lastRule, common }) => {
-        const lead = money(at.amount - at.needed);
-        const wasBehind = lastRule === 'slipping';
-        const last = lastSaid(scene, common.topic)?.facts;
-        if (last?.rule === 'ahead' && !last.wasBehind) return [];
-        if (lead < planned * (wasBehind ? BACK_MONTHS : AHEAD_MONTHS))
-          return [];
-        return {
-          ...common,
-          facts: {
-            rule: 'ahead',
-            on: at.date,
-            amount: at.amount,
-            lead,
-            need,
-            wasBehind,
-          },
-          worth: 0.7,
-          rows: savingEvidence(scene, goal),
-        };
-      },
-    ),
+    paces(scene).flatMap(({ standing: { goal }, at, planned, need, lastRule, common }) => {
+      const lead = money(at.amount - at.needed);
+      const own = scene.cards.filter((card) => card.kind === 'goal' && card.goal?.id === goal.id);
+      const wasAhead = own.some(({ facts }) => facts.rule === 'ahead' && facts.news === 'ahead');
+      const isDue = daysBetween(own.at(-1)?.date ?? goal.startDate, scene.today) >= CHECK_IN_DAYS;
+      const isBack = lastRule === 'slipping';
+      const isAhead = !wasAhead && lead >= planned * AHEAD_MONTHS;
+      if (isBack ? lead < planned * BACK_MONTHS : !isAhead && (lead < 0 || !isDue)) return [];
+      const news = isBack ? 'back' : isAhead ? 'ahead' : 'steady';
+      return {
+        ...common,
+        facts: { rule: 'ahead', news, on: at.date, amount: at.amount, lead, need },
+        worth: news === 'steady' ? QUIET_WORTH : 0.7,
+        rows: savingEvidence(scene, goal),
+      };
+    }),
 };

@@ -6,7 +6,7 @@ import { isStanding } from '../plan/step';
 import { openGoals, type Scene } from '../scene';
 
 /** Of a usual month. Less is not worth a transfer. */
-const LEAST_SHARE = 0.005;
+const LEAST_SHARE = 0.008;
 
 /** The offer to put `amount` away for the first open save goal: tomorrow, or on every payday on top of any transfer that runs. */
 export function saveIt(

@@ -8,6 +8,7 @@ import {
   within,
   type Transaction,
 } from '../../ledger';
+import { monthlyBills } from '../bills';
 import type { Rule } from '../finding';
 import { lastSaid, worthOf, type Scene } from '../scene';
 import { tripsIn } from './trip';
@@ -44,7 +45,7 @@ export const unusualCharge: Rule = {
         ({ row, usual }) =>
           large.includes(row) &&
           row.amount - usual >= least &&
-          !isOnTrip(row, scene),
+          !isOnTrip(row, scene) && !isNewPrice(row, scene),
       )
       .flatMap((unusual) => {
         const { row, reason, usual } = unusual;
@@ -84,6 +85,15 @@ function isExplained(row: Transaction): boolean {
   return row.userCategory !== null || isPlain;
 }
 
+/** A bill's median may be years old. Beside its last charge this is a new price, which `billChange` tells. */
+function isNewPrice(row: Transaction, scene: Scene): boolean {
+  return monthlyBills(scene).some(
+    ({ last, charges }) =>
+      last.merchantKey === row.merchantKey &&
+      row.amount <= 3 * (through(charges, addDays(row.date, -1)).at(-1)?.amount ?? 0),
+  );
+}
+
 /** Two fees on its day are those of a card used abroad, before the trip is long enough to be told as one. */
 function isOnTrip(row: Transaction, scene: Scene): boolean {
   const fees = within(scene.history.spending, {
@@ -101,8 +111,8 @@ function weigh({ row, reason, usual }: UnusualCharge, scene: Scene): number {
   const category = categoryOf(row);
   if (reason === 'newMerchant' && categoryIs(category, 'bill')) return 0;
   // A big shop is no surprise to the one who pushed the trolley.
-  if (category === 'groceries') return size / 2;
+  if (category === 'groceries') return size / 4;
   if (daysBetween(row.date, scene.today) <= 1)
     return Math.max(size, JUST_NOW_WORTH);
-  return reason === 'large' ? 0.5 + size / 2 : size;
+  return reason === 'large' ? 0.5 + size / 2 : size * 0.6;
 }

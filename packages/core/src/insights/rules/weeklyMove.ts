@@ -4,12 +4,14 @@ import type { Rule } from '../finding';
 import { CUTS, spendingBefore } from '../plan/cuts';
 import { plansOf } from '../plan/plan';
 import { openCuts } from '../plan/savePlan';
-import { worthOf } from '../scene';
+import { lastSaid, worthOf } from '../scene';
 import { overlap, subjectKey } from '../subject';
 
 /** A saving comes every month, so it weighs more than one month's change. */
 const MONTHS_WEIGHED = 3;
-const REST_DAYS = 300;
+/** An idea returns after this long, and only if its spending has moved by this share. */
+const REST_DAYS = 240;
+const CHANGE_SHARE = 0.2;
 /** Between any two, so that each has time to be tried. */
 const GAP_DAYS = 19;
 
@@ -37,9 +39,14 @@ export const weeklyMove: Rule = {
       const { subject, monthly, usual } = step;
       if (!subject || held.some((one) => overlap(one.step.subject, subject)))
         return [];
+      const topic = `move ${subjectKey(subject)}`;
+      const last = lastSaid(scene, topic)?.facts;
+      const was = last?.rule === 'weeklyMove' ? last.step.usual : undefined;
+      // A rise in price has had its own card.
+      if (step.kind === 'review' || (was && Math.abs(usual - was) < was * CHANGE_SHARE)) return [];
       return {
-        facts: { rule: 'weeklyMove', step, range: spending.range },
-        topic: `move ${subjectKey(subject)}`,
+        facts: { rule: 'weeklyMove', step, range: spending.range, was },
+        topic,
         occasion: scene.day,
         worth: Math.min(0.45, 0.05 + worthOf(scene, monthly * MONTHS_WEIGHED)),
         subject,
