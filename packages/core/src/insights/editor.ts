@@ -124,7 +124,9 @@ function hasRoom(card: Card, rank: number, all: readonly Card[]): boolean {
     (isWeekly(card) && thisWeek.some(({ kind }) => kind === card.kind)) ||
     (card.goal &&
       (goalCards(todays) > 0 || goalCards(thisWeek) >= WEEKLY_GOAL_CARDS));
-  const step = inLast(7).length + BUSY_CARDS.filter((count) => inLast(28).length >= count).length;
+  const step =
+    inLast(7).length +
+    BUSY_CARDS.filter((count) => inLast(28).length >= count).length;
   return !isTaken && rank >= (BARS[step] ?? 1);
 }
 

@@ -77,7 +77,9 @@ function mostOf(rows: readonly Transaction[]): Payment[] {
   const two = paid.slice(0, 2);
   const isMost =
     paid.length >= FEWEST_PAYMENTS && total(two) > total(paid) * MOST_OF_IT;
-  return isMost ? two.filter(({ amount }) => amount * 5 >= total(two)).map(paymentOf) : [];
+  return isMost
+    ? two.filter(({ amount }) => amount * 5 >= total(two)).map(paymentOf)
+    : [];
 }
 
 /** The parts of a card that follow its evidence. */

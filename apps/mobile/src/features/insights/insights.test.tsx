@@ -11,7 +11,7 @@ import {
   tap,
 } from '../../../test/harness';
 
-async function openFeed() {
+async function openFeed(rule = 'plan') {
   const server = await startServer({ now: '2026-06-15T12:00:00Z' });
   const member = await server.signUp();
   await (await serverTools()).linkSandbox(member, 'drifting');
@@ -28,7 +28,7 @@ async function openFeed() {
     },
   });
   const stored = async () =>
-    (await member.sync()).insights.find(({ kind }) => kind === 'goal');
+    (await member.sync()).insights.find((card) => card.rule === rule);
   await openApp(member);
   await openTab('Insights');
   return { member, stored, card: await stored() };
@@ -44,18 +44,18 @@ test('"Why?" opens the transactions and marks the card read', async () => {
   await waitFor(async () => expect((await stored()).state).toBe('read'));
 });
 
-test('one tap starts the habit, and another undoes it', async () => {
+test('one tap starts a plan’s habits, and another undoes it', async () => {
   const { member, card } = await openFeed();
   await tap(card.action.label);
   await settle();
-  expect((await member.sync()).habits).toHaveLength(1);
-  await tap(/^Undo: Habit started/);
+  expect((await member.sync()).habits).toHaveLength(2);
+  await tap('Undo: 2 steps started');
   await settle();
   expect((await member.sync()).habits).toEqual([]);
 });
 
 test('a dismissal with a reason is learned, shown and can be reset', async () => {
-  const { member, card, stored } = await openFeed();
+  const { member, card, stored } = await openFeed('weeklyMove');
   await tap(`Dismiss: ${card.title}`);
   await tap(/^Essential/);
   await settle();

@@ -58,7 +58,8 @@ export const goals = {
   lines: {
     arrives: (month: string) => `At your usual rate you arrive in ${month}.`,
     needs: (monthly: string) => `It needs ${monthly} a month from here.`,
-    behind: (gap: string) => `${gap} short of what it needed by your last payday.`,
+    behind: (gap: string) =>
+      `${gap} short of what it needed by your last payday.`,
     shortfall: (amount: string) =>
       `${amount} more has gone out than come in since you set it.`,
     over: (gap: string) => `${gap} over the plan for now.`,

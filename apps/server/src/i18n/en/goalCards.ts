@@ -41,7 +41,9 @@ function verdictOn(step: Step, followUp: FollowUp, say: Wording): string {
   if (isLower && elsewhere >= gainOf(followUp))
     return `Less spent ${at}, but more elsewhere`;
   if (isLower)
-    return result === 'lower' ? `Your step ${at} is paying off` : `A clear change ${at}`;
+    return result === 'lower'
+      ? `Your step ${at} is paying off`
+      : `A clear change ${at}`;
   return result === 'backToUsual' && step.monthly === 0
     ? `Back to usual ${at}`
     : `No change yet ${at}`;
@@ -106,7 +108,10 @@ export const goalCards: CardWriters<
     const [title, notice] = {
       back: ['is back on pace', 'You have made up the gap.'],
       ahead: ['is well ahead', 'You are two months’ saving in front, or more.'],
-      steady: ['is keeping its pace', `On ${say.day(on)} it held all that its date asks for.`],
+      steady: [
+        'is keeping its pace',
+        `On ${say.day(on)} it held all that its date asks for.`,
+      ],
     }[news] as [string, string];
     return {
       title: `${say.goal} ${title}`,

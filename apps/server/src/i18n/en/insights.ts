@@ -88,7 +88,9 @@ export const insights = {
   largest: ([first, second]: readonly Payment[], say: Wording): string =>
     first && second
       ? `Its two largest payments were ${say.roundedMoney(first.amount)}${first.name === second.name ? '' : ` to ${first.name}`} and ${say.roundedMoney(second.amount)} to ${second.name}.`
-      : first ? `Its largest payment was ${say.roundedMoney(first.amount)} to ${first.name}.` : '',
+      : first
+        ? `Its largest payment was ${say.roundedMoney(first.amount)} to ${first.name}.`
+        : '',
   before: (
     { date, level }: NonNullable<Card['before']>,
     category: Category,

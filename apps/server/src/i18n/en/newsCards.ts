@@ -22,7 +22,10 @@ function rise(
 ): CardWords {
   const what = subject.category === 'cash' ? 'withdrawals' : 'purchases';
   return {
-    title: subject.category === 'cash' ? 'More cash taken out lately' : `More spent ${where(subject, say)} lately`,
+    title:
+      subject.category === 'cash'
+        ? 'More cash taken out lately'
+        : `More spent ${where(subject, say)} lately`,
     body: prose(
       `From ${span(range, say)}, ${purchases} ${what} came to ${say.roundedMoney(spent)}. ${subject.merchant ? 'In the 90 days before, a month was' : lengthOf(range) < 30 ? 'Those days usually come to' : 'A usual month is'} ${say.roundedMoney(usual)}.`,
       loss('Kept up, the difference', say),
@@ -87,7 +90,10 @@ export const newsCards: CardWriters<
   weeklyWatch: rise,
 
   weeklyWin: ({ subject, range, spent, usual }, say) => ({
-    title: subject.category === 'cash' ? 'Less cash taken out' : `Less spent ${where(subject, say)}`,
+    title:
+      subject.category === 'cash'
+        ? 'Less cash taken out'
+        : `Less spent ${where(subject, say)}`,
     body: prose(
       `From ${span(range, say)} you spent ${spent > 0 ? say.roundedMoney(spent) : 'nothing'}, against a usual month of ${say.roundedMoney(usual)}.`,
       gain('Kept up and saved, the difference', say),
@@ -103,7 +109,9 @@ export const newsCards: CardWriters<
     const isCap = step.kind === 'cap';
     return {
       title: isCap
-        ? subject.category === 'cash' ? 'Try taking out a little less cash' : `Try a little less ${where(subject, say)}`
+        ? subject.category === 'cash'
+          ? 'Try taking out a little less cash'
+          : `Try a little less ${where(subject, say)}`
         : step.kind === 'cancel'
           ? `Still using ${subjectName(subject, say)}?`
           : steps.name(step, say),
@@ -111,7 +119,7 @@ export const newsCards: CardWriters<
         isCap
           ? `From ${span(range, say)} it ran at about ${about(step.usual)} a month. Spending ${percent}% less frees ${year} a year.`
           : `${steps.detail(step, say)} That is ${year} a year.`,
- !!was && `When we last suggested it, a month was ${about(was)}.`,
+        !!was && `When we last suggested it, a month was ${about(was)}.`,
         gain('Saving it', say),
       ),
       notice: isCap

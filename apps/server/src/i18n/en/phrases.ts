@@ -11,7 +11,9 @@ export function noun(category: Category, say: Wording): string {
 /** "at Copper Kettle", "on dining" or "in cash" */
 export function where({ category, merchant }: Subject, say: Wording): string {
   if (merchant) return `at ${merchant.name}`;
-  return category === 'cash' ? 'in cash withdrawals' : `on ${noun(category, say)}`;
+  return category === 'cash'
+    ? 'in cash withdrawals'
+    : `on ${noun(category, say)}`;
 }
 
 export function span({ from, to }: DayRange, say: Wording): string {

@@ -10,7 +10,15 @@ import { money, roundMoney } from '@finance-habit/core/money';
 import { listOf, lowerFirst, prose, subjectName } from '../advice';
 import type * as en from '../en/goalCards';
 import type { Wording } from '../wording';
-import { capitalised, duration, gain, loss, noun, span, where } from './phrases';
+import {
+  capitalised,
+  duration,
+  gain,
+  loss,
+  noun,
+  span,
+  where,
+} from './phrases';
 import { steps } from './steps';
 
 const NEWS: Record<FollowUp['result'], string> = {
@@ -91,8 +99,14 @@ export const goalCards: typeof en.goalCards = {
   ahead({ news, on, amount, lead, need }, say) {
     const [title, notice] = {
       back: ['recupera el ritmo', 'Has cubierto la diferencia.'],
-      ahead: ['va muy por delante', 'Llevas dos meses de ahorro de ventaja, o más.'],
-      steady: ['mantiene el ritmo', `El ${say.day(on)} llevaba todo lo que pide su fecha.`],
+      ahead: [
+        'va muy por delante',
+        'Llevas dos meses de ahorro de ventaja, o más.',
+      ],
+      steady: [
+        'mantiene el ritmo',
+        `El ${say.day(on)} llevaba todo lo que pide su fecha.`,
+      ],
     }[news] as [string, string];
     return {
       title: `${say.goal} ${title}`,
@@ -126,7 +140,11 @@ export const goalCards: typeof en.goalCards = {
         ),
         notice: `El gasto en ${noun(category, say)} quedó dentro de tu objetivo en ${name}.`,
       };
-    const isCloser = previous !== null && run > 1 && spent < previous && 2 * spent < 3 * target;
+    const isCloser =
+      previous !== null &&
+      run > 1 &&
+      spent < previous &&
+      2 * spent < 3 * target;
     return {
       title: `${capitalised(name)} ${isCloser ? 'se acercó al' : 'superó el'} objetivo de ${say.goal}`,
       body: prose(

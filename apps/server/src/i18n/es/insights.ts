@@ -73,7 +73,9 @@ export const insights: typeof en.insights = {
   largest: ([first, second], say) =>
     first && second
       ? `Sus dos pagos mayores fueron de ${say.roundedMoney(first.amount)}${first.name === second.name ? '' : ` a ${first.name}`} y ${say.roundedMoney(second.amount)} a ${second.name}.`
-      : first ? `Su mayor pago fue de ${say.roundedMoney(first.amount)} a ${first.name}.` : '',
+      : first
+        ? `Su mayor pago fue de ${say.roundedMoney(first.amount)} a ${first.name}.`
+        : '',
   before: ({ date, level }, category, say) =>
     `Cuando te avisamos el ${say.day(date)}, 30 días de ${noun(category, say)} sumaban ${say.roundedMoney(level)}.`,
   expired: 'Este consejo ya no se aplica.',

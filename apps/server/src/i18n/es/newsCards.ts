@@ -87,12 +87,16 @@ export const newsCards: typeof en.newsCards = {
     const subject = step.subject ?? { category: 'other', merchant: null };
     const percent = Math.round((100 * step.monthly) / step.usual);
     const year = about(roundMoney(step.monthly * 12));
-    const means = prose(!!was && `La última vez que lo propusimos, un mes eran ${about(was)}.`, gain('Ahorrarlo', say));
+    const means = prose(
+      !!was && `La última vez que lo propusimos, un mes eran ${about(was)}.`,
+      gain('Ahorrarlo', say),
+    );
     if (step.kind === 'cap')
       return {
         title: `Prueba a gastar algo menos ${where(subject, say)}`,
         body: prose(
-          `Del ${span(range, say)} rondó los ${about(step.usual)} al mes. Un ${percent} % menos libera ${year} al año.`, means,
+          `Del ${span(range, say)} rondó los ${about(step.usual)} al mes. Un ${percent} % menos libera ${year} al año.`,
+          means,
         ),
         notice: `Es uno de tus gastos más constantes, y un ${percent} % menos se nota en un año.`,
       };
@@ -101,10 +105,7 @@ export const newsCards: typeof en.newsCards = {
         step.kind === 'cancel'
           ? `¿Sigues usando ${subjectName(subject, say)}?`
           : steps.name(step, say),
-      body: prose(
-        steps.detail(step, say),
-        `Son ${year} al año.`, means,
-      ),
+      body: prose(steps.detail(step, say), `Son ${year} al año.`, means),
       notice: 'Vuelve cada mes, así que en un año se nota.',
     };
   },

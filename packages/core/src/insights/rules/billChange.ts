@@ -119,7 +119,10 @@ function takesOver(scene: Scene, next: MonthlyBill, old: MonthlyBill): boolean {
 
 /** The same price, about when it was next due, under another name. */
 function isRenamed({ last }: MonthlyBill, row: Transaction): boolean {
-  return row.amount === last.amount && Math.abs(daysBetween(last.date, row.date) - 30) <= 5;
+  return (
+    row.amount === last.amount &&
+    Math.abs(daysBetween(last.date, row.date) - 30) <= 5
+  );
 }
 
 function began(scene: Scene, bill: MonthlyBill): Change | null {
@@ -197,7 +200,9 @@ function goesOn(scene: Scene, bill: MonthlyBill): boolean {
   });
   return (
     newcomers.length > 0 ||
-    since.some((row) => row.merchantKey === last.merchantKey || isRenamed(bill, row))
+    since.some(
+      (row) => row.merchantKey === last.merchantKey || isRenamed(bill, row),
+    )
   );
 }
 

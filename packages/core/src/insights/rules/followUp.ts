@@ -42,9 +42,14 @@ export const followUp: Rule = {
           last?.facts.rule === 'followUp' &&
           daysBetween(last.date, scene.today) < SAME_NEWS_DAYS &&
           wentWell(last.facts.followUp) === wentWell(told);
-        const stake = wentWell(told) ? gainOf(told) : Math.max(step.monthly, told.amount);
- const isTrifle = step.kind !== 'cancel' && step.kind !== 'review' && stake < scene.month * LEAST_SHARE;
- if (isOldNews || isTrifle) return [];
+        const stake = wentWell(told)
+          ? gainOf(told)
+          : Math.max(step.monthly, told.amount);
+        const isTrifle =
+          step.kind !== 'cancel' &&
+          step.kind !== 'review' &&
+          stake < scene.month * LEAST_SHARE;
+        if (isOldNews || isTrifle) return [];
         const { transactions } = scene.history;
         const ids = new Set(
           told.evidence.length > 0 ? told.evidence : accepted?.evidence,

@@ -82,7 +82,7 @@ export const monthResult: Rule = {
         isNear &&
         Math.abs(latest.amount - previous.amount) >= target * MOVED_SHARE;
       const isNews = TOLD_RUNS.includes(run) || hasMoved;
- if (!isNews && !isMet && run > 2) return [];
+      if (!isNews && !isMet && run > 2) return [];
       const rows = booksOf(history).spendingOn(category, range);
       const [main = null] = [...groupBy(rows, nameOf)]
         .map(([name, own]) => ({
@@ -132,7 +132,11 @@ function wayBack(
     return offer?.type === 'steps' ? offer : null;
   }
   const missed = months.slice(0, run).map(({ amount }) => amount);
-  const targetAmount = metTarget(missed, roundMoney((goal.baseline ?? 0) * STILL_A_CUT), goal.currency);
+  const targetAmount = metTarget(
+    missed,
+    roundMoney((goal.baseline ?? 0) * STILL_A_CUT),
+    goal.currency,
+  );
   return targetAmount && TOLD_RUNS.includes(run)
     ? { type: 'retarget', targetAmount }
     : null;

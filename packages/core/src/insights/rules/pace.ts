@@ -8,7 +8,13 @@ import {
 } from '../../goals';
 import { changesWealth, within } from '../../ledger';
 import { money, roundMoney, type Money } from '../../money';
-import { largestFirst, paymentOf, QUIET_WORTH, type Finding, type Rule } from '../finding';
+import {
+  largestFirst,
+  paymentOf,
+  QUIET_WORTH,
+  type Finding,
+  type Rule,
+} from '../finding';
 import { offerOf, plansOf } from '../plan/plan';
 import { lastSaid, openGoals, type Scene } from '../scene';
 import { savingEvidence } from './plan';
@@ -111,20 +117,40 @@ export const ahead: Rule = {
   kind: 'goal',
   restDays: REST_DAYS,
   find: (scene) =>
-    paces(scene).flatMap(({ standing: { goal }, at, planned, need, lastRule, common }) => {
-      const lead = money(at.amount - at.needed);
-      const own = scene.cards.filter((card) => card.kind === 'goal' && card.goal?.id === goal.id);
-      const wasAhead = own.some(({ facts }) => facts.rule === 'ahead' && facts.news === 'ahead');
-      const isDue = daysBetween(own.at(-1)?.date ?? goal.startDate, scene.today) >= CHECK_IN_DAYS;
-      const isBack = lastRule === 'slipping';
-      const isAhead = !wasAhead && lead >= planned * AHEAD_MONTHS;
-      if (isBack ? lead < planned * BACK_MONTHS : !isAhead && (lead < 0 || !isDue)) return [];
-      const news = isBack ? 'back' : isAhead ? 'ahead' : 'steady';
-      return {
-        ...common,
-        facts: { rule: 'ahead', news, on: at.date, amount: at.amount, lead, need },
-        worth: news === 'steady' ? QUIET_WORTH : 0.7,
-        rows: savingEvidence(scene, goal),
-      };
-    }),
+    paces(scene).flatMap(
+      ({ standing: { goal }, at, planned, need, lastRule, common }) => {
+        const lead = money(at.amount - at.needed);
+        const own = scene.cards.filter(
+          (card) => card.kind === 'goal' && card.goal?.id === goal.id,
+        );
+        const wasAhead = own.some(
+          ({ facts }) => facts.rule === 'ahead' && facts.news === 'ahead',
+        );
+        const isDue =
+          daysBetween(own.at(-1)?.date ?? goal.startDate, scene.today) >=
+          CHECK_IN_DAYS;
+        const isBack = lastRule === 'slipping';
+        const isAhead = !wasAhead && lead >= planned * AHEAD_MONTHS;
+        if (
+          isBack
+            ? lead < planned * BACK_MONTHS
+            : !isAhead && (lead < 0 || !isDue)
+        )
+          return [];
+        const news = isBack ? 'back' : isAhead ? 'ahead' : 'steady';
+        return {
+          ...common,
+          facts: {
+            rule: 'ahead',
+            news,
+            on: at.date,
+            amount: at.amount,
+            lead,
+            need,
+          },
+          worth: news === 'steady' ? QUIET_WORTH : 0.7,
+          rows: savingEvidence(scene, goal),
+        };
+      },
+    ),
 };

@@ -45,7 +45,8 @@ export const unusualCharge: Rule = {
         ({ row, usual }) =>
           large.includes(row) &&
           row.amount - usual >= least &&
-          !isOnTrip(row, scene) && !isNewPrice(row, scene),
+          !isOnTrip(row, scene) &&
+          !isNewPrice(row, scene),
       )
       .flatMap((unusual) => {
         const { row, reason, usual } = unusual;
@@ -90,7 +91,8 @@ function isNewPrice(row: Transaction, scene: Scene): boolean {
   return monthlyBills(scene).some(
     ({ last, charges }) =>
       last.merchantKey === row.merchantKey &&
-      row.amount <= 3 * (through(charges, addDays(row.date, -1)).at(-1)?.amount ?? 0),
+      row.amount <=
+        3 * (through(charges, addDays(row.date, -1)).at(-1)?.amount ?? 0),
   );
 }
 

@@ -43,7 +43,11 @@ export const weeklyMove: Rule = {
       const last = lastSaid(scene, topic)?.facts;
       const was = last?.rule === 'weeklyMove' ? last.step.usual : undefined;
       // A rise in price has had its own card.
-      if (step.kind === 'review' || (was && Math.abs(usual - was) < was * CHANGE_SHARE)) return [];
+      if (
+        step.kind === 'review' ||
+        (was && Math.abs(usual - was) < was * CHANGE_SHARE)
+      )
+        return [];
       return {
         facts: { rule: 'weeklyMove', step, range: spending.range, was },
         topic,
