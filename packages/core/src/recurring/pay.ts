@@ -8,7 +8,7 @@ import {
   type Day,
   type DayRange,
 } from '../calendar';
-import { groupBy, isIncome, within, type Transaction } from '../ledger';
+import { areSameRows, groupBy, isIncome, within, type Transaction } from '../ledger';
 import { median, medianAmount, roundMoney, total, type Money } from '../money';
 import { scheduleOf } from './cadence';
 import { rhythmOf } from './rhythm';
@@ -34,6 +34,9 @@ export interface Payday {
   next: (nth: number) => Day;
 }
 
+// Rows never change in place, so a day is judged again only when its own window has changed.
+const judged = new WeakMap<Transaction, { recent: Transaction[]; payday: Payday | null }>();
+
 /**
  * The days on which the member's largest payer paid for at least the third time running at a steady
  * interval. Each is judged on earlier rows only, so later data never moves one.
@@ -41,7 +44,16 @@ export interface Payday {
 export function findPaydays(rows: readonly Transaction[]): Payday[] {
   const income = rows.filter(isIncome);
   const days = new Set(income.map((row) => row.date));
-  return [...days].flatMap((day) => paydayOn(day, income) ?? []);
+  return [...days].flatMap((day) => {
+    const recent = within(income, trailingDays(day, RHYTHM_WINDOW_DAYS));
+    const last = recent.at(-1) as Transaction;
+    let known = judged.get(last);
+    if (!known || !areSameRows(known.recent, recent)) {
+      known = { recent, payday: paydayOn(day, recent) };
+      judged.set(last, known);
+    }
+    return known.payday ?? [];
+  });
 }
 
 function paydayOn(day: Day, income: readonly Transaction[]): Payday | null {
@@ -50,7 +62,7 @@ function paydayOn(day: Day, income: readonly Transaction[]): Payday | null {
   const paid = wages(payer);
   const [first, second, deposit] = paid.slice(-PAYS_IN_A_ROW);
   if (!first || !second || deposit?.date !== day) return null;
-  const earlier = within(income, trailingDays(day, RHYTHM_WINDOW_DAYS)).filter(
+  const earlier = income.filter(
     (row) => row.merchantKey === deposit.merchantKey && row.date < first.date,
   );
   const pays = [

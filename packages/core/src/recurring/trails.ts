@@ -16,13 +16,16 @@ interface Followed {
 
 // Rows never change in place, so an edit costs only the merchants whose rows it replaced.
 const followed = new WeakMap<Transaction, Followed>();
+const unaided = new WeakMap<History, Trail[]>();
 const grouped = new WeakMap<History, Map<string, Transaction[]>>();
 
 /** Every bill that `history` has held, with those that the member added. */
 export function trailsOf(
   history: History,
   additions: readonly AddedSeries[] = [],
-): Trail[] {
+): readonly Trail[] {
+  const known = additions.length === 0 && unaided.get(history);
+  if (known) return known;
   const trails: Trail[] = [];
   const start = history.transactions.find(isSpending)?.date ?? '';
   const added = new Set(additions.map(({ id }) => id));
@@ -34,6 +37,7 @@ export function trailsOf(
         : detected(payments, start)),
     );
   }
+  if (additions.length === 0) unaided.set(history, trails);
   return trails;
 }
 
