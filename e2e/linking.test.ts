@@ -1,6 +1,9 @@
 import { sampleStatement } from '@finance-habit/server/testing';
+import { mkdtemp, rm, utimes, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import type { Page } from 'playwright-core';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import {
   openTab,
   PASSWORD,
@@ -146,4 +149,25 @@ test('the page asks about an unclear date, and shows markup as text', async () =
     accounts: [{ name: 'Everyday' }],
     transactions: [{ date: '2026-04-03', amount: '4.50' }],
   });
+});
+
+test('a file that changes on disk after its preview is saved as it was shown', async () => {
+  const folder = await mkdtemp(join(tmpdir(), 'finance-habit-'));
+  onTestFinished(() => rm(folder, { recursive: true }));
+  const path = join(folder, 'card.csv');
+  await writeFile(
+    path,
+    'Date,Description,Amount\n2026-06-10,ALDER BAKERY,-4.50',
+  );
+  const { page } = await startJourney({ now: NOW });
+  await signUp(page);
+  const sheet = await openSheet(page, 'Link your first account');
+  await sheet.getByLabel('Upload a statement').setInputFiles(path);
+  await see(sheet, 'What kind of account is this?');
+  await utimes(path, new Date(NOW), new Date(NOW));
+  await tap(sheet, 'Credit card');
+  await sheet.getByLabel('Account type').waitFor();
+  await tap(sheet, /^Use USD/);
+  await finish(sheet, 'Save 1 transaction');
+  await see(page, 'No, that’s all');
 });

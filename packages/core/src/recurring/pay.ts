@@ -8,7 +8,13 @@ import {
   type Day,
   type DayRange,
 } from '../calendar';
-import { areSameRows, groupBy, isIncome, within, type Transaction } from '../ledger';
+import {
+  areSameRows,
+  groupBy,
+  isIncome,
+  within,
+  type Transaction,
+} from '../ledger';
 import { median, medianAmount, roundMoney, total, type Money } from '../money';
 import { scheduleOf } from './cadence';
 import { rhythmOf } from './rhythm';
@@ -35,7 +41,10 @@ export interface Payday {
 }
 
 // Rows never change in place, so a day is judged again only when its own window has changed.
-const judged = new WeakMap<Transaction, { recent: Transaction[]; payday: Payday | null }>();
+const judged = new WeakMap<
+  Transaction,
+  { recent: Transaction[]; payday: Payday | null }
+>();
 
 /**
  * The days on which the member's largest payer paid for at least the third time running at a steady
