@@ -3,6 +3,7 @@ import { monthOf, monthRange } from '@finance-habit/core/calendar';
 import { flowsOf, isSpending } from '@finance-habit/core/ledger';
 import { money } from '@finance-habit/core/money';
 import { openQuestion } from '../../db/collections/checkUp';
+import { compass } from '../../db/collections/compass';
 import { goalProgress } from '../../db/collections/goals';
 import { habitStandings } from '../../db/collections/habits';
 import type { StoredRecap } from '../../db/collections/updates';
@@ -11,6 +12,8 @@ import type { Wording } from '../../i18n';
 import { finishedMonthOf } from './finishedMonth';
 
 const MOST_UNUSUAL = 3;
+/** Of a usual month. A smaller charge keeps its flag, and is not worth a line. */
+const LEAST_UNUSUAL_SHARE = 0.02;
 
 export function recapReport(
   member: Member,
@@ -25,6 +28,7 @@ export function recapReport(
   const month = monthOf(before.asOf);
   const isSameMonth = history.asOf !== null && monthOf(history.asOf) === month;
   const asked = member.view(openQuestion)?.transactionIds ?? [];
+  const least = (member.view(compass)?.average ?? 0) * LEAST_UNUSUAL_SHARE;
   return {
     id,
     uploadIds,
@@ -56,6 +60,7 @@ export function recapReport(
       .filter(
         (row) => row.unusual && isSpending(row) && !asked.includes(row.id),
       )
+      .filter((row) => row.amount >= least)
       .sort((a, b) => b.amount - a.amount)
       .slice(0, MOST_UNUSUAL)
       .map((row) => row.id),

@@ -26,12 +26,13 @@ export function MonthSoFar({ earlier, told }: MonthSoFarProps): ReactNode {
           format.day(earlier.asOf),
         )
       : null;
-  const verdict = [`${compass.headline}.`, compass.reason, compass.advice]
-    .filter(Boolean)
-    .join(' ');
+  const { headline, reason, advice } = compass;
+  const detail = [reason, advice].filter(Boolean).join(' ');
   return (
     <Card
-      label={[title, spent, before, verdict].filter(Boolean).join('. ')}
+      label={[title, spent, before, headline, detail]
+        .filter(Boolean)
+        .join('. ')}
       onPress={() => navigator.navigate('Compass')}
     >
       <Stack gap={2}>
@@ -39,7 +40,10 @@ export function MonthSoFar({ earlier, told }: MonthSoFarProps): ReactNode {
         <AppText variant="figure">{spent}</AppText>
         {before && <AppText variant="small">{before}</AppText>}
       </Stack>
-      <AppText>{verdict}</AppText>
+      <Stack gap={2}>
+        <AppText variant="heading">{headline}</AppText>
+        <AppText color="secondary">{detail}</AppText>
+      </Stack>
     </Card>
   );
 }
