@@ -31,6 +31,22 @@ test.each([
   },
 );
 
+test('weekly files of a bank that posts on weekdays cover the weekends, and a long one', () => {
+  let ledger = aLedger();
+  for (let week = 0; week < 12; week++) {
+    const monday = addDays('2026-03-09', 7 * week);
+    const days = {
+      from: addDays(monday, Number(week === 6)),
+      to: addDays(monday, 4),
+    };
+    ({ ledger } = upload(
+      ledger,
+      eachDay(days).map((day) => [day, 'SHOP', 1]),
+    ));
+  }
+  expect(ledger.accounts[0].coverage).toEqual([range('03-09', '05-29')]);
+});
+
 const [may, june] = [every(1, '05-11', '06-09'), every(1, '06-17', '06-26')];
 
 test('a week is covered when the balances chain, and only then', () => {

@@ -14,6 +14,8 @@ import type { SourceAccount } from './source';
 
 export type Balance = NonNullable<SourceAccount['balance']>;
 
+const LONG_WEEKEND_DAYS = 4;
+
 /**
  * An account's coverage: the `periods` of its statements, and the days between them on which
  * the evidence says that nothing happened. `rows` and `balances` are oldest first.
@@ -24,16 +26,18 @@ export function coverageOf(
   balances: readonly Balance[],
 ): DayRange[] {
   const listed = joinRanges(periods);
+  // A file starts and ends on a row, so its own days alone make the account look busier than it is.
+  const observed = joinRanges(listed, LONG_WEEKEND_DAYS);
   const empty = holesIn(listed).filter(
     (hole) =>
-      isOrdinary(hole, listed, rows) || balancesChain(hole, balances, rows),
+      isOrdinary(hole, observed, rows) || balancesChain(hole, balances, rows),
   );
   return joinRanges([...listed, ...empty]);
 }
 
 function isOrdinary(
   hole: DayRange,
-  listed: readonly DayRange[],
+  observed: readonly DayRange[],
   rows: readonly LedgerRow[],
 ): boolean {
   const around = {
@@ -43,7 +47,7 @@ function isOrdinary(
   const busyDays = new Set(within(rows, around).map(({ date }) => date));
   return isOrdinarySilence(lengthOf(hole), {
     busyDays: busyDays.size,
-    days: daysCovered(listed, around),
+    days: daysCovered(observed, around) - daysCovered(observed, hole),
   });
 }
 
