@@ -9,8 +9,14 @@ import { ROOT, runQuietly } from './lib/run.js';
 import { build } from './lib/targets.js';
 
 await build('stand-in');
-const { sampleStatement, startServerProcess, TestMember, uploadStatement } =
-  await import(pathToFileURL(join(ROOT, 'dist/testing/standIn.js')));
+const {
+  samplePdf,
+  sampleStatement,
+  sampleWorkbook,
+  startServerProcess,
+  TestMember,
+  uploadStatement,
+} = await import(pathToFileURL(join(ROOT, 'dist/testing/standIn.js')));
 const { name, version } = JSON.parse(
   fs.readFileSync(join(ROOT, 'package.json')),
 );
@@ -51,12 +57,29 @@ try {
   assert.ok(compass.state);
   await assert.rejects(member.call('POST /billing/purchase'), { status: 409 });
 
+  const csv = sampleStatement({ rows: 60, seed: 2, lastDay });
+  // A Chinese font makes the reader open its character maps, which are not bundled.
+  const pdf = await samplePdf(
+    csv.replace(/\n([^,]+),[^,]+/, '\n$1,超市'),
+    'harbour',
+  );
+  for (const [file, first] of [
+    [pdf, /超市/],
+    [sampleWorkbook(csv), /[A-Z]/],
+  ]) {
+    const reader = await TestMember.signUp(server.url);
+    await uploadStatement(reader, file, { password: 'harbour' });
+    const rows = (await reader.sync()).transactions;
+    assert.equal(rows.length, 60);
+    assert.match(rows.map(({ description }) => description).join(), first);
+  }
+
   const stored = fs
     .readdirSync(home, { recursive: true })
     .filter((file) => file.endsWith('.sqlite'));
   assert.equal(stored.length, 1);
   console.log(
-    `The installed ${name} ${version} shows a compass, with its data in ~/${stored[0]}`,
+    `The installed ${name} ${version} reads a PDF and a workbook and shows a compass, with its data in ~/${stored[0]}`,
   );
 } finally {
   await server.stop();

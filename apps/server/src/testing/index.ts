@@ -4,6 +4,7 @@ export * from './commands';
 export * from './databases';
 export * from './faults';
 export * from './linking';
+export * from './sampleDocuments';
 export * from './seedMembers';
 export * from './serverProcess';
 export * from './site';

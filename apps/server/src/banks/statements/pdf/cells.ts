@@ -1,6 +1,7 @@
 import { takeAmountApart } from '../values/amount';
 import { bestOf } from '../values/tally';
-import type { Role } from '../words/headings';
+import { fold } from '../values/text';
+import { VALUE_DATE, type Role } from '../words/headings';
 import { isMark } from './amountWords';
 import type { Columns, PrintedColumn } from './columns';
 import type { Grid, Heading } from './grids';
@@ -94,7 +95,13 @@ function cellsOn(line: PrintedLine, grid: Grid, columns: Columns): Cells {
   const dates = columns.dates.map(({ holds }) =>
     line.tokens.find((token) => token.kind === 'date' && holds(token)),
   );
-  cells.date = dates.find(Boolean)?.text ?? '';
+  // Beside a value date, an empty first column means the same day as above.
+  cells.date =
+    dates.find(
+      (date, at) =>
+        date &&
+        (at === 0 || !VALUE_DATE.test(fold(columns.dates[at]?.heading ?? ''))),
+    )?.text ?? '';
   for (const column of columns.money) {
     const token = line.tokens.findLast(
       (one) =>

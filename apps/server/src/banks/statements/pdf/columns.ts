@@ -73,7 +73,9 @@ function dateColumns({ headings, lines }: Grid): PrintedColumn[] {
 }
 
 function rankOf({ heading, role }: PrintedColumn): number {
-  return role === 'date' || role === null ? headingDateRank(fold(heading)) : -1;
+  const isInText =
+    role === 'description' || role === 'payee' || role === 'memo';
+  return isInText ? -1 : headingDateRank(fold(heading));
 }
 
 function alignmentWith(

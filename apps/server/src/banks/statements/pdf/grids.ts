@@ -94,6 +94,23 @@ function withBalance(headings: Heading[]): Heading[] {
     : headings;
 }
 
+/** A line of one cell is a title or a description, unless it is set half a line off or is one word of a heading. */
+function isLoneTitle(
+  line: PrintedLine,
+  neighbour: PrintedLine | undefined,
+  isFirst: boolean,
+): boolean {
+  const [cell, other] = line.tokens;
+  if (!cell || other || !neighbour) return !other;
+  if (Math.abs(neighbour.y - line.y) < STAGGER * line.size) return false;
+  const isAtLeft = cell.left <= (neighbour.tokens[0]?.right ?? 0);
+  return (
+    cell.text.includes(' ') ||
+    roleOfHeading(cell.text) === null ||
+    (isFirst && isAtLeft)
+  );
+}
+
 /** A header may take several lines, for long headings or for two languages. */
 function headerAt(
   lines: readonly PrintedLine[],
@@ -105,21 +122,7 @@ function headerAt(
     const [above, line, below] = [lines[at - 1], lines[at], lines[at + 1]];
     if (!line || !mayHead(line)) break;
     if (at > start && above && stepBetween(above, line) > HEADER_STEP) break;
-    // A lone cell at the left is a title or a description, unless it is set half a line off.
-    const neighbour = at === start ? below : above;
-    const isStaggered =
-      neighbour && Math.abs(neighbour.y - line.y) < STAGGER * line.size;
-    const lone = line.tokens.length === 1 ? line.tokens[0] : undefined;
-    if (
-      lone &&
-      !isStaggered &&
-      (lone.text.includes(' ') ||
-        roleOfHeading(lone.text) === null ||
-        (at === start &&
-          lone.left <= (below?.tokens[0]?.right ?? 0) &&
-          !below?.tokens[0]?.text.match(/^date$/i)))
-    )
-      break;
+    if (isLoneTitle(line, at === start ? below : above, at === start)) break;
     headings = stacked(headings, line);
     if (!headings) break;
     if (namesTable(headings))

@@ -2,7 +2,7 @@ import type { Caution } from '../reading';
 import { refuseValue } from '../stop';
 import { hasWords, remembering, tidy } from '../values/text';
 import { isNeutralFlag } from '../words/directions';
-import { isTotalLabel } from '../words/figures';
+import { isTotalLabel, wholeFigureKindOf } from '../words/figures';
 import { balanceRowKind, isReservation } from '../words/rows';
 import type { Plan } from './columns';
 import { cellOf, firstFilled } from './entries';
@@ -20,7 +20,13 @@ function statesBalance(
 ): boolean {
   const line = lines[at] as Line;
   const text = cellOf(line, plan.texts[0]);
-  if (text) return balanceRowKind(text) !== null;
+  // Among the rows, "Previous invoice" may describe a payment.
+  const isEdge = at === 0 || at === lines.length - 1;
+  if (text)
+    return (
+      balanceRowKind(text) !== null ||
+      (isEdge && wholeFigureKindOf(text) === 'opening')
+    );
   // Without a header, a balance may stand unlabelled above or below the rows, in a shape of its own.
   const neighbour =
     at === 0 ? lines[1] : at === lines.length - 1 && lines[at - 1];

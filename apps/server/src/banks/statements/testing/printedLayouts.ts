@@ -540,6 +540,202 @@ export const ACCOUNT_LAYOUTS: Record<string, PrintedLayout> = {
     TC02AB5|2026-03-02 13:05:09|KETTLE|Completed||-3.80|1,954.10
     TC02AB6|2026-03-02 08:30:55|FERNLEAF|Completed||-42.10|1,957.90`,
   ],
+  'Cr stuck to money in, and a column of accrued charges': [
+    `
+    @ 40 >300
+    Statement Period : 28 February 2026 to 31 March 2026
+    Opening Balance|2,000.00 Cr
+    Closing Balance|3,596.35 Cr
+    @ 40 80 280 >440 >500 >555
+    |||||Accrued
+    Date|Description||Amount|Balance|Bank
+    |||||Charges
+    02 Mar|POS Purchase FERNLEAF|4410*0021 28 Feb|42.10|1,957.90Cr|3.68
+    02 Mar|POS Purchase KETTLE|4410*0021 01 Mar|3.80|1,954.10Cr
+    14 Mar|Debit order BRAMBLE||1,096.00|858.10Cr|12.00
+    25 Mar|QUILLON||2,800.00Cr|3,658.10Cr
+    27 Mar|RIDGEWAY||61.75|3,596.35Cr`,
+  ],
+  'dot leaders, and a value date above the amount': [
+    `
+    @ 40 100 >410 >470 >550
+    Date|Transaction|Debit|Credit|Balance
+    01 Mar 2026|OPENING BALANCE|||$2,000.00 CR
+    02 Mar|FERNLEAF SYDNEY AUS
+    |Card xx4410
+    |Value Date: 28/02/2026 ..............................|42.10||$1,957.90 CR
+    02 Mar|KETTLE .....................................................|3.80||$1,954.10 CR
+    14 Mar|BRAMBLE|1,096.00||$858.10 CR
+    25 Mar|QUILLON||$2,800.00|$3,658.10 CR
+    27 Mar|RIDGEWAY|61.75||$3,596.35 CR
+    31 Mar 2026|CLOSING BALANCE|||$3,596.35 CR
+
+    @ 40 180 300 420
+    Opening balance|- Total debits|+ Total credits|= Closing balance
+    $2,000.00 CR|$1,203.65|$2,800.00|$3,596.35 CR`,
+  ],
+  'ordinal dates': [
+    `
+    @ 40 100 >410 >470 >550
+    Your account summary for 1st Mar 2026 to 31st Mar 2026
+    Balance brought forward from 28th Feb Statement|||£2,000.00
+    Your balance at close of business 31st Mar 2026|||£3,596.35
+
+    Date|Description|Money in|Money out|£ Balance
+    1st Mar|Balance brought forward from previous statement|||2,000.00
+    2nd Mar|CARD PAYMENT TO FERNLEAF ON 28-02-2026||42.10|1,957.90
+    2nd Mar|CARD PAYMENT TO KETTLE,4.40 EUR, RATE 1.1579/GBP||3.80|1,954.10
+    14th Mar|DIRECT DEBIT BRAMBLE||1,096.00|858.10
+    25th Mar|BANK GIRO CREDIT QUILLON|2,800.00||3,658.10
+    27th Mar|RIDGEWAY||61.75|3,596.35
+    31st Mar|Balance carried forward to next statement:|||3,596.35`,
+  ],
+  'the date between the amounts and the balance': [
+    `
+    @ 40 >290 >370 390 >540
+    FEB 28/26 - MAR 31/26
+    Description|Withdrawals|Deposits|Date|Balance
+    STARTING BALANCE|||FEB28|2,000.00
+    FERNLEAF _F|42.10||MAR02
+    KETTLE|3.80||MAR02|1,954.10
+    BRAMBLE|1,096.00||MAR14|858.10
+    QUILLON||2,800.00|MAR25|3,658.10
+    RIDGEWAY|61.75||MAR27|3,596.35
+    |1,203.65|2,800.00`,
+  ],
+  'a wallet’s, with fees and a plus on money in': [
+    `
+    @ 40 200 360
+    March 2026
+    Balance on Mar 1|Change this month|Balance on Mar 31
+    $2,000.00|$1,596.35|$3,596.35
+
+    @ 40 90 300 >470 >545
+    Date|Description|Details|Fee|Amount
+    Mar 2|FERNLEAF|Card|$0.00|$42.10
+    Mar 2|KETTLE|Card|$0.00|$3.80
+    Mar 14|To BRAMBLE|Payment|$0.00|$1,096.00
+    Mar 25|QUILLON|Direct deposit|$0.00|+ $2,800.00
+    Mar 27|RIDGEWAY|Card|$0.00|$61.75`,
+  ],
+  'the amount before the description, and totals beside the titles': [
+    `
+    @ 40 170 300 430
+    For the period 03/01/2026 to 03/31/2026
+    Beginning|Deposits and|Checks and other|Ending
+    balance|other additions|deductions|balance
+    2,000.00|2,800.00|1,203.65|3,596.35
+
+    @ 40 >150 165 400
+    Deposits and Other Additions|||There was 1 Deposit or Other Addition
+    Date|Amount|Description|totaling $2,800.00.
+    03/25|2,800.00|QUILLON
+
+    Banking/Debit Card Withdrawals and Purchases|||There were 3 purchases totaling
+    Date|Amount|Description|$107.65.
+    03/02|42.10|4410 Debit Card Purchase FERNLEAF
+    03/02|3.80|4410 Debit Card Purchase KETTLE
+    03/27|61.75|POS Purchase RIDGEWAY
+
+    Online and Electronic Banking Deductions|||There was 1 Deduction totaling
+    Date|Amount|Description|$1,096.00.
+    03/14|1,096.00|BRAMBLE
+
+    Daily Balance Detail
+    @ 40 >150 200 >310
+    Date|Balance|Date|Balance
+    03/01|2,000.00|03/14|858.10
+    03/02|1,954.10|03/25|3,658.10`,
+  ],
+  'zeros in the other side, and a minus on debits': [
+    `
+    @ 40 110 >400 >470 >545
+    Date|Description|Credits|Debits|Balance
+    03/01/2026|Beginning Balance|||$2,000.00
+    03/02/2026|FERNLEAF|$0.00|-$42.10|$1,957.90
+    03/02/2026|KETTLE|$0.00|-$3.80|$1,954.10
+    03/14/2026|BRAMBLE|$0.00|-$1,096.00|$858.10
+    03/25/2026|QUILLON|$2,800.00|-$0.00|$3,658.10
+    03/27/2026|RIDGEWAY|$0.00|-$61.75|$3,596.35
+    03/31/2026|Ending Balance|||$3,596.35`,
+  ],
+  'what is available as the only balances, and the amount second': [
+    `
+    @ 40 >200 230 330
+    Доступно на 01.03.26|+ 2 000,00 ₸
+    Доступно на 31.03.26|+ 3 596,35 ₸
+
+    Дата|Сумма|Операция|Детали
+    27.03.26|- 61,75 ₸|Покупка|RIDGEWAY
+    25.03.26|+ 2 800,00 ₸|Пополнение|QUILLON
+    14.03.26|- 1 096,00 ₸|Перевод|BRAMBLE
+    02.03.26|- 3,80 ₸|Покупка|KETTLE
+    02.03.26|- 42,10 ₸|Покупка|FERNLEAF`,
+  ],
+  'German, with the value date in the text': [
+    `
+    @ 40 110 >545
+    Datum|Erläuterung|Betrag EUR
+    |Kontostand am 27.02.2026, Auszug Nr. 2|2.000,00
+    02.03.2026|Kartenzahlung / Wert: 01.03.2026|-42,10
+    |FERNLEAF 2026-02-28T18:04 Debitk.1 2028-12
+    02.03.2026|Kartenzahlung|-3,80
+    |KETTLE
+    14.03.2026|Lastschrift|-1.096,00
+    |BRAMBLE
+    25.03.2026|Lohn, Gehalt, Rente|2.800,00
+    |QUILLON
+    27.03.2026|Kartenzahlung|-61,75
+    |RIDGEWAY
+    31.03.2026|Abrechnung 31.03.2026|0,00
+    |siehe Anlage Nr. 1
+    |Kontostand am 31.03.2026 um 20:04 Uhr|3.596,35
+
+    Rechnungsabschluss
+    |Kontostand in EUR am 30.03.2026|3.596,35 +
+    |Zinsen für eingeräumte Kontoüberziehung|0,00`,
+  ],
+  'Swiss, with a batch’s parts under it': [
+    `
+    @ 40 95 >350 >420 435 >550
+    Datum|Text|Gutschrift|Lastschrift|Valuta|Saldo
+    28.02.26|Kontostand||||2 000.00
+    02.03.26|KAUF FERNLEAF||42.10|28.02.26
+    |KAUF KETTLE||3.80|01.03.26|1 954.10
+    14.03.26|SAMMELAUFTRAG BRAMBLE||1 096.00|14.03.26|858.10
+    |Miete CHF 1 000.00
+    |Parkplatz CHF 96.00
+    25.03.26|GUTSCHRIFT QUILLON|2 800.00||25.03.26|3 658.10
+    27.03.26|KAUF RIDGEWAY||61.75|26.03.26|3 596.35
+    |Total|2 800.00|1 203.65
+    31.03.26|Kontostand||||3 596.35`,
+  ],
+  'month and day in columns of their own': [
+    `
+    @ 40 60 90 >400 >470 >545
+    Statement period March 1, 2026 to March 31, 2026
+    Date||Transactions|Amounts withdrawn ($)|Amounts deposited ($)|Balance ($)
+    Mar|1|Opening Balance|||2,000.00
+    Mar|2|FERNLEAF|42.10||1,957.90
+    Mar|2|KETTLE|3.80||1,954.10
+    Mar|14|BRAMBLE|1,096.00||858.10
+    Mar|25|QUILLON||2,800.00|3,658.10
+    Mar|27|RIDGEWAY|61.75||3,596.35`,
+  ],
+  'Dutch, with Af and Bij, and two dates of a day and a month': [
+    `
+    @ 40 85 130 >470 >545
+    Datum afschrift 31-03-2026
+    Vorig saldo||2.000,00 CR
+    Nieuw saldo||3.596,35 CR
+    Rente|Verwerkt|Naam/omschrijving|Bedrag af (debet)|Bedrag bij (credit)
+    datum
+    02-03|02-03|FERNLEAF|42,10
+    02-03|02-03|KETTLE|3,80
+    14-03|14-03|BRAMBLE|1.096,00
+    25-03|25-03|QUILLON||2.800,00
+    27-03|27-03|RIDGEWAY|61,75`,
+  ],
 };
 
 export const CARD_LAYOUTS: Record<string, PrintedLayout> = {
@@ -664,6 +860,95 @@ export const CARD_LAYOUTS: Record<string, PrintedLayout> = {
     25.03.26|25.03.26|QUILLON||2.800,00 +
     27.03.26|30.03.26|RIDGEWAY||61,75 -
     ||Neuer Saldo||1.303,65 -`,
+    CARD,
+  ],
+  'cashback beside each amount, and a sidebar': [
+    `
+    @ 40 >250
+    Previous Monthly Balance|$2,900.00
+    Total Balance|$1,303.65
+
+    Payments
+    @ 40 110 >330 >370 >430 460
+    Date|Description|||Amount
+    03/25/2026|QUILLON|||-$2,800.00
+    Total payments for this period||||-$2,800.00
+
+    Transactions
+    Date|Description||Daily Cash|Amount|Rewards
+    03/02/2026|FERNLEAF|2%|$0.84|$42.10|Previous balance $12.00
+    03/02/2026|KETTLE|1%|$0.04|$3.80|Earned $13.08
+    03/14/2026|BRAMBLE|1%|$10.96|$1,096.00
+    03/27/2026|RIDGEWAY|2%|$1.24|$61.75
+    Total Daily Cash this month||||$13.08
+    Total charges, credits and returns||||$1,203.65`,
+    CARD,
+  ],
+  'times, reward points, and Cr on the payment': [
+    `
+    @ ^80 ^180 ^280 ^380 ^480
+    Opening|Payment/|Purchase/|Finance|Total Dues
+    Balance|Credits|Debits|Charges
+    2,900.00|2,800.00|1,203.65|0.00|1,303.65
+
+    @ 40 140 >440 >540
+    Date|Transaction Description|Feature Reward|Amount (in Rs.)
+    ||Points
+    |A MEMBER
+    02/03/2026 08:30:55|FERNLEAF|4|42.10
+    02/03/2026 13:05:09|KETTLE||3.80
+    14/03/2026|BRAMBLE|28|1,096.00
+    25/03/2026 10:00:00|QUILLON (Ref# 4410)||2,800.00 Cr
+    27/03/2026 09:12:44|RIDGEWAY|4|61.75`,
+    CARD,
+  ],
+  'Chinese, with the card’s number and the amount abroad': [
+    `
+    @ 40 >250
+    账单日 2026年03月31日
+    上期账单金额|¥ 2,900.00
+    本期应还金额|¥ 1,303.65
+
+    @ 40 90 140 >390 420 >545
+    交易日|记账日|交易摘要|人民币金额|卡号末四位|交易地金额
+    还款
+    |03/25|QUILLON|-2,800.00|4410|-2,800.00
+    消费
+    03/02|03/03|FERNLEAF|42.10|4410|42.10(CN)
+    03/02|03/03|KETTLE|3.80|4410|0.52(US)
+    03/14|03/15|BRAMBLE|1,096.00|4410|1,096.00(CN)
+    03/27|03/28|RIDGEWAY|61.75|4410|61.75(CN)`,
+    CARD,
+  ],
+  'a reference before the dates, and a minus behind the payment': [
+    `
+    @ 40 >250
+    Statement Closing Date|03/31/2026
+    Previous Balance|$2,900.00
+    New Balance|$1,303.65
+
+    @ 40 160 200 240 >545
+    Reference Number|Sold|Posted|Activity Since Last Statement|Amount
+    74410021XK0A1B2C3|03/25|03/25|QUILLON|2,800.00-
+    24410021XK0A1B2C4|03/02|03/03|FERNLEAF|42.10
+    24410021XK0A1B2C5|03/02|03/04|KETTLE|3.80
+    24410021XK0A1B2C6|03/14|03/16|BRAMBLE|1,096.00
+    24410021XK0A1B2C7|03/27|03/28|RIDGEWAY|61.75`,
+    CARD,
+  ],
+  'two tables side by side': [
+    `
+    @ 40 >250
+    Vencimento: 08/04/2026
+    Total da fatura anterior|2.900,00
+    Total desta fatura|1.303,65
+
+    @ 40 80 >280 310 350 >550
+    DATA|ESTABELECIMENTO|VALOR EM R$|DATA|ESTABELECIMENTO|VALOR EM R$
+    02/03|FERNLEAF|42,10|25/03|QUILLON|- 2.800,00
+    |ALIMENTAÇÃO .RECIFE||27/03|RIDGEWAY 02/10|61,75
+    02/03|KETTLE|3,80
+    14/03|BRAMBLE|1.096,00`,
     CARD,
   ],
 };

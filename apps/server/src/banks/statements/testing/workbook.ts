@@ -1,4 +1,5 @@
-import { utils, write, type BookType, type CellObject } from '@e965/xlsx';
+import type { BookType, CellObject } from '@e965/xlsx';
+import { createRequire } from 'node:module';
 
 const DAYS_BEFORE_1970 = 25_569;
 const DAY_MS = 86_400_000;
@@ -16,6 +17,10 @@ function cellOf(text: string): CellObject | null {
 
 /** Cells are parted by "|" and sheets start with "--- Name". "#12.5" is a number, "#2026-03-02" a date, and either may end in " as FORMAT". */
 export function aWorkbook(text: string, bookType: BookType = 'xlsx'): Buffer {
+  // Loaded late, since most users of the test support write no workbook.
+  const { utils, write } = createRequire(import.meta.url)(
+    '@e965/xlsx',
+  ) as typeof import('@e965/xlsx');
   const workbook = utils.book_new();
   for (const sheet of text
     .trim()

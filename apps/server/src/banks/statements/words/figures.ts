@@ -31,7 +31,7 @@ const PAYMENT = holding(
   'pay*, paid, pago*, pagamento*, paiement, reglement, *zahlung*, *betal*, *maksu, splata, interest, juros, *zins*, fees?, 还款, 利息',
 );
 const OWED = holding(
-  `total (amount )?(due|payable|outstanding), amount (due|owed), total a pagar, total (da|desta) fatura, montant du, zu zahlen*, te betalen, att betala, 应还款?金额, 請求金額`,
+  `total (amount )?(dues?|payable|outstanding), amount (due|owed), total a pagar, total (da|desta) fatura, montant du, zu zahlen*, te betalen, att betala, 应还款?金额, 請求金額`,
 );
 /** Figures that are named like a balance and that the rows don't lead to. */
 const BESIDE_THE_POINT = holding(
@@ -45,8 +45,12 @@ export function isTotalLabel(text: string): boolean {
   return TOTAL.test(fold(text));
 }
 
+export function namesBalance(folded: string): boolean {
+  return BALANCE.test(folded);
+}
+
 /** A card's first row may bring over what the bill before it left owing. */
-export function isEarlierBill(folded: string): boolean {
+function isEarlierBill(folded: string): boolean {
   return (
     EARLIER.test(folded) &&
     (BALANCE.test(folded) || BILL.test(folded)) &&
@@ -60,6 +64,7 @@ export function figureKindOf(label: string): FigureKind | null {
   const folded = fold(label).replace(/^(\S )+\S$/, (spaced) =>
     spaced.replaceAll(' ', ''),
   );
+  if (/^(avail|dispon|доступн).* \d\d \d\d/.test(folded)) return 'balance';
   if (BESIDE_THE_POINT.test(folded)) return null;
   if (
     BALANCE.test(folded) &&
@@ -89,7 +94,7 @@ export function speaksOfCard(texts: readonly string[]): boolean {
 }
 
 const FILLER = holding(
-  'account, ledger, contab*, comptable, cuenta, conta, compte, euros?, period*, page, this, from, amount, transactions?, credit*, debit*, deposits?, withdrawals?, blatt, seite, konto*',
+  'account, ledger, owed, owing, skyldig*, belop*, betrag, bedrag, importe, montant, valor, contab*, comptable, cuenta, conta, compte, euros?, period*, page, this, from, amount, transactions?, credit*, debit*, deposits?, withdrawals?, blatt, seite, konto*',
 );
 const LABEL_WORDS = new RegExp(
   [CARRIED, OWED, BALANCE, EARLIER, OPENING, CLOSING, BILL, TOTAL, FILLER]

@@ -1,6 +1,6 @@
 import type { AccountType } from '@finance-habit/core/ledger';
 import { fold } from '../values/text';
-import { isEarlierBill, wholeFigureKindOf } from './figures';
+import { namesBalance, wholeFigureKindOf } from './figures';
 import { exactly, holding } from './list';
 
 export type Status = 'posted' | 'pending' | 'void';
@@ -54,7 +54,7 @@ const TURNOVER = exactly(
 const LONGEST_BALANCE_LABEL = 60;
 // Every row is tested, and nearly all fail this far cheaper pattern first.
 const MAY_BE_BALANCE =
-  /bal|fa[ck]?tur|rechnung|previous|上期|s ?[ao] ?l ?d|^sdo |forward|stand|^[bc]\W?f|devir|bakiye|egyenleg|statek|atlikums|likutis|total |turnover|k.ive|apgroz|apyvarta|остаток|繰越|余额/i;
+  /bal|s ?[ao] ?l ?d|^sdo |forward|stand|^[bc]\W?f|devir|bakiye|egyenleg|statek|atlikums|likutis|total |turnover|k.ive|apgroz|apyvarta|остаток|繰越|余额/i;
 
 /** For a row that states a balance or a period's turnover, and moves no money. */
 export function balanceRowKind(
@@ -63,12 +63,13 @@ export function balanceRowKind(
   if (text.length > LONGEST_BALANCE_LABEL || !MAY_BE_BALANCE.test(text))
     return null;
   const folded = fold(text);
-  if (OPENING.test(folded) || isEarlierBill(folded)) return 'opening';
+  if (OPENING.test(folded)) return 'opening';
   if (TURNOVER.test(folded)) return 'turnover';
   if (CLOSING.test(folded)) return 'closing';
-  const kind = folded.startsWith('new balance')
-    ? null
-    : wholeFigureKindOf(text);
+  const kind =
+    folded.startsWith('new balance') || !namesBalance(folded)
+      ? null
+      : wholeFigureKindOf(text);
   return kind === 'opening' || kind === 'closing' ? kind : null;
 }
 

@@ -224,3 +224,14 @@ it('reads a web page’s table through its layout tables, spans and scripts', as
     '2026-03-23 3.80 KETTLE',
   ]);
 });
+
+it('leaves out what a card’s last bill brought over, but not a payment that names one', async () => {
+  const file = aWorkbook(`Date|Description|In|Out
+    #2026-03-01|Amount owed from previous invoice||#900
+    #2026-03-02|Last month invoice||#42.1
+    #2026-03-25|QUILLON|#900|`);
+  expect(await rowsIn(file)).toEqual([
+    '2026-03-02 42.10 Last month invoice',
+    '2026-03-25 -900.00 QUILLON',
+  ]);
+});
