@@ -39,13 +39,11 @@ function byUnstatedSign(
   { plan, isCard, options, layout }: Context,
 ): number[] {
   const sign = balanceSign(
-    rows
-      .slice(0, ROWS_TO_FOLLOW)
-      .map(({ entry, value, balance }) => ({
-        row: entry.row,
-        change: value,
-        balance,
-      })),
+    rows.slice(0, ROWS_TO_FOLLOW).map(({ entry, value, balance }) => ({
+      row: entry.row,
+      change: value,
+      balance,
+    })),
   );
   const outflow = decideOutflow(
     {
