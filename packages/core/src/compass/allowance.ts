@@ -1,8 +1,9 @@
-import { daysBetween, monthOf, monthRange } from '../calendar';
+import { dayNumber, daysBetween, monthOf, monthRange } from '../calendar';
 import { money, roundMoney, type Money } from '../money';
 import type { CashOutlook } from './cash';
 import { DRIFTING_PERCENT, limitOf, ON_TRACK_PERCENT } from './pace';
 import type { RatedReading } from './reading';
+import { usualDay } from './remainder';
 import { roundedDown } from './rounding';
 
 /** Less than this share of a usual day is no figure that anyone lives on. */
@@ -38,7 +39,10 @@ export function allowanceOf(
     money(limitOf(usual, percent) - spent - outlook.billsDue);
   const left = roomUnder(ON_TRACK_PERCENT);
   const { everydayLeft } = outlook;
-  const plenty = MOST_USUAL_DAYS * everydayLeft;
+  const lastKnown = dayNumber(known.asOf ?? day);
+  const plenty =
+    MOST_USUAL_DAYS *
+    Math.max(everydayLeft, daysLeft * usualDay(outlook.past, lastKnown));
   const aims = [
     {
       target: 'on_track',

@@ -17,6 +17,8 @@ import { usualParts, type OneOff } from './usualParts';
 const NOTABLE_SHARE = 0.01;
 /** A finish this far under the usual month is a lighter one, with money to offer to a goal. */
 const PLENTY_SHARE = 0.1;
+/** When one-offs are this much of the average, comparing with it says little. */
+const INFLATED_SHARE = 0.25;
 
 /** Why the dial warns: the bill whose date explains most of the gap, and what else is above usual. */
 export interface Why {
@@ -61,7 +63,10 @@ function onTrack(reading: RatedReading): MonthVerdict {
   // "Under your usual" would be flattery while a one-off sits in the average.
   const { oneOffs, perMonth } = usualParts(reading);
   const plainAverage = usual.average - perMonth(oneOffs);
-  if (oneOffs[0] && 100 * outlook.forecast > ON_TRACK_PERCENT * plainAverage) {
+  const isFlattered =
+    plainAverage < usual.average * (1 - INFLATED_SHARE) ||
+    100 * outlook.forecast > ON_TRACK_PERCENT * plainAverage;
+  if (oneOffs[0] && isFlattered) {
     return { kind: 'inflatedAverage', oneOff: oneOffs[0] };
   }
   // Only what would be left even at the top of the likely range is safe to offer.

@@ -206,6 +206,14 @@ test('a goal’s plan comes off the daily figure, unless that leaves too little 
   expect(allowance(dollars(1100))).toEqual(allowance(0));
 });
 
+test('with plenty left on the last days, the figure stays near a usual day', () => {
+  const roof = [aRow('2026-04-06', 6000, 'Roofers')];
+  const { allowance } = usual('2026-05-29', roof).compass;
+  expect(allowance.left).toBeGreaterThan(dollars(2000));
+  expect(allowance.limitedBy).toBe('plenty');
+  expect(allowance.perDay).toBeLessThanOrEqual(dollars(120));
+});
+
 test('an open question holds back an alarm, but not good news', () => {
   const situation = { isInQuestion: true };
   expect(usual('2026-06-10', dinners(80), { situation }).compass).toMatchObject(

@@ -1,5 +1,5 @@
 import { daysBetween, type Day } from '../calendar';
-import type { Transaction } from '../ledger';
+import { categoryOf, type Transaction } from '../ledger';
 import { EVEN_CADENCES, MONTHLY, type Cadence } from './cadence';
 import {
   hasBillCategory,
@@ -40,6 +40,8 @@ export function openingOf(
   start: Day,
 ): Opening | null {
   const last = latestOf(strays);
+  // However regular, a withdrawal is the member's own choice each time.
+  if (categoryOf(last) === 'cash') return null;
   const alike = alikeOf(strays);
   const same = alike.filter(({ amount }) => amount === last.amount);
   const isBiller = hasBillCategory(last);
@@ -66,7 +68,7 @@ function alikeOf(strays: readonly Transaction[]): Transaction[] {
   return alike;
 }
 
-// A shop or a cash machine can fall a month apart twice, but seldom at the same price.
+// A shop can fall a month apart twice, but seldom at the same price.
 function wholeRun(charges: Transaction[]): Opening | null {
   const [a, b, c] = charges;
   if (!a || !b || !c) return null;

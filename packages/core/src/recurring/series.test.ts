@@ -46,6 +46,10 @@ test('a charge pushed into the next month does not move the day', () => {
 });
 
 test.each([
+  [
+    'cash withdrawals',
+    monthly([60, 60, 60]).map((row) => ({ ...row, category: 'cash' })),
+  ],
   ['two charges', monthly([9.99, 9.99])],
   ['amounts over 10% apart', monthly([10, 11.01, 10])],
   ['uneven gaps', ['01-08', '02-04', '03-10'].map((d) => charge(`2026-${d}`))],
