@@ -12,6 +12,7 @@ import { Navigation } from '@/navigation/Navigation';
 import { keepInstalled } from '@/services/installation';
 import {
   BehindLock,
+  BelowTheFold,
   EmptyState,
   PAPER_SETTINGS,
   showToast,
@@ -91,7 +92,7 @@ export function App(): ReactNode {
                 <Navigation />
               </CrashBoundary>
             )}
-            <ToastHost />
+            <BelowTheFold><ToastHost /></BelowTheFold>
           </BehindLock>
         </View>
       </PaperProvider>
