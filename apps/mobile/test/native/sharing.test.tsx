@@ -3,7 +3,7 @@ import { shareAsync } from 'expo-sharing';
 import { goTo, openApp, serverTools, startServer, tap } from '../harness';
 import { disk } from '../harness/phoneFiles';
 
-jest.mock('react-native-svg/src/fabric/NativeSvgViewModule', () => ({
+jest.mock('react-native-svg/lib/commonjs/fabric/NativeSvgViewModule', () => ({
   __esModule: true,
   default: { toDataURL: (_view, _options, done) => done('cGljdHVyZQ==') },
 }));

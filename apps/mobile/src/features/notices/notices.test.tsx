@@ -102,6 +102,7 @@ it('shows no notice again after signing out and in', async () => {
   await waitFor(() => expect(centre.shown).toHaveLength(1));
   await act(signOut);
   centre.shown.length = 0;
+  server.setNow('2026-06-10T13:00:00Z');
 
   closeApp();
   await openApp(member);
