@@ -92,7 +92,9 @@ export function App(): ReactNode {
                 <Navigation />
               </CrashBoundary>
             )}
-            <BelowTheFold><ToastHost /></BelowTheFold>
+            <BelowTheFold>
+              <ToastHost />
+            </BelowTheFold>
           </BehindLock>
         </View>
       </PaperProvider>

@@ -75,7 +75,11 @@ export function Navigation(): ReactNode {
       }}
     >
       <RootStack isSignedIn={session !== null} />
-      {session && <BelowTheFold><MemberServices /></BelowTheFold>}
+      {session && (
+        <BelowTheFold>
+          <MemberServices />
+        </BelowTheFold>
+      )}
     </NavigationContainer>
   );
 }
