@@ -13,6 +13,9 @@ import { bestOf, notStarted } from '../judges';
 import { SETTLING_DAYS } from '../months';
 import { windowsOf } from '../outcome';
 
+/** A change that comes later than this was not the step's doing. */
+const MOST_FOLLOW_UPS = 6;
+
 export type FollowUpPair = [FollowUp, FollowUp];
 
 export function daysOf([first, second]: FollowUpPair): DayRange {
@@ -29,7 +32,9 @@ export function goodPairs(
     total(spendingOn(step, facts.history, range));
   // Spending that had already stopped was not stopped by the step.
   const before = spentIn(trailingDays(acceptedOn, 2 * BLOCK_DAYS));
-  return (windowsOf(followUps, 2) as FollowUpPair[]).filter(
+  return (
+    windowsOf(followUps.slice(0, MOST_FOLLOW_UPS), 2) as FollowUpPair[]
+  ).filter(
     (pair) =>
       pair.every(isGood) &&
       !facts.flawIn(daysOf(pair)) &&
@@ -69,7 +74,9 @@ function stepJudge(facts: Facts, commitment: Commitment): Judge {
       return pair && spentLessOver(facts, commitment, pair);
     },
     standing(tier) {
-      if (!isRunning) return notStarted('takeAdvice').standing(tier);
+      if (!isRunning || followUps.length >= MOST_FOLLOW_UPS) {
+        return notStarted('takeAdvice').standing(tier);
+      }
       const [before, last] = [followUps.at(-2), followUps.at(-1)];
       const clear =
         last && isClear(last) ? (before && isClear(before) ? 2 : 1) : 0;

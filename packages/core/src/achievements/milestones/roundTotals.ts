@@ -1,4 +1,4 @@
-import { addDays, lengthOf } from '../../calendar';
+import { addDays, lengthOf, type Month } from '../../calendar';
 import { putAwayBy } from '../../goals';
 import { isSpending, type Transaction } from '../../ledger';
 import { mean, median, money, roundMoney, wholeUnits } from '../../money';
@@ -10,6 +10,7 @@ import type { Milestone } from './milestone';
 import { evenedOut, ofMonth } from './ofMonth';
 
 const STEP_SHARE_OF_USUAL = 1 / 3;
+const STEP_SHARE_OF_TOTAL = 1 / 5;
 const TYPICAL_MONTHS = 12;
 
 /** 1, 2 or 5 times a power of ten, at most `amount`. */
@@ -17,6 +18,9 @@ function roundBelow(amount: number): number {
   const power = 10 ** Math.floor(Math.log10(amount));
   return power * ([5, 2].find((times) => times * power <= amount) ?? 1);
 }
+
+/** A total that finds its month full is told in the next. */
+type HasRoom = (month: Month) => boolean;
 
 interface Total {
   month: MonthSummary;
@@ -30,16 +34,23 @@ interface Total {
 function roundsPassed(
   { history }: Facts,
   totals: readonly Total[],
+  hasRoom: HasRoom,
 ): (Total & { round: number })[] {
   let highest = 0;
   let latest = -Infinity;
   return totals.flatMap((one, index) => {
     const usual = usualFor(one.month);
-    if (!one.isGain || one.month.flaw || usual === 0) return [];
+    if (
+      !one.isGain ||
+      one.month.flaw ||
+      usual === 0 ||
+      !hasRoom(one.month.month)
+    )
+      return [];
     const step = roundBelow(
       Math.max(
         usual * STEP_SHARE_OF_USUAL,
-        one.total / 20,
+        one.total * STEP_SHARE_OF_TOTAL,
         wholeUnits(1, history.currency),
       ),
     );
@@ -50,7 +61,7 @@ function roundsPassed(
   });
 }
 
-export function putAwayTotals(facts: Facts): Milestone[] {
+export function putAwayTotals(facts: Facts, hasRoom: HasRoom): Milestone[] {
   const { joinedOn } = facts;
   const since = facts.months.filter(({ range }) => range.to > joinedOn);
   let sum = 0;
@@ -58,7 +69,7 @@ export function putAwayTotals(facts: Facts): Milestone[] {
     const saved = putAwaySince(joinedOn, month);
     return { month, total: (sum += saved), isGain: saved > 0 };
   });
-  return roundsPassed(facts, totals).map(({ month, total, round }) => {
+  return roundsPassed(facts, totals, hasRoom).map(({ month, total, round }) => {
     const amount = money(total);
     const isMove = (row: Transaction, one: MonthSummary): boolean =>
       row.date > joinedOn && putAwayBy(one, row) !== 0;
@@ -74,7 +85,7 @@ export function putAwayTotals(facts: Facts): Milestone[] {
   });
 }
 
-export function spentLessTotals(facts: Facts): Milestone[] {
+export function spentLessTotals(facts: Facts, hasRoom: HasRoom): Milestone[] {
   const { before, after } = joiningMonths(facts);
   const last = before.at(-1);
   if (!last) return [];
@@ -97,7 +108,7 @@ export function spentLessTotals(facts: Facts): Milestone[] {
     total: (sum += pace - month.spend),
     isGain: evenedOut(month.spend, month, paceDays) < pace,
   }));
-  return roundsPassed(facts, totals).map(({ month, total, round }) => {
+  return roundsPassed(facts, totals, hasRoom).map(({ month, total, round }) => {
     const months = counted.slice(0, counted.indexOf(month) + 1);
     const count = months.length;
     const spent = money(count * pace - total);
