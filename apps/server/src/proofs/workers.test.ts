@@ -69,7 +69,8 @@ test('an upload in hand holds up nobody, and ends with its worker once it is can
 
 test('the server outlives its workers', async () => {
   for (const pid of server.workerPids()) process.kill(pid, 'SIGKILL');
-  await eventually(() => member.call('GET /me'));
+  await eventually(() => expect(server.workerPids()).toEqual([]));
+  await member.call('GET /me');
 });
 
 test('an upload past the limit is refused before it is sent', async () => {

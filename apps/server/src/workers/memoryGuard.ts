@@ -7,8 +7,11 @@ const CHECK_EVERY_MS = 100;
  * PDF's unpacked streams, and only another thread can look while this one is busy.
  */
 export function guardMemory(megabytes: number): void {
-  const watch = `setInterval(() => {
+  new Worker(watchFor(megabytes), { eval: true }).unref();
+}
+
+export function watchFor(megabytes: number): string {
+  return `setInterval(() => {
     if (process.memoryUsage.rss() > ${megabytes * 2 ** 20}) process.kill(process.pid, 'SIGABRT');
   }, ${CHECK_EVERY_MS})`;
-  new Worker(watch, { eval: true }).unref();
 }

@@ -60,6 +60,7 @@ export class WorkerGroup {
     try {
       return await job;
     } catch (error) {
+      if (isNeverStarted(error)) return await this.run(name, input, signal);
       const isPast = isPastLimits(error);
       if (!isPast && !isStopped(error)) throw error;
       // The job keeps its place meanwhile, or another member would wait for the new worker to start.
@@ -76,6 +77,14 @@ export class WorkerGroup {
   async stop(force: boolean): Promise<void> {
     await this.pool.terminate(force);
   }
+}
+
+/** The pool learns that an idle worker has died only by giving it a job. */
+function isNeverStarted(error: unknown): boolean {
+  return (
+    error instanceof workerpool.TerminateError &&
+    error.message === 'Worker is terminated'
+  );
 }
 
 /** A worker that runs out of memory aborts. */

@@ -59,7 +59,7 @@ export const habitsApi = {
       summary:
         'How often a rule would have been broken in the last eight weeks',
       access: 'member',
-      query: habitRule,
+      query: habitRule.required(),
       output: z.object({ weeksBroken: z.number(), qualifies: z.boolean() }),
     },
     'POST /habits': {
