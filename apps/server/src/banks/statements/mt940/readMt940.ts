@@ -109,7 +109,7 @@ function rowOf(
     description: name || note || kind || tidy(more.join(' ')) || tidy(own),
     memo: (name && note) || undefined,
     pending: side?.startsWith('E') || undefined,
-    bankId: tidy(banks) || undefined,
+    bankId: /[1-9]/.test(banks) ? tidy(banks) : undefined,
     bankType: kind || tidy(type) || undefined,
   };
 }

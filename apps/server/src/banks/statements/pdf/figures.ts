@@ -36,8 +36,15 @@ function labelAbove(
   for (const above of lines
     .slice(Math.max(0, line.at - LINES_ABOVE), line.at)
     .reverse()) {
-    const over = above.tokens.filter(
-      (token) => distanceBetween(token, figure) <= line.size,
+    // Labels are often set left and figures right, so two rows of as many cells pair up in order.
+    const isPaired =
+      line.tokens.length > 1 &&
+      above.tokens.length === line.tokens.length &&
+      line.tokens.every(isNumeric);
+    const over = above.tokens.filter((token, at) =>
+      isPaired
+        ? line.tokens[at] === figure
+        : distanceBetween(token, figure) <= line.size,
     );
     if (
       stepBetween(above, line) > LABEL_HEIGHT ||

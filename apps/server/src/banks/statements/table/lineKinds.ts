@@ -1,5 +1,6 @@
 import type { Caution } from '../reading';
 import { refuseValue } from '../stop';
+import { countOf } from '../values/tally';
 import { hasWords, remembering, tidy } from '../values/text';
 import { isNeutralFlag } from '../words/directions';
 import { isTotalLabel, wholeFigureKindOf } from '../words/figures';
@@ -8,24 +9,37 @@ import type { Plan } from './columns';
 import { cellOf, firstFilled } from './entries';
 import type { Line } from './line';
 import { columnsOf } from './moneyColumns';
+import { isNonZero } from './profile';
 import type { Section } from './sections';
 import type { Table } from './table';
 
 const LONGEST_DATE = 60;
 
+/** Where a table's dated lines lie, and whether a day's later rows go without a date. */
+export interface Dating {
+  firstRow: number;
+  lastRow: number;
+  sharesDates: boolean;
+}
+
 function statesBalance(
   at: number,
   { header, lines }: Table,
   plan: Plan,
+  { firstRow, lastRow }: Dating,
 ): boolean {
   const line = lines[at] as Line;
   const text = cellOf(line, plan.texts[0]);
-  // Among the rows, "Previous invoice" may describe a payment.
-  const isEdge = at === 0 || at === lines.length - 1;
+  // Among the rows, "Previous invoice" or "Credit balance" may describe a payment.
+  const isEdge = line.row === firstRow || line.row === lastRow;
+  const edgeKind =
+    isEdge && !/^new balance/i.test(text) ? wholeFigureKindOf(text) : null;
   if (text)
     return (
       balanceRowKind(text) !== null ||
-      (isEdge && wholeFigureKindOf(text) === 'opening')
+      (edgeKind !== null &&
+        edgeKind !== 'total' &&
+        (edgeKind !== 'carried' || line.row === firstRow))
     );
   // Without a header, a balance may stand unlabelled above or below the rows, in a shape of its own.
   const neighbour =
@@ -55,6 +69,7 @@ function movesNothing(at: number, { lines }: Table, plan: Plan): boolean {
 export function datedKindOf(
   table: Table,
   plan: Plan,
+  dating: Dating,
 ): (
   at: number,
   status: Section['status'],
@@ -66,7 +81,7 @@ export function datedKindOf(
     if (status === 'otherTable') return status;
     if (status === 'void' || movesNothing(at, table, plan))
       return 'notCompleted';
-    if (statesBalance(at, table, plan)) return 'aside';
+    if (statesBalance(at, table, plan, dating)) return 'aside';
     if (isNeutral(cellOf(line, plan.flag))) return 'neutral';
     if (firstFilled(line, moneyColumns)) return 'entry';
     const word = moneyColumns
@@ -85,29 +100,43 @@ function isSpoiltDate(cell: string, isAmongRows: boolean): boolean {
   );
 }
 
-/** What a line without a date is. `lastDated` is the row of the table's last line with one. */
+/** What a line without a date is. */
 export function undatedKindOf(
   line: Line,
   plan: Plan,
-  lastDated: number,
+  { lastRow, sharesDates }: Dating,
 ): 'runOn' | 'aside' | 'badDate' | 'blankDate' | 'wordForDate' | 'footnote' {
   const dateCell = cellOf(line, plan.dates[0]);
   const text = firstFilled(line, plan.texts);
-  const isAmongRows = line.row < lastDated;
+  const isAmongRows = line.row < lastRow;
   if (!/\d/.test(firstFilled(line, columnsOf(plan.amounts)))) {
     const runsOn =
       !dateCell &&
       text &&
-      line.row <= lastDated + 1 &&
+      line.row <= lastRow + 1 &&
       !firstFilled(line, columnsOf(plan.amounts));
     return runsOn && !isTotalLabel(text) && !balanceRowKind(text)
       ? 'runOn'
       : 'aside';
   }
+  // Where rows go without dates, so may a petrol station called "Total Access".
+  const mayBeShop =
+    sharesDates &&
+    !wholeFigureKindOf(text) &&
+    (isAmongRows || cellOf(line, plan.balance) !== '');
   const isTotal =
     isTotalLabel(line.cells.join(' ')) &&
-    (dateCell || !isAmongRows || isTotalLabel(text));
-  if (isTotal || line.cells.some(balanceRowKind)) return 'aside';
+    (dateCell || (!mayBeShop && (!isAmongRows || isTotalLabel(text))));
+  const fillsBothSides =
+    countOf(columnsOf(plan.amounts), (column) =>
+      isNonZero(cellOf(line, column)),
+    ) > 1;
+  if (
+    isTotal ||
+    (fillsBothSides && !isAmongRows && !dateCell) ||
+    line.cells.some(balanceRowKind)
+  )
+    return 'aside';
   if (isSpoiltDate(dateCell, isAmongRows)) return 'badDate';
   if (text && !dateCell) return 'blankDate';
   return text && isAmongRows ? 'wordForDate' : 'footnote';

@@ -315,3 +315,14 @@ describe('rows that would mislead', () => {
     },
   );
 });
+
+it('keeps a shop called Total among rows that share their day’s date', async () => {
+  const file =
+    'Date,Details,Amount\n2026-03-02,FERNLEAF,-1.00\n,TOTAL ACCESS,-2.00\n,KETTLE,-3.00\n,Total for March,-6.00\n2026-04-01,QUILLON,9.00';
+  expect(await rowsIn(file)).toEqual([
+    '2026-03-02 1.00 FERNLEAF',
+    '2026-03-02 2.00 TOTAL ACCESS',
+    '2026-03-02 3.00 KETTLE',
+    '2026-04-01 -9.00 QUILLON',
+  ]);
+});

@@ -45,10 +45,19 @@ export function sortLines(table: Table, plan: Plan): Sorted {
       if (dateIn(cellOf(line, column))) return cellOf(line, column);
     return undefined;
   };
-  const lastDated = table.lines.findLast(dateCellOf)?.row ?? 0;
-  const datedKindAt = datedKindOf(table, plan);
+  const [firstRow = 0, lastRow = 0] = [
+    table.lines.find(dateCellOf)?.row,
+    table.lines.findLast(dateCellOf)?.row,
+  ];
+  const dating = { firstRow, lastRow, sharesDates: false };
+  dating.sharesDates = table.lines.some(
+    (line) =>
+      !cellOf(line, plan.dates[0]) &&
+      (line.row < lastRow || cellOf(line, plan.balance)) &&
+      undatedKindOf(line, plan, dating) === 'blankDate',
+  );
+  const datedKindAt = datedKindOf(table, plan, dating);
   let section = firstSection(table);
-  let carriesDates = false;
 
   table.lines.forEach((line, at) => {
     const writtenDate = dateCellOf(line);
@@ -77,12 +86,10 @@ export function sortLines(table: Table, plan: Plan): Sorted {
       return;
     }
     const above = entries.at(-1);
-    const kind = undatedKindOf(line, plan, lastDated);
+    const kind = undatedKindOf(line, plan, dating);
     // Some banks print the date only on a day's first row.
     const sharesDate =
-      kind === 'blankDate' &&
-      status === 'posted' &&
-      (carriesDates || line.row < lastDated);
+      kind === 'blankDate' && status === 'posted' && dating.sharesDates;
     if (kind === 'runOn' && above) {
       above.more = tidy(`${above.more} ${firstFilled(line, plan.texts)}`);
     } else if (
@@ -93,7 +100,6 @@ export function sortLines(table: Table, plan: Plan): Sorted {
       section = sectionAfter(line, section, table);
       asides.push(line);
     } else if (sharesDate && above) {
-      carriesDates = true;
       entries.push({ ...above, ...line, more: '' });
     } else if (kind === 'badDate') {
       refuseValue('badDate', line.row, cellOf(line, plan.dates[0]));

@@ -25,7 +25,7 @@ const CARRIED = holding(
   `(brought|carried|balance) (forward|fwd), [bc] (f|fwd), *ubertrag, *vortrag, zwischensaldo, report, a reporter, reporte, riporto, suma y sigue, transporte?, 繰越`,
 );
 const BILL = holding(
-  'statement, bill, invoice, month, f[a]?[ck]?tura*, facture, *rechnung, afschrift, lasku*, extracto, estratto, releve, 账单',
+  'statement, bill, invoice, month, f[a]?[ck]?tura*, facture, *rechnung, afschrift, *utskrift, *utdrag, *auszug, lasku*, extracto, estratto, releve, 账单',
 );
 const PAYMENT = holding(
   'pay*, paid, pago*, pagamento*, paiement, reglement, *zahlung*, *betal*, *maksu, splata, interest, juros, *zins*, fees?, 还款, 利息',
@@ -94,7 +94,7 @@ export function speaksOfCard(texts: readonly string[]): boolean {
 }
 
 const FILLER = holding(
-  'account, ledger, owed, owing, skyldig*, belop*, betrag, bedrag, importe, montant, valor, contab*, comptable, cuenta, conta, compte, euros?, period*, page, this, from, amount, transactions?, credit*, debit*, deposits?, withdrawals?, blatt, seite, konto*',
+  'account, ledger, favo*, deres, owed, owing, skyldig*, belop*, betrag, bedrag, importe, montant, valor, contab*, comptable, cuenta, conta, compte, euros?, period*, page, this, from, amount, transactions?, credit*, debit*, deposits?, withdrawals?, blatt, seite, konto*',
 );
 const LABEL_WORDS = new RegExp(
   [CARRIED, OWED, BALANCE, EARLIER, OPENING, CLOSING, BILL, TOTAL, FILLER]

@@ -135,6 +135,13 @@ const LAYOUTS: Record<string, string> = {
     14/03/2026|BRAMBLE|#1096|₪|#-1096|₪
     25/03/2026|QUILLON|#2800|₪|#2800|₪
     |סך חיוב בש"ח:|02/04/2026||#1661.9|₪`,
+  'a last row that is a balance in a customer’s favour': `
+    Fecha|Concepto|Importe
+    02/03/2026|FERNLEAF|#-42.1
+    14/03/2026|BRAMBLE|#-1096
+    25/03/2026|QUILLON|#2800
+    31/03/2026|Saldo a su favor|#3661.9
+    Gracias por su confianza`,
   'a dated total for each side': `
     Date|Details|Debit|Credit
     02/03/2026|FERNLEAF|#42.1|
