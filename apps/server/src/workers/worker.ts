@@ -27,7 +27,8 @@ const services = createServices(
   { ...setup.settings, log: process.stderr },
 );
 const api = await buildApi(services, features);
-await api.ready();
+// Answering once loads what Fastify would otherwise load for the first member.
+await api.inject('/me');
 
 const jobs: Jobs = {
   async answer(request) {
