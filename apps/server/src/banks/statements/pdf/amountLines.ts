@@ -18,8 +18,12 @@ export function movesMoney({ money }: Cells, columns: Columns): boolean {
 
 function sumsRowsBelow(all: readonly Cells[], at: number): boolean {
   const sizeAt = (place: number): number =>
-    Number([...(all[place]?.money.values() ?? [])][0]?.replace(/\D/g, '') ?? 0);
-  let left = sizeAt(at);
+    Number(
+      [...(all[place]?.money.values() ?? [])]
+        .find(isNonZero)
+        ?.replace(/\D/g, '') ?? 0,
+    );
+  let left = sizeAt(at) || NaN;
   for (let below = at + 1; left > 0 && all[below]?.date === ''; below++)
     left -= sizeAt(below);
   return left === 0;

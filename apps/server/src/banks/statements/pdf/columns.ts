@@ -25,6 +25,15 @@ export interface Columns {
 
 const ALIGNED = 0.6;
 
+const POINTS_OFF = 4;
+
+function linesUp(one: Span, other: Span): boolean {
+  const [left, right] = [one.left - other.left, one.right - other.right];
+  return [left, right, (left + right) / 2].some(
+    (offset) => Math.abs(offset) < POINTS_OFF,
+  );
+}
+
 function columnOf(stack: Stack, heading: Heading | undefined): PrintedColumn {
   const own = new Set(stack.tokens);
   return {
@@ -32,16 +41,7 @@ function columnOf(stack: Stack, heading: Heading | undefined): PrintedColumn {
     right: stack.right,
     heading: heading?.text ?? '',
     role: heading?.role ?? null,
-    holds: (token) =>
-      own.has(token) ||
-      (token.left <= stack.right &&
-        stack.left <= token.right &&
-        token.left - 1 <= stack.x + (stack.right - stack.left) &&
-        Math.min(
-          Math.abs(token.right - stack.right),
-          Math.abs(token.left - stack.left),
-          Math.abs(token.left + token.right - stack.left - stack.right) / 2,
-        ) < 4),
+    holds: (token) => own.has(token) || linesUp(token, stack),
   };
 }
 

@@ -30,6 +30,8 @@ export interface Match {
   closing: number | null;
 }
 
+const ROUND_SUM = 500;
+
 const sumOf = (steps: readonly Step[]): number =>
   steps.reduce((sum, { change }) => sum + change, 0);
 
@@ -217,7 +219,8 @@ export function matchTotals(
       figures.some(
         ({ kind, value }) => kind !== null && Math.abs(value) === change,
       )) ||
-    (change > 0 &&
+    // Two round figures are often a round sum apart by chance.
+    (change % ROUND_SUM !== 0 &&
       steps.length > 2 &&
       [...values].some((value) => values.has(value + change)));
   return isMatch ? { by: 'totals', sign: 0, closing: null } : null;

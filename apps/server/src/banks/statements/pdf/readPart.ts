@@ -146,8 +146,12 @@ export function readPart(
       ? unlessStopped(() => answered(part, all, options, { ...layout }))
       : null;
   const { rows, read, match, proof, changes } = second?.match ? second : first;
-  const isCard = options.accountType === 'credit';
-  if (match?.sign === -1 && !isCard && layout.outflow && !options.outflow) {
+  // An account's balance is money held, and a card's is owed unless it has a minus.
+  const belies =
+    options.accountType === 'credit'
+      ? match?.sign === 1 && (match.closing ?? 0) > 0
+      : match?.sign === -1;
+  if (belies && layout.outflow && !options.outflow) {
     askOutflow(rows, ({ entry }) => shownRow(entry, read.findings.plan));
   }
   const statement = statementOf({ ...read, rows });

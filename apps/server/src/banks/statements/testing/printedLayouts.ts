@@ -656,7 +656,7 @@ export const ACCOUNT_LAYOUTS: Record<string, PrintedLayout> = {
     03/02/2026|KETTLE|$0.00|-$3.80|$1,954.10
     03/14/2026|BRAMBLE|$0.00|-$1,096.00|$858.10
     03/25/2026|QUILLON|$2,800.00|-$0.00|$3,658.10
-    03/27/2026|RIDGEWAY|$0.00|-$61.75|$3,596.35
+    03/27/2026|TOTAL RIDGEWAY|$0.00|-$61.75|$3,596.35
     03/31/2026|Ending Balance|||$3,596.35`,
   ],
   'what is available as the only balances, and the amount second': [
