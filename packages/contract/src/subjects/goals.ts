@@ -67,8 +67,11 @@ const terms = z.object({
 
 const goalOutlook = z.object({
   method: z.enum(SAVE_METHODS).nullable(),
-  /** What was left over or put away in recent full months, oldest first. */
+  /** Income less spending in recent full months, oldest first. */
   leftOver: z.array(amount),
+  /** What a usual month saves, and what a plan's first cuts would add. */
+  usual: amount,
+  cuts: amount,
   /** What the open save goals already need each month. */
   committed: amount,
   suggestedSaving: amount.nullable(),

@@ -501,7 +501,11 @@ describe('the form', () => {
           targetDate: '2027-06-15',
           committed: dollars(50),
         },
-        [200, 250, 450].map(dollars),
+        {
+          leftOver: [200, 250, 450].map(dollars),
+          usual: dollars(230),
+          cuts: dollars(20),
+        },
         '2026-06-15',
       ).verdict;
     expect([2400, 4800, 4812].map(verdict)).toEqual([

@@ -13,7 +13,14 @@ import {
   type Category,
   type History,
 } from '../ledger';
-import { money, percentile, sumMoney, wholeUnits, type Money } from '../money';
+import {
+  money,
+  percentile,
+  roundMoney,
+  sumMoney,
+  wholeUnits,
+  type Money,
+} from '../money';
 import { baselineOf, monthsSaved, monthsSpentOn, saveMethodOf } from './basis';
 import type { GoalType, SaveMethod } from './goal';
 import { usualSaving } from './rate';
@@ -40,6 +47,9 @@ export interface CategoryOutlook {
 export interface GoalOutlook {
   method: SaveMethod | null;
   leftOver: Money[];
+  /** What a usual month saves, as plans and arrivals have it, and what a plan's first cuts would add. */
+  usual: Money;
+  cuts: Money;
   /** What the open save goals already need each month. */
   committed: Money;
   suggestedSaving: Money | null;
@@ -55,9 +65,7 @@ export function goalOutlook(
   today: Day,
   cuts: number = 0,
 ): GoalOutlook {
-  const leftOver = monthsSaved(history, today).map((month) =>
-    money(Math.max(month.leftOver, month.putAway)),
-  );
+  const leftOver = monthsSaved(history, today).map((month) => month.leftOver);
   const committed = committedBy(standings);
   const { putAway, unspent } = usualSaving(history, today);
   const months =
@@ -78,6 +86,8 @@ export function goalOutlook(
   return {
     method: saveMethodOf(history),
     leftOver,
+    usual: roundMoney(putAway + unspent),
+    cuts: roundMoney(cuts),
     committed,
     suggestedSaving: suggested > 0 ? suggested : null,
 

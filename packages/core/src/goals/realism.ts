@@ -1,10 +1,10 @@
 import { DAYS_PER_MONTH, daysBetween, type Day } from '../calendar';
-import { median, money, roundMoney, type Money } from '../money';
+import { money, roundMoney, type Money } from '../money';
 import { arrivalAt } from './rate';
 
 const MIN_MONTHS = 2;
 
-/** Within a usual month, within the best recent month, or beyond both. */
+/** Within a usual month and a plan's first cuts, within the best recent month, or beyond both. */
 export type Verdict = 'realistic' | 'stretch' | 'beyond';
 
 export interface SavingRealism {
@@ -20,20 +20,21 @@ export interface SavingRealism {
 /** `leftOver` is each recent month's income less spending. `committed` is what other goals need of it. */
 export function savingRealism(
   plan: { remaining: Money; targetDate: Day; committed: Money },
-  leftOver: readonly Money[],
+  saving: { leftOver: readonly Money[]; usual: Money; cuts: Money },
   today: Day,
 ): SavingRealism | null {
+  const { leftOver, cuts } = saving;
   if (leftOver.length < MIN_MONTHS) return null;
   const days = daysBetween(today, plan.targetDate);
   const needed = roundMoney(
     plan.remaining / Math.max(1, days / DAYS_PER_MONTH),
   );
-  const usual = roundMoney(median(leftOver) - plan.committed);
-  const best = money(Math.max(...leftOver) - plan.committed);
+  const usual = money(saving.usual - plan.committed);
+  const best = money(Math.max(...leftOver, saving.usual) - plan.committed);
   const monthly = usual > 0 ? usual : best / 2;
   const stretch = needed <= best ? 'stretch' : 'beyond';
   return {
-    verdict: needed <= usual ? 'realistic' : stretch,
+    verdict: needed <= usual + cuts ? 'realistic' : stretch,
     needed,
     usual,
     best,

@@ -7,6 +7,7 @@ export * from './learning';
 export * from './plan/commitment';
 export * from './plan/followUp';
 export * from './plan/plan';
+export * from './plan/plans';
 export * from './plan/reminder';
 export { firstCuts } from './plan/savePlan';
 export * from './plan/step';

@@ -185,6 +185,7 @@ export const goals = {
     leaves: (usual: string | null, best: string) =>
       `A usual month leaves you ${usual ?? 'nothing'}, and your best left ${best}.`,
     leavesNothing: 'Your recent months left nothing over.',
+    planFinds: 'Its plan finds the rest.',
     afterOthers: 'That is after your other goals.',
     met: (met: number, months: number) =>
       `You stayed within it in ${met} of your last ${months} months.`,

@@ -179,6 +179,7 @@ export const goals: typeof source = {
     leaves: (usual, best) =>
       `En un mes normal ${usual ? `te sobran ${usual}` : 'no te sobra nada'}, y en el mejor sobraron ${best}.`,
     leavesNothing: 'En tus últimos meses no sobró nada.',
+    planFinds: 'Su plan encuentra el resto.',
     afterOthers: 'Ya descontadas tus otras metas.',
     met: (met, months) =>
       `Lo cumpliste en ${met} de tus últimos ${months} meses.`,

@@ -125,7 +125,7 @@ function memoryOf(
     topic: string,
     occasion: string = old.asOf,
     level: Money | null = null,
-  ) => ({ topic, occasion, level });
+  ): ReturnType<typeof memoryOf> => ({ topic, occasion, level });
   switch (facts.rule) {
     case 'summary':
       return said('summary', '');

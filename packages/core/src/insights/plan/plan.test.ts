@@ -13,7 +13,8 @@ import {
   sceneOf,
 } from '../testing/household';
 import { commitmentOf } from './commitment';
-import { plansOf, sumOf } from './plan';
+import { sumOf } from './plan';
+import { plansOf } from './plans';
 
 const TODAY = '2026-07-01';
 const habit = (gap, amount, category, merchant) =>

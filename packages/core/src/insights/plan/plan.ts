@@ -1,16 +1,11 @@
-import { addDays, earlierDay, type Day } from '../../calendar';
-import { isOpen, type GoalTarget, type Standing } from '../../goals';
+import type { Day } from '../../calendar';
+import type { GoalTarget, Standing } from '../../goals';
 import type { Category } from '../../ledger';
 import { money, type Money } from '../../money';
-import { stepsOf, type CardAction } from '../card';
-import { isRefused } from '../learning';
-import { hasOwnGoal, perScene, type Scene } from '../scene';
-import { overlap } from '../subject';
+import type { CardAction } from '../card';
 import type { Commitment } from './commitment';
-import { spendingBefore, type Spending } from './cuts';
-import { reducePlan } from './reducePlan';
-import { savePlan } from './savePlan';
-import { isStanding, stepId, type Option, type Step } from './step';
+import type { Spending } from './cuts';
+import type { Option, Step } from './step';
 
 export const MOST_STEPS = 3;
 
@@ -56,65 +51,6 @@ export interface Brief {
 
 export function sumOf(steps: readonly Option[]): Money {
   return money(steps.reduce((sum, { step }) => sum + step.monthly, 0));
-}
-
-/** Each open goal's plan, by id. A goal has none until there is a full month to go by. */
-export const plansOf = perScene((scene): Map<string, Plan> => {
-  const plans = new Map<string, Plan>();
-  const running = scene.commitments.filter(
-    ({ isRunning, step }) => isRunning && isStanding(step) && step.monthly > 0,
-  );
-  // A reduce goal owns its category, whatever a save goal took there before.
-  const counted = running.filter(({ goalId, step }) => {
-    const goal = scene.standings.find((one) => one.goal.id === goalId)?.goal;
-    return (
-      goal &&
-      (goal.category ||
-        !step.subject ||
-        !hasOwnGoal(scene, step.subject.category))
-    );
-  });
-  const claimed = counted.map(({ step }) => step);
-  for (const standing of scene.standings.filter(isOpen)) {
-    const { goal } = standing;
-    const own = counted.filter(({ goalId }) => goalId === goal.id);
-    const basisDay = own
-      .map((one) => one.acceptedOn)
-      .reduce(earlierDay, addDays(scene.day, 1));
-    const spending = spendingBefore(scene, addDays(scene.day, 1));
-    if (!spending) break;
-    const swapped = swappedOut(scene, goal.id);
-    const plan = (goal.category ? reducePlan : savePlan)(scene, {
-      standing,
-      spending,
-      basisDay,
-      taken: own.map((commitment) => ({
-        step: commitment.step,
-        rows: [],
-        commitment,
-      })),
-      isFree: (step) =>
-        !swapped.has(stepId(step)) &&
-        !claimed.some(({ subject }) => overlap(subject, step.subject)),
-    });
-    claimed.push(...plan.steps.map(({ step }) => step));
-    plans.set(goal.id, { ...plan, standing });
-  }
-  return plans;
-});
-
-function swappedOut({ cards }: Scene, goalId: string): Set<string> {
-  return new Set(
-    cards
-      .filter(
-        (card) =>
-          card.facts.rule === 'step' &&
-          card.goal?.id === goalId &&
-          isRefused(card),
-      )
-      .flatMap(stepsOf)
-      .map(stepId),
-  );
 }
 
 export function stepsToTake({ steps }: Plan): PlanStep[] {

@@ -7,7 +7,7 @@ import {
   usualSaving,
 } from '../../goals';
 import { isIncome, within } from '../../ledger';
-import { money, roundMoney, ZERO } from '../../money';
+import { money, roundMoney, ZERO, type Money } from '../../money';
 import { hasOwnGoal, type Scene } from '../scene';
 import { overlap } from '../subject';
 import { CUTS, cutsIn, spendingBefore, type Spending } from './cuts';
@@ -32,7 +32,8 @@ export function savePlan(scene: Scene, brief: Brief): Omit<Plan, 'standing'> {
   const { history, day } = scene;
   const { standing, taken, spending, isFree } = brief;
   const { share, goal } = standing;
-  const whole = (amount: number) => inWholeUnits(amount, history.currency);
+  const whole = (amount: number): Money =>
+    inWholeUnits(amount, history.currency);
   const now = usualSaving(history, addDays(day, 1));
   const then = usualSaving(history, brief.basisDay);
   const basis =

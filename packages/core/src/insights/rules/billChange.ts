@@ -6,7 +6,7 @@ import {
   type Category,
   type Transaction,
 } from '../../ledger';
-import { medianAmount, roundMoney, ZERO } from '../../money';
+import { medianAmount, roundMoney, ZERO, type Money } from '../../money';
 import { monthlyBills, newLevelOf, type MonthlyBill } from '../bills';
 import type { CardAction } from '../card';
 import { effectsOf } from '../effect';
@@ -86,7 +86,7 @@ export function isNeededBill({ category }: Subject): boolean {
   return category === 'utilities' || category === 'insurance';
 }
 
-function priceOf({ charges }: MonthlyBill) {
+function priceOf({ charges }: MonthlyBill): Money {
   return roundMoney(medianAmount(charges.slice(-3)));
 }
 

@@ -21,7 +21,8 @@ import {
 import { money, roundMoney, total, ZERO, type Money } from '../../money';
 import type { CardAction } from '../card';
 import { QUIET_WORTH, type Rule } from '../finding';
-import { offerOf, plansOf } from '../plan/plan';
+import { offerOf } from '../plan/plan';
+import { plansOf } from '../plan/plans';
 import { inWholeUnits } from '../plan/step';
 import { isRecent, openGoals, type Scene } from '../scene';
 import { categorySubject } from '../subject';

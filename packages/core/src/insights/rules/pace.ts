@@ -15,7 +15,8 @@ import {
   type Finding,
   type Rule,
 } from '../finding';
-import { offerOf, plansOf } from '../plan/plan';
+import { offerOf } from '../plan/plan';
+import { plansOf } from '../plan/plans';
 import { lastSaid, openGoals, type Scene } from '../scene';
 import { savingEvidence } from './plan';
 

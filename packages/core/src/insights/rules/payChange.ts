@@ -13,7 +13,7 @@ import {
   within,
   type Transaction,
 } from '../../ledger';
-import { roundMoney, ZERO } from '../../money';
+import { roundMoney, ZERO, type Money } from '../../money';
 import {
   cadenceOf,
   chargesPerMonth,
@@ -53,7 +53,7 @@ function monthlyOf(
   pay: number,
   rows: readonly Transaction[],
   cycleDays: number,
-) {
+): Money {
   const perMonth =
     rows.length > 2
       ? chargesPerMonth(cadenceOf(rows, cycleDays))
@@ -167,7 +167,7 @@ function newLevel(
   );
   const [first, second] = level?.since ?? [];
   if (!level || !first || !second || !isRecent(scene, second.date)) return null;
-  const monthly = (pay: number) =>
+  const monthly = (pay: number): Money =>
     monthlyOf(pay, [...earlier, deposit], cycleDays);
   return findingOf(
     scene,

@@ -1,4 +1,4 @@
-import { daysBetween, monthRange } from '../../calendar';
+import { daysBetween, monthRange, type Day } from '../../calendar';
 import {
   booksOf,
   categoryOutlook,
@@ -7,11 +7,12 @@ import {
   suggestedDate,
   type Goal,
 } from '../../goals';
-import { within } from '../../ledger';
+import { within, type Transaction } from '../../ledger';
 import { total, ZERO } from '../../money';
 import type { Finding, Rule } from '../finding';
 import { spendingBefore } from '../plan/cuts';
-import { offerOf, plansOf, stepsToTake } from '../plan/plan';
+import { offerOf, stepsToTake } from '../plan/plan';
+import { plansOf } from '../plan/plans';
 import { isRecent, lastSaid, openGoals, worthOf, type Scene } from '../scene';
 
 export function termsKey({ targetAmount, targetDate }: Goal): string {
@@ -22,8 +23,8 @@ export function termsKey({ targetAmount, targetDate }: Goal): string {
 export function savingEvidence(
   { history, day }: Scene,
   goal: Goal,
-  from = goal.startDate,
-) {
+  from: Day = goal.startDate,
+): Transaction[] {
   const range = { from, to: day };
   const received = within(history.transactions, range).filter(
     (row) => row.amount < 0 && !row.isTransfer,

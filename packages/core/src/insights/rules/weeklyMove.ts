@@ -2,7 +2,7 @@ import { addDays, daysBetween } from '../../calendar';
 import { effectsOf } from '../effect';
 import type { Rule } from '../finding';
 import { CUTS, spendingBefore } from '../plan/cuts';
-import { plansOf } from '../plan/plan';
+import { plansOf } from '../plan/plans';
 import { openCuts } from '../plan/savePlan';
 import { lastSaid, worthOf } from '../scene';
 import { overlap, subjectKey } from '../subject';

@@ -68,7 +68,7 @@ function SavingNote({
   const leftOver = outlook?.leftOver.map((amount) => units(amount)) ?? [];
   const realism = savingRealism(
     { remaining, targetDate: draft.targetDate, committed },
-    leftOver,
+    { leftOver, usual: units(outlook?.usual), cuts: units(outlook?.cuts) },
     today,
   );
   if (!realism) return <AppText variant="small">{text.unknown}</AppText>;
@@ -80,7 +80,8 @@ function SavingNote({
     best > 0
       ? text.leaves(usual > 0 ? about(usual) : null, about(best))
       : text.leavesNothing,
-    committed > 0 ? text.afterOthers : '',
+    committed > 0 && text.afterOthers,
+    verdict === 'realistic' && needed > usual && text.planFinds,
   ];
   const later =
     verdict !== 'realistic' && feasibleDate && feasibleDate > draft.targetDate
@@ -90,7 +91,7 @@ function SavingNote({
     <Banner
       {...VERDICT_LOOK[verdict]}
       title={text.verdicts[verdict]}
-      body={body.join(' ').trim()}
+      body={body.filter(Boolean).join(' ')}
       action={
         later
           ? {
