@@ -4,8 +4,8 @@ import * as TaskManager from 'expo-task-manager';
 import {
   closeApp,
   currentScreen,
-  goTo,
   openApp,
+  openTab,
   serverTools,
   setPhoneTime,
   settle,
@@ -90,7 +90,7 @@ test('an accepted reminder waits on the phone for 09:00 on its day, and opens it
     { currency: 'USD', type: 'checking', to: '2026-07-10' },
   );
   await member.call('PATCH /check-up', { body: { isDue: false } });
-  const { id } = await member.call('POST /goals', {
+  await member.call('POST /goals', {
     body: {
       name: 'Lisbon',
       type: 'save',
@@ -99,7 +99,7 @@ test('an accepted reminder waits on the phone for 09:00 on its day, and opens it
     },
   });
   await openApp(member);
-  await goTo('Goal', { id });
+  await openTab('Insights');
   await tap(/^Remind me/);
   await settle();
 
