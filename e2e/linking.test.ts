@@ -58,7 +58,7 @@ test('from Welcome to a compass on the sandbox bank in six taps', async () => {
   await tap(page, 'Not now');
 
   await see(page, /^Drifting$/);
-  await see(page, /^Spending on dining is .* above usual/);
+  await see(page, /more than usual has gone on dining/);
   expect(taps).toBe(6);
 });
 

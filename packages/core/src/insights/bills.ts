@@ -1,11 +1,5 @@
 import { addDays, trailingDays, type Day } from '../calendar';
-import {
-  categoryIs,
-  categoryOf,
-  through,
-  within,
-  type Transaction,
-} from '../ledger';
+import { categoryIs, categoryOf, through, type Transaction } from '../ledger';
 import { money, type Money } from '../money';
 import {
   findSeries,
@@ -14,7 +8,7 @@ import {
   plannedSeries,
   scheduleOf,
 } from '../recurring';
-import { perScene, type Scene } from './scene';
+import { perScene } from './scene';
 import { merchantSubject, type Subject } from './subject';
 
 const LOOK_BACK_DAYS = 270;
@@ -46,7 +40,7 @@ export const monthlyBills = perScene((scene): MonthlyBill[] => {
     if (series.cadence.months !== 1 || (charges.at(-1)?.date ?? '') < from)
       return [];
     const last = latestOf(charges);
-    if (!isCommitment(charges) || isWaived(scene, last)) return [];
+    if (!isCommitment(charges)) return [];
     const due = scheduleOf(charges, MONTHLY);
     return {
       subject: merchantSubject(last),
@@ -64,16 +58,6 @@ function isCommitment(charges: readonly Transaction[]): boolean {
   return (
     categoryIs(category, 'reviewable') &&
     charges.length >= (category === 'personal_care' ? GYM_CHARGES : 1)
-  );
-}
-
-/** A fee that the bank gave back the same day. */
-export function isWaived({ history }: Scene, row: Transaction): boolean {
-  return (
-    categoryOf(row) === 'fees' &&
-    within(history.transactions, { from: row.date, to: row.date }).some(
-      (other) => other.amount === -row.amount && !other.isTransfer,
-    )
   );
 }
 

@@ -24,6 +24,16 @@ test('a purchase refunded in full is set aside, until the member counts it', () 
   });
 });
 
+test('a fee that the bank gives back is set aside, however it words that', () => {
+  const { rows } = uploadAll([
+    ['2026-08-04', 'ACCOUNT FEE', 3],
+    ['2026-09-04', 'QUILLON PERK', -3],
+    ['2026-09-04', 'ACCOUNT FEE', 3],
+    ['2026-09-06', 'QUILLON PERK', -3],
+  ]);
+  expect(rows.map((row) => row.excluded)).toEqual([false, true, true, false]);
+});
+
 test('a one-off is no spending, although the money did move', () => {
   const ledger = uploadAll([['2026-09-04', 'THISTLE MOTORS', 7000]]);
   const { rows } = editRow(ledger, ledger.rows[0].id, { oneOff: true });

@@ -1,8 +1,9 @@
 import { daysBetween } from '../calendar';
-import { categoryIs, isRefund } from '../ledger';
+import { categoryIs, groupBy, isRefund } from '../ledger';
 import type { LedgerRow } from './ledger';
 
 const RETURN_WITHIN_DAYS = 180;
+const WAIVED_WITHIN_DAYS = 14;
 const PURCHASES_CONSIDERED = 60;
 
 /** From each inflow that gives money back to the purchase that it returns in full, or to null. */
@@ -38,7 +39,38 @@ export function findRefunds(
     else if (isPurchase(row)) purchases.get(row.merchantKey)?.push(row);
   }
   closeDay();
+  addWaivers(rows, refunds);
   return refunds;
+}
+
+/** A bank words the return of its own fee in any way, so the account and the amount must tell. */
+function addWaivers(
+  rows: readonly LedgerRow[],
+  refunds: Map<LedgerRow, LedgerRow | null>,
+): void {
+  const returned = new Set(refunds.values());
+  const fees = groupBy(
+    rows.filter((row) => row.found === 'fees' && !returned.has(row)),
+    (row): number => -row.amount,
+  );
+  for (const credit of fees.size > 0 ? rows : []) {
+    if (credit.amount >= 0 || !isUnexplained(credit) || refunds.get(credit))
+      continue;
+    const charged = fees.get(credit.amount) ?? [];
+    const fee = charged
+      .filter(({ accountId, date }) => {
+        const days = daysBetween(date, credit.date);
+        return (
+          accountId === credit.accountId &&
+          days >= 0 &&
+          days <= WAIVED_WITHIN_DAYS
+        );
+      })
+      .pop();
+    if (!fee) continue;
+    charged.splice(charged.indexOf(fee), 1);
+    refunds.set(credit, fee);
+  }
 }
 
 /** The purchases that were refunded in full, with their refunds, unless the member counts either. */
@@ -64,7 +96,10 @@ export function returnedInFull(rows: readonly LedgerRow[]): Set<LedgerRow> {
 }
 
 function mayBeRefund(row: LedgerRow): boolean {
-  if (row.amount >= 0 || row.merchantKey === '') return false;
+  return row.amount < 0 && row.merchantKey !== '' && isUnexplained(row);
+}
+
+function isUnexplained(row: LedgerRow): boolean {
   return row.found === 'refund' || (row.found === 'other' && !row.trait);
 }
 

@@ -1,5 +1,5 @@
 import { addMonths } from '../../calendar';
-import { groupBy, within, type Transaction } from '../../ledger';
+import type { Transaction } from '../../ledger';
 import { total } from '../../money';
 import type { Judge } from '../badge';
 import type { Facts } from '../facts';
@@ -11,31 +11,9 @@ import { outcomeOf } from '../outcome';
 const MONTHS_WITH_FEES = 2;
 const LOOKBACK_MONTHS = 6;
 
-/** The month's fees, less those that the bank paid back before it was decided. */
-function feesPaid({ history }: Facts, month: MonthSummary): Transaction[] {
-  if (month.fees.length === 0) return [];
-  const amounts = new Set(month.fees.map(({ amount }) => -amount));
-  const keyOf = (row: Transaction): string =>
-    `${row.accountId} ${Math.abs(row.amount)}`;
-  const settling = { from: month.range.from, to: month.decidedOn };
-  const paidBack = groupBy(
-    within(history.transactions, settling).filter(
-      (row) => amounts.has(row.amount) && !row.isTransfer,
-    ),
-    keyOf,
-  );
-  return month.fees.filter((row) => {
-    const refund = paidBack.get(keyOf(row))?.pop();
-    return !refund || refund.date < row.date;
-  });
-}
-
 export function feeFree(facts: Facts): Judge {
   const { months, open } = facts;
-  const fees = new Map(
-    [...months, open].map((month) => [month, feesPaid(facts, month)]),
-  );
-  const feesIn = (month: MonthSummary): Transaction[] => fees.get(month) ?? [];
+  const feesIn = (month: MonthSummary): Transaction[] => month.fees;
   const charged = months.filter((month) => feesIn(month).length > 0);
 
   /** The charged months that led up to the latest fee before `month`. */

@@ -11,7 +11,7 @@ import {
 } from '../../ledger';
 import { mean, money, total } from '../../money';
 import { latestOf } from '../../recurring';
-import { isWaived, monthlyBills, newLevelOf } from '../bills';
+import { monthlyBills, newLevelOf } from '../bills';
 import { isEssential, type Scene } from '../scene';
 import {
   categorySubject,
@@ -61,9 +61,7 @@ export function spendingBefore(scene: Scene, day: Day): Spending | null {
   const [first, last] = [months[0], months.at(-1)];
   if (!first || !last) return null;
   const range = { from: first.from, to: last.to };
-  const rows = within(history.spending, range).filter(
-    (row) => !isWaived(scene, row),
-  );
+  const rows = within(history.spending, range);
   const billed = new Set(
     monthlyBills(scene).map(({ last: row }) => row.merchantKey),
   );
