@@ -67,7 +67,7 @@ function detail(step: Step, say: Wording): string {
     case 'review':
       return `It went up from ${say.money(levelOf(step))} to ${say.money(step.usual)} a month.`;
     case 'fees':
-      return `They come to about ${about(step.usual)} a month. Another account or card may charge none.`;
+      return `Fees for using your account come to about ${about(step.monthly)} a month. Another account or card may charge none.`;
   }
 }
 

@@ -68,7 +68,7 @@ export const steps: typeof en.steps = {
       case 'review':
         return `Subió de ${say.money(levelOf(step))} a ${say.money(step.usual)} al mes.`;
       case 'fees':
-        return `Suman unos ${about(step.usual)} al mes. Otra cuenta o tarjeta quizá no las cobre.`;
+        return `Las de usar tu cuenta suman unos ${about(step.monthly)} al mes. Otra cuenta o tarjeta quizá no las cobre.`;
     }
   },
 

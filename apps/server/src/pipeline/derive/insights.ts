@@ -34,7 +34,18 @@ export function deriveInsights(derivation: Derivation): void {
     standings.find(({ goal }) => goal.id === id);
   const taken = takenSteps(
     earlier.filter(({ currency }) => currency === history.currency),
-  ).map((step) => commitmentOf(step, history, lastDayOf(goalOf(step.goalId))));
+  ).map((step) =>
+    commitmentOf(
+      step,
+      history,
+      lastDayOf(goalOf(step.goalId)),
+      draft
+        .get(commitments, step.id)
+        ?.followUps.filter(
+          ({ date }) => changedFrom === null || date <= changedFrom,
+        ),
+    ),
+  );
   const cards = editCards({
     ...present,
     history,

@@ -79,11 +79,12 @@ export function gainOf({ result, amount, expected }: FollowUp): Money {
     : money(expected - amount);
 }
 
-/** `lastDay` is the last day of the step's goal, if that has come. */
+/** `lastDay` is the last day of the step's goal, if that has come. `settled` are earlier results whose rows have not changed. */
 export function commitmentOf(
   taken: TakenStep,
   history: History,
   lastDay: Day | null,
+  settled: readonly FollowUp[] = [],
 ): Commitment {
   const { step, acceptedOn, endedOn } = taken;
   const end = [endedOn, lastDay, step.until].reduce<Day>(
@@ -97,8 +98,11 @@ export function commitmentOf(
   for (let index = 0; index < most; index++) {
     const range = stretchOf(step, acceptedOn, index);
     if (range.to > end) break;
-    judge ??= judgeOf(step, acceptedOn, history);
-    if (covers(history.covered, range)) followUps.push(judge(range));
+    if (!covers(history.covered, range)) continue;
+    const known = settled.find(({ from }) => from === range.from);
+    followUps.push(
+      known ?? (judge ??= judgeOf(step, acceptedOn, history))(range),
+    );
   }
   const isGood = (one?: FollowUp): boolean =>
     !!one && wentWell(one) && gainOf(one) > one.elsewhere;

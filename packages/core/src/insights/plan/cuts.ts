@@ -89,16 +89,22 @@ export function spendingBefore(scene: Scene, day: Day): Spending | null {
     (row) =>
       isChoice(row) && row.merchantKey !== '' && categoryOf(row) !== 'cash',
   );
-  const fees = categories
-    .filter(([category]) => category === 'fees')
-    .flatMap(([category, own]) => placeOf(categorySubject(category), own))
-    .map(({ subject, rows: own, usual }): Option => {
-      const monthly = inWholeUnits(usual, history.currency);
-      return {
-        step: { kind: 'fees', subject, monthly, usual: monthly },
-        rows: own,
-      };
-    });
+  // A fixed monthly fee may be a membership that the member wants, so only the others count as avoidable.
+  const allFees = rows.filter((row) => categoryOf(row) === 'fees');
+  const fixed = allFees.filter((row) => billed.has(row.merchantKey));
+  const fees = placeOf(
+    categorySubject('fees'),
+    allFees.filter((row) => !billed.has(row.merchantKey)),
+  ).map(({ subject, rows: own, usual }): Option => {
+    const monthly = inWholeUnits(usual, history.currency);
+    const step = {
+      kind: 'fees',
+      subject,
+      monthly,
+      usual: money(monthly + total(within(fixed, last))),
+    } as const;
+    return { step, rows: own };
+  });
   return {
     range,
     categories: categories

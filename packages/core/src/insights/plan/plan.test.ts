@@ -7,6 +7,7 @@ import {
   bought,
   every,
   historyThrough,
+  monthly,
   PAY,
   RENT,
   SAVING,
@@ -55,6 +56,20 @@ describe('a plan', () => {
       { target: works.targetAmount / 100 },
     ])
       expect(plans(wish)[0].verdict).toBe('closes');
+  });
+
+  test('counts fees for use as avoidable, and no fixed one', () => {
+    const rows = [
+      ...PAY,
+      ...RENT,
+      ...habit(10, 5, 'fees', 'Foreign Fee'),
+      ...monthly('05', (day) => bought(day, 23, 'fees', 'Union')),
+    ];
+    const [{ steps }] = plansOf(
+      sceneOf(TODAY, rows, [{ start: TODAY, target: 30_000 }]),
+    ).values();
+    const { step } = steps.find((one) => one.step.kind === 'fees');
+    expect(step.usual - step.monthly).toBe(dollars(23));
   });
 
   test('for a reduce goal names its merchants', () => {

@@ -1,9 +1,11 @@
 import { addDays, daysBetween } from '../../calendar';
+import type { Money } from '../../money';
 import { effectsOf } from '../effect';
 import type { Rule } from '../finding';
 import { CUTS, spendingBefore } from '../plan/cuts';
 import { plansOf } from '../plan/plans';
 import { openCuts } from '../plan/savePlan';
+import type { Step } from '../plan/step';
 import { lastSaid, worthOf } from '../scene';
 import { overlap, subjectKey } from '../subject';
 
@@ -14,6 +16,9 @@ const REST_DAYS = 240;
 const CHANGE_SHARE = 0.2;
 /** Between any two, so that each has time to be tried. */
 const GAP_DAYS = 19;
+
+const sizeOf = ({ kind, monthly, usual }: Step): Money =>
+  kind === 'fees' ? monthly : usual;
 
 /** A what-if worth trying that no plan holds already. */
 export const weeklyMove: Rule = {
@@ -41,11 +46,11 @@ export const weeklyMove: Rule = {
         return [];
       const topic = `move ${subjectKey(subject)}`;
       const last = lastSaid(scene, topic)?.facts;
-      const was = last?.rule === 'weeklyMove' ? last.step.usual : undefined;
+      const was = last?.rule === 'weeklyMove' ? sizeOf(last.step) : undefined;
       // A rise in price has had its own card.
       if (
         step.kind === 'review' ||
-        (was && Math.abs(usual - was) < was * CHANGE_SHARE)
+        (was && Math.abs(sizeOf(step) - was) < was * CHANGE_SHARE)
       )
         return [];
       return {
