@@ -39,9 +39,9 @@ export class Workers {
   ): Promise<ResultOf<Name>> {
     // Only an upload is stopped midway: a slow sync must get to its end once, or no retry ever would.
     const signal = turn.isHeavy ? turn.signal : undefined;
-    const { result } = await this.turns.take(turn, async () => {
+    const { result } = await this.turns.take(turn, async (isHeavy) => {
       try {
-        const timed = await this.groupFor(turn).run(name, input, signal);
+        const timed = await this.groupFor(isHeavy).run(name, input, signal);
         if (timed.cpuMs > COSTLY_CPU_MS) this.turns.markCostly(turn.memberId);
         return timed;
       } catch (error) {
@@ -61,7 +61,7 @@ export class Workers {
   }
 
   // Heavy work prefers the relief, which leaves the warm workers to the quick requests.
-  private groupFor({ isHeavy }: Turn): WorkerGroup {
+  private groupFor(isHeavy: boolean): WorkerGroup {
     const { relief, resident } = this;
     if (!relief?.isReady || !relief.group.hasRoom) return resident;
     if (!isHeavy && resident.hasRoom) return resident;

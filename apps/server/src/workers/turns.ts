@@ -48,7 +48,10 @@ export class Turns {
     this.costly.set(memberId, true);
   }
 
-  async take<Result>(turn: Turn, work: () => Promise<Result>): Promise<Result> {
+  async take<Result>(
+    turn: Turn,
+    work: (isHeavy: boolean) => Promise<Result>,
+  ): Promise<Result> {
     turn.signal?.throwIfAborted();
     const { memberId } = turn;
     const isHeavy = turn.isHeavy || this.costly.has(memberId);
@@ -65,7 +68,7 @@ export class Turns {
     const start = (): Promise<Result> => {
       stopWaiting();
       this.noteCrowd(this.everyone);
-      return work();
+      return work(isHeavy);
     };
     const run = (): Promise<Result> =>
       this.queueOf(memberId).add(() => this.everyone.add(start, { signal }), {
