@@ -2,7 +2,7 @@ import { linkSandbox, skipCelebration } from '@finance-habit/server/testing';
 import { it } from 'vitest';
 import { see, signIn, startJourney, tap } from './support';
 
-it('keeps a streak as days close, and opens the signals of the new week', async () => {
+it('opens the week’s Move, and keeps a streak as days close', async () => {
   const { server, page } = await startJourney(
     { now: '2026-06-19T12:00:00Z' },
     { reducedMotion: 'reduce' },
@@ -11,6 +11,10 @@ it('keeps a streak as days close, and opens the signals of the new week', async 
   await linkSandbox(member, 'drifting');
   await skipCelebration(member);
   await signIn(page, member);
+
+  await tap(page, /^Move: Try a little less/);
+  await see(page, /Spending \d+% less frees/);
+  await tap(page, 'Back');
 
   await tap(page, /Start a habit/);
   await tap(page, /Cook at home/);
@@ -22,7 +26,4 @@ it('keeps a streak as days close, and opens the signals of the new week', async 
   await page.reload();
   await tap(page, /^Habit score/);
   await see(page, '3 streak days');
-  await tap(page, 'Back');
-  await tap(page, /^Move: Try \d+% less/);
-  await see(page, /That would free about/);
 });
