@@ -1,5 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { openTab, setAirplaneMode, settle, tap, type } from './harness';
+import {
+  openTab,
+  serverTools,
+  setAirplaneMode,
+  settle,
+  tap,
+  type,
+} from './harness';
 import { openTransaction, openWithSmallLedger } from './harness/smallLedger';
 
 const categoriesOf = (rows) =>
@@ -28,6 +35,29 @@ test('search and filters narrow the list', async () => {
   await tap('Done');
   await screen.findByText('1 transaction');
   await screen.findByText('$4.50');
+});
+
+test('a filter on an account goes with its link', async () => {
+  const { member } = await openWithSmallLedger();
+  const { uploadStatement } = await serverTools();
+  const { links, accounts } = await member.sync();
+  await member.call('PATCH /accounts/:id', {
+    params: { id: accounts[0].id },
+    body: { name: 'Old bank' },
+  });
+  const abroad =
+    'Date,Description,Amount\n2026-06-13,PANADERIA SOL,-4.00\n2026-06-14,NOMINA,900.00';
+  await uploadStatement(member, abroad, { currency: 'EUR' });
+  await settle();
+  await openTab('Transactions');
+  await tap('Account');
+  await tap('Old bank');
+  await tap('Done');
+  await screen.findByText('9 transactions');
+
+  await member.call('DELETE /links/:id', { params: { id: links[0].id } });
+  await settle();
+  await screen.findByText('2 transactions');
 });
 
 test("each of Home's figures opens rows that add up to it", async () => {
