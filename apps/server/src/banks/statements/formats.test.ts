@@ -264,6 +264,14 @@ describe('QIF with a house and its loan', () => {
   });
 });
 
+it('counts a QIF split once when its parts don’t add up', async () => {
+  expect(
+    await rowsIn(
+      '!Type:Bank\nD12/25/2026\nT-900.00\nPQuay\nS[Rainy Day]\n$-200.00\nSHousing\n$=700.00\n^',
+    ),
+  ).toEqual(['2026-12-25 900.00 Quay']);
+});
+
 describe('CAMT with an ultimate creditor', () => {
   it('names the shop, not the bank that collects for it', async () => {
     const file =

@@ -19,6 +19,7 @@ import {
   decimalMarkOf,
   requireMoney,
   takeAmountApart,
+  toMoney,
   type WrittenAmount,
 } from './values/amount';
 import { dateReader, type DateReadings } from './values/date';
@@ -166,18 +167,20 @@ function rowsOf(
       ? 'Loan'
       : tidy(category) || undefined,
   });
-  const moves = splits
-    .filter(({ category, amount }) => amount && isMove(category))
-    .map(({ category, amount }) => ({
+  const parts = splits.map(({ category, amount }) => {
+    const written = takeAmountApart(amount);
+    return {
       category,
-      value: requireMoney(takeAmountApart(amount), currency, mark, {
-        row,
-        cell: amount,
-      }),
-    }));
+      value: (written && toMoney(written, currency, mark)) ?? NaN,
+    };
+  });
+  const moves = parts.filter(({ category }) => isMove(category));
   // Beside a split, the record's own category only repeats that of the first part.
-  const kept = splits.find(({ category }) => !isMove(category))?.category;
-  if (moves.length === 0) return [partOf(item.value, fields.L ?? kept)];
+  const kept = parts.find(({ category }) => !isMove(category))?.category;
+  const addsUp =
+    parts.reduce((sum, { value }) => sum + value, 0) === item.value;
+  if (moves.length === 0 || !addsUp)
+    return [partOf(item.value, kept ?? fields.L)];
   const rest = moves.reduce((left, { value }) => left - value, item.value);
   return [
     ...(rest === 0 ? [] : [partOf(rest, kept)]),
