@@ -28,6 +28,10 @@ async function makeChoices(member: Testing.TestMember) {
     params: { id: coffee.id },
     body: { userCategory: 'dining', alwaysForMerchant: true },
   });
+  await member.call('PATCH /transactions/:id', {
+    params: { id: transactions.at(-1).id },
+    body: { note: 'Kept' },
+  });
   await member.call('PATCH /accounts/:id', {
     params: { id: accounts[0].id },
     body: { name: 'Everyday' },
@@ -64,6 +68,16 @@ async function makeChoices(member: Testing.TestMember) {
   await member.call('POST /games/:id/answers', { params, body: { answers } });
 }
 
+/** Leaves a recap, an open question, a key and a statement that waits. */
+async function update(tools: typeof Testing, member: Testing.TestMember) {
+  const { key } = await member.call('POST /upload-keys');
+  const newer = tools.statementFor('2026-05-04', '2026-06-19', {
+    '2026-06-18': ['ZORVEX', 2_000],
+  });
+  const files = { 'newer.csv': newer, 'other.csv': tools.AMBIGUOUS_STATEMENT };
+  await tools.sendStatements(member, files, key);
+}
+
 /** Two friends who between them have used everything: one the sample bank, and one a statement. */
 export async function tryEveryFeature(
   tools: typeof Testing,
@@ -78,8 +92,11 @@ export async function tryEveryFeature(
   ];
   const [member, friend] = members;
   await tools.linkSandbox(member, 'drifting');
-  const statement = { rows: 300, seed: 1, lastDay: '2026-05-10' };
-  await tools.uploadStatement(friend, tools.sampleStatement(statement));
+  await tools.uploadStatement(
+    friend,
+    tools.statementFor('2026-01-01', '2026-05-10'),
+  );
+  await friend.call('PATCH /check-up', { body: { isDue: false } });
   for (const [one, other] of [members, [friend, member]]) {
     await tools.startCoaching(one);
     await one.call('POST /billing/purchase');
@@ -94,5 +111,6 @@ export async function tryEveryFeature(
     server.setNow(now);
     await answerCards(member);
   }
+  await update(tools, friend);
   return { members, now };
 }

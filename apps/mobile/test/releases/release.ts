@@ -28,7 +28,7 @@ const TEST_ONLY_KEY = Buffer.from('test-only key for kept releases.');
 /** What no later release may change. Wording and derived figures may. */
 const LASTING_FIELDS = new Set(
   `amount bestScore bestStreak category changePct code currency date description
-  displayName due earnedOn excluded fileName friendCode limit name quietStart state
+  displayName due earnedOn excluded fileName friendCode limit name note quietStart state
   status target targetAmount targetDate tier timezone trialEndsAt userCategory`.split(
     /\s+/,
   ),
