@@ -30,7 +30,7 @@ test('1,700 by day 15 of 30 against an average of 3,000 is drifting, at 1.13', a
   expect(await screen.findByText('Drifting')).toBeOnTheScreen();
   expect(screen.getByText('1.13× your usual pace')).toBeOnTheScreen();
   await tap(
-    /^Spending compass\. Drifting\. \$200 more than usual has gone on dining\. About \$\d+ a day .* 1\.13× your usual pace/,
+    /^Spending compass\. June · 15 days left\. About \$\d+ a day .*\. Drifting\. \$200 more than usual has gone on dining\. 1\.13× your usual pace/,
   );
 
   await screen.findByText('$3,000.00 × 15/30 = $1,500.00');

@@ -73,9 +73,10 @@ test('stale data asks for a statement, whose upload can be undone', async () => 
   const { member, uploadStatement } = await start();
   await uploadStatement(member, MARCH, { name: 'Everyday' });
   await openApp(member);
-  await screen.findByText('Everyday ends on Mar 14');
-  await (await openSheet('Add statement')).save({ 'june.csv': JUNE });
-  await gone(/ends on/);
+  await screen.findByText('As of March 14. Update your data');
+  await goTo('LinkAccounts');
+  await (await openSheet(/^Add statement/)).save({ 'june.csv': JUNE });
+  await waitFor(() => expect(currentScreen()).toBe('Recap'));
 
   await goTo('LinkAccounts');
   await screen.findByText('Through Jun 14 · 1 gap');

@@ -1,4 +1,5 @@
 import { monthOf } from '@finance-habit/core/calendar';
+import { LEARNING_DAYS } from '@finance-habit/core/compass';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -21,20 +22,22 @@ export function CompassCard(): ReactNode {
   if (!compass) return null;
 
   const text = catalogue.compass;
-  const { headline, reason, advice, daysLeft, today } = compass;
+  const { headline, reason, advice, daily, learnedDays, daysLeft, today } = compass;
   const { mark, wash } = tones[verdictLook(compass).tone];
   const caption =
     daysLeft === null
       ? text.title
       : text.daysLeft(format.month(monthOf(today)), daysLeft);
-  // The title leads, so that voice control finds the card by one name.
+  // In the order shown, so that voice control finds the card by what it says.
   const spoken = [
     text.title,
+    daysLeft !== null && caption,
+    daily && advice,
+    learnedDays !== null && `${learnedDays} ${text.ofDays(LEARNING_DAYS)}`,
     headline,
     reason,
-    advice,
+    !daily && advice,
     ...smallPrint(compass, catalogue, format),
-    daysLeft !== null && caption,
   ]
     .filter(Boolean)
     .join('. ')
