@@ -2,7 +2,13 @@ import { dayOfMonth, eachDay } from '@finance-habit/core/calendar';
 import { screen } from '@testing-library/react-native';
 import { act } from 'react';
 import { navigationRef } from '@/shared/routes';
-import { goTo, openApp, serverTools, startServer, tap } from '../../../test/harness';
+import {
+  goTo,
+  openApp,
+  serverTools,
+  startServer,
+  tap,
+} from '../../../test/harness';
 
 const csv = (rows: string[]) => ['Date,Description,Amount', ...rows].join('\n');
 const routine = (from: string, to: string) =>
@@ -17,7 +23,8 @@ async function start(today: string) {
   const server = await startServer({ now: `${today}T12:00:00Z` });
   const member = await server.signUp();
   const { uploadStatement } = await serverTools();
-  const upload = (rows: string[], more = {}) => uploadStatement(member, csv(rows), { to: '2026-11-15', ...more });
+  const upload = (rows: string[], more = {}) =>
+    uploadStatement(member, csv(rows), { to: '2026-11-15', ...more });
   await upload(routine('2026-07-01', '2026-11-15'));
   await member.call('PATCH /check-up', { body: { isDue: false } });
   return { member, upload };
@@ -25,7 +32,9 @@ async function start(today: string) {
 
 test('between uploads Home gives one verdict, counts from today, and every figure opens its rows', async () => {
   const { member, upload } = await start('2026-11-24');
-  const onCard = eachDay({ from: '2026-10-17', to: '2026-11-15' }).map((day) => `${day},SAFFRON RESTAURANT,-25.00`);
+  const onCard = eachDay({ from: '2026-10-17', to: '2026-11-15' }).map(
+    (day) => `${day},SAFFRON RESTAURANT,-25.00`,
+  );
   await upload(onCard, { name: 'Visa', type: 'credit' });
   await openApp(member);
 
@@ -43,8 +52,14 @@ test('between uploads Home gives one verdict, counts from today, and every figur
 
   await tap(/^Spending compass\./);
   for (const [figure, note] of [
-    [/^Usual pace: /, /^Divided by 3, these give your usual month of \$2,427\./],
-    [/^Month end: /, /^These make \$1,800 so far\. .* \$6\d\d of everyday spending/],
+    [
+      /^Usual pace: /,
+      /^Divided by 3, these give your usual month of \$2,427\./,
+    ],
+    [
+      /^Month end: /,
+      /^These make \$1,800 so far\. .* \$6\d\d of everyday spending/,
+    ],
     [/^Everyday spending to come/, /The \$6\d\d expected after Nov 15/],
     [/^October 2026, .*On track/, /^These make \$2,440, against a usual month/],
   ] as const) {
@@ -58,11 +73,18 @@ test('stale data leads with the last finished month, and What-if asks for an upd
   const { member } = await start('2026-11-29');
   await member.call('POST /billing/trial', {});
   await member.call('POST /goals', {
-    body: { name: 'Lisbon', type: 'save', targetAmount: '2000', targetDate: '2027-06-30' },
+    body: {
+      name: 'Lisbon',
+      type: 'save',
+      targetAmount: '2000',
+      targetDate: '2027-06-30',
+    },
   });
   await openApp(member);
   await screen.findByText('October ended on track');
-  expect(screen.getByText('As of November 15. Update your data')).toBeOnTheScreen();
+  expect(
+    screen.getByText('As of November 15. Update your data'),
+  ).toBeOnTheScreen();
 
   await goTo('WhatIf', { category: 'groceries', changePct: -20 });
   await screen.findByText(/^Update your data to see what this does/);

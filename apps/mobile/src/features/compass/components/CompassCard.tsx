@@ -22,7 +22,8 @@ export function CompassCard(): ReactNode {
   if (!compass) return null;
 
   const text = catalogue.compass;
-  const { headline, reason, advice, daily, learnedDays, daysLeft, today } = compass;
+  const { headline, reason, advice, daily, learnedDays, daysLeft, today } =
+    compass;
   const { mark, wash } = tones[verdictLook(compass).tone];
   const caption =
     daysLeft === null
