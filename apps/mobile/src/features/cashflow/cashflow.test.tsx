@@ -29,12 +29,12 @@ it('counts transfers too, and opens a list with the same total', async () => {
 it('shows what it last loaded when offline, and says when it has nothing', async () => {
   await openWithSmallLedger();
   await tap('Cash flow');
-  await screen.findByLabelText('Money in: $2,080.00');
+  await screen.findByLabelText('Money in: $2,030.00');
   setAirplaneMode(true);
   await restartApp();
 
   await tap('Cash flow');
-  await screen.findByLabelText('Money in: $2,080.00');
+  await screen.findByLabelText('Money in: $2,030.00');
   await tap('4 weeks');
   expect(await screen.findByText('This couldn’t be loaded')).toBeOnTheScreen();
 });

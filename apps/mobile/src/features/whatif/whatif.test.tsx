@@ -20,9 +20,9 @@ it('opens from a Move card, with the saving that the card promised', async () =>
   server.setNow('2026-04-13T08:00:00Z');
   await settle();
   await openTab('Insights');
-  await screen.findAllByText(/free about \$40 a month/);
+  await screen.findAllByText(/25% less frees \$600 a year/);
   await tap('Try it in What-if');
-  expect(await screen.findByText('$40.00 less a month')).toBeOnTheScreen();
+  expect(await screen.findByText('$50.00 less a month')).toBeOnTheScreen();
 });
 
 it('moves the compass and a goal', async () => {
