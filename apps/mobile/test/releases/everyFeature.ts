@@ -68,6 +68,12 @@ async function makeChoices(member: Testing.TestMember) {
   await member.call('POST /games/:id/answers', { params, body: { answers } });
 }
 
+async function takePlans(member: Testing.TestMember) {
+  for (const { id } of (await member.sync()).goals) {
+    await member.request('POST /goals/:id/plan', { params: { id } });
+  }
+}
+
 /** Leaves a recap, an open question, a key and a statement that waits. */
 async function update(tools: typeof Testing, member: Testing.TestMember) {
   const { key } = await member.call('POST /upload-keys');
@@ -112,5 +118,6 @@ export async function tryEveryFeature(
     await answerCards(member);
   }
   await update(tools, friend);
+  for (const one of members) await takePlans(one);
   return { members, now };
 }

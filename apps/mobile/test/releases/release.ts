@@ -41,10 +41,19 @@ export function storageAt(file: string): StandInOptions['storage'] {
   };
 }
 
+/** A purchase that was refunded in full is set aside by the rules, not by the member. */
+function asChosen(record) {
+  return 'excluded' in record
+    ? { ...record, excluded: !!record.userAside }
+    : record;
+}
+
 export function factsOf({ cursor, ...records }: Partial<Synced>): Facts {
   const lasting = (record: object) =>
     Object.fromEntries(
-      Object.entries(record).filter(([field]) => LASTING_FIELDS.has(field)),
+      Object.entries(asChosen(record)).filter(([field]) =>
+        LASTING_FIELDS.has(field),
+      ),
     );
   return Object.fromEntries(
     Object.entries(records).flatMap(([name, held]) =>

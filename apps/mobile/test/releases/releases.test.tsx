@@ -59,13 +59,7 @@ describe.each(readdirSync(FIXTURES))('what release %s wrote', (version) => {
   test('the database opens with every record, report and friendship', async () => {
     const { members } = await openDatabase();
     for (const [index, member] of members.entries()) {
-      const held = await member.sync();
-      // A purchase that was refunded in full is set aside by the rules, not by the member.
-      const transactions = held.transactions.map((row) => ({
-        ...row,
-        excluded: !!row.userAside,
-      }));
-      expect(factsOf({ ...held, transactions })).toMatchObject(
+      expect(factsOf(await member.sync())).toMatchObject(
         ownFacts(release.members[index].facts, release.now),
       );
       for (const route of REPORTS) await member.call(route);
