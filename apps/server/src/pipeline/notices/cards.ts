@@ -60,7 +60,8 @@ export const reminderNotices: NoticeSource = ({ draft, today }) =>
   draft
     .all(reminders)
     .filter(
-      ({ due }) => isNews(due, today) && due <= addDays(today, PLANNED_DAYS),
+      ({ due, isQuiet }) =>
+        !isQuiet && isNews(due, today) && due <= addDays(today, PLANNED_DAYS),
     )
     .map((reminder) => ({
       id: noticeId('reminder', reminder.id, reminder.occasion),

@@ -124,7 +124,11 @@ export function spendingBefore(scene: Scene, day: Day): Spending | null {
       .flatMap((own) => placeOf(merchantSubject(latestOf(own)), own))
       .sort((a, b) => b.recent - a.recent),
     bills: [...fees, ...billOptions(scene)]
-      .filter(({ step }) => step.monthly >= scene.month * LEAST_SHARE.bill)
+      .filter(
+        ({ step }) =>
+          step.monthly >=
+          scene.month * LEAST_SHARE[step.kind === 'fees' ? 'cap' : 'bill'],
+      )
       .sort((a, b) => b.step.monthly - a.step.monthly),
   };
 }

@@ -10,7 +10,7 @@ import {
 import { booksOf } from '../../goals';
 import type { History } from '../../ledger';
 import type { Money } from '../../money';
-import type { TakenStep } from './commitment';
+import type { Commitment } from './commitment';
 import { inWholeUnits, type Step } from './step';
 
 /** A reminder stays listed this long after its day. */
@@ -28,6 +28,8 @@ export interface Reminder {
   occasion: string;
   /** To move, or the bill's price. */
   amount: Money;
+  /** Two months running brought no transfer, so it stays in the app and sends no notice. */
+  isQuiet?: boolean;
 }
 
 /** A reminder accepted late falls due the next day. */
@@ -36,7 +38,7 @@ export function dueDay(due: Day, acceptedOn: Day): Day {
 }
 
 export function reminderFor(
-  { id, goalId, step, acceptedOn, isRunning }: TakenStep,
+  { id, goalId, step, acceptedOn, isRunning, followUps }: Commitment,
   history: History,
   today: Day,
 ): Omit<Reminder, 'goalName'> | null {
@@ -56,6 +58,9 @@ export function reminderFor(
     goalId,
     step,
     ...when,
+    isQuiet:
+      followUps.slice(-2).filter(({ result }) => result === 'notMoved')
+        .length === 2,
     amount: inWholeUnits(step.monthly * share, history.currency),
   };
 }

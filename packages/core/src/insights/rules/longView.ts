@@ -113,6 +113,20 @@ function billsOn(scene: Scene, day: Day): Transaction[] {
     .filter((last) => last.date >= from && categoryOf(last) !== 'taxes');
 }
 
+/** None for a bill that was ending, which would count beside the one that replaced it. */
+function nextCharge(
+  { history }: Scene,
+  { date, merchantKey }: Transaction,
+): Transaction[] {
+  const days = {
+    from: addDays(date, BILL_WINDOW_DAYS / 2),
+    to: addDays(date, BILL_WINDOW_DAYS),
+  };
+  return within(history.spending, days)
+    .filter((row) => row.merchantKey === merchantKey)
+    .slice(0, 1);
+}
+
 /** Bills creep one at a time, so twice a year they are added up beside a year ago. */
 export const billsYear: Rule = {
   kind: 'change',
@@ -123,7 +137,10 @@ export const billsYear: Rule = {
     const said = lastSaid(scene, 'bills');
     if (said && daysBetween(said.date, today) < REST_DAYS) return [];
     if (!covers(history.covered, trailingDays(yearAgo, 90))) return [];
-    const [then, rows] = [billsOn(scene, yearAgo), billsOn(scene, day)];
+    const [then, rows] = [
+      billsOn(scene, yearAgo).flatMap((row) => nextCharge(scene, row)),
+      billsOn(scene, day),
+    ];
     const [before, after] = [total(then), total(rows)];
     if (
       rows.length < LEAST_BILLS ||

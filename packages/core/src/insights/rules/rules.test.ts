@@ -125,6 +125,21 @@ describe('a bill', () => {
     ).toEqual(new Set(['began Lender']));
   });
 
+  test('that was being replaced a year ago is not counted twice', () => {
+    const rows = [
+      ...PAY,
+      ...['Water', 'Power', 'Fibre'].flatMap((name) =>
+        bill(name, 'utilities', () => 40),
+      ),
+      ...bill('Lender', 'housing', (day) => (day < '2026-06' ? 900 : 0)),
+      ...bill('Lettings', 'housing', (day) => (day < '2026-06' ? 0 : 1100)),
+    ];
+    expect(facts('billsYear', '2027-06-06', rows)).toEqual([]);
+    expect(facts('billsYear', '2027-04-20', rows)).toMatchObject([
+      { before: dollars(1020), after: dollars(1220) },
+    ]);
+  });
+
   test('that ended is offered to the goal', () => {
     const rows = [
       ...USUAL,
