@@ -14,6 +14,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import {
   HOME_HOST,
   isInstalled,
+  openTab,
   PUBLIC_HOST,
   see,
   signIn,
@@ -136,8 +137,8 @@ test('a goal is saved on a home network’s plain address, which a public name i
   await page.goto(server.url.replace('127.0.0.1', HOME_HOST));
   expect(await page.evaluate('isSecureContext')).toBe(false);
   await signIn(page, member);
-  await tap(page, /^Goals/);
-  await tap(page, 'Set a goal');
+  await openTab(page, 'Progress');
+  await tap(page, /^(Set a|New) goal/);
   await page.getByRole('radio', { name: 'Spend less' }).click();
   await see(page, /You usually spend/);
   await page.getByLabel('Name').fill('Cook more');

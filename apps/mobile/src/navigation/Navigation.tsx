@@ -10,7 +10,6 @@ import { useArrivingFiles } from '@/features/updates';
 import { RecoveryCodeScreen } from '@/features/welcome';
 import { useText } from '@/i18n';
 import { apiEvents } from '@/services/api';
-import { BelowTheFold } from '@/shared/components';
 import { navigationRef } from '@/shared/routes';
 import { getState, listOf, useStore } from '@/store';
 import { usePalette, type Palette } from '@/theme';
@@ -75,11 +74,7 @@ export function Navigation(): ReactNode {
       }}
     >
       <RootStack isSignedIn={session !== null} />
-      {session && (
-        <BelowTheFold>
-          <MemberServices />
-        </BelowTheFold>
-      )}
+      {session && <MemberServices />}
     </NavigationContainer>
   );
 }
