@@ -41,6 +41,8 @@ export interface ReadOptions extends Answers {
   accountType?: AccountType | null;
   /** When given, a date order that would put rows in the future is ruled out. */
   today?: Day;
+  /** The member's accounts, as earlier files named them. */
+  knownAccountKeys?: readonly string[];
   /** Opens a locked PDF. Unlike an answer, it is never stored. */
   password?: string;
   /** The member has seen that this PDF's rows can't be confirmed, and wants them all the same. */

@@ -88,6 +88,24 @@ test.each([
   expect(await rowCount()).toBe(before);
 });
 
+test('a short export of two known accounts keeps them apart', async () => {
+  const exportOf = (...days) =>
+    [
+      'Date,Description,Amount,Account Number',
+      ...days.flatMap((day) => [
+        `2026-06-${day},CORNER BAKERY,-4.50,11112222`,
+        `2026-06-${day},HARBOUR FERRY,-9.00,33334444`,
+      ]),
+    ].join('\n');
+  const other = await standIn.signUp();
+  await uploadStatement(other, exportOf(10, 11, 12, 13), { type: 'checking' });
+  const sent = await sendStatements(other, { 'week.csv': exportOf(14) });
+  expect(sent).toMatchObject({ status: 201, reply: { added: 2 } });
+  const { accounts, transactions } = await other.sync();
+  const rowsIn = ({ id }) => transactions.filter((row) => row.accountId === id);
+  expect(accounts.map((account) => rowsIn(account).length)).toEqual([5, 5]);
+});
+
 test('a statement never replaces sample data unasked', async () => {
   await linkSandbox(member);
   expect((await sendStatements(member, { 'a.csv': WEEK })).status).toBe(202);

@@ -62,6 +62,7 @@ export async function readFile(
       today,
       password,
       trustsRows,
+      knownAccountKeys: [...origins.values()].flatMap(({ keys }) => keys),
     };
     const reading = await readTyped(file.bytes, options);
     const hints = { origins, linkId, choices, fileName: file.name };

@@ -11,6 +11,7 @@ import { readBalance, type NumberStyle } from './amounts';
 import { periodsIn, type Asides, type StatedBalance } from './asides';
 import { balanceSign, followBalance, ROWS_TO_FOLLOW } from './balances';
 import type { Plan } from './columns';
+import { accountKeyOf } from './columnTraits';
 import type { Dated } from './direction';
 import { cellOf } from './entries';
 import { isBlank } from './profile';
@@ -169,7 +170,7 @@ export function accountOf(
       balance: statedBalance(stated, first, findings),
     };
   }
-  const named = tidy(cellOf(first.entry, plan.account)).replace(/^'/, '');
+  const named = accountKeyOf(cellOf(first.entry, plan.account));
   const name = /\p{L}{3}/u.test(named) && !/\d{6}/.test(named) ? named : null;
   const type = name ? accountTypeOf(name) : null;
   const running =

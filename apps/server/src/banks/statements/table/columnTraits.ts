@@ -1,6 +1,6 @@
 import { currencyOf } from '../values/currency';
 import { bestOf, commonest, shareOf } from '../values/tally';
-import { hasWords } from '../values/text';
+import { hasWords, tidy } from '../values/text';
 import { directionOfFlag } from '../words/directions';
 import {
   CREATED,
@@ -153,6 +153,22 @@ export function isOwnAccount({
     values.length === 1 ||
     (values.length <= MOST_ACCOUNTS && 4 * values.length <= cells.length)
   );
+}
+
+/** A week's export has too few rows to show whose numbers these are, but the member's earlier files tell. */
+export function namesKnownAccounts(
+  { role, values, filledShare }: Column,
+  keys: readonly string[] = [],
+): boolean {
+  return (
+    role === 'account' &&
+    filledShare === 1 &&
+    values.every((cell) => keys.includes(accountKeyOf(cell)))
+  );
+}
+
+export function accountKeyOf(cell: string): string {
+  return tidy(cell).replace(/^'/, '');
 }
 
 /** A balance may have a flag and a currency too. The amount's own are the nearest, and usually follow it. */

@@ -12,6 +12,7 @@ import {
   isOwnAccount,
   isSwitch,
   nameOnEveryRow,
+  namesKnownAccounts,
   ranked,
   textRank,
 } from './columnTraits';
@@ -188,7 +189,9 @@ export function planColumns(
     // The cards of one family have a number each, and one bill.
     account: all.some(({ name }) => /card ?member/.test(name))
       ? null
-      : (rest.find(isOwnAccount) ?? null),
+      : (rest.find(isOwnAccount) ??
+        rest.find((one) => namesKnownAccounts(one, options.knownAccountKeys)) ??
+        null),
     status:
       statuses.find(({ values }) =>
         values.some((cell) => statusOf(cell) !== 'posted'),
