@@ -61,7 +61,7 @@ test('between uploads Home gives one verdict, counts from today, and every figur
       /^These make \$1,800 so far\. .* \$6\d\d of everyday spending/,
     ],
     [/^Everyday spending to come/, /The \$6\d\d expected after Nov 15/],
-    [/^October 2026[^]*On track/, /^These make \$2,440, against a usual month/],
+    [/^On track · Groceries \+/, /^These make \$2,440, against a usual month/],
   ] as const) {
     await tap(figure);
     await screen.findByText(note);
