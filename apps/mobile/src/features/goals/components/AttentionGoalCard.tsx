@@ -29,7 +29,7 @@ function CompactGoal({ goal }: { goal: GoalRecord }): ReactNode {
   const { id, name, progress } = goal;
   return (
     <Card
-      label={[name, figures, goals.statuses[status]].join('. ')}
+      label={[name, goals.statuses[status], figures].join('. ')}
       style={{ gap: SPACE.sm }}
       onPress={() => navigator.navigate('Goal', { id })}
     >
