@@ -6,6 +6,7 @@ import {
   openSite,
   sampleStatement,
   send,
+  startStandIn,
   TestMember,
   uploadStatement,
 } from '../testing';
@@ -97,6 +98,25 @@ test('an upload that exhausts its worker is refused, and nothing else is harmed'
   await expect(uploadStatement(owner, csv)).rejects.toThrow('time or memory');
   await uploadStatement(owner, SMALL);
   expect((await owner.sync()).transactions).toHaveLength(1);
+});
+
+test('workers close the days that are due, each once', async () => {
+  const own = await openSite();
+  onTestFinished(own.close);
+  const keySource = { base64: own.serverKey.toString('base64') };
+  const yesterday = await startStandIn({
+    now: new Date(Date.now() - 86_400_000).toISOString(),
+    storage: { location: own.location, keySource },
+  });
+  onTestFinished(yesterday.close);
+  await Promise.all([1, 2, 3].map(() => yesterday.signUp()));
+  await own.serve();
+  const versions = yesterday.services.vault.db
+    .selectFrom('users')
+    .select('version');
+  await eventually(async () =>
+    expect(await versions.execute()).toEqual(Array(3).fill({ version: 2 })),
+  );
 });
 
 test('a stalled upload holds no worker, and does not keep the server from stopping', async () => {
