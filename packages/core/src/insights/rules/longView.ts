@@ -101,6 +101,8 @@ export const newNormal: Rule = {
 };
 
 const MOVERS = 2;
+const HANDOVER_DAYS = 90;
+const SETTLED_SHARE = 0.8;
 const LEAST_BILLS = 3;
 /** Longer than a month, so that no bill falls outside it. */
 const BILL_WINDOW_DAYS = 38;
@@ -145,6 +147,14 @@ export const billsYear: Rule = {
     if (
       rows.length < LEAST_BILLS ||
       Math.abs(after - before) < scene.month * LEAST_SHARE
+    )
+      return [];
+    // While one large bill hands over to another, a day's total holds neither of them.
+    const isSettled = (sum: number, other: Day): boolean =>
+      total(billsOn(scene, other)) * SETTLED_SHARE <= sum;
+    if (
+      !isSettled(before, addDays(yearAgo, HANDOVER_DAYS)) ||
+      !isSettled(after, addDays(day, -HANDOVER_DAYS))
     )
       return [];
     const signed = [

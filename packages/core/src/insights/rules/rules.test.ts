@@ -134,7 +134,8 @@ describe('a bill', () => {
       ...bill('Lender', 'housing', (day) => (day < '2026-06' ? 900 : 0)),
       ...bill('Lettings', 'housing', (day) => (day < '2026-06' ? 0 : 1100)),
     ];
-    expect(facts('billsYear', '2027-06-06', rows)).toEqual([]);
+    for (const day of ['2027-05-20', '2027-06-06'])
+      expect(facts('billsYear', day, rows)).toEqual([]);
     expect(facts('billsYear', '2027-04-20', rows)).toMatchObject([
       { before: dollars(1020), after: dollars(1220) },
     ]);
