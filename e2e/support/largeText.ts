@@ -4,7 +4,7 @@ const SCALE = 2;
 
 /** Imitates a phone's largest text, which the web build knows nothing of. It applies from the next page load. */
 export async function enlargeText(context: BrowserContext) {
-  await context.route('**/_expo/**/*.js', async (route) => {
+  await context.route('**/_expo/**/index-*.js', async (route) => {
     const response = await route.fetch();
     const code = await response.text();
     if (!code.includes('fontScale:1,'))

@@ -26,7 +26,9 @@ export interface UpdateReminder {
 /** The usual number of days between updates. Several on one day are one. */
 export function rhythmOf(updateDays: readonly Day[]): number {
   const days = [...new Set(updateDays)].sort().slice(-REMEMBERED_GAPS - 1);
-  const gaps = days.slice(1).map((day, at) => daysBetween(days[at]!, day));
+  const gaps = days
+    .slice(1)
+    .map((day, at) => daysBetween(days[at] as Day, day));
   if (gaps.length < FEWEST_GAPS) return RHYTHM_UNTIL_KNOWN_DAYS;
   const usual = Math.round(median(gaps));
   return clamp(usual, SHORTEST_RHYTHM_DAYS, LONGEST_RHYTHM_DAYS);
