@@ -4,7 +4,6 @@ import {
   skipCelebration,
   startStandIn,
 } from '@finance-habit/server/testing';
-import type { Page } from 'playwright-core';
 import { DEVICE, launchChromium, PHONE, signIn } from './browser';
 import { goTo, settled } from './navigation';
 
@@ -20,7 +19,7 @@ const goal = await saver.call('POST /goals', {
   body: {
     name: 'Lisbon',
     type: 'save',
-    targetAmount: '2000',
+    targetAmount: '4000',
     targetDate: '2026-08-31',
   },
 });
@@ -30,20 +29,12 @@ await linkSandbox(drifter, 'drifting');
 
 const SHOTS = [
   { member: drifter, screen: 'Home' },
-  { member: drifter, screen: 'Compass', from: 'The month, day by day' },
-  { member: saver, screen: 'Goal', params: { id: goal.id }, from: 'Progress' },
-  { member: saver, screen: 'Achievements', from: 'On course' },
+  { member: drifter, screen: 'Compass' },
+  { member: saver, screen: 'Goal', params: { id: goal.id } },
+  { member: saver, screen: 'Progress' },
 ];
 
-/** Brings the card with this heading to the top. */
-async function scrollTo(page: Page, name: string) {
-  await page.getByRole('heading', { name, exact: true }).evaluate((heading) => {
-    heading.style.scrollMarginTop = '25px';
-    heading.scrollIntoView();
-  });
-}
-
-async function photograph({ member, screen, params, from }, colorScheme) {
+async function photograph({ member, screen, params }, colorScheme) {
   await skipCelebration(member);
   const page = await browser.newPage({
     ...DEVICE,
@@ -54,8 +45,6 @@ async function photograph({ member, screen, params, from }, colorScheme) {
   await signIn(page, member);
   await page.getByText('Recent transactions').waitFor();
   await goTo(page, screen, params);
-  await settled(page);
-  if (from) await scrollTo(page, from);
   await settled(page);
   const picture = await page.screenshot();
   await page.close();

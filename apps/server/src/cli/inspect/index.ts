@@ -49,8 +49,12 @@ export async function inspect(
   const days: unknown[] = [];
   let awaited = span.from;
   for (const [index, day] of stops.entries()) {
-    // The last day brings what is left, so that the totals hold every row.
-    const arrives = index % (options.every ?? 1) === 0 || day === stops.at(-1);
+    const arrives =
+      index % (options.every ?? 1) === 0 ||
+      // A goal's baseline is then the same however rows arrive.
+      planned.some(({ createdAt }) => createdAt <= day) ||
+      // So that the totals hold every row.
+      day === stops.at(-1);
     const now = noonOn(day);
     const next = new Draft(member);
     await applyEdit(next, now, () => {
