@@ -58,8 +58,9 @@ test('a dismissal with a reason is learned, shown and can be reset', async () =>
   const { member, card, stored } = await openFeed('weeklyMove');
   await tap(`Dismiss: ${card.title}`);
   await tap(/^Essential/);
+  // The card goes once its sheet has.
+  await waitFor(() => expect(screen.queryAllByText(card.title)).toHaveLength(0));
   await settle();
-  expect(screen.queryByText(card.title)).toBeNull();
   await goTo('Lessons');
   await tap(/^Reset: .+ is essential/);
   await screen.findByText('Nothing learned yet');
