@@ -1,6 +1,7 @@
 import {
   AMBIGUOUS_STATEMENT,
   sendStatements,
+  skipCelebration,
   statementFor,
   uploadStatement,
 } from '@finance-habit/server/testing';
@@ -19,6 +20,7 @@ async function startBehind() {
   const member = await journey.server.signUp();
   await uploadStatement(member, statementFor('2026-01-01', '2026-06-25'));
   await member.call('PATCH /check-up', { body: { isDue: false } });
+  await skipCelebration(member);
   await signIn(journey.page, member);
   return { ...journey, member };
 }

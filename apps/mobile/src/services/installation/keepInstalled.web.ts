@@ -8,12 +8,18 @@ export function keepInstalled(offer: (update: () => void) => void): void {
   // Browsers give plain HTTP no service worker.
   if (__DEV__ || !('serviceWorker' in navigator)) return;
   const worker = new Workbox('/service-worker.js');
-  const update = (): void => worker.messageSkipWaiting();
+  // The first worker brings the build that is already running, even when an earlier load installed it.
+  let isReplaceable = navigator.serviceWorker.controller !== null;
+  function update(): void {
+    isReplaceable = true;
+    worker.messageSkipWaiting();
+  }
   worker.addEventListener('waiting', ({ wasWaitingBeforeRegister }) =>
     wasWaitingBeforeRegister ? update() : offer(update),
   );
-  worker.addEventListener('controlling', ({ isUpdate, isExternal }) => {
-    if (isUpdate || isExternal) location.reload();
+  worker.addEventListener('controlling', () => {
+    if (isReplaceable) location.reload();
+    isReplaceable = true;
   });
   // Either fails while the server is unreachable, and is tried again at the next visit.
   worker.register().catch(() => undefined);
