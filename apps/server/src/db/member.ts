@@ -1,5 +1,6 @@
 import type { Ledger } from '@finance-habit/core/intake';
-import { buildHistory, type History } from '@finance-habit/core/ledger';
+import { areSameRows, buildHistory, type History } from '@finance-habit/core/ledger';
+import { isDeepStrictEqual } from 'node:util';
 import { SINGLE_ID, type Collection, type Single } from './collection';
 import { accounts, merchantRules } from './collections/ledger';
 import { profile, type Profile } from './collections/profile';
@@ -43,6 +44,16 @@ export class Member {
       );
     }
     return this.knownHistory;
+  }
+
+  /** Takes over the history of the draft that became this member, with all that rules have cached on it. */
+  succeed(draft: Member): this {
+    const [own, drafted] = [this.ledger, draft.ledger];
+    const isSame =
+      areSameRows(own.rows, drafted.rows) &&
+      isDeepStrictEqual(own.accounts, drafted.accounts);
+    if (isSame) this.knownHistory = draft.history;
+    return this;
   }
 
   /** In order of id, so that every process sees the same order. */

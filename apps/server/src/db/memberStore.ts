@@ -170,7 +170,7 @@ export class MemberStore {
     });
     if (!claimed) return null;
     const snapshot = advance(draft.snapshot, claimed.version, changes);
-    return this.remember(new Member(snapshot), key).member;
+    return this.remember(new Member(snapshot).succeed(draft), key).member;
   }
 
   private remember(member: Member, key: Buffer): Opened {

@@ -116,7 +116,8 @@ function noonOn(day: Day): Date {
 
 function settled(draft: Draft): Member {
   const { snapshot } = draft;
-  return new Member(advance(snapshot, snapshot.version + 1, draft.changes()));
+  const next = advance(snapshot, snapshot.version + 1, draft.changes());
+  return new Member(next).succeed(draft);
 }
 
 function inspected(member: Member): Inspected {
