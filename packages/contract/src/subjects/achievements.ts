@@ -84,7 +84,8 @@ const badgeProgress = z.object({
 });
 
 const milestone = z.object({
-  id,
+  /** Its kind and occasion. No route takes it. */
+  id: z.string(),
   kind: z.enum(MILESTONE_KINDS),
   date: day,
   title: z.string(),
