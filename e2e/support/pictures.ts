@@ -19,10 +19,11 @@ const goal = await saver.call('POST /goals', {
   body: {
     name: 'Lisbon',
     type: 'save',
-    targetAmount: '4000',
+    targetAmount: '2400',
     targetDate: '2026-08-31',
   },
 });
+await saver.call('PATCH /notification-prefs', { body: { goal: false } });
 server.setNow('2026-05-18T12:00:00Z');
 const drifter = await server.signUp();
 await linkSandbox(drifter, 'drifting');

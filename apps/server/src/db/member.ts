@@ -1,5 +1,9 @@
 import type { Ledger } from '@finance-habit/core/intake';
-import { areSameRows, buildHistory, type History } from '@finance-habit/core/ledger';
+import {
+  areSameRows,
+  buildHistory,
+  type History,
+} from '@finance-habit/core/ledger';
 import { isDeepStrictEqual } from 'node:util';
 import { SINGLE_ID, type Collection, type Single } from './collection';
 import { accounts, merchantRules } from './collections/ledger';

@@ -59,7 +59,9 @@ test('a dismissal with a reason is learned, shown and can be reset', async () =>
   await tap(`Dismiss: ${card.title}`);
   await tap(/^Essential/);
   // The card goes once its sheet has.
-  await waitFor(() => expect(screen.queryAllByText(card.title)).toHaveLength(0));
+  await waitFor(() =>
+    expect(screen.queryAllByText(card.title)).toHaveLength(0),
+  );
   await settle();
   await goTo('Lessons');
   await tap(/^Reset: .+ is essential/);
