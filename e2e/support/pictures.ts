@@ -23,7 +23,9 @@ const goal = await saver.call('POST /goals', {
     targetDate: '2026-08-31',
   },
 });
-await saver.call('PATCH /notification-prefs', { body: { goal: false } });
+await saver.call('PATCH /notification-prefs', {
+  body: { goal: false, weekly: false },
+});
 server.setNow('2026-05-18T12:00:00Z');
 const drifter = await server.signUp();
 await linkSandbox(drifter, 'drifting');
