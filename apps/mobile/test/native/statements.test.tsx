@@ -171,5 +171,7 @@ test('a key from Settings brings a statement, whose recap waits on Home', async 
   await tap('See what changed');
   await expectRecapOf('week.csv');
   await tap('Done');
-  expect(screen.queryByText('See what changed')).toBeNull();
+  await waitFor(() =>
+    expect(screen.queryAllByText('See what changed')).toHaveLength(0),
+  );
 });

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { useStore } from '@/store';
 import {
   currentScreen,
   openApp,
@@ -53,7 +54,13 @@ test('signing out over unsent edits waits for its sheet to leave', async () => {
   await tap(startingWith('Language'));
   await tap('English');
   await tap('Sign out');
+  const sheetsAtSignOut = [];
+  const stop = useStore.subscribe((now, before) => {
+    if (now.session || !before.session) return;
+    sheetsAtSignOut.push(screen.queryAllByText('Discard and sign out').length);
+  });
   await tap('Discard and sign out');
-  expect(currentScreen()).toBe('Settings');
   await waitFor(() => expect(currentScreen()).toBe('Welcome'));
+  stop();
+  expect(sheetsAtSignOut).toEqual([0]);
 });
