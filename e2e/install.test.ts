@@ -24,6 +24,9 @@ import {
 
 const NOW = '2026-06-15T12:00:00Z';
 
+/** Chromium lets the old worker fall idle first, which can take half a minute. */
+const HANDOVER = { timeout: 100_000 };
+
 const cachedPaths = (page: Page) =>
   page.evaluate(async () => {
     const opened = await Promise.all(
@@ -95,9 +98,13 @@ test('a new build is offered once it has arrived whole, and replaces the old one
   const webRoot = mkdtempSync(join(tmpdir(), 'finance-habit-'));
   onTestFinished(() => rmSync(webRoot, { recursive: true }));
   publish(webRoot, 'first');
-  const { page } = await startJourney({ webRoot });
+  const { page, context, server } = await startJourney({ webRoot });
   const running = (build: string) =>
-    page.waitForFunction((wanted) => globalThis.build === wanted, build);
+    page.waitForFunction(
+      (wanted) => globalThis.build === wanted,
+      build,
+      HANDOVER,
+    );
   await isInstalled(page);
 
   publish(webRoot, 'broken');
@@ -124,7 +131,18 @@ test('a new build is offered once it has arrived whole, and replaces the old one
   await page.reload();
   await see(page, 'A new version is ready.');
   await page.reload();
-  await running('third');
+  await see(page, 'A new version is ready.');
+  await page.close();
+  async function buildAtNextStart() {
+    const reopened = await context.newPage();
+    await reopened.goto(server.url);
+    const build = await reopened.evaluate(() => globalThis.build);
+    await reopened.close();
+    return build;
+  }
+  await expect
+    .poll(buildAtNextStart, { ...HANDOVER, interval: 2_000 })
+    .toBe('third');
 });
 
 test('a goal is saved on a home network’s plain address, which a public name is refused', async () => {

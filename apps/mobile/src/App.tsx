@@ -35,7 +35,11 @@ function offerUpdate(update: () => void): void {
   showToast(ready, { label: action, onPress: update });
 }
 
-keepInstalled(offerUpdate);
+/** Mounted with the toasts, so that its offer can be shown. */
+function NewVersionWatch(): ReactNode {
+  useEffect(() => keepInstalled(offerUpdate), []);
+  return null;
+}
 
 function useIsDark(): boolean {
   const system = useColorScheme();
@@ -94,6 +98,7 @@ export function App(): ReactNode {
             )}
             <BelowTheFold>
               <ToastHost />
+              <NewVersionWatch />
             </BelowTheFold>
           </BehindLock>
         </View>

@@ -14,9 +14,8 @@ export function keepInstalled(offer: (update: () => void) => void): void {
     isReplaceable = true;
     worker.messageSkipWaiting();
   }
-  worker.addEventListener('waiting', ({ wasWaitingBeforeRegister }) =>
-    wasWaitingBeforeRegister ? update() : offer(update),
-  );
+  // Never unasked: a browser may hand over long after the start, in the middle of a form.
+  worker.addEventListener('waiting', () => offer(update));
   worker.addEventListener('controlling', () => {
     if (isReplaceable) location.reload();
     isReplaceable = true;
